@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import {
+  driverStateSchema,
+  earningPageSchema,
+  jobStepSchema,
+  nearbyDriverSchema,
+} from '../driver';
+import type { Endpoint } from '../endpoint';
+import { pointQuerySchema } from '../geometry';
+import { byIdSchema, idSchema } from '../values';
+
+export const driverEndpoints = {
+  listNearbyDrivers: {
+    method: 'get',
+    path: '/drivers/nearby',
+    summary: 'List coarse positions of free drivers',
+    query: pointQuerySchema,
+    reply: z.object({ drivers: z.array(nearbyDriverSchema) }),
+  },
+  getDriverState: {
+    method: 'get',
+    path: '/driver',
+    summary: "Read the driver's status, offer and job",
+    reply: driverStateSchema,
+    refusals: ['not_a_driver'],
+  },
+  takeJobStep: {
+    method: 'post',
+    path: '/driver/jobs/{id}/steps',
+    summary: 'Move a job on; repeating a step changes nothing',
+    params: byIdSchema,
+    body: z.object({ step: jobStepSchema }),
+    reply: driverStateSchema,
+    refusals: [
+      'not_a_driver',
+      'not_found',
+      'wrong_order_status',
+      'too_far_from_pickup',
+    ],
+  },
+  listEarnings: {
+    method: 'get',
+    path: '/driver/earnings',
+    summary: 'List earnings, newest first',
+    query: z.object({ cursor: idSchema.optional() }),
+    reply: earningPageSchema,
+    refusals: ['not_a_driver'],
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import type { Endpoint } from '../endpoint';
+import { pointQuerySchema } from '../geometry';
+import {
+  addressBookSchema,
+  messageSchema,
+  newSavedPlaceSchema,
+  parsedMessageSchema,
+  placedStopSchema,
+  placeQuerySchema,
+  placeSchema,
+  savedPlaceSchema,
+  searchResultSchema,
+} from '../places';
+import { byIdSchema, doneSchema } from '../values';
+
+export const placeEndpoints = {
+  searchPlaces: {
+    method: 'get',
+    path: '/places',
+    summary: 'Suggest places for typed text, best first',
+    query: placeQuerySchema,
+    reply: searchResultSchema,
+  },
+  namePoint: {
+    method: 'get',
+    path: '/places/reverse',
+    summary: 'Name a point, leaving it where it is',
+    query: pointQuerySchema,
+    reply: z.object({ place: placeSchema }),
+  },
+  parseMessage: {
+    method: 'post',
+    path: '/places/parse',
+    summary: 'Find the stops in a pasted message',
+    body: messageSchema,
+    reply: parsedMessageSchema,
+  },
+  getAddressBook: {
+    method: 'get',
+    path: '/me/places',
+    summary: 'List saved and recent places',
+    reply: addressBookSchema,
+  },
+  savePlace: {
+    method: 'post',
+    path: '/me/places/saved',
+    summary: 'Save a place',
+    creates: true,
+    body: newSavedPlaceSchema,
+    reply: savedPlaceSchema,
+    refusals: ['too_many_saved_places'],
+  },
+  replaceSavedPlace: {
+    method: 'put',
+    path: '/me/places/saved/{id}',
+    summary: 'Rename or change a saved place',
+    params: byIdSchema,
+    body: newSavedPlaceSchema,
+    reply: savedPlaceSchema,
+    refusals: ['not_found'],
+  },
+  removeSavedPlace: {
+    method: 'delete',
+    path: '/me/places/saved/{id}',
+    summary: 'Remove a saved place',
+    params: byIdSchema,
+    reply: doneSchema,
+    refusals: ['not_found'],
+  },
+  addRecentPlace: {
+    method: 'put',
+    path: '/me/places/recent',
+    summary: 'Put a place first among the recent ones',
+    body: placedStopSchema,
+    reply: doneSchema,
+  },
+  clearRecentPlaces: {
+    method: 'delete',
+    path: '/me/places/recent',
+    summary: 'Clear the recent places',
+    reply: doneSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,160 @@
+import { z } from 'zod';
+import { pointSchema } from './geometry';
+import { maxLength } from './limits';
+import { paymentSchema, paymentTypeSchema } from './payments';
+import { stopSchema } from './places';
+import {
+  classCodeSchema,
+  priceLineSchema,
+  routeSchema,
+  tariffSchema,
+} from './quotes';
+import {
+  currencySchema,
+  idSchema,
+  instantSchema,
+  moneySchema,
+  userText,
+} from './values';
+
+export const activeStatuses = [
+  'requested',
+  'matching',
+  'accepted',
+  'arrived',
+  'picked_up',
+] as const;
+export const finalStatuses = [
+  'delivered',
+  'cancelled',
+  'no_driver_found',
+] as const;
+export const orderStatusSchema = z.enum([...activeStatuses, ...finalStatuses]);
+export type OrderStatus = z.infer<typeof orderStatusSchema>;
+
+export const isActiveStatus = (status: OrderStatus): boolean =>
+  activeStatuses.some(active => active === status);
+
+export const ratingTags = [
+  'on_time',
+  'careful',
+  'friendly',
+  'helped_carry',
+  'late',
+  'damaged_goods',
+] as const;
+export type RatingTag = (typeof ratingTags)[number];
+
+export const newRatingSchema = z.object({
+  stars: z.int().min(1).max(5),
+  tags: z.array(z.enum(ratingTags)).max(ratingTags.length).optional(),
+  comment: userText(maxLength.comment).optional(),
+});
+export type NewRating = z.infer<typeof newRatingSchema>;
+
+export const ratingSchema = z.object({
+  id: idSchema,
+  orderId: idSchema,
+  stars: z.int(),
+  tags: z.array(z.enum(ratingTags)),
+  comment: z.string().nullable(),
+  createdAt: instantSchema,
+});
+export type Rating = z.infer<typeof ratingSchema>;
+
+export const fixSchema = pointSchema.extend({
+  /** Degrees clockwise from north. */
+  heading: z.number().min(0).max(360),
+  /** Metres a second. */
+  speed: z.number().min(0).max(1000),
+});
+export type Fix = z.infer<typeof fixSchema>;
+
+export const driverPositionSchema = fixSchema.extend({
+  orderId: idSchema,
+  at: instantSchema,
+  /** Time to the job's next stop. */
+  etaS: z.int().nullable(),
+});
+export type DriverPosition = z.infer<typeof driverPositionSchema>;
+
+export const vehicleSchema = z.object({
+  make: z.string(),
+  model: z.string(),
+  colour: z.string(),
+  plate: z.string(),
+  photoUrl: z.string().nullable(),
+});
+export type Vehicle = z.infer<typeof vehicleSchema>;
+
+export const orderDriverSchema = z.object({
+  name: z.string(),
+  photoUrl: z.string().nullable(),
+  ratingAvg: z.number().nullable(),
+  ratingCount: z.int(),
+  /** Left out 24 h after the order ends. */
+  relayPhone: z.string().optional(),
+  vehicle: vehicleSchema,
+});
+export type OrderDriver = z.infer<typeof orderDriverSchema>;
+
+export const orderSchema = z.object({
+  id: idSchema,
+  /** Rises with each change, so that a late update can be dropped. */
+  version: z.int(),
+  status: orderStatusSchema,
+  customerId: idSchema,
+  driverId: idSchema.nullable(),
+  cityId: idSchema,
+  classId: idSchema,
+  classCode: classCodeSchema,
+  pickup: stopSchema,
+  dropoff: stopSchema,
+  goodsNote: z.string().nullable(),
+  ...routeSchema.shape,
+  tariff: tariffSchema,
+  multiplier: z.number(),
+  /** Adds up to `finalAmount` once delivered, and to `quoteAmount` before. */
+  breakdown: z.array(priceLineSchema),
+  quoteAmount: moneySchema,
+  finalAmount: moneySchema.nullable(),
+  currency: currencySchema,
+  paymentType: paymentTypeSchema,
+  paymentMethodId: idSchema.nullable(),
+  payments: z.array(paymentSchema),
+  cancelFee: moneySchema,
+  cancelledBy: z.enum(['customer', 'driver', 'system']).nullable(),
+  driver: orderDriverSchema.nullable(),
+  /** The last fix, while the job is on. */
+  driverPosition: driverPositionSchema.nullable(),
+  rating: ratingSchema.nullable(),
+  requestedAt: instantSchema,
+  matchingEndsAt: instantSchema,
+  acceptedAt: instantSchema.nullable(),
+  arrivedAt: instantSchema.nullable(),
+  pickedUpAt: instantSchema.nullable(),
+  deliveredAt: instantSchema.nullable(),
+  endedAt: instantSchema.nullable(),
+});
+export type Order = z.infer<typeof orderSchema>;
+
+export const newOrderSchema = z.object({
+  quoteId: idSchema,
+  classId: idSchema,
+  paymentType: paymentTypeSchema,
+  paymentMethodId: idSchema.nullish(),
+  goodsNote: userText(maxLength.goodsNote).optional(),
+});
+export type NewOrder = z.infer<typeof newOrderSchema>;
+
+export const orderQuerySchema = z.object({
+  /** The `nextCursor` of the page before. */
+  cursor: idSchema.optional(),
+  status: z.literal('active').optional(),
+});
+
+export const orderPageSchema = z.object({
+  orders: z.array(orderSchema),
+  nextCursor: idSchema.nullable(),
+});
+export type OrderPage = z.infer<typeof orderPageSchema>;

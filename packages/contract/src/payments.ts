@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { maxLength } from './limits';
+import { idSchema, moneySchema, userText } from './values';
+
+export const paymentTypeSchema = z.enum([
+  'card',
+  'apple_pay',
+  'paypal',
+  'cash',
+]);
+export type PaymentType = z.infer<typeof paymentTypeSchema>;
+
+export const methodTypeSchema = paymentTypeSchema.exclude(['cash']);
+export type MethodType = z.infer<typeof methodTypeSchema>;
+
+export const newPaymentMethodSchema = z.object({
+  type: methodTypeSchema,
+  /** The processor's token. Card numbers never reach the server. */
+  token: userText(maxLength.token).min(1),
+});
+export type NewPaymentMethod = z.infer<typeof newPaymentMethodSchema>;
+
+export const paymentMethodSchema = z.object({
+  id: idSchema,
+  type: methodTypeSchema,
+  label: z.string(),
+  isDefault: z.boolean(),
+});
+export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
+
+export const paymentSchema = z.object({
+  id: idSchema,
+  orderId: idSchema,
+  amount: moneySchema,
+  kind: z.enum(['fare', 'cancel_fee']),
+  state: z.enum([
+    'pending',
+    'authorized',
+    'captured',
+    'failed',
+    'refunded',
+    'released',
+  ]),
+  error: z.string().nullable(),
+});
+export type Payment = z.infer<typeof paymentSchema>;

@@ -1,0 +1,32 @@
+import type { Point, Route, StopRole } from '@cargo-ride/contract';
+
+/** What decides the roads a vehicle may take, and how fast. */
+export interface VehicleProfile {
+  heightM: number;
+  /** Gross weight. */
+  weightT: number;
+  topSpeedKmh: number;
+}
+
+export interface Door extends Point {
+  street?: string;
+}
+
+export type TripRoutes =
+  /** One entry for each profile: null where that vehicle cannot get there. */
+  | { reachable: true; routes: (Route | null)[] }
+  | { reachable: false; stop?: StopRole };
+
+export interface Router {
+  routeTrip(
+    pickup: Door,
+    dropoff: Door,
+    profiles: VehicleProfile[],
+  ): Promise<TripRoutes>;
+  /** The drive of a vehicle that is already on the road. */
+  routeApproach(
+    from: Point,
+    to: Door,
+    profile: VehicleProfile,
+  ): Promise<Route | null>;
+}
