@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdir, rm, symlink } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -37,19 +37,14 @@ export async function buildGraph({
 }: GraphBuild): Promise<void> {
   assertSupportedPlatform();
   await mkdir(graphDir, { recursive: true });
-  // The builder splits paths at commas, so it gets a link with a plain name.
-  const link = /\.pbf$/i.test(osmFile) ? 'source.osm.pbf' : 'source.osm';
-  await symlink(path.resolve(osmFile), path.join(graphDir, link));
+  const args = ['--inline-config', JSON.stringify(buildConfig)];
   try {
-    const args = ['--inline-config', JSON.stringify(buildConfig), link];
-    await run(tileBuilder, args, { cwd: graphDir });
+    await run(tileBuilder, [...args, path.resolve(osmFile)], { cwd: graphDir });
   } catch (cause) {
     const { stderr, message } = cause as Error & { stderr: string };
     throw new Error(
       `Could not build roads from ${osmFile}: ${stderr.trim() || message}`,
       { cause },
     );
-  } finally {
-    await rm(path.join(graphDir, link));
   }
 }
