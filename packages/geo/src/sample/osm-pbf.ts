@@ -1,0 +1,137 @@
+import { deflateSync } from 'node:zlib';
+import type { Point } from '@cargo-ride/contract';
+import { PbfWriter } from 'pbf';
+
+export type OsmTags = Record<string, string>;
+
+interface OsmElement {
+  id: number;
+  tags?: OsmTags;
+}
+export interface OsmNode extends OsmElement, Point {}
+export interface OsmWay extends OsmElement {
+  refs: number[];
+}
+export interface OsmRelation extends OsmElement {
+  members: { type: keyof typeof memberTypes; ref: number; role: string }[];
+}
+
+/** Each list must be in order of id, as Valhalla requires. */
+export interface OsmData {
+  nodes: OsmNode[];
+  ways: OsmWay[];
+  relations?: OsmRelation[];
+}
+
+const memberTypes = { node: 0, way: 1, relation: 2 };
+const unitsPerDegree = 1e7;
+const elementsPerBlock = 8000;
+
+type IndexOfText = (text: string) => number;
+type WriteElement<T> = (
+  pbf: PbfWriter,
+  element: T,
+  indexOf: IndexOfText,
+) => void;
+
+/** The bytes of an `.osm.pbf` file. Field numbers are those of OSM's `.proto` files. */
+export function encodeOsmPbf({ nodes, ways, relations = [] }: OsmData): Buffer {
+  const header = message(pbf => pbf.writeStringField(4, 'OsmSchema-V0.6'));
+  return Buffer.concat([
+    fileBlock('OSMHeader', header),
+    ...dataBlocks(nodes, 1, writeNode),
+    ...dataBlocks(ways, 3, writeWay),
+    ...dataBlocks(relations, 4, writeRelation),
+  ]);
+}
+
+const writeNode: WriteElement<OsmNode> = (pbf, { id, lat, lng }) => {
+  pbf.writeSVarintField(1, id);
+  pbf.writeSVarintField(8, Math.round(lat * unitsPerDegree));
+  pbf.writeSVarintField(9, Math.round(lng * unitsPerDegree));
+};
+
+const writeWay: WriteElement<OsmWay> = (pbf, { id, refs }) => {
+  pbf.writeVarintField(1, id);
+  pbf.writePackedSVarint(8, deltas(refs));
+};
+
+const writeRelation: WriteElement<OsmRelation> = (
+  pbf,
+  { id, members },
+  indexOf,
+) => {
+  const roles = members.map(({ role }) => indexOf(role));
+  const types = members.map(({ type }) => memberTypes[type]);
+  pbf.writeVarintField(1, id);
+  pbf.writePackedVarint(8, roles);
+  pbf.writePackedSVarint(9, deltas(members.map(({ ref }) => ref)));
+  pbf.writePackedVarint(10, types);
+};
+
+function* dataBlocks<T extends OsmElement>(
+  elements: T[],
+  groupField: number,
+  writeElement: WriteElement<T>,
+): Generator<Buffer> {
+  for (let start = 0; start < elements.length; start += elementsPerBlock) {
+    const { indexOf, encodeTexts } = createStringTable();
+    const encodeElement = (element: T) =>
+      message(pbf => {
+        writeElement(pbf, element, indexOf);
+        pbf.writePackedVarint(2, Object.keys(element.tags ?? {}).map(indexOf));
+        pbf.writePackedVarint(
+          3,
+          Object.values(element.tags ?? {}).map(indexOf),
+        );
+      });
+    const group = message(pbf => {
+      for (const element of elements.slice(start, start + elementsPerBlock)) {
+        pbf.writeBytesField(groupField, encodeElement(element));
+      }
+    });
+    const block = message(pbf => {
+      pbf.writeBytesField(1, encodeTexts());
+      pbf.writeBytesField(2, group);
+    });
+    yield fileBlock('OSMData', block);
+  }
+}
+
+function createStringTable() {
+  const indexes = new Map([['', 0]]);
+  return {
+    indexOf: (text: string) => {
+      const index = indexes.get(text) ?? indexes.size;
+      indexes.set(text, index);
+      return index;
+    },
+    encodeTexts: () =>
+      message(pbf => {
+        for (const text of indexes.keys()) pbf.writeStringField(1, text);
+      }),
+  };
+}
+
+function fileBlock(type: string, content: Uint8Array): Buffer {
+  const blob = message(pbf => {
+    pbf.writeVarintField(2, content.length);
+    pbf.writeBytesField(3, deflateSync(content));
+  });
+  const header = message(pbf => {
+    pbf.writeStringField(1, type);
+    pbf.writeVarintField(3, blob.length);
+  });
+  const headerLength = Buffer.alloc(4);
+  headerLength.writeUInt32BE(header.length);
+  return Buffer.concat([headerLength, header, blob]);
+}
+
+function message(writeFields: (pbf: PbfWriter) => void): Uint8Array {
+  const pbf = new PbfWriter();
+  writeFields(pbf);
+  return pbf.finish();
+}
+
+const deltas = (values: number[]): number[] =>
+  values.map((value, index) => value - (values[index - 1] ?? 0));
