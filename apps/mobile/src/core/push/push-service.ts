@@ -1,0 +1,34 @@
+import type { Notice } from '../device/notice';
+
+/** What the app needs of a push vendor. */
+export interface PushService {
+  register(token: string): Promise<void>;
+  /** Returns a function that stops listening. */
+  onMessage(handler: (message: Notice) => void): () => void;
+}
+
+interface LocalPushService extends PushService {
+  /** In memory, since the system's log must hold no tokens. */
+  readonly tokenLog: readonly string[];
+  emit(message: Notice): void;
+}
+
+/** The version with no vendor: it delivers only what `emit` is given. */
+function createLocalPushService(): LocalPushService {
+  const tokenLog: string[] = [];
+  const handlers = new Set<(message: Notice) => void>();
+
+  return {
+    tokenLog,
+    async register(token) {
+      tokenLog.push(token);
+    },
+    onMessage(handler) {
+      handlers.add(handler);
+      return () => handlers.delete(handler);
+    },
+    emit: message => handlers.forEach(handler => handler(message)),
+  };
+}
+
+export const pushService = createLocalPushService();
