@@ -1,0 +1,2 @@
+export { createFormat, type Format } from './format';
+export { useFormat } from './use-format.hook';

@@ -1,0 +1,29 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { serverNow } from '../../core/api/server-clock';
+
+const tickMs = 250;
+
+const secondsUntil = (deadlineMs: number): number =>
+  Math.max(0, Math.ceil((deadlineMs - serverNow()) / 1000));
+
+function useTicking<Value>(deadlineMs: number, read: () => Value): Value {
+  const subscribe = useCallback(
+    (onTick: () => void) => {
+      const timer = setInterval(() => {
+        onTick();
+        if (secondsUntil(deadlineMs) === 0) clearInterval(timer);
+      }, tickMs);
+      return () => clearInterval(timer);
+    },
+    [deadlineMs],
+  );
+  return useSyncExternalStore(subscribe, read);
+}
+
+/** Whole seconds left until a time on the server's clock; 0 with no deadline. */
+export const useCountdown = (deadlineMs = 0): number =>
+  useTicking(deadlineMs, () => secondsUntil(deadlineMs));
+
+/** Whether a time on the server's clock is still ahead. Renders again only when it passes. */
+export const useIsBefore = (deadlineMs: number): boolean =>
+  useTicking(deadlineMs, () => secondsUntil(deadlineMs) > 0);

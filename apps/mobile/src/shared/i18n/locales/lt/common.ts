@@ -1,0 +1,27 @@
+import type { Lithuanian } from '../../translation';
+import type * as en from '../en';
+
+export const common: Lithuanian<typeof en.common> = {
+  back: 'Atgal',
+  cancel: 'Atšaukti',
+  close: 'Uždaryti',
+  done: 'Baigti',
+  optional: 'Neprivaloma',
+  remove: 'Pašalinti',
+  retry: 'Bandyti dar kartą',
+  save: 'Išsaugoti',
+  loading: 'Įkeliama',
+  loadFailed: 'Nepavyko įkelti',
+  offline: 'Nėra interneto. Patikrinkite ryšį.',
+  map: 'Žemėlapis',
+  mapUnavailable: 'Ši naršyklė negali parodyti žemėlapio.',
+  myLocation: 'Mano vieta',
+  pin: 'Žymeklis',
+  vehicle: 'Automobilis',
+  stops: { pickup: 'Paėmimas', dropoff: 'Pristatymas' },
+  classes: {
+    small_van: 'Mažas furgonas',
+    van: 'Furgonas',
+    box_truck: 'Sunkvežimis',
+  },
+};

@@ -1,0 +1,58 @@
+import { timing } from '@cargo-ride/contract';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Animated, Easing } from 'react-native';
+import type { VehiclePin } from './map.types';
+
+const longestGlideMs = timing.idleFixIntervalS * 1000;
+const longestTurnMs = 800;
+
+interface Pace {
+  duration: number;
+  easing: (progress: number) => number;
+  useNativeDriver: false;
+}
+
+// Eased legs would make the van brake at every fix. Markers take no native driver.
+const steadily = (duration: number): Pace => ({
+  duration,
+  easing: Easing.linear,
+  useNativeDriver: false,
+});
+
+/** The angle nearest to `from` that points at `heading`: from 350 to 10 it is 370. */
+export const turnTowards = (from: number, heading: number): number =>
+  heading + 360 * Math.round((from - heading) / 360);
+
+/**
+ * Moves a vehicle from wherever it is drawn to each newer fix, taking as long
+ * as the fix took to come. Returns its rotation.
+ */
+export function useGlide(
+  vehicle: VehiclePin,
+  moveTo: (fix: VehiclePin, pace: Pace) => Animated.CompositeAnimation,
+): Animated.Value {
+  const [rotation] = useState(() => new Animated.Value(vehicle.heading));
+  const target = useRef(vehicle);
+  const leg = useRef<Animated.CompositeAnimation>(null);
+  const move = useEffectEvent(moveTo);
+
+  useEffect(() => {
+    const duration = Math.min(vehicle.at - target.current.at, longestGlideMs);
+    if (duration <= 0) return;
+    const heading = turnTowards(target.current.heading, vehicle.heading);
+    target.current = { ...vehicle, heading };
+    leg.current?.stop();
+    leg.current = Animated.parallel([
+      move(vehicle, steadily(duration)),
+      Animated.timing(rotation, {
+        ...steadily(Math.min(duration, longestTurnMs)),
+        toValue: heading,
+      }),
+    ]);
+    leg.current.start();
+  }, [vehicle, rotation]);
+
+  useEffect(() => () => leg.current?.stop(), []);
+
+  return rotation;
+}

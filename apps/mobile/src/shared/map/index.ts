@@ -1,0 +1,2 @@
+export { MapView } from './map-view.component';
+export type { Camera, VehiclePin } from './map.types';

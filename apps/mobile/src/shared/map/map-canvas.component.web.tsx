@@ -1,0 +1,92 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { serviceQuery } from '../../core/query/service.query';
+import { createStyles, useTheme } from '../theme';
+import { Text } from '../ui';
+import type { MapCanvasProps } from './map.types';
+import { mapLibreStyle } from './maplibre/map-style.web';
+import {
+  MapLibreContext,
+  useMapLibre,
+} from './maplibre/use-map-libre.hook.web';
+
+export function MapCanvas({
+  viewpoint,
+  cameraKey,
+  covered,
+  lines,
+  interactive,
+  onPress,
+  children,
+}: MapCanvasProps): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const styles = useStyles();
+  const attribution = useQuery(serviceQuery()).data?.attribution;
+  const style = useMemo(() => mapLibreStyle(theme, lines), [theme, lines]);
+  const [container, setContainer] = useState<HTMLElement | null>(null);
+  const { zoom } = viewpoint;
+  const { lat, lng } = viewpoint.centre;
+  const { top, bottom } = covered;
+  const title = t('common.map');
+
+  const { mapLibre, failed } = useMapLibre(container, {
+    style,
+    center: { lat, lng },
+    zoom,
+    maxZoom: 19,
+    interactive,
+    attributionControl: false,
+    dragRotate: false,
+    touchPitch: false,
+  });
+  const map = mapLibre?.map;
+
+  useEffect(() => {
+    map?.getCanvas().setAttribute('aria-label', title);
+  }, [map, title]);
+
+  useEffect(() => {
+    map?.setStyle(style);
+  }, [map, style]);
+
+  useEffect(() => {
+    map?.setPadding({ top, bottom }).easeTo({ center: { lat, lng }, zoom });
+  }, [map, top, bottom, lat, lng, zoom, cameraKey]);
+
+  useEffect(
+    () =>
+      map?.on('click', ({ lngLat }) => onPress?.({ ...lngLat.wrap() }))
+        .unsubscribe,
+    [map, onPress],
+  );
+
+  return (
+    <>
+      <div ref={setContainer} style={{ height: '100%' }} />
+      {mapLibre && (
+        <MapLibreContext value={mapLibre}>{children}</MapLibreContext>
+      )}
+      <Text
+        variant="caption"
+        color="mapLabel"
+        style={[styles.credit, { bottom }]}
+      >
+        {failed ? t('common.mapUnavailable') : attribution}
+      </Text>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ space }) => ({
+  credit: {
+    position: 'absolute',
+    left: 0,
+    paddingHorizontal: space(3),
+    paddingBottom: space(0.5),
+    fontSize: 10,
+    lineHeight: 12,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,52 @@
+import type { Point, Route } from '@cargo-ride/contract';
+import type { ReactNode } from 'react';
+
+export interface Viewpoint {
+  centre: Point;
+  /** 11 shows a town, 14 a district and 17 its doors. */
+  zoom: number;
+}
+
+/** A viewpoint, or whichever one shows these points and the whole route. */
+export type Camera = Viewpoint | { fit: [Point, ...Point[]] };
+
+export type DrawnRoute = Pick<Route, 'polyline' | 'gaps'>;
+
+export interface RouteLines {
+  road: Point[];
+  gaps: Point[][];
+}
+
+export interface VehiclePin extends Point {
+  id: string;
+  heading: number;
+  /** When the fix was taken, in milliseconds since 1970. */
+  at: number;
+}
+
+// The rest is what the phones' and the browser's map each implement.
+
+export interface MapCanvasProps {
+  viewpoint: Viewpoint;
+  cameraKey?: string | number;
+  covered: { top: number; bottom: number };
+  lines: RouteLines;
+  interactive: boolean;
+  onPress?: (point: Point) => void;
+  children: ReactNode;
+}
+
+export interface MapMarkerProps {
+  point: Point;
+  label: string;
+  anchor?: 'center' | 'bottom';
+  /** Makes the marker draggable. */
+  onDragEnd?: (point: Point) => void;
+  children: ReactNode;
+}
+
+export interface VehicleMarkerProps {
+  vehicle: VehiclePin;
+  label: string;
+  children: ReactNode;
+}

@@ -1,0 +1,27 @@
+import { useColorScheme } from 'react-native';
+import { darkColors, lightColors } from './palette';
+
+const tokens = {
+  /** Steps of 4: `space(5)` at the page edge, `space(4)` in cards. */
+  space: (steps: number): number => steps * 4,
+  radius: { button: 8, field: 10, card: 16, sheet: 24, round: 999 },
+  /** The least width and height of anything that can be tapped. */
+  touchTarget: 44,
+  fonts: {
+    regular: 'Inter-Regular',
+    medium: 'Inter-Medium',
+    semibold: 'Inter-SemiBold',
+    bold: 'Inter-Bold',
+  },
+  shadow: {
+    card: '0 2px 8px rgba(0, 0, 0, 0.07)',
+    floating: '0 2px 12px rgba(0, 0, 0, 0.18)',
+  },
+};
+
+export const lightTheme = { ...tokens, dark: false, colors: lightColors };
+export type Theme = typeof lightTheme;
+export const darkTheme: Theme = { ...tokens, dark: true, colors: darkColors };
+
+export const useTheme = (): Theme =>
+  useColorScheme() === 'dark' ? darkTheme : lightTheme;

@@ -1,0 +1,26 @@
+export { Avatar } from './avatar.component';
+export { Badge } from './badge.component';
+export { Button } from './button.component';
+export { Chip } from './chip.component';
+export { EmptyState, ErrorState } from './empty-state.component';
+export { Field, type FieldProps } from './field.component';
+export { FormField } from './form-field.component';
+export { IconButton } from './icon-button.component';
+export { Icon, type IconName } from './icon.component';
+export { Card, Divider, Row, Stack } from './layout.component';
+export { ListRow } from './list-row.component';
+export { CoveredEdges, MapFrame } from './map-frame.component';
+export { Notice } from './notice.component';
+export { OfflineBanner } from './offline-banner.component';
+export {
+  QueryPlaceholder,
+  type PendingQuery,
+} from './query-placeholder.component';
+export { Screen } from './screen.component';
+export { Sheet, type SheetControl } from './sheet.component';
+export { Skeleton } from './skeleton.component';
+export { StopMark } from './stop-mark.component';
+export { Switch } from './switch.component';
+export { Text } from './text.component';
+export { showError, showToast, ToastHost } from './toast.component';
+export { Touchable, type ControlProps } from './touchable.component';

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { errorText } from '../i18n';
+import { createStyles, useTheme, type Tone } from '../theme';
+import { Notice } from './notice.component';
+
+interface Message {
+  text: string;
+  tone: Tone;
+}
+
+export function showToast(text: string, tone: Tone = 'success'): void {
+  Toast.show({ type: 'notice', props: { text, tone } satisfies Message });
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+export const showError = (error: unknown): void =>
+  showToast(errorText(error), 'danger');
+
+/** Mounted once, above everything else. */
+export function ToastHost(): ReactElement {
+  const { space } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const notice = ({ isVisible, props }: ToastConfigParams<Message>) =>
+    isVisible && (
+      <View style={styles.toast}>
+        <Notice {...props} />
+      </View>
+    );
+  return <Toast config={{ notice }} topOffset={insets.top + space(3)} />;
+}
+
+const useStyles = createStyles(({ radius, shadow }) => ({
+  toast: {
+    width: '90%',
+    borderRadius: radius.field,
+    boxShadow: shadow.floating,
+  },
+}));
