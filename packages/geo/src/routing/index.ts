@@ -1,1 +1,3 @@
+export { createRouter } from './create-router';
 export type * from './router';
+export type { VehicleProfile } from './vehicle-profile';

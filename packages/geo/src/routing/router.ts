@@ -1,12 +1,5 @@
 import type { Point, Route, StopRole } from '@cargo-ride/contract';
-
-/** What decides the roads a vehicle may take, and how fast. */
-export interface VehicleProfile {
-  heightM: number;
-  /** Gross weight. */
-  weightT: number;
-  topSpeedKmh: number;
-}
+import type { VehicleProfile } from './vehicle-profile';
 
 export interface Door extends Point {
   street?: string;

@@ -1,0 +1,35 @@
+import { LRUCache } from 'lru-cache';
+import type { RoadTable } from '../region/region';
+import { midpoint } from './lng-lat';
+import { segmentAt, type Segment } from './segment-index';
+import type { Engine } from './valhalla/engine';
+
+/** Whether a van can get to a piece of road from the network, and back. */
+export type Connectivity = (segment: Segment) => Promise<boolean>;
+
+const surveyedRoads = 40;
+const rememberedSegments = 100_000;
+
+export async function surveyConnectivity(
+  roads: RoadTable,
+  engine: Engine,
+): Promise<Connectivity> {
+  const reaches = new LRUCache<number, Promise<number>, Segment>({
+    max: rememberedSegments,
+    memoMethod: (_vertex, _stale, { context: { line, from, to } }) =>
+      engine.reach(midpoint(from, to), roads.wayId[line]!),
+  });
+  const reachOf = (segment: Segment): Promise<number> =>
+    reaches.memo(segment.vertex, { context: segment });
+
+  // A village's whole network is smaller than a port's fenced yard, so a
+  // fragment is told by comparing it with roads from all over the region.
+  const roadCount = roads.wayId.length;
+  const length = Math.min(surveyedRoads, roadCount);
+  const survey = Array.from({ length }, (_, at) =>
+    reachOf(segmentAt(roads, Math.floor((at * roadCount) / length))),
+  );
+  const networkReach = Math.max(0, ...(await Promise.all(survey)));
+
+  return async segment => (await reachOf(segment)) > networkReach / 2;
+}

@@ -1,0 +1,77 @@
+import type { Region } from '../region/region';
+import { gapRules } from './gap';
+import type { Kerb } from './kerbs';
+import { lngLatOf } from './lng-lat';
+import { openRoadNetwork, type RoadNetwork } from './road-network';
+import { routeOf } from './route-of';
+import type { Door, Router } from './router';
+import { indexShores } from './shores';
+import { driveEach, driveToKerb, type JoinedTrip } from './trip-drives';
+
+/** How poorly a map serves a door. All reached doors but those on their own street are alike. */
+const misfitOf = ({ onOwnStreet, gapM }: Kerb): number =>
+  onOwnStreet ? 0 : Math.max(gapM, gapRules.reachedM);
+
+const tripMisfitOf = ({ pickup, dropoff }: JoinedTrip): number =>
+  misfitOf(pickup) + misfitOf(dropoff);
+
+async function kerbsOf(
+  networks: RoadNetwork[],
+  door: Door,
+): Promise<Map<RoadNetwork, Kerb>> {
+  const kerbs = new Map<RoadNetwork, Kerb>();
+  for (const network of networks) {
+    const kerb = await network.findKerb(door);
+    if (kerb) kerbs.set(network, kerb);
+  }
+  return kerbs;
+}
+
+/**
+ * A route stays in one region. Of overlapping ones it takes the one that serves
+ * the doors best, then the largest, whose edge cuts the fewest roads.
+ */
+export async function createRouter(regions: Region[]): Promise<Router> {
+  const shores = indexShores(regions.map(({ waters }) => waters));
+  const networks = await Promise.all(
+    regions
+      .toSorted((a, b) => b.roads.wayId.length - a.roads.wayId.length)
+      .map(region => openRoadNetwork(region, shores)),
+  );
+
+  return {
+    async routeTrip(from, to, profiles) {
+      const [pickups, dropoffs] = await Promise.all([
+        kerbsOf(networks, from),
+        kerbsOf(networks, to),
+      ]);
+      if (pickups.size === 0) return { reachable: false, stop: 'pickup' };
+      if (dropoffs.size === 0) return { reachable: false, stop: 'dropoff' };
+
+      const trips = [...pickups]
+        .flatMap(([network, pickup]) => {
+          const dropoff = dropoffs.get(network);
+          return dropoff ? { network, pickup, dropoff } : [];
+        })
+        .sort((a, b) => tripMisfitOf(a) - tripMisfitOf(b));
+      for (const trip of trips) {
+        const drives = await driveEach(trip, profiles);
+        const routes = drives.map(drive => drive && routeOf(from, drive, to));
+        if (routes.some(Boolean)) return { reachable: true, routes };
+      }
+      return { reachable: false };
+    },
+
+    async routeApproach(from, to, profile) {
+      const start = { position: lngLatOf(from), underWay: true } as const;
+      const kerbs = [...(await kerbsOf(networks, to))].sort(
+        ([, a], [, b]) => misfitOf(a) - misfitOf(b),
+      );
+      for (const [network, kerb] of kerbs) {
+        const drive = await driveToKerb(network, start, kerb, profile);
+        if (drive) return routeOf(from, drive, to);
+      }
+      return null;
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import type { Route } from '@cargo-ride/contract';
+import polyline from '@mapbox/polyline';
+import type { Drive } from './drive';
+import { gapRules } from './gap';
+import { lngLatOf, pointOf, rulerAt, type LngLat } from './lng-lat';
+import type { Door } from './router';
+
+const metresOf = ([from, to]: [LngLat, LngLat]): number =>
+  rulerAt(from).distance(from, to);
+
+/** A drive, with an estimate for each end that lies beyond reach of its road. */
+export function routeOf(from: Door, drive: Drive, to: Door): Route {
+  const ends: [LngLat, LngLat][] = [
+    [lngLatOf(from), drive.line[0]!],
+    [drive.line.at(-1)!, lngLatOf(to)],
+  ];
+  const gaps = ends.filter(end => metresOf(end) > gapRules.reachedM);
+  const offRoadM =
+    gaps.reduce((sum, gap) => sum + metresOf(gap), 0) * gapRules.detourFactor;
+  const offRoadS = (offRoadM * 3.6) / gapRules.speedKmh;
+  return {
+    distanceM: Math.round(drive.distanceM + offRoadM),
+    durationS: Math.round(drive.durationS + offRoadS),
+    routeKind: gaps.length > 0 ? 'estimated' : 'road',
+    polyline: polyline.encode(drive.line.map(([lng, lat]) => [lat, lng])),
+    gaps: gaps.map(([start, end]) => [pointOf(start), pointOf(end)]),
+  };
+}

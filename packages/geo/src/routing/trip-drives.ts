@@ -1,0 +1,77 @@
+import { slowedTo, type Drive } from './drive';
+import { gapRules } from './gap';
+import type { Kerb } from './kerbs';
+import type { RoadNetwork } from './road-network';
+import { admits, isByway } from './road-rules';
+import type { Waypoint } from './valhalla/engine';
+import { isAtLeastAsNimble, type VehicleProfile } from './vehicle-profile';
+
+/** Both stops of a trip, joined to one network. */
+export interface JoinedTrip {
+  network: RoadNetwork;
+  pickup: Kerb;
+  dropoff: Kerb;
+}
+
+/** The kerb, then the street outside for a vehicle that does not fit in a yard. */
+async function* stoppingPlaces(
+  { roads, findKerb }: RoadNetwork,
+  kerb: Kerb,
+  profile: VehicleProfile,
+): AsyncGenerator<Kerb> {
+  // Valhalla heeds no limit on the roads where a route starts and ends.
+  if (admits(roads, kerb.segment.line, profile)) yield kerb;
+  const outside = await findKerb(
+    kerb.door,
+    ({ segment: { line: road }, gapM, onOwnStreet }) =>
+      gapM <= gapRules.reachedM &&
+      onOwnStreet === kerb.onOwnStreet &&
+      !isByway(roads, road) &&
+      admits(roads, road, profile),
+  );
+  if (outside && outside.segment.line !== kerb.segment.line) yield outside;
+}
+
+export async function driveToKerb(
+  network: RoadNetwork,
+  from: Waypoint,
+  kerb: Kerb,
+  profile: VehicleProfile,
+): Promise<Drive | null> {
+  for await (const to of stoppingPlaces(network, kerb, profile)) {
+    const drive = await network.drive(from, to, profile);
+    if (drive) return drive;
+  }
+  return null;
+}
+
+async function driveAlone(
+  { network, pickup, dropoff }: JoinedTrip,
+  profile: VehicleProfile,
+): Promise<Drive | null> {
+  for await (const from of stoppingPlaces(network, pickup, profile)) {
+    const drive = await driveToKerb(network, from, dropoff, profile);
+    if (drive) return drive;
+  }
+  return null;
+}
+
+/** The nimblest vehicle's drive serves every other that it is open to. */
+export async function driveEach(
+  trip: JoinedTrip,
+  profiles: VehicleProfile[],
+): Promise<(Drive | null)[]> {
+  const scout = profiles.find(one =>
+    profiles.every(other => isAtLeastAsNimble(one, other)),
+  );
+  const scouted = scout && (await driveAlone(trip, scout));
+  if (scouted === null) return profiles.map(() => null);
+  return Promise.all(
+    profiles.map(profile => {
+      if (scouted && profile === scout) return scouted;
+      return scouted && trip.network.isOpenTo(profile, scouted)
+        ? slowedTo(scouted, profile.topSpeedKmh)
+        : driveAlone(trip, profile);
+    }),
+  );
+}
