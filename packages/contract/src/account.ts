@@ -38,7 +38,10 @@ export type Session = z.infer<typeof sessionSchema>;
 
 export const refreshRequestSchema = z.object({
   refreshToken: userText(maxLength.token),
+  /** Random, and kept until a reply arrives: a retry with it never counts as reuse. */
+  retryKey: userText(maxLength.token).optional(),
 });
+export type RefreshRequest = z.infer<typeof refreshRequestSchema>;
 
 export const profileChangeSchema = z.object({
   name: userText(maxLength.name).min(1).optional(),

@@ -1,0 +1,18 @@
+import type { Core } from '../core/core';
+import type { ServerModule } from '../core/module';
+import type { PaymentProcessor } from '../core/payment-processor';
+import { accountModule } from '../modules/account/account.routes';
+import { authModule } from '../modules/auth/auth.routes';
+import type { CodeSender } from '../modules/auth/code-sender';
+
+/** What the modules use beside the core. */
+export interface Services {
+  codeSender: CodeSender;
+  processor: PaymentProcessor | null;
+}
+
+export function createModules(core: Core, services: Services): ServerModule[] {
+  const features: ServerModule[] = [authModule(core, services.codeSender)];
+  const erasers = features.flatMap(feature => feature.eraseUser ?? []);
+  return [...features, accountModule(core, erasers)];
+}

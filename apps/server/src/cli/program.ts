@@ -1,0 +1,17 @@
+import { Command } from 'commander';
+
+const settingsHelp = `
+Settings, from the environment:
+  PORT               the port to listen on (3000)
+  DATA_DIR           the folder for regions and the embedded database (.data)
+  DATABASE_URL       a PostgreSQL database, in place of the embedded one
+  SMS_WEBHOOK_URL    where serve POSTs {phone, text} to send a sign-in code
+  TRUSTED_PROXIES    how many proxies of yours add to X-Forwarded-For (0)
+  RATE_LIMIT_FACTOR  multiplies the limits for each user and address (1)
+  LOG_LEVEL          debug, info, warn, error or silent`;
+
+export const createProgram = (): Command =>
+  new Command('cargo-ride')
+    .description('Run and operate a Cargo Transport Ride service')
+    .showHelpAfterError('Add --help for usage.')
+    .addHelpText('after', settingsHelp);

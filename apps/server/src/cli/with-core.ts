@@ -1,0 +1,20 @@
+import { openCore, type Core } from '../core/core';
+import { settleMode, type Mode } from '../core/db/mode';
+import { readSettings } from '../core/settings';
+
+/** Runs an operator's command on the database. A new PostgreSQL one becomes `serve`'s. */
+export async function withCore(
+  command: (core: Core, mode: Mode) => Promise<unknown>,
+): Promise<void> {
+  const settings = readSettings();
+  const core = await openCore({ settings });
+  try {
+    const mode = await settleMode(
+      core.db,
+      settings.databaseUrl ? 'serve' : 'demo',
+    );
+    await command(core, mode);
+  } finally {
+    await core.close();
+  }
+}

@@ -1,0 +1,18 @@
+import { fileURLToPath } from 'node:url';
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import * as schema from './schema';
+
+/** The database or a transaction in it, on either driver. */
+export type Db = PgDatabase<PgQueryResultHKT, typeof schema>;
+
+/** An open, migrated database. */
+export interface Database {
+  db: Db;
+  close(): Promise<void>;
+}
+
+export const drizzleConfig = { schema, casing: 'snake_case' } as const;
+
+export const migrationsFolder = fileURLToPath(
+  new URL('../../../migrations', import.meta.url),
+);

@@ -1,0 +1,71 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Log } from '../log';
+import {
+  drizzleConfig,
+  migrationsFolder,
+  type Database,
+  type Db,
+} from './database';
+import { driverErrorOf, isDatabaseAway } from './errors';
+
+export function createPool(url: string, max: number, log: Log): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max,
+    keepAlive: true,
+    connectionTimeoutMillis: 5000,
+    query_timeout: 15_000,
+  });
+  // Unheard, either event ends the process. A query in hand fails by itself.
+  pool.on('error', err => log.warn({ err }, 'Lost a database connection'));
+  pool.on('connect', client => client.on('error', () => {}));
+  return pool;
+}
+
+/** Instances that start together take turns. The lock ends with the connection. */
+async function migrateInTurn(url: string): Promise<void> {
+  const client = new pg.Client({
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+  });
+  await client.connect().catch((cause: unknown) => {
+    const { message, code } = driverErrorOf(cause);
+    throw new Error(`Cannot connect to DATABASE_URL: ${message || code}`, {
+      cause,
+    });
+  });
+  try {
+    await client.query("select pg_advisory_lock(hashtext('migrations'))");
+    await migrate(drizzle(client), { migrationsFolder });
+  } finally {
+    await client.end();
+  }
+}
+
+/** Drizzle's own never returns a connection on which BEGIN failed, so outages would drain the pool. */
+function transactionsOn(pool: pg.Pool): Db['transaction'] {
+  const dbOfClient = new WeakMap<pg.PoolClient, Db>();
+  return async (work, config) => {
+    const client = await pool.connect();
+    const db = dbOfClient.get(client) ?? drizzle(client, drizzleConfig);
+    dbOfClient.set(client, db);
+    try {
+      const result = await db.transaction(work, config);
+      client.release();
+      return result;
+    } catch (error) {
+      client.release(isDatabaseAway(error));
+      throw error;
+    }
+  };
+}
+
+export async function openPostgres(url: string, log: Log): Promise<Database> {
+  await migrateInTurn(url);
+  const pool = createPool(url, 16, log);
+  const db: Db = drizzle(pool, drizzleConfig);
+  db.transaction = transactionsOn(pool);
+  return { db, close: () => pool.end() };
+}

@@ -1,0 +1,7 @@
+export * from './auth';
+export * from './cities';
+export * from './photos';
+export * from './places';
+export * from './plumbing';
+export * from './quotes';
+export * from './users';

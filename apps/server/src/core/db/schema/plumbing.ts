@@ -1,0 +1,43 @@
+import {
+  bigserial,
+  boolean,
+  index,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { bytes, instant } from './columns';
+import { userRef } from './users';
+
+/** One row, which says whether this is the demo's database or a real service's. */
+export const installation = pgTable('installation', {
+  only: boolean().primaryKey().default(true),
+  mode: text({ enum: ['demo', 'serve'] }).notNull(),
+});
+
+export const idempotencyKeys = pgTable(
+  'idempotency_keys',
+  {
+    userId: userRef(),
+    key: text().notNull(),
+    requestHash: text().notNull(),
+    creationId: uuid().notNull().defaultRandom(),
+    /** Null until a try succeeds. */
+    reply: json(),
+    expiresAt: instant().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.key] }),
+    index().on(table.expiresAt),
+  ],
+);
+
+/** Where Socket.IO's PostgreSQL adapter puts messages too long for NOTIFY. */
+export const socketAttachments = pgTable('socket_io_attachments', {
+  id: bigserial({ mode: 'number' }).primaryKey(),
+  createdAt: timestamp({ withTimezone: true }).defaultNow(),
+  payload: bytes(),
+});

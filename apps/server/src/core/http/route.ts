@@ -1,0 +1,37 @@
+import type { Endpoint, ParsedRequestOf, ReplyOf } from '@cargo-ride/contract';
+import type { Caller } from '../callers';
+
+export interface Creation {
+  /**
+   * The id to give the new row. Every try of one Idempotency-Key gets the same,
+   * so a handler that finds the row already there has met its own earlier work.
+   */
+  creationId: string;
+}
+
+/** What a handler receives. */
+export type Call<E extends Endpoint> = ParsedRequestOf<E> &
+  (E extends { open: true } ? { clientAddress: string } : Caller) &
+  (E extends { creates: true } ? Creation : unknown);
+
+export interface RouteOptions {
+  /**
+   * The rate limit that a user's calls count against. Keystrokes also skip the
+   * database when their session was seen lately, so they must read no user's data.
+   */
+  budget?: 'callsByUser' | 'keystrokesByUser' | 'photosByUser';
+}
+
+export interface Route extends RouteOptions {
+  endpoint: Endpoint;
+  handle(call: object): unknown;
+}
+
+/** Pairs an endpoint of the contract with the handler that its types describe. */
+export const route = <E extends Endpoint>(
+  endpoint: E,
+  handle: (call: Call<E>) => ReplyOf<E> | Promise<ReplyOf<E>>,
+  options: RouteOptions = {},
+): Route => ({ endpoint, handle, ...options });
+
+export const done = { ok: true } as const;

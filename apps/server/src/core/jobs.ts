@@ -1,0 +1,29 @@
+import { setTimeout } from 'node:timers/promises';
+import type { Log } from './log';
+
+/** Periodic work. Every instance runs it, so it must be safe beside itself. */
+export interface Job {
+  name: string;
+  /** The pause between the end of one run and the start of the next. */
+  everyS: number;
+  run(): Promise<unknown>;
+}
+
+async function repeat(job: Job, log: Log, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    await job
+      .run()
+      .catch(err => log.error({ err, job: job.name }, 'A job failed'));
+    await setTimeout(job.everyS * 1000, null, { signal }).catch(() => {});
+  }
+}
+
+/** Runs the job now and then periodically. Stopping waits for a run in hand. */
+export function startJob(job: Job, log: Log): () => Promise<void> {
+  const stopping = new AbortController();
+  const loop = repeat(job, log, stopping.signal);
+  return () => {
+    stopping.abort();
+    return loop;
+  };
+}

@@ -1,0 +1,34 @@
+import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
+import { RefusalError } from './refusal';
+import type { Settings } from './settings';
+
+/** Calls a minute on one instance. */
+const perMinute = {
+  callsByUser: 600,
+  keystrokesByUser: 3000,
+  eventsByUser: 600,
+  photosByUser: 20,
+  // A mobile network puts many phones behind one address.
+  requestsByAddress: 30_000,
+};
+export type Budget = keyof typeof perMinute;
+
+/** Counts one call by `key`, and refuses it if that is one too many. */
+export type RateLimit = (key: string) => Promise<unknown>;
+
+export const scaledLimit = (limit: number, settings: Settings): number =>
+  Math.ceil(limit * settings.rateLimitFactor);
+
+function refuse({ msBeforeNext }: RateLimiterRes): never {
+  throw new RefusalError('rate_limited', 'Too many requests. Wait a moment.', {
+    retryAfterS: Math.max(1, Math.ceil(msBeforeNext / 1000)),
+  });
+}
+
+export function createRateLimit(budget: Budget, settings: Settings): RateLimit {
+  const limiter = new RateLimiterMemory({
+    points: scaledLimit(perMinute[budget], settings),
+    duration: 60,
+  });
+  return key => limiter.consume(key).catch(refuse);
+}

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { PGlite } from '@electric-sql/pglite';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { drizzle } from 'drizzle-orm/pglite';
+import { migrate } from 'drizzle-orm/pglite/migrator';
+import pg from 'pg';
+import {
+  drizzleConfig,
+  migrationsFolder,
+  type Database,
+} from '../core/db/database';
+
+const clusterUrl = process.env.TEST_DATABASE_URL ?? '';
+export const hasPostgres = clusterUrl !== '';
+
+const cacheDir = new URL('../../.cache/', import.meta.url);
+
+async function writeTemplate(file: URL) {
+  const client = new PGlite();
+  await migrate(drizzle(client), { migrationsFolder });
+  const dump = await client.dumpDataDir('none');
+  await client.close();
+  const draft = new URL(randomUUID(), cacheDir);
+  await mkdir(cacheDir, { recursive: true });
+  await writeFile(draft, Buffer.from(await dump.arrayBuffer()));
+  await rename(draft, file);
+}
+
+/** An in-memory copy of a migrated database, which starts far sooner than a new one. */
+export async function cloneEmbeddedDatabase(): Promise<Database> {
+  const latest = readMigrationFiles({ migrationsFolder }).at(-1);
+  const template = new URL(`template-${latest?.hash}.tar`, cacheDir);
+  if (!existsSync(template)) await writeTemplate(template);
+  const client = await PGlite.create({
+    loadDataDir: new Blob([await readFile(template)]),
+  });
+  return { db: drizzle(client, drizzleConfig), close: () => client.close() };
+}
+
+async function runOnCluster(statement: string) {
+  const client = new pg.Client(clusterUrl);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** An empty database in the cluster at TEST_DATABASE_URL. */
+export async function createPostgresDatabase() {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await runOnCluster(`create database ${name}`);
+  const url = new URL(clusterUrl);
+  url.pathname = name;
+  return {
+    url: url.href,
+    drop: () => runOnCluster(`drop database ${name} with (force)`),
+  };
+}
