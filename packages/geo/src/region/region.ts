@@ -1,10 +1,11 @@
 import type { Country, Point } from '@cargo-ride/contract';
-import type { BBox, MultiPolygon, Polygon, Position } from 'geojson';
+import type { BBox, MultiPolygon, Polygon } from 'geojson';
 
 /** One street of one town. Its houses are a run of rows in `HouseTable`. */
 export interface Street {
   name: string;
   altName?: string;
+  /** Empty where the data names no town anywhere near. */
   town: string;
   firstHouse: number;
   /** Zero for a named road without addresses. */
@@ -55,14 +56,24 @@ export interface Gazetteer {
   municipalities: Municipality[];
 }
 
-export interface Waters {
-  polygons: (Polygon | MultiPolygon)[];
-  /** Possibly cut open at the extract's edge. Land is on the left. */
-  coastlines: Position[][];
+/** Lines as columns. Line `i` has the vertices from `firstVertex[i]` up to `firstVertex[i + 1]`. */
+export interface LineTable {
+  firstVertex: Uint32Array;
+  lat: Float64Array;
+  lng: Float64Array;
 }
 
-/** Roads as columns. Road `i` has the vertices from `firstVertex[i]` up to `firstVertex[i + 1]`. */
-export interface RoadTable {
+/** Shores, each running with land on its left. */
+export interface Waters {
+  /** The closed rings of all water polygons. */
+  rings: LineTable;
+  /** Polygon `i` has the rings from `firstRing[i]` up to `firstRing[i + 1]`: its outline, then its islands. */
+  firstRing: Uint32Array;
+  /** Possibly cut open at the extract's edge. */
+  coastlines: LineTable;
+}
+
+export interface RoadTable extends LineTable {
   wayId: Float64Array;
   /** These three index `texts`, whose entry 0 is empty. */
   name: Uint32Array;
@@ -73,9 +84,6 @@ export interface RoadTable {
   /** Zero where there is no limit. */
   maxHeightM: Float32Array;
   maxWeightT: Float32Array;
-  firstVertex: Uint32Array;
-  lat: Float64Array;
-  lng: Float64Array;
   texts: string[];
 }
 
@@ -101,3 +109,5 @@ export interface Region extends Gazetteer {
   /** The folder of Valhalla's graph. */
   graphDir: string;
 }
+
+export type RegionData = Omit<Region, 'graphDir'>;

@@ -1,0 +1,79 @@
+import { buildGraph } from '../routing/build-graph';
+import { compileRegion, stageStarts } from './compile-region';
+import type { Region } from './region';
+import { RegionError } from './region-error';
+import type { BuildProgress, BuildReport } from './report';
+import { readSettings } from './source/settings';
+import { findSource, fingerprintOf } from './source/source';
+import { withLock } from './store/lock';
+import { RegionFolder } from './store/region-folder';
+
+export interface RegionRequest {
+  /** An `.osm.pbf` file, or a folder that holds one. */
+  source: string;
+  regionsDir: string;
+  /** Called only if the region has to be built. */
+  onProgress?: (progress: BuildProgress) => void;
+}
+
+export interface EnsuredRegion {
+  region: Region;
+  report: BuildReport;
+  /** False if the stored build was up to date. */
+  built: boolean;
+}
+
+async function loadIfCurrent(
+  folder: RegionFolder,
+  fingerprint: string,
+): Promise<EnsuredRegion | undefined> {
+  try {
+    const manifest = await folder.readManifest();
+    if (manifest.fingerprint !== fingerprint) return undefined;
+    return {
+      region: await folder.load(manifest),
+      report: manifest.report,
+      built: false,
+    };
+  } catch (error) {
+    // Missing, damaged or in another format: building it again mends each.
+    if (error instanceof RegionError) return undefined;
+    throw error;
+  }
+}
+
+/** Loads a region, building it first if its files changed. A failed build changes nothing. */
+export async function ensureRegion(
+  request: RegionRequest,
+): Promise<EnsuredRegion> {
+  const { regionsDir, onProgress } = request;
+  const source = await findSource(request.source);
+  const settings = await readSettings(source);
+  const fingerprint = await fingerprintOf(source);
+  const folder = RegionFolder.named(regionsDir, settings.name);
+
+  async function build(): Promise<EnsuredRegion> {
+    const { data, report } = await compileRegion(source, settings, onProgress);
+    onProgress?.({
+      step: 'Building the road graph',
+      fraction: stageStarts.routing,
+    });
+    const manifest = await folder.publish({
+      source: source.path,
+      fingerprint,
+      report,
+      data,
+      writeGraph: graphDir => buildGraph({ osmFile: source.osmFile, graphDir }),
+    });
+    onProgress?.({ step: 'Done', fraction: 1 });
+    return { region: await folder.load(manifest), report, built: true };
+  }
+
+  return (
+    (await loadIfCurrent(folder, fingerprint)) ??
+    withLock(
+      folder.dir,
+      async () => (await loadIfCurrent(folder, fingerprint)) ?? build(),
+    )
+  );
+}

@@ -1,0 +1,62 @@
+import { polygonsOf } from '../area';
+import type { Findings } from '../findings';
+import type { Gazetteer, Municipality, Street } from '../region';
+import { HouseTableWriter } from '../tables/house-table';
+import { districtFinder } from './districts';
+import { distinctPlaces } from './places';
+import { groupByName } from './spellings';
+import { gatherStreets } from './streets';
+import { Towns } from './towns';
+
+/** The borders worth keeping, each once: those of municipalities and towns, not villages. */
+function municipalitiesOf(
+  { borders, places }: Findings,
+  towns: Towns,
+): Municipality[] {
+  const townBorders = new Set(
+    places
+      .filter(({ kind }) => kind === 'town')
+      .map(town => towns.borderAround(town)),
+  );
+  const kept = borders.filter(
+    border => !border.isSettlement || townBorders.has(border),
+  );
+  return [...groupByName(kept, ({ name }) => name).values()].map(namesakes => {
+    const { name, altName, border, isSettlement } = namesakes[0]!;
+    const parts = namesakes.filter(part => part.isSettlement === isSettlement);
+    return {
+      name: towns.mainName(name)!,
+      altName,
+      border:
+        parts.length === 1
+          ? border
+          : {
+              type: 'MultiPolygon',
+              coordinates: parts.flatMap(part => polygonsOf(part.border)),
+            },
+    };
+  });
+}
+
+/** Reconciles the findings into streets, houses and places, each listed once. */
+export function buildGazetteer(findings: Findings): Omit<Gazetteer, 'country'> {
+  const towns = new Towns(findings);
+  const places = distinctPlaces(findings.places, towns);
+  const districtOf = districtFinder(findings.addresses, places);
+  const streets: Street[] = [];
+  const table = new HouseTableWriter();
+
+  for (const { houses, ...street } of gatherStreets(findings, towns)) {
+    const firstHouse = table.count;
+    for (const house of houses) {
+      table.add(streets.length, { ...house, district: districtOf(house) });
+    }
+    streets.push({ ...street, firstHouse, houseCount: houses.length });
+  }
+  return {
+    streets,
+    houses: table.finish(),
+    places,
+    municipalities: municipalitiesOf(findings, towns),
+  };
+}

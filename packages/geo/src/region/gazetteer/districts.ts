@@ -1,0 +1,24 @@
+import type { AddressMention } from '../findings';
+import type { NamedPlace } from '../region';
+import type { House } from './houses';
+import { PointIndex } from './point-index';
+import { unifySpellings } from './spellings';
+
+const districtReachM = 2000;
+const candidates = 3;
+
+/** A house's district is its own, else the nearest one of its town. */
+export function districtFinder(
+  addresses: AddressMention[],
+  places: NamedPlace[],
+): (house: House) => string | undefined {
+  const spellings = unifySpellings(addresses.map(({ district }) => district));
+  const districts = new PointIndex(
+    places.filter(({ kind }) => kind === 'district'),
+  );
+  return house =>
+    spellings.get(house.district) ??
+    districts
+      .nearest(house, candidates, districtReachM)
+      .find(({ town }) => town === house.town)?.name;
+}

@@ -1,0 +1,54 @@
+import { cluster, groupBy } from '../collections';
+import type { AddressMention } from '../findings';
+import { isWithin } from './point-index';
+import type { Towns } from './towns';
+
+/** One door, with the best that its mentions say of it. */
+export interface House extends AddressMention {
+  town: string;
+}
+
+/** Sources put one address at its gate, its door or its waste bins. */
+const sameAddressM = 1000;
+/** This close, it is one address even if the sources disagree on its town. */
+const sameSpotM = 50;
+
+interface Located {
+  mention: AddressMention;
+  town: string;
+}
+
+const isSameHouse = (a: Located, b: Located): boolean =>
+  isWithin(a.town === b.town ? sameAddressM : sameSpotM, a.mention, b.mention);
+
+function merge(twins: Located[]): House {
+  const firstWith = (field: keyof AddressMention): Located =>
+    twins.find(({ mention }) => mention[field]) ?? twins[0]!;
+  return {
+    ...twins[0]!.mention,
+    town: firstWith('town').town,
+    streetAlt: firstWith('streetAlt').mention.streetAlt,
+    postcode: firstWith('postcode').mention.postcode,
+    district: firstWith('district').mention.district,
+  };
+}
+
+function byNumber({ number: a }: House, { number: b }: House): number {
+  return (
+    Number.parseInt(a) - Number.parseInt(b) || Number(a > b) - Number(a < b)
+  );
+}
+
+/** The distinct houses among the mentions of one street name, by number and then letter. */
+export function distinctHouses(
+  mentions: AddressMention[],
+  towns: Towns,
+): House[] {
+  const located = mentions
+    .toSorted((a, b) => a.doorRank - b.doorRank)
+    .map(mention => ({ mention, town: towns.of(mention) ?? '' }));
+  return [...groupBy(located, ({ mention }) => mention.number).values()]
+    .flatMap(group => cluster(group, (one, [best]) => isSameHouse(one, best!)))
+    .map(merge)
+    .sort(byNumber);
+}

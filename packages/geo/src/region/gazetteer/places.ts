@@ -1,0 +1,59 @@
+import { cluster } from '../collections';
+import type { NamedPlace } from '../region';
+import { isWithin } from './point-index';
+import { bestSpelling, groupByName } from './spellings';
+import type { Towns } from './towns';
+
+/** How far apart two sources may put the middle of one area. */
+const areaSpreadsM = new Map([
+  ['town', 15_000],
+  ['village', 1000],
+  ['district', 2000],
+]);
+const premisesSpreadM = 100;
+
+const isVague = (kind: string): boolean =>
+  ['landmark', 'building', 'yes'].includes(kind);
+
+function isSamePlace(a: NamedPlace, b: NamedPlace): boolean {
+  const areaSpreadM = areaSpreadsM.get(a.kind) ?? areaSpreadsM.get(b.kind);
+  if (areaSpreadM) return a.kind === b.kind && isWithin(areaSpreadM, a, b);
+  // Two branches of a chain may face each other across a street.
+  const addressesDiffer =
+    a.street &&
+    b.street &&
+    (a.street !== b.street || a.houseNumber !== b.houseNumber);
+  return !addressesDiffer && isWithin(premisesSpreadM, a, b);
+}
+
+function merge(twins: NamedPlace[], towns: Towns): NamedPlace {
+  const first = twins[0]!;
+  const firstWith = (field: keyof NamedPlace): NamedPlace =>
+    twins.find(twin => twin[field]) ?? first;
+  const name = bestSpelling(twins.map(twin => twin.name))!;
+  const { kind } = twins.find(twin => !isVague(twin.kind)) ?? first;
+  const { altName } = firstWith('altName');
+  const { street, houseNumber } = firstWith('street');
+  return {
+    lat: first.lat,
+    lng: first.lng,
+    name,
+    altName: altName === name ? undefined : altName,
+    kind,
+    town: towns.ofPlace(firstWith('town')),
+    population: firstWith('population').population,
+    street,
+    houseNumber,
+  };
+}
+
+/** Lists each place once, with its town. */
+export const distinctPlaces = (
+  places: NamedPlace[],
+  towns: Towns,
+): NamedPlace[] =>
+  [...groupByName(places, ({ name }) => name).values()]
+    .flatMap(group =>
+      cluster(group, (place, [first]) => isSamePlace(place, first!)),
+    )
+    .map(twins => merge(twins, towns));

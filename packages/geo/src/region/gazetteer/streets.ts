@@ -1,0 +1,85 @@
+import { metresBetween, type Point } from '@cargo-ride/contract';
+import { cluster, groupBy } from '../collections';
+import type { AddressMention, Findings, StreetMention } from '../findings';
+import type { Street } from '../region';
+import { distinctHouses, type House } from './houses';
+import { isWithin } from './point-index';
+import { bestSpelling, groupByName, nameKey } from './spellings';
+import type { Towns } from './towns';
+
+export interface StreetWithHouses extends Omit<
+  Street,
+  'firstHouse' | 'houseCount'
+> {
+  houses: House[];
+}
+
+/** Further apart than this, houses are in two villages that share a name. */
+const maxGapM = 15_000;
+/** A road this near a house of its own name is that house's street, whatever the borders say. */
+const frontageM = 500;
+
+function middlemost(points: Point[]): Point {
+  const mean = {
+    lat: points.reduce((sum, { lat }) => sum + lat, 0) / points.length,
+    lng: points.reduce((sum, { lng }) => sum + lng, 0) / points.length,
+  };
+  const distances = points.map(point => metresBetween(point, mean));
+  const least = distances.reduce((a, b) => Math.min(a, b));
+  const { lat, lng } = points[distances.indexOf(least)]!;
+  return { lat, lng };
+}
+
+const stretchesOf = (houses: House[]): House[][] =>
+  cluster(houses, (house, stretch) =>
+    isWithin(maxGapM, house, stretch.at(-1)!),
+  );
+
+/** The streets, in all towns, that share one name. */
+function* namesakes(
+  addresses: AddressMention[],
+  roads: StreetMention[],
+  towns: Towns,
+): Generator<StreetWithHouses> {
+  const name = bestSpelling(
+    [...addresses, ...roads].map(({ street }) => street),
+  )!;
+  const allHouses = distinctHouses(addresses, towns);
+  const housesByTown = groupBy(allHouses, ({ town }) => town);
+  const roadsByTown = groupBy(roads, road => towns.ofRoad(road));
+
+  function street(town: string, houses: House[]): StreetWithHouses {
+    const ownRoads = roadsByTown.get(town) ?? [];
+    const altName = [houses, ownRoads]
+      .map(mentions => bestSpelling(mentions.map(({ streetAlt }) => streetAlt)))
+      .find(other => other && nameKey(other) !== nameKey(name));
+    const centre = middlemost(houses.length > 0 ? houses : ownRoads);
+    return { name, altName, town, centre, houses };
+  }
+
+  const hasFrontage = (road: Point): boolean =>
+    allHouses.some(house => isWithin(frontageM, road, house));
+
+  for (const [town, houses] of housesByTown) {
+    for (const stretch of stretchesOf(houses)) yield street(town, stretch);
+  }
+  for (const [town, ownRoads] of roadsByTown) {
+    if (town && !housesByTown.has(town) && !ownRoads.every(hasFrontage)) {
+      yield street(town, []);
+    }
+  }
+}
+
+/** Every street that an address or a named road speaks of, in order of name. */
+export function* gatherStreets(
+  findings: Findings,
+  towns: Towns,
+): Generator<StreetWithHouses> {
+  const addresses = groupByName(findings.addresses, ({ street }) => street);
+  const roads = groupByName(findings.namedRoads, ({ street }) => street);
+  for (const key of [
+    ...new Set([...addresses.keys(), ...roads.keys()]),
+  ].sort()) {
+    yield* namesakes(addresses.get(key) ?? [], roads.get(key) ?? [], towns);
+  }
+}

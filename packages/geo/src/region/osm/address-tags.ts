@@ -1,0 +1,62 @@
+import type { Point } from '@cargo-ride/contract';
+import { countryAt } from '../countries';
+import { doorRanks } from '../findings';
+import type { RawAddress } from '../source/add-address';
+import type { OsmFeature } from './features';
+import type { Tags } from './pbf-file';
+
+/** A corner house carries its further addresses under numbered prefixes. */
+const addressSlots = ['addr', 'addr2', 'addr3', 'addr4'].map(prefix => ({
+  numberKey: `${prefix}:housenumber`,
+  streetKey: `${prefix}:street`,
+}));
+
+export const addressKeys = [
+  ...addressSlots.flatMap(({ numberKey, streetKey }) => [numberKey, streetKey]),
+  ...[
+    'addr:street:sv',
+    'addr:place',
+    'addr:city',
+    'addr:postcode',
+    'addr:suburb',
+    'entrance',
+  ],
+];
+
+export const hasAddress = (tags: Tags): boolean => 'addr:housenumber' in tags;
+
+const frontDoors = new Set(['yes', 'staircase', 'home']);
+
+function doorRankOf({ type, tags }: OsmFeature): number {
+  if (type !== 'node') return doorRanks.building;
+  if (tags.entrance === 'main') return doorRanks.mainEntrance;
+  if (frontDoors.has(tags.entrance ?? '')) return doorRanks.entrance;
+  return tags.name || tags.entrance ? doorRanks.tenant : doorRanks.addressPoint;
+}
+
+/** Finnish mappers write a house's letter against its number, and a staircase apart. */
+const staircase = /(?<=\d) \p{Lu}(?!\p{L}).*/u;
+
+export function addressesOf(feature: OsmFeature, point: Point): RawAddress[] {
+  const { tags } = feature;
+  const isFinnish = countryAt(point) === 'FI';
+  return addressSlots
+    .filter(({ numberKey }) => tags[numberKey])
+    .map(({ numberKey, streetKey }) => ({
+      lat: point.lat,
+      lng: point.lng,
+      // Houses are numbered by island, and in Lithuania by village, where there are no streets.
+      street:
+        tags[streetKey] ??
+        tags['addr:place'] ??
+        (isFinnish ? undefined : tags['addr:city']),
+      streetAlt: tags[`${streetKey}:sv`],
+      town: tags['addr:city'],
+      number: isFinnish
+        ? tags[numberKey]!.replace(staircase, '')
+        : tags[numberKey],
+      postcode: tags['addr:postcode'],
+      district: tags['addr:suburb'],
+      doorRank: doorRankOf(feature),
+    }));
+}

@@ -1,0 +1,155 @@
+import type { Country, Point } from '@cargo-ride/contract';
+import { countryAt } from '../countries';
+import type { AddressMention, Findings } from '../findings';
+import { addAddress } from '../source/add-address';
+import type { Reading } from '../source/reading';
+import { cleanText, readCount } from '../source/values';
+import { addressesOf, addressKeys, hasAddress } from './address-tags';
+import { type OsmFeature, visitFeatures } from './features';
+import type { OsmElement, Tags } from './pbf-file';
+import { namesOf, placeKeys, placeKindOf } from './place-tags';
+import {
+  isDrawnAgainstTraffic,
+  isRoad,
+  roadKeys,
+  roadRulesOf,
+} from './road-tags';
+import { areaOf, centreOf, middleOf } from './shapes';
+
+const usedKeys = new Set([
+  ...addressKeys,
+  ...placeKeys,
+  ...roadKeys,
+  ...['natural', 'waterway', 'landuse', 'boundary', 'admin_level'],
+]);
+
+const municipalLevels: Record<Country, string> = { FI: '8', LT: '5' };
+const townLevel = '8';
+const borderLevels = [townLevel, ...Object.values(municipalLevels)];
+
+const isBorder = ({ boundary, admin_level = '' }: Tags): boolean =>
+  boundary === 'administrative' && borderLevels.includes(admin_level);
+
+const isWater = ({ natural, waterway, landuse }: Tags): boolean =>
+  natural === 'water' || waterway === 'riverbank' || landuse === 'reservoir';
+
+const isCoastline = (tags: Tags): boolean => tags.natural === 'coastline';
+
+const isNamedPlace = (tags: Tags): boolean =>
+  Boolean(tags.name && placeKindOf(tags));
+
+const interests = [
+  hasAddress,
+  isRoad,
+  isWater,
+  isCoastline,
+  isBorder,
+  isNamedPlace,
+];
+
+function select(type: OsmElement['type'], tags: Tags): Tags | undefined {
+  const hasShape =
+    type !== 'relation' ||
+    tags.type === 'multipolygon' ||
+    tags.type === 'boundary';
+  if (!hasShape || !interests.some(isOfInterest => isOfInterest(tags)))
+    return undefined;
+  const used: Tags = {};
+  for (const key in tags) if (usedKeys.has(key)) used[key] = tags[key];
+  return used;
+}
+
+/** A feature with what every kind of finding needs to know of it. */
+interface Subject {
+  feature: OsmFeature;
+  centre: Point;
+  country?: Country;
+  name?: string;
+  altName?: string;
+}
+
+function addRoad(
+  { feature, name, altName }: Subject,
+  findings: Findings,
+): void {
+  const { id, tags, lines } = feature;
+  for (const line of lines) {
+    if (name) {
+      const { lat, lng } = middleOf(line);
+      findings.namedRoads.push({ lat, lng, street: name, streetAlt: altName });
+    }
+    // The outline of a square lends its name, but is no road.
+    if (tags.area === 'yes') continue;
+    findings.roads.add({
+      wayId: id,
+      name,
+      altName,
+      line: isDrawnAgainstTraffic(tags) ? line.toReversed() : line,
+      ...roadRulesOf(tags),
+    });
+  }
+}
+
+function addBorder(
+  { feature, country, name, altName }: Subject,
+  findings: Findings,
+): void {
+  if (!name || !country) return;
+  const level = feature.tags.admin_level;
+  const isSettlement = level !== municipalLevels[country];
+  if (isSettlement && level !== townLevel) return;
+  // The operator's own border file was read first, and wins.
+  if (!isSettlement && findings.borders.some(known => known.name === name))
+    return;
+  const border = areaOf(feature);
+  if (border) findings.borders.push({ name, altName, border, isSettlement });
+}
+
+function addPlace(
+  { feature, centre, name, altName }: Subject,
+  findings: Findings,
+  address?: AddressMention,
+): void {
+  const kind = name && placeKindOf(feature.tags);
+  if (!kind) return;
+  findings.places.push({
+    ...centre,
+    name,
+    altName,
+    kind,
+    town: cleanText(feature.tags['addr:city']),
+    population: readCount(feature.tags.population),
+    street: address?.street,
+    houseNumber: address?.number,
+  });
+}
+
+function addFeature(feature: OsmFeature, { findings, skipped }: Reading): void {
+  const { type, id, tags, lines } = feature;
+  if (lines.length === 0) return;
+  const centre = centreOf(feature);
+  const country = countryAt(centre);
+  const subject = { feature, centre, country, ...namesOf(tags, country) };
+
+  const firstAddress = findings.addresses.length;
+  for (const address of addressesOf(feature, centre)) {
+    const fault = addAddress(findings, address);
+    if (fault) skipped.add(fault, `${type} ${id}`);
+  }
+  addPlace(subject, findings, findings.addresses[firstAddress]);
+  if (type === 'way' && isRoad(tags)) addRoad(subject, findings);
+  if (type === 'way' && isCoastline(tags)) {
+    lines.forEach(line => findings.waters.addCoastline(line));
+  }
+  if (isBorder(tags)) addBorder(subject, findings);
+  const water = isWater(tags) && areaOf(feature);
+  if (water) findings.waters.addArea(water);
+}
+
+/** Reads the roads, addresses, places, borders and shores of an `.osm.pbf` file. */
+export const readExtract = (reading: Reading): Promise<void> =>
+  visitFeatures(
+    reading.file,
+    { select, visit: feature => addFeature(feature, reading) },
+    reading.onBytesRead,
+  );

@@ -1,0 +1,53 @@
+/** The entries of one file that were left out for one reason. */
+export interface Skipped {
+  file: string;
+  reason: string;
+  count: number;
+  /** Where the first of them are: "line 12", "node 3456". */
+  locations: string[];
+}
+
+export interface BuildReport {
+  addresses: number;
+  /** Further mentions of those addresses, merged into them. */
+  duplicates: number;
+  streets: number;
+  places: number;
+  municipalities: number;
+  roads: number;
+  skipped: Skipped[];
+  /** Data files in the folder whose names the builder does not know. */
+  ignoredFiles: string[];
+}
+
+export interface BuildProgress {
+  step: string;
+  /** Of the whole build, from 0 to 1. */
+  fraction: number;
+}
+
+const maxListedLocations = 100;
+
+/** Collects what the reader of one file leaves out. */
+export class SkipLog {
+  readonly #byReason = new Map<string, Skipped>();
+
+  constructor(private readonly file: string) {}
+
+  add(reason: string, location: string): void {
+    const skipped = this.#byReason.get(reason) ?? {
+      file: this.file,
+      reason,
+      count: 0,
+      locations: [],
+    };
+    skipped.count += 1;
+    if (skipped.count <= maxListedLocations) skipped.locations.push(location);
+    this.#byReason.set(reason, skipped);
+  }
+
+  /** The commonest reason first. */
+  list(): Skipped[] {
+    return [...this.#byReason.values()].sort((a, b) => b.count - a.count);
+  }
+}

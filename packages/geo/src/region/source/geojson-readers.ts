@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import { type Area, polygonsOf } from '../area';
+import { RegionError } from '../region-error';
+import { assertUsable, type Reading } from './reading';
+import { readJson } from './text-file';
+import { cleanText, faultOfPoint } from './values';
+
+const ringSchema = z
+  .array(
+    z
+      .array(z.number())
+      .min(2)
+      .transform(position => position.slice(0, 2)),
+  )
+  .min(3)
+  .transform(ring =>
+    String(ring[0]) === String(ring.at(-1)) ? ring : [...ring, ring[0]!],
+  );
+const ringsSchema = z.array(ringSchema).min(1);
+
+const areaSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('Polygon'), coordinates: ringsSchema }),
+  z.object({
+    type: z.literal('MultiPolygon'),
+    coordinates: z.array(ringsSchema).min(1),
+  }),
+]);
+
+const featureSchema = z.object({
+  geometry: z.looseObject({}).nullable(),
+  properties: z.record(z.string(), z.unknown()).nullish(),
+});
+type Feature = z.infer<typeof featureSchema>;
+
+const featuresSchema = z.union([
+  z
+    .object({ features: z.array(featureSchema) })
+    .transform(({ features }) => features),
+  featureSchema.transform(feature => [feature]),
+  areaSchema.transform((geometry): Feature[] => [{ geometry }]),
+]);
+
+function textProperty(
+  { properties }: Feature,
+  name: string,
+): string | undefined {
+  const [, value] =
+    Object.entries(properties ?? {}).find(
+      ([key]) => key.toLowerCase() === name,
+    ) ?? [];
+  return typeof value === 'string' ? cleanText(value) : undefined;
+}
+
+/** A sea may reach far abroad, so one good corner is enough. */
+function faultOfArea(area: Area): string | undefined {
+  const corners = polygonsOf(area).flat(2);
+  const faults = corners.map(([lng, lat]) =>
+    faultOfPoint({ lat: lat!, lng: lng! }),
+  );
+  return faults.includes(undefined) ? undefined : faults[0];
+}
+
+async function readAreas(
+  reading: Reading,
+  take: (area: Area, feature: Feature) => string | undefined,
+): Promise<void> {
+  const { file, skipped, onBytesRead } = reading;
+  const features = featuresSchema.safeParse(
+    await readJson(file, onBytesRead),
+  ).data;
+  if (!features) {
+    throw new RegionError(
+      `${file} is not a GeoJSON FeatureCollection of polygons.`,
+    );
+  }
+  let taken = 0;
+  features.forEach((feature, index) => {
+    const area = areaSchema.safeParse(feature.geometry).data;
+    const fault = area
+      ? (faultOfArea(area) ?? take(area, feature))
+      : 'the geometry is not a polygon';
+    if (fault) skipped.add(fault, `feature ${index + 1}`);
+    else taken += 1;
+  });
+  assertUsable(reading, taken);
+}
+
+export const readMunicipalities = (reading: Reading): Promise<void> =>
+  readAreas(reading, (border, feature) => {
+    const name = textProperty(feature, 'name');
+    if (!name) return 'the "name" property is missing';
+    const altName = textProperty(feature, 'name_alt');
+    reading.findings.borders.push({
+      name,
+      altName,
+      border,
+      isSettlement: false,
+    });
+    return undefined;
+  });
+
+export const readWater = (reading: Reading): Promise<void> =>
+  readAreas(reading, area => {
+    reading.findings.waters.addArea(area);
+    return undefined;
+  });

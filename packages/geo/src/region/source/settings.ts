@@ -1,0 +1,31 @@
+import { countrySchema } from '@cargo-ride/contract';
+import { z } from 'zod';
+import { RegionError } from '../region-error';
+import type { Source } from './source';
+import { readJson } from './text-file';
+
+const text = z.string().trim().normalize();
+
+const settingsSchema = z.object({
+  name: text.max(100).regex(/[\p{L}\p{N}]/u, 'Expected a letter or a digit'),
+  country: text.toUpperCase().pipe(countrySchema).optional(),
+  attribution: text.default('© OpenStreetMap contributors'),
+  demoCities: z.array(text).default([]),
+});
+export type RegionSettings = z.infer<typeof settingsSchema>;
+
+/** What `region.json` says, with defaults for what it leaves out. */
+export async function readSettings(source: Source): Promise<RegionSettings> {
+  const file = source.files.find(({ kind }) => kind === 'settings')?.path;
+  const parsed = z
+    .looseObject({})
+    .transform(given => ({ name: source.name, ...given }))
+    .pipe(settingsSchema)
+    .safeParse(file ? await readJson(file) : {});
+  if (!parsed.success) {
+    throw new RegionError(
+      `${file ?? source.path} cannot be used:\n${z.prettifyError(parsed.error)}`,
+    );
+  }
+  return parsed.data;
+}

@@ -1,0 +1,88 @@
+import { createHash } from 'node:crypto';
+import { createReadStream, statSync } from 'node:fs';
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { RegionError } from '../region-error';
+
+const filePatterns = {
+  settings: /^region\.json$/i,
+  municipalities: /^municipalities\.geojson$/i,
+  water: /^water\.geojson$/i,
+  places: /^places\.csv$/i,
+  addresses: /^addresses.*\.csv$/i,
+  osm: /^[^.].*\.pbf$/i,
+};
+export type FileKind = keyof typeof filePatterns;
+const fileKinds = Object.keys(filePatterns) as FileKind[];
+
+export interface SourceFile {
+  kind: FileKind;
+  path: string;
+  bytes: number;
+}
+
+/** An operator's files for one region. */
+export interface Source {
+  path: string;
+  /** The folder's or the lone file's. */
+  name: string;
+  /** In reading order: where two files name one thing, the earlier wins. */
+  files: SourceFile[];
+  osmFile: string;
+  /** Data files in the folder whose names match no kind. */
+  ignoredFiles: string[];
+}
+
+const isOfKind = (file: string, kind: FileKind): boolean =>
+  filePatterns[kind].test(path.basename(file));
+
+async function listPaths(source: string): Promise<string[]> {
+  const stats = statSync(source, { throwIfNoEntry: false });
+  if (!stats) throw new RegionError(`${source} does not exist.`);
+  if (!stats.isDirectory()) return [source];
+  return (await readdir(source)).sort().map(name => path.join(source, name));
+}
+
+function onlyOsmFile(source: string, paths: string[]): string {
+  const [first, ...others] = paths.filter(file => isOfKind(file, 'osm'));
+  if (!first) {
+    throw new RegionError(
+      `${source} is neither an .osm.pbf file nor a folder that holds one. A region takes its roads from it.`,
+    );
+  }
+  if (others.length > 0) {
+    throw new RegionError(
+      `${source} holds ${others.length + 1} .osm.pbf files. Keep one, or join them with "osmium merge".`,
+    );
+  }
+  return first;
+}
+
+export async function findSource(source: string): Promise<Source> {
+  const paths = await listPaths(source);
+  return {
+    path: path.resolve(source),
+    name: path.basename(path.resolve(source)).replace(/(\.osm)?\.pbf$/i, ''),
+    osmFile: onlyOsmFile(source, paths),
+    files: fileKinds.flatMap(kind =>
+      paths
+        .filter(file => isOfKind(file, kind))
+        .map(file => ({ kind, path: file, bytes: statSync(file).size })),
+    ),
+    ignoredFiles: paths
+      .map(file => path.basename(file))
+      .filter(name => /^[^.].*\.(csv|tsv|xlsx?|(geo)?json)$/i.test(name))
+      .filter(name => !fileKinds.some(kind => isOfKind(name, kind))),
+  };
+}
+
+/** Follows the files' content, so that a copy or a fresh checkout is no change. */
+export async function fingerprintOf({ files }: Source): Promise<string> {
+  const hash = createHash('sha256');
+  for (const file of files) {
+    hash.update(`${file.kind}:${file.bytes}:`);
+    const chunks = createReadStream(file.path, { highWaterMark: 2 ** 20 });
+    for await (const chunk of chunks) hash.update(chunk as Buffer);
+  }
+  return hash.digest('hex');
+}

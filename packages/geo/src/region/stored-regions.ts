@@ -1,0 +1,26 @@
+import type { Region } from './region';
+import { RegionError } from './region-error';
+import { withLock } from './store/lock';
+import { type Manifest, RegionFolder } from './store/region-folder';
+
+export async function listRegions(regionsDir: string): Promise<Manifest[]> {
+  const folders = await RegionFolder.allIn(regionsDir);
+  return Promise.all(folders.map(folder => folder.readManifest()));
+}
+
+export async function loadRegions(regionsDir: string): Promise<Region[]> {
+  const folders = await RegionFolder.allIn(regionsDir);
+  return Promise.all(
+    folders.map(async folder => folder.load(await folder.readManifest())),
+  );
+}
+
+export async function removeRegion(
+  regionsDir: string,
+  name: string,
+): Promise<void> {
+  const folder = RegionFolder.named(regionsDir, name);
+  if (!folder.isBuilt())
+    throw new RegionError(`There is no region named "${name}".`);
+  await withLock(folder.dir, () => folder.remove());
+}

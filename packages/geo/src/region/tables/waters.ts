@@ -1,0 +1,52 @@
+import { booleanClockwise } from '@turf/boolean-clockwise';
+import type { Position } from 'geojson';
+import { type Area, polygonsOf } from '../area';
+import type { Waters } from '../region';
+import { lineAt, LineTableWriter } from './line-table';
+
+export class WatersWriter {
+  readonly #rings = new LineTableWriter();
+  readonly #firstRing = [0];
+  readonly #coastlines = new LineTableWriter();
+
+  addArea(area: Area): void {
+    for (const rings of polygonsOf(area)) {
+      rings.forEach((ring, index) => {
+        const hasLandOnLeft = booleanClockwise(ring) === (index === 0);
+        this.#rings.add(hasLandOnLeft ? ring : ring.toReversed());
+      });
+      this.#firstRing.push(this.#rings.count);
+    }
+  }
+
+  addCoastline(line: Position[]): void {
+    this.#coastlines.add(line);
+  }
+
+  finish(): Waters {
+    return {
+      rings: this.#rings.finish(),
+      firstRing: Uint32Array.from(this.#firstRing),
+      coastlines: this.#coastlines.finish(),
+    };
+  }
+}
+
+export function packWaters(shapes: {
+  polygons: Area[];
+  coastlines: Position[][];
+}): Waters {
+  const writer = new WatersWriter();
+  shapes.polygons.forEach(polygon => writer.addArea(polygon));
+  shapes.coastlines.forEach(line => writer.addCoastline(line));
+  return writer.finish();
+}
+
+export const polygonAt = (
+  { rings, firstRing }: Waters,
+  polygon: number,
+): Position[][] =>
+  Array.from(
+    { length: firstRing[polygon + 1]! - firstRing[polygon]! },
+    (_, ring) => lineAt(rings, firstRing[polygon]! + ring),
+  );

@@ -1,0 +1,7 @@
+export {
+  centreRegion,
+  hasSharedData,
+  realRegions,
+  sharedPath,
+} from './real-regions';
+export { sampleRegions } from './sample-regions';
