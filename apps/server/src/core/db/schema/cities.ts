@@ -25,6 +25,8 @@ export const cities = pgTable('cities', {
   revision: uuid().notNull().defaultRandom(),
   /** A closed city stays, since past orders name it. */
   served: boolean().notNull().default(true),
+  /** The demo keeps it in step with its regions, until an operator changes it. */
+  seeded: boolean().notNull().default(false),
   polygon: jsonb().$type<Polygon | MultiPolygon>().notNull(),
   centre: jsonb().$type<Point>().notNull(),
   currency: text().notNull(),
@@ -54,3 +56,6 @@ export const vehicleClasses = pgTable(
   },
   table => [unique('one_class_of_a_code').on(table.cityId, table.code)],
 );
+
+export type CityRow = typeof cities.$inferSelect;
+export type VehicleClassRow = typeof vehicleClasses.$inferSelect;
