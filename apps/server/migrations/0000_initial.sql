@@ -42,6 +42,7 @@ CREATE TABLE "cities" (
 	"name" text NOT NULL,
 	"revision" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"served" boolean DEFAULT true NOT NULL,
+	"seeded" boolean DEFAULT false NOT NULL,
 	"polygon" jsonb NOT NULL,
 	"centre" jsonb NOT NULL,
 	"currency" text NOT NULL,
