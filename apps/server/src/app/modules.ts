@@ -1,18 +1,26 @@
+import type { Service } from '@cargo-ride/contract';
 import type { Core } from '../core/core';
 import type { ServerModule } from '../core/module';
 import type { PaymentProcessor } from '../core/payment-processor';
 import { accountModule } from '../modules/account/account.routes';
 import { authModule } from '../modules/auth/auth.routes';
 import type { CodeSender } from '../modules/auth/code-sender';
+import { serviceModule } from '../modules/service/service.routes';
+import type { Geography } from './geography';
 
 /** What the modules use beside the core. */
-export interface Services {
+export interface Services extends Geography {
   codeSender: CodeSender;
   processor: PaymentProcessor | null;
+  demo: Service['demo'];
+  webDir?: string;
 }
 
 export function createModules(core: Core, services: Services): ServerModule[] {
-  const features: ServerModule[] = [authModule(core, services.codeSender)];
+  const features: ServerModule[] = [
+    serviceModule(core, services),
+    authModule(core, services.codeSender),
+  ];
   const erasers = features.flatMap(feature => feature.eraseUser ?? []);
   return [...features, accountModule(core, erasers)];
 }

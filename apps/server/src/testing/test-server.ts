@@ -1,3 +1,5 @@
+import type { Region } from '@cargo-ride/geo/region';
+import { sampleRegions } from '@cargo-ride/geo/testing';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll } from 'vitest';
 import { createModules, type Services } from '../app/modules';
@@ -19,6 +21,7 @@ import {
 } from './test-database';
 
 interface TestServerOptions {
+  regions?: Region[];
   services?: Partial<Services>;
   /** With DATABASE_URL or DATA_DIR, that database is used in place of a fresh one. */
   env?: NodeJS.ProcessEnv;
@@ -70,7 +73,11 @@ export async function startTestServer({
   const clock = movableClock({ now: () => startedAt });
   const core = await openCore({ settings, clock, log, database });
 
-  const services = { ...(await createDemoServices()), ...options.services };
+  const regions = options.regions ?? (await sampleRegions());
+  const services = {
+    ...(await createDemoServices(regions)),
+    ...options.services,
+  };
   const modules = createModules(core, services);
   const server = await listen(core, modules);
 

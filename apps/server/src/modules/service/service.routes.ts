@@ -1,0 +1,49 @@
+import { endpoints, type Point, type Service } from '@cargo-ride/contract';
+import type { Region } from '@cargo-ride/geo/region';
+import type { Core } from '../../core/core';
+import type { Db } from '../../core/db/database';
+import { done, route } from '../../core/http/route';
+import type { ServerModule } from '../../core/module';
+import type { PaymentProcessor } from '../../core/payment-processor';
+import { findCityAt, listServedCities } from '../cities/city-directory';
+import { browserAppFiles } from './browser-app';
+
+interface Offering {
+  regions: Region[];
+  processor: PaymentProcessor | null;
+  demo: Service['demo'];
+  webDir?: string;
+}
+
+async function describeService(
+  db: Db,
+  { regions, processor, demo }: Offering,
+  near?: Point,
+): Promise<Service> {
+  const cities = await listServedCities(db);
+  const cityHere = near && (await findCityAt(db, near));
+  const credits = new Set(regions.map(region => region.attribution));
+  return {
+    cities: cities.map(({ id, name, centre }) => ({ id, name, centre })),
+    cityIdHere: cityHere?.id ?? null,
+    methodTypes: [...(processor?.methodTypes ?? [])],
+    attribution: [...credits].join(' · '),
+    demo,
+  };
+}
+
+export const serviceModule = (
+  { db }: Core,
+  offering: Offering,
+): ServerModule => ({
+  routes: [
+    route(endpoints.checkHealth, async () => {
+      await db.execute('select 1');
+      return done;
+    }),
+    route(endpoints.getService, ({ query }) =>
+      describeService(db, offering, query.near),
+    ),
+  ],
+  files: browserAppFiles(offering.webDir),
+});
