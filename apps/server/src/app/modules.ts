@@ -7,6 +7,12 @@ import { authModule } from '../modules/auth/auth.routes';
 import type { CodeSender } from '../modules/auth/code-sender';
 import { serviceModule } from '../modules/service/service.routes';
 import type { Geography } from './geography';
+import { dispatchModule } from '../modules/dispatch/dispatch.routes';
+import { makeOffers } from '../modules/dispatch/matching';
+import { createOrderContext } from '../modules/orders/context';
+import { ordersModule } from '../modules/orders/orders.routes';
+import { paymentsModule } from '../modules/payments/payments.routes';
+import { ratingsModule } from '../modules/ratings/ratings.routes';
 
 /** What the modules use beside the core. */
 export interface Services extends Geography {
@@ -17,9 +23,14 @@ export interface Services extends Geography {
 }
 
 export function createModules(core: Core, services: Services): ServerModule[] {
+  const orderContext = createOrderContext(core, services);
   const features: ServerModule[] = [
     serviceModule(core, services),
     authModule(core, services.codeSender),
+    paymentsModule(orderContext),
+    ordersModule(orderContext, orderId => makeOffers(core, orderId)),
+    dispatchModule(orderContext),
+    ratingsModule(orderContext),
   ];
   const erasers = features.flatMap(feature => feature.eraseUser ?? []);
   return [...features, accountModule(core, erasers)];

@@ -1,0 +1,100 @@
+import type {
+  ClassCode,
+  Order,
+  OrderStatus,
+  PaymentType,
+  PriceLine,
+  RatingTag,
+  Route,
+  Stop,
+  Tariff,
+  Vehicle,
+} from '@cargo-ride/contract';
+import { isNull, lt } from 'drizzle-orm';
+import {
+  bigint,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { cities, vehicleClasses } from './cities';
+import { id, instant } from './columns';
+import { userRef, users } from './users';
+
+export const orders = pgTable(
+  'orders',
+  {
+    id: id(),
+    serial: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    version: integer().notNull().default(1),
+    /** The last version sent to sockets. */
+    announcedVersion: integer().notNull().default(0),
+    status: text().$type<OrderStatus>().notNull().default('requested'),
+    /** No foreign key, since quotes are deleted once they expire. */
+    quoteId: uuid().notNull().unique('one_order_for_a_quote'),
+    customerId: userRef(),
+    driverId: uuid().references(() => users.id),
+    /** As it was when the driver accepted. */
+    vehicle: jsonb().$type<Vehicle>(),
+    cityId: uuid()
+      .notNull()
+      .references(() => cities.id),
+    classId: uuid()
+      .notNull()
+      .references(() => vehicleClasses.id),
+    classCode: text().$type<ClassCode>().notNull(),
+    pickup: jsonb().$type<Stop>().notNull(),
+    dropoff: jsonb().$type<Stop>().notNull(),
+    goodsNote: text(),
+    route: jsonb().$type<Route>().notNull(),
+    tariff: jsonb().$type<Tariff>().notNull(),
+    multiplier: doublePrecision().notNull(),
+    breakdown: jsonb().$type<PriceLine[]>().notNull(),
+    quoteAmount: integer().notNull(),
+    finalAmount: integer(),
+    currency: text().notNull(),
+    paymentType: text().$type<PaymentType>().notNull(),
+    /** No foreign key, since a method may be removed once its orders end. */
+    paymentMethodId: uuid(),
+    cancelFee: integer().notNull().default(0),
+    cancelledBy: text().$type<NonNullable<Order['cancelledBy']>>(),
+    requestedAt: instant().notNull(),
+    matchingEndsAt: instant().notNull(),
+    acceptedAt: instant(),
+    arrivedAt: instant(),
+    pickedUpAt: instant(),
+    deliveredAt: instant(),
+    endedAt: instant(),
+  },
+  table => [
+    index('orders_by_customer').on(table.customerId, table.serial),
+    index('orders_by_driver').on(table.driverId, table.endedAt, table.serial),
+    index('active_orders_by_customer')
+      .on(table.customerId)
+      .where(isNull(table.endedAt)),
+    index('active_orders_by_status')
+      .on(table.status)
+      .where(isNull(table.endedAt)),
+    index('unannounced_orders')
+      .on(table.serial)
+      .where(lt(table.announcedVersion, table.version)),
+  ],
+);
+export type OrderRow = typeof orders.$inferSelect;
+
+export const ratings = pgTable('ratings', {
+  id: id(),
+  orderId: uuid()
+    .notNull()
+    .unique('one_rating_for_an_order')
+    .references(() => orders.id),
+  stars: integer().notNull(),
+  tags: jsonb().$type<RatingTag[]>().notNull(),
+  comment: text(),
+  createdAt: instant().notNull(),
+});
+export type RatingRow = typeof ratings.$inferSelect;

@@ -1,0 +1,84 @@
+import type { Fix } from '@cargo-ride/contract';
+import DataLoader from 'dataloader';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Db } from '../../core/db/database';
+import {
+  driverLocations,
+  drivers,
+  orders,
+  type LocationRow,
+} from '../../core/db/schema';
+import { notADriver } from '../drivers/drivers';
+import type { OrderContext } from '../orders/context';
+import { isActive } from '../orders/order-store';
+
+const batchWindowMs = 20;
+
+/** Keeps each approved driver's newest fix, and returns those drivers with their active orders. */
+function storeFixes(db: Db, fixes: readonly LocationRow[]) {
+  const stored = db.$with('stored').as(
+    db
+      .insert(driverLocations)
+      .select(
+        sql`select distinct on (fix."driverId") fix.*
+          from json_to_recordset(${JSON.stringify(fixes)}) as fix(
+            "driverId" uuid, lat float8, lng float8, heading float8, speed float8, at timestamptz
+          )
+          where (select approved from ${drivers} where user_id = fix."driverId")
+          order by fix."driverId", fix.at desc`,
+      )
+      .onConflictDoUpdate({
+        target: driverLocations.driverId,
+        set: {
+          lat: sql`excluded.lat`,
+          lng: sql`excluded.lng`,
+          heading: sql`excluded.heading`,
+          speed: sql`excluded.speed`,
+          at: sql`excluded.at`,
+        },
+      })
+      .returning({ driverId: driverLocations.driverId }),
+  );
+  const { id, status, customerId } = orders;
+  const job = db
+    .select({ id, status, customerId })
+    .from(orders)
+    .where(and(eq(orders.driverId, stored.driverId), isActive))
+    .limit(1)
+    .as('job');
+  return db
+    .with(stored)
+    .select()
+    .from(stored)
+    .leftJoinLateral(job, sql`true`);
+}
+
+/**
+ * Stores a driver's fix and passes it to the job's customer. Fixes are most of
+ * a fleet's traffic, so those that arrive together share one statement.
+ */
+export function createFixReporter({
+  db,
+  clock,
+  realtime,
+  tracker,
+}: OrderContext): (driverId: string, fix: Fix) => Promise<void> {
+  const batches = new DataLoader(
+    async (fixes: readonly LocationRow[]) => {
+      const rows = await storeFixes(db, fixes);
+      const byDriver = new Map(rows.map(row => [row.stored.driverId, row]));
+      return fixes.map(({ driverId }) => byDriver.get(driverId));
+    },
+    { cache: false, batchScheduleFn: send => setTimeout(send, batchWindowMs) },
+  );
+
+  return async (driverId, fix) => {
+    const location = { ...fix, driverId, at: clock.now() };
+    const stored = await batches.load(location);
+    if (!stored) throw notADriver();
+    const { job } = stored;
+    if (!job) return;
+    const position = await tracker.positionOn(job, location);
+    realtime.emitTo(job.customerId, 'driver:location', position);
+  };
+}

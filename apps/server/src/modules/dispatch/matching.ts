@@ -1,0 +1,87 @@
+import { timing } from '@cargo-ride/contract';
+import { and, eq, gt, ne, notExists, sql, type SQL } from 'drizzle-orm';
+import { addSeconds } from '../../core/clock';
+import type { Core } from '../../core/core';
+import type { Db } from '../../core/db/database';
+import { isBinding, offers, orders, type OfferRow } from '../../core/db/schema';
+import {
+  freeDrivers,
+  isWithinReach,
+  metresApart,
+} from '../drivers/free-drivers';
+import { isMatching, lockOrder } from '../orders/order-store';
+import { presentOffer } from './driver-state';
+
+type Match = Pick<OfferRow, 'orderId' | 'driverId' | 'pickupDistanceM'>;
+
+const pickup = {
+  lat: sql`(${orders.pickup} -> 'lat')::float8`,
+  lng: sql`(${orders.pickup} -> 'lng')::float8`,
+};
+
+/** Each waiting order's nearest untried driver, oldest order first. */
+function findMatches(db: Db, now: Date, orderId?: string): Promise<Match[]> {
+  const free = freeDrivers(db, now);
+  const hasNoOffer = (which: SQL): SQL =>
+    notExists(
+      db
+        .select({ id: offers.id })
+        .from(offers)
+        .where(and(eq(offers.orderId, orders.id), which)),
+    );
+
+  return db
+    .selectDistinctOn([orders.serial], {
+      orderId: orders.id,
+      driverId: free.driverId,
+      pickupDistanceM: metresApart(free, pickup).mapWith(Math.round),
+    })
+    .from(orders)
+    .innerJoin(free, eq(free.classId, orders.classId))
+    .where(
+      and(
+        orderId ? eq(orders.id, orderId) : undefined,
+        isMatching,
+        gt(orders.matchingEndsAt, now),
+        hasNoOffer(isBinding(offers)),
+        hasNoOffer(eq(offers.driverId, free.driverId)),
+        ne(free.driverId, orders.customerId),
+        isWithinReach(free, pickup),
+      ),
+    )
+    .orderBy(orders.serial, metresApart(free, pickup));
+}
+
+/** False if the order or the driver was taken meanwhile, which the unique indexes decide. */
+async function tryOffer(
+  { db, clock, realtime }: Core,
+  match: Match,
+): Promise<boolean> {
+  const offer = await db.transaction(async tx => {
+    const order = await lockOrder(tx, match.orderId);
+    if (order.status !== 'matching') return undefined;
+    const windowEnd = addSeconds(clock.now(), timing.offerS);
+    const expiresAt =
+      windowEnd < order.matchingEndsAt ? windowEnd : order.matchingEndsAt;
+    const [made] = await tx
+      .insert(offers)
+      .values({ ...match, expiresAt })
+      .onConflictDoNothing()
+      .returning();
+    return made && presentOffer(made, order);
+  });
+  if (offer) realtime.emitTo(match.driverId, 'offer', offer);
+  return offer !== undefined;
+}
+
+/** Offers one order, or every waiting one, to its nearest free driver. */
+export async function makeOffers(core: Core, orderId?: string): Promise<void> {
+  const matches = await findMatches(core.db, core.clock.now(), orderId);
+  const offeredTo = new Set<string>();
+  for (const match of matches) {
+    if (offeredTo.has(match.driverId)) continue;
+    if (await tryOffer(core, match)) offeredTo.add(match.driverId);
+  }
+  const someLostTheirDriver = offeredTo.size < matches.length;
+  if (someLostTheirDriver) await makeOffers(core, orderId);
+}

@@ -1,0 +1,58 @@
+import type { ClassCode } from '@cargo-ride/contract';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import type { Db } from '../../core/db/database';
+import {
+  drivers,
+  vehicleClasses,
+  vehicles,
+  type DriverRow,
+  type VehicleRow,
+} from '../../core/db/schema';
+import { RefusalError } from '../../core/refusal';
+
+export interface Driver extends DriverRow {
+  vehicle: VehicleRow;
+  cityId: string;
+  classCode: ClassCode;
+}
+
+export const notADriver = (): RefusalError =>
+  new RefusalError('not_a_driver', 'Only an approved driver can do this.');
+
+const isApproved = (userId: string): SQL | undefined =>
+  and(eq(drivers.userId, userId), drivers.approved);
+
+export async function readDriver(db: Db, userId: string): Promise<Driver> {
+  const [driver] = await db
+    .select({
+      ...getTableColumns(drivers),
+      vehicle: vehicles,
+      cityId: vehicleClasses.cityId,
+      classCode: vehicleClasses.code,
+    })
+    .from(drivers)
+    .innerJoin(vehicles, eq(vehicles.driverId, drivers.userId))
+    .innerJoin(vehicleClasses, eq(vehicleClasses.id, vehicles.classId))
+    .where(isApproved(userId));
+  if (!driver) throw notADriver();
+  return driver;
+}
+
+export async function setOnline(
+  db: Db,
+  userId: string,
+  online: boolean,
+): Promise<void> {
+  const [driver] = await db
+    .update(drivers)
+    .set({ online })
+    .where(isApproved(userId))
+    .returning({ userId: drivers.userId });
+  if (!driver) throw notADriver();
+}
+
+export const averageRating = ({
+  ratingSum,
+  ratingCount,
+}: DriverRow): number | null =>
+  ratingCount === 0 ? null : ratingSum / ratingCount;

@@ -1,0 +1,153 @@
+import {
+  timing,
+  type Order,
+  type OrderDriver,
+  type OrderPage,
+  type Payment,
+  type Rating,
+} from '@cargo-ride/contract';
+import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import type { Db } from '../../core/db/database';
+import { addSeconds } from '../../core/clock';
+import {
+  driverLocations,
+  drivers,
+  orders,
+  payments,
+  ratings,
+  users,
+  type RatingRow,
+} from '../../core/db/schema';
+import { averageRating } from '../drivers/drivers';
+import type { OrderContext } from './context';
+import { isActive, noSuchOrder, placedBy } from './order-store';
+import { pageOf, rowsForPage } from './paging';
+
+const paymentsOfOrder = sql<Payment[]>`(
+  select coalesce(json_agg(json_build_object(
+    'id', ${payments.id},
+    'orderId', ${payments.orderId},
+    'amount', ${payments.amount},
+    'kind', ${payments.kind},
+    'state', ${payments.state},
+    'error', ${payments.error}
+  ) order by ${payments.serial}), '[]')
+  from ${payments} where ${payments.orderId} = ${orders.id}
+)`;
+
+// One statement, so that everything in a view belongs to its version.
+const selectOrders = (db: Db, where: SQL | undefined) =>
+  db
+    .select({
+      order: orders,
+      payments: paymentsOfOrder,
+      rating: ratings,
+      driver: drivers,
+      person: { name: users.name, photoUrl: users.photoUrl },
+      fix: driverLocations,
+    })
+    .from(orders)
+    .leftJoin(ratings, eq(ratings.orderId, orders.id))
+    .leftJoin(drivers, eq(drivers.userId, orders.driverId))
+    .leftJoin(users, eq(users.id, orders.driverId))
+    .leftJoin(
+      driverLocations,
+      and(eq(driverLocations.driverId, orders.driverId), isActive),
+    )
+    .where(where);
+
+type FullOrder = Awaited<ReturnType<typeof selectOrders>>[number];
+
+const isoOrNull = (instant: Date | null): string | null =>
+  instant?.toISOString() ?? null;
+
+export const presentRating = (rating: RatingRow): Rating => ({
+  ...rating,
+  createdAt: rating.createdAt.toISOString(),
+});
+
+function presentDriver(
+  { order, driver, person }: FullOrder,
+  now: Date,
+): OrderDriver | null {
+  const { vehicle, endedAt } = order;
+  if (!driver || !person || !vehicle) return null;
+  const isReachable =
+    !endedAt || now < addSeconds(endedAt, timing.relayAfterEndS);
+  return {
+    ...person,
+    ratingAvg: averageRating(driver),
+    ratingCount: driver.ratingCount,
+    ...(isReachable && { relayPhone: driver.relayPhone }),
+    vehicle,
+  };
+}
+
+async function presentOrder(
+  { clock, tracker }: OrderContext,
+  full: FullOrder,
+): Promise<Order> {
+  const { serial, announcedVersion, quoteId, vehicle, route, ...order } =
+    full.order;
+  return {
+    ...order,
+    ...route,
+    payments: full.payments,
+    driver: presentDriver(full, clock.now()),
+    driverPosition: full.fix && (await tracker.positionOn(order, full.fix)),
+    rating: full.rating && presentRating(full.rating),
+    requestedAt: order.requestedAt.toISOString(),
+    matchingEndsAt: order.matchingEndsAt.toISOString(),
+    acceptedAt: isoOrNull(order.acceptedAt),
+    arrivedAt: isoOrNull(order.arrivedAt),
+    pickedUpAt: isoOrNull(order.pickedUpAt),
+    deliveredAt: isoOrNull(order.deliveredAt),
+    endedAt: isoOrNull(order.endedAt),
+  };
+}
+
+/** An order as its customer sees it. */
+export async function viewOrder(
+  context: OrderContext,
+  id: string,
+  isCallers?: SQL,
+): Promise<Order> {
+  const [full] = await selectOrders(
+    context.db,
+    and(eq(orders.id, id), isCallers),
+  );
+  if (!full) throw noSuchOrder();
+  return presentOrder(context, full);
+}
+
+export async function listOrders(
+  context: OrderContext,
+  customerId: string,
+  { cursor, status }: { cursor?: string; status?: 'active' },
+): Promise<OrderPage> {
+  const { db } = context;
+  const isOlderThan = (id: string): SQL =>
+    lt(
+      orders.serial,
+      db
+        .select({ serial: orders.serial })
+        .from(orders)
+        .where(and(eq(orders.id, id), placedBy(customerId))),
+    );
+  const rows = await selectOrders(
+    db,
+    and(
+      placedBy(customerId),
+      status && isActive,
+      cursor ? isOlderThan(cursor) : undefined,
+    ),
+  )
+    .orderBy(desc(orders.serial))
+    .limit(rowsForPage);
+
+  const { items, nextCursor } = pageOf(rows, ({ order }) => order.id);
+  return {
+    orders: await Promise.all(items.map(full => presentOrder(context, full))),
+    nextCursor,
+  };
+}

@@ -1,0 +1,111 @@
+import { routeSchema, timing, type MethodType } from '@cargo-ride/contract';
+import { addSeconds } from '../../core/clock';
+import type { Db } from '../../core/db/database';
+import { onlyRow } from '../../core/db/rows';
+import { orders } from '../../core/db/schema';
+import { RefusalError } from '../../core/refusal';
+import { lockUser } from '../account/users';
+import { releaseIfUnclaimed, claimHold, recordHold } from '../payments/holds';
+import {
+  authorize,
+  processorFor,
+  refusePayment,
+  type PaymentContext,
+} from '../payments/processor-calls';
+import { applyEvent } from './order-store';
+import { reviewRequest, type OrderRequest, type Terms } from './order-terms';
+
+async function insertOrder(
+  tx: Db,
+  request: OrderRequest,
+  { quote, option, method }: Terms,
+  now: Date,
+): Promise<void> {
+  const order = await tx
+    .insert(orders)
+    .values({
+      id: request.id,
+      customerId: request.customerId,
+      goodsNote: request.goodsNote || null,
+      paymentType: request.paymentType,
+      paymentMethodId: method?.id,
+      quoteId: quote.id,
+      cityId: quote.cityId,
+      pickup: quote.pickup,
+      dropoff: quote.dropoff,
+      tariff: quote.tariff,
+      currency: quote.currency,
+      classId: option.classId,
+      classCode: option.classCode,
+      multiplier: option.multiplier,
+      route: routeSchema.parse(option),
+      breakdown: option.breakdown,
+      quoteAmount: option.amount,
+      requestedAt: now,
+      matchingEndsAt: addSeconds(now, timing.matchingS),
+    })
+    .returning()
+    .then(onlyRow);
+  await applyEvent(tx, order, 'start_matching', now);
+}
+
+/** Runs `work` in a transaction in which the request's terms hold, unless its order exists already. */
+const onTerms = <Result>(
+  db: Db,
+  request: OrderRequest,
+  work: (tx: Db, terms: Terms) => Promise<Result>,
+): Promise<Result | null> =>
+  db.transaction(async tx => {
+    await lockUser(tx, request.customerId);
+    const terms = await reviewRequest(tx, request);
+    return terms && work(tx, terms);
+  });
+
+/** No lock is held while the processor answers, so the terms are checked before and after. */
+async function placeWithHold(
+  context: PaymentContext,
+  request: OrderRequest,
+  type: MethodType,
+): Promise<void> {
+  const { db, clock } = context;
+  const processor = processorFor(context, type);
+  const hold = await onTerms(db, request, (tx, { quote, option, method }) =>
+    recordHold(
+      tx,
+      {
+        amount: option.holdAmount,
+        currency: quote.currency,
+        methodRef: method?.methodRef ?? null,
+      },
+      clock.now(),
+    ),
+  );
+  if (!hold) return;
+
+  try {
+    const holdRef = await authorize(processor, hold).catch(error =>
+      refusePayment(context, error),
+    );
+    await onTerms(db, request, async (tx, terms) => {
+      await insertOrder(tx, request, terms, clock.now());
+      await claimHold(tx, hold.id, { orderId: request.id, holdRef });
+    });
+  } finally {
+    await releaseIfUnclaimed(db, hold.id, clock.now());
+  }
+}
+
+/** Creates the order, or leaves no trace of it. A repeat with the same id changes nothing. */
+export async function placeOrder(
+  context: PaymentContext,
+  request: OrderRequest,
+): Promise<void> {
+  const { db, clock } = context;
+  if (request.paymentType === 'cash') {
+    await onTerms(db, request, (tx, terms) =>
+      insertOrder(tx, request, terms, clock.now()),
+    );
+  } else {
+    await placeWithHold(context, request, request.paymentType);
+  }
+}

@@ -1,0 +1,90 @@
+import type { DriverPosition, Point, Route } from '@cargo-ride/contract';
+import type { Router } from '@cargo-ride/geo/routing';
+import { eq } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { secondsBetween } from '../../core/clock';
+import type { Core } from '../../core/core';
+import { onlyRow } from '../../core/db/rows';
+import {
+  orders,
+  vehicleClasses,
+  type LocationRow,
+  type OrderRow,
+} from '../../core/db/schema';
+import { progressOn } from './route-progress';
+
+type TrackedOrder = Pick<OrderRow, 'id' | 'status'>;
+
+export interface Tracker {
+  /** A fix as the order's customer gets it, with the time to the next stop. */
+  positionOn(order: TrackedOrder, fix: LocationRow): Promise<DriverPosition>;
+}
+
+interface Leg {
+  route: Promise<Route | null>;
+  routedAt: Date;
+}
+
+const rerouteEveryS = 30;
+const maxLegs = 20_000;
+
+/** Routing every fix would cost too much, so a leg is routed again only when its driver leaves it. */
+export function createTracker({ db, log }: Core, router: Router): Tracker {
+  const legs = new LRUCache<string, Leg>({ max: maxLegs });
+
+  async function routeLeg(
+    { id, status }: TrackedOrder,
+    from: Point,
+  ): Promise<Route | null> {
+    const { pickup, dropoff, route } = orders;
+    const trip = await db
+      .select({ pickup, dropoff, route, profile: vehicleClasses })
+      .from(orders)
+      .innerJoin(vehicleClasses, eq(vehicleClasses.id, orders.classId))
+      .where(eq(orders.id, id))
+      .then(onlyRow);
+    if (status === 'accepted')
+      return router.routeApproach(from, trip.pickup, trip.profile);
+    return progressOn(trip.route, from).isOnRoute
+      ? trip.route
+      : router.routeApproach(from, trip.dropoff, trip.profile);
+  }
+
+  async function secondsToNextStop(
+    order: TrackedOrder,
+    fix: LocationRow,
+  ): Promise<number | null> {
+    const key = `${order.id}:${order.status}`;
+    const leg = legs.get(key);
+    if (leg) {
+      const route = await leg.route;
+      const progress = route && progressOn(route, fix);
+      const isRecent = secondsBetween(leg.routedAt, fix.at) < rerouteEveryS;
+      if (isRecent || progress?.isOnRoute) return progress?.remainingS ?? null;
+    }
+    const routing = routeLeg(order, fix).catch(err => {
+      log.warn({ err }, 'Could not route a driver');
+      return null;
+    });
+    legs.set(key, { route: routing, routedAt: fix.at });
+    const route = await routing;
+    return route && progressOn(route, fix).remainingS;
+  }
+
+  return {
+    async positionOn(order, fix) {
+      const { lat, lng, heading, speed, at } = fix;
+      const etaS =
+        order.status === 'arrived' ? null : await secondsToNextStop(order, fix);
+      return {
+        orderId: order.id,
+        lat,
+        lng,
+        heading,
+        speed,
+        at: at.toISOString(),
+        etaS,
+      };
+    },
+  };
+}
