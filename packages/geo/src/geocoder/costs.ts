@@ -1,0 +1,48 @@
+/**
+ * What each liberty taken with the text adds to a result's cost. The cheapest
+ * result comes first. For scale, distance adds 0.3 across a city and 0.8 across
+ * a country: it reorders results that fit alike, and never outweighs a typo.
+ */
+export const costs = {
+  // The name
+  otherLanguage: 0.12,
+  typeLeftOut: 0.12,
+  shortForm: 0.12,
+  inflection: 0.15,
+  initial: 0.04,
+  wordLeftOut: 0.4,
+  wordOutOfPlace: 0.1,
+  otherAccents: 0.35,
+  unfinished: 0.5,
+  typo: 1.15,
+  /** Of two typos, a dropped or swapped letter is likelier than a given stray one. */
+  strayLetter: 0.09,
+  otherStreetType: 1.3,
+
+  // The number
+  lessLikelyDoor: 0.06,
+  unlikelyDoor: 0.2,
+  interpolated: 0.3,
+  streetWithoutNumbers: 0.5,
+  numberMissing: 0.7,
+  numberFirst: 0.1,
+  wordBeforeNumber: 0.3,
+  numberIgnored: 2,
+
+  // The rest of the text
+  looselyInArea: 0.15,
+  otherPostcode: 0.35,
+  distantPostcode: 1.3,
+  otherDistrict: 1,
+  unknownWord: 1.7,
+  furtherUnknownWord: 0.4,
+  otherTown: 4,
+
+  // An area that stands in for an address which the map lacks there
+  numberInArea: 1.3,
+  knownStreetInArea: 1.9,
+  unknownStreetInArea: 3.4,
+} as const;
+
+/** Results whose texts cost less than this apart fit equally well. */
+export const tieMargin = 0.1;

@@ -1,0 +1,162 @@
+import { costs } from '../costs';
+import { finnishNominatives } from './finnish-cases';
+import type { Door, DoorParts, DoorReading, Grammar } from './grammar';
+import {
+  endingTable,
+  flatDigits,
+  formsAt,
+  houseDigits,
+  joinUnit,
+  loneLetter,
+  pattern,
+  wordTable,
+  words,
+} from './grammar';
+
+const fullEndings = endingTable(`
+  k:katu t:tie kj:kuja p:polku kri:kaari auk:aukio al:alue pgr:penger
+  pko:puistikko ps:puisto r:raitti rt:ranta rn:rinne tvl:taival tr:tori
+  vla:vayla kl:kyla as:asema
+  g:gatan|gata v:vagen|vag gr:granden|grand st:stigen|stig pl:platsen|plats
+`);
+
+const fullWords = wordTable(`
+  p|pohj:pohjoinen|pohjois e|et|etel:etelainen|etela i|it:itainen l|lant:lantinen
+  n:norra s:sodra o:ostra v:vastra|vanha l:lilla st:stora|sankt gla:gamla sankt:st
+  1:ensi|ensimmainen|forsta ensimmainen:ensi 2:toinen|andra 3:kolmas|tredje
+  4:neljas|fjarde 5:viides|femte 6:kuudes|sjatte 7:seitsemas|sjunde
+  8:kahdeksas|attonde 9:yhdeksas|nionde 10:kymmenes|tionde
+  hki|hesa|stadi:helsinki hfors:helsingfors tre|manse:tampere tku:turku
+  jkl:jyvaskyla lpr:lappeenranta hml:hameenlinna roi:rovaniemi vnt:vantaa
+  mansku:mannerheimintie freda:fredrikinkatu aleksi:aleksanterinkatu roba:roobertinkatu
+`);
+
+const mistakenEndings = endingTable(`
+  katu:tie|kuja tie:katu|kuja|polku kuja:tie|katu|polku polku:tie|kuja
+  gatan:vagen vagen:gatan
+`);
+
+const areaTypes = new Set(words('kaupunki kunta keskusta stad kommun centrum'));
+
+const stairWord =
+  '(?:rappu|rapussa|rapun|rp|porras|prs|trappa|trappan|uppgang|staircase|stair)';
+const flatWord =
+  '(?:asunto|asunnossa|asu|as|huoneisto|bostad|bst|lagenhet|lgh|apartment|apt|flat)';
+const floorWord = '(?:krs|kerros|kerroksessa|van|vaning|vaningen|floor)';
+const namedStair = String.raw`\b${stairWord}[. ]+`;
+const namedFlat = String.raw`(?<![a-z])${flatWord}[.: ]*`;
+
+/** A plot spans a few numbers at most; "12-45" is a house and a flat. */
+const longestRange = 12;
+
+/** A letter after the number is the house's own or a staircase. */
+function readLetter(letter: string, flat?: string): Door['readings'] {
+  const bare = letter.trim();
+  const asHouse = (cost: number): DoorReading => ({
+    suffix: bare.toLowerCase(),
+    unit: joinUnit(flat),
+    cost,
+  });
+  const asStair = (cost: number): DoorReading => ({
+    suffix: '',
+    unit: joinUnit(bare.toUpperCase(), flat),
+    cost,
+  });
+  // By the book, a small letter that touches the number is the house's.
+  if (letter === bare.toLowerCase())
+    return [
+      asHouse(0),
+      asStair(flat ? costs.lessLikelyDoor : costs.unlikelyDoor),
+    ];
+  return flat && bare === bare.toUpperCase()
+    ? [asStair(0), asHouse(costs.lessLikelyDoor / 2)]
+    : [asStair(costs.lessLikelyDoor), asHouse(0)];
+}
+
+function readUnit({ letter, stair, flat }: DoorParts): Door['readings'] {
+  if (letter && !stair) return readLetter(letter, flat);
+  const suffix = letter?.trim().toLowerCase() ?? '';
+  const plain = { suffix, unit: joinUnit(stair?.toUpperCase(), flat), cost: 0 };
+  if (!letter || flat) return [plain];
+  // "A b" is also staircase A and one half of a split flat.
+  const unit = joinUnit(suffix.toUpperCase(), stair?.toLowerCase());
+  return [plain, { suffix: '', unit, cost: costs.unlikelyDoor }];
+}
+
+function readDoor(parts: DoorParts): Door {
+  const number = Number(parts.number);
+  const last = Number(parts.last);
+  const flat = parts.flat?.toLowerCase();
+  const hasUnit = Boolean(parts.stair ?? flat);
+  return last > number && (hasUnit || last - number <= longestRange)
+    ? { number, last, readings: readUnit({ ...parts, flat }) }
+    : {
+        number,
+        readings: readUnit({ ...parts, flat: joinUnit(parts.last, flat) }),
+      };
+}
+
+/** Finland, in Finnish and Swedish. */
+export const finland: Grammar = {
+  formsOf(word, { previous, next = '' }) {
+    // The genitive in "Turun tie" is part of the street's name.
+    const nominatives = this.streetTypes.has(next)
+      ? []
+      : finnishNominatives(word);
+    return [
+      ...formsAt(costs.shortForm, [
+        ...fullEndings(word),
+        ...fullWords(word),
+        // Foreign keyboards: "Toeoeloe".
+        word.replace(/([ao])e/g, '$1'),
+      ]),
+      ...formsAt(
+        costs.inflection,
+        [...nominatives, ...nominatives.flatMap(fullWords)],
+        true,
+      ),
+      ...formsAt(costs.otherStreetType, mistakenEndings(word)),
+      ...formsAt(0, previous && areaTypes.has(word) ? [''] : [], true),
+    ];
+  },
+  streetTypes: new Set(
+    words(`katu tie kuja polku kaari aukio raitti tori rinne
+      gatan gata vagen vag granden grand stigen stig platsen plats torg`),
+  ),
+  areaTypes,
+  fillers: new Set(
+    words(`finland suomi fi fin ax aland ahvenanmaa uusimaa
+      osoite osoitteeseen osoitteesta adress nro no nr numero talo i pa`),
+  ),
+  asides: pattern(
+    'g',
+    String.raw`\b(?:pl|pb|postilokero|p\.? ?o\.? box)\.? ?\d+`,
+    String.raw`|\b(?:ovikoodi|koodi|portkod|summeri|puh|tel)[.: ]*\+?\d[\d -]*`,
+    // Not the house in "Bulevardi 12 krs 3".
+    String.raw`|(?<![a-z]{3} ?)\b\d{1,2}(?:\.|:[a-z]|st|nd|rd|th)? ?${floorWord}\b(?!\.? ?\d{1,2}\b)`,
+    String.raw`|\b\d{1,2}\. ?${floorWord}\b|\b${floorWord}\b\.?(?: ?\d{1,2}\b)?`,
+    // The case ending in "6:ssa".
+    String.raw`|(?<=\d ?[a-z]?):[a-z]{1,5}\b`,
+  ),
+  door: pattern(
+    'gd',
+    `(?<!${namedFlat})(?<number>${houseDigits})`,
+    `(?: ?- ?(?<last>${houseDigits}))?`,
+    `(?<letter> ?${loneLetter}(?![- ]${stairWord}(?![a-z]|[. ]+${loneLetter})))?`,
+    `(?:[-,/ ]*(?:${namedStair})?(?<stair>${loneLetter})(?:[- ]${stairWord}\\b)?)?`,
+    `(?:(?:[,. ]*${namedFlat}|[-/#. ]*)(?<flat>${flatDigits}))?`,
+  ),
+  looseUnits: [
+    pattern(
+      'd',
+      `${namedStair}(?<stair>${loneLetter})(?: ?(?<flat>${flatDigits}))?`,
+    ),
+    pattern('d', `(?<stair>${loneLetter})[- ]${stairWord}\\b`),
+    pattern(
+      'd',
+      `${namedFlat}(?:(?<stair>${loneLetter}) ?)?(?<flat>${flatDigits})`,
+    ),
+    pattern('d', `(?<stair>${loneLetter}) ?(?<flat>${flatDigits})`),
+  ],
+  readDoor,
+};

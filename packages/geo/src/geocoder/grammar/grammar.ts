@@ -1,0 +1,101 @@
+/** Another spelling that a typed word may have in a name. */
+export interface WordForm {
+  /** Empty for a word that names leave out. */
+  text: string;
+  cost: number;
+  /** An inflected word, or one such as "village", follows only a whole name. */
+  needsWholeName?: boolean;
+}
+
+export interface Neighbours {
+  previous?: string;
+  next?: string;
+}
+
+/** The named groups of a grammar's door patterns, as they were written. */
+export type DoorParts = Partial<
+  Record<'number' | 'last' | 'letter' | 'block' | 'stair' | 'flat', string>
+>;
+
+/** One way to share what follows a number between the house and the unit. */
+export interface DoorReading {
+  /** The house's letter or block, written as the country writes it. */
+  suffix: string;
+  unit: string;
+  cost: number;
+}
+
+export interface Door {
+  number: number;
+  /** The end of a range. */
+  last?: number;
+  /** The first is the one to assume when the data has none of them. */
+  readings: [DoorReading, ...DoorReading[]];
+}
+
+/** How one country writes addresses. Words are in lower case, without accents. */
+export interface Grammar {
+  formsOf(word: string, neighbours: Neighbours): WordForm[];
+  /** "Street" and "road", as words of their own. */
+  streetTypes: ReadonlySet<string>;
+  /** "Town" and "village", which may follow an area's name. */
+  areaTypes: ReadonlySet<string>;
+  /** Words that say nothing about the place. */
+  fillers: ReadonlySet<string>;
+  /** Floors, post boxes and the like, whose numbers are not houses. Global. */
+  asides: RegExp;
+  /** A house number and the unit that follows it. Global, with indices. */
+  door: RegExp;
+  /** Parts of a unit written apart from the house number. With indices. */
+  looseUnits: RegExp[];
+  readDoor(parts: DoorParts): Door;
+}
+
+export const words = (list: string): string[] => list.trim().split(/\s+/);
+
+/** Reads a table of `from:to` pairs, in which `|` separates alternatives. */
+export const pairs = (table: string): [from: string, to: string][] =>
+  words(table).flatMap(row => {
+    const [sources = '', targets = ''] = row.split(':');
+    return sources
+      .split('|')
+      .flatMap(from =>
+        targets.split('|').map((to): [string, string] => [from, to]),
+      );
+  });
+
+/** Gives a function that lists what a table turns a whole word into. */
+export function wordTable(table: string): (word: string) => string[] {
+  const targets = new Map<string, string[]>();
+  for (const [from, to] of pairs(table))
+    targets.set(from, [...(targets.get(from) ?? []), to]);
+  return word => targets.get(word) ?? [];
+}
+
+/** Gives a function that rewrites a word's ending in each way a table allows. */
+export function endingTable(table: string): (word: string) => string[] {
+  const rules = pairs(table);
+  return word =>
+    rules
+      .filter(([from]) => word.endsWith(from))
+      .map(([from, to]) => word.slice(0, word.length - from.length) + to);
+}
+
+export const formsAt = (
+  cost: number,
+  texts: string[],
+  needsWholeName = false,
+): WordForm[] => texts.map(text => ({ text, cost, needsWholeName }));
+
+export const joinUnit = (...parts: (string | undefined)[]): string =>
+  parts.filter(Boolean).join(' ');
+
+/** Builds a pattern from parts that are each small enough to read. */
+export const pattern = (flags: string, ...parts: string[]): RegExp =>
+  new RegExp(parts.join(''), flags);
+
+/** One letter that is not part of a word. */
+export const loneLetter = '(?<![a-z])[a-z](?![a-z])';
+/** At most four digits, so never a postcode. */
+export const houseDigits = String.raw`(?<!\d)[1-9]\d{0,3}(?!\d)`;
+export const flatDigits = String.raw`(?<!\d)[1-9]\d{0,2}(?!\d)(?:[a-z](?![a-z]))?`;

@@ -1,0 +1,157 @@
+import { costs } from '../costs';
+import type { Door, DoorParts, Grammar, WordForm } from './grammar';
+import {
+  endingTable,
+  flatDigits,
+  formsAt,
+  houseDigits,
+  joinUnit,
+  loneLetter,
+  pattern,
+  wordTable,
+  words,
+} from './grammar';
+
+// In each row the first two are the spellings that names use.
+const streetTypeRows = [
+  'g gatve gatves gatveje gatvej gve gat str street',
+  'pr prospektas prospekto prospekte prospekta prosp',
+  'al aleja alejos alejoje',
+  'pl plentas plento plente plenta',
+  'a aikste aikstes aiksteje',
+  'skg skersgatvis skersgatvio skersgatvyje skersgatvi',
+  'aklg akligatvis akligatvio akligatvyje akligatvi',
+  'kel kelias kelio kelyje kelia',
+  'tak takas tako take taka',
+  'skv skveras skvero skvere skvera sk',
+  'bul bulvaras bulvaro bulvare bulvara',
+  'krant krantine krantines krantineje',
+  'aplinkl aplinkkelis aplinkkelio aplinkkelyje aplinkkeli',
+].map(words);
+
+const areaTypeRows = [
+  'm miesto miestas mieste miesta',
+  'mstl miestelis miestelio miestelyje miesteli',
+  'k kaimas kaimo kaime kaima km',
+  'vs viensedis viensedzio vienk vienkiemis',
+  'sen seniunija seniunijos seniunijoje',
+  'sav savivaldybe savivaldybes savivaldybeje',
+].map(words);
+
+// "Vilniaus r." is not Vilnius, so this word is never left out of a name.
+const ruralDistrict = words('r rajono rajonas rajone rajona raj');
+
+const typeRows = [...streetTypeRows, ...areaTypeRows, ruralDistrict];
+const streetTypes = new Set(streetTypeRows.flat());
+const areaTypes = new Set(areaTypeRows.flat());
+
+/** The spellings of the type that a word is, or is the start of. */
+const typeSpellings = (word: string): string[] =>
+  typeRows
+    .filter(row =>
+      row.some(type =>
+        word.length > 2 ? type.startsWith(word) : type === word,
+      ),
+    )
+    .flatMap(row => row.slice(0, 2));
+
+/** From the genitive, accusative and locative. */
+const nominatives = endingTable(`
+  o:as io:is|ys cio:tis|tys dzio:dis|dys jo:jis aus:us os:a es:e|is ies:is ens:uo
+  u:ai|os|us iu:es|ys ciu:tes dziu:des
+  a:as i:is|ys us:ai as:os
+  e:as yje|yj:is|ys uje|uj:us oje|oj:a eje|ej:e uose:ai ose:os ese:es enyje:uo
+  osios|ojoje|aja:oji uju|uosiuose:ieji|osios ojo|ajame:asis
+`);
+
+const ordinalEndings = words('oji ioji osios iosios asis ojo');
+const withOrdinalEndings = (word: string): string[] =>
+  /^\d+$/.test(word) ? ordinalEndings.map(ending => word + ending) : [word];
+
+const fullWords = wordTable(`
+  vln|vno|wilno:vilnius kns:kaunas klp:klaipeda pnv:panevezys
+  svento|sventos|sventojo|sventosios:sv sv:svento|sventos n:naujoji|naujosios
+  pirmoji:1 antroji:2 trecioji:3 ketvirtoji:4 penktoji:5 sestoji:6 septintoji:7
+  astuntoji:8 devintoji:9 desimtoji:10 vienuoliktosios:11 tryliktosios:13 sesioliktosios:16
+`);
+
+/** The words that a name may lack: "-oji" after a number, "m." after a town. */
+function omissions(word: string, previous = ''): WordForm[] {
+  if (/^\d/.test(previous))
+    return formsAt(
+      0,
+      ordinalEndings.some(ending => ending.startsWith(word)) ? [''] : [],
+    );
+  return formsAt(0, previous && areaTypes.has(word) ? [''] : [], true);
+}
+
+const flatWord = '(?:butas|bute|buto|buta|but|bt|apartment|apt|flat)';
+const namedFlat = String.raw`(?<![a-z])(?:${flatWord}|b\.)[.: ]*(?:nr[. ]*)?`;
+const blockWord = '(?:korpusas|korp|k)';
+
+function readDoor({ number, letter = '', block, flat }: DoorParts): Door {
+  const suffix = letter.toUpperCase();
+  const unit = joinUnit(flat?.toUpperCase());
+  return {
+    number: Number(number),
+    readings: block
+      ? [
+          { suffix: `${suffix} K${block}`, unit, cost: 0 },
+          // Where the map has only the house, the driver still learns the block.
+          {
+            suffix,
+            unit: joinUnit(`K${block}`, unit),
+            cost: costs.unlikelyDoor,
+          },
+        ]
+      : [{ suffix, unit, cost: 0 }],
+  };
+}
+
+export const lithuania: Grammar = {
+  formsOf(word, { previous, next = '' }) {
+    // The genitives in "Kauno g." and "Kauno r." do not mean Kaunas.
+    const isPartOfName = streetTypes.has(next) || ruralDistrict.includes(next);
+    const isGenitive = /[osu]$/.test(word);
+    return [
+      ...formsAt(0, previous ? typeSpellings(word) : []),
+      ...formsAt(0, withOrdinalEndings(word)),
+      ...omissions(word, previous),
+      ...formsAt(costs.shortForm, [
+        ...fullWords(word).flatMap(withOrdinalEndings),
+        // Foreign keyboards: "Zhalgirio".
+        word.replace(/([csz])h/g, '$1'),
+      ]),
+      ...formsAt(
+        costs.inflection,
+        isPartOfName && isGenitive ? [] : nominatives(word),
+        true,
+      ),
+    ];
+  },
+  streetTypes,
+  areaTypes,
+  fillers: new Set(
+    words('lietuva lithuania lt adresas adresu nr namas namo i is'),
+  ),
+  asides: pattern(
+    'g',
+    String.raw`\b(?:p\.? ?d|a\.? ?d|pasto dezute)\.? ?\d+`,
+    String.raw`|\b(?:(?:duru )?kodas|tel)[.: ]*\+?\d[\d -]*`,
+    String.raw`|(?<!-)\b\d{1,2}(?:-?[a-z]{1,4})? ?(?:aukst(?:as|e|a)|laiptine(?:je)?)\b`,
+    String.raw`|\b(?:aukstas|laiptine) \d{1,2}\b|(?<=\d[a-z]?,? )\d{1,2} ?a\.`,
+    String.raw`|\b[a-z]+ (?:apskr[a-z]*|aps)\b`,
+  ),
+  door: pattern(
+    'gd',
+    `(?<!${namedFlat})(?<number>${houseDigits})`,
+    `(?:(?! ${namedFlat}\\d) ?(?!k\\.? ?\\d\\b)(?<letter>${loneLetter}))?`,
+    `(?:[-, ]*${blockWord}\\.? ?(?<block>\\d{1,2})\\b)?`,
+    `(?:(?:[, ]*${namedFlat}|[-/ ]*)(?<flat>${flatDigits})(?: ${flatWord}\\b)?)?`,
+  ),
+  looseUnits: [
+    pattern('d', `${namedFlat}(?<flat>${flatDigits})`),
+    pattern('d', `(?<flat>${flatDigits}) ${flatWord}\\b`),
+  ],
+  readDoor,
+};

@@ -1,0 +1,2 @@
+export { createGeocoder } from './create-geocoder';
+export type { Geocoder } from './geocoder';

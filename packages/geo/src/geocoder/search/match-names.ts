@@ -1,0 +1,169 @@
+import type { Key, NameIndex } from '../catalogue/name-index';
+import { Trie } from '../catalogue/trie';
+import { costs } from '../costs';
+import type { Grammar, WordForm } from '../grammar';
+import type { Token } from '../text';
+
+/** How a run of typed words was spelt into the trie. */
+interface Spelling {
+  cost: number;
+  typos: number;
+  needsWholeName: boolean;
+}
+
+/** A run of keys that some words match in the same way. */
+export interface Hit extends Spelling {
+  firstKey: number;
+  endKey: number;
+  /** False when the words are only the start of these keys. */
+  isComplete: boolean;
+}
+
+/** A run of the query's words, with the names in one country that it may be. */
+export interface NameMatch {
+  index: NameIndex;
+  tokens: Token[];
+  hits: Hit[];
+}
+
+interface Position extends Spelling {
+  node: number;
+  /** The last word stands as it was typed, so it may be unfinished. */
+  isLiteral: boolean;
+}
+
+const start: Position = {
+  node: Trie.root,
+  cost: 0,
+  typos: 0,
+  needsWholeName: false,
+  isLiteral: false,
+};
+
+/** How many letters it takes to tell a name through no, one and two typos. */
+const lettersNeeded = { complete: [1, 3, 7], unfinished: [1, 4, 9] };
+/** Two typos among the first letters would fit nearly every name. */
+const lettersBeforeSecondTypo = 3;
+
+export const letterCount = (tokens: Token[]): number =>
+  tokens.reduce((sum, { word }) => sum + word.length, 0);
+
+/** Whether a hit counts for one of its keys. */
+export const reaches = (hit: Hit, key: Key): boolean =>
+  !key.lacksType || (hit.isComplete && !hit.needsWholeName);
+
+/** The word as typed, then what the grammar says it may stand for. */
+function formsOf(tokens: Token[], at: number, grammar: Grammar): WordForm[] {
+  const { word, phrase } = tokens[at]!;
+  const neighbour = (token?: Token): string | undefined =>
+    token?.phrase === phrase ? token.word : undefined;
+  const forms = grammar.formsOf(word, {
+    previous: neighbour(tokens[at - 1]),
+    next: neighbour(tokens[at + 1]),
+  });
+  return [
+    { text: word, cost: 0 },
+    ...forms.filter(({ text }) => text !== word),
+  ];
+}
+
+/** Spells one more word, keeping the cheapest way to each node. */
+function advance(
+  trie: Trie,
+  positions: Position[],
+  forms: WordForm[],
+  typosBy: (at: number) => number,
+): Position[] {
+  const reached = new Map<number, Position>();
+  for (const from of positions)
+    for (const form of forms) {
+      // A form that is itself a correction takes no typos on top.
+      const typosLeft =
+        form.cost < costs.typo
+          ? (at: number) => typosBy(at) - from.typos
+          : () => 0;
+      trie.spell(
+        from.node,
+        form.text,
+        typosLeft,
+        (node, typos, strayLetters) => {
+          const cost =
+            from.cost +
+            form.cost +
+            typos * costs.typo +
+            strayLetters * costs.strayLetter;
+          if (cost >= (reached.get(node)?.cost ?? Infinity)) return;
+          reached.set(node, {
+            node,
+            cost,
+            typos: from.typos + typos,
+            needsWholeName: form.needsWholeName ?? false,
+            isLiteral: form === forms[0],
+          });
+        },
+      );
+    }
+  return [...reached.values()];
+}
+
+function hitsAt(trie: Trie, positions: Position[], letters: number): Hit[] {
+  const hits: Hit[] = [];
+  for (const { node, cost, typos, needsWholeName, isLiteral } of positions) {
+    const { first, longer, end } = trie.keysAt(node);
+    if (first < longer && letters >= lettersNeeded.complete[typos]!)
+      hits.push({
+        firstKey: first,
+        endKey: longer,
+        isComplete: true,
+        cost,
+        typos,
+        needsWholeName,
+      });
+    if (
+      isLiteral &&
+      longer < end &&
+      letters >= lettersNeeded.unfinished[typos]!
+    )
+      hits.push({
+        firstKey: longer,
+        endKey: end,
+        isComplete: false,
+        cost: cost + costs.unfinished,
+        typos,
+        needsWholeName,
+      });
+  }
+  return hits;
+}
+
+/** Finds every run of words, within a phrase, that is a name or the start of one. */
+export function matchNames(
+  index: NameIndex,
+  tokens: Token[],
+  maxTypos: number,
+): NameMatch[] {
+  const { trie, grammar } = index;
+  const forms = tokens.map((_, at) => formsOf(tokens, at, grammar));
+  const matches: NameMatch[] = [];
+  tokens.forEach(({ phrase }, first) => {
+    let positions = [start];
+    for (
+      let at = first;
+      positions.length > 0 && tokens[at]?.phrase === phrase;
+      at++
+    ) {
+      const run = tokens.slice(first, at + 1);
+      const { word } = tokens[at]!;
+      const letters = letterCount(run);
+      // The "k." of a village is no slip for the "g." of a street.
+      const limit = at > first && grammar.areaTypes.has(word) ? 0 : maxTypos;
+      const secondTypoFrom = lettersBeforeSecondTypo - (letters - word.length);
+      positions = advance(trie, positions, forms[at]!, letter =>
+        Math.min(limit, letter < secondTypoFrom ? 1 : 2),
+      );
+      const hits = hitsAt(trie, positions, letters);
+      if (hits.length > 0) matches.push({ index, tokens: run, hits });
+    }
+  });
+  return matches;
+}

@@ -1,0 +1,132 @@
+import type { Point } from '@cargo-ride/contract';
+import { maxLength, metresBetween } from '@cargo-ride/contract';
+import type { Catalogue } from '../catalogue/catalogue';
+import { costs } from '../costs';
+import { distanceCost, squaredKmFrom } from '../nearness';
+import type { Text } from '../text';
+import { normalise, tokenise } from '../text';
+import type { Candidate } from './candidates';
+import { candidatesFor } from './candidates';
+import { matchNames } from './match-names';
+import { findMentions } from './mentions';
+import { estimateCost, readAround } from './reading';
+import { shortlist } from './shortlist';
+
+interface Ranked {
+  candidate: Candidate;
+  /** The text's cost, plus how far off and little known the place is. */
+  cost: number;
+}
+
+const maxResults = 8;
+const maxTypos = 2;
+/** The longest official address has some 25 words and numbers, and a handful of readings. */
+const maxTokens = 40;
+const maxReadings = 16;
+/** Sources list one shop or station several times, a few steps apart. */
+const samePlaceM = 150;
+
+/** The dearest result still worth showing. The worse the best one fits, the more are. */
+const ceilingFor = (best?: Ranked): number =>
+  best ? best.cost + costs.typo + best.candidate.textCost / 2 : Infinity;
+
+function priorCost({ place, lead, reading }: Candidate, near?: Point): number {
+  const { entry } = lead.key;
+  // Measured to the street, so that a few steps never reorder its doors.
+  const { lat, lng } =
+    entry.type === 'street' && metresBetween(entry, place) > 2000
+      ? place
+      : entry;
+  const distance = near ? distanceCost(squaredKmFrom(near)(lat, lng)) : 0;
+  // Whoever types just "Tampere" means the town, from however far.
+  const isTownAlone =
+    place.kind === 'town' &&
+    lead.hit.cost === 0 &&
+    reading.name.tokens.length === reading.text.tokens.length;
+  return entry.obscurity + (isTownAlone ? distance / 4 : distance);
+}
+
+function rankWithTypos(
+  catalogue: Catalogue,
+  text: Text,
+  typos: number,
+  near?: Point,
+): Ranked[] {
+  const matches = catalogue.indexes.flatMap(index =>
+    matchNames(index, text.tokens, typos),
+  );
+  const mentions = findMentions(matches, text.tokens.at(-1));
+  const hopefuls = matches
+    .map(match => ({ match, estimate: estimateCost(match, text, mentions) }))
+    .sort(
+      (a, b) =>
+        a.estimate - b.estimate ||
+        b.match.tokens.length - a.match.tokens.length,
+    )
+    .slice(0, maxReadings);
+
+  const ranked: Ranked[] = [];
+  let best: Ranked | undefined;
+  for (const { match, estimate } of hopefuls) {
+    if (estimate >= ceilingFor(best)) break;
+    const reading = readAround(match, text, mentions);
+    for (const lead of shortlist(reading, near)) {
+      if (lead.hit.cost >= ceilingFor(best)) continue;
+      for (const candidate of candidatesFor(lead, reading, catalogue)) {
+        const result = {
+          candidate,
+          cost: candidate.textCost + priorCost(candidate, near),
+        };
+        ranked.push(result);
+        if (!best || result.cost < best.cost) best = result;
+      }
+    }
+  }
+  return ranked
+    .filter(({ cost }) => cost < ceilingFor(best))
+    .sort((a, b) => a.cost - b.cost);
+}
+
+/** Whether a name with this many typos could beat the best result, or offer a house that it lacks. */
+function isWorthCorrecting(typos: number, best?: Ranked): boolean {
+  if (!best) return true;
+  const doubt = best.candidate.place.nearestNumber ? costs.numberMissing : 0;
+  return best.cost + doubt > typos * costs.typo;
+}
+
+const isSameResult = (a: Candidate, b: Candidate): boolean =>
+  a.id === b.id ||
+  (a.place.label === b.place.label &&
+    a.place.precision === b.place.precision &&
+    a.place.town === b.place.town &&
+    metresBetween(a.place, b.place) < samePlaceM);
+
+function distinctBest(ranked: Ranked[]): Candidate[] {
+  const results: Candidate[] = [];
+  for (const { candidate } of ranked) {
+    if (!results.some(result => isSameResult(result, candidate)))
+      results.push(candidate);
+    if (results.length === maxResults) break;
+  }
+  return results;
+}
+
+/** The places that a query may mean, best first. Typos are tried only while they could matter. */
+export function rank(
+  catalogue: Catalogue,
+  query: string,
+  near?: Point,
+): Candidate[] {
+  const whole = tokenise(
+    normalise(query).replace(/ +/g, ' ').slice(0, maxLength.query),
+  );
+  const text = tokenise(whole.written.slice(0, whole.tokens[maxTokens]?.start));
+  let ranked = rankWithTypos(catalogue, text, 0, near);
+  for (
+    let typos = 1;
+    typos <= maxTypos && isWorthCorrecting(typos, ranked[0]);
+    typos++
+  )
+    ranked = rankWithTypos(catalogue, text, typos, near);
+  return distinctBest(ranked);
+}

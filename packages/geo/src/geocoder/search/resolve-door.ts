@@ -1,0 +1,175 @@
+import type { Place } from '@cargo-ride/contract';
+import { metresBetween } from '@cargo-ride/contract';
+import { memoize, minBy, range } from 'es-toolkit';
+import type { StreetEntry } from '../catalogue/entries';
+import type { House } from '../catalogue/houses';
+import { houseAt, numberAt } from '../catalogue/houses';
+import { costs } from '../costs';
+import type { Door, DoorReading } from '../grammar';
+
+/** Where on a street a typed number may be. */
+export interface Spot extends Pick<
+  Place,
+  'precision' | 'between' | 'nearestNumber'
+> {
+  /** Tells it from the street's other spots. */
+  id: string;
+  house: House;
+  unit: string;
+  cost: number;
+}
+
+interface Numbering {
+  first: number;
+  last: number;
+  suffix: string;
+}
+
+interface Plot {
+  row: number;
+  numbering: Numbering;
+}
+
+/** Neighbours further apart than this say little about what lies between them. */
+const longestGapM = 1000;
+
+const comparable = (suffix: string): string =>
+  suffix.replaceAll(' ', '').toLowerCase();
+
+// A country has only a few thousand different house numbers.
+const parseNumber = memoize((number: string): Numbering => {
+  const [, first, last = first, suffix = ''] =
+    /^(\d+)(?:-(\d+))?(.*)/.exec(number) ?? [];
+  return {
+    first: Number(first),
+    last: Math.max(Number(first), Number(last)),
+    suffix: comparable(suffix),
+  };
+});
+
+const plotsOf = ({
+  houses,
+  street: { firstHouse, houseCount },
+}: StreetEntry): Plot[] =>
+  range(firstHouse, firstHouse + houseCount)
+    .map(row => ({ row, numbering: parseNumber(numberAt(houses, row)) }))
+    .filter(({ numbering }) => numbering.first >= 0);
+
+const isSameSide = (a: number, b: number): boolean => a % 2 === b % 2;
+
+/** "15-17" holds 15 and 17, but not the 16 across the street. */
+const holds = ({ first, last }: Numbering, number: number): boolean =>
+  number >= first &&
+  number <= last &&
+  (isSameSide(number, first) || isSameSide(number, last));
+
+/** The plots with the typed number: written just so if there are any, or else within a range. */
+function plotsNumbered(plots: Plot[], { number, last = number }: Door): Plot[] {
+  const typed = { first: number, last, suffix: '' };
+  const tests: ((stored: Numbering) => boolean)[] = [
+    stored => stored.first === number && stored.last === last,
+    stored => holds(stored, number),
+    stored => holds(typed, stored.first),
+  ];
+  const test = tests.find(passes =>
+    plots.some(({ numbering }) => passes(numbering)),
+  );
+  return test ? plots.filter(({ numbering }) => test(numbering)) : [];
+}
+
+export const typedNumber = ({
+  number,
+  last,
+  readings: [{ suffix }],
+}: Door): string => `${number}${last ? `-${last}` : ''}${suffix}`;
+
+/** Places a number that the data lacks between its neighbours, or else at the nearest one. */
+function estimateSpot(entry: StreetEntry, plots: Plot[], door: Door): Spot {
+  const number = typedNumber(door);
+  const spot = { id: `n${number}`, unit: door.readings[0].unit };
+  const side = plots.filter(({ numbering }) =>
+    isSameSide(numbering.first, door.number),
+  );
+  const below = side.findLast(
+    ({ numbering }) => numbering.first <= door.number,
+  );
+  const above = side.find(({ numbering }) => numbering.first > door.number);
+
+  if (below && above && below.numbering.last < door.number) {
+    const [from, to] = [
+      houseAt(entry.houses, below.row),
+      houseAt(entry.houses, above.row),
+    ];
+    const share =
+      (door.number - below.numbering.last) /
+      (above.numbering.first - below.numbering.last);
+    if (metresBetween(from, to) <= longestGapM)
+      return {
+        ...spot,
+        house: {
+          ...(share <= 0.5 ? from : to),
+          number,
+          lat: from.lat + share * (to.lat - from.lat),
+          lng: from.lng + share * (to.lng - from.lng),
+        },
+        precision: 'interpolated',
+        between: [from.number, to.number],
+        cost: costs.interpolated,
+      };
+  }
+
+  const nearest = minBy(plots, ({ numbering }) =>
+    Math.abs(numbering.first - door.number),
+  );
+  if (!nearest)
+    return {
+      ...spot,
+      house: { lat: entry.lat, lng: entry.lng, number },
+      precision: 'street',
+      cost: costs.streetWithoutNumbers,
+    };
+  const house = houseAt(entry.houses, nearest.row);
+  return {
+    ...spot,
+    house: { ...house, number },
+    precision: 'street',
+    nearestNumber: house.number,
+    cost: holds(nearest.numbering, door.number)
+      ? costs.interpolated
+      : costs.numberMissing,
+  };
+}
+
+/** Lists the doors of a street that a typed number may mean. The data decides what its letter is. */
+export function resolveDoor(entry: StreetEntry, door: Door): Spot[] {
+  const plots = plotsOf(entry);
+  const numbered = plotsNumbered(plots, door);
+  const readingFor = (suffix: string): DoorReading | undefined =>
+    door.readings.find(reading => comparable(reading.suffix) === suffix);
+  const isLetterTyped = door.readings[0].suffix !== '';
+  const isMissing = isLetterTyped
+    ? !numbered.some(({ numbering }) => readingFor(numbering.suffix))
+    : numbered.length === 0;
+  if (isMissing) return [estimateSpot(entry, plots, door)];
+
+  // "12" may mean 12a or 12b, and surely does where there is no plain 12.
+  const letterLeftOut =
+    isLetterTyped || numbered.some(({ numbering }) => numbering.suffix === '')
+      ? costs.unlikelyDoor
+      : costs.lessLikelyDoor;
+  return numbered.flatMap(({ row, numbering }): Spot[] => {
+    const exact = readingFor(numbering.suffix);
+    const reading = exact ?? readingFor('');
+    if (!reading) return [];
+    const cost = reading.cost + (exact ? 0 : letterLeftOut);
+    return [
+      {
+        id: `h${row}`,
+        house: houseAt(entry.houses, row),
+        unit: reading.unit,
+        precision: 'house',
+        cost,
+      },
+    ];
+  });
+}

@@ -1,0 +1,72 @@
+import type { Point, Suggestion } from '@cargo-ride/contract';
+import { metresBetween } from '@cargo-ride/contract';
+import type { Catalogue } from '../catalogue/catalogue';
+import { tieMargin } from '../costs';
+import { spanOf } from '../text';
+import type { Candidate } from './candidates';
+import { matchedSpans } from './highlight';
+import { rank } from './rank';
+
+/** A row of results, with how the text led to it. */
+export interface Finding {
+  suggestion: Suggestion;
+  /** The typed words that were taken as its name. */
+  typedName: string;
+  typos: number;
+  /** The name was typed to its end. */
+  isComplete: boolean;
+  /** Typed words, folded, that have nothing to do with it. */
+  unexplained: string[];
+  /** The sum of `costs` for the text alone; zero for a perfect fit. */
+  textCost: number;
+}
+
+/** Nearness settles between two towns when one is this many times as far. */
+const clearlyFurther = 2;
+
+const isDoor = ({ place, reading }: Candidate): boolean =>
+  reading.door !== undefined &&
+  ['house', 'interpolated'].includes(place.precision);
+
+function isTie(best: Candidate, other: Candidate, near?: Point): boolean {
+  if (
+    !isDoor(best) ||
+    !isDoor(other) ||
+    other.textCost - best.textCost >= tieMargin
+  )
+    return false;
+  return (
+    !near ||
+    best.place.town === other.place.town ||
+    metresBetween(near, other.place) <
+      clearlyFurther * metresBetween(near, best.place)
+  );
+}
+
+export function search(
+  catalogue: Catalogue,
+  query: string,
+  near?: Point,
+): Finding[] {
+  const candidates = rank(catalogue, query, near);
+  const tied = candidates.filter(
+    (other, i) => i === 0 || isTie(candidates[0]!, other, near),
+  );
+  return candidates.map(candidate => {
+    const { id, place, lead, reading, unexplained, textCost } = candidate;
+    return {
+      suggestion: {
+        key: id,
+        matched: matchedSpans(candidate),
+        distanceM: near && Math.round(metresBetween(near, place)),
+        tied: (tied.length > 1 && tied.includes(candidate)) || undefined,
+        ...place,
+      },
+      typedName: reading.text.written.slice(...spanOf(reading.name.tokens)),
+      typos: lead.hit.typos,
+      isComplete: lead.hit.isComplete,
+      unexplained: unexplained.map(({ word }) => word),
+      textCost,
+    };
+  });
+}

@@ -1,0 +1,62 @@
+import type { Point } from '@cargo-ride/contract';
+import { uniqBy } from 'es-toolkit';
+import type { Key } from '../catalogue/name-index';
+import { squaredKmFrom, weightOf } from '../nearness';
+import type { Hit, NameMatch } from './match-names';
+import { reaches } from './match-names';
+import type { Reading } from './reading';
+
+/** A key, and how the typed name reached it. */
+export interface Lead {
+  key: Key;
+  hit: Hit;
+}
+
+/** More are kept when the rest of the text may yet reorder them. */
+const leadsKept = { nameAlone: 10, withMore: 24 };
+const maxFoci = 3;
+
+function bestLeads(
+  { index, hits }: NameMatch,
+  count: number,
+  focus?: Point,
+): Lead[] {
+  const { keys, lat, lng, weight } = index;
+  const squaredKm = focus && squaredKmFrom(focus);
+  const best: (Lead & { score: number })[] = [];
+  let worst = Infinity;
+  for (const hit of hits) {
+    const hitWeight = weightOf(hit.cost);
+    for (let i = hit.firstKey; i < hit.endKey; i++) {
+      const score =
+        hitWeight *
+        weight[i]! *
+        (squaredKm ? 1 + squaredKm(lat[i]!, lng[i]!) : 1);
+      if (score >= worst || !reaches(hit, keys[i]!)) continue;
+      const rank = best.findLastIndex(lead => lead.score <= score) + 1;
+      best.splice(rank, 0, { key: keys[i]!, hit, score });
+      if (best.length > count) worst = best.pop()!.score;
+    }
+  }
+  return best;
+}
+
+/** The likeliest few of a reading's names: near the user, and near each place that the text names. */
+export function shortlist(
+  { name, text, mentions }: Reading,
+  near?: Point,
+): Lead[] {
+  const named = mentions
+    .filter(({ isClear }) => isClear)
+    .flatMap(({ areas, streets }) => [...areas, ...streets])
+    .sort((a, b) => a.obscurity - b.obscurity)
+    .slice(0, maxFoci);
+  const count =
+    name.tokens.length === text.tokens.length
+      ? leadsKept.nameAlone
+      : leadsKept.withMore;
+  return uniqBy(
+    [near, ...new Set(named)].flatMap(focus => bestLeads(name, count, focus)),
+    ({ key }) => key,
+  );
+}
