@@ -17,6 +17,7 @@ export const servedCitySchema = z.object({
   id: idSchema,
   name: z.string(),
   centre: pointSchema,
+  cashAllowed: z.boolean(),
 });
 export type ServedCity = z.infer<typeof servedCitySchema>;
 
