@@ -2,6 +2,11 @@ import type { StopRole } from '@cargo-ride/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+export type SignInRoutes = {
+  Welcome: undefined;
+  Code: { phone: string };
+};
+
 export type TabRoutes = {
   Home: undefined;
   Orders: undefined;
@@ -23,13 +28,15 @@ export type StackRoutes = {
   EditProfile: undefined;
 };
 
-export type StackScreenProps<Name extends keyof StackRoutes> =
-  NativeStackScreenProps<StackRoutes, Name>;
+type Routes = SignInRoutes & StackRoutes;
+
+export type StackScreenProps<Name extends keyof Routes> =
+  NativeStackScreenProps<Routes, Name>;
 
 // Types every `useNavigation()`, in the form that React Navigation asks for.
 /* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type */
 declare global {
   namespace ReactNavigation {
-    interface RootParamList extends StackRoutes {}
+    interface RootParamList extends Routes {}
   }
 }

@@ -2,11 +2,14 @@ import { formatNear, type Point } from '@cargo-ride/contract';
 import { Linking, Platform } from 'react-native';
 
 /** Resolves to false when no app on the phone takes the link. */
-const open = (url: string): Promise<boolean> =>
-  Linking.openURL(url).then(
-    () => true,
-    () => false,
-  );
+async function open(url: string): Promise<boolean> {
+  try {
+    await Linking.openURL(url);
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 const dialable = (phone: string): string => phone.replace(/[^+\d]/g, '');
 

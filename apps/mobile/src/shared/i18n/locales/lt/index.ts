@@ -1,2 +1,11 @@
 export { common } from './common';
+export { driver } from './driver';
+export { orders } from './orders';
+export { payments } from './payments';
+export { price } from './price';
+export { rating } from './rating';
 export { refusals } from './refusals';
+export { settings } from './settings';
+export { signIn } from './sign-in';
+export { tabs } from './tabs';
+export { trip } from './trip';

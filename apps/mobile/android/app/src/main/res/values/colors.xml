@@ -1,0 +1,3 @@
+<resources>
+    <color name="icon_background">#0066cc</color>
+</resources>

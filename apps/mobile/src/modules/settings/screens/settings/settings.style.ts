@@ -1,0 +1,6 @@
+import { createStyles } from '../../../../shared/theme';
+
+export const useStyles = createStyles(({ space }) => ({
+  rows: { paddingVertical: space(1) },
+  languages: { paddingBottom: space(1) },
+}));

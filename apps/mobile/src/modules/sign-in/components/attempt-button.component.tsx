@@ -1,0 +1,23 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Button, Notice } from '../../../shared/ui';
+import type { AttemptStatus } from '../hooks/use-attempt.hook';
+
+interface AttemptButtonProps extends ComponentProps<typeof Button> {
+  attempt: AttemptStatus;
+}
+
+export function AttemptButton({
+  attempt,
+  ...button
+}: AttemptButtonProps): ReactElement {
+  return (
+    <>
+      {!!attempt.problem && <Notice tone="warning" text={attempt.problem} />}
+      <Button
+        {...button}
+        loading={attempt.isPending}
+        disabled={attempt.isBlocked}
+      />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { codeRequestSchema } from '@cargo-ride/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm, type Control } from 'react-hook-form';
+import { useLanguage } from '../../../../shared/i18n';
+import { useAttempt, type AttemptStatus } from '../../hooks/use-attempt.hook';
+import { sendCode } from '../../repositories/sign-in.repository';
+
+const schema = codeRequestSchema.pick({ phone: true });
+
+interface WelcomeViewModel {
+  control: Control<{ phone: string }>;
+  submit: () => void;
+  sending: AttemptStatus;
+}
+
+export function useWelcomeViewModel(): WelcomeViewModel {
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { phone: '' },
+  });
+  const sending = useAttempt(sendCode, {
+    onSuccess: ({ phone }) => navigation.navigate('Code', { phone }),
+  });
+
+  return {
+    control,
+    submit: handleSubmit(({ phone }) => sending.run({ phone, language })),
+    sending,
+  };
+}

@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { profileQuery } from '../core/query/profile.query';
+import { useIsSignedIn } from '../core/session/session';
+import { ProfileSetupScreen } from '../modules/sign-in/screens/profile-setup/profile-setup.screen';
+import { QueryPlaceholder, Screen } from '../shared/ui';
+import { MainStack } from './main-stack.navigator';
+import { SignInStack } from './sign-in-stack.navigator';
+
+/** The session picks the stack, so no screen navigates in or out of sign-in. */
+export function SessionNavigator(): ReactElement {
+  return useIsSignedIn() ? <SignedIn /> : <SignInStack />;
+}
+
+function SignedIn(): ReactElement {
+  const profile = useQuery(profileQuery);
+
+  if (!profile.data) {
+    return (
+      <Screen>
+        <QueryPlaceholder query={profile} />
+      </Screen>
+    );
+  }
+  return profile.data.name ? <MainStack /> : <ProfileSetupScreen />;
+}

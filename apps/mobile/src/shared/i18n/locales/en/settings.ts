@@ -1,0 +1,43 @@
+export const settings = {
+  title: 'Settings',
+  language: 'Language',
+  savedPlaces: 'Saved places',
+  profile: {
+    edit: 'Edit profile',
+    name: 'Name',
+    nameMissing: 'Enter your name, so that the driver knows whom to meet.',
+    company: 'Company',
+  },
+  photo: {
+    label: 'Profile photo',
+    add: 'Add a photo',
+    change: 'Change photo',
+    unreadable: 'That file is not a photo we can open. Choose another.',
+    tooLarge: 'That photo is too large. Choose a smaller one.',
+  },
+  notifications: {
+    title: 'Notifications',
+    about: 'Order updates',
+    refused:
+      'This device blocks our notifications. Updates still show in the app.',
+    openSettings: 'Open settings',
+  },
+  signOut: {
+    action: 'Sign out',
+    question: 'Sign out?',
+    consequence:
+      'Your details are removed from this phone. Your orders and saved places come back when you sign in.',
+  },
+  deletion: {
+    action: 'Delete profile',
+    question: 'Delete your profile?',
+    consequence:
+      'Your name, phone number, photo, addresses and payment methods are erased for good. Only the amounts and times of orders are kept, for accounting.',
+    done: 'Your profile has been deleted.',
+  },
+  discard: {
+    action: 'Discard changes',
+    question: 'Leave without saving?',
+    consequence: 'Your profile stays as it was.',
+  },
+};

@@ -1,0 +1,7 @@
+export const tabs = {
+  Home: 'Home',
+  Orders: 'Orders',
+  Payment: 'Payment',
+  Driver: 'Driver',
+  Settings: 'Settings',
+};

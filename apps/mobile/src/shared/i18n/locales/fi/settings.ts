@@ -1,0 +1,45 @@
+import type { Finnish } from '../../translation';
+import type * as en from '../en';
+
+export const settings: Finnish<typeof en.settings> = {
+  title: 'Asetukset',
+  language: 'Kieli',
+  savedPlaces: 'Tallennetut paikat',
+  profile: {
+    edit: 'Muokkaa profiilia',
+    name: 'Nimi',
+    nameMissing: 'Anna nimesi, jotta kuljettaja tietää, kenet hän tapaa.',
+    company: 'Yritys',
+  },
+  photo: {
+    label: 'Profiilikuva',
+    add: 'Lisää kuva',
+    change: 'Vaihda kuva',
+    unreadable: 'Tiedostoa ei voi avata kuvana. Valitse toinen.',
+    tooLarge: 'Kuva on liian suuri. Valitse pienempi.',
+  },
+  notifications: {
+    title: 'Ilmoitukset',
+    about: 'Tilausten tapahtumat',
+    refused: 'Laite estää ilmoituksemme. Näet tapahtumat silti sovelluksessa.',
+    openSettings: 'Avaa asetukset',
+  },
+  signOut: {
+    action: 'Kirjaudu ulos',
+    question: 'Kirjaudutaanko ulos?',
+    consequence:
+      'Tietosi poistetaan tästä puhelimesta. Tilaukset ja tallennetut paikat palaavat, kun kirjaudut sisään.',
+  },
+  deletion: {
+    action: 'Poista profiili',
+    question: 'Poistetaanko profiilisi?',
+    consequence:
+      'Nimesi, puhelinnumerosi, kuvasi, osoitteesi ja maksutapasi poistetaan pysyvästi. Vain tilausten summat ja ajat säilytetään kirjanpitoa varten.',
+    done: 'Profiilisi on poistettu.',
+  },
+  discard: {
+    action: 'Hylkää muutokset',
+    question: 'Poistutaanko tallentamatta?',
+    consequence: 'Profiilisi säilyy ennallaan.',
+  },
+};

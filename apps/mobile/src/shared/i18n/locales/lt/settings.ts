@@ -1,0 +1,46 @@
+import type { Lithuanian } from '../../translation';
+import type * as en from '../en';
+
+export const settings: Lithuanian<typeof en.settings> = {
+  title: 'Nustatymai',
+  language: 'Kalba',
+  savedPlaces: 'Išsaugotos vietos',
+  profile: {
+    edit: 'Redaguoti profilį',
+    name: 'Vardas',
+    nameMissing: 'Įveskite vardą, kad vairuotojas žinotų, su kuo susitikti.',
+    company: 'Įmonė',
+  },
+  photo: {
+    label: 'Profilio nuotrauka',
+    add: 'Pridėti nuotrauką',
+    change: 'Keisti nuotrauką',
+    unreadable: 'Šio failo nepavyko atverti kaip nuotraukos. Pasirinkite kitą.',
+    tooLarge: 'Nuotrauka per didelė. Pasirinkite mažesnę.',
+  },
+  notifications: {
+    title: 'Pranešimai',
+    about: 'Užsakymų naujienos',
+    refused:
+      'Šis įrenginys blokuoja mūsų pranešimus. Naujienas vis tiek matysite programėlėje.',
+    openSettings: 'Atverti nustatymus',
+  },
+  signOut: {
+    action: 'Atsijungti',
+    question: 'Atsijungti?',
+    consequence:
+      'Jūsų duomenys bus pašalinti iš šio telefono. Vėl prisijungę rasite savo užsakymus ir išsaugotas vietas.',
+  },
+  deletion: {
+    action: 'Ištrinti profilį',
+    question: 'Ištrinti jūsų profilį?',
+    consequence:
+      'Jūsų vardas, telefono numeris, nuotrauka, adresai ir mokėjimo būdai bus ištrinti visam laikui. Apskaitai liks tik užsakymų sumos ir laikai.',
+    done: 'Jūsų profilis ištrintas.',
+  },
+  discard: {
+    action: 'Atmesti pakeitimus',
+    question: 'Išeiti neišsaugojus?',
+    consequence: 'Jūsų profilis liks nepakeistas.',
+  },
+};

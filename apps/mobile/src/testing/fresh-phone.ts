@@ -1,0 +1,28 @@
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, cleanup, configure } from '@testing-library/react-native';
+import { storage } from '../core/device/storage';
+import { queryClient } from '../core/query/query-client';
+import { endSession } from '../core/session/session';
+import { standInServer } from './stand-in-server';
+import { standInSocket } from './stand-in-socket';
+
+configure({ asyncUtilTimeout: 10_000 });
+notifyManager.setNotifyFunction(notify => act(notify));
+
+// The cache's clean-up timers would keep Jest from exiting.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+afterEach(async () => {
+  cleanup();
+  jest.useRealTimers();
+  await endSession();
+  queryClient.clear();
+  await storage.clear();
+  onlineManager.setOnline(true);
+  standInServer.reset();
+  standInSocket.reset();
+});
