@@ -5,6 +5,7 @@ import type { PaymentProcessor } from '../core/payment-processor';
 import { accountModule } from '../modules/account/account.routes';
 import { authModule } from '../modules/auth/auth.routes';
 import type { CodeSender } from '../modules/auth/code-sender';
+import { placesModule } from '../modules/places/places.routes';
 import { serviceModule } from '../modules/service/service.routes';
 import type { Geography } from './geography';
 import { dispatchModule } from '../modules/dispatch/dispatch.routes';
@@ -27,6 +28,7 @@ export function createModules(core: Core, services: Services): ServerModule[] {
   const features: ServerModule[] = [
     serviceModule(core, services),
     authModule(core, services.codeSender),
+    placesModule(core, services),
     paymentsModule(orderContext),
     ordersModule(orderContext, orderId => makeOffers(core, orderId)),
     dispatchModule(orderContext),

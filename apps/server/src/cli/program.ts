@@ -1,4 +1,6 @@
 import { Command } from 'commander';
+import { demoCommand } from './commands/demo';
+import { serveCommand } from './commands/serve';
 
 const settingsHelp = `
 Settings, from the environment:
@@ -13,5 +15,7 @@ Settings, from the environment:
 export const createProgram = (): Command =>
   new Command('cargo-ride')
     .description('Run and operate a Cargo Transport Ride service')
+    .addCommand(demoCommand())
+    .addCommand(serveCommand())
     .showHelpAfterError('Add --help for usage.')
     .addHelpText('after', settingsHelp);

@@ -9,6 +9,7 @@ import { sessionTokens } from '../core/db/schema';
 import { sha256 } from '../core/hash';
 import type { Log } from '../core/log';
 import { readSettings } from '../core/settings';
+import { seedDemoCities } from '../demo/demo-cities';
 import { createDemoServices } from '../demo/demo-services';
 import { findOrCreateUser } from '../modules/account/users';
 import { startSession } from '../modules/auth/sessions';
@@ -74,6 +75,7 @@ export async function startTestServer({
   const core = await openCore({ settings, clock, log, database });
 
   const regions = options.regions ?? (await sampleRegions());
+  await seedDemoCities(core.db, regions);
   const services = {
     ...(await createDemoServices(regions)),
     ...options.services,

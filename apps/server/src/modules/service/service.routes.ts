@@ -5,7 +5,7 @@ import type { Db } from '../../core/db/database';
 import { done, route } from '../../core/http/route';
 import type { ServerModule } from '../../core/module';
 import type { PaymentProcessor } from '../../core/payment-processor';
-import { findCityAt, listServedCities } from '../cities/city-directory';
+import { cityAt, listServedCities } from '../cities/city-directory';
 import { browserAppFiles } from './browser-app';
 
 interface Offering {
@@ -21,10 +21,15 @@ async function describeService(
   near?: Point,
 ): Promise<Service> {
   const cities = await listServedCities(db);
-  const cityHere = near && (await findCityAt(db, near));
+  const cityHere = near && cityAt(cities, near);
   const credits = new Set(regions.map(region => region.attribution));
   return {
-    cities: cities.map(({ id, name, centre }) => ({ id, name, centre })),
+    cities: cities.map(({ id, name, centre, cashAllowed }) => ({
+      id,
+      name,
+      centre,
+      cashAllowed,
+    })),
     cityIdHere: cityHere?.id ?? null,
     methodTypes: [...(processor?.methodTypes ?? [])],
     attribution: [...credits].join(' · '),

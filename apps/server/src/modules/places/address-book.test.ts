@@ -1,0 +1,79 @@
+import { endpoints, maxSavedPlaces, type Place } from '@cargo-ride/contract';
+import { expect, test } from 'vitest';
+import { useTestServer, type TestUser } from '../../testing/test-server';
+
+const server = useTestServer();
+const place: Place = {
+  label: 'Bulevardi 12',
+  lat: 60.4,
+  lng: 25.95,
+  precision: 'house',
+  unit: 'B 7',
+};
+const home = {
+  name: 'Home',
+  place,
+  note: 'Gate 1234',
+  contactPhone: '040 123 4567',
+};
+
+const bookOf = (user: TestUser) => user.call(endpoints.getAddressBook);
+const visit = (user: TestUser, change: Partial<Place>) =>
+  user.call(endpoints.addRecentPlace, {
+    body: { place: { ...place, ...change } },
+  });
+
+test('a saved place keeps its details, and can be renamed and removed', async () => {
+  const user = await server.signIn();
+  const { id } = await user.call(endpoints.savePlace, { body: home });
+  const body = { ...home, name: 'Koti' };
+  await user.call(endpoints.replaceSavedPlace, { params: { id }, body });
+  expect((await bookOf(user)).saved).toEqual([
+    { ...body, id, contactPhone: '+358401234567' },
+  ]);
+
+  await user.call(endpoints.removeSavedPlace, { params: { id } });
+  expect((await bookOf(user)).saved).toEqual([]);
+});
+
+test('the limit on saved places holds when raced', async () => {
+  const user = await server.signIn();
+  const replies = await Promise.all(
+    Array.from({ length: maxSavedPlaces + 5 }, () =>
+      user.send(endpoints.savePlace, { body: home }),
+    ),
+  );
+  expect(replies.filter(reply => reply.status === 409)).toHaveLength(5);
+  expect((await bookOf(user)).saved).toHaveLength(maxSavedPlaces);
+});
+
+test('a door visited again moves to the top, and another flat or town stays apart', async () => {
+  const user = await server.signIn();
+  const [otherFlat, otherTown, nudged] = [
+    { unit: 'A 1' },
+    { lat: 61 },
+    { lat: 60.4002 },
+  ];
+  for (const change of [{}, otherFlat, otherTown, nudged])
+    await visit(user, change);
+  const { recent } = await bookOf(user);
+  expect(recent.map(stop => stop.place)).toMatchObject([
+    nudged,
+    otherTown,
+    otherFlat,
+  ]);
+});
+
+test("the latest twenty places are kept, and clearing them leaves others'", async () => {
+  const [user, other] = [await server.signIn(), await server.signIn()];
+  for (let house = 1; house <= 22; house++)
+    await visit(user, { label: `Tie ${house}` });
+  await visit(other, {});
+  const { recent } = await bookOf(user);
+  expect(recent).toHaveLength(20);
+  expect(recent.at(-1)?.place.label).toBe('Tie 3');
+
+  await user.call(endpoints.clearRecentPlaces);
+  expect((await bookOf(user)).recent).toEqual([]);
+  expect((await bookOf(other)).recent).toHaveLength(1);
+});
