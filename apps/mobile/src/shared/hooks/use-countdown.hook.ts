@@ -24,6 +24,8 @@ function useTicking<Value>(deadlineMs: number, read: () => Value): Value {
 export const useCountdown = (deadlineMs = 0): number =>
   useTicking(deadlineMs, () => secondsUntil(deadlineMs));
 
-/** Whether a time on the server's clock is still ahead. Renders again only when it passes. */
-export const useIsBefore = (deadlineMs: number): boolean =>
-  useTicking(deadlineMs, () => secondsUntil(deadlineMs) > 0);
+/** True until `windowS` after `since`, or while there is no `since`. Renders again only then. */
+export function useIsWithin(windowS: number, since?: string | null): boolean {
+  const endMs = since ? Date.parse(since) + windowS * 1000 : 0;
+  return useTicking(endMs, () => !since || secondsUntil(endMs) > 0);
+}

@@ -1,2 +1,3 @@
+export { linesOf } from './framing';
 export { MapView } from './map-view.component';
 export type { Camera, VehiclePin } from './map.types';

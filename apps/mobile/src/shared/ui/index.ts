@@ -2,6 +2,8 @@ export { Avatar } from './avatar.component';
 export { Badge } from './badge.component';
 export { Button } from './button.component';
 export { Chip } from './chip.component';
+export { Countdown } from './countdown.component';
+export { DiscardGuard } from './discard-guard.component';
 export { EmptyState, ErrorState } from './empty-state.component';
 export { Field, type FieldProps } from './field.component';
 export { FormField } from './form-field.component';
@@ -12,6 +14,8 @@ export { ListRow } from './list-row.component';
 export { CoveredEdges, MapFrame } from './map-frame.component';
 export { Notice } from './notice.component';
 export { OfflineBanner } from './offline-banner.component';
+export { PagedList } from './paged-list.component';
+export { PriceBreakdown } from './price-breakdown.component';
 export {
   QueryPlaceholder,
   type PendingQuery,
@@ -24,3 +28,4 @@ export { Switch } from './switch.component';
 export { Text } from './text.component';
 export { showError, showToast, ToastHost } from './toast.component';
 export { Touchable, type ControlProps } from './touchable.component';
+export { ValueRow } from './value-row.component';

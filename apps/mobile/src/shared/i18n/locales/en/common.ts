@@ -15,6 +15,11 @@ export const common = {
   myLocation: 'My location',
   pin: 'Pin',
   vehicle: 'Vehicle',
+  discard: {
+    title: 'Discard what you typed?',
+    confirm: 'Discard',
+    keep: 'Keep editing',
+  },
   stops: { pickup: 'Pickup', dropoff: 'Drop-off' },
   classes: { small_van: 'Small van', van: 'Van', box_truck: 'Box truck' },
 };

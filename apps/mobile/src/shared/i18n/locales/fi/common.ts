@@ -18,6 +18,11 @@ export const common: Finnish<typeof en.common> = {
   myLocation: 'Oma sijainti',
   pin: 'Karttamerkki',
   vehicle: 'Ajoneuvo',
+  discard: {
+    title: 'Hylätäänkö kirjoittamasi teksti?',
+    confirm: 'Hylkää',
+    keep: 'Jatka muokkaamista',
+  },
   stops: { pickup: 'Nouto', dropoff: 'Toimitus' },
   classes: {
     small_van: 'Pieni pakettiauto',

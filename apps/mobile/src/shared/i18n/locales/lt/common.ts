@@ -18,6 +18,11 @@ export const common: Lithuanian<typeof en.common> = {
   myLocation: 'Mano vieta',
   pin: 'Žymeklis',
   vehicle: 'Automobilis',
+  discard: {
+    title: 'Atmesti įvestą tekstą?',
+    confirm: 'Atmesti',
+    keep: 'Rašyti toliau',
+  },
   stops: { pickup: 'Paėmimas', dropoff: 'Pristatymas' },
   classes: {
     small_van: 'Mažas furgonas',

@@ -1,0 +1,23 @@
+import type { DriverState } from '@cargo-ride/contract';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useSelector } from 'react-redux';
+import { serviceQuery } from '../../../core/query/service.query';
+import { MapView } from '../../../shared/map';
+import { tripScene } from '../../orders/trip-scene';
+import { positionSlice } from '../store/position.slice';
+
+export function DriverMap({ driver }: { driver: DriverState }): ReactNode {
+  const fix = useSelector(positionSlice.selectors.fix);
+  const cities = useQuery(serviceQuery()).data?.cities;
+  const vehicles = fix ? [{ ...fix, id: 'own' }] : [];
+  const trip = driver.job ?? driver.offer;
+  if (trip) {
+    const approaching = driver.job?.status === 'accepted' ? fix : null;
+    return <MapView {...tripScene(trip, approaching)} vehicles={vehicles} />;
+  }
+  const centre = fix ?? cities?.find(({ id }) => id === driver.cityId)?.centre;
+  return (
+    centre && <MapView camera={{ centre, zoom: 14 }} vehicles={vehicles} />
+  );
+}

@@ -1,0 +1,63 @@
+import { timing, type Offer } from '@cargo-ride/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../shared/format';
+import { Button, Countdown, Row, Stack, Text } from '../../../shared/ui';
+import { BothStops } from '../../orders/components/stop-summary.component';
+import { useDriverAction } from '../hooks/use-driver-state.hook';
+import {
+  answerOffer,
+  type OfferAnswer,
+} from '../repositories/driver.repository';
+
+export function OfferCard({ offer }: { offer: Offer }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <>
+      <Row spread wrap>
+        <Text role="heading" variant="heading">
+          {t('driver.offer.title')}
+        </Text>
+        <Text variant="title">
+          {format.money(offer.amount, offer.currency)}
+        </Text>
+      </Row>
+      <Countdown endsAt={offer.expiresAt} totalS={timing.offerS} />
+      <Stack>
+        <Text weight="semibold">
+          {t('driver.offer.toPickup', {
+            distance: format.distance(offer.pickupDistanceM),
+          })}
+        </Text>
+        <Text variant="detail" color="textSecondary">
+          {t('driver.offer.trip', {
+            distance: format.distance(offer.distanceM),
+            duration: format.duration(offer.durationS),
+          })}
+          {` · ${t(`payments.types.${offer.paymentType}`)}`}
+        </Text>
+      </Stack>
+      <BothStops trip={offer} />
+    </>
+  );
+}
+
+export function OfferButtons({ offer }: { offer: Offer }): ReactElement {
+  const { t } = useTranslation();
+  const { mutate, isPending, variables } = useDriverAction(
+    (answer: OfferAnswer) => answerOffer(offer.id, answer),
+  );
+  const control = (answer: OfferAnswer) => ({
+    label: t(`driver.offer.${answer}`),
+    disabled: isPending,
+    loading: isPending && variables === answer,
+    onPress: () => mutate(answer),
+  });
+  return (
+    <Row wrap>
+      <Button fill variant="secondary" {...control('decline')} />
+      <Button fill {...control('accept')} />
+    </Row>
+  );
+}

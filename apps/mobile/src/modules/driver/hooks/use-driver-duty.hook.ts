@@ -1,0 +1,39 @@
+import { timing } from '@cargo-ride/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { reasonOf } from '../../../core/api/api-error';
+import { serviceQuery } from '../../../core/query/service.query';
+import { useSimulatedPosition } from '../demo/use-simulated-position.hook';
+import { positionSlice } from '../store/position.slice';
+import { useDevicePosition } from './use-device-position.hook';
+import { useDriverNews } from './use-driver-news.hook';
+import { useDriverState } from './use-driver-state.hook';
+import { usePositionReports } from './use-position-reports.hook';
+
+const { actions, selectors } = positionSlice;
+
+/** Runs for the whole sign-in. It tracks only a driver who is online or on a job. */
+export function useDriverDuty(): void {
+  const dispatch = useDispatch();
+  const { data: driver, error } = useDriverState();
+  const { data: service, isPending } = useQuery(serviceQuery());
+  const simulates = useSelector(selectors.prefersSimulation) && !!service?.demo;
+  const isSuspended = reasonOf(error) === 'not_a_driver';
+  const onDuty =
+    !isPending && !isSuspended && !!(driver?.online || driver?.job);
+
+  useDriverNews(driver?.job);
+  useDevicePosition(onDuty && !simulates);
+  useSimulatedPosition(onDuty && simulates, driver);
+  usePositionReports(
+    onDuty,
+    driver?.job ? timing.jobFixIntervalS : timing.idleFixIntervalS,
+  );
+
+  // A fix left over from the last shift or source must not be reported as new.
+  useEffect(
+    () => () => void dispatch(actions.lost(null)),
+    [onDuty, simulates, dispatch],
+  );
+}

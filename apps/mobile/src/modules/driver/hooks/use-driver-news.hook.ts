@@ -1,0 +1,48 @@
+import type { Job } from '@cargo-ride/contract';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { queryClient } from '../../../core/query/query-client';
+import {
+  useOnSocketConnect,
+  useServerEvent,
+} from '../../../core/realtime/socket';
+import { showToast } from '../../../shared/ui';
+import { useNotify } from '../../settings/hooks/use-notify.hook';
+import { driverStateQuery, refreshDriverState } from './use-driver-state.hook';
+
+/** Tells the driver of offers and cancellations, wherever in the app they are. */
+export function useDriverNews(job?: Job | null): void {
+  const { t } = useTranslation();
+  const notify = useNotify();
+  const navigator = use(NavigationContainerRefContext);
+
+  useOnSocketConnect(refreshDriverState);
+  useServerEvent('driver:changed', refreshDriverState);
+  useServerEvent('offer', offer => {
+    queryClient.setQueryData(
+      driverStateQuery.queryKey,
+      state => state && { ...state, offer },
+    );
+    // A read that began before the offer would wipe it out.
+    void refreshDriverState();
+    notify({
+      id: 'offer',
+      title: t('driver.offer.title'),
+      body: offer.pickup.address,
+    });
+    if (navigator?.getCurrentRoute()?.name !== 'Driver')
+      showToast(t('driver.offer.elsewhere'), 'info');
+  });
+
+  const previous = useRef(job);
+  useEffect(() => {
+    // A job that ends while it could still be cancelled was not delivered.
+    if (job === null && previous.current?.nextSteps.includes('cancel')) {
+      const title = t('driver.job.cancelled');
+      notify({ title, body: previous.current.pickup.address });
+      showToast(title, 'warning');
+    }
+    previous.current = job;
+  }, [job, notify, t]);
+}

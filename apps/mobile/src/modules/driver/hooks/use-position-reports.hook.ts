@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { useIsLive } from '../../../shared/hooks/use-is-live.hook';
+import type { RootState } from '../../../store/root-reducer';
+import { reportFix } from '../repositories/driver.repository';
+import { positionSlice } from '../store/position.slice';
+
+const { selectors } = positionSlice;
+
+/** Sends the latest fix at a steady beat, since a parked phone gives no new ones. */
+export function usePositionReports(active: boolean, intervalS: number): void {
+  const store = useStore<RootState>();
+  const hasFix = useSelector((state: RootState) => !!selectors.fix(state));
+  const isLive = useIsLive();
+
+  useEffect(() => {
+    if (!active || !hasFix || !isLive) return;
+    function report(): void {
+      const fix = selectors.fix(store.getState());
+      if (fix) void reportFix(fix);
+    }
+    report();
+    const timer = setInterval(report, intervalS * 1000);
+    return () => clearInterval(timer);
+  }, [active, hasFix, isLive, intervalS, store]);
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  MapFrame,
+  Notice,
+  QueryPlaceholder,
+  Screen,
+} from '../../../../shared/ui';
+import { DriverMap } from '../../components/driver-map.component';
+import { DutyPanel } from '../../components/duty-panel.component';
+import { JobButtons } from '../../components/job-buttons.component';
+import { JobPanel } from '../../components/job-panel.component';
+import { LocationNotice } from '../../components/location-notice.component';
+import { OfferButtons, OfferCard } from '../../components/offer-card.component';
+import { useDriverViewModel } from './driver.view-model';
+
+export function DriverScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { query, driver, offer, isLive, locationFailure } =
+    useDriverViewModel();
+  if (!driver) {
+    return (
+      <Screen title={t('driver.title')}>
+        <QueryPlaceholder query={query} />
+      </Screen>
+    );
+  }
+
+  const { job } = driver;
+  return (
+    <MapFrame
+      map={<DriverMap driver={driver} />}
+      footer={
+        job ? <JobButtons job={job} /> : offer && <OfferButtons offer={offer} />
+      }
+    >
+      {!isLive && (
+        <Notice tone="warning" icon="sync" text={t('driver.reconnecting')} />
+      )}
+      {locationFailure && <LocationNotice failure={locationFailure} />}
+      {job && <JobPanel job={job} />}
+      {offer && <OfferCard offer={offer} />}
+      {!job && !offer && <DutyPanel driver={driver} />}
+    </MapFrame>
+  );
+}

@@ -1,0 +1,32 @@
+import type { DriverState, Offer } from '@cargo-ride/contract';
+import { useSelector } from 'react-redux';
+import { reasonOf } from '../../../../core/api/api-error';
+import type { LocationFailure } from '../../../../core/device/location';
+import { useIsWithin } from '../../../../shared/hooks/use-countdown.hook';
+import { useIsLive } from '../../../../shared/hooks/use-is-live.hook';
+import type { PendingQuery } from '../../../../shared/ui';
+import { useDriverState } from '../../hooks/use-driver-state.hook';
+import { positionSlice } from '../../store/position.slice';
+
+interface DriverViewModel {
+  query: PendingQuery;
+  driver?: DriverState;
+  /** Gone at its deadline, even if the server cannot say so. */
+  offer?: Offer | null;
+  isLive: boolean;
+  locationFailure: LocationFailure | null;
+}
+
+export function useDriverViewModel(): DriverViewModel {
+  const query = useDriverState();
+  const driver =
+    reasonOf(query.error) === 'not_a_driver' ? undefined : query.data;
+  const offerIsOpen = useIsWithin(0, driver?.offer?.expiresAt);
+  return {
+    query,
+    driver,
+    offer: offerIsOpen && !driver?.job ? driver?.offer : null,
+    isLive: useIsLive(),
+    locationFailure: useSelector(positionSlice.selectors.failure),
+  };
+}

@@ -1,0 +1,63 @@
+import type { OrderDriver } from '@cargo-ride/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { serverUrlOf } from '../../../core/api/server-url';
+import { useFormat } from '../../../shared/format';
+import { createStyles } from '../../../shared/theme';
+import { Avatar, Icon, Row, Stack, Text } from '../../../shared/ui';
+
+export function DriverSummary({
+  driver,
+}: {
+  driver: OrderDriver;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const { name, photoUrl, ratingAvg, ratingCount, vehicle } = driver;
+  // The operator types the colour: a common English name is translated, any other shown as typed.
+  const colours = new Map(
+    Object.entries(t('orders.colours', { returnObjects: true })),
+  );
+  const colour = colours.get(vehicle.colour.toLowerCase()) ?? vehicle.colour;
+  return (
+    <Stack gap={3}>
+      <Row gap={3}>
+        <Avatar name={name} uri={photoUrl && serverUrlOf(photoUrl)} />
+        <Stack fill gap={0.5}>
+          <Text weight="semibold">{name}</Text>
+          <Row gap={1}>
+            <Icon name="star" size={14} color="warning" />
+            <Text variant="detail" color="textSecondary">
+              {ratingAvg === null
+                ? t('orders.notRatedYet')
+                : t('orders.average', {
+                    average: format.number(ratingAvg, 1),
+                    count: ratingCount,
+                  })}
+            </Text>
+          </Row>
+        </Stack>
+      </Row>
+      <Row gap={3}>
+        <Stack fill>
+          <Text variant="detail">{`${vehicle.make} ${vehicle.model} · ${colour}`}</Text>
+        </Stack>
+        <Text weight="bold" style={styles.plate}>
+          {vehicle.plate}
+        </Text>
+      </Row>
+    </Stack>
+  );
+}
+
+const useStyles = createStyles(({ colors, space }) => ({
+  plate: {
+    paddingHorizontal: space(2),
+    paddingVertical: space(0.5),
+    borderWidth: 1.5,
+    borderColor: colors.text,
+    borderRadius: space(1.5),
+    letterSpacing: 1,
+  },
+}));

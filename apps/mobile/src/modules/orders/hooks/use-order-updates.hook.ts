@@ -1,0 +1,43 @@
+import type { Order } from '@cargo-ride/contract';
+import { useTranslation } from 'react-i18next';
+import { queryClient } from '../../../core/query/query-client';
+import {
+  useOnSocketConnect,
+  useServerEvent,
+} from '../../../core/realtime/socket';
+import { useNotify } from '../../settings/hooks/use-notify.hook';
+import {
+  cacheDriverPosition,
+  cachedOrder,
+  cacheOrder,
+  orderKeys,
+  reconciled,
+} from '../order-cache';
+import { stageOf, type Stage } from '../order-stage';
+
+const customersOwnDoing: Stage[] = ['matching', 'cancelled_by_customer'];
+
+const isNews = (order: Order): boolean =>
+  reconciled(order).status !== cachedOrder(order.id)?.status &&
+  !customersOwnDoing.includes(stageOf(order));
+
+/** Keeps the customer's orders current for the whole sign-in. */
+export function useOrderUpdates(): void {
+  const { t } = useTranslation();
+  const notify = useNotify();
+
+  useServerEvent('order:update', order => {
+    if (isNews(order)) {
+      notify({
+        id: order.id,
+        title: t(`orders.stages.${stageOf(order)}`),
+        body: `${order.pickup.address} → ${order.dropoff.address}`,
+      });
+    }
+    cacheOrder(order);
+  });
+  useServerEvent('driver:location', cacheDriverPosition);
+  useOnSocketConnect(() =>
+    queryClient.invalidateQueries({ queryKey: orderKeys.all }),
+  );
+}

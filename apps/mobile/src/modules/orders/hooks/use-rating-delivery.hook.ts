@@ -1,0 +1,42 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { isTransient } from '../../../core/api/api-error';
+import { useIsOnline } from '../../../core/network';
+import { useIsSocketConnected } from '../../../core/realtime/socket';
+import { showError } from '../../../shared/ui';
+import { cacheRating } from '../order-cache';
+import { sendRating } from '../repositories/rating.repository';
+import { ratingQueueSlice } from '../store/rating-queue.slice';
+
+const resendMs = 30_000;
+const { actions, selectors } = ratingQueueSlice;
+
+/** Sends queued ratings one at a time, until the server takes or refuses each. */
+export function useRatingDelivery(): void {
+  const dispatch = useDispatch();
+  const next = useSelector(selectors.next);
+  const online = useIsOnline();
+  const serverIsBack = useIsSocketConnected();
+  const { mutate: send } = useMutation({
+    // In turn, so that an edit never overtakes the rating it edits.
+    scope: { id: 'ratings' },
+    mutationFn: sendRating,
+    onSuccess(rating, queued) {
+      cacheRating(rating);
+      dispatch(actions.settled(queued));
+    },
+    onError(error, queued) {
+      if (isTransient(error)) return;
+      showError(error);
+      dispatch(actions.settled(queued));
+    },
+  });
+
+  useEffect(() => {
+    if (!next || !online) return;
+    send(next);
+    const timer = setInterval(() => send(next), resendMs);
+    return () => clearInterval(timer);
+  }, [next, online, serverIsBack, send]);
+}

@@ -1,0 +1,50 @@
+import { timing, type NewRating, type Order } from '@cargo-ride/contract';
+import { useDispatch, useSelector } from 'react-redux';
+import { newId } from '../../../core/ids';
+import { flushStoredState } from '../../../core/storage/stored-slice';
+import { useIsWithin } from '../../../shared/hooks/use-countdown.hook';
+import type { RootState } from '../../../store/root-reducer';
+import { ratingQueueSlice } from '../store/rating-queue.slice';
+
+interface OrderRating {
+  /** The customer's last word, sent or not. */
+  rating: NewRating | null;
+  isQueued: boolean;
+  canRate: boolean;
+  /** Resolves once the rating is safe on the phone. */
+  rate: (rating: NewRating) => Promise<void>;
+}
+
+const { actions, selectors } = ratingQueueSlice;
+
+export function useRating({ id: orderId, rating: sent }: Order): OrderRating {
+  const dispatch = useDispatch();
+  const queued = useSelector((state: RootState) =>
+    selectors.ofOrder(state, orderId),
+  );
+  const canRate = useIsWithin(timing.ratingEditS, sent?.createdAt);
+  const current =
+    queued?.rating ??
+    (sent && {
+      stars: sent.stars,
+      tags: sent.tags,
+      comment: sent.comment ?? '',
+    });
+
+  return {
+    rating: current,
+    isQueued: !!queued,
+    canRate,
+    rate(rating) {
+      dispatch(
+        actions.queued({
+          orderId,
+          rating,
+          idempotencyKey: newId(),
+          isEdit: !!current,
+        }),
+      );
+      return flushStoredState(dispatch);
+    },
+  };
+}

@@ -1,0 +1,2 @@
+export { ActiveOrders } from './components/active-orders.component';
+export { cacheOrder } from './order-cache';

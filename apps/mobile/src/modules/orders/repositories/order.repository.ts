@@ -1,0 +1,30 @@
+import {
+  endpoints,
+  type Order,
+  type OrderPage,
+  type RequestOf,
+} from '@cargo-ride/contract';
+import { request } from '../../../core/api/request';
+
+export const listOrders = (
+  query: RequestOf<typeof endpoints.listOrders>['query'],
+  signal: AbortSignal,
+): Promise<OrderPage> => request(endpoints.listOrders, { query }, { signal });
+
+export const getOrder = (id: string, signal: AbortSignal): Promise<Order> =>
+  request(endpoints.getOrder, { params: { id } }, { signal });
+
+export async function getCancelFee(
+  id: string,
+  signal: AbortSignal,
+): Promise<number> {
+  const { fee } = await request(
+    endpoints.getCancelFee,
+    { params: { id } },
+    { signal },
+  );
+  return fee;
+}
+
+export const cancelOrder = (id: string, acceptedFee: number): Promise<Order> =>
+  request(endpoints.cancelOrder, { params: { id }, body: { acceptedFee } });

@@ -1,0 +1,21 @@
+import { endpoints, type Rating } from '@cargo-ride/contract';
+import { reasonOf } from '../../../core/api/api-error';
+import { request } from '../../../core/api/request';
+import type { QueuedRating } from '../store/rating-queue.slice';
+
+export async function sendRating({
+  orderId,
+  rating,
+  idempotencyKey,
+  isEdit,
+}: QueuedRating): Promise<Rating> {
+  const input = { params: { id: orderId }, body: rating };
+  const create = () => request(endpoints.rateOrder, input, { idempotencyKey });
+  if (!isEdit) return create();
+
+  return request(endpoints.editRating, input).catch(error => {
+    // The rating being edited never left the phone.
+    if (reasonOf(error) === 'not_found') return create();
+    throw error;
+  });
+}

@@ -1,0 +1,4 @@
+export { PaymentPickerSheet } from './components/payment-picker-sheet.component';
+export { usePaymentLabel } from './hooks/use-payment-label.hook';
+export { usePaymentMethods } from './hooks/use-payment-methods.hook';
+export type { PaymentChoice } from './payment-types';

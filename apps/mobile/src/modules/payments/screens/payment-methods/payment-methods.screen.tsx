@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  EmptyState,
+  Icon,
+  ListRow,
+  QueryPlaceholder,
+  Screen,
+  Sheet,
+} from '../../../../shared/ui';
+import { AddMethodRows } from '../../components/add-method-rows.component';
+import { MethodSheet } from '../../components/method-sheet.component';
+import { StandInForm } from '../../components/stand-in-form.component';
+import { paymentIcons } from '../../payment-types';
+import { useStyles } from './payment-methods.style';
+import { usePaymentMethodsViewModel } from './payment-methods.view-model';
+
+export function PaymentMethodsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { methods, cashCity, canAdd, adding, setAdding, opened, setOpened } =
+    usePaymentMethodsViewModel();
+  const hasWayToPay = !!methods.data?.length || !!cashCity;
+  return (
+    <Screen title={t('payments.title')}>
+      {!methods.data && <QueryPlaceholder query={methods} />}
+      {methods.data && !hasWayToPay && (
+        <EmptyState
+          icon="card-outline"
+          title={t('payments.empty.title')}
+          text={t(canAdd ? 'payments.empty.add' : 'payments.empty.cashOnly')}
+        />
+      )}
+      {hasWayToPay && (
+        <Card gap={0} style={styles.list}>
+          {methods.data?.map(method => (
+            <ListRow
+              key={method.id}
+              icon={paymentIcons[method.type]}
+              title={method.label}
+              subtitle={method.isDefault ? t('payments.default') : undefined}
+              trailing={
+                <Icon name="ellipsis-horizontal" color="textSecondary" />
+              }
+              onPress={() => setOpened(method)}
+            />
+          ))}
+          {!!cashCity && (
+            <ListRow
+              icon={paymentIcons.cash}
+              title={t('payments.types.cash')}
+              subtitle={t('payments.cashIn', { city: cashCity })}
+            />
+          )}
+        </Card>
+      )}
+      {canAdd && (
+        <Card gap={0} style={styles.list}>
+          <AddMethodRows onPick={setAdding} />
+        </Card>
+      )}
+      <Sheet
+        open={!!adding}
+        onClose={() => setAdding()}
+        title={adding ? t(`payments.add.${adding}`) : ''}
+      >
+        {adding && <StandInForm type={adding} onAdded={() => setAdding()} />}
+      </Sheet>
+      <MethodSheet method={opened} onClose={() => setOpened()} />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { maxLength, ratingTags, type NewRating } from '@cargo-ride/contract';
+import type { ReactElement } from 'react';
+import { Controller, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { createStyles } from '../../../shared/theme';
+import { Chip, FormField, Row } from '../../../shared/ui';
+import { StarPicker } from '../../orders/components/stars.component';
+
+export function RatingFields({
+  control,
+}: {
+  control: Control<NewRating>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <>
+      <Controller
+        control={control}
+        name="stars"
+        render={({ field }) => (
+          <StarPicker value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <Controller
+        control={control}
+        name="tags"
+        render={({ field: { value: chosen = [], onChange } }) => (
+          <Row wrap style={styles.tags}>
+            {ratingTags.map(tag => (
+              <Chip
+                key={tag}
+                label={t(`rating.tags.${tag}`)}
+                selected={chosen.includes(tag)}
+                onPress={() =>
+                  onChange(
+                    chosen.includes(tag)
+                      ? chosen.filter(other => other !== tag)
+                      : [...chosen, tag],
+                  )
+                }
+              />
+            ))}
+          </Row>
+        )}
+      />
+      <FormField
+        multiline
+        control={control}
+        name="comment"
+        label={t('rating.comment')}
+        placeholder={t('common.optional')}
+        maxLength={maxLength.comment}
+        invalidText={t('rating.commentInvalid')}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  tags: { justifyContent: 'center', rowGap: 0 },
+}));

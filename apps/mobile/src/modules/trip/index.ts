@@ -1,0 +1,1 @@
+export { useNearbyDrivers } from './hooks/use-nearby-drivers.hook';

@@ -1,0 +1,61 @@
+import type { Order } from '@cargo-ride/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StackScreenProps } from '../../../../navigation/routes';
+import {
+  Button,
+  Card,
+  DiscardGuard,
+  Screen,
+  Text,
+} from '../../../../shared/ui';
+import { Receipt } from '../../../orders/components/receipt.component';
+import { WithOrder } from '../../../orders/components/with-order.component';
+import { RatingFields } from '../../components/rating-fields.component';
+import { useTripCompleteViewModel } from './trip-complete.view-model';
+
+export function TripCompleteScreen({
+  route,
+}: StackScreenProps<'TripComplete'>): ReactElement {
+  return (
+    <WithOrder {...route.params}>
+      {order => <TripComplete order={order} />}
+    </WithOrder>
+  );
+}
+
+function TripComplete({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const { control, hasStars, hasUnsavedComment, isSaving, submit, leave } =
+    useTripCompleteViewModel(order);
+  return (
+    <Screen
+      title={t('trip.complete')}
+      onBack={leave}
+      footer={
+        hasStars ? (
+          <Button
+            label={t('rating.submit')}
+            loading={isSaving}
+            onPress={submit}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            label={t('rating.skip')}
+            onPress={leave}
+          />
+        )
+      }
+    >
+      <Card>
+        <Text centred role="heading" variant="heading">
+          {t('rating.question')}
+        </Text>
+        <RatingFields control={control} />
+      </Card>
+      <Receipt order={order} />
+      <DiscardGuard when={hasUnsavedComment} />
+    </Screen>
+  );
+}

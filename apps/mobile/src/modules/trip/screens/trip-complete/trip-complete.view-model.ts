@@ -1,0 +1,50 @@
+import {
+  newRatingSchema,
+  type NewRating,
+  type Order,
+} from '@cargo-ride/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { isOnline } from '../../../../core/network';
+import { showToast } from '../../../../shared/ui';
+import { useRating } from '../../../orders/hooks/use-rating.hook';
+
+interface TripCompleteViewModel {
+  control: Control<NewRating>;
+  hasStars: boolean;
+  hasUnsavedComment: boolean;
+  isSaving: boolean;
+  submit: () => void;
+  leave: () => void;
+}
+
+export function useTripCompleteViewModel(order: Order): TripCompleteViewModel {
+  const { t } = useTranslation();
+  const { goBack } = useNavigation();
+  const { rating, rate } = useRating(order);
+  const { control, handleSubmit, formState } = useForm<NewRating>({
+    resolver: zodResolver(newRatingSchema),
+    defaultValues: { stars: 0, tags: [], comment: '', ...rating },
+  });
+  const { dirtyFields, isSubmitting, isSubmitSuccessful } = formState;
+
+  // After a render, so that the guard on the comment has stood down.
+  useEffect(() => {
+    if (isSubmitSuccessful) goBack();
+  }, [isSubmitSuccessful, goBack]);
+
+  return {
+    control,
+    hasStars: useWatch({ control, name: 'stars' }) > 0,
+    hasUnsavedComment: !!dirtyFields.comment && !isSubmitSuccessful,
+    isSaving: isSubmitting || isSubmitSuccessful,
+    submit: handleSubmit(async values => {
+      await rate(values);
+      showToast(t(isOnline() ? 'rating.thanks' : 'rating.queued'));
+    }),
+    leave: goBack,
+  };
+}

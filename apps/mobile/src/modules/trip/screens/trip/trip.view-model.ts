@@ -1,0 +1,76 @@
+import type { Order, OrderStatus } from '@cargo-ride/contract';
+import {
+  StackActions,
+  useIsFocused,
+  useNavigation,
+} from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../../shared/format';
+import { useIsLive } from '../../../../shared/hooks/use-is-live.hook';
+import type { ControlProps } from '../../../../shared/ui';
+import { stageOf } from '../../../orders/order-stage';
+import { useSendAgain } from '../../../quote/hooks/use-send-again.hook';
+
+type Phase = 'matching' | 'live' | 'ended';
+
+const phases: Record<OrderStatus, Phase> = {
+  requested: 'matching',
+  matching: 'matching',
+  accepted: 'live',
+  arrived: 'live',
+  picked_up: 'live',
+  // For the moment it takes Trip complete to open.
+  delivered: 'live',
+  cancelled: 'ended',
+  no_driver_found: 'ended',
+};
+
+interface TripViewModel {
+  phase: Phase;
+  title: string;
+  eta?: string;
+  isReconnecting: boolean;
+  canCancel: boolean;
+  /** What follows a trip that ended undelivered. */
+  nextAction: ControlProps;
+  openDetails: () => void;
+  goBack: () => void;
+}
+
+export function useTripViewModel(order: Order): TripViewModel {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const sendAgain = useSendAgain();
+  const isFocused = useIsFocused();
+  const isLive = useIsLive();
+  const { id: orderId, status } = order;
+  const phase = phases[status];
+  const etaS =
+    isLive && status !== 'arrived' ? order.driverPosition?.etaS : null;
+
+  useEffect(() => {
+    if (isFocused && status === 'delivered') {
+      navigation.dispatch(StackActions.replace('TripComplete', { orderId }));
+    }
+  }, [isFocused, status, orderId, navigation]);
+
+  return {
+    phase,
+    title: t(`orders.stages.${stageOf(order)}`),
+    eta:
+      typeof etaS === 'number'
+        ? t('trip.eta', { time: format.duration(etaS) })
+        : undefined,
+    isReconnecting: !isLive && phase !== 'ended',
+    canCancel: phase !== 'ended' && !order.pickedUpAt,
+    nextAction:
+      order.cancelledBy === 'customer'
+        ? { label: t('common.done'), onPress: navigation.goBack }
+        : { label: t('trip.retry'), onPress: () => sendAgain(order) },
+    openDetails: () =>
+      navigation.navigate('TripDetails', { orderId }, { pop: true }),
+    goBack: navigation.goBack,
+  };
+}

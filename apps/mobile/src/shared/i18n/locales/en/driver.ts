@@ -1,0 +1,53 @@
+export const driver = {
+  title: 'Driver mode',
+  online: 'Online',
+  waiting: 'Waiting for offers',
+  resting: 'Switch on to get offers',
+  reconnecting:
+    'Reconnecting… Offers and your position are not getting through.',
+  location: {
+    sharing: 'Your position is shared while you are online or on a job.',
+    denied: 'Offers need your position. Allow location access.',
+    unavailable: 'We cannot find your position. Check that location is on.',
+    openSettings: 'Open settings',
+    simulated: 'Simulated position',
+    simulatedHint: 'Demo only: the van drives itself',
+  },
+  offer: {
+    title: 'New offer',
+    toPickup: '{{distance}} to the pickup',
+    trip: 'Trip {{distance}} · {{duration}}',
+    accept: 'Accept',
+    decline: 'Decline',
+    elsewhere: 'New offer. Open the Driver tab to answer.',
+  },
+  tasks: {
+    arrived: 'Drive to the pickup',
+    picked_up: 'Load the goods',
+    delivered: 'Drive to the drop-off',
+    cash_received: 'Collect {{amount}} in cash',
+  },
+  steps: {
+    arrived: 'Arrived',
+    picked_up: 'Picked up',
+    delivered: 'Delivered',
+    cash_received: 'Cash received',
+    cancel: 'Cancel job',
+  },
+  job: {
+    navigate: 'Navigate',
+    noNavigationApp: 'No navigation app was found.',
+    call: 'Call {{phone}}',
+    cancelTitle: 'Cancel this job?',
+    cancelText: 'The order ends, and the customer pays nothing.',
+    keep: 'Keep the job',
+    cancelled: 'The job was cancelled',
+    done: 'Job done. It is in your earnings.',
+  },
+  earnings: {
+    title: 'Earnings',
+    trip: 'Trip, {{distance}}',
+    emptyTitle: 'No earnings yet',
+    emptyText: 'Go online and finish a job to see it here.',
+  },
+};

@@ -1,0 +1,20 @@
+export const trip = {
+  matching: 'We are asking the nearest drivers. Cancelling is free.',
+  eta: '{{time}} away',
+  waiting: 'Waiting is free for {{free}}, then {{rate}} a minute.',
+  reconnecting: 'Reconnecting…',
+  lastKnownPosition: 'Reconnecting… The map shows the last known position.',
+  retry: 'Retry',
+  retryHint: 'Sorry about that. Retry to get a new price for the same trip.',
+  complete: 'Trip complete',
+  cancel: {
+    title: 'Cancel this order?',
+    free: 'Free',
+    noCharge: 'You will not be charged.',
+    charged: 'It is charged to this order’s payment method.',
+    owed: 'This is a cash order, so you will owe the fee.',
+    confirmFree: 'Cancel for free',
+    confirmFee: 'Cancel and pay {{amount}}',
+    keep: 'Keep the order',
+  },
+};

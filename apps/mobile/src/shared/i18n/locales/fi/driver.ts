@@ -1,0 +1,55 @@
+import type { Finnish } from '../../translation';
+import type * as en from '../en';
+
+export const driver: Finnish<typeof en.driver> = {
+  title: 'Kuljettajatila',
+  online: 'Ajossa',
+  waiting: 'Odotetaan keikkoja',
+  resting: 'Kytke päälle, niin saat keikkoja',
+  reconnecting: 'Yhdistetään uudelleen… Keikat ja sijaintisi eivät nyt välity.',
+  location: {
+    sharing: 'Sijaintisi jaetaan, kun olet ajossa tai keikalla.',
+    denied: 'Keikat edellyttävät sijaintiasi. Salli sijainnin käyttö.',
+    unavailable: 'Sijaintiasi ei löydy. Tarkista, että paikannus on päällä.',
+    openSettings: 'Avaa asetukset',
+    simulated: 'Simuloitu sijainti',
+    simulatedHint: 'Vain demossa: auto ajaa itse',
+  },
+  offer: {
+    title: 'Uusi keikka',
+    toPickup: '{{distance}} noutopaikalle',
+    trip: 'Matka {{distance}} · {{duration}}',
+    accept: 'Hyväksy',
+    decline: 'Hylkää',
+    elsewhere: 'Uusi keikka. Vastaa Kuljettaja-välilehdellä.',
+  },
+  tasks: {
+    arrived: 'Aja noutopaikalle',
+    picked_up: 'Lastaa tavarat',
+    delivered: 'Aja toimituspaikalle',
+    cash_received: 'Ota vastaan {{amount}} käteisenä',
+  },
+  steps: {
+    arrived: 'Saavuin',
+    picked_up: 'Noudettu',
+    delivered: 'Toimitettu',
+    cash_received: 'Käteinen saatu',
+    cancel: 'Peruuta keikka',
+  },
+  job: {
+    navigate: 'Navigoi',
+    noNavigationApp: 'Navigointisovellusta ei löytynyt.',
+    call: 'Soita numeroon {{phone}}',
+    cancelTitle: 'Peruutetaanko keikka?',
+    cancelText: 'Tilaus päättyy, eikä asiakas maksa mitään.',
+    keep: 'Jatka keikkaa',
+    cancelled: 'Keikka peruutettiin',
+    done: 'Keikka on valmis ja näkyy ansioissasi.',
+  },
+  earnings: {
+    title: 'Ansiot',
+    trip: 'Kuljetus, {{distance}}',
+    emptyTitle: 'Ei vielä ansioita',
+    emptyText: 'Aloita ajo ja vie keikka perille, niin se näkyy täällä.',
+  },
+};

@@ -1,0 +1,36 @@
+import type { Finnish } from '../../translation';
+import type * as en from '../en';
+
+export const payments: Finnish<typeof en.payments> = {
+  title: 'Maksutavat',
+  payWith: 'Maksutapa',
+  addMethod: 'Lisää maksutapa',
+  default: 'Oletus',
+  makeDefault: 'Aseta oletukseksi',
+  cashIn: 'Käytössä: {{city}}',
+  types: {
+    card: 'Kortti',
+    apple_pay: 'Apple Pay',
+    paypal: 'PayPal',
+    cash: 'Käteinen',
+  },
+  add: {
+    card: 'Lisää kortti',
+    apple_pay: 'Lisää Apple Pay',
+    paypal: 'Yhdistä PayPal',
+  },
+  empty: {
+    title: 'Ei vielä maksutapoja',
+    add: 'Lisää maksutapa nyt, niin tilaat yhdellä napautuksella.',
+    cashOnly: 'Toistaiseksi maksat kuljettajalle käteisellä.',
+  },
+  standIn: {
+    card: 'Tämä demo korvaa korttilomakkeen. Valitse testikortti. Rahaa ei liiku.',
+    apple_pay:
+      'Tämä demo korvaa Apple Payn. Lompakkoa ei avata, eikä rahaa liiku.',
+    paypal: 'Tämä demo korvaa PayPalin. Tiliä ei yhdistetä, eikä rahaa liiku.',
+    accepted: 'Hyväksytään aina',
+    declined: 'Hylätään aina',
+    approve: 'Hyväksy',
+  },
+};

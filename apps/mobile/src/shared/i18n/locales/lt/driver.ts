@@ -1,0 +1,57 @@
+import type { Lithuanian } from '../../translation';
+import type * as en from '../en';
+
+export const driver: Lithuanian<typeof en.driver> = {
+  title: 'Vairuotojo režimas',
+  online: 'Priimu užsakymus',
+  waiting: 'Laukiama pasiūlymų',
+  resting: 'Įjunkite, kad gautumėte pasiūlymų',
+  reconnecting:
+    'Jungiamasi iš naujo… Pasiūlymai ir jūsų vieta kol kas neperduodami.',
+  location: {
+    sharing: 'Jūsų vieta bendrinama, kol priimate ar vykdote užsakymus.',
+    denied: 'Pasiūlymams reikia jūsų vietos. Leiskite ją nustatyti.',
+    unavailable:
+      'Nepavyksta nustatyti jūsų vietos. Patikrinkite, ar įjungtas vietos nustatymas.',
+    openSettings: 'Atidaryti nustatymus',
+    simulated: 'Imituojama vieta',
+    simulatedHint: 'Tik demonstracijai: furgonas važiuoja pats',
+  },
+  offer: {
+    title: 'Naujas pasiūlymas',
+    toPickup: '{{distance}} iki paėmimo vietos',
+    trip: 'Maršrutas {{distance}} · {{duration}}',
+    accept: 'Priimti',
+    decline: 'Atmesti',
+    elsewhere: 'Naujas pasiūlymas. Atsakykite vairuotojo skirtuke.',
+  },
+  tasks: {
+    arrived: 'Važiuokite paimti krovinio',
+    picked_up: 'Pakraukite krovinį',
+    delivered: 'Vežkite į pristatymo vietą',
+    cash_received: 'Paimkite {{amount}} grynaisiais',
+  },
+  steps: {
+    arrived: 'Atvykau',
+    picked_up: 'Paimta',
+    delivered: 'Pristatyta',
+    cash_received: 'Grynieji gauti',
+    cancel: 'Atšaukti užsakymą',
+  },
+  job: {
+    navigate: 'Navigacija',
+    noNavigationApp: 'Navigacijos programėlės nerasta.',
+    call: 'Skambinti {{phone}}',
+    cancelTitle: 'Atšaukti šį užsakymą?',
+    cancelText: 'Užsakymas bus nutrauktas, o klientas nieko nemokės.',
+    keep: 'Tęsti užsakymą',
+    cancelled: 'Užsakymas atšauktas',
+    done: 'Užsakymas įvykdytas ir įtrauktas į uždarbį.',
+  },
+  earnings: {
+    title: 'Uždarbis',
+    trip: 'Pervežimas, {{distance}}',
+    emptyTitle: 'Uždarbio dar nėra',
+    emptyText: 'Priimkite ir įvykdykite užsakymą – jis atsiras čia.',
+  },
+};
