@@ -13,6 +13,7 @@ import { makeOffers } from '../modules/dispatch/matching';
 import { createOrderContext } from '../modules/orders/context';
 import { ordersModule } from '../modules/orders/orders.routes';
 import { paymentsModule } from '../modules/payments/payments.routes';
+import { quotesModule } from '../modules/quotes/quotes.routes';
 import { ratingsModule } from '../modules/ratings/ratings.routes';
 
 /** What the modules use beside the core. */
@@ -29,6 +30,7 @@ export function createModules(core: Core, services: Services): ServerModule[] {
     serviceModule(core, services),
     authModule(core, services.codeSender),
     placesModule(core, services),
+    quotesModule(core, services),
     paymentsModule(orderContext),
     ordersModule(orderContext, orderId => makeOffers(core, orderId)),
     dispatchModule(orderContext),

@@ -1,5 +1,8 @@
 import { Command } from 'commander';
 import { demoCommand } from './commands/demo';
+import { driverCommand } from './commands/driver';
+import { orderCommand } from './commands/order';
+import { paymentCommand } from './commands/payment';
 import { serveCommand } from './commands/serve';
 
 const settingsHelp = `
@@ -18,4 +21,7 @@ export const createProgram = (): Command =>
     .addCommand(demoCommand())
     .addCommand(serveCommand())
     .showHelpAfterError('Add --help for usage.')
+    .addCommand(driverCommand())
+    .addCommand(orderCommand())
+    .addCommand(paymentCommand())
     .addHelpText('after', settingsHelp);

@@ -6,6 +6,7 @@ import {
   driverLocations,
   drivers,
   offers,
+  users,
   vehicles,
   type UserRow,
 } from '../../core/db/schema';
@@ -87,16 +88,22 @@ export async function refuseIfOnJob(tx: Db, userId: string): Promise<void> {
   }
 }
 
-export const suspendDriver = (db: Db, userId: string): Promise<void> =>
+export const suspendDriver = (db: Db, phone: string): Promise<UserRow> =>
   db.transaction(async tx => {
-    await lockUser(tx, userId);
-    await refuseIfOnJob(tx, userId);
+    const [driver] = await tx
+      .select({ id: users.id })
+      .from(drivers)
+      .innerJoin(users, eq(users.id, drivers.userId))
+      .where(eq(users.phone, phone));
+    if (!driver) throw new Error(`No driver has the number ${phone}.`);
+    const { id } = driver;
+
+    await lockUser(tx, id);
+    await refuseIfOnJob(tx, id);
     await tx
       .update(drivers)
       .set({ approved: false, online: false })
-      .where(eq(drivers.userId, userId));
-    await tx
-      .delete(driverLocations)
-      .where(eq(driverLocations.driverId, userId));
-    await changeUser(tx, userId, { roles: ['customer'] });
+      .where(eq(drivers.userId, id));
+    await tx.delete(driverLocations).where(eq(driverLocations.driverId, id));
+    return changeUser(tx, id, { roles: ['customer'] });
   });

@@ -2,7 +2,9 @@ import type { ClassCode } from '@cargo-ride/contract';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { Db } from '../../core/db/database';
 import {
+  cities,
   drivers,
+  users,
   vehicleClasses,
   vehicles,
   type DriverRow,
@@ -56,3 +58,22 @@ export const averageRating = ({
   ratingCount,
 }: DriverRow): number | null =>
   ratingCount === 0 ? null : ratingSum / ratingCount;
+
+export const listDrivers = (db: Db): Promise<Record<string, unknown>[]> =>
+  db
+    .select({
+      name: users.name,
+      phone: users.phone,
+      relay: drivers.relayPhone,
+      city: cities.name,
+      class: vehicleClasses.code,
+      plate: vehicles.plate,
+      approved: drivers.approved,
+      online: drivers.online,
+    })
+    .from(drivers)
+    .innerJoin(users, eq(users.id, drivers.userId))
+    .innerJoin(vehicles, eq(vehicles.driverId, drivers.userId))
+    .innerJoin(vehicleClasses, eq(vehicleClasses.id, vehicles.classId))
+    .innerJoin(cities, eq(cities.id, vehicleClasses.cityId))
+    .orderBy(cities.name, users.name);

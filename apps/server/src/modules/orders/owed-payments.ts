@@ -9,11 +9,14 @@ export const isOwed = and(
   isNull(payments.goal),
 );
 
-/** Marks what a locked order owes as paid (`captured`) or waived (`released`), and returns the sum. */
+/** Paid or waived. */
+export type Closing = 'captured' | 'released';
+
+/** Closes what a locked order owes, and returns the sum. */
 export async function closeOwedPayments(
   tx: Db,
   order: OrderRow,
-  state: 'captured' | 'released',
+  state: Closing,
 ): Promise<number> {
   const closed = await tx
     .update(payments)

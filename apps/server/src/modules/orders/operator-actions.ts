@@ -1,0 +1,82 @@
+import { eq } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Core } from '../../core/core';
+import type { Db } from '../../core/db/database';
+import {
+  orders,
+  payments,
+  users,
+  type OrderRow,
+  type PaymentRow,
+} from '../../core/db/schema';
+import { applyEvent, isActive, lockOrder } from './order-store';
+import { closeOwedPayments, isOwed, type Closing } from './owed-payments';
+
+export type Money = Pick<PaymentRow, 'amount' | 'currency'>;
+
+interface Parties {
+  order: string;
+  customer: string | null;
+  driver: string | null;
+}
+
+const driver = alias(users, 'driver');
+const parties = {
+  order: orders.id,
+  customer: users.phone,
+  driver: driver.phone,
+};
+
+export const listActiveOrders = (
+  db: Db,
+): Promise<(Parties & Pick<OrderRow, 'status'> & { requested: Date })[]> =>
+  db
+    .select({
+      ...parties,
+      status: orders.status,
+      requested: orders.requestedAt,
+    })
+    .from(orders)
+    .innerJoin(users, eq(users.id, orders.customerId))
+    .leftJoin(driver, eq(driver.id, orders.driverId))
+    .where(isActive)
+    .orderBy(orders.serial);
+
+export const listDebts = (
+  db: Db,
+): Promise<(Parties & Money & Pick<PaymentRow, 'kind'>)[]> =>
+  db
+    .select({
+      ...parties,
+      kind: payments.kind,
+      amount: payments.amount,
+      currency: payments.currency,
+    })
+    .from(payments)
+    .innerJoin(orders, eq(orders.id, payments.orderId))
+    .innerJoin(users, eq(users.id, orders.customerId))
+    .leftJoin(driver, eq(driver.id, orders.driverId))
+    .where(isOwed)
+    .orderBy(payments.serial);
+
+/** A running server's sweeps then tell both parties and move the money. */
+export const endOrder = (
+  { db, clock }: Core,
+  id: string,
+  event: 'deliver' | 'system_cancel',
+): Promise<OrderRow> =>
+  db.transaction(async tx =>
+    applyEvent(tx, await lockOrder(tx, id), event, clock.now()),
+  );
+
+export const closeDebt = (
+  db: Db,
+  orderId: string,
+  state: Closing,
+): Promise<Money> =>
+  db.transaction(async tx => {
+    const order = await lockOrder(tx, orderId);
+    const amount = await closeOwedPayments(tx, order, state);
+    if (amount === 0) throw new Error('Nothing is owed on this order.');
+    return { amount, currency: order.currency };
+  });

@@ -1,0 +1,16 @@
+import { is } from 'drizzle-orm';
+import { PgTable } from 'drizzle-orm/pg-core';
+import type { Db } from '../core/db/database';
+import * as schema from '../core/db/schema';
+
+const asText = (value: unknown) =>
+  value instanceof Uint8Array
+    ? Buffer.from(value).toString()
+    : JSON.stringify(value);
+
+/** Every value in every table, as text to search. */
+export async function dumpDatabase(db: Db) {
+  const tables = Object.values(schema).filter(it => is(it, PgTable));
+  const rows = await Promise.all(tables.map(table => db.select().from(table)));
+  return rows.flat().flatMap(Object.values).map(asText).join('\n');
+}
