@@ -57,3 +57,5 @@ jest.mock('react-native-keychain', () => {
 jest.mock('socket.io-client', () => ({
   io: require('./stand-in-socket').openStandInSocket,
 }));
+
+jest.mock('react-native-maps', () => require('./stand-in-maps'));

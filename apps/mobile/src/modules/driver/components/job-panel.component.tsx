@@ -11,7 +11,7 @@ import {
   Stack,
   Text,
 } from '../../../shared/ui';
-import { StopSummary } from '../../orders/components/stop-summary.component';
+import { StopLine } from '../../orders/components/stop-line.component';
 import { forwardStepOf, useJobStep } from '../hooks/use-job-step.hook';
 
 export function JobPanel({ job }: { job: Job }): ReactElement {
@@ -46,7 +46,7 @@ function JobStop({ job, role }: { job: Job; role: StopRole }): ReactElement {
   const format = useFormat();
   const phone = job[role].contactPhone;
   return (
-    <StopSummary
+    <StopLine
       detailed
       role={role}
       stop={job[role]}

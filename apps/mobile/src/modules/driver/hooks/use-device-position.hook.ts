@@ -1,6 +1,5 @@
-import type { Fix } from '@cargo-ride/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { keepRunningInBackground } from '../../../core/device/foreground-service';
@@ -28,21 +27,25 @@ export function useDevicePosition(active: boolean): void {
     refetchOnWindowFocus: false,
   });
 
+  const startService = useEffectEvent(() =>
+    keepRunningInBackground({
+      title: t('driver.title'),
+      body: t('driver.location.sharing'),
+    }),
+  );
+
   useEffect(() => {
     if (!active || isAllowed === undefined) return;
     if (!isAllowed) return void dispatch(lost('denied'));
 
-    const stopService = keepRunningInBackground({
-      title: t('driver.title'),
-      body: t('driver.location.sharing'),
-    });
+    const stopService = startService();
     const stopTracking = trackDevice(
-      (fix: Fix) => dispatch(found({ ...fix, at: Date.now() })),
+      fix => dispatch(found({ ...fix, at: Date.now() })),
       failure => dispatch(lost(failure)),
     );
     return () => {
       stopTracking();
       stopService();
     };
-  }, [active, isAllowed, dispatch, t]);
+  }, [active, isAllowed, dispatch]);
 }

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { reasonOf } from '../../../core/api/api-error';
 import { serviceQuery } from '../../../core/query/service.query';
+import { useNotificationPrompt } from '../../settings/hooks/use-notification-prompt.hook';
 import { useSimulatedPosition } from '../demo/use-simulated-position.hook';
 import { positionSlice } from '../store/position.slice';
 import { useDevicePosition } from './use-device-position.hook';
@@ -23,6 +24,8 @@ export function useDriverDuty(): void {
   const onDuty =
     !isPending && !isSuspended && !!(driver?.online || driver?.job);
 
+  // Not before a fix, since a phone shows one permission dialog at a time.
+  useNotificationPrompt(useSelector(selectors.hasFix));
   useDriverNews(driver?.job);
   useDevicePosition(onDuty && !simulates);
   useSimulatedPosition(onDuty && simulates, driver);

@@ -10,7 +10,7 @@ const { selectors } = positionSlice;
 /** Sends the latest fix at a steady beat, since a parked phone gives no new ones. */
 export function usePositionReports(active: boolean, intervalS: number): void {
   const store = useStore<RootState>();
-  const hasFix = useSelector((state: RootState) => !!selectors.fix(state));
+  const hasFix = useSelector(selectors.hasFix);
   const isLive = useIsLive();
 
   useEffect(() => {

@@ -39,6 +39,7 @@ export const positionSlice = createSlice({
   },
   selectors: {
     fix: state => state.fix,
+    hasFix: state => state.fix !== null,
     failure: state => state.failure,
     prefersSimulation: state => state.prefersSimulation,
   },

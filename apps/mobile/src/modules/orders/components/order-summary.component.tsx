@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { Badge, Card, Row, Text } from '../../../shared/ui';
 import { costOf, stageOf, stageTones } from '../order-stage';
-import { BothStops } from './stop-summary.component';
+import { BothStops } from './stop-line.component';
 
 interface OrderSummaryProps {
   order: Order;

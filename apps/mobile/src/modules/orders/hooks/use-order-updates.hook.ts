@@ -1,10 +1,12 @@
 import type { Order } from '@cargo-ride/contract';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { queryClient } from '../../../core/query/query-client';
 import {
   useOnSocketConnect,
   useServerEvent,
 } from '../../../core/realtime/socket';
+import { useNotificationPrompt } from '../../settings/hooks/use-notification-prompt.hook';
 import { useNotify } from '../../settings/hooks/use-notify.hook';
 import {
   cacheDriverPosition,
@@ -14,6 +16,7 @@ import {
   reconciled,
 } from '../order-cache';
 import { stageOf, type Stage } from '../order-stage';
+import { activeOrdersQuery } from './use-orders.hook';
 
 const customersOwnDoing: Stage[] = ['matching', 'cancelled_by_customer'];
 
@@ -25,6 +28,7 @@ const isNews = (order: Order): boolean =>
 export function useOrderUpdates(): void {
   const { t } = useTranslation();
   const notify = useNotify();
+  useNotificationPrompt(!!useQuery(activeOrdersQuery).data?.length);
 
   useServerEvent('order:update', order => {
     if (isNews(order)) {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider, Text } from '../../../shared/ui';
 import { PaymentResult } from '../../orders/components/payment-result.component';
-import { BothStops } from '../../orders/components/stop-summary.component';
+import { BothStops } from '../../orders/components/stop-line.component';
 
 export function EndedPanel({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import type { MethodType, PaymentMethod } from '@cargo-ride/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { serviceQuery } from '../../../../core/query/service.query';
+import { useOrigin } from '../../../address/hooks/use-origin.hook';
 import { usePaymentMethods } from '../../hooks/use-payment-methods.hook';
 import { useStandInMethods } from '../../hooks/use-stand-in-methods.hook';
 
@@ -21,7 +22,8 @@ export function usePaymentMethodsViewModel(): PaymentMethodsViewModel {
   const canAdd = useStandInMethods().length > 0;
   const [adding, setAdding] = useState<MethodType>();
   const [opened, setOpened] = useState<PaymentMethod>();
-  const service = useQuery(serviceQuery()).data;
+  const pickup = useOrigin('dropoff').assumed;
+  const service = useQuery(serviceQuery(pickup)).data;
   const city = service?.cities.find(({ id }) => id === service.cityIdHere);
   const cashCity = city?.cashAllowed ? city.name : undefined;
 

@@ -9,3 +9,6 @@ export { settings } from './settings';
 export { signIn } from './sign-in';
 export { tabs } from './tabs';
 export { trip } from './trip';
+export { home } from './home';
+export { address } from './address';
+export { quote } from './quote';

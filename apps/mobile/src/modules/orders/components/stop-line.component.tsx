@@ -5,7 +5,7 @@ import { useFormat } from '../../../shared/format';
 import { createStyles } from '../../../shared/theme';
 import { Row, Stack, StopMark, Text } from '../../../shared/ui';
 
-interface StopSummaryProps {
+interface StopLineProps {
   role: StopRole;
   stop: Stop;
   /** Adds the unit, note and contact. */
@@ -13,12 +13,12 @@ interface StopSummaryProps {
   action?: ReactNode;
 }
 
-export function StopSummary({
+export function StopLine({
   role,
   stop,
   detailed,
   action,
-}: StopSummaryProps): ReactElement {
+}: StopLineProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
@@ -56,8 +56,8 @@ interface BothStopsProps {
 export function BothStops({ trip, detailed }: BothStopsProps): ReactElement {
   return (
     <Stack gap={2}>
-      <StopSummary role="pickup" stop={trip.pickup} detailed={detailed} />
-      <StopSummary role="dropoff" stop={trip.dropoff} detailed={detailed} />
+      <StopLine role="pickup" stop={trip.pickup} detailed={detailed} />
+      <StopLine role="dropoff" stop={trip.dropoff} detailed={detailed} />
     </Stack>
   );
 }

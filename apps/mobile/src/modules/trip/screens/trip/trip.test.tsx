@@ -1,0 +1,151 @@
+import { endpoints, type Order } from '@cargo-ride/contract';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { StackRoutes } from '../../../../navigation/routes';
+import { renderWithProviders } from '../../../../testing/render';
+import { layOutMap } from '../../../../testing/stand-in-maps';
+import {
+  refusal,
+  signInAs,
+  standInServer,
+} from '../../../../testing/stand-in-server';
+import { standInSocket } from '../../../../testing/stand-in-socket';
+import { useOrderUpdates } from '../../../orders/hooks/use-order-updates.hook';
+import {
+  aDeliveredOrder,
+  anAcceptedOrder,
+  anOrder,
+  aPosition,
+  orderId,
+  secondsFromNow,
+} from '../../../orders/testing/an-order';
+import { TripCompleteScreen } from '../trip-complete/trip-complete.screen';
+import { TripScreen } from './trip.screen';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function App() {
+  useOrderUpdates();
+  return (
+    <Stack.Navigator>
+      <Stack.Screen
+        name="Trip"
+        component={TripScreen}
+        initialParams={{ orderId }}
+      />
+      <Stack.Screen name="TripComplete" component={TripCompleteScreen} />
+    </Stack.Navigator>
+  );
+}
+
+async function openTrip(order: Order) {
+  await signInAs();
+  standInServer.on(endpoints.getOrder, () => order);
+  renderWithProviders(<App />);
+  await screen.findByTestId('map');
+  layOutMap();
+}
+
+const press = async (name: string) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+const vanLatitude = () =>
+  screen.getByLabelText('Vehicle').props.coordinate.latitude;
+
+it('glides through scripted fixes, and skips the one that comes late', async () => {
+  jest.useFakeTimers();
+  const fixes = [
+    aPosition({ lat: 60.002, etaS: 240, at: secondsFromNow(4) }),
+    aPosition({ lat: 60.004, etaS: 120, at: secondsFromNow(8) }),
+    aPosition({ lat: 60.003, etaS: 180, at: secondsFromNow(6) }),
+  ];
+  await openTrip(anAcceptedOrder());
+
+  const seen = fixes.flatMap(fix => {
+    standInSocket.receive('driver:location', fix);
+    act(() => jest.advanceTimersByTime(1));
+    return [2000, 2000].map(ms => {
+      act(() => jest.advanceTimersByTime(ms));
+      return vanLatitude().toFixed(3);
+    });
+  });
+
+  expect(seen).toEqual([
+    '60.001',
+    '60.002',
+    '60.003',
+    '60.004',
+    '60.004',
+    '60.004',
+  ]);
+  expect(screen.getByText('2 min away')).toBeOnTheScreen();
+});
+
+it('marks the last position while reconnecting, and catches up on return', async () => {
+  await openTrip(anAcceptedOrder());
+  standInSocket.drop();
+  expect(
+    screen.getByText(/Reconnecting.*last known position/),
+  ).toBeOnTheScreen();
+  expect(vanLatitude()).toBe(60);
+
+  standInServer.on(endpoints.getOrder, () =>
+    anAcceptedOrder({ version: 3, status: 'arrived' }),
+  );
+  standInSocket.restore();
+  await screen.findByText('Driver has arrived');
+  expect(screen.queryByText(/Reconnecting/)).toBeNull();
+});
+
+it('drops an update older than the one on screen', async () => {
+  await openTrip(anOrder());
+  standInSocket.receive(
+    'order:update',
+    anAcceptedOrder({ version: 3, status: 'arrived' }),
+  );
+  standInSocket.receive('order:update', anAcceptedOrder());
+  expect(await screen.findByText('Driver has arrived')).toBeOnTheScreen();
+});
+
+it("counts down by the server's clock when the phone's is an hour slow", async () => {
+  jest.useFakeTimers();
+  standInServer.leadMs = 3_600_000;
+  await openTrip(anOrder({ matchingEndsAt: secondsFromNow(3600 + 90) }));
+  expect(screen.getByRole('timer')).toHaveTextContent('1:30');
+
+  act(() => jest.advanceTimersByTime(31_300));
+  expect(screen.getByRole('timer')).toHaveTextContent('0:59');
+});
+
+it('asks again when the fee has risen since it was shown', async () => {
+  standInServer.on(endpoints.getCancelFee, () => ({ fee: 0 }));
+  standInServer.on(endpoints.cancelOrder, ({ body }) => {
+    if (body.acceptedFee !== 400) throw refusal('fee_changed', { fee: 400 });
+    return anOrder({
+      version: 3,
+      status: 'cancelled',
+      cancelledBy: 'customer',
+      cancelFee: 400,
+    });
+  });
+  await openTrip(anAcceptedOrder());
+
+  await press('Cancel');
+  await press('Cancel for free');
+  await screen.findByText(/fee has changed/);
+  await press('Cancel and pay €4.00');
+  await waitFor(() =>
+    expect(screen.getByText('Cancelled by you')).toBeOnTheScreen(),
+  );
+});
+
+it('offers Retry when the driver cancels', async () => {
+  await openTrip(anOrder({ status: 'cancelled', cancelledBy: 'driver' }));
+  expect(screen.getByText('Cancelled by driver')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
+});
+
+it('goes on to the rating once delivered', async () => {
+  await openTrip(anAcceptedOrder());
+  standInSocket.receive('order:update', aDeliveredOrder());
+  expect(await screen.findByText('How was your driver?')).toBeOnTheScreen();
+});
