@@ -103,6 +103,7 @@ export const orderSchema = z.object({
   /** Rises with each change, so that a late update can be dropped. */
   version: z.int(),
   status: orderStatusSchema,
+  quoteId: idSchema,
   customerId: idSchema,
   driverId: idSchema.nullable(),
   cityId: idSchema,

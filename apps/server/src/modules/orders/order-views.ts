@@ -87,8 +87,7 @@ async function presentOrder(
   { clock, tracker }: OrderContext,
   full: FullOrder,
 ): Promise<Order> {
-  const { serial, announcedVersion, quoteId, vehicle, route, ...order } =
-    full.order;
+  const { serial, announcedVersion, vehicle, route, ...order } = full.order;
   return {
     ...order,
     ...route,
