@@ -1,0 +1,56 @@
+import type { SearchResult } from '@cargo-ride/contract';
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {
+  searchQuery,
+  type SearchAnswer,
+} from '../repositories/places.repository';
+import { rankOptions, type PlaceOption } from '../rules/place-options';
+import type { SearchTerms } from '../rules/search-terms';
+import { useKnownOptions } from './use-known-options.hook';
+
+export interface PlaceSearch {
+  /** The text that `options` answer, which may be a keystroke behind. */
+  text: string;
+  options: PlaceOption[];
+  notice: SearchResult['notice'];
+  isPaused: boolean;
+  error: Error | null;
+  retry: () => void;
+  /** The options for the text as it is now. */
+  settled: () => Promise<PlaceOption[]>;
+}
+
+/** The list changes once for each answer, and the old one stays until then. */
+export function usePlaceSearch(terms: SearchTerms): PlaceSearch {
+  const client = useQueryClient();
+  const known = useKnownOptions();
+  const query = searchQuery(terms);
+  const { data, error, isPaused, refetch } = useQuery({
+    ...query,
+    placeholderData: keepPreviousData,
+  });
+
+  const unanswered: SearchAnswer = { text: terms.text, places: [] };
+  const answer = data && !isPaused ? data : unanswered;
+  const optionsOf = ({ text, places }: SearchAnswer): PlaceOption[] =>
+    rankOptions(text, known, places);
+
+  return {
+    text: answer.text,
+    options: optionsOf(answer),
+    notice: answer.notice,
+    isPaused,
+    error,
+    retry: refetch,
+    settled: async () =>
+      optionsOf(
+        isPaused
+          ? unanswered
+          : await client.fetchQuery(query).catch(() => unanswered),
+      ),
+  };
+}

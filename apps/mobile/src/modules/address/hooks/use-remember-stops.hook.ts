@@ -1,0 +1,20 @@
+import { noop } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
+import { addRecentPlaces } from '../repositories/address-book.repository';
+import { settledStopOf } from '../rules/draft';
+import { selectDraft } from '../store/draft.slice';
+
+/** Puts the stops that the customer chose among the recent places. */
+export function useRememberStops(enabled: boolean): void {
+  const { pickup, dropoff } = useSelector(selectDraft);
+
+  useEffect(() => {
+    if (!enabled) return;
+    const chosen = [pickup, dropoff]
+      .filter(stop => stop.source !== 'device')
+      .flatMap(stop => settledStopOf(stop) ?? []);
+    // A missed recent place is not worth interrupting a booking for.
+    addRecentPlaces(chosen).catch(noop);
+  }, [enabled, pickup, dropoff]);
+}

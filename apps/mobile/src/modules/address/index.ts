@@ -1,0 +1,20 @@
+export { PlaceList } from './components/place-list.component';
+export { RoutePill } from './components/route-pill.component';
+export { useBookingFlow } from './hooks/use-booking-flow.hook';
+export { useKnownOptions } from './hooks/use-known-options.hook';
+export { usePickupFromDevice } from './hooks/use-pickup-from-device.hook';
+export { useRememberStops } from './hooks/use-remember-stops.hook';
+export { deviceQuery } from './repositories/device.repository';
+export { pointNameQuery } from './repositories/places.repository';
+export { joinParts, toStop } from './rules/address-text';
+export { settledStopOf, textOf } from './rules/draft';
+export { bothCountries } from './rules/overview';
+export type { PlaceOption } from './rules/place-options';
+export {
+  deviceFollowed,
+  draftOrdered,
+  knownStopChosen,
+  orderRepeated,
+  placeChosen,
+  selectDraft,
+} from './store/draft.slice';

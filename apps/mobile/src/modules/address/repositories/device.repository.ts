@@ -1,0 +1,32 @@
+import type { Place } from '@cargo-ride/contract';
+import { queryOptions } from '@tanstack/react-query';
+import {
+  locateDevice,
+  type LocationFailure,
+} from '../../../core/device/location';
+import { doubtAboutFix, type Doubt } from '../rules/draft';
+import { pointNameQuery } from './places.repository';
+
+/** Either a `place` or a `failure`. */
+interface DeviceWhereabouts {
+  place?: Place;
+  doubt?: Doubt;
+  failure?: LocationFailure;
+}
+
+export const deviceQuery = queryOptions({
+  queryKey: ['device-whereabouts'],
+  async queryFn({ client }): Promise<DeviceWhereabouts> {
+    const result = await locateDevice();
+    if (result.status !== 'found') return { failure: result.status };
+    return {
+      place: await client.fetchQuery(pointNameQuery(result.fix)),
+      doubt: doubtAboutFix(result.fix.accuracyM),
+    };
+  },
+  networkMode: 'always',
+  refetchOnMount: false,
+  refetchOnReconnect: 'always',
+  // Closing the permission dialog counts as a return to the app, and must not ask again.
+  staleTime: 5_000,
+});

@@ -1,0 +1,113 @@
+import { stopRoleSchema } from '@cargo-ride/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import type { StackScreenProps } from '../../../../navigation/routes';
+import {
+  Button,
+  Chip,
+  Divider,
+  IconButton,
+  Notice,
+  Row,
+  Screen,
+  Stack,
+} from '../../../../shared/ui';
+import { MessageSheet } from '../../components/message-sheet.component';
+import { PlaceList } from '../../components/place-list.component';
+import { SampleHints } from '../../components/sample-hints.component';
+import { SearchStatus } from '../../components/search-status.component';
+import { StopField } from '../../components/stop-field.component';
+import { useStyles } from './address-search.style';
+import { useAddressSearchViewModel } from './address-search.view-model';
+
+export function AddressSearchScreen(
+  props: StackScreenProps<'AddressSearch'>,
+): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { entry, inHand, ...model } = useAddressSearchViewModel(props);
+  const { search } = entry;
+  const isBlank = !search.text.trim();
+
+  return (
+    <Screen
+      title={t('address.search.title')}
+      background="card"
+      scroll={false}
+      onBack={props.navigation.goBack}
+      footer={
+        model.isComplete && (
+          <Button
+            label={t('address.search.seePrices')}
+            onPress={entry.pickTop}
+          />
+        )
+      }
+    >
+      <Row gap={0} style={styles.fields}>
+        <Stack fill gap={2}>
+          {stopRoleSchema.options.map(role => (
+            <StopField
+              key={role}
+              role={role}
+              stop={model.draft[role]}
+              turn={role === inHand ? props.route.params : undefined}
+              onFocus={() => model.takeInHand(role)}
+              onChangeText={entry.type}
+              onSubmit={entry.pickTop}
+              onOpenDetails={() => model.openDetails(role)}
+            />
+          ))}
+        </Stack>
+        <IconButton
+          icon="swap-vertical"
+          color="link"
+          label={t('address.search.swap')}
+          onPress={model.swap}
+        />
+      </Row>
+      <Row wrap style={styles.shortcuts}>
+        <Chip
+          icon="clipboard-outline"
+          label={t('address.search.paste')}
+          onPress={model.paste}
+        />
+        <Chip
+          icon="pin-outline"
+          label={t('address.search.onMap')}
+          onPress={() => model.openDetails(inHand)}
+        />
+        <Chip
+          icon="locate"
+          label={t('common.myLocation')}
+          onPress={entry.pickMyLocation}
+        />
+      </Row>
+      <Divider />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      >
+        <PlaceList
+          options={search.options}
+          origin={model.origin}
+          onPick={entry.pick}
+        />
+        {entry.awaitsNumber && (
+          <Notice tone="neutral" text={t('address.search.addNumber')} />
+        )}
+        <SearchStatus search={search} />
+        {isBlank && search.options.length > 0 && (
+          <Button
+            variant="link"
+            label={t('address.saved.manage')}
+            onPress={model.openSavedPlaces}
+          />
+        )}
+        {search.options.length === 0 && <SampleHints onPick={entry.type} />}
+      </ScrollView>
+      <MessageSheet reading={model.message} />
+    </Screen>
+  );
+}
