@@ -1,7 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AddressSearchScreen } from '../modules/address/screens/address-search/address-search.screen';
+import { SavedPlacesScreen } from '../modules/address/screens/saved-places/saved-places.screen';
+import { StopDetailsScreen } from '../modules/address/screens/stop-details/stop-details.screen';
 import { EarningsScreen } from '../modules/driver/screens/earnings/earnings.screen';
+import { TripDetailsScreen } from '../modules/orders/screens/trip-details/trip-details.screen';
+import { QuoteScreen } from '../modules/quote/screens/quote/quote.screen';
 import { EditProfileScreen } from '../modules/settings/screens/edit-profile/edit-profile.screen';
+import { TripCompleteScreen } from '../modules/trip/screens/trip-complete/trip-complete.screen';
+import { TripScreen } from '../modules/trip/screens/trip/trip.screen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './tabs.navigator';
 import { useSessionTasks } from './use-session-tasks.hook';
@@ -19,6 +26,13 @@ export function MainStack(): ReactElement {
     <>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="AddressSearch" component={AddressSearchScreen} />
+        <Stack.Screen name="StopDetails" component={StopDetailsScreen} />
+        <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
+        <Stack.Screen name="Quote" component={QuoteScreen} />
+        <Stack.Screen name="Trip" component={TripScreen} />
+        <Stack.Screen name="TripComplete" component={TripCompleteScreen} />
+        <Stack.Screen name="TripDetails" component={TripDetailsScreen} />
         <Stack.Screen name="Earnings" component={EarningsScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       </Stack.Navigator>

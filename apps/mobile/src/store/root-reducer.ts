@@ -1,4 +1,5 @@
 import { combineReducers } from '@reduxjs/toolkit';
+import { draftReducer, draftSlice } from '../modules/address/store/draft.slice';
 import {
   positionReducer,
   positionSlice,
@@ -8,11 +9,17 @@ import {
   ratingQueueSlice,
 } from '../modules/orders/store/rating-queue.slice';
 import {
+  bookingReducer,
+  bookingSlice,
+} from '../modules/quote/store/booking.slice';
+import {
   preferencesReducer,
   preferencesSlice,
 } from '../modules/settings/store/preferences.slice';
 
 export const rootReducer = combineReducers({
+  [draftSlice.name]: draftReducer,
+  [bookingSlice.name]: bookingReducer,
   [positionSlice.name]: positionReducer,
   [ratingQueueSlice.name]: ratingQueueReducer,
   [preferencesSlice.name]: preferencesReducer,

@@ -1,0 +1,98 @@
+import type { Place, Point, ServedCity } from '@cargo-ride/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import type { LocationFailure } from '../../../../core/device/location';
+import { serviceQuery } from '../../../../core/query/service.query';
+import type { Camera, VehiclePin } from '../../../../shared/map';
+import {
+  bothCountries,
+  deviceFollowed,
+  deviceQuery,
+  knownStopChosen,
+  placeChosen,
+  pointNameQuery,
+  selectDraft,
+  textOf,
+  useBookingFlow,
+  useKnownOptions,
+  usePickupFromDevice,
+  type PlaceOption,
+} from '../../../address';
+import { useSettleUnansweredOrder } from '../../../quote/hooks/use-settle-unanswered-order.hook';
+import { useNearbyDrivers } from '../../../trip';
+
+const shortcutCount = 3;
+const districtZoom = 14;
+
+interface HomeViewModel {
+  camera: Camera;
+  cameraKey: number;
+  device?: Point;
+  vehicles: VehiclePin[];
+  locationFailure?: LocationFailure;
+  pickup?: Place;
+  /** The pickup, when it is not the device's dot. */
+  pickupMark?: Point;
+  draftText: string;
+  shortcuts: PlaceOption[];
+  isSampleMap: boolean;
+  /** Offered in the demo, to a device that is in none of them. */
+  startCities?: ServedCity[];
+  locate: () => void;
+  search: () => void;
+  sendTo: (option: PlaceOption) => void;
+  startIn: (city: ServedCity) => void;
+}
+
+export function useHomeViewModel(): HomeViewModel {
+  usePickupFromDevice();
+  useSettleUnansweredOrder();
+
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const client = useQueryClient();
+  const flow = useBookingFlow();
+  const { pickup, dropoff } = useSelector(selectDraft);
+  const device = useQuery(deviceQuery);
+  const [cameraKey, setCameraKey] = useState(0);
+
+  const here = pickup.place ?? device.data?.place;
+  const service = useQuery(serviceQuery(here)).data;
+  const isOffDemoMap = !!service?.demo && !service.cityIdHere;
+  const centre = (!isOffDemoMap && here) || service?.cities[0]?.centre;
+
+  return {
+    camera: centre ? { centre, zoom: districtZoom } : bothCountries,
+    cameraKey,
+    device: device.data?.place,
+    vehicles: useNearbyDrivers(centre),
+    locationFailure: device.data?.failure,
+    pickup: pickup.place,
+    pickupMark: pickup.source === 'device' ? undefined : pickup.place,
+    draftText: textOf(dropoff),
+    shortcuts: useKnownOptions().filter(
+      ({ origin }, index) => origin === 'saved' || index < shortcutCount,
+    ),
+    isSampleMap: !!service?.demo?.sampleAddresses.length,
+    startCities: isOffDemoMap ? service.cities : undefined,
+    locate() {
+      setCameraKey(cameraKey + 1);
+      if (device.data?.place) dispatch(deviceFollowed());
+      void device.refetch();
+    },
+    search: () => navigation.navigate('AddressSearch', { field: 'dropoff' }),
+    sendTo({ stop }) {
+      dispatch(knownStopChosen({ role: 'dropoff', ...stop }));
+      flow.advance('dropoff');
+    },
+    async startIn(city) {
+      const place = await flow.unlessOvertaken(
+        'pickup',
+        client.fetchQuery(pointNameQuery(city.centre)),
+      );
+      if (place) dispatch(placeChosen({ role: 'pickup', place }));
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import {
+  stopRoleSchema,
+  type Refusal,
+  type StopRole,
+} from '@cargo-ride/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { refusalOf } from '../../../core/api/api-error';
+import { Button, EmptyState, ErrorState } from '../../../shared/ui';
+
+interface Advice {
+  title: string;
+  text: string;
+  /** The stops of which one must change. */
+  roles: StopRole[];
+}
+
+function adviceFor(t: TFunction, refusal?: Refusal): Advice | undefined {
+  const both = stopRoleSchema.options;
+  switch (refusal?.reason) {
+    case 'outside_service_area': {
+      const cities = refusal.cities?.join(', ');
+      const text = cities
+        ? t('quote.refused.servedCities', { cities })
+        : t('quote.refused.noCities');
+      return {
+        title: t('refusals.outside_service_area'),
+        text,
+        roles: ['pickup'],
+      };
+    }
+    case 'no_road_access':
+      return {
+        title: t(`quote.refused.noRoad.${refusal.stop ?? 'between'}`),
+        text: t('quote.refused.noFerries'),
+        roles: refusal.stop ? [refusal.stop] : both,
+      };
+    case 'same_place':
+      return {
+        title: t('quote.refused.samePlace'),
+        text: t('refusals.same_place'),
+        roles: both,
+      };
+    default:
+      return undefined;
+  }
+}
+
+interface QuoteRefusalProps {
+  error: Error;
+  onRetry: () => void;
+}
+
+/** Why there is no price, and the step that mends it. */
+export function QuoteRefusal({
+  error,
+  onRetry,
+}: QuoteRefusalProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const refusal = refusalOf(error);
+  const advice = adviceFor(t, refusal);
+  if (!advice) return <ErrorState error={error} onRetry={onRetry} />;
+
+  const offRoad = refusal?.stop;
+  return (
+    <>
+      <EmptyState icon="map-outline" title={advice.title} text={advice.text} />
+      {advice.roles.map(field => (
+        <Button
+          key={field}
+          label={t(`quote.refused.change.${field}`)}
+          onPress={() =>
+            navigation.navigate('AddressSearch', { field }, { pop: true })
+          }
+        />
+      ))}
+      {offRoad && (
+        <Button
+          variant="secondary"
+          label={t('quote.refused.movePin')}
+          onPress={() => navigation.navigate('StopDetails', { role: offRoad })}
+        />
+      )}
+    </>
+  );
+}

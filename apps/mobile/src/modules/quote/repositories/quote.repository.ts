@@ -1,0 +1,49 @@
+import {
+  endpoints,
+  type NewOrder,
+  type Order,
+  type Quote,
+  type QuoteRequest,
+} from '@cargo-ride/contract';
+import type { UseQueryOptions } from '@tanstack/react-query';
+import { request } from '../../../core/api/request';
+import { serverNow } from '../../../core/api/server-clock';
+
+export interface LiveQuote {
+  quote: Quote;
+  /** The quote that this one renewed. */
+  previous?: Quote;
+}
+
+/** Renewing this early leaves a tap time to reach the server. */
+const renewalLeadMs = 5_000;
+
+const msUntilRenewal = (live?: LiveQuote): number =>
+  live ? Date.parse(live.quote.expiresAt) - renewalLeadMs - serverNow() : 0;
+
+export const quoteQuery = (body: QuoteRequest): UseQueryOptions<LiveQuote> => ({
+  queryKey: ['quote', body],
+  queryFn: async ({ client, queryKey, signal }) => ({
+    previous: client.getQueryData<LiveQuote>(queryKey)?.quote,
+    quote: await request(endpoints.createQuote, { body }, { signal }),
+  }),
+  refetchInterval: ({ state }) =>
+    !!state.data && Math.max(msUntilRenewal(state.data), renewalLeadMs),
+  // A quote makes one order, so none is kept for the next visit.
+  gcTime: 0,
+});
+
+export const createOrder = (
+  body: NewOrder,
+  idempotencyKey: string,
+): Promise<Order> =>
+  request(endpoints.createOrder, { body }, { idempotencyKey });
+
+export async function findActiveOrderOf(
+  quoteId: string,
+): Promise<Order | undefined> {
+  const { orders } = await request(endpoints.listOrders, {
+    query: { status: 'active' },
+  });
+  return orders.find(order => order.quoteId === quoteId);
+}

@@ -1,0 +1,106 @@
+import { stopRoleSchema } from '@cargo-ride/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StackScreenProps } from '../../../../navigation/routes';
+import { useFormat } from '../../../../shared/format';
+import { MapView } from '../../../../shared/map';
+import { MapFrame, Notice, Row, Text } from '../../../../shared/ui';
+import { RoutePill } from '../../../address';
+import {
+  CheckoutBar,
+  CheckoutSkeleton,
+} from '../../components/checkout-bar.component';
+import { ClassList } from '../../components/class-list.component';
+import { GoodsPicker } from '../../components/goods-picker.component';
+import { PriceChange } from '../../components/price-change.component';
+import { QuoteRefusal } from '../../components/quote-refusal.component';
+import {
+  useQuotedStops,
+  type QuotedStops,
+} from '../../hooks/use-quoted-stops.hook';
+import { useQuoteViewModel } from './quote.view-model';
+
+export function QuoteScreen({
+  navigation,
+}: StackScreenProps<'Quote'>): ReactNode {
+  const stops = useQuotedStops();
+  return stops && <PricedTrip stops={stops} onBack={navigation.goBack} />;
+}
+
+interface PricedTripProps {
+  stops: QuotedStops;
+  onBack: () => void;
+}
+
+function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { purchase, previous, failure, goods, selectClass, retry } =
+    useQuoteViewModel(stops);
+  const option = purchase?.option;
+  const pickup = stops.pickup.place;
+  const dropoff = stops.dropoff.place;
+
+  const checkout = purchase ? (
+    <>
+      <PriceChange
+        previous={previous}
+        quote={purchase.quote}
+        option={purchase.option}
+      />
+      <CheckoutBar purchase={purchase} />
+    </>
+  ) : (
+    <CheckoutSkeleton />
+  );
+
+  return (
+    <MapFrame
+      map={
+        <MapView
+          camera={{ fit: [pickup, dropoff] }}
+          padding={24}
+          pickup={pickup}
+          dropoff={dropoff}
+          route={option}
+        />
+      }
+      onBack={onBack}
+      header={
+        <RoutePill
+          stops={stopRoleSchema.options.map(role => ({
+            role,
+            place: stops[role].place,
+          }))}
+        />
+      }
+      footer={!failure && checkout}
+    >
+      {failure ? (
+        <QuoteRefusal error={failure} onRetry={retry} />
+      ) : (
+        <>
+          <Row spread wrap gap={1}>
+            <Text role="heading" variant="heading">
+              {t('quote.title')}
+            </Text>
+            <Text variant="detail" color="textSecondary">
+              {option &&
+                `${format.distance(option.distanceM)} · ${format.duration(option.durationS)}`}
+            </Text>
+          </Row>
+          <GoodsPicker goods={goods} />
+          <ClassList
+            quote={purchase?.quote}
+            items={goods.items}
+            selected={option?.classCode}
+            onSelect={selectClass}
+          />
+          {option?.routeKind === 'estimated' && (
+            <Notice tone="neutral" text={t('quote.estimatedRoute')} />
+          )}
+        </>
+      )}
+    </MapFrame>
+  );
+}

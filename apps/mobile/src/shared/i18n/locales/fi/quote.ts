@@ -1,0 +1,112 @@
+import type { Finnish } from '../../translation';
+import type * as en from '../en';
+
+export const quote: Finnish<typeof en.quote> = {
+  title: 'Mitä lähetät?',
+  estimatedRoute:
+    'Katkoviivan kohdalla ei ole tietä kartallamme, joten sen pituus on arvio. Hinta on silti kiinteä.',
+  priceDetails: 'Hinnan erittely',
+  priceChanged: 'Hinta muuttui: se oli {{before}}, nyt {{now}}.',
+  termsChanged:
+    'Alla olevat maksut ovat muuttuneet. Tarkista ne ennen tilaamista.',
+  paymentMethod: 'Maksutapa: {{method}}',
+  addMethodFirst: 'Lisää maksutapa',
+  chooseAnotherMethod: 'Valitse toinen maksutapa',
+  request: {
+    small_van: 'Tilaa pieni pakettiauto · {{price}}',
+    van: 'Tilaa pakettiauto · {{price}}',
+    box_truck: 'Tilaa kuorma-auto · {{price}}',
+  },
+  terms: {
+    hold: 'Varaamme {{hold}} ja veloitamme toimitettaessa.',
+    cash: 'Maksat kuljettajalle toimitettaessa; katevarausta ei tehdä.',
+    waiting: 'Odotus on maksutonta {{free}}, sitten {{rate}}/min.',
+    cancelling:
+      'Peruutus on maksuton {{free}} kuljettajan hyväksynnästä, sitten {{accepted}}; kuljettajan saavuttua {{arrived}}.',
+  },
+  vehicle: {
+    away: '{{time}} päässä',
+    noDriver: 'Ei lähistöllä',
+    fits: 'Mahtuu',
+    pallets_one: '{{count}} lava',
+    pallets_other: '{{count}} lavaa',
+    tailLift: 'Perälautanostin',
+    noTailLift: 'Ei nostinta',
+    unreachable: 'Liian korkea tai painava tälle reitille',
+  },
+  misfit: {
+    length: 'Liian lyhyt {{item}} ({{limit}} cm)',
+    width: 'Liian kapea {{item}} ({{limit}} cm)',
+    height: 'Liian matala {{item}} ({{limit}} cm)',
+    payload: 'Kuorma painaa yli {{limit}} kg',
+    pallets: 'Liikaa lavoja (mahtuu {{limit}})',
+    room: 'Kaikki ei mahdu ({{limit}} m³)',
+    items: {
+      sofa: 'sohvalle',
+      box: 'laatikolle',
+      pallet: 'lavalle',
+      bed: 'sängylle',
+      fridge: 'jääkaapille',
+      washer: 'pesukoneelle',
+      bicycle: 'polkupyörälle',
+      typed: 'tavarallesi',
+    },
+  },
+  goods: {
+    title: 'Mahtuuko se?',
+    describe: 'Kuvaile',
+    presets: {
+      sofa: 'Sohva',
+      box: 'Laatikot',
+      pallet: 'EUR-lava',
+      bed: 'Sänky',
+      fridge: 'Jääkaappi',
+      washer: 'Pesukone',
+      bicycle: 'Polkupyörä',
+    },
+    counted: {
+      sofa_one: '{{count}} sohva',
+      sofa_other: '{{count}} sohvaa',
+      box_one: '{{count}} laatikko',
+      box_other: '{{count}} laatikkoa',
+      pallet_one: '{{count}} EUR-lava',
+      pallet_other: '{{count}} EUR-lavaa',
+      bed_one: '{{count}} sänky',
+      bed_other: '{{count}} sänkyä',
+      fridge_one: '{{count}} jääkaappi',
+      fridge_other: '{{count}} jääkaappia',
+      washer_one: '{{count}} pesukone',
+      washer_other: '{{count}} pesukonetta',
+      bicycle_one: '{{count}} polkupyörä',
+      bicycle_other: '{{count}} polkupyörää',
+    },
+    fewer: '{{name}}: vähennä',
+    more: '{{name}}: lisää',
+    somethingElse: 'Jotain muuta',
+    measures: {
+      length: 'Pituus, cm',
+      width: 'Leveys, cm',
+      height: 'Korkeus, cm',
+      kg: 'Paino, kg',
+    },
+    notANumber: 'Kirjoita luku, esim. 1200 tai 7,5.',
+    note: 'Tavaran kuvaus',
+  },
+  refused: {
+    servedCities: 'Noutoalueemme: {{cities}}. Toimitus voi olla kauempanakin.',
+    noCities: 'Emme palvele vielä missään kaupungissa.',
+    samePlace: 'Ei ajettavaa matkaa',
+    noRoad: {
+      pickup: 'Noutopaikkaan ei ole tietä',
+      dropoff: 'Toimituspaikkaan ei ole tietä',
+      between: 'Paikkojen välillä ei ole tietä',
+    },
+    noFerries:
+      'Automme kulkevat vain teitä pitkin, eivät lautoilla. Valitse paikka, johon pääsee ajamalla.',
+    change: {
+      pickup: 'Vaihda noutopaikka',
+      dropoff: 'Vaihda toimituspaikka',
+    },
+    movePin: 'Siirrä merkkiä',
+  },
+};
