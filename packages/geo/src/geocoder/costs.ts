@@ -23,19 +23,23 @@ export const costs = {
   lessLikelyDoor: 0.06,
   unlikelyDoor: 0.2,
   interpolated: 0.3,
-  streetWithoutNumbers: 0.5,
+  streetWithoutNumbers: 0.35,
   numberMissing: 0.7,
   numberFirst: 0.1,
-  wordBeforeNumber: 0.3,
-  numberIgnored: 2,
+  numberApart: 0.3,
+  numberOfOtherWords: 1.5,
+  numberIgnored: 2.6,
 
   // The rest of the text
+  filler: 0.02,
   looselyInArea: 0.15,
   otherPostcode: 0.35,
   distantPostcode: 1.3,
   otherDistrict: 1,
   unknownWord: 1.7,
   furtherUnknownWord: 0.4,
+  /** Half a name, or a village's, among unknown words is likely a coincidence. */
+  weakName: 1.5,
   otherTown: 4,
 
   // An area that stands in for an address which the map lacks there

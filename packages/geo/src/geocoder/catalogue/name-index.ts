@@ -73,6 +73,15 @@ function keysOfName(
     }
     cost += costOfLeavingOut(word);
   });
+  // "Kryžiokų Sodų 9-oji g." is also said "9-oji Kryžiokų Sodų g."
+  const ordinal = words.findIndex(word => /^\d/.test(word));
+  if (entry.type === 'street' && ordinal > 0) {
+    const text = [
+      ...words.slice(ordinal, ordinal + 2),
+      ...words.toSpliced(ordinal, 2),
+    ].join('');
+    keys.push({ ...keys[0]!, text, cost: costs.wordLeftOut });
+  }
   return keys;
 }
 

@@ -91,7 +91,9 @@ export class Trie {
           step(this.child(child, typed), at + 2, typos + 1, strays);
       }
     };
-    step(from, 0, 0, 0);
+    // Two numbers in a row are not one longer number.
+    if (!isDigit(letter[from]!) || !isDigit(word.charCodeAt(0)))
+      step(from, 0, 0, 0);
   }
 
   private child(node: number, code: number): number {

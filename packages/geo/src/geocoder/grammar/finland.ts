@@ -126,7 +126,8 @@ export const finland: Grammar = {
   areaTypes,
   fillers: new Set(
     words(`finland suomi fi fin ax aland ahvenanmaa uusimaa
-      osoite osoitteeseen osoitteesta adress nro no nr numero talo i pa`),
+      osoite osoitteeseen osoitteesta adress nro no nr numero talo i pa
+      rappu porras trappa asunto as bostad bst krs kerros`),
   ),
   asides: pattern(
     'g',
@@ -136,11 +137,14 @@ export const finland: Grammar = {
     String.raw`|(?<![a-z]{3} ?)\b\d{1,2}(?:\.|:[a-z]|st|nd|rd|th)? ?${floorWord}\b(?!\.? ?\d{1,2}\b)`,
     String.raw`|\b\d{1,2}\. ?${floorWord}\b|\b${floorWord}\b\.?(?: ?\d{1,2}\b)?`,
     // The case ending in "6:ssa".
-    String.raw`|(?<=\d ?[a-z]?):[a-z]{1,5}\b`,
+    String.raw`|(?<=\d ?[a-z]?):(?:[a-z]{0,3}n|[ls][a-z]{0,2}|t?a)\b`,
+    // The Swedish "i Helsingfors" is not staircase I.
+    String.raw`|\bi(?= [a-z]*(?:fors|bo|borga?|stad|vik|by|kulla|nas|hamn|vanda|vasa)\b)`,
+    String.raw`|\bc/o(?: [a-z]{2,}){0,2}|(?<=^|[,\n])[-a-z&. ]+ (?:oyj?|ab|ky|ry|tmi)\b`,
   ),
   door: pattern(
     'gd',
-    `(?<!${namedFlat})(?<number>${houseDigits})`,
+    `(?<!${namedFlat})(?<number>${houseDigits})(?![. ]*linj(?:a|en)\\b)`,
     `(?: ?- ?(?<last>${houseDigits}))?`,
     `(?<letter> ?${loneLetter}(?![- ]${stairWord}(?![a-z]|[. ]+${loneLetter})))?`,
     `(?:[-,/ ]*(?:${namedStair})?(?<stair>${loneLetter})(?:[- ]${stairWord}\\b)?)?`,

@@ -95,7 +95,7 @@ export const pattern = (flags: string, ...parts: string[]): RegExp =>
   new RegExp(parts.join(''), flags);
 
 /** One letter that is not part of a word. */
-export const loneLetter = '(?<![a-z])[a-z](?![a-z])';
+export const loneLetter = '(?<![a-z])[a-z](?!:?[a-z])';
 /** At most four digits, so never a postcode. */
 export const houseDigits = String.raw`(?<!\d)[1-9]\d{0,3}(?!\d)`;
 export const flatDigits = String.raw`(?<!\d)[1-9]\d{0,2}(?!\d)(?:[a-z](?![a-z]))?`;

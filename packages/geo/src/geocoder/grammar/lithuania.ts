@@ -50,7 +50,9 @@ const typeSpellings = (word: string): string[] =>
   typeRows
     .filter(row =>
       row.some(type =>
-        word.length > 2 ? type.startsWith(word) : type === word,
+        word.length > 1 && !streetTypes.has(word)
+          ? type.startsWith(word)
+          : type === word,
       ),
     )
     .flatMap(row => row.slice(0, 2));
@@ -65,6 +67,8 @@ const nominatives = endingTable(`
 `);
 
 const ordinalEndings = words('oji ioji osios iosios asis ojo');
+// In any case, and half typed.
+const typedOrdinalEnding = /^(?:i|i?(?:o|oj[a-z]*|os[a-z]*|aja|asis))$/;
 const withOrdinalEndings = (word: string): string[] =>
   /^\d+$/.test(word) ? ordinalEndings.map(ending => word + ending) : [word];
 
@@ -78,10 +82,7 @@ const fullWords = wordTable(`
 /** The words that a name may lack: "-oji" after a number, "m." after a town. */
 function omissions(word: string, previous = ''): WordForm[] {
   if (/^\d/.test(previous))
-    return formsAt(
-      0,
-      ordinalEndings.some(ending => ending.startsWith(word)) ? [''] : [],
-    );
+    return formsAt(0, typedOrdinalEnding.test(word) ? [''] : []);
   return formsAt(0, previous && areaTypes.has(word) ? [''] : [], true);
 }
 
@@ -132,20 +133,23 @@ export const lithuania: Grammar = {
   streetTypes,
   areaTypes,
   fillers: new Set(
-    words('lietuva lithuania lt adresas adresu nr namas namo i is'),
+    words(
+      'lietuva lithuania lt adresas adresu nr namas namo i is butas bt korpusas aukstas',
+    ),
   ),
   asides: pattern(
     'g',
     String.raw`\b(?:p\.? ?d|a\.? ?d|pasto dezute)\.? ?\d+`,
     String.raw`|\b(?:(?:duru )?kodas|tel)[.: ]*\+?\d[\d -]*`,
-    String.raw`|(?<!-)\b\d{1,2}(?:-?[a-z]{1,4})? ?(?:aukst(?:as|e|a)|laiptine(?:je)?)\b`,
+    String.raw`|(?<!-)\b(?:\d{1,2}|[ivx]{1,4})(?:-?[a-z]{1,4})? ?(?:aukst(?:as|e|a)|laiptine(?:je)?)\b`,
     String.raw`|\b(?:aukstas|laiptine) \d{1,2}\b|(?<=\d[a-z]?,? )\d{1,2} ?a\.`,
     String.raw`|\b[a-z]+ (?:apskr[a-z]*|aps)\b`,
+    String.raw`|\b(?:uab|mb|ab|vsi) (?:["„“][a-z ]+["“”]|[a-z ]+(?=[,\n]))`,
   ),
   door: pattern(
     'gd',
-    `(?<!${namedFlat})(?<number>${houseDigits})`,
-    `(?:(?! ${namedFlat}\\d) ?(?!k\\.? ?\\d\\b)(?<letter>${loneLetter}))?`,
+    `(?<!${namedFlat})(?<number>${houseDigits})(?!-? ?i?(?:oj|osios))`,
+    `(?:(?! ${namedFlat}\\d) ?(?!k\\.? ?\\d\\b)(?<letter>${loneLetter}|[a-z](?=k\\d)))?`,
     `(?:[-, ]*${blockWord}\\.? ?(?<block>\\d{1,2})\\b)?`,
     `(?:(?:[, ]*${namedFlat}|[-/ ]*)(?<flat>${flatDigits})(?: ${flatWord}\\b)?)?`,
   ),

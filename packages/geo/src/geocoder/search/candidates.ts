@@ -1,13 +1,15 @@
 import type { Place } from '@cargo-ride/contract';
+import { partition, sumBy } from 'es-toolkit';
 import type { Entry, PlaceEntry, StreetEntry } from '../catalogue/entries';
 import { centralHouse } from '../catalogue/houses';
 import type { Locator } from '../catalogue/locator';
 import { costs } from '../costs';
 import { atHouseM } from '../reverse';
 import type { Token } from '../text';
+import { isTown } from './mentions';
 import { fitName } from './name-fit';
 import type { Reading } from './reading';
-import { isFiller } from './reading';
+import { fillerCost, isFiller } from './reading';
 import { resolveDoor } from './resolve-door';
 import type { Lead } from './shortlist';
 import { standIn, wordsBeforeDoor } from './stand-in';
@@ -36,6 +38,23 @@ const unknownWordsCost = (words: Token[]): number =>
     0,
   );
 
+/** Unknown words cast doubt on a name that is easily hit by chance, and on a number that follows them. */
+function coincidenceCost(
+  unknown: Token[],
+  { key: { entry }, hit }: Lead,
+  reading: Reading,
+): number {
+  if (unknown.length === 0) return 0;
+  const isWeak = !hit.isComplete || (entry.type === 'area' && !isTown(entry));
+  const beforeNumber = wordsBeforeDoor(reading).at(-1);
+  return (
+    (isWeak ? costs.weakName : 0) +
+    (beforeNumber && unknown.includes(beforeNumber)
+      ? costs.numberOfOtherWords
+      : 0)
+  );
+}
+
 function fitWords(
   place: Place,
   words: Token[],
@@ -43,17 +62,17 @@ function fitWords(
   reading: Reading,
 ): Fit {
   const where = fitWhereabouts(
-    place,
-    lead.key.entry.municipality,
+    { place, municipality: lead.key.entry.municipality },
     words,
     reading,
   );
   const name = fitName(lead, where.unexplained, reading);
+  const [fillers, unexplained] = partition(name.unexplained, token =>
+    isFiller(token, reading.text),
+  );
   return {
-    cost: where.cost + name.cost,
-    unexplained: name.unexplained.filter(
-      token => !isFiller(token, reading.text),
-    ),
+    cost: where.cost + name.cost + sumBy(fillers, fillerCost),
+    unexplained,
   };
 }
 
@@ -142,7 +161,11 @@ function weigh(
   lead: Lead,
   reading: Reading,
 ): Candidate {
-  const textCost = cost + fit.cost + unknownWordsCost(fit.unexplained);
+  const textCost =
+    cost +
+    fit.cost +
+    unknownWordsCost(fit.unexplained) +
+    coincidenceCost(fit.unexplained, lead, reading);
   return { id, place, textCost, unexplained: fit.unexplained, lead, reading };
 }
 

@@ -35,12 +35,10 @@ function placementCost(
 ): number {
   const isFirst = door[0] < name[0];
   const gap: Span = isFirst ? [door[1], name[0]] : [name[1], door[0]];
-  const between = tokens.filter(
+  const isApart = tokens.some(
     token => isInside(token, gap) && !fillers.has(token.word),
   );
-  return (
-    (isFirst ? costs.numberFirst : 0) + between.length * costs.wordBeforeNumber
-  );
+  return (isFirst ? costs.numberFirst : 0) + (isApart ? costs.numberApart : 0);
 }
 
 /** Reads the numbers around a name: its door, and the asides that are no part of it. */

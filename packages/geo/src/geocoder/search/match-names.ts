@@ -48,6 +48,9 @@ const lettersBeforeSecondTypo = 3;
 export const letterCount = (tokens: Token[]): number =>
   tokens.reduce((sum, { word }) => sum + word.length, 0);
 
+export const isExact = ({ isComplete, cost }: Hit): boolean =>
+  isComplete && cost < costs.typo;
+
 /** Whether a hit counts for one of its keys. */
 export const reaches = (hit: Hit, key: Key): boolean =>
   !key.lacksType || (hit.isComplete && !hit.needsWholeName);
@@ -77,6 +80,7 @@ function advance(
   const reached = new Map<number, Position>();
   for (const from of positions)
     for (const form of forms) {
+      if (from === start && !form.text) continue;
       // A form that is itself a correction takes no typos on top.
       const typosLeft =
         form.cost < costs.typo
@@ -166,4 +170,27 @@ export function matchNames(
     }
   });
   return matches;
+}
+
+/** Within a name that is typed out in full, no shorter run is half typed or misspelt. */
+export function withoutGuessesInNames(matches: NameMatch[]): NameMatch[] {
+  const names = matches.filter(({ hits }) =>
+    hits.some(hit => hit.isComplete && hit.cost === 0 && !hit.needsWholeName),
+  );
+  const isInName = ({ tokens }: NameMatch): boolean =>
+    names.some(
+      name =>
+        name.tokens.length > tokens.length &&
+        tokens.every(token => name.tokens.includes(token)),
+    );
+  return matches
+    .map(match =>
+      isInName(match)
+        ? {
+            ...match,
+            hits: match.hits.filter(hit => isExact(hit) && !hit.needsWholeName),
+          }
+        : match,
+    )
+    .filter(({ hits }) => hits.length > 0);
 }

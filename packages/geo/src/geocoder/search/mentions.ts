@@ -1,59 +1,96 @@
-import { range } from 'es-toolkit';
+import { partition, range } from 'es-toolkit';
 import { sortedIndex } from 'es-toolkit/compat';
 import type { PlaceEntry, StreetEntry } from '../catalogue/entries';
 import { costs } from '../costs';
 import type { Token } from '../text';
 import type { Hit, NameMatch } from './match-names';
-import { letterCount, reaches } from './match-names';
+import { isExact, letterCount, reaches } from './match-names';
 
 /** Words that name an area or a street, and so may say where something else is. */
 export interface Mention {
   tokens: Token[];
   areas: PlaceEntry[];
   streets: StreetEntry[];
-  /** Typed out in full, without a typo. */
-  isExact: boolean;
-  /** Enough of it is right to rule out other places. */
-  isClear: boolean;
+  spelling: 'exact' | 'unfinished' | 'misspelt';
+  cost: number;
 }
 
-const lettersToTell = { unfinished: 4, misspelt: 6 };
+/** A shorter word is within one typo of too many towns. */
+const shortestMisspelt = 6;
 
-function mentionOf({ index, tokens }: NameMatch, hit: Hit): Mention {
-  const { firstKey, endKey, isComplete, typos } = hit;
-  const isExact = isComplete && hit.cost < costs.typo;
-  const positions = isExact
-    ? range(firstKey, endKey)
-    : index.localityKeys.slice(
-        sortedIndex(index.localityKeys, firstKey),
-        sortedIndex(index.localityKeys, endKey),
-      );
+function spellingOf(
+  hit: Hit,
+  tokens: Token[],
+  lastToken?: Token,
+): Mention['spelling'] | undefined {
+  if (isExact(hit)) return 'exact';
+  if (!hit.isComplete && tokens.at(-1) !== lastToken) return undefined;
+  if (hit.cost < costs.typo) return 'unfinished';
+  return hit.typos === 1 && letterCount(tokens) >= shortestMisspelt
+    ? 'misspelt'
+    : undefined;
+}
+
+function mentionOf(
+  { index, tokens }: NameMatch,
+  hit: Hit,
+  spelling: Mention['spelling'],
+): Mention {
+  const { keys, localityKeys } = index;
+  const positions =
+    spelling === 'exact'
+      ? range(hit.firstKey, hit.endKey)
+      : localityKeys.slice(
+          sortedIndex(localityKeys, hit.firstKey),
+          sortedIndex(localityKeys, hit.endKey),
+        );
   const areas: PlaceEntry[] = [];
   const streets: StreetEntry[] = [];
   for (const position of positions) {
-    const key = index.keys[position]!;
+    const key = keys[position]!;
     if (!reaches(hit, key)) continue;
     if (key.entry.type === 'street') streets.push(key.entry);
     else if (key.entry.type === 'area') areas.push(key.entry);
   }
-  const letters = letterCount(tokens);
-  const isClear =
-    isExact ||
-    (isComplete
-      ? typos < 2 && letters >= lettersToTell.misspelt
-      : typos === 0 && letters >= lettersToTell.unfinished);
-  return { tokens, areas, streets, isExact, isClear };
+  return {
+    tokens,
+    areas,
+    streets,
+    spelling,
+    cost: spelling === 'unfinished' ? costs.shortForm : hit.cost,
+  };
 }
 
-/** Only the last word of the text may be half typed. */
-export const findMentions = (
+export const isMentioned = (token: Token, mentions: Mention[]): boolean =>
+  mentions.some(({ tokens }) => tokens.includes(token));
+
+export const isTown = ({ place }: PlaceEntry): boolean => place.kind === 'town';
+
+/** "Oulu" is not half of Oulunkylä, and "Kouvola" is no slip for Kontula. */
+const overrides = (exact: Mention, guess: Mention): boolean =>
+  guess.tokens.every(token => exact.tokens.includes(token)) &&
+  (guess.spelling === 'misspelt'
+    ? exact.areas.length > 0
+    : exact.areas.some(isTown));
+
+export function findMentions(
   matches: NameMatch[],
   lastToken?: Token,
-): Mention[] =>
-  matches
-    .flatMap(match =>
-      match.hits
-        .filter(hit => hit.isComplete || match.tokens.at(-1) === lastToken)
-        .map(hit => mentionOf(match, hit)),
-    )
-    .filter(({ areas, streets }) => areas.length + streets.length > 0);
+): Mention[] {
+  const mentions: Mention[] = [];
+  for (const match of matches)
+    for (const hit of match.hits) {
+      const spelling = spellingOf(hit, match.tokens, lastToken);
+      const mention = spelling && mentionOf(match, hit, spelling);
+      if (mention && mention.areas.length + mention.streets.length > 0)
+        mentions.push(mention);
+    }
+  const [exact, guesses] = partition(
+    mentions,
+    ({ spelling }) => spelling === 'exact',
+  );
+  return [
+    ...exact,
+    ...guesses.filter(guess => !exact.some(sure => overrides(sure, guess))),
+  ];
+}

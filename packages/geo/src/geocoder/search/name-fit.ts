@@ -36,49 +36,70 @@ function accentCost({ key, hit }: Lead, { name, text }: Reading): number {
   return hasPlainTwin ? costs.otherAccents : 0;
 }
 
-/** "Pohj." for Pohjoinen, "Jono" for "J.", or the "tie" of "Mannerh. tie". */
-const standsFor = ({ word, isNumber }: Token, own: Token): boolean =>
-  isNumber || own.isNumber
-    ? word === own.word
-    : own.word.startsWith(word) || (word.length > 2 && own.word.endsWith(word));
+/** "Pohj." for Pohjoinen. */
+const shortens = (typed: Token, own: Token): boolean =>
+  own.isNumber ? typed.word === own.word : own.word.startsWith(typed.word);
+
+/** "Jono" for "J.", or a misspelt "gatvė" for "g." */
+const spellsOut = (typed: Token, own: Token): boolean =>
+  !own.isNumber && own.word.length <= 2 && typed.word.startsWith(own.word);
+
+/** Gives the cost of taking a stray word as one of the name's own, if it can be. */
+function ownWordCosts(
+  { key, hit }: Lead,
+  { name, text }: Reading,
+): (token: Token) => number | undefined {
+  const ownWords = tokenise(key.name).tokens;
+  const skipped = new Set(ownWords.slice(0, key.skipped));
+  const [halfTyped, ...untyped] = hit.isComplete
+    ? []
+    : ownWords.slice(key.skipped + name.tokens.length - 1);
+  const first = text.tokens.indexOf(name.tokens[0]!);
+  const justBefore = text.tokens
+    .slice(Math.max(0, first - key.skipped), first)
+    .filter(({ phrase }) => phrase === name.tokens[0]!.phrase);
+  const justAfter = text.tokens[first + name.tokens.length];
+
+  return token => {
+    const earlier = [...skipped].find(
+      own =>
+        shortens(token, own) ||
+        (justBefore.includes(token) && spellsOut(token, own)),
+    );
+    if (earlier) {
+      skipped.delete(earlier);
+      return costs.initial - costOfLeavingOut(earlier.word);
+    }
+    // A single letter is too little to skip ahead on. "Mannerh. tie" leaves out a word's middle.
+    const isWord = token.word.length > 1;
+    if (
+      untyped
+        .slice(0, isWord ? undefined : 1)
+        .some(own => shortens(token, own)) ||
+      (isWord && halfTyped?.word.endsWith(token.word))
+    )
+      return costs.wordOutOfPlace;
+    if (!key.lacksType || key.entry.type !== 'street') return undefined;
+    const isType =
+      name.index.grammar.streetTypes.has(token.word) ||
+      (token === justAfter && spellsOut(token, ownWords.at(-1)!));
+    return isType ? costs.otherStreetType - costs.numberApart : undefined;
+  };
+}
 
 /** Weighs the typed name, with any other words of it that stand shortened or out of order. */
 export function fitName(lead: Lead, words: Token[], reading: Reading): Fit {
-  const { key, hit } = lead;
   const fit: Fit = {
-    cost: hit.cost + key.cost + accentCost(lead, reading),
+    cost: lead.hit.cost + lead.key.cost + accentCost(lead, reading),
     unexplained: [],
   };
   if (words.length === 0) return fit;
 
-  const { tokens: typed, index } = reading.name;
-  const ownWords = tokenise(key.name).tokens;
-  const skipped = ownWords.slice(0, key.skipped);
-  const unfinished = hit.isComplete
-    ? []
-    : ownWords.slice(key.skipped + typed.length - 1);
-  const isGivenName = (token: Token, own: Token): boolean =>
-    own.word.length === 1 &&
-    !own.isNumber &&
-    token.word.startsWith(own.word) &&
-    token.phrase === typed[0]!.phrase;
-
+  const costOf = ownWordCosts(lead, reading);
   for (const token of words) {
-    const earlier = skipped.findIndex(
-      own => standsFor(token, own) || isGivenName(token, own),
-    );
-    if (earlier >= 0)
-      fit.cost +=
-        costs.initial - costOfLeavingOut(skipped.splice(earlier, 1)[0]!.word);
-    else if (unfinished.some(own => standsFor(token, own)))
-      fit.cost += costs.wordOutOfPlace;
-    else if (
-      key.lacksType &&
-      key.entry.type === 'street' &&
-      index.grammar.streetTypes.has(token.word)
-    )
-      fit.cost += costs.otherStreetType - costs.wordBeforeNumber;
-    else fit.unexplained.push(token);
+    const cost = costOf(token);
+    if (cost === undefined) fit.unexplained.push(token);
+    else fit.cost += cost;
   }
   return fit;
 }

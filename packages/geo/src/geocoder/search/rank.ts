@@ -7,7 +7,7 @@ import type { Text } from '../text';
 import { normalise, tokenise } from '../text';
 import type { Candidate } from './candidates';
 import { candidatesFor } from './candidates';
-import { matchNames } from './match-names';
+import { isExact, matchNames, withoutGuessesInNames } from './match-names';
 import { findMentions } from './mentions';
 import { estimateCost, readAround } from './reading';
 import { shortlist } from './shortlist';
@@ -19,6 +19,8 @@ interface Ranked {
 }
 
 const maxResults = 8;
+/** Past this, a result has next to nothing to do with the text. */
+const worstCost = 7;
 const maxTypos = 2;
 /** The longest official address has some 25 words and numbers, and a handful of readings. */
 const maxTokens = 40;
@@ -28,22 +30,32 @@ const samePlaceM = 150;
 
 /** The dearest result still worth showing. The worse the best one fits, the more are. */
 const ceilingFor = (best?: Ranked): number =>
-  best ? best.cost + costs.typo + best.candidate.textCost / 2 : Infinity;
+  best ? best.cost + costs.typo + best.candidate.textCost / 2 : worstCost;
 
-function priorCost({ place, lead, reading }: Candidate, near?: Point): number {
-  const { entry } = lead.key;
-  // Measured to the street, so that a few steps never reorder its doors.
-  const { lat, lng } =
-    entry.type === 'street' && metresBetween(entry, place) > 2000
-      ? place
-      : entry;
-  const distance = near ? distanceCost(squaredKmFrom(near)(lat, lng)) : 0;
+/** Within a city, every door is about as likely as the next. */
+const cityRadiusKm = 10;
+
+/** How unlikely a place is to be meant, whatever was typed. */
+function priorCost(
+  {
+    place,
+    lead: {
+      key: { entry },
+      hit,
+    },
+    reading: { name, text, door },
+  }: Candidate,
+  near?: Point,
+): number {
+  const squaredKm = near ? squaredKmFrom(near)(entry.lat, entry.lng) : 0;
+  if (door && entry.type === 'street')
+    return distanceCost(squaredKm + cityRadiusKm ** 2);
   // Whoever types just "Tampere" means the town, from however far.
   const isTownAlone =
     place.kind === 'town' &&
-    lead.hit.cost === 0 &&
-    reading.name.tokens.length === reading.text.tokens.length;
-  return entry.obscurity + (isTownAlone ? distance / 4 : distance);
+    isExact(hit) &&
+    name.tokens.length === text.tokens.length;
+  return entry.obscurity + distanceCost(squaredKm) / (isTownAlone ? 4 : 1);
 }
 
 function rankWithTypos(
@@ -52,8 +64,8 @@ function rankWithTypos(
   typos: number,
   near?: Point,
 ): Ranked[] {
-  const matches = catalogue.indexes.flatMap(index =>
-    matchNames(index, text.tokens, typos),
+  const matches = withoutGuessesInNames(
+    catalogue.indexes.flatMap(index => matchNames(index, text.tokens, typos)),
   );
   const mentions = findMentions(matches, text.tokens.at(-1));
   const hopefuls = matches
@@ -90,8 +102,10 @@ function rankWithTypos(
 /** Whether a name with this many typos could beat the best result, or offer a house that it lacks. */
 function isWorthCorrecting(typos: number, best?: Ranked): boolean {
   if (!best) return true;
-  const doubt = best.candidate.place.nearestNumber ? costs.numberMissing : 0;
-  return best.cost + doubt > typos * costs.typo;
+  const { place, lead, textCost } = best.candidate;
+  const isFound = lead.hit.isComplete && place.precision === 'house';
+  const doubt = place.nearestNumber ? costs.numberMissing : 0;
+  return (isFound ? textCost : best.cost + doubt) > typos * costs.typo;
 }
 
 const isSameResult = (a: Candidate, b: Candidate): boolean =>

@@ -7,6 +7,7 @@ import { findDoor } from './find-door';
 import type { NameMatch } from './match-names';
 import { letterCount } from './match-names';
 import type { Mention } from './mentions';
+import { isMentioned } from './mentions';
 
 /** One way to take the query: these words are the name, and the rest says which door and where. */
 export interface Reading {
@@ -30,14 +31,17 @@ const fillers = [
   'from',
 ];
 
-/** Whether a word, perhaps half typed, says nothing about the place. */
-export const isFiller = (token: Token, { tokens }: Text): boolean =>
-  token === tokens.at(-1)
-    ? fillers.some(filler => filler.startsWith(token.word))
-    : fillers.includes(token.word);
+const fillerStarts = new Set(
+  fillers.flatMap(filler => [...filler].map((_, i) => filler.slice(0, i + 1))),
+);
 
-export const isMentioned = (token: Token, mentions: Mention[]): boolean =>
-  mentions.some(({ tokens }) => tokens.includes(token));
+/** Whether a word says nothing about the place. The last one may be half typed. */
+export const isFiller = (token: Token, { tokens }: Text): boolean =>
+  fillerStarts.has(token.word) &&
+  (token === tokens.at(-1) || fillers.includes(token.word));
+
+export const fillerCost = ({ word }: Token): number =>
+  fillers.includes(word) && word.length > 1 ? costs.filler : costs.unfinished;
 
 function findPostcode(tokens: Token[], text: Text): Token | undefined {
   const numbers = tokens.filter(({ isNumber }) => isNumber);
@@ -98,7 +102,7 @@ export function estimateCost(
     letterCount(name.tokens) < shortestName &&
     !isMentioned(
       name.tokens[0]!,
-      areas.filter(({ isExact }) => isExact),
+      areas.filter(({ spelling }) => spelling === 'exact'),
     )
   )
     return Infinity;

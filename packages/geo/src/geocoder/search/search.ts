@@ -2,6 +2,7 @@ import type { Point, Suggestion } from '@cargo-ride/contract';
 import { metresBetween } from '@cargo-ride/contract';
 import type { Catalogue } from '../catalogue/catalogue';
 import { tieMargin } from '../costs';
+import { atHouseM } from '../reverse';
 import { spanOf } from '../text';
 import type { Candidate } from './candidates';
 import { matchedSpans } from './highlight';
@@ -28,6 +29,17 @@ const isDoor = ({ place, reading }: Candidate): boolean =>
   reading.door !== undefined &&
   ['house', 'interpolated'].includes(place.precision);
 
+/** A register may list one house under both "J. Zikaro g." and "Juozo Zikaro g." */
+function isSameDoor(a: Candidate, b: Candidate): boolean {
+  const [one, other] = [a.lead.key, b.lead.key];
+  return (
+    one.entry !== other.entry &&
+    (one.text.endsWith(other.text) || other.text.endsWith(one.text)) &&
+    a.place.houseNumber === b.place.houseNumber &&
+    metresBetween(a.place, b.place) <= atHouseM
+  );
+}
+
 function isTie(best: Candidate, other: Candidate, near?: Point): boolean {
   if (
     !isDoor(best) ||
@@ -35,6 +47,7 @@ function isTie(best: Candidate, other: Candidate, near?: Point): boolean {
     other.textCost - best.textCost >= tieMargin
   )
     return false;
+  if (isSameDoor(best, other)) return false;
   return (
     !near ||
     best.place.town === other.place.town ||

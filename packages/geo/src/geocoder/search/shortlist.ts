@@ -47,7 +47,9 @@ export function shortlist(
   near?: Point,
 ): Lead[] {
   const named = mentions
-    .filter(({ isClear }) => isClear)
+    .filter(
+      ({ spelling, areas }) => spelling === 'exact' || areas.length <= maxFoci,
+    )
     .flatMap(({ areas, streets }) => [...areas, ...streets])
     .sort((a, b) => a.obscurity - b.obscurity)
     .slice(0, maxFoci);

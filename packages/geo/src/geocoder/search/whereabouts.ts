@@ -1,11 +1,13 @@
 import type { Place } from '@cargo-ride/contract';
-import { metresBetween } from '@cargo-ride/contract';
 import type { PlaceEntry } from '../catalogue/entries';
 import { costs } from '../costs';
+import { isWithin } from '../../region/gazetteer/point-index';
 import type { Token } from '../text';
+import { letterCount } from './match-names';
 import type { Mention } from './mentions';
+import { isMentioned, isTown } from './mentions';
 import type { Reading } from './reading';
-import { isFiller, isMentioned } from './reading';
+import { isFiller } from './reading';
 
 /** What some words cost a result, and those of them that are still unexplained. */
 export interface Fit {
@@ -13,101 +15,125 @@ export interface Fit {
   unexplained: Token[];
 }
 
+/** A result, with the municipality around it. */
+export interface Site {
+  place: Place;
+  municipality?: string;
+}
+
 /** Areas are points on our map, and people are vague about their edges. */
 const areaRadiusM = 2500;
 /** Postcodes that share this many digits belong to one town or its surroundings. */
 const postalRegionDigits = 2;
+/** "Tamp" can only be on its way to Tampere, while "Ta" may become anything. */
+const shortestTellingStart = 4;
 
-/** Undefined when the place is in another town altogether. */
-function costInArea(
-  place: Place,
-  area: PlaceEntry,
-  municipality?: string,
-): number | undefined {
-  if (area.country !== place.country) return undefined;
+/** Infinite when the place is not in the area. */
+function costInArea({ place, municipality }: Site, area: PlaceEntry): number {
+  if (area.country !== place.country) return Infinity;
   if (area.name === place.town || area.name === place.district) return 0;
-  if (area.name === municipality) return costs.looselyInArea;
-  if (!area.municipality || area.municipality !== municipality)
-    return undefined;
-  if (metresBetween(area, place) <= areaRadiusM) return costs.looselyInArea;
-  return area.place.kind === 'district' ? costs.otherDistrict : undefined;
+  const isAround =
+    area.name === municipality ||
+    (area.municipality === municipality && isWithin(areaRadiusM, area, place));
+  return isAround ? costs.looselyInArea : Infinity;
 }
 
-function agreementCost(
-  place: Place,
-  { areas, streets, isExact }: Mention,
-  municipality?: string,
-): number {
-  const isOnStreet =
-    place.precision === 'place' &&
-    streets.some(
-      ({ name, town }) => name === place.street && town === place.town,
-    );
-  let least = isOnStreet ? 0 : Infinity;
-  for (const area of areas)
-    least = Math.min(least, costInArea(place, area, municipality) ?? Infinity);
-  return least + (isExact ? 0 : costs.shortForm);
-}
-
-/** In "Matti Salo, Bulevardi 12" and "Nokia Oy, ...", the town is only someone's name. */
-function isPartOfAddressee(
-  { tokens: [first] }: Mention,
-  { name, rest, mentions, text }: Reading,
-): boolean {
-  const known = mentions.filter(({ isExact }) => isExact);
-  return (
-    first!.start < name.tokens[0]!.start &&
-    rest.some(
-      token =>
-        token.phrase === first!.phrase &&
-        !isMentioned(token, known) &&
-        !isFiller(token, text),
-    )
+function agreementCost(site: Site, { areas, streets }: Mention): number {
+  const { precision, street, town } = site.place;
+  if (
+    precision === 'place' &&
+    streets.some(other => other.name === street && other.town === town)
+  )
+    return 0;
+  return areas.reduce(
+    (least, area) => Math.min(least, costInArea(site, area)),
+    Infinity,
   );
 }
 
-function rulesOut(place: Place, mention: Mention, reading: Reading): boolean {
+/** Beside an unknown word, as in "Matti Salo" or "prie vartų", it may be no place at all. */
+function standsAlone(
+  { tokens }: Mention,
+  { name, rest, mentions, text }: Reading,
+): boolean {
+  const first = text.tokens.indexOf(tokens[0]!);
+  const known = mentions.filter(({ spelling }) => spelling === 'exact');
+  const { phrase, start } = name.tokens[0]!;
+  // What stands between it and the name may be a given name of the street's.
+  const leadsToName = tokens[0]!.phrase === phrase && tokens[0]!.start < start;
+  return [
+    text.tokens[first - 1],
+    leadsToName ? undefined : text.tokens[first + tokens.length],
+  ].every(
+    token =>
+      token?.phrase !== tokens[0]!.phrase ||
+      !rest.includes(token) ||
+      isMentioned(token, known) ||
+      isFiller(token, text),
+  );
+}
+
+/** Infinite when the words are not clearly an area, and so say nothing against the place. */
+function conflictCost(
+  { place, municipality }: Site,
+  mention: Mention,
+  reading: Reading,
+): number {
+  const { tokens, areas, spelling } = mention;
+  if (spelling === 'unfinished' && letterCount(tokens) < shortestTellingStart)
+    return Infinity;
+  if (areas.length === 0 || isFiller(tokens[0]!, reading.text)) return Infinity;
+
+  const isAlone = standsAlone(mention, reading);
+  const followsName = tokens[0]!.start > reading.name.tokens[0]!.start;
+  if (areas.some(isTown) && (isAlone || followsName)) return costs.otherTown;
+  if (!isAlone || spelling !== 'exact') return Infinity;
+  if (
+    areas.some(
+      area =>
+        area.place.kind === 'district' && area.municipality === municipality,
+    )
+  )
+    return costs.otherDistrict;
   // Among thousands of villages, some share a name with an everyday foreign word.
-  const isTelling = ({ place: { kind }, country }: PlaceEntry): boolean =>
-    kind === 'town' ||
-    (mention.isExact && kind !== 'postcode' && country === place.country);
+  return areas.some(({ country }) => country === place.country)
+    ? costs.otherTown
+    : Infinity;
+}
+
+function mentionCost(site: Site, mention: Mention, reading: Reading): number {
+  const cost = agreementCost(site, mention);
   return (
-    mention.isClear &&
-    mention.areas.some(isTelling) &&
-    !isPartOfAddressee(mention, reading)
+    mention.cost +
+    (cost < Infinity ? cost : conflictCost(site, mention, reading))
   );
 }
 
 function postcodeCost(typed: string | undefined, { postcode }: Place): number {
   if (!typed || postcode?.startsWith(typed)) return 0;
-  return !postcode || postcode.startsWith(typed.slice(0, postalRegionDigits))
+  return !postcode ||
+    typed.length <= postalRegionDigits ||
+    postcode.startsWith(typed.slice(0, postalRegionDigits))
     ? costs.otherPostcode
     : costs.distantPostcode;
 }
 
 /** Weighs a place against the towns, districts and postcode that some words of a reading name. */
 export function fitWhereabouts(
-  place: Place,
-  municipality: string | undefined,
+  site: Site,
   words: Token[],
   reading: Reading,
 ): Fit {
   const verdicts = reading.mentions
-    .map(mention => {
-      const cost = agreementCost(place, mention, municipality);
-      return {
-        tokens: mention.tokens,
-        cost:
-          cost === Infinity && rulesOut(place, mention, reading)
-            ? costs.otherTown
-            : cost,
-      };
-    })
+    .map(mention => ({
+      tokens: mention.tokens,
+      cost: mentionCost(site, mention, reading),
+    }))
     .filter(({ cost }) => cost < Infinity)
     .sort((a, b) => b.tokens.length - a.tokens.length || a.cost - b.cost);
 
   const fit = {
-    cost: postcodeCost(reading.postcode, place),
+    cost: postcodeCost(reading.postcode, site.place),
     unexplained: words,
   };
   for (const { tokens, cost } of verdicts) {
