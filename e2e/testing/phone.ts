@@ -1,0 +1,63 @@
+import type { Point, Session } from '@cargo-ride/contract';
+import type {
+  Browser,
+  BrowserContext,
+  BrowserContextOptions,
+} from '@playwright/test';
+import { phoneOptions } from './chromium';
+
+export interface PhoneOptions extends BrowserContextOptions {
+  /** Left out, the app is freshly installed. */
+  account?: Session;
+  /** Left out, location permission is denied. */
+  at?: Point & { accuracyM?: number };
+}
+
+/** Fills the browser's stand-in for the keychain, on a tab's first load only. */
+const plantSession = (
+  context: BrowserContext,
+  { sessionToken, refreshToken }: Session,
+) =>
+  context.addInitScript(credentials => {
+    if (location.protocol !== 'http:' || sessionStorage.length > 0) return;
+    sessionStorage.setItem('credentials-version', '1');
+    sessionStorage.setItem('session', credentials);
+  }, JSON.stringify({ sessionToken, refreshToken }));
+
+export async function newPhone(
+  browser: Browser,
+  { account, at, permissions = [], ...options }: PhoneOptions,
+) {
+  const context = await browser.newContext({
+    ...phoneOptions,
+    ...options,
+    permissions: at ? [...permissions, 'geolocation'] : permissions,
+    geolocation: at && {
+      latitude: at.lat,
+      longitude: at.lng,
+      accuracy: at.accuracyM ?? 10,
+    },
+  });
+  if (account) await plantSession(context, account);
+  return context;
+}
+
+/** Reports uncaught errors, errors that the app logs, and requests to other hosts. */
+export function watchForFaults(
+  context: BrowserContext,
+  serverUrl: string,
+  report: (fault: string) => void,
+) {
+  context.on('weberror', event => report(String(event.error().stack)));
+  context.on('console', message => {
+    // Chromium logs each refusal and lost connection, which tests cause on purpose.
+    const isNetworkNote =
+      /^(Failed to load resource|WebSocket connection)/.test(message.text());
+    if (message.type() === 'error' && !isNetworkNote) report(message.text());
+  });
+  context.on('request', request => {
+    const url = request.url();
+    if (url.startsWith('http') && !url.startsWith(serverUrl))
+      report(`Outside request: ${url}`);
+  });
+}
