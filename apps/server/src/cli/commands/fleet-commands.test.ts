@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { endpoints } from '@cargo-ride/contract';
+import type { Command } from 'commander';
+import { afterAll, describe, expect, test, vi } from 'vitest';
+import type { Core } from '../../core/core';
+import { greyPhoto } from '../../modules/orders/testing/enrol-driver';
+import { untilDelivered, useFleet } from '../../modules/orders/testing/fleet';
+import { driverCommand } from './driver';
+import { orderCommand } from './order';
+import { paymentCommand } from './payment';
+
+const fleet = useFleet();
+
+vi.mock('../with-core', () => ({
+  withCore: (command: (core: Core) => unknown) => command(fleet.server.core),
+}));
+
+/** Resolves to what the command printed. */
+async function run(create: () => Command, ...args: string[]) {
+  using log = vi.spyOn(console, 'log').mockReturnValue();
+  const command = create();
+  for (const each of command.commands)
+    each.exitOverride().configureOutput({ writeErr() {} });
+  await command.parseAsync(args, { from: 'user' });
+  return log.mock.calls.join('\n');
+}
+
+describe('driver', async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'cargo-ride-'));
+  const photo = join(folder, 'photo.png');
+  await writeFile(photo, greyPhoto);
+  afterAll(() => rm(folder, { recursive: true }));
+
+  const approve = (phone: string, ...more: string[]) =>
+    run(
+      driverCommand,
+      ...['approve', phone, '--name', 'Test Driver', '--photo', photo],
+      ...['--relay-phone', '045 700 0001', '--city', 'liepiskis'],
+      ...['--class', 'van', '--make', 'Ford', '--model', 'Transit'],
+      ...['--colour', 'white', '--plate', 'ABC-123', ...more],
+    );
+
+  test('approve gives driver mode to a number typed any usual way', async () => {
+    await approve('050 123 4567', '--vehicle-photo', photo);
+    const user = await fleet.server.signIn({ phone: '+358501234567' });
+
+    expect(await user.call(endpoints.getProfile)).toMatchObject({
+      roles: ['customer', 'driver'],
+      photoUrl: expect.any(String),
+    });
+    expect((await user.call(endpoints.getDriverState)).vehicle).toMatchObject({
+      plate: 'ABC-123',
+      photoUrl: expect.any(String),
+    });
+    expect(await run(driverCommand, 'list')).toMatch(
+      /\+358501234567.*Liepiškis.*ABC-123/,
+    );
+  });
+
+  test.each([
+    [['--city', 'Tallinn'], 'No city named Tallinn'],
+    [['--relay-phone', '12'], 'Expected a phone number'],
+    [['--plate', ' '], 'Expected 1 to 100 characters'],
+    [['--photo', 'missing.png'], 'no such file'],
+    [['--photo', import.meta.filename], 'must be a whole JPEG'],
+  ])('approve names the fault in %j', async (option, message) => {
+    await expect(approve('050 765 4321', ...option)).rejects.toThrow(message);
+    expect(await run(driverCommand, 'list')).not.toContain('+358507654321');
+  });
+
+  test('suspend takes away driver mode and an open offer', async () => {
+    const driver = await fleet.driver();
+    await (await fleet.customer()).order();
+    const offer = await driver.offer();
+    await run(driverCommand, 'suspend', driver.phone);
+
+    expect(await driver.accept(offer!.id)).toMatchObject({
+      reason: 'not_a_driver',
+    });
+    expect(await driver.setOnline(true)).toMatchObject({
+      reason: 'not_a_driver',
+    });
+    expect((await driver.call(endpoints.getProfile)).roles).toEqual([
+      'customer',
+    ]);
+  });
+
+  test('suspend names the job that must end first', async () => {
+    const { driver, order } = await fleet.job();
+
+    await expect(run(driverCommand, 'suspend', driver.phone)).rejects.toThrow(
+      order.id,
+    );
+  });
+});
+
+describe('order', () => {
+  test('end cancels a stuck order free of charge, and the server tells its customer', async () => {
+    const { customer, driver, order } = await fleet.job([
+      'arrived',
+      'picked_up',
+    ]);
+    expect(await run(orderCommand, 'list')).toContain(order.id);
+    await run(orderCommand, 'end', order.id);
+    await fleet.wait(0);
+
+    expect((await customer.heard('order:update')).at(-1)).toMatchObject({
+      cancelledBy: 'system',
+      cancelFee: 0,
+      payments: [{ state: 'released' }],
+    });
+    expect(await driver.state()).toMatchObject({ job: null });
+    await expect(run(orderCommand, 'end', order.id)).rejects.toThrow(
+      'status is cancelled',
+    );
+    await expect(run(orderCommand, 'end', randomUUID())).rejects.toThrow(
+      'no such order',
+    );
+  });
+
+  test('end --delivered charges the fare', async () => {
+    const { order } = await fleet.job(['arrived', 'picked_up']);
+    await run(orderCommand, 'end', order.id, '--delivered');
+    await fleet.wait(0);
+
+    expect(fleet.holds()).toMatchObject([{ captured: order.quoteAmount }]);
+  });
+});
+
+describe('payment', () => {
+  test.each([
+    ['settle', 'captured', 800],
+    ['waive', 'released', 0],
+  ])('%s closes an owed fee, once', async (action, state, cancelFee) => {
+    const { customer, order } = await fleet.job(['arrived'], {
+      paymentType: 'cash',
+    });
+    await customer.cancel(order, 800);
+    expect(await run(paymentCommand, 'list')).toContain(order.id);
+
+    expect(await run(paymentCommand, action, order.id)).toContain('€8.00');
+    await fleet.wait(0);
+    expect((await customer.heard('order:update')).at(-1)).toMatchObject({
+      cancelFee,
+      payments: [{ state }],
+    });
+    await expect(run(paymentCommand, action, order.id)).rejects.toThrow(
+      'Nothing is owed',
+    );
+  });
+
+  test('settling cash that was never confirmed frees its driver', async () => {
+    const { driver, order } = await fleet.job(untilDelivered, {
+      paymentType: 'cash',
+    });
+    await run(paymentCommand, 'settle', order.id);
+
+    expect(await driver.state()).toMatchObject({ job: null });
+  });
+});
