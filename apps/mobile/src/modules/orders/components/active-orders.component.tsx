@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStyles } from '../../../shared/theme';
 import { Icon, ListRow, Stack } from '../../../shared/ui';
-import { activeOrdersQuery } from '../hooks/use-orders.hook';
+import { useActiveOrders } from '../hooks/use-orders.hook';
 import { stageOf } from '../order-stage';
 
 /** Draws nothing when no order is under way. */
@@ -12,7 +11,7 @@ export function ActiveOrders(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const orders = useQuery(activeOrdersQuery).data ?? [];
+  const orders = useActiveOrders().data ?? [];
   if (orders.length === 0) return null;
   return (
     <Stack style={styles.list}>

@@ -1,5 +1,4 @@
 import type { Order } from '@cargo-ride/contract';
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { queryClient } from '../../../core/query/query-client';
 import {
@@ -16,7 +15,7 @@ import {
   reconciled,
 } from '../order-cache';
 import { stageOf, type Stage } from '../order-stage';
-import { activeOrdersQuery } from './use-orders.hook';
+import { useActiveOrders } from './use-orders.hook';
 
 const customersOwnDoing: Stage[] = ['matching', 'cancelled_by_customer'];
 
@@ -28,7 +27,7 @@ const isNews = (order: Order): boolean =>
 export function useOrderUpdates(): void {
   const { t } = useTranslation();
   const notify = useNotify();
-  useNotificationPrompt(!!useQuery(activeOrdersQuery).data?.length);
+  useNotificationPrompt(!!useActiveOrders().data?.length);
 
   useServerEvent('order:update', order => {
     if (isNews(order)) {

@@ -28,6 +28,9 @@ export const activeOrdersQuery = queryOptions({
   },
 });
 
+export const useActiveOrders = (): UseQueryResult<Order[]> =>
+  useQuery(activeOrdersQuery);
+
 export const useRecentOrders = (): UseInfiniteQueryResult<Order[]> =>
   useInfiniteQuery({
     queryKey: orderKeys.recent,
