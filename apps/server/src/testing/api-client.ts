@@ -1,4 +1,5 @@
 import {
+  endpoints,
   idempotencyHeader,
   type ClientEvents,
   type Endpoint,
@@ -7,6 +8,7 @@ import {
   type ServerEvents,
 } from '@cargo-ride/contract';
 import { io, type Socket } from 'socket.io-client';
+import { demoSignInCode } from '../demo/demo-services';
 
 export type TestSocket = Socket<ServerEvents, ClientEvents>;
 
@@ -83,3 +85,10 @@ export function apiClient(url: string, token?: string) {
   return { send, call, connect };
 }
 export type ApiClient = ReturnType<typeof apiClient>;
+
+/** Signs in as the app does. `readCode` tells what was texted. */
+export async function signInByCode(url: string, phone: string, readCode = () => demoSignInCode) {
+  const { call } = apiClient(url);
+  await call(endpoints.requestCode, { body: { phone } });
+  return call(endpoints.verifyCode, { body: { phone, code: readCode() } });
+}

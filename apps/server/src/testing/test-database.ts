@@ -6,6 +6,7 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/pglite';
 import { migrate } from 'drizzle-orm/pglite/migrator';
 import pg from 'pg';
+import { onTestFinished } from 'vitest';
 import {
   drizzleConfig,
   migrationsFolder,
@@ -55,4 +56,11 @@ export async function createPostgresDatabase() {
     url: url.href,
     drop: () => runOnCluster(`drop database ${name} with (force)`),
   };
+}
+
+/** The URL of an empty database that lasts for the current test. */
+export async function scratchDatabaseUrl() {
+  const { url, drop } = await createPostgresDatabase();
+  onTestFinished(drop);
+  return url;
 }

@@ -2,10 +2,9 @@ import type { Place, Point } from '@cargo-ride/contract';
 import { metresBetween } from '@cargo-ride/contract';
 import type { Catalogue } from './catalogue/catalogue';
 import type { PlaceEntry } from './catalogue/entries';
+import { atHouseM } from './catalogue/locator';
 import { nearestTo } from './nearness';
 
-/** A house's point may be the middle of a large building or plot. */
-export const atHouseM = 100;
 const onStreetM = 250;
 const inSettlementM = 3000;
 

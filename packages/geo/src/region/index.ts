@@ -1,7 +1,10 @@
+export type { Area } from './area';
+export { commonest } from './collections';
 export { type EnsuredRegion, ensureRegion } from './ensure-region';
 export * from './region';
 export { RegionError } from './region-error';
 export type { BuildProgress, BuildReport, Skipped } from './report';
+export { readBorder } from './source/geojson-readers';
 export type { Manifest } from './store/region-folder';
 export { listRegions, loadRegions, removeRegion } from './stored-regions';
 export type { Bounds } from './tables/bounds';

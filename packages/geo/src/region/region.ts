@@ -69,7 +69,7 @@ export interface Waters {
   rings: LineTable;
   /** Polygon `i` has the rings from `firstRing[i]` up to `firstRing[i + 1]`: its outline, then its islands. */
   firstRing: Uint32Array;
-  /** Possibly cut open at the extract's edge. */
+  /** Each island is one closed line, unless the extract's edge cut it open. */
   coastlines: LineTable;
 }
 
@@ -95,6 +95,8 @@ export const roadFlags = {
   closedToVans: 8,
   closedToTrucks: 16,
   private: 32,
+  /** A truck may only deliver here, or may not fit. */
+  noThroughTrucks: 64,
 } as const;
 
 /** A built region, ready to search, route and draw. */

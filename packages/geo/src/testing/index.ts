@@ -1,7 +1,8 @@
+export { cachedRegion, cachedRegionsDir, repoRoot } from './cache';
 export {
   centreRegion,
   hasSharedData,
-  realRegions,
+  realRegions, realSources,
   sharedPath,
 } from './real-regions';
 export { sampleRegions } from './sample-regions';

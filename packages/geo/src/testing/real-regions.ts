@@ -11,12 +11,10 @@ export const sharedPath = (...parts: string[]) =>
 
 export const hasSharedData = existsSync(sharedPath('geodata'));
 
-/** Finland, then Lithuania. */
+export const realSources = [sharedPath('geodata/finland'), sharedPath('geodata/lithuania')];
+
 export const realRegions = once(() =>
-  Promise.all([
-    cachedRegion('real', sharedPath('geodata/finland')),
-    cachedRegion('real', sharedPath('geodata/lithuania')),
-  ]),
+  Promise.all(realSources.map(source => cachedRegion('real', source))),
 );
 
 /** Central Helsinki, from a stock extract alone. */

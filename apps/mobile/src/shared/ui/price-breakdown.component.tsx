@@ -23,7 +23,8 @@ export function PriceBreakdown({
   const { t } = useTranslation();
   const format = useFormat();
   const money = (amount: number): string => format.money(amount, currency);
-  const total = priced.breakdown.reduce((sum, line) => sum + line.amount, 0);
+  const lines = priced.breakdown.filter(({ amount }) => amount !== 0);
+const total = lines.reduce((sum, line) => sum + line.amount, 0);
   const perMinute = t('price.perMinute', { rate: money(tariff.perMin) });
   const workings: Partial<Record<PriceLine['kind'], string>> = {
     distance: `${format.number(priced.distanceM / 1000, 3)} km × ${money(tariff.perKm)}/km`,
@@ -33,7 +34,7 @@ export function PriceBreakdown({
   };
   return (
     <Stack gap={2}>
-      {priced.breakdown.map(({ kind, amount }) => (
+      {lines.map(({ kind, amount }) => (
         <ValueRow
           key={kind}
           name={t(`price.${kind}`)}

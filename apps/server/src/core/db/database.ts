@@ -8,6 +8,8 @@ export type Db = PgDatabase<PgQueryResultHKT, typeof schema>;
 /** An open, migrated database. */
 export interface Database {
   db: Db;
+  /** Clears deleted rows out of the files, where those are ours to manage. */
+  wipeDeletedRows?(): Promise<void>;
   close(): Promise<void>;
 }
 

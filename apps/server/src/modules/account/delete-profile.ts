@@ -42,4 +42,5 @@ export async function deleteProfile(
     return tx.delete(sessions).where(eq(sessions.userId, userId)).returning();
   });
   core.realtime.announceSessionsEnded(ended.map(session => session.id));
+  await core.wipeDeletedRows?.();
 }

@@ -2,19 +2,13 @@ import { endpoints, type Session } from '@cargo-ride/contract';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { devices, sessions } from '../../core/db/schema';
-import { demoSignInCode } from '../../demo/demo-services';
-import { apiClient } from '../../testing/api-client';
+import { apiClient, signInByCode } from '../../testing/api-client';
 import { newPhone, useTestServer } from '../../testing/test-server';
 
 const server = useTestServer();
 const unauthenticated = { status: 401, reason: 'unauthenticated' };
 
-async function signIn(phone = newPhone()) {
-  await server.call(endpoints.requestCode, { body: { phone } });
-  return server.call(endpoints.verifyCode, {
-    body: { phone, code: demoSignInCode },
-  });
-}
+const signIn = (phone = newPhone()) => signInByCode(server.url, phone);
 const as = (session: Session) => apiClient(server.url, session.sessionToken);
 const works = async (session: Session) =>
   (await as(session).send(endpoints.getProfile)).ok;

@@ -1,13 +1,23 @@
 import { and, eq, lt } from 'drizzle-orm';
 import { addSeconds } from '../../core/clock';
 import type { Db } from '../../core/db/database';
-import { quotes } from '../../core/db/schema/quotes';
+import { onlyRow } from '../../core/db/rows';
+import { quotes } from '../../core/db/schema';
 import { RefusalError } from '../../core/refusal';
+import { lockUser } from '../account/users';
 
 export type StoredQuote = typeof quotes.$inferSelect;
 
 /** So that a late order is told that its quote expired, not that there is none. */
 export const keptAfterExpiryS = 600;
+
+/** Returns its id. */
+export const storeQuote = (db: Db, quote: Omit<StoredQuote, 'id'>): Promise<string> =>
+  db.transaction(async tx => {
+    await lockUser(tx, quote.userId);
+    const stored = tx.insert(quotes).values(quote).returning({ id: quotes.id });
+    return onlyRow(await stored).id;
+  });
 
 /** The user's own quote, expired or not. */
 export async function readQuote(

@@ -37,7 +37,7 @@ export type Entry = StreetEntry | PlaceEntry;
 const wellKnownKinds =
   /station|terminal|aerodrome|mall|department_store|hospital/;
 const assumedPopulation: Record<string, number> = {
-  town: 3000,
+  town: 3000, postcode: 3000,
   district: 1000,
   municipality: 300,
 };

@@ -18,6 +18,9 @@ export interface Locator {
   municipalityAt(point: Point): { name: string; country: Country } | undefined;
 }
 
+/** A house's point may be the middle of a large building or plot. */
+export const atHouseM = 100;
+
 /** Mercator keeps shapes, so what is nearest on it is nearest on the ground. */
 const mercatorY = (lat: number): number =>
   (Math.asinh(Math.tan((lat * Math.PI) / 180)) * 180) / Math.PI;

@@ -29,6 +29,7 @@ const fullWords = wordTable(`
   hki|hesa|stadi:helsinki hfors:helsingfors tre|manse:tampere tku:turku
   jkl:jyvaskyla lpr:lappeenranta hml:hameenlinna roi:rovaniemi vnt:vantaa
   mansku:mannerheimintie freda:fredrikinkatu aleksi:aleksanterinkatu roba:roobertinkatu
+  espa|esplanadi:pohjoisesplanadi|etelaesplanadi
 `);
 
 const mistakenEndings = endingTable(`
@@ -41,7 +42,7 @@ const areaTypes = new Set(words('kaupunki kunta keskusta stad kommun centrum'));
 const stairWord =
   '(?:rappu|rapussa|rapun|rp|porras|prs|trappa|trappan|uppgang|staircase|stair)';
 const flatWord =
-  '(?:asunto|asunnossa|asu|as|huoneisto|bostad|bst|lagenhet|lgh|apartment|apt|flat)';
+  '(?:asunto|asunnossa|asu|as|huoneisto|liiketila|lh|bostad|bst|lagenhet|lgh|apartment|apt|flat)';
 const floorWord = '(?:krs|kerros|kerroksessa|van|vaning|vaningen|floor)';
 const namedStair = String.raw`\b${stairWord}[. ]+`;
 const namedFlat = String.raw`(?<![a-z])${flatWord}[.: ]*`;
@@ -124,10 +125,11 @@ export const finland: Grammar = {
       gatan gata vagen vag granden grand stigen stig platsen plats torg`),
   ),
   areaTypes,
+  stationWords: words('asema rautatieasema paarautatieasema junaasema metroasema station jarnvagsstation'),
   fillers: new Set(
     words(`finland suomi fi fin ax aland ahvenanmaa uusimaa
       osoite osoitteeseen osoitteesta adress nro no nr numero talo i pa
-      rappu porras trappa asunto as bostad bst krs kerros`),
+      rappu porras trappa asunto as bostad bst krs kerros pl pb`),
   ),
   asides: pattern(
     'g',

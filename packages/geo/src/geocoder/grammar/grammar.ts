@@ -40,6 +40,8 @@ export interface Grammar {
   streetTypes: ReadonlySet<string>;
   /** "Town" and "village", which may follow an area's name. */
   areaTypes: ReadonlySet<string>;
+  /** What people call a station, whose name on the map is only that of its town or district. */
+  stationWords: string[];
   /** Words that say nothing about the place. */
   fillers: ReadonlySet<string>;
   /** Floors, post boxes and the like, whose numbers are not houses. Global. */
@@ -98,4 +100,4 @@ export const pattern = (flags: string, ...parts: string[]): RegExp =>
 export const loneLetter = '(?<![a-z])[a-z](?!:?[a-z])';
 /** At most four digits, so never a postcode. */
 export const houseDigits = String.raw`(?<!\d)[1-9]\d{0,3}(?!\d)`;
-export const flatDigits = String.raw`(?<!\d)[1-9]\d{0,2}(?!\d)(?:[a-z](?![a-z]))?`;
+export const flatDigits = `${houseDigits}(?:[a-z](?![a-z]))?`;

@@ -15,7 +15,7 @@ import {
 // In each row the first two are the spellings that names use.
 const streetTypeRows = [
   'g gatve gatves gatveje gatvej gve gat str street',
-  'pr prospektas prospekto prospekte prospekta prosp',
+  'pr prospektas prospekto prospekte prospekta prosp avenue',
   'al aleja alejos alejoje',
   'pl plentas plento plente plenta',
   'a aikste aikstes aiksteje',
@@ -132,6 +132,7 @@ export const lithuania: Grammar = {
   },
   streetTypes,
   areaTypes,
+  stationWords: words('stotis gelezinkeliostotis'),
   fillers: new Set(
     words(
       'lietuva lithuania lt adresas adresu nr namas namo i is butas bt korpusas aukstas',

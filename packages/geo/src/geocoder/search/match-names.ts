@@ -1,4 +1,5 @@
-import type { Key, NameIndex } from '../catalogue/name-index';
+import type { Key } from '../catalogue/keys';
+import type { NameIndex } from '../catalogue/name-index';
 import { Trie } from '../catalogue/trie';
 import { costs } from '../costs';
 import type { Grammar, WordForm } from '../grammar';

@@ -1,8 +1,10 @@
-import { costOfLeavingOut } from '../catalogue/name-index';
+import { costOfLeavingOut } from '../catalogue/keys';
 import { costs } from '../costs';
 import type { Token } from '../text';
 import { spanOf, tokenise } from '../text';
+import { letterCount } from './match-names';
 import type { Reading } from './reading';
+import { shortestName } from './reading';
 import type { Lead } from './shortlist';
 import type { Fit } from './whereabouts';
 
@@ -58,13 +60,14 @@ function ownWordCosts(
   const justBefore = text.tokens
     .slice(Math.max(0, first - key.skipped), first)
     .filter(({ phrase }) => phrase === name.tokens[0]!.phrase);
+  const isTold = letterCount(name.tokens) >= shortestName;
   const justAfter = text.tokens[first + name.tokens.length];
 
   return token => {
     const earlier = [...skipped].find(
       own =>
         shortens(token, own) ||
-        (justBefore.includes(token) && spellsOut(token, own)),
+        (isTold && justBefore.includes(token) && spellsOut(token, own)),
     );
     if (earlier) {
       skipped.delete(earlier);

@@ -7,7 +7,7 @@ import { findDoor } from './find-door';
 import type { NameMatch } from './match-names';
 import { letterCount } from './match-names';
 import type { Mention } from './mentions';
-import { isMentioned } from './mentions';
+import { isMentioned, isTown } from './mentions';
 
 /** One way to take the query: these words are the name, and the rest says which door and where. */
 export interface Reading {
@@ -54,6 +54,11 @@ function findPostcode(tokens: Token[], text: Text): Token | undefined {
   );
 }
 
+const namesTown = (words: Token[], mentions: Mention[]): boolean =>
+  mentions.some(
+    ({ tokens, spelling, areas }) => spelling === 'exact' && tokens[0] === words[0] && tokens.length === words.length && areas.some(isTown),
+  );
+
 export function readAround(
   name: NameMatch,
   text: Text,
@@ -69,7 +74,8 @@ export function readAround(
   const rest = free.filter(token => token !== postcode);
   return {
     text,
-    name,
+    // A town's name is never a typo for something else.
+    name: namesTown(name.tokens, mentions) ? { ...name, hits: name.hits.filter(({ typos }) => typos === 0) } : name,
     door,
     postcode: postcode?.word,
     rest,
@@ -79,16 +85,19 @@ export function readAround(
   };
 }
 
-/** Fewer letters than this are a name only when nothing else in the text could be. */
-const shortestName = 3;
+export const shortestName = 3;
+
+/** A letter or two are a name only when nothing else could be, and they have no other job. */
+function isTooShort({ tokens, index }: NameMatch, unplaced: Token[], text: Text, mentions: Mention[]): boolean {
+  if (letterCount(tokens) >= shortestName || namesTown(tokens, mentions)) return false;
+  const { word } = tokens[0]!;
+  const hasOtherJob = index.grammar.areaTypes.has(word) || fillers.includes(word);
+  return unplaced.length > 0 || (hasOtherJob && tokens.at(-1) !== text.tokens.at(-1));
+}
 
 /** A quick, hopeful guess at what a reading will cost, so that hopeless ones are never worked out. */
-export function estimateCost(
-  name: NameMatch,
-  text: Text,
-  mentions: Mention[],
-): number {
-  const areas = mentions.filter(mention => mention.areas.length > 0);
+export function estimateCost(name: NameMatch, text: Text, mentions: Mention[]): number {
+  const areas = mentions.filter(({ areas, tokens }) => areas.length > 0 && !tokens.some(token => name.tokens.includes(token)));
   const unplaced = text.tokens.filter(
     token =>
       token.word.length >= shortestName &&
@@ -97,18 +106,7 @@ export function estimateCost(
       !isMentioned(token, areas) &&
       !isFiller(token, text),
   );
-  if (
-    unplaced.length > 0 &&
-    letterCount(name.tokens) < shortestName &&
-    !isMentioned(
-      name.tokens[0]!,
-      areas.filter(({ spelling }) => spelling === 'exact'),
-    )
-  )
-    return Infinity;
-  const ignoresStreet = unplaced.some(token => isMentioned(token, mentions));
-  return (
-    name.hits.reduce((least, { cost }) => Math.min(least, cost), Infinity) +
-    (ignoresStreet ? costs.unknownWord : 0)
-  );
+  if (isTooShort(name, unplaced, text, mentions)) return Infinity;
+  const ignoresName = unplaced.some(token => isMentioned(token, mentions.filter(({ tokens }) => !tokens.includes(name.tokens.at(-1)!))));
+  return Math.min(...name.hits.map(({ cost }) => cost)) + (ignoresName ? costs.unknownWord : 0);
 }

@@ -31,7 +31,7 @@ interface Plot {
 }
 
 /** Neighbours further apart than this say little about what lies between them. */
-const longestGapM = 1000;
+const longestGapM = 2000;
 
 const comparable = (suffix: string): string =>
   suffix.replaceAll(' ', '').toLowerCase();

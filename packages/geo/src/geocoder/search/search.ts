@@ -2,7 +2,7 @@ import type { Point, Suggestion } from '@cargo-ride/contract';
 import { metresBetween } from '@cargo-ride/contract';
 import type { Catalogue } from '../catalogue/catalogue';
 import { tieMargin } from '../costs';
-import { atHouseM } from '../reverse';
+import { atHouseM } from '../catalogue/locator';
 import { spanOf } from '../text';
 import type { Candidate } from './candidates';
 import { matchedSpans } from './highlight';

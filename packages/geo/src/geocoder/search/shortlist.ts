@@ -1,6 +1,6 @@
 import type { Point } from '@cargo-ride/contract';
 import { uniqBy } from 'es-toolkit';
-import type { Key } from '../catalogue/name-index';
+import type { Key } from '../catalogue/keys';
 import { squaredKmFrom, weightOf } from '../nearness';
 import type { Hit, NameMatch } from './match-names';
 import { reaches } from './match-names';

@@ -1,7 +1,8 @@
 import type { Place } from '@cargo-ride/contract';
 import type { PlaceEntry } from '../catalogue/entries';
+import type { Locator } from '../catalogue/locator';
 import { costs } from '../costs';
-import { isWithin } from '../../region/gazetteer/point-index';
+import { squaredKmFrom } from '../nearness';
 import type { Token } from '../text';
 import { letterCount } from './match-names';
 import type { Mention } from './mentions';
@@ -22,9 +23,10 @@ export interface Site {
 }
 
 /** Areas are points on our map, and people are vague about their edges. */
-const areaRadiusM = 2500;
+const areaRadiusKm = 2.5;
 /** Postcodes that share this many digits belong to one town or its surroundings. */
 const postalRegionDigits = 2;
+const postalZoneM = 25_000;
 /** "Tamp" can only be on its way to Tampere, while "Ta" may become anything. */
 const shortestTellingStart = 4;
 
@@ -32,10 +34,10 @@ const shortestTellingStart = 4;
 function costInArea({ place, municipality }: Site, area: PlaceEntry): number {
   if (area.country !== place.country) return Infinity;
   if (area.name === place.town || area.name === place.district) return 0;
-  const isAround =
-    area.name === municipality ||
-    (area.municipality === municipality && isWithin(areaRadiusM, area, place));
-  return isAround ? costs.looselyInArea : Infinity;
+  if (area.name === municipality) return costs.looselyInArea;
+  if (area.municipality !== municipality) return Infinity;
+  const squaredKm = squaredKmFrom(area)(place.lat, place.lng);
+  return squaredKm <= areaRadiusKm ** 2 ? costs.looselyInArea * Math.max(1, squaredKm) : Infinity;
 }
 
 function agreementCost(site: Site, { areas, streets }: Mention): number {
@@ -109,16 +111,14 @@ function mentionCost(site: Site, mention: Mention, reading: Reading): number {
   );
 }
 
-function postcodeCost(typed: string | undefined, { postcode }: Place): number {
-  if (!typed || postcode?.startsWith(typed)) return 0;
-  return !postcode ||
-    typed.length <= postalRegionDigits ||
-    postcode.startsWith(typed.slice(0, postalRegionDigits))
-    ? costs.otherPostcode
-    : costs.distantPostcode;
+export function postcodeCost(typed: string | undefined, place: Place, locator: Locator): number {
+  if (!typed || place.postcode?.startsWith(typed)) return 0;
+  // Without a postcode of its own, a place shares the first digit of those around.
+  const region = place.postcode?.slice(0, postalRegionDigits) ?? locator.houseNear(place, postalZoneM)?.postcode?.charAt(0) ?? '';
+  return typed.length <= postalRegionDigits || typed.startsWith(region) ? costs.otherPostcode : costs.distantPostcode;
 }
 
-/** Weighs a place against the towns, districts and postcode that some words of a reading name. */
+/** Weighs a place against the areas and streets that some words of a reading name. */
 export function fitWhereabouts(
   site: Site,
   words: Token[],
@@ -133,7 +133,7 @@ export function fitWhereabouts(
     .sort((a, b) => b.tokens.length - a.tokens.length || a.cost - b.cost);
 
   const fit = {
-    cost: postcodeCost(reading.postcode, site.place),
+    cost: 0,
     unexplained: words,
   };
   for (const { tokens, cost } of verdicts) {

@@ -1,4 +1,5 @@
 import type { Country, Point } from '@cargo-ride/contract';
+import type { Position } from 'geojson';
 import { countryAt } from '../countries';
 import type { AddressMention, Findings } from '../findings';
 import { addAddress } from '../source/add-address';
@@ -14,7 +15,7 @@ import {
   roadKeys,
   roadRulesOf,
 } from './road-tags';
-import { areaOf, centreOf, middleOf } from './shapes';
+import { areaOf, centreOf, joinLines, middleOf } from './shapes';
 
 const usedKeys = new Set([
   ...addressKeys,
@@ -138,18 +139,21 @@ function addFeature(feature: OsmFeature, { findings, skipped }: Reading): void {
   }
   addPlace(subject, findings, findings.addresses[firstAddress]);
   if (type === 'way' && isRoad(tags)) addRoad(subject, findings);
-  if (type === 'way' && isCoastline(tags)) {
-    lines.forEach(line => findings.waters.addCoastline(line));
-  }
   if (isBorder(tags)) addBorder(subject, findings);
   const water = isWater(tags) && areaOf(feature);
   if (water) findings.waters.addArea(water);
 }
 
 /** Reads the roads, addresses, places, borders and shores of an `.osm.pbf` file. */
-export const readExtract = (reading: Reading): Promise<void> =>
-  visitFeatures(
-    reading.file,
-    { select, visit: feature => addFeature(feature, reading) },
-    reading.onBytesRead,
-  );
+export async function readExtract(reading: Reading): Promise<void> {
+  const coastlines: Position[][] = [];
+  function visit(feature: OsmFeature): void {
+    const { type, tags, lines } = feature;
+    if (type === 'way' && isCoastline(tags)) coastlines.push(...lines);
+    addFeature(feature, reading);
+  }
+  await visitFeatures(reading.file, { select, visit }, reading.onBytesRead);
+  for (const line of joinLines(coastlines)) {
+    reading.findings.waters.addCoastline(line);
+  }
+}

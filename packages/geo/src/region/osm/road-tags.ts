@@ -22,10 +22,22 @@ const closedValues = new Set([
 ]);
 const privateValues = new Set(['private', 'permit', 'residents']);
 
+const throughValues = new Set(['yes', 'designated', 'permissive']);
+
+const limitKeysOf = (key: string): string[] =>
+  ['', ':physical', ':forward', ':backward'].map(suffix => key + suffix);
+const limitKeys = {
+  height: limitKeysOf('maxheight'),
+  weight: limitKeysOf('maxweight'),
+  length: limitKeysOf('maxlength'),
+  width: limitKeysOf('maxwidth'),
+};
+const truckSizeM = { length: 7.5, width: 2.3 };
+
 export const roadKeys = [
   ...['highway', 'area', 'oneway', 'junction', 'tunnel', 'bridge'],
-  ...['maxheight', 'maxheight:physical', 'maxweight', 'goods', 'hgv'],
-  ...motorAccessKeys,
+  ...['goods', 'hgv', ...motorAccessKeys],
+  ...Object.values(limitKeys).flat(),
 ];
 
 export const isRoad = (tags: Tags): boolean =>
@@ -47,6 +59,11 @@ function isOneWay({ oneway, junction, highway }: Tags): boolean {
 
 const isSet = (value = 'no'): boolean => value !== 'no';
 
+const hindersTrucks = (tags: Tags): boolean =>
+  !throughValues.has(tags.hgv ?? 'yes') ||
+  (limitOf(tags, 'length') || Infinity) < truckSizeM.length ||
+  (limitOf(tags, 'width') || Infinity) < truckSizeM.width;
+
 function flagsOf(tags: Tags): number {
   const vanAccess = accessOf(tags, 'goods');
   return (
@@ -55,14 +72,19 @@ function flagsOf(tags: Tags): number {
     (isSet(tags.bridge) ? roadFlags.bridge : 0) |
     (closedValues.has(vanAccess) ? roadFlags.closedToVans : 0) |
     (closedValues.has(accessOf(tags, 'hgv')) ? roadFlags.closedToTrucks : 0) |
-    (privateValues.has(vanAccess) ? roadFlags.private : 0)
+    (privateValues.has(vanAccess) ? roadFlags.private : 0) |
+ (hindersTrucks(tags) ? roadFlags.noThroughTrucks : 0)
   );
 }
 
-/** Metres or tonnes. Words such as "default" are no limit. */
-function limitOf(value = ''): number {
-  const amount = Number.parseFloat(value.replace(',', '.')) || 0;
-  return value.endsWith('kg') ? amount / 1000 : amount;
+/** The strictest limit in metres or tonnes, or 0. Words such as "default" are no limit. */
+function limitOf(tags: Tags, measure: keyof typeof limitKeys): number {
+  const limits = limitKeys[measure]
+    .filter(key => key in tags)
+    .map(key => tags[key]!.replace(',', '.'))
+    .map(value => Number.parseFloat(value) / (value.endsWith('kg') ? 1000 : 1))
+    .filter(limit => limit > 0);
+  return limits.length > 0 ? Math.min(...limits) : 0;
 }
 
 export const roadRulesOf = (
@@ -70,8 +92,8 @@ export const roadRulesOf = (
 ): Pick<Road, 'highway' | 'flags' | 'maxHeightM' | 'maxWeightT'> => ({
   highway: tags.highway!,
   flags: flagsOf(tags),
-  maxHeightM: limitOf(tags.maxheight) || limitOf(tags['maxheight:physical']),
-  maxWeightT: limitOf(tags.maxweight),
+  maxHeightM: limitOf(tags, 'height'),
+  maxWeightT: limitOf(tags, 'weight'),
 });
 
 export const isDrawnAgainstTraffic = (tags: Tags): boolean =>

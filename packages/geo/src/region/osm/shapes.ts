@@ -8,33 +8,36 @@ import type { OsmFeature } from './features';
 const isClosed = (line: Position[]): boolean =>
   String(line[0]) === String(line.at(-1));
 
-/** Joins lines end to end, and drops the chains that do not close. */
-function closeRings(lines: Position[][]): Position[][] {
+/** Joins lines end to end. Lines that agree on a direction keep it. */
+export function joinLines(lines: Position[][]): Position[][] {
+  if (lines.length < 2) return lines;
   const unused = new Set(lines);
-  const ends = groupBy(
-    lines.flatMap(line => [
-      { line, at: String(line[0]), isStart: true },
-      { line, at: String(line.at(-1)), isStart: false },
-    ]),
-    ({ at }) => at,
-  );
-  const rings: Position[][] = [];
+  const byStart = groupBy(lines, line => String(line[0]));
+  const byEnd = groupBy(lines, line => String(line.at(-1)));
+
+  function extend(chain: Position[]): Position[] {
+    while (!isClosed(chain)) {
+      const tip = String(chain.at(-1));
+      const onward =
+        byStart.get(tip)?.find(line => unused.delete(line)) ??
+        byEnd.get(tip)?.find(line => unused.delete(line))?.toReversed();
+      if (!onward) break;
+      for (const position of onward.slice(1)) chain.push(position);
+    }
+    return chain;
+  }
+
+  const chains: Position[][] = [];
   for (const first of unused) {
     unused.delete(first);
-    const ring = [...first];
-    while (!isClosed(ring)) {
-      const next = ends
-        .get(String(ring.at(-1)))
-        ?.find(({ line }) => unused.has(line));
-      if (!next) break;
-      unused.delete(next.line);
-      const onward = next.isStart ? next.line : next.line.toReversed();
-      for (const position of onward.slice(1)) ring.push(position);
-    }
-    if (isClosed(ring) && ring.length > 3) rings.push(ring);
+    const forwards = extend([...first]);
+    chains.push(extend(forwards.reverse()).reverse());
   }
-  return rings;
+  return chains;
 }
+
+const closeRings = (lines: Position[][]): Position[][] =>
+  joinLines(lines).filter(chain => isClosed(chain) && chain.length > 3);
 
 function addHoles(polygons: Position[][][], holes: Position[][]): void {
   const outlines = new AreaIndex(polygons, rings => ({

@@ -1,3 +1,4 @@
+import type { MultiPolygon } from 'geojson';
 import { z } from 'zod';
 import { type Area, polygonsOf } from '../area';
 import { RegionError } from '../region-error';
@@ -60,29 +61,45 @@ function faultOfArea(area: Area): string | undefined {
   return faults.includes(undefined) ? undefined : faults[0];
 }
 
+async function readFeatures(file: string, onBytesRead?: (bytes: number) => void): Promise<Feature[]> {
+  const { data } = featuresSchema.safeParse(await readJson(file, onBytesRead));
+  if (!data) {
+    throw new RegionError(`${file} is not a GeoJSON FeatureCollection of polygons.`);
+  }
+  return data;
+}
+
+/** A feature's area, or else what is wrong with it. */
+function areaOrFault({ geometry }: Feature): Area | string {
+  const area = areaSchema.safeParse(geometry).data;
+  if (!area) return 'the geometry is not a polygon';
+  return faultOfArea(area) ?? area;
+}
+
 async function readAreas(
   reading: Reading,
   take: (area: Area, feature: Feature) => string | undefined,
 ): Promise<void> {
-  const { file, skipped, onBytesRead } = reading;
-  const features = featuresSchema.safeParse(
-    await readJson(file, onBytesRead),
-  ).data;
-  if (!features) {
-    throw new RegionError(
-      `${file} is not a GeoJSON FeatureCollection of polygons.`,
-    );
-  }
+  const features = await readFeatures(reading.file, reading.onBytesRead);
   let taken = 0;
   features.forEach((feature, index) => {
-    const area = areaSchema.safeParse(feature.geometry).data;
-    const fault = area
-      ? (faultOfArea(area) ?? take(area, feature))
-      : 'the geometry is not a polygon';
-    if (fault) skipped.add(fault, `feature ${index + 1}`);
+    const area = areaOrFault(feature);
+    const fault = typeof area === 'string' ? area : take(area, feature);
+    if (fault) reading.skipped.add(fault, `feature ${index + 1}`);
     else taken += 1;
   });
   assertUsable(reading, taken);
+}
+
+/** All the polygons of a GeoJSON file as one border. A bad feature refuses the file. */
+export async function readBorder(file: string): Promise<MultiPolygon> {
+  const coordinates = (await readFeatures(file)).flatMap((feature, index) => {
+    const area = areaOrFault(feature);
+    if (typeof area !== 'string') return polygonsOf(area);
+    throw new RegionError(`${file}, feature ${index + 1}: ${area}.`);
+  });
+  if (coordinates.length === 0) throw new RegionError(`${file} holds no polygon.`);
+  return { type: 'MultiPolygon', coordinates };
 }
 
 export const readMunicipalities = (reading: Reading): Promise<void> =>

@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { draftOrdered } from '../../address';
-import { activeOrdersQuery } from '../../orders';
+import { useActiveOrders } from '../../orders';
 import { selectBooking } from '../store/booking.slice';
 
 /** Closes a draft whose request did become an order, though its reply never came. */
@@ -11,7 +10,7 @@ export function useSettleUnansweredOrder(): void {
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
   const { unanswered } = useSelector(selectBooking);
-  const landed = useQuery(activeOrdersQuery).data?.find(
+  const landed = useActiveOrders().data?.find(
     order => order.quoteId === unanswered?.body.quoteId,
   );
 

@@ -1,0 +1,51 @@
+import { ensureRegion, type BuildProgress, type Region } from '@cargo-ride/geo/region';
+import { Presets, SingleBar } from 'cli-progress';
+import { describeContents, describeOmissions } from './region-report';
+
+interface ProgressDisplay {
+  show(progress: BuildProgress): void;
+  close(): void;
+}
+
+function progressBar(): ProgressDisplay {
+  const bar = new SingleBar(
+    { format: '{bar} {percentage}% {duration_formatted} {step}', barsize: 24, clearOnComplete: true, linewrap: true },
+    Presets.shades_classic,
+  );
+  return {
+    show({ step, fraction }) {
+      if (!bar.isActive) bar.start(1, 0, { step });
+      bar.update(fraction, { step });
+      // A busy step holds up the bar's own timer.
+      bar.render();
+    },
+    close: () => bar.stop(),
+  };
+}
+
+/** For output that goes to a file: one line a step. */
+function progressLog(): ProgressDisplay {
+  let shown: string | undefined;
+  return {
+    show({ step, fraction }) {
+      if (step !== shown) console.error(`${Math.floor(fraction * 100)}% ${step}`.padStart(step.length + 5));
+      shown = step;
+    },
+    close() {},
+  };
+}
+
+/** Loads a region, building it first if its files changed, and says what it holds. */
+export async function buildRegionWithProgress(source: string, regionsDir: string): Promise<Region> {
+  const display = process.stderr.isTTY ? progressBar() : progressLog();
+  const { region, report, built } = await ensureRegion({
+    source,
+    regionsDir,
+    onProgress: display.show,
+  }).finally(display.close);
+
+  const outcome = built ? 'is built' : 'is up to date';
+  console.log(`Region ${region.name} ${outcome}: ${describeContents(report)}.`);
+  if (built) describeOmissions(report).forEach(line => console.log(`  ${line}`));
+  return region;
+}

@@ -1,0 +1,111 @@
+import {
+  metresBetween,
+  timing,
+  type PaymentType,
+  type Point,
+  type Quote,
+  type QuoteRequest,
+  type Route,
+  type VehicleClass,
+} from '@cargo-ride/contract';
+import type { Router } from '@cargo-ride/geo/routing';
+import { addSeconds } from '../../core/clock';
+import type { Core } from '../../core/core';
+import type { Db } from '../../core/db/database';
+import type { VehicleClassRow } from '../../core/db/schema';
+import type { PaymentProcessor } from '../../core/payment-processor';
+import { RefusalError } from '../../core/refusal';
+import { cityAt, listServedCities, type City } from '../cities/city-directory';
+import { fareOf } from './fare';
+import { estimatePickupTimes } from './pickup-times';
+import { storeQuote } from './stored-quotes';
+
+export interface QuoteServices {
+  router: Router;
+  processor: PaymentProcessor | null;
+}
+
+const shortestTripM = 30;
+
+const noRoadMessages = {
+  pickup: 'No road reaches the pickup.',
+  dropoff: 'No road reaches the drop-off.',
+  between: 'No road connects the two stops. Routes take no ferries.',
+};
+
+async function cityServing(db: Db, pickup: Point): Promise<City> {
+  const served = await listServedCities(db);
+  const city = cityAt(served, pickup);
+  if (city) return city;
+  throw new RefusalError('outside_service_area', 'Not available here yet.', {
+    cities: served.map(({ name }) => name),
+  });
+}
+
+async function routeClasses(
+  router: Router,
+  { pickup, dropoff }: QuoteRequest,
+  { classes }: City,
+): Promise<(Route | null)[]> {
+  const trip = await router.routeTrip(pickup, dropoff, classes);
+  if (trip.reachable) return trip.routes;
+  const { stop } = trip;
+  throw new RefusalError('no_road_access', noRoadMessages[stop ?? 'between'], { stop });
+}
+
+const paymentTypesOf = (
+  { cashAllowed }: City,
+  processor: PaymentProcessor | null,
+): PaymentType[] => [
+  ...(processor?.methodTypes ?? []),
+  ...(cashAllowed ? (['cash'] as const) : []),
+];
+
+const presentClass = (row: VehicleClassRow): VehicleClass => ({
+  classId: row.id,
+  classCode: row.code,
+  multiplier: row.multiplier,
+  maxKg: row.maxKg,
+  volumeM3: row.volumeM3,
+  loadSpaceCm: row.loadSpaceCm,
+  pallets: row.pallets,
+  tailLift: row.tailLift,
+});
+
+/** Prices a trip for each class of the pickup's city, and stores what the customer is shown. */
+export async function createQuote(
+  core: Core,
+  { router, processor }: QuoteServices,
+  userId: string,
+  trip: QuoteRequest,
+): Promise<Quote> {
+  const city = await cityServing(core.db, trip.pickup);
+  if (metresBetween(trip.pickup, trip.dropoff) < shortestTripM) {
+    throw new RefusalError('same_place', `The stops are under ${shortestTripM} m apart.`);
+  }
+  const [routes, etas] = await Promise.all([
+    routeClasses(router, trip, city),
+    estimatePickupTimes(core, router, { city, pickup: trip.pickup, customerId: userId }),
+  ]);
+
+  const classes = city.classes.map(presentClass);
+  const terms = {
+    currency: city.currency,
+    tariff: city.tariff,
+    paymentTypes: paymentTypesOf(city, processor),
+    options: classes.flatMap((vehicleClass, at) => {
+      const route = routes[at];
+      if (!route) return [];
+      const fare = fareOf(city.tariff, route, vehicleClass.multiplier);
+      return { ...vehicleClass, ...route, ...fare, etaS: etas[at] ?? null };
+    }),
+  };
+  const expiresAt = addSeconds(core.clock.now(), timing.quoteLifetimeS);
+  const id = await storeQuote(core.db, { ...trip, ...terms, userId, cityId: city.id, expiresAt });
+  return {
+    id,
+    expiresAt: expiresAt.toISOString(),
+    ...terms,
+    unreachable: classes.filter((_, at) => !routes[at]),
+  };
+}

@@ -1,0 +1,20 @@
+import { endpoints } from '@cargo-ride/contract';
+import type { Core } from '../../core/core';
+import { route } from '../../core/http/route';
+import type { ServerModule } from '../../core/module';
+import { createQuote, type QuoteServices } from './create-quote';
+import { deleteExpiredQuotes, deleteQuotesOf } from './stored-quotes';
+
+export const quotesModule = (core: Core, services: QuoteServices): ServerModule => ({
+  routes: [
+    route(endpoints.createQuote, ({ userId, body }) => createQuote(core, services, userId, body)),
+  ],
+  jobs: [
+    {
+      name: 'delete expired quotes',
+      everyS: 60,
+      run: () => deleteExpiredQuotes(core.db, core.clock.now()),
+    },
+  ],
+  eraseUser: deleteQuotesOf,
+});

@@ -1,0 +1,2 @@
+export { type BaseMap, createBaseMap } from './base-map';
+export { maxTileZoom } from './tile';

@@ -1,0 +1,148 @@
+import type { Feature, GeoJsonProperties, Geometry, Position } from 'geojson';
+import {
+  type Bounds,
+  type HouseTable,
+  lineBounds,
+  lineCount,
+  type LineTable,
+  type NamedPlace,
+  type Region,
+  type RoadTable,
+  type Waters,
+} from '../region';
+import type { Shapes } from './shape-index';
+import { maxTileZoom, type Tile, zoomToSpan } from './tile';
+import { traceLine } from './trace-line';
+
+export interface Layer extends Shapes {
+  name: string;
+  draw(shapes: number[], tile: Tile): Iterable<Feature>;
+}
+
+const feature = (geometry: Geometry, properties: GeoJsonProperties = {}): Feature => ({
+  type: 'Feature',
+  geometry,
+  properties,
+});
+
+const lineIn = (table: LineTable, line: number, tile: Tile): Geometry => ({
+  type: 'LineString',
+  coordinates: traceLine(table, line, tile),
+});
+
+const pointBounds = (lng: number, lat: number): Bounds => [lng, lat, lng, lat];
+
+const smallestShorePixels = 3;
+
+const shores = (table: LineTable): Shapes => ({
+  count: lineCount(table),
+  boundsOf: line => lineBounds(table, line),
+  minZoomOf: (_, bounds) => zoomToSpan(smallestShorePixels, bounds),
+});
+
+const waterLayer = ({ rings, firstRing }: Waters): Layer => ({
+  name: 'water',
+  ...shores(rings),
+  *draw(shownRings, tile) {
+    let polygon = 0;
+    for (let next = 0; next < shownRings.length; ) {
+      while (firstRing[polygon + 1]! <= shownRings[next]!) polygon++;
+      const coordinates: Position[][] = [];
+      while (shownRings[next]! < firstRing[polygon + 1]!) {
+        coordinates.push(traceLine(rings, shownRings[next++]!, tile));
+      }
+      yield feature({ type: 'Polygon', coordinates });
+    }
+  },
+});
+
+const coastLayer = ({ coastlines }: Waters): Layer => ({
+  name: 'coast',
+  ...shores(coastlines),
+  *draw(lines, tile) {
+    for (const line of lines) yield feature(lineIn(coastlines, line, tile));
+  },
+});
+
+const minorRoad = { class: 'minor', minZoom: 12 };
+const roadStyles: Partial<Record<string, typeof minorRoad>> = {
+  motorway: { class: 'motorway', minZoom: 4 },
+  trunk: { class: 'major', minZoom: 5 },
+  primary: { class: 'major', minZoom: 6 },
+  secondary: { class: 'major', minZoom: 8 },
+  tertiary: { class: 'minor', minZoom: 10 },
+  service: { class: 'service', minZoom: 14 },
+  track: { class: 'service', minZoom: 14 },
+};
+const roadNameZoom = 13;
+
+function roadLayer(roads: RoadTable): Layer {
+  const styleOf = (road: number) => roadStyles[roads.texts[roads.highway[road]!]!] ?? minorRoad;
+  return {
+    name: 'roads',
+    count: lineCount(roads),
+    boundsOf: road => lineBounds(roads, road),
+    minZoomOf: (road, bounds) => Math.max(styleOf(road).minZoom, zoomToSpan(0.25, bounds)),
+    *draw(shownRoads, tile) {
+      for (const road of shownRoads) {
+        const name = tile.z >= roadNameZoom && roads.texts[roads.name[road]!];
+        yield feature(lineIn(roads, road, tile), {
+          class: styleOf(road).class,
+          ...(name && { name }),
+        });
+      }
+    },
+  };
+}
+
+const houseLayer = ({ lat, lng, number, texts }: HouseTable): Layer => ({
+  name: 'houses',
+  count: lat.length,
+  boundsOf: house => pointBounds(lng[house]!, lat[house]!),
+  minZoomOf: () => maxTileZoom,
+  *draw(houses) {
+    for (const house of houses) {
+      yield feature(
+        { type: 'Point', coordinates: [lng[house]!, lat[house]!] },
+        { number: texts[number[house]!] },
+      );
+    }
+  },
+});
+
+const areaZooms = new Map([
+  ['town', 8],
+  ['village', 11],
+  ['district', 11],
+]);
+
+function areaZoomOf({ kind, population = 0 }: NamedPlace): number {
+  if (kind === 'town' && population >= 100_000) return 4;
+  if (kind === 'town' && population >= 20_000) return 6;
+  return areaZooms.get(kind) ?? maxTileZoom + 1;
+}
+
+const areaLayer = (places: NamedPlace[]): Layer => ({
+  name: 'areas',
+  count: places.length,
+  boundsOf: place => pointBounds(places[place]!.lng, places[place]!.lat),
+  minZoomOf: place => areaZoomOf(places[place]!),
+  // Where labels collide, a map keeps the first.
+  draw: areas =>
+    areas
+      .map(area => places[area]!)
+      .sort((a, b) => (b.population ?? 0) - (a.population ?? 0))
+      .map(({ lat, lng, name, kind }) =>
+        feature({ type: 'Point', coordinates: [lng, lat] }, { name, kind }),
+      ),
+});
+
+export type Drawable = Pick<Region, 'waters' | 'roads' | 'houses' | 'places'>;
+
+export const layersOf = ({ waters, roads, houses, places }: Drawable): Layer[] => [
+  waterLayer(waters),
+  coastLayer(waters),
+  roadLayer(roads),
+  houseLayer(houses),
+  areaLayer(places),
+];

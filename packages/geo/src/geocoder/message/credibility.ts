@@ -1,0 +1,60 @@
+import { costs } from '../costs';
+import { pattern } from '../grammar/grammar';
+import type { Finding } from '../search/search';
+import { isCapitalised } from './localities';
+import type { Message } from './message';
+import { countedWord } from './other-numbers';
+import { textBefore } from './spans';
+import { hasStreetWord, type StreetPhrase } from './street-phrases';
+
+/** What the message itself shows of a phrase being an address. */
+export interface Signs {
+  streetWord: boolean;
+  announced: boolean;
+  locality: boolean;
+  capitalised: boolean;
+  opensPhrase: boolean;
+  endsPhrase: boolean;
+  counts: boolean;
+}
+
+const counted = pattern('', `^[- ]?${countedWord}`);
+
+export function signsOf(message: Message, phrase: StreetPhrase, context: Pick<Signs, 'announced' | 'locality'>): Signs {
+  const { name, span, country } = phrase;
+  const after = message.rest.slice(span[1]);
+  const nameText = message.plain.slice(...name);
+  return {
+    ...context,
+    streetWord: hasStreetWord(nameText, country) || (message.plain[name[1]] === '.' && hasStreetWord(`${nameText}.`, country)),
+    capitalised: isCapitalised(message, name),
+    opensPhrase: /(?:^|[^a-z ]) ?$/.test(textBefore(message.rest, span[0])),
+    endsPhrase: /^ ?(?:[^a-z ]|$)/.test(after),
+    counts: counted.test(after),
+  };
+}
+
+/** Whether a phrase is worth a search. The less its name proves, the more its setting must. */
+export function isPromising({ name, door, known }: StreetPhrase, signs: Signs): boolean {
+  const { streetWord, announced, locality, capitalised, opensPhrase, endsPhrase } = signs;
+  const standsAlone = opensPhrase && endsPhrase;
+  if (!door) return streetWord && (announced || locality);
+  if (door[0] < name[0]) return announced || locality || standsAlone;
+  if (streetWord || locality) return true;
+  if (signs.counts) return false;
+  return known ? announced || capitalised || endsPhrase || opensPhrase : announced || (capitalised && standsAlone);
+}
+
+/** One typo is believed in any name, and a second only in a name this long. */
+const lettersForTwoTypos = 12;
+
+/** Search always offers something: this says whether the message really means it. */
+export function isCredible({ suggestion, isComplete, typos, typedName, unexplained, textCost }: Finding, { known }: StreetPhrase, signs: Signs): boolean {
+  const { precision, typedAddress } = suggestion;
+  if (precision === 'area') return typedAddress !== undefined && (signs.locality ? signs.streetWord || known !== undefined : known?.streets.length === 0);
+  if (precision === 'place' || !isComplete || unexplained.length > 0) return false;
+  if (typos > 1 && typedName.length < lettersForTwoTypos) return false;
+  if (known && signs.streetWord) return true;
+  if (signs.streetWord) return precision !== 'street' || textCost < costs.typo;
+  return precision === 'house' || (known !== undefined && (signs.locality || (signs.announced && signs.capitalised)));
+}

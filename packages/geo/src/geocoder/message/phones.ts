@@ -1,0 +1,39 @@
+import { toE164, type Country } from '@cargo-ride/contract';
+import { pattern } from '../grammar/grammar';
+import { allMatches } from '../text';
+import { anyOf, spansOf, textBefore, withoutOverlaps, type Located } from './spans';
+
+export interface Phone extends Located {
+  number: string;
+}
+
+// A lookahead, as tries overlap: in "Ozo g. 8 8 612 34567" the first is no phone.
+const digitRun = /(?<![\d+]|\d[-.])(?=(\(?(?:\+ ?\d|0|8|358|370)(?:[-. ()]{0,2}\d){7,16}))/g;
+const maxTries = 24;
+/** Finnish numbers vary in length, so one could swallow a number that follows it. */
+const usualLength = '+358401234567'.length;
+
+const helpDesk = pattern(
+  '',
+  anyOf('asiakaspalvelu* vaihde kundtjanst* kundservice customer_(?:service|care) support klientu_aptarnavim*'),
+  String.raw`[^\d\n]*$`,
+);
+
+function readPhone({ index, 1: run = '', input }: RegExpExecArray, home?: Country): Phone | [] {
+  const readings = spansOf(run, /\d+/g).flatMap(([, end]): Phone | [] => {
+    const number = !/\d/.test(input.charAt(index + end)) && toE164(run.slice(0, end), home);
+    return number ? { number, span: [index, index + end] } : [];
+  });
+  return readings.findLast(({ number }) => number.length <= usualLength) ?? readings[0] ?? [];
+}
+
+/** Finds phone numbers even where only a space parts them from a house number. */
+export const findPhones = (plain: string, home?: Country): Phone[] =>
+  withoutOverlaps(
+    allMatches(plain, digitRun)
+      .slice(0, maxTries)
+      .flatMap(run => readPhone(run, home)),
+  );
+
+/** A shop's help desk is not who opens the door. */
+export const isContact = ({ span }: Phone, plain: string): boolean => !helpDesk.test(textBefore(plain, span[0]));

@@ -1,0 +1,39 @@
+import { words } from '../grammar/grammar';
+import type { Span } from '../text';
+import { allMatches, blank } from '../text';
+
+/** Something found in a message. */
+export interface Located {
+  span: Span;
+}
+
+/** A pattern for any of some whole words. `*` is any ending, and `_` a space. */
+export const anyOf = (list: string): string =>
+  `(?<![a-z])(?:${words(list).join('|').replaceAll('*', '[a-z]*').replaceAll('_', ' ')})(?![a-z])`;
+
+export const spansOf = (text: string, pattern: RegExp): Span[] =>
+  allMatches(text, pattern).map(({ index, 0: found }) => [index, index + found.length]);
+
+export const overlap = (a: Span, b: Span): boolean => a[0] < b[1] && b[0] < a[1];
+
+export const inTextOrder = <T extends Located>(items: T[]): T[] =>
+  items.toSorted((a, b) => a.span[0] - b.span[0]);
+
+/** Keeps each item that overlaps none kept before it. */
+export function withoutOverlaps<T extends Located>(items: T[]): T[] {
+  const kept: T[] = [];
+  for (const item of items) {
+    if (!kept.some(({ span }) => overlap(span, item.span))) kept.push(item);
+  }
+  return kept;
+}
+
+/** Strikes out what has been read with bars, which end a phrase as a comma does. */
+export const strikeOut = (text: string, spans: Span[]): string =>
+  spans.reduce((rest, span) => blank(rest, span, '|'), text);
+
+const contextChars = 60;
+
+/** Enough of what precedes an offset to test with a pattern that ends in `$`. */
+export const textBefore = (text: string, offset: number): string =>
+  text.slice(Math.max(0, offset - contextChars), offset);

@@ -1,0 +1,25 @@
+import type { Point, SearchResult, Suggestion } from '@cargo-ride/contract';
+import { formatNear, metresBetween } from '@cargo-ride/contract';
+import { uniqBy } from 'es-toolkit';
+import type { Catalogue } from './catalogue/catalogue';
+import { findCoordinates } from './message/coordinates';
+import { spellOutLinks } from './message/links';
+import { reverse } from './reverse';
+import { search } from './search/search';
+import { fold, normalise } from './text';
+
+const pinAt = (catalogue: Catalogue, point: Point, near?: Point): Suggestion => ({
+  ...reverse(catalogue, point),
+  key: formatNear(point),
+  matched: [],
+  distanceM: near && Math.round(metresBetween(near, point)),
+});
+
+/** Answers whatever is in the search field: words, coordinates or a map link. */
+export function suggest(catalogue: Catalogue, query: string, near?: Point): SearchResult {
+  const { text, notice } = spellOutLinks(query);
+  const pins = findCoordinates(fold(normalise(text))).map(({ point }) => pinAt(catalogue, point, near));
+  const places =
+    pins.length > 0 ? uniqBy(pins, ({ key }) => key) : search(catalogue, text, near).map(({ suggestion }) => suggestion);
+  return { places, notice };
+}
