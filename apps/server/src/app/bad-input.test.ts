@@ -7,7 +7,11 @@ import {
 } from '@cargo-ride/contract';
 import { describe, expect, test } from 'vitest';
 import { reasonsOf } from '../core/http/openapi';
-import { trip, untilDelivered, useFleet } from '../modules/orders/testing/fleet';
+import {
+  trip,
+  untilDelivered,
+  useFleet,
+} from '../modules/orders/testing/fleet';
 import { apiClient } from '../testing/api-client';
 import { deeplyNested, exampleOf, spoilt } from '../testing/bad-input';
 
@@ -26,9 +30,13 @@ const commonFields = {
 async function prepare(endpoint: Endpoint) {
   const { customer, driver, order } = await fleet.job(untilDelivered);
   const draft = await customer.draft();
-  const place = await customer.call(endpoints.savePlace, { body: exampleOf(endpoints.savePlace.body, commonFields) });
+  const place = await customer.call(endpoints.savePlace, {
+    body: exampleOf(endpoints.savePlace.body, commonFields),
+  });
   const [, area] = endpoint.path.split('/');
-  const id = { me: place.id, 'payment-methods': draft.paymentMethodId }[area] ?? order.id;
+  const id =
+    { me: place.id, 'payment-methods': draft.paymentMethodId }[area] ??
+    order.id;
   const fields = { ...commonFields, ...draft, id, cursor: id };
   const { params, query, body } = endpoint;
   return {
@@ -45,80 +53,129 @@ async function prepare(endpoint: Endpoint) {
 /** What is left of a value once it has been put in a URL. */
 const asUrlFields = (value: unknown) =>
   Object.fromEntries(
-    Object.entries(value instanceof Object ? value : {}).map(([name, field]) => [name, String(field).toWellFormed()]),
+    Object.entries(value instanceof Object ? value : {}).map(
+      ([name, field]) => [name, String(field).toWellFormed()],
+    ),
   );
 
 async function reasonOf(response: Response) {
-  const { reason, message } = refusalSchema.strict().parse(await response.json());
+  const { reason, message } = refusalSchema
+    .strict()
+    .parse(await response.json());
   expect(response.status).toBe(statusOfReason[reason]);
   expect(message).not.toMatch(/node_modules|\.ts:|Failed query|x{100}/);
   return reason;
 }
 
-describe.each<[string, Endpoint]>(Object.entries(endpoints))('%s', (_, endpoint) => {
-  const inputs = partNames.filter(part => endpoint[part]);
+const { checkHealth, ...endpointsWithInput } = endpoints;
 
-  if (inputs.length > 0) {
-    test('odd input gets its reply or a listed refusal, and never a fault', async () => {
-      const { owner, request } = await prepare(endpoint);
-      const listed = reasonsOf(endpoint).filter(reason => statusOfReason[reason] < 500);
-      for (const part of inputs) {
-        for (const odd of spoilt(request[part])) {
-          const sent = part === 'body' ? JSON.stringify(odd) : asUrlFields(odd);
-          const response = await owner.send(endpoint, { ...request, [part]: sent });
-          if (response.ok) endpoint.reply.parse(await response.json());
-          else expect(listed, JSON.stringify(odd)).toContain(await reasonOf(response));
+describe.each<[string, Endpoint]>(Object.entries(endpointsWithInput))(
+  '%s',
+  (_, endpoint) => {
+    const inputs = partNames.filter(part => endpoint[part]);
+
+    if (inputs.length > 0) {
+      test('odd input gets its reply or a listed refusal, and never a fault', async () => {
+        const { owner, request } = await prepare(endpoint);
+        const listed = reasonsOf(endpoint).filter(
+          reason => statusOfReason[reason] < 500,
+        );
+        for (const part of inputs) {
+          for (const odd of spoilt(request[part])) {
+            const sent =
+              part === 'body' ? JSON.stringify(odd) : asUrlFields(odd);
+            const response = await owner.send(endpoint, {
+              ...request,
+              [part]: sent,
+            });
+            if (response.ok) endpoint.reply.parse(await response.json());
+            else
+              expect(listed, JSON.stringify(odd)).toContain(
+                await reasonOf(response),
+              );
+          }
         }
-      }
-    });
-  }
+      });
+    }
 
-  if (endpoint.body) {
-    test('a broken, deeply nested or oversized body is refused', async () => {
-      const user = await fleet.server.signIn();
-      const send = (body: unknown) => user.send(endpoint, { params: { id: user.id }, body });
-      expect(await reasonOf(await send('{"name":'))).toBe('invalid_request');
-      expect(await reasonOf(await send('['.repeat(30_000) + ']'.repeat(30_000)))).toBe('invalid_request');
-      expect(await (await send({ extra: deeplyNested })).text()).toContain('nests deeper');
-      expect(await reasonOf(await send({ extra: 'x'.repeat(8e6) }))).toBe('payload_too_large');
-    });
-  }
+    if (endpoint.body) {
+      test('a broken, deeply nested or oversized body is refused', async () => {
+        const user = await fleet.server.signIn();
+        const send = (body: unknown) =>
+          user.send(endpoint, { params: { id: user.id }, body });
+        expect(await reasonOf(await send('{"name":'))).toBe('invalid_request');
+        expect(
+          await reasonOf(await send('['.repeat(30_000) + ']'.repeat(30_000))),
+        ).toBe('invalid_request');
+        expect(await (await send({ extra: deeplyNested })).text()).toContain(
+          'nests deeper',
+        );
+        expect(await reasonOf(await send({ extra: 'x'.repeat(8e6) }))).toBe(
+          'payload_too_large',
+        );
+      });
+    }
 
-  if (!endpoint.open) {
-    test("it needs a session, and shows nothing of another user's", async () => {
-      const { request, ownIds } = await prepare(endpoint);
-      for (const token of [undefined, 'wrong']) {
-        const response = await apiClient(fleet.server.url, token).send(endpoint, request);
-        expect(await reasonOf(response)).toBe('unauthenticated');
-      }
+    if (!endpoint.open) {
+      test("it needs a session, and shows nothing of another user's", async () => {
+        const { request, ownIds } = await prepare(endpoint);
+        for (const token of [undefined, 'wrong']) {
+          const response = await apiClient(fleet.server.url, token).send(
+            endpoint,
+            request,
+          );
+          expect(await reasonOf(response)).toBe('unauthenticated');
+        }
 
-      const response = await (await fleet.driver()).send(endpoint, request);
-      const reply = await response.text();
-      expect(ownIds.filter(id => reply.includes(id))).toEqual([]);
-      expect(response.status === 404).toBe(reasonsOf(endpoint).includes('not_found'));
-    });
-  }
-});
+        const response = await (await fleet.driver()).send(endpoint, request);
+        const reply = await response.text();
+        expect(ownIds.filter(id => reply.includes(id))).toEqual([]);
+        expect(response.status === 404).toBe(
+          reasonsOf(endpoint).includes('not_found'),
+        );
+      });
+    }
+  },
+);
 
 describe('sockets', () => {
-  test.each([undefined, 'wrong', 'a\0b', 7, {}])('the token %j is refused', async token => {
-    await expect(apiClient(fleet.server.url, token).connect()).rejects.toMatchObject({ data: { reason: 'unauthenticated' } });
-  });
+  test.each([undefined, 'wrong', 'a\0b', 7, {}])(
+    'the token %j is refused',
+    async token => {
+      await expect(
+        apiClient(fleet.server.url, token).connect(),
+      ).rejects.toMatchObject({ data: { reason: 'unauthenticated' } });
+    },
+  );
 
-  test.each(Object.entries(clientEventSchemas))('%s refuses what is invalid, and never faults', async (event, schema) => {
-    const { socket } = await fleet.driver();
-    const example = exampleOf(schema, {});
-    for (const odd of [...spoilt(example), deeplyNested, Buffer.from('bytes')]) {
-      const { reason } = await socket.emitWithAck(event, odd);
-      expect(reason === 'invalid_request').toBe(!schema.safeParse(odd).success);
-      expect(reason).not.toBe('internal_error');
-    }
-    const customer = await fleet.customer();
-    expect(await customer.socket.emitWithAck(event, example)).toMatchObject({ ok: false });
-  });
+  test.each(Object.entries(clientEventSchemas))(
+    '%s refuses what is invalid, and never faults',
+    async (event, schema) => {
+      const { socket } = await fleet.driver();
+      const example = exampleOf(schema, {});
+      for (const odd of [
+        ...spoilt(example),
+        deeplyNested,
+        Buffer.from('bytes'),
+      ]) {
+        const { reason } = await socket.emitWithAck(event, odd);
+        expect(reason === 'invalid_request').toBe(
+          !schema.safeParse(odd).success,
+        );
+        expect(reason).not.toBe('internal_error');
+      }
+      const customer = await fleet.customer();
+      expect(await customer.socket.emitWithAck(event, example)).toMatchObject({
+        ok: false,
+      });
+    },
+  );
 
   test("another driver's offer can be neither taken nor declined", async () => {
-    const [nearest, stranger] = [await fleet.driver(), await fleet.driver({ awayM: 900 })];
+    const [nearest, stranger] = [
+      await fleet.driver(),
+      await fleet.driver({ awayM: 900 }),
+    ];
     await (await fleet.customer()).order();
     const offer = await nearest.offer();
     expect(await stranger.accept(offer.id)).toMatchObject({ ok: false });
@@ -126,13 +183,20 @@ describe('sockets', () => {
     expect(await nearest.offer()).toEqual(offer);
   });
 
-  test.each(['join', 'constructor', 'error', 7])('the unknown event %j is refused', async event => {
-    const { socket } = await fleet.customer();
-    expect(await socket.emitWithAck(event, 'user:another')).toMatchObject({ reason: 'not_found' });
-  });
+  test.each(['join', 'constructor', 'error', 7])(
+    'the unknown event %j is refused',
+    async event => {
+      const { socket } = await fleet.customer();
+      expect(await socket.emitWithAck(event, 'user:another')).toMatchObject({
+        reason: 'not_found',
+      });
+    },
+  );
 
   test('an oversized event closes its socket', async () => {
     const { socket } = await fleet.driver();
-    await expect(socket.emitWithAck('driver:online', { online: 'x'.repeat(70_000) })).rejects.toThrow('disconnected');
+    await expect(
+      socket.emitWithAck('driver:online', { online: 'x'.repeat(70_000) }),
+    ).rejects.toThrow('disconnected');
   });
 });
