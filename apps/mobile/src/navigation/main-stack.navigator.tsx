@@ -27,7 +27,12 @@ export function MainStack(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="AddressSearch" component={AddressSearchScreen} />
-        <Stack.Screen name="StopDetails" component={StopDetailsScreen} />
+        <Stack.Screen
+          name="StopDetails"
+          component={StopDetailsScreen}
+          // One stop's pin and form must never carry over to the other.
+          getId={({ params }) => params.role}
+        />
         <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
         <Stack.Screen name="Quote" component={QuoteScreen} />
         <Stack.Screen name="Trip" component={TripScreen} />

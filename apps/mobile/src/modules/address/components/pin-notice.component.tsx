@@ -30,10 +30,15 @@ function explain(t: TFunction, doubt: Doubt, place: Place): string {
 interface PinNoticeProps {
   pin: Pin;
   doubt?: Doubt;
+  onSeeOthers: () => void;
 }
 
 /** Says why the pin needs a look, or what moving it did. */
-export function PinNotice({ pin, doubt }: PinNoticeProps): ReactElement {
+export function PinNotice({
+  pin,
+  doubt,
+  onSeeOthers,
+}: PinNoticeProps): ReactElement {
   const { t } = useTranslation();
 
   if (pin.replaced) {
@@ -49,8 +54,16 @@ export function PinNotice({ pin, doubt }: PinNoticeProps): ReactElement {
       />
     );
   }
+  const seeOthers = {
+    label: t('address.doubt.seeOthers'),
+    onPress: onSeeOthers,
+  };
   return doubt && !pin.isMoved ? (
-    <Notice tone="warning" text={explain(t, doubt, pin.place)} />
+    <Notice
+      tone="warning"
+      text={explain(t, doubt, pin.place)}
+      action={doubt === 'tie' ? seeOthers : undefined}
+    />
   ) : (
     <Notice tone="neutral" icon="move" text={t('address.details.howToMove')} />
   );

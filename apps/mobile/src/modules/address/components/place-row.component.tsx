@@ -61,7 +61,7 @@ function subtitleOf(
     case 'saved':
       return joinParts([writeAddress(place), note ?? place.town]);
     case 'recent':
-      return joinParts([t('address.row.recent'), localityOf(place)]);
+      return joinParts([t('address.row.recent'), place.town, note]);
     case 'search':
       return joinParts([
         caveatOf(t, place),

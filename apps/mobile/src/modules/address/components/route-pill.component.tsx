@@ -1,65 +1,67 @@
 import type { Place, StopRole } from '@cargo-ride/contract';
-import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStyles } from '../../../shared/theme';
 import { Icon, Row, StopMark, Text, Touchable } from '../../../shared/ui';
-import { writeAddress } from '../rules/address-text';
+import { useBookingFlow } from '../hooks/use-booking-flow.hook';
+import { joinParts, writeAddress } from '../rules/address-text';
 
 interface RoutePillProps {
-  stops: { role: StopRole; place: Place }[];
+  pickup: Place;
+  dropoff?: Place;
 }
 
-/** The chosen stops, floating over a map. A tap on one opens it for editing. */
-export function RoutePill({ stops }: RoutePillProps): ReactElement {
+/** The chosen stops, floating over a map. A tap opens them for editing. */
+export function RoutePill({ pickup, dropoff }: RoutePillProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
-  return (
-    <Row gap={1.5} style={styles.pill}>
-      {stops.map(({ role, place }, index) => (
-        <Fragment key={role}>
-          {index > 0 && (
-            <Icon name="arrow-forward" size={14} color="textSecondary" />
-          )}
-          <Touchable
-            label={`${t(`common.stops.${role}`)}: ${writeAddress(place)}`}
-            onPress={() =>
-              navigation.navigate(
-                'AddressSearch',
-                { field: role },
-                { pop: true },
-              )
-            }
-            style={styles.stop}
-          >
-            <StopMark role={role} />
-            <Text variant="detail" weight="medium" numberOfLines={2}>
-              {writeAddress(place)}
-            </Text>
-            {index === stops.length - 1 && (
-              <Icon name="create-outline" size={18} color="link" />
-            )}
-          </Touchable>
-        </Fragment>
-      ))}
+  const flow = useBookingFlow();
+
+  const spoken = (role: StopRole, place: Place): string =>
+    `${t(`common.stops.${role}`)}: ${writeAddress(place)}`;
+
+  const drawn = (role: StopRole, place: Place): ReactElement => (
+    <Row gap={1.5} style={styles.shrinking}>
+      <StopMark role={role} />
+      <Text variant="detail" weight="medium">
+        {writeAddress(place)}
+      </Text>
+      {role === 'pickup' && dropoff && (
+        <Icon name="arrow-forward" size={14} color="textSecondary" />
+      )}
     </Row>
+  );
+
+  return (
+    <Touchable
+      label={joinParts(
+        [spoken('pickup', pickup), dropoff && spoken('dropoff', dropoff)],
+        ', ',
+      )}
+      onPress={() => flow.edit(dropoff ? 'dropoff' : 'pickup')}
+      style={styles.pill}
+    >
+      <Row wrap gap={1.5} style={styles.shrinking}>
+        {drawn('pickup', pickup)}
+        {dropoff && drawn('dropoff', dropoff)}
+      </Row>
+      <Icon name="create-outline" size={18} color="link" />
+    </Touchable>
   );
 }
 
 const useStyles = createStyles(({ colors, radius, shadow, space }) => ({
   pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
     alignSelf: 'center',
+    gap: space(2),
     maxWidth: '100%',
     paddingHorizontal: space(3.5),
+    paddingVertical: space(1),
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
     boxShadow: shadow.floating,
   },
-  stop: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space(1.5),
-  },
+  shrinking: { flexShrink: 1, rowGap: 0 },
 }));

@@ -3,12 +3,15 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { useFormat } from '../../../shared/format';
 import { Field, IconButton, StopMark } from '../../../shared/ui';
+import { detailsOf } from '../rules/address-text';
 import { textOf, type DraftStop } from '../rules/draft';
 
 interface StopFieldProps {
   role: StopRole;
   stop: DraftStop;
+  isLocating: boolean;
   /** Given to the field in hand. Each new value puts the cursor back in it. */
   turn?: object;
   onFocus: () => void;
@@ -20,6 +23,7 @@ interface StopFieldProps {
 export function StopField({
   role,
   stop,
+  isLocating,
   turn,
   onFocus,
   onChangeText,
@@ -29,6 +33,8 @@ export function StopField({
   const { t } = useTranslation();
   const input = useRef<TextInput>(null);
   const text = textOf(stop);
+  const details = detailsOf(stop, useFormat());
+  const followsDevice = stop.source === 'device';
 
   useFocusEffect(
     useCallback(() => {
@@ -46,8 +52,13 @@ export function StopField({
       ref={input}
       label={t(`common.stops.${role}`)}
       labelHidden
-      placeholder={t(`address.search.placeholder.${role}`)}
+      placeholder={t(
+        followsDevice && isLocating
+          ? 'address.location.pending'
+          : `address.search.placeholder.${role}`,
+      )}
       value={text}
+      hint={details}
       onFocus={onFocus}
       onChangeText={onChangeText}
       onSubmitEditing={onSubmit}
@@ -55,7 +66,7 @@ export function StopField({
       enterKeyHint="search"
       autoCorrect={false}
       autoComplete="off"
-      selectTextOnFocus={stop.source === 'device' && !!text}
+      selectTextOnFocus={followsDevice && !!text}
       leading={<StopMark role={role} />}
       trailing={
         <>
@@ -69,7 +80,7 @@ export function StopField({
           )}
           <IconButton
             icon={stop.place ? 'create-outline' : 'map-outline'}
-            color={stop.note || stop.contactPhone ? 'link' : 'textSecondary'}
+            color={details ? 'link' : 'textSecondary'}
             label={t(`address.details.open.${role}`)}
             onPress={onOpenDetails}
           />

@@ -3,7 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { Row, Stack, StopMark, Text } from '../../../shared/ui';
-import { joinParts, localityOf, writeAddress } from '../rules/address-text';
+import {
+  detailsOf,
+  joinParts,
+  localityOf,
+  writeAddress,
+} from '../rules/address-text';
 
 interface StopSummaryProps {
   role: StopRole;
@@ -11,13 +16,10 @@ interface StopSummaryProps {
 }
 
 /** Everything that the driver will be told of a stop. */
-export function StopSummary({
-  role,
-  stop: { place, note, contactPhone },
-}: StopSummaryProps): ReactElement {
+export function StopSummary({ role, stop }: StopSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const details = joinParts([note, contactPhone && format.phone(contactPhone)]);
+  const { place } = stop;
+  const details = detailsOf(stop, useFormat());
   return (
     <Row gap={3}>
       <StopMark role={role} />

@@ -14,6 +14,8 @@ interface BookingFlow {
   advance: (inHand: StopRole) => void;
   /** The same, but Back does not return to this screen. */
   leave: (inHand: StopRole) => void;
+  /** Opens the search with the cursor in this stop's field. */
+  edit: (field: StopRole) => void;
   /** Resolves to nothing if the customer changed that stop or left meanwhile. */
   unlessOvertaken: <Result>(
     role: StopRole,
@@ -42,6 +44,8 @@ export function useBookingFlow(): BookingFlow {
       const { name, params } = prepareStep(inHand);
       navigation.dispatch(StackActions.popTo(name, params));
     },
+    edit: field =>
+      navigation.navigate('AddressSearch', { field }, { pop: true }),
     async unlessOvertaken(role, work) {
       const before = readDraft()[role];
       const result = await work;

@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import type { SheetControl } from '../../../shared/ui';
 import { messageQuery } from '../repositories/places.repository';
+import { writeAddress } from '../rules/address-text';
 import { doubtAbout } from '../rules/draft';
 import { castStops, type CastStop } from '../rules/message-roles';
 import { placeChosen } from '../store/draft.slice';
@@ -66,7 +67,10 @@ export function useMessageReading(inHand: StopRole): MessageReading {
     swap: () => setMessage({ ...message, swapped: !swapped }),
     confirm() {
       for (const { tied, ...stop } of stops) {
-        dispatch(placeChosen({ ...stop, doubt: doubtAbout(stop.place, tied) }));
+        const doubt = doubtAbout(stop.place, tied);
+        dispatch(
+          placeChosen({ ...stop, doubt, text: writeAddress(stop.place) }),
+        );
       }
       close();
       flow.advance(stops[0]?.role ?? inHand);

@@ -8,13 +8,21 @@ import { deviceLocated, selectDraft } from '../store/draft.slice';
 /** Once the customer has moved on from this screen, a fix only fills an empty pickup. */
 export function usePickupFromDevice(): void {
   const dispatch = useDispatch();
-  const { source, place } = useSelector(selectDraft).pickup;
-  const device = useQuery(deviceQuery).data;
+  const { pickup } = useSelector(selectDraft);
   const isFocused = useIsFocused();
+  const { data, isFetching } = useQuery({
+    ...deviceQuery,
+    // Coming back renews an old fix, but does not ask again for a refused one.
+    enabled: ({ state }) => isFocused || !state.data?.place,
+  });
+  // A fix that is being renewed may be yesterday's, so it is no pickup.
+  const { place, doubt } = (!isFetching && data) || {};
   const isDue =
-    source === 'device' && place !== device?.place && (isFocused || !place);
+    pickup.source === 'device' &&
+    pickup.place !== place &&
+    (isFocused || !pickup.place);
 
   useEffect(() => {
-    if (device && isDue) dispatch(deviceLocated(device));
-  }, [device, isDue, dispatch]);
+    if (isDue) dispatch(deviceLocated({ place, doubt }));
+  }, [isDue, place, doubt, dispatch]);
 }

@@ -1,9 +1,6 @@
 import { maxLength, type Place, type StopRole } from '@cargo-ride/contract';
 import { noop, useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { showToast } from '../../../shared/ui';
-import { deviceQuery } from '../repositories/device.repository';
 import { messageQuery, searchQuery } from '../repositories/places.repository';
 import { isSameAddress } from '../rules/address-text';
 import { doubtAbout, textOf } from '../rules/draft';
@@ -30,7 +27,6 @@ export interface StopEntry {
   type: (text: string) => void;
   pick: (option: PlaceOption) => void;
   pickTop: () => void;
-  pickMyLocation: () => void;
 }
 
 const isBareStreet = (place: Place): boolean =>
@@ -41,7 +37,6 @@ export function useStopEntry(
   role: StopRole,
   onMessage: (text: string) => void,
 ): StopEntry {
-  const { t } = useTranslation();
   const dispatch = useDispatch();
   const client = useQueryClient();
   const flow = useBookingFlow();
@@ -49,6 +44,7 @@ export function useStopEntry(
   const near = useOrigin(role).assumed;
   const search = usePlaceSearch(searchTermsOf(stop, near));
   const pickedStreet =
+    !stop.place &&
     stop.anchor &&
     isBareStreet(stop.anchor) &&
     stop.text === `${stop.anchor.label} `
@@ -67,7 +63,8 @@ export function useStopEntry(
     ) {
       dispatch(textTyped({ role, text: `${place.label} `, anchor: place }));
     } else {
-      dispatch(placeChosen({ role, place, doubt: doubtAbout(place, tied) }));
+      const doubt = doubtAbout(place, tied);
+      dispatch(placeChosen({ role, place, doubt, text: stop.text }));
     }
     flow.advance(role);
   }
@@ -94,20 +91,9 @@ export function useStopEntry(
         offerAsMessage(text).catch(noop);
     },
     async pickTop() {
-      if (!stop.text.trim()) return flow.advance(role);
+      if (stop.place || !stop.text.trim()) return flow.advance(role);
       const [top] = (await flow.unlessOvertaken(role, search.settled())) ?? [];
       if (top) pick(top, top.tied);
-    },
-    async pickMyLocation() {
-      const device = await flow.unlessOvertaken(
-        role,
-        client.fetchQuery({ ...deviceQuery, staleTime: 0 }),
-      );
-      if (device?.failure)
-        showToast(t(`address.location.${device.failure}`), 'warning');
-      if (!device?.place) return;
-      dispatch(placeChosen({ role, place: device.place, doubt: device.doubt }));
-      flow.advance(role);
     },
   };
 }

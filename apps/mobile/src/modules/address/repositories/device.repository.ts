@@ -1,4 +1,4 @@
-import type { Place } from '@cargo-ride/contract';
+import { timing, type Place } from '@cargo-ride/contract';
 import { queryOptions } from '@tanstack/react-query';
 import {
   locateDevice,
@@ -14,6 +14,8 @@ interface DeviceWhereabouts {
   failure?: LocationFailure;
 }
 
+const fixLifetimeMs = timing.fixLifetimeS * 1000;
+
 export const deviceQuery = queryOptions({
   queryKey: ['device-whereabouts'],
   async queryFn({ client }): Promise<DeviceWhereabouts> {
@@ -28,5 +30,5 @@ export const deviceQuery = queryOptions({
   refetchOnMount: false,
   refetchOnReconnect: 'always',
   // Closing the permission dialog counts as a return to the app, and must not ask again.
-  staleTime: 5_000,
+  staleTime: ({ state }) => (state.data?.failure ? 5_000 : fixLifetimeMs),
 });

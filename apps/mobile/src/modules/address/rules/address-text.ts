@@ -5,6 +5,7 @@ import {
   type Point,
   type Stop,
 } from '@cargo-ride/contract';
+import type { Format } from '../../../shared/format';
 
 type Part = string | false | undefined;
 
@@ -27,6 +28,12 @@ export const localityOf = (place: Place): string =>
       joinParts([place.postcode, place.town], ' '),
     ].filter(part => part !== nameOf(place)),
   );
+
+/** What the driver is told beside the address. */
+export const detailsOf = (
+  { note, contactPhone }: Partial<PlacedStop>,
+  format: Format,
+): string => joinParts([note, contactPhone && format.phone(contactPhone)]);
 
 /** The name and unit as their country writes them, so that search reads them back. */
 export function writeAddress(place: Place): string {

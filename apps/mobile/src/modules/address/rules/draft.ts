@@ -13,7 +13,7 @@ const doubtSchema = z.enum(['inexact', 'coarseFix', 'tie']);
 export type Doubt = z.infer<typeof doubtSchema>;
 
 const draftStopSchema = z.object({
-  /** What is typed, until a place is chosen. */
+  /** What is searched for, until a place is settled. */
   text: z.string(),
   place: placeSchema.optional(),
   /** The last street or door picked, where the map has it. Nudges and edits start from it. */

@@ -60,12 +60,13 @@ export const draftSlice = createSlice({
     },
     placeChosen(
       draft,
-      { payload }: StopAction<PlacedStop & { doubt?: Doubt }>,
+      { payload }: StopAction<PlacedStop & { doubt?: Doubt; text?: string }>,
     ) {
-      const { role, place, doubt } = payload;
+      const { role, place, doubt, text = '' } = payload;
       const kept = typedDetails(draft[role]);
       draft[role] = {
-        text: '',
+        // Back from a doubtful choice returns to the list that it came from.
+        text: doubt ? text : '',
         source: 'customer',
         place,
         anchor: place,

@@ -49,6 +49,10 @@ export function GoodsPicker({ goods }: { goods: Goods }): ReactElement {
 }
 
 const useStyles = createStyles(({ space }) => ({
-  strip: { marginHorizontal: -space(5), marginVertical: -space(2) },
+  strip: {
+    marginHorizontal: -space(5),
+    marginTop: -space(2),
+    marginBottom: -space(1),
+  },
   chips: { gap: space(2), paddingHorizontal: space(5) },
 }));

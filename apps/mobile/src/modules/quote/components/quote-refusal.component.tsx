@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refusalOf } from '../../../core/api/api-error';
 import { Button, EmptyState, ErrorState } from '../../../shared/ui';
+import { useBookingFlow } from '../../address';
 
 interface Advice {
   title: string;
@@ -60,6 +61,7 @@ export function QuoteRefusal({
 }: QuoteRefusalProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const flow = useBookingFlow();
   const refusal = refusalOf(error);
   const advice = adviceFor(t, refusal);
   if (!advice) return <ErrorState error={error} onRetry={onRetry} />;
@@ -72,9 +74,7 @@ export function QuoteRefusal({
         <Button
           key={field}
           label={t(`quote.refused.change.${field}`)}
-          onPress={() =>
-            navigation.navigate('AddressSearch', { field }, { pop: true })
-          }
+          onPress={() => flow.edit(field)}
         />
       ))}
       {offRoad && (

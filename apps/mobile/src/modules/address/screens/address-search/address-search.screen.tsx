@@ -26,7 +26,8 @@ export function AddressSearchScreen(
 ): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { entry, inHand, ...model } = useAddressSearchViewModel(props);
+  const { entry, inHand, myLocation, ...model } =
+    useAddressSearchViewModel(props);
   const { search } = entry;
   const isBlank = !search.text.trim();
 
@@ -52,6 +53,7 @@ export function AddressSearchScreen(
               key={role}
               role={role}
               stop={model.draft[role]}
+              isLocating={myLocation.isLocating}
               turn={role === inHand ? props.route.params : undefined}
               onFocus={() => model.takeInHand(role)}
               onChangeText={entry.type}
@@ -81,7 +83,8 @@ export function AddressSearchScreen(
         <Chip
           icon="locate"
           label={t('common.myLocation')}
-          onPress={entry.pickMyLocation}
+          disabled={myLocation.isLocating}
+          onPress={myLocation.pick}
         />
       </Row>
       <Divider />

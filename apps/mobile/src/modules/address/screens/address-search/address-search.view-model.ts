@@ -6,6 +6,10 @@ import {
   useMessageReading,
   type MessageReading,
 } from '../../hooks/use-message-reading.hook';
+import {
+  useMyLocation,
+  type MyLocation,
+} from '../../hooks/use-my-location.hook';
 import { useOrigin } from '../../hooks/use-origin.hook';
 import { useStopEntry, type StopEntry } from '../../hooks/use-stop-entry.hook';
 import { otherRole, type Draft } from '../../rules/draft';
@@ -18,6 +22,7 @@ interface AddressSearchViewModel {
   origin?: Point;
   entry: StopEntry;
   message: MessageReading;
+  myLocation: MyLocation;
   takeInHand: (role: StopRole) => void;
   swap: () => void;
   paste: () => void;
@@ -45,6 +50,7 @@ export function useAddressSearchViewModel({
     origin: useOrigin(inHand).known,
     entry: useStopEntry(inHand, message.read),
     message,
+    myLocation: useMyLocation(inHand),
     takeInHand,
     swap() {
       dispatch(stopsSwapped());

@@ -64,7 +64,7 @@ export function StopDetailsScreen({
           onPress={model.startSaving}
         />
       </Row>
-      <PinNotice pin={pin} doubt={model.doubt} />
+      <PinNotice pin={pin} doubt={model.doubt} onSeeOthers={model.search} />
       <Row wrap style={styles.pair}>
         <Stack style={styles.unit}>
           <FormField

@@ -25,6 +25,7 @@ interface StopDetailsViewModel {
   /** The middle of a town is no door, and a pin needs its name. */
   isReady: boolean;
   confirm: () => void;
+  search: () => void;
   isSaved: boolean;
   startSaving: () => void;
   saving: { entry?: PlaceToSave; onClose: () => void };
@@ -35,7 +36,7 @@ function openingView(
   origin?: Point,
 ): typeof bothCountries {
   if (place)
-    return { centre: place, zoom: place.precision === 'area' ? 13 : 17 };
+    return { centre: place, zoom: place.precision === 'area' ? 13 : 16.5 };
   return origin ? { centre: origin, zoom: 15 } : bothCountries;
 }
 
@@ -70,6 +71,7 @@ export function useStopDetailsViewModel(role: StopRole): StopDetailsViewModel {
       );
       flow.leave(role);
     }),
+    search: () => flow.edit(role),
     isSaved: !!saved,
     startSaving: form.submitTo(({ unit, ...details }) =>
       setEntry({

@@ -29,7 +29,7 @@ export function HomeScreen(): ReactElement {
       }
       header={
         model.pickup ? (
-          <RoutePill stops={[{ role: 'pickup', place: model.pickup }]} />
+          <RoutePill pickup={model.pickup} />
         ) : (
           model.locationFailure && (
             <LocationNotice failure={model.locationFailure} />

@@ -1,5 +1,4 @@
 import type { Place, Point, ServedCity } from '@cargo-ride/contract';
-import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -50,7 +49,6 @@ export function useHomeViewModel(): HomeViewModel {
   usePickupFromDevice();
   useSettleUnansweredOrder();
 
-  const navigation = useNavigation();
   const dispatch = useDispatch();
   const client = useQueryClient();
   const flow = useBookingFlow();
@@ -82,7 +80,7 @@ export function useHomeViewModel(): HomeViewModel {
       if (device.data?.place) dispatch(deviceFollowed());
       void device.refetch();
     },
-    search: () => navigation.navigate('AddressSearch', { field: 'dropoff' }),
+    search: () => flow.edit('dropoff'),
     sendTo({ stop }) {
       dispatch(knownStopChosen({ role: 'dropoff', ...stop }));
       flow.advance('dropoff');

@@ -1,4 +1,3 @@
-import { stopRoleSchema } from '@cargo-ride/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StackScreenProps } from '../../../../navigation/routes';
@@ -35,8 +34,15 @@ interface PricedTripProps {
 function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { purchase, previous, failure, goods, selectClass, retry } =
-    useQuoteViewModel(stops);
+  const {
+    purchase,
+    previous,
+    failure,
+    awaitsConnection,
+    goods,
+    selectClass,
+    retry,
+  } = useQuoteViewModel(stops);
   const option = purchase?.option;
   const pickup = stops.pickup.place;
   const dropoff = stops.dropoff.place;
@@ -66,14 +72,7 @@ function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
         />
       }
       onBack={onBack}
-      header={
-        <RoutePill
-          stops={stopRoleSchema.options.map(role => ({
-            role,
-            place: stops[role].place,
-          }))}
-        />
-      }
+      header={<RoutePill pickup={pickup} dropoff={dropoff} />}
       footer={!failure && checkout}
     >
       {failure ? (
@@ -90,6 +89,9 @@ function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
             </Text>
           </Row>
           <GoodsPicker goods={goods} />
+          {awaitsConnection && (
+            <Notice tone="neutral" text={t('quote.offline')} />
+          )}
           <ClassList
             quote={purchase?.quote}
             items={goods.items}

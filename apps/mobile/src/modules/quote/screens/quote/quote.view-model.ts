@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useDispatch, useSelector } from 'react-redux';
 import { isTransient } from '../../../../core/api/api-error';
-import { toStop } from '../../../address';
+import { toStop, useRememberStops } from '../../../address';
 import { usePaymentMethods } from '../../../payments';
 import type { Purchase } from '../../hooks/use-checkout.hook';
 import { useGoods, type Goods } from '../../hooks/use-goods.hook';
@@ -17,6 +17,7 @@ interface QuoteViewModel {
   purchase?: Purchase;
   previous?: Quote;
   failure: Error | null;
+  awaitsConnection: boolean;
   goods: Goods;
   selectClass: (code: ClassCode) => void;
   retry: () => void;
@@ -29,12 +30,14 @@ export function useQuoteViewModel({
   const dispatch = useDispatch();
   const booking = useSelector(selectBooking);
   const goods = useGoods();
-  const { data, error, refetch } = useQuery({
+  const isFocused = useIsFocused();
+  const { data, error, isPaused, refetch } = useQuery({
     ...quoteQuery({ pickup: toStop(pickup), dropoff: toStop(dropoff) }),
-    enabled: useIsFocused(),
+    enabled: isFocused,
   });
   // Loaded beside the quote, so that Request is ready when the prices are.
   usePaymentMethods();
+  useRememberStops(isFocused && !!data);
 
   // A renewal that did not get through leaves the prices up: Request renews them again.
   const failure = data && isTransient(error) ? null : error;
@@ -47,6 +50,7 @@ export function useQuoteViewModel({
       option && { quote, option, goodsNote: goods.note, renew },
     previous: data?.previous,
     failure,
+    awaitsConnection: isPaused && !data,
     goods,
     selectClass: code => dispatch(classTapped(code)),
     retry: refetch,

@@ -33,6 +33,7 @@ export const address = {
     needsPin: 'Show us {{address}} on the map',
   },
   location: {
+    pending: 'Finding your location…',
     denied: 'Location access is off. Type the address instead.',
     unavailable: 'We could not find your location. Type the address instead.',
   },
@@ -59,6 +60,7 @@ export const address = {
     coarseFix:
       'Your location is only approximate. Check that the pin is at the door.',
     tie: 'More than one door fits what you typed. Check that this is the right one.',
+    seeOthers: 'See the others',
   },
   details: {
     open: {

@@ -2,6 +2,7 @@ export const quote = {
   title: 'What are you sending?',
   estimatedRoute:
     'Our map has no road for the dashed part, so its length is estimated. The price is still fixed.',
+  offline: 'The prices appear when the connection returns.',
   priceDetails: 'Price details',
   priceChanged: 'The price changed from {{before}} to {{now}}.',
   termsChanged: 'The fees below have changed. Check them before you request.',

@@ -36,6 +36,7 @@ export const address: Finnish<typeof en.address> = {
     needsPin: 'Näytä {{address}} kartalta',
   },
   location: {
+    pending: 'Haetaan sijaintiasi…',
     denied: 'Sijainnin käyttö on estetty. Kirjoita osoite itse.',
     unavailable: 'Sijaintiasi ei löytynyt. Kirjoita osoite itse.',
   },
@@ -62,6 +63,7 @@ export const address: Finnish<typeof en.address> = {
     coarseFix:
       'Sijaintisi on vain likimääräinen. Tarkista, että merkki on ovella.',
     tie: 'Hakuusi sopii useampi ovi. Tarkista, että tämä on oikea.',
+    seeOthers: 'Näytä muut',
   },
   details: {
     open: {

@@ -5,6 +5,7 @@ export const quote: Finnish<typeof en.quote> = {
   title: 'Mitä lähetät?',
   estimatedRoute:
     'Katkoviivan kohdalla ei ole tietä kartallamme, joten sen pituus on arvio. Hinta on silti kiinteä.',
+  offline: 'Hinnat tulevat näkyviin, kun yhteys palaa.',
   priceDetails: 'Hinnan erittely',
   priceChanged: 'Hinta muuttui: se oli {{before}}, nyt {{now}}.',
   termsChanged:

@@ -36,6 +36,7 @@ export const address: Lithuanian<typeof en.address> = {
     needsPin: 'Pažymėkite žemėlapyje: {{address}}',
   },
   location: {
+    pending: 'Nustatoma jūsų vieta…',
     denied: 'Prieiga prie vietos išjungta. Įrašykite adresą patys.',
     unavailable: 'Nepavyko nustatyti jūsų vietos. Įrašykite adresą patys.',
   },
@@ -61,6 +62,7 @@ export const address: Lithuanian<typeof en.address> = {
     wide: '{{label}} nėra tikslus adresas. Perkelkite žymeklį prie reikiamų durų.',
     coarseFix: 'Jūsų vieta tik apytikslė. Patikrinkite, ar žymeklis prie durų.',
     tie: 'Jūsų įrašą atitinka kelios durys. Patikrinkite, ar šios tinkamos.',
+    seeOthers: 'Rodyti kitus',
   },
   details: {
     open: {

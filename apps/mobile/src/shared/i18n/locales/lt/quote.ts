@@ -5,6 +5,7 @@ export const quote: Lithuanian<typeof en.quote> = {
   title: 'Ką siunčiate?',
   estimatedRoute:
     'Punktyrinėje atkarpoje mūsų žemėlapyje kelio nėra, todėl jos ilgis apytikslis. Kaina dėl to nesikeis.',
+  offline: 'Kainos bus parodytos, kai atsiras ryšys.',
   priceDetails: 'Kainos sudėtis',
   priceChanged: 'Kaina pasikeitė: buvo {{before}}, dabar {{now}}.',
   termsChanged:
