@@ -3,6 +3,7 @@ import { demoCommand } from './commands/demo';
 import { driverCommand } from './commands/driver';
 import { orderCommand } from './commands/order';
 import { paymentCommand } from './commands/payment';
+import { regionCommand } from './commands/region';
 import { serveCommand } from './commands/serve';
 
 const settingsHelp = `
@@ -21,6 +22,7 @@ export const createProgram = (): Command =>
     .addCommand(demoCommand())
     .addCommand(serveCommand())
     .showHelpAfterError('Add --help for usage.')
+    .addCommand(regionCommand())
     .addCommand(driverCommand())
     .addCommand(orderCommand())
     .addCommand(paymentCommand())

@@ -1,4 +1,3 @@
-import { fileURLToPath } from 'node:url';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import * as schema from './schema';
 
@@ -15,6 +14,4 @@ export interface Database {
 
 export const drizzleConfig = { schema, casing: 'snake_case' } as const;
 
-export const migrationsFolder = fileURLToPath(
-  new URL('../../../migrations', import.meta.url),
-);
+export { migrationsFolder } from '../../shipped-folders';

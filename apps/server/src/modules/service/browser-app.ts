@@ -1,14 +1,10 @@
 import { existsSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
-
-const builtAppDir = fileURLToPath(
-  new URL('../../../../mobile/dist', import.meta.url),
-);
+import { browserAppFolder } from '../../shipped-folders';
 
 /** The app's browser build, where there is one. */
-export function browserAppFiles(root = builtAppDir): Hono | undefined {
+export function browserAppFiles(root = browserAppFolder): Hono | undefined {
   if (!existsSync(root)) return undefined;
   return new Hono().get(
     '/*',

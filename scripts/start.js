@@ -1,0 +1,9 @@
+// `npm start -- ARGS` is `cargo-ride demo ARGS`, with its data kept in the checkout.
+import { resolve } from 'node:path';
+
+process.env.DATA_DIR ||= resolve('.data');
+// npm runs scripts in the package's folder, but paths are typed from where the user stands.
+process.chdir(process.env.INIT_CWD ?? '.');
+process.argv.splice(2, 0, 'demo');
+
+await import('../apps/server/dist/cargo-ride.js');
