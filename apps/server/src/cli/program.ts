@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { cityCommand } from './commands/city';
 import { demoCommand } from './commands/demo';
 import { driverCommand } from './commands/driver';
 import { orderCommand } from './commands/order';
@@ -23,6 +24,7 @@ export const createProgram = (): Command =>
     .addCommand(serveCommand())
     .showHelpAfterError('Add --help for usage.')
     .addCommand(regionCommand())
+    .addCommand(cityCommand())
     .addCommand(driverCommand())
     .addCommand(orderCommand())
     .addCommand(paymentCommand())

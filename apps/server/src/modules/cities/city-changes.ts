@@ -14,7 +14,7 @@ import {
 export type CityArea = Pick<CityRow, 'polygon' | 'centre'>;
 
 export interface CityChange extends Partial<
-  CityArea & Pick<CityRow, 'served' | 'seeded' | 'currency' | 'cashAllowed'>
+  CityArea & Pick<CityRow, 'served' | 'seeded' | 'cashAllowed'>
 > {
   tariff?: Partial<Tariff>;
   vehicleClass?: { code: ClassCode; offered?: boolean } & Partial<ClassTerms>;
