@@ -12,4 +12,5 @@ export * from './quotes';
 export * from './realtime';
 export * from './refusals';
 export * from './service';
+export * from './simulated-drive';
 export * from './values';
