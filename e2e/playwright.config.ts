@@ -1,7 +1,12 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions, phoneOptions } from './testing/chromium';
 
+// Playwright empties its output folder, so each run has its own. Workers inherit this.
+process.env.E2E_RUN ??= `run-${process.pid}`;
+
 export default defineConfig({
+  outputDir: `../test-results/${process.env.E2E_RUN}`,
+  preserveOutput: 'failures-only',
   globalSetup: './testing/global-setup.ts',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,

@@ -11,6 +11,8 @@ export interface PhoneOptions extends BrowserContextOptions {
   account?: Session;
   /** Left out, location permission is denied. */
   at?: Point & { accuracyM?: number };
+  /** The phone's text size setting, such as 1.3. */
+  textScale?: number;
 }
 
 /** Fills the browser's stand-in for the keychain, on a tab's first load only. */
@@ -24,12 +26,25 @@ const plantSession = (
     sessionStorage.setItem('session', credentials);
   }, JSON.stringify({ sessionToken, refreshToken }));
 
+/** As on a phone, icons and tab labels keep their size. */
+const enlargeText = (context: BrowserContext, scale: number) =>
+  context.addInitScript(percent => {
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync(`
+      #phone, input, textarea { text-size-adjust: ${percent}% !important }
+      [role='tablist'], [style*='Ionicons'] { text-size-adjust: 100% }
+    `);
+    document.adoptedStyleSheets.push(sheet);
+  }, scale * 100);
+
 export async function newPhone(
   browser: Browser,
-  { account, at, permissions = [], ...options }: PhoneOptions,
+  { account, at, textScale, permissions = [], ...options }: PhoneOptions,
 ) {
   const context = await browser.newContext({
     ...phoneOptions,
+    // Chromium scales text only where it emulates a phone.
+    isMobile: textScale !== undefined,
     ...options,
     permissions: at ? [...permissions, 'geolocation'] : permissions,
     geolocation: at && {
@@ -39,6 +54,7 @@ export async function newPhone(
     },
   });
   if (account) await plantSession(context, account);
+  if (textScale) await enlargeText(context, textScale);
   return context;
 }
 

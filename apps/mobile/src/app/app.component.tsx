@@ -1,3 +1,4 @@
+import '../config/validation';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar } from 'react-native';
