@@ -40,8 +40,12 @@ export const fold = (text: string): string =>
 
 /** As `matchAll`, which spends most of its time copying the pattern. */
 export function allMatches(text: string, pattern: RegExp): RegExpExecArray[] {
+  if (!pattern.global) throw new TypeError(`${pattern} is not global`);
   const matches: RegExpExecArray[] = [];
-  for (let match; (match = pattern.exec(text));) matches.push(match);
+  for (let match; (match = pattern.exec(text));) {
+    matches.push(match);
+    if (match[0] === '') pattern.lastIndex++;
+  }
   return matches;
 }
 

@@ -125,7 +125,9 @@ export const finland: Grammar = {
       gatan gata vagen vag granden grand stigen stig platsen plats torg`),
   ),
   areaTypes,
-  stationWords: words('asema rautatieasema paarautatieasema junaasema metroasema station jarnvagsstation'),
+  stationWords: words(
+    'asema rautatieasema paarautatieasema junaasema metroasema station jarnvagsstation',
+  ),
   fillers: new Set(
     words(`finland suomi fi fin ax aland ahvenanmaa uusimaa
       osoite osoitteeseen osoitteesta adress nro no nr numero talo i pa
@@ -154,15 +156,15 @@ export const finland: Grammar = {
   ),
   looseUnits: [
     pattern(
-      'd',
+      'gd',
       `${namedStair}(?<stair>${loneLetter})(?: ?(?<flat>${flatDigits}))?`,
     ),
-    pattern('d', `(?<stair>${loneLetter})[- ]${stairWord}\\b`),
+    pattern('gd', `(?<stair>${loneLetter})[- ]${stairWord}\\b`),
     pattern(
-      'd',
+      'gd',
       `${namedFlat}(?:(?<stair>${loneLetter}) ?)?(?<flat>${flatDigits})`,
     ),
-    pattern('d', `(?<stair>${loneLetter}) ?(?<flat>${flatDigits})`),
+    pattern('gd', `(?<stair>${loneLetter}) ?(?<flat>${flatDigits})`),
   ],
   readDoor,
 };

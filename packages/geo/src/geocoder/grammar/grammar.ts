@@ -48,7 +48,7 @@ export interface Grammar {
   asides: RegExp;
   /** A house number and the unit that follows it. Global, with indices. */
   door: RegExp;
-  /** Parts of a unit written apart from the house number. With indices. */
+  /** Parts of a unit written apart from the house number. Global, with indices. */
   looseUnits: RegExp[];
   readDoor(parts: DoorParts): Door;
 }

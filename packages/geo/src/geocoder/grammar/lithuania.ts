@@ -155,8 +155,8 @@ export const lithuania: Grammar = {
     `(?:(?:[, ]*${namedFlat}|[-/ ]*)(?<flat>${flatDigits})(?: ${flatWord}\\b)?)?`,
   ),
   looseUnits: [
-    pattern('d', `${namedFlat}(?<flat>${flatDigits})`),
-    pattern('d', `(?<flat>${flatDigits}) ${flatWord}\\b`),
+    pattern('gd', `${namedFlat}(?<flat>${flatDigits})`),
+    pattern('gd', `(?<flat>${flatDigits}) ${flatWord}\\b`),
   ],
   readDoor,
 };

@@ -60,7 +60,7 @@ export function findDoor(
   const parts = partsOf(nearest, text);
   for (const looseUnit of grammar.looseUnits) {
     rest = blank(rest, spans.at(-1)!, nameMask);
-    const match = looseUnit.exec(rest);
+    const [match] = allMatches(rest, looseUnit);
     if (!match) continue;
     const more = partsOf(match, text);
     if (Object.keys(more).some(part => part in parts)) continue;
