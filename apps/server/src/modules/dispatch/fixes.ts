@@ -8,7 +8,7 @@ import {
   orders,
   type LocationRow,
 } from '../../core/db/schema';
-import { notADriver } from '../drivers/drivers';
+import { lostToDeletion, notADriver } from '../drivers/drivers';
 import type { OrderContext } from '../orders/context';
 import { isActive } from '../orders/order-store';
 
@@ -65,7 +65,10 @@ export function createFixReporter({
 }: OrderContext): (driverId: string, fix: Fix) => Promise<void> {
   const batches = new DataLoader(
     async (fixes: readonly LocationRow[]) => {
-      const rows = await storeFixes(db, fixes);
+      const rows = await storeFixes(db, fixes).catch(error => {
+        if (lostToDeletion(error)) return storeFixes(db, fixes);
+        throw error;
+      });
       const byDriver = new Map(rows.map(row => [row.stored.driverId, row]));
       return fixes.map(({ driverId }) => byDriver.get(driverId));
     },

@@ -1,9 +1,10 @@
-import { timing } from '@cargo-ride/contract';
+import { timing, type Offer } from '@cargo-ride/contract';
 import { and, eq, gt, ne, notExists, sql, type SQL } from 'drizzle-orm';
 import { addSeconds } from '../../core/clock';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
 import { isBinding, offers, orders, type OfferRow } from '../../core/db/schema';
+import { lostToDeletion } from '../drivers/drivers';
 import {
   freeDrivers,
   isWithinReach,
@@ -52,26 +53,37 @@ function findMatches(db: Db, now: Date, orderId?: string): Promise<Match[]> {
     .orderBy(orders.serial, metresApart(free, pickup));
 }
 
-/** False if the order or the driver was taken meanwhile, which the unique indexes decide. */
+/** Null if the order or the driver was taken meanwhile, which the unique indexes decide. */
+async function recordOffer(
+  tx: Db,
+  match: Match,
+  now: Date,
+): Promise<Offer | null> {
+  const order = await lockOrder(tx, match.orderId);
+  if (order.status !== 'matching') return null;
+  const windowEnd = addSeconds(now, timing.offerS);
+  const expiresAt =
+    windowEnd < order.matchingEndsAt ? windowEnd : order.matchingEndsAt;
+  const [made] = await tx
+    .insert(offers)
+    .values({ ...match, expiresAt })
+    .onConflictDoNothing()
+    .returning();
+  return made ? presentOffer(made, order) : null;
+}
+
 async function tryOffer(
   { db, clock, realtime }: Core,
   match: Match,
 ): Promise<boolean> {
-  const offer = await db.transaction(async tx => {
-    const order = await lockOrder(tx, match.orderId);
-    if (order.status !== 'matching') return undefined;
-    const windowEnd = addSeconds(clock.now(), timing.offerS);
-    const expiresAt =
-      windowEnd < order.matchingEndsAt ? windowEnd : order.matchingEndsAt;
-    const [made] = await tx
-      .insert(offers)
-      .values({ ...match, expiresAt })
-      .onConflictDoNothing()
-      .returning();
-    return made && presentOffer(made, order);
-  });
+  const offer = await db
+    .transaction(tx => recordOffer(tx, match, clock.now()))
+    .catch(error => {
+      if (lostToDeletion(error)) return null;
+      throw error;
+    });
   if (offer) realtime.emitTo(match.driverId, 'offer', offer);
-  return offer !== undefined;
+  return offer !== null;
 }
 
 /** Offers one order, or every waiting one, to its nearest free driver. */

@@ -1,6 +1,7 @@
 import type { ClassCode } from '@cargo-ride/contract';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { Db } from '../../core/db/database';
+import { driverErrorOf } from '../../core/db/errors';
 import {
   cities,
   drivers,
@@ -20,6 +21,12 @@ export interface Driver extends DriverRow {
 
 export const notADriver = (): RefusalError =>
   new RefusalError('not_a_driver', 'Only an approved driver can do this.');
+
+const foreignKeyViolation = '23503';
+
+/** Whether writing an offer or a fix failed because its driver's profile was deleted just then. */
+export const lostToDeletion = (error: unknown): boolean =>
+  driverErrorOf(error).code === foreignKeyViolation;
 
 const isApproved = (userId: string): SQL | undefined =>
   and(eq(drivers.userId, userId), drivers.approved);
