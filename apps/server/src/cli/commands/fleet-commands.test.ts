@@ -3,7 +3,6 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { endpoints } from '@cargo-ride/contract';
-import type { Command } from 'commander';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import type { Core } from '../../core/core';
 import { greyPhoto } from '../../modules/orders/testing/enrol-driver';
@@ -11,22 +10,13 @@ import { untilDelivered, useFleet } from '../../modules/orders/testing/fleet';
 import { driverCommand } from './driver';
 import { orderCommand } from './order';
 import { paymentCommand } from './payment';
+import { runCommand } from './testing/run-command';
 
 const fleet = useFleet();
 
 vi.mock('../with-core', () => ({
   withCore: (command: (core: Core) => unknown) => command(fleet.server.core),
 }));
-
-/** Resolves to what the command printed. */
-async function run(create: () => Command, ...args: string[]) {
-  using log = vi.spyOn(console, 'log').mockReturnValue();
-  const command = create();
-  for (const each of command.commands)
-    each.exitOverride().configureOutput({ writeErr() {} });
-  await command.parseAsync(args, { from: 'user' });
-  return log.mock.calls.join('\n');
-}
 
 describe('driver', async () => {
   const folder = await mkdtemp(join(tmpdir(), 'cargo-ride-'));
@@ -35,7 +25,7 @@ describe('driver', async () => {
   afterAll(() => rm(folder, { recursive: true }));
 
   const approve = (phone: string, ...more: string[]) =>
-    run(
+    runCommand(
       driverCommand,
       ...['approve', phone, '--name', 'Test Driver', '--photo', photo],
       ...['--relay-phone', '045 700 0001', '--city', 'liepiskis'],
@@ -55,7 +45,7 @@ describe('driver', async () => {
       plate: 'ABC-123',
       photoUrl: expect.any(String),
     });
-    expect(await run(driverCommand, 'list')).toMatch(
+    expect(await runCommand(driverCommand, 'list')).toMatch(
       /\+358501234567.*Liepiškis.*ABC-123/,
     );
   });
@@ -68,14 +58,16 @@ describe('driver', async () => {
     [['--photo', import.meta.filename], 'must be a whole JPEG'],
   ])('approve names the fault in %j', async (option, message) => {
     await expect(approve('050 765 4321', ...option)).rejects.toThrow(message);
-    expect(await run(driverCommand, 'list')).not.toContain('+358507654321');
+    expect(await runCommand(driverCommand, 'list')).not.toContain(
+      '+358507654321',
+    );
   });
 
   test('suspend takes away driver mode and an open offer', async () => {
     const driver = await fleet.driver();
     await (await fleet.customer()).order();
     const offer = await driver.offer();
-    await run(driverCommand, 'suspend', driver.phone);
+    await runCommand(driverCommand, 'suspend', driver.phone);
 
     expect(await driver.accept(offer!.id)).toMatchObject({
       reason: 'not_a_driver',
@@ -91,9 +83,9 @@ describe('driver', async () => {
   test('suspend names the job that must end first', async () => {
     const { driver, order } = await fleet.job();
 
-    await expect(run(driverCommand, 'suspend', driver.phone)).rejects.toThrow(
-      order.id,
-    );
+    await expect(
+      runCommand(driverCommand, 'suspend', driver.phone),
+    ).rejects.toThrow(order.id);
   });
 });
 
@@ -103,8 +95,8 @@ describe('order', () => {
       'arrived',
       'picked_up',
     ]);
-    expect(await run(orderCommand, 'list')).toContain(order.id);
-    await run(orderCommand, 'end', order.id);
+    expect(await runCommand(orderCommand, 'list')).toContain(order.id);
+    await runCommand(orderCommand, 'end', order.id);
     await fleet.wait(0);
 
     expect((await customer.heard('order:update')).at(-1)).toMatchObject({
@@ -113,17 +105,17 @@ describe('order', () => {
       payments: [{ state: 'released' }],
     });
     expect(await driver.state()).toMatchObject({ job: null });
-    await expect(run(orderCommand, 'end', order.id)).rejects.toThrow(
+    await expect(runCommand(orderCommand, 'end', order.id)).rejects.toThrow(
       'status is cancelled',
     );
-    await expect(run(orderCommand, 'end', randomUUID())).rejects.toThrow(
+    await expect(runCommand(orderCommand, 'end', randomUUID())).rejects.toThrow(
       'no such order',
     );
   });
 
   test('end --delivered charges the fare', async () => {
     const { order } = await fleet.job(['arrived', 'picked_up']);
-    await run(orderCommand, 'end', order.id, '--delivered');
+    await runCommand(orderCommand, 'end', order.id, '--delivered');
     await fleet.wait(0);
 
     expect(fleet.holds()).toMatchObject([{ captured: order.quoteAmount }]);
@@ -139,15 +131,17 @@ describe('payment', () => {
       paymentType: 'cash',
     });
     await customer.cancel(order, 800);
-    expect(await run(paymentCommand, 'list')).toContain(order.id);
+    expect(await runCommand(paymentCommand, 'list')).toContain(order.id);
 
-    expect(await run(paymentCommand, action, order.id)).toContain('€8.00');
+    expect(await runCommand(paymentCommand, action, order.id)).toContain(
+      '€8.00',
+    );
     await fleet.wait(0);
     expect((await customer.heard('order:update')).at(-1)).toMatchObject({
       cancelFee,
       payments: [{ state }],
     });
-    await expect(run(paymentCommand, action, order.id)).rejects.toThrow(
+    await expect(runCommand(paymentCommand, action, order.id)).rejects.toThrow(
       'Nothing is owed',
     );
   });
@@ -156,7 +150,7 @@ describe('payment', () => {
     const { driver, order } = await fleet.job(untilDelivered, {
       paymentType: 'cash',
     });
-    await run(paymentCommand, 'settle', order.id);
+    await runCommand(paymentCommand, 'settle', order.id);
 
     expect(await driver.state()).toMatchObject({ job: null });
   });

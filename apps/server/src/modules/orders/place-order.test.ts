@@ -23,7 +23,7 @@ function duringAuthorisation(meanwhile: () => Promise<unknown>) {
 }
 
 test.each(['card', 'paypal', 'apple_pay'] as const)(
-  'an order by %s holds 120%% of its quote',
+  'an order by %s holds a fifth more than its quote',
   async paymentType => {
     const customer = await fleet.customer();
     const order = await customer.order({ paymentType });
@@ -165,6 +165,17 @@ test('with no method named, the default one pays', async () => {
   expect(
     await customer.place({ ...draft, paymentMethodId: undefined }),
   ).toMatchObject({ paymentMethodId });
+});
+
+test('the order names the method that holds the money, though the default changed meanwhile', async () => {
+  const customer = await fleet.customer();
+  const { paymentMethodId, ...draft } = await customer.draft();
+  const params = { id: (await customer.draft()).paymentMethodId! };
+  duringAuthorisation(() =>
+    customer.call(endpoints.setDefaultPaymentMethod, { params }),
+  );
+
+  expect(await customer.place(draft)).toMatchObject({ paymentMethodId });
 });
 
 test('requests sent at once cannot pass the limit on active orders', async () => {

@@ -69,24 +69,23 @@ async function placeWithHold(
 ): Promise<void> {
   const { db, clock } = context;
   const processor = processorFor(context, type);
-  const hold = await onTerms(db, request, (tx, { quote, option, method }) =>
-    recordHold(
-      tx,
-      {
-        amount: option.holdAmount,
-        currency: quote.currency,
-        methodRef: method?.methodRef ?? null,
-      },
-      clock.now(),
-    ),
-  );
-  if (!hold) return;
+  const attempt = await onTerms(db, request, async (tx, terms) => {
+    const { quote, option, method } = terms;
+    const sum = { amount: option.holdAmount, currency: quote.currency };
+    const methodRef = method?.methodRef ?? null;
+    return {
+      hold: await recordHold(tx, { ...sum, methodRef }, clock.now()),
+      onSameMethod: { ...request, paymentMethodId: method?.id },
+    };
+  });
+  if (!attempt) return;
 
+  const { hold, onSameMethod } = attempt;
   try {
     const holdRef = await authorize(processor, hold).catch(error =>
       refusePayment(context, error),
     );
-    await onTerms(db, request, async (tx, terms) => {
+    await onTerms(db, onSameMethod, async (tx, terms) => {
       await insertOrder(tx, request, terms, clock.now());
       await claimHold(tx, hold.id, { orderId: request.id, holdRef });
     });

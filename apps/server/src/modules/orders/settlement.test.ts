@@ -68,6 +68,16 @@ test('a declined capture shows as failed and frees the hold', async () => {
   expect(fleet.holds()).toMatchObject([{ state: 'released' }]);
 });
 
+test('a hold that the processor declines to release is closed, and nothing is owed', async () => {
+  const customer = await fleet.customer();
+  const order = await customer.order();
+  fleet.ledger.faults = { release: 'declined' };
+
+  expect((await customer.cancel(order)).payments).toMatchObject([
+    { state: 'released', error: null },
+  ]);
+});
+
 test.each(['unsent', 'unanswered'])(
   'an %s capture is finished later, once, and announced',
   async capture => {

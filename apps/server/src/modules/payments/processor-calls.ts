@@ -86,7 +86,11 @@ export async function reachGoal(
   } catch (thrown) {
     error = codeOfDecline(thrown);
   }
-  if (holdRef !== null)
-    await inTime(processor.release({ key: `${id}:release`, holdRef }));
+  if (holdRef !== null) {
+    // A decline is final: the hold has run out, and asking again would never end.
+    await inTime(processor.release({ key: `${id}:release`, holdRef })).catch(
+      codeOfDecline,
+    );
+  }
   return { state: error === null ? 'released' : 'failed', holdRef, error };
 }
