@@ -1,28 +1,38 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
-import { endpoints, type Job, type Offer, type Order } from '@cargo-ride/contract';
+import {
+  endpoints,
+  type Job,
+  type Offer,
+  type Order,
+} from '@cargo-ride/contract';
 import { sampleFacts } from '@cargo-ride/geo/sample/testing';
 import type { Chance } from './chance';
-import type { Cluster } from './cluster';
-import { speedUp } from './fast-clock';
 import { allowing, type StubbornClient } from './stubborn-client';
+import { tickS, type TrialClock } from './trial-clock';
 
 export const trip = sampleFacts.trips.lithuanian;
 
-const plotOdds = { deliver: 50, cancel_at_accept: 20, accept_at_timeout: 10, cancel_after_arrival: 15, driver_cancels: 5 };
-const pollMs = 250;
+const plotOdds = {
+  deliver: 50,
+  cancel_at_accept: 20,
+  accept_at_timeout: 10,
+  cancel_at_pickup: 15,
+  driver_cancels: 5,
+};
+const shortestTickMs = 15;
 
-interface Story {
+/** What the people in one order were told. */
+export interface Story {
   order: Order;
   plot: keyof typeof plotOdds;
   cancel(): Promise<unknown>;
-  /** The drivers who were told that the job is theirs. */
   acceptedBy: Set<string>;
-  wasCancelAcknowledged?: true;
+  wasCancelled: boolean;
 }
 
 export interface Stage {
-  cluster: Cluster;
+  clock: TrialClock;
   chance: Chance;
   /** Every acknowledged order, by id. */
   stories: Map<string, Story>;
@@ -35,7 +45,26 @@ async function twice<Reply>(send: () => Promise<Reply | null>) {
   return replies.filter(reply => reply !== null);
 }
 
-async function placeOrder(chance: Chance, { call }: StubbornClient): Promise<Order> {
+/** Starts each within a few round trips of the others, and of the next tick. */
+const race = (chance: Chance, ...rivals: (() => Promise<unknown>)[]) =>
+  Promise.all(
+    rivals.map(rival =>
+      setTimeout(chance.upTo(2 * shortestTickMs)).then(rival),
+    ),
+  );
+
+/** Ticks once for each reply, so time passes at the pace of the servers, and not at all while both are down. */
+export async function keepTime(clock: TrialClock, { call }: StubbornClient) {
+  for (;;) {
+    await Promise.all([call(endpoints.getProfile), setTimeout(shortestTickMs)]);
+    clock.tick();
+  }
+}
+
+async function placeOrder(
+  chance: Chance,
+  { call }: StubbornClient,
+): Promise<Order> {
   for (;;) {
     const quote = await call(endpoints.createQuote, { body: trip });
     const body = {
@@ -45,73 +74,110 @@ async function placeOrder(chance: Chance, { call }: StubbornClient): Promise<Ord
     };
     const idempotencyKey = randomUUID();
     const [order] = await twice(() =>
-      call(endpoints.createOrder, { body }, { idempotencyKey }).catch(allowing('payment_declined', 'quote_expired')),
+      call(endpoints.createOrder, { body }, { idempotencyKey }).catch(
+        allowing('payment_declined', 'quote_expired'),
+      ),
     );
     if (order) return order;
   }
 }
 
 /** Places one order and sees it to its end. */
-export async function playCustomer({ chance, stories }: Stage, client: StubbornClient) {
-  let order = await placeOrder(chance, client);
+export async function playCustomer(
+  { clock, chance, stories }: Stage,
+  client: StubbornClient,
+) {
+  const order = await placeOrder(chance, client);
   const params = { id: order.id };
   const story: Story = {
     order,
     plot: chance.pick(plotOdds),
     acceptedBy: new Set(),
+    wasCancelled: false,
     cancel: () =>
       twice(() =>
         client
-          .call(endpoints.cancelOrder, { params, body: { acceptedFee: order.tariff.cancelFeeArrived } })
-          .then(() => (story.wasCancelAcknowledged = true), allowing('wrong_order_status')),
+          .call(endpoints.cancelOrder, {
+            params,
+            body: { acceptedFee: order.tariff.cancelFeeArrived },
+          })
+          .then(
+            () => (story.wasCancelled = true),
+            allowing('wrong_order_status'),
+          ),
       ),
   };
   stories.set(order.id, story);
-
-  while (!order.endedAt) {
-    await setTimeout(pollMs);
-    order = await client.call(endpoints.getOrder, { params });
-    if (story.plot === 'cancel_after_arrival' && order.arrivedAt) await story.cancel();
-  }
+  await clock.poll(
+    async () => (await client.call(endpoints.getOrder, { params })).endedAt,
+  );
 }
 
-async function answerOffer({ cluster, chance, stories }: Stage, driverId: string, { emit }: StubbornClient, offer: Offer) {
+async function answerOffer(
+  { clock, chance, stories }: Stage,
+  driverId: string,
+  { emit }: StubbornClient,
+  offer: Offer,
+) {
   const story = stories.get(offer.orderId);
   if (!story) return;
   const answer = { offerId: offer.id };
   const accept = () =>
-    twice(() => emit('offer:accept', answer).then(() => story.acceptedBy.add(driverId), allowing('offer_gone')));
+    twice(() =>
+      emit('offer:accept', answer).then(
+        () => story.acceptedBy.add(driverId),
+        allowing('offer_gone'),
+      ),
+    );
 
   if (story.plot === 'accept_at_timeout') {
     if (offer.expiresAt !== story.order.matchingEndsAt) return;
-    const leftMs = (Date.parse(offer.expiresAt) - cluster.clock.now().getTime()) / speedUp;
-    await setTimeout(Math.max(0, leftMs - chance.upTo(100))).then(accept);
+    await clock.until(
+      Date.parse(offer.expiresAt) - chance.upTo(4 * tickS * 1000),
+    );
+    await race(chance, accept);
   } else if (story.plot === 'cancel_at_accept') {
-    await Promise.all([accept(), setTimeout(chance.upTo(30)).then(story.cancel)]);
+    await race(chance, accept, story.cancel);
   } else {
     await (chance.upTo(1) < 0.2 ? emit('offer:decline', answer) : accept());
   }
 }
 
-async function advanceJob({ stories }: Stage, { call }: StubbornClient, job: Job) {
-  const step = stories.get(job.id)?.plot === 'driver_cancels' ? 'cancel' : job.nextSteps[0]!;
-  await twice(() =>
-    call(endpoints.takeJobStep, { params: { id: job.id }, body: { step } }).catch(
-      allowing('wrong_order_status', 'too_far_from_pickup'),
-    ),
-  );
+async function advanceJob(
+  { chance, stories }: Stage,
+  { call }: StubbornClient,
+  job: Job,
+) {
+  const { plot, cancel } = stories.get(job.id)!;
+  const step = plot === 'driver_cancels' ? 'cancel' : job.nextSteps[0]!;
+  const takeStep = () =>
+    twice(() =>
+      call(endpoints.takeJobStep, {
+        params: { id: job.id },
+        body: { step },
+      }).catch(allowing('wrong_order_status', 'too_far_from_pickup')),
+    );
+  await (plot === 'cancel_at_pickup' && step === 'picked_up'
+    ? race(chance, takeStep, cancel)
+    : takeStep());
 }
 
-/** Waits at the pickup, and works until the trial is over and no job is left. */
-export async function playDriver(stage: Stage, driverId: string, client: StubbornClient) {
+/** Waits at the pickup, and takes whatever comes. */
+export async function playDriver(
+  stage: Stage,
+  driverId: string,
+  client: StubbornClient,
+) {
   await client.emit('driver:online', { online: true });
-  for (;;) {
-    const { isOver } = stage;
-    await client.emit('driver:location', { ...trip.pickup, heading: 0, speed: 0 });
+  while (!stage.isOver) {
+    await client.emit('driver:location', {
+      ...trip.pickup,
+      heading: 0,
+      speed: 0,
+    });
     const { offer, job } = await client.call(endpoints.getDriverState);
     if (offer) await answerOffer(stage, driverId, client, offer);
     else if (job) await advanceJob(stage, client, job);
-    else if (isOver) return;
-    await setTimeout(stage.chance.upTo(2 * pollMs));
+    await stage.clock.sleep(stage.chance.upTo(8));
   }
 }

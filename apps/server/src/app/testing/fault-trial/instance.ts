@@ -1,4 +1,4 @@
-// One server process. Its processor lives in the parent, whose books survive a kill.
+// One server process. Its clock and its processor live in the parent, and so survive a kill.
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { sampleRegions } from '@cargo-ride/geo/testing';
@@ -10,10 +10,16 @@ import { createStandInProcessor } from '../../../demo/stand-in-processor';
 import type { Operation } from '../../../modules/payments/testing/ledger-processor';
 import { createModules } from '../../modules';
 import { startServer } from '../../start-server';
-import { fastClock } from './fast-clock';
 
-const replies = new EventEmitter();
-process.on('message', (reply: { id: string }) => replies.emit(reply.id, reply));
+/** The trial's clock runs fast, and frequent sweeps race with more requests. */
+const sweepHaste = 5;
+
+let nowMs = Number(process.argv[2]);
+const replies = new EventEmitter().setMaxListeners(0);
+process.on('message', (message: number | { id: string }) => {
+  if (typeof message === 'number') nowMs = message;
+  else replies.emit(message.id, message);
+});
 process.on('disconnect', () => process.exit());
 
 const inParent = (operation: Operation) => async (call: object) => {
@@ -24,7 +30,10 @@ const inParent = (operation: Operation) => async (call: object) => {
   return answer;
 };
 
-const core = await openCore({ settings: readSettings(), clock: fastClock(Number(process.argv[2])) });
+const core = await openCore({
+  settings: readSettings(),
+  clock: { now: () => new Date(nowMs) },
+});
 const modules = createModules(core, {
   ...(await createDemoServices(await sampleRegions())),
   processor: {
@@ -34,5 +43,7 @@ const modules = createModules(core, {
     release: inParent('release'),
   },
 });
+for (const job of modules.flatMap(({ jobs }) => jobs ?? []))
+  job.everyS /= sweepHaste;
 const { url } = await startServer(core, modules);
 process.send!({ url });
