@@ -1,0 +1,55 @@
+import { aHouse } from '../testing/a-place';
+import {
+  fromStop,
+  localityOf,
+  splitUnit,
+  toStop,
+  writeAddress,
+} from './address-text';
+
+it.each([
+  ['Siilitie 9 B 7', aHouse('Siilitie', '9', { unit: 'B 7' })],
+  ['Siilitie 11b as. 7', aHouse('Siilitie', '11b', { unit: '7' })],
+  ['Ozo g. 9-12', aHouse('Ozo g.', '9', { unit: '12', country: 'LT' })],
+])('writes %s as its country does', (text, place) => {
+  expect(writeAddress(place)).toBe(text);
+});
+
+it.each([
+  ['B 7', { stair: 'B', flat: '7' }],
+  ['Ä', { stair: 'Ä' }],
+  ['12', { flat: '12' }],
+  ['Dock 2', {}],
+])('reads the unit %s', (unit, parts) => {
+  expect(splitUnit(unit)).toEqual(parts);
+});
+
+it('gives a shop its street address', () => {
+  const place = aHouse('Kauppakatu', '8', {
+    label: 'Lokkimarket',
+    precision: 'place',
+    postcode: '00100',
+  });
+  expect(localityOf(place)).toBe('Kauppakatu 8 · 00100 Lokkilahti');
+  expect(toStop({ place }).address).toBe(
+    'Lokkimarket, Kauppakatu 8, Lokkilahti',
+  );
+});
+
+it.each([
+  'Siilitie 9, Lokkilahti',
+  'Lokkimarket, Kauppakatu 8, Lokkilahti',
+  '60.40000, 25.95000',
+  'Dropped pin',
+])('sends "%s" again unchanged', address => {
+  const stop = {
+    lat: 60.4,
+    lng: 25.95,
+    address,
+    street: 'Siilitie',
+    unit: 'B 7',
+    note: 'Gate',
+    contactPhone: '+358401234567',
+  };
+  expect(toStop(fromStop(stop))).toEqual(stop);
+});
