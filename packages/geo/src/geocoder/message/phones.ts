@@ -1,30 +1,54 @@
 import { toE164, type Country } from '@cargo-ride/contract';
 import { pattern } from '../grammar/grammar';
 import { allMatches } from '../text';
-import { anyOf, spansOf, textBefore, withoutOverlaps, type Located } from './spans';
+import {
+  anyOf,
+  spansOf,
+  textBefore,
+  withoutOverlaps,
+  type Located,
+} from './spans';
 
 export interface Phone extends Located {
   number: string;
 }
 
 // A lookahead, as tries overlap: in "Ozo g. 8 8 612 34567" the first is no phone.
-const digitRun = /(?<![\d+]|\d[-.])(?=(\(?(?:\+ ?\d|0|8|358|370)(?:[-. ()]{0,2}\d){7,16}))/g;
+const digitRun =
+  /(?<![\d+]|\d[-.])(?=(\(?(?:\+ ?\d|0|8|358|370|(?<=\b(?:tel|mob|nr)[a-z]*[.: ]{1,3})6)(?:[-. ()]{0,2}\d){7,16}))/g;
 const maxTries = 24;
 /** Finnish numbers vary in length, so one could swallow a number that follows it. */
 const usualLength = '+358401234567'.length;
 
 const helpDesk = pattern(
   '',
-  anyOf('asiakaspalvelu* vaihde kundtjanst* kundservice customer_(?:service|care) support klientu_aptarnavim*'),
+  anyOf(
+    'asiakaspalvelu* vaihde kundtjanst* kundservice customer_(?:service|care) support klientu_aptarnavim*',
+  ),
   String.raw`[^\d\n]*$`,
 );
 
-function readPhone({ index, 1: run = '', input }: RegExpExecArray, home?: Country): Phone | [] {
+/** Only Lithuania dials with an 8, and its numbers are all of one length. */
+const isOverlong = (typed: string): boolean =>
+  /^8\d{9}/.test(typed.replace(/\D/g, ''));
+
+function readPhone(
+  { index, 1: run = '', input }: RegExpExecArray,
+  home?: Country,
+): Phone | [] {
   const readings = spansOf(run, /\d+/g).flatMap(([, end]): Phone | [] => {
-    const number = !/\d/.test(input.charAt(index + end)) && toE164(run.slice(0, end), home);
+    const typed = run.slice(0, end);
+    const number =
+      !/\d/.test(input.charAt(index + end)) &&
+      !isOverlong(typed) &&
+      toE164(typed, home);
     return number ? { number, span: [index, index + end] } : [];
   });
-  return readings.findLast(({ number }) => number.length <= usualLength) ?? readings[0] ?? [];
+  return (
+    readings.findLast(({ number }) => number.length <= usualLength) ??
+    readings[0] ??
+    []
+  );
 }
 
 /** Finds phone numbers even where only a space parts them from a house number. */
@@ -36,4 +60,5 @@ export const findPhones = (plain: string, home?: Country): Phone[] =>
   );
 
 /** A shop's help desk is not who opens the door. */
-export const isContact = ({ span }: Phone, plain: string): boolean => !helpDesk.test(textBefore(plain, span[0]));
+export const isContact = ({ span }: Phone, plain: string): boolean =>
+  !helpDesk.test(textBefore(plain, span[0]));

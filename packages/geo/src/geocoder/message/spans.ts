@@ -1,3 +1,4 @@
+import type { Point } from '@cargo-ride/contract';
 import { words } from '../grammar/grammar';
 import type { Span } from '../text';
 import { allMatches, blank } from '../text';
@@ -7,14 +8,28 @@ export interface Located {
   span: Span;
 }
 
+/** Coordinates, and where the text gives them. */
+export interface Pin extends Located {
+  point: Point;
+}
+
 /** A pattern for any of some whole words. `*` is any ending, and `_` a space. */
 export const anyOf = (list: string): string =>
   `(?<![a-z])(?:${words(list).join('|').replaceAll('*', '[a-z]*').replaceAll('_', ' ')})(?![a-z])`;
 
 export const spansOf = (text: string, pattern: RegExp): Span[] =>
-  allMatches(text, pattern).map(({ index, 0: found }) => [index, index + found.length]);
+  allMatches(text, pattern).map(({ index, 0: found }) => [
+    index,
+    index + found.length,
+  ]);
 
-export const overlap = (a: Span, b: Span): boolean => a[0] < b[1] && b[0] < a[1];
+export const overlap = (a: Span, b: Span): boolean =>
+  a[0] < b[1] && b[0] < a[1];
+
+export const around = (spans: Span[]): Span => [
+  Math.min(...spans.flat()),
+  Math.max(...spans.flat()),
+];
 
 export const inTextOrder = <T extends Located>(items: T[]): T[] =>
   items.toSorted((a, b) => a.span[0] - b.span[0]);
