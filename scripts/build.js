@@ -18,10 +18,14 @@ async function bundleCommand(outdir) {
     entryPoints: { 'cargo-ride': 'apps/server/src/cli/main.ts' },
     outdir,
     bundle: true,
-    splitting: true,
     platform: 'node',
     format: 'esm',
     target: 'node20',
+    // Less to parse at each start, with names kept for stack traces.
+    mainFields: ['module', 'main'],
+    minifySyntax: true,
+    minifyWhitespace: true,
+    lineLimit: 200,
     // These hold binaries, so an operator's npm installs them.
     external: Object.keys(dependencies),
     // Bundled CommonJS libraries still `require` Node's own modules.
