@@ -7,7 +7,6 @@ import {
   primaryKey,
   text,
   timestamp,
-  uuid,
 } from 'drizzle-orm/pg-core';
 import { bytes, instant } from './columns';
 import { userRef } from './users';
@@ -24,7 +23,6 @@ export const idempotencyKeys = pgTable(
     userId: userRef(),
     key: text().notNull(),
     requestHash: text().notNull(),
-    creationId: uuid().notNull().defaultRandom(),
     /** Null until a try succeeds. */
     reply: json(),
     expiresAt: instant().notNull(),
