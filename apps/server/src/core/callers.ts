@@ -24,7 +24,12 @@ interface Grant extends Caller {
 // Bounds the harm of an announcement that is lost between instances.
 const recallMs = 30_000;
 
-export function createCallers({ db, clock, realtime }: Core): Callers {
+export function createCallers({
+  db,
+  clock,
+  realtime,
+  settings,
+}: Core): Callers {
   const grantQuery = db
     .select({
       userId: sessions.userId,
@@ -50,22 +55,28 @@ export function createCallers({ db, clock, realtime }: Core): Callers {
   }
 
   const recent = new LRUCache<string, Grant>({ max: 10_000, ttl: recallMs });
-  let signOutsHeard = 0;
-  realtime.onSessionsEnded(() => {
-    signOutsHeard += 1;
-    recent.clear();
+  // Outlasts a grant that was being read as its session ended.
+  const endedSessions = new LRUCache<string, true>({
+    max: 100_000,
+    ttl: 2 * recallMs,
   });
+  realtime.onSessionsEnded(ids =>
+    ids.forEach(id => endedSessions.set(id, true)),
+  );
 
-  async function findAndRemember(token: string): Promise<Grant | undefined> {
-    const heardBefore = signOutsHeard;
+  async function identify(token: string): Promise<Caller> {
     const grant = await findGrant(token);
-    if (signOutsHeard === heardBefore) recent.set(token, grant);
-    return grant;
+    recent.set(token, grant);
+    return admit(grant);
   }
 
-  return {
-    identify: async token => admit(await findGrant(token)),
-    recall: async token =>
-      admit(recent.get(token) ?? (await findAndRemember(token))),
-  };
+  async function recall(token: string): Promise<Caller> {
+    const grant = recent.get(token);
+    return grant && !endedSessions.has(grant.sessionId)
+      ? admit(grant)
+      : identify(token);
+  }
+
+  // The embedded database has one process, which hears of every sign-out.
+  return { identify: settings.databaseUrl ? identify : recall, recall };
 }

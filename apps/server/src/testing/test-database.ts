@@ -7,11 +7,8 @@ import { drizzle } from 'drizzle-orm/pglite';
 import { migrate } from 'drizzle-orm/pglite/migrator';
 import pg from 'pg';
 import { onTestFinished } from 'vitest';
-import {
-  drizzleConfig,
-  migrationsFolder,
-  type Database,
-} from '../core/db/database';
+import { drizzleConfig, type Database } from '../core/db/database';
+import { migrationsFolder } from '../shipped-folders';
 
 const clusterUrl = process.env.TEST_DATABASE_URL ?? '';
 export const hasPostgres = clusterUrl !== '';

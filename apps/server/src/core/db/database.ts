@@ -13,5 +13,3 @@ export interface Database {
 }
 
 export const drizzleConfig = { schema, casing: 'snake_case' } as const;
-
-export { migrationsFolder } from '../../shipped-folders';

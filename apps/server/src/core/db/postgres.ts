@@ -1,35 +1,35 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
+import { migrationsFolder } from '../../shipped-folders';
 import type { Log } from '../log';
-import {
-  drizzleConfig,
-  migrationsFolder,
-  type Database,
-  type Db,
-} from './database';
+import { drizzleConfig, type Database, type Db } from './database';
 import { driverErrorOf, isDatabaseAway } from './errors';
 
-export function createPool(url: string, max: number, log: Log): pg.Pool {
-  const pool = new pg.Pool({
-    connectionString: url,
-    max,
-    keepAlive: true,
-    connectionTimeoutMillis: 5000,
-    query_timeout: 15_000,
-  });
-  // Unheard, either event ends the process. A query in hand fails by itself.
-  pool.on('error', err => log.warn({ err }, 'Lost a database connection'));
-  pool.on('connect', client => client.on('error', () => {}));
-  return pool;
-}
+const connectionConfig = (url: string): pg.ClientConfig => ({
+  connectionString: url,
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  // An instance that vanishes mid-transaction must not keep its locks.
+  idle_in_transaction_session_timeout: 60_000,
+});
+
+// Unheard, the event ends the process. A query in hand fails by itself.
+const ignoreErrorEvents = <Client extends pg.ClientBase>(client: Client) =>
+  client.on('error', () => {});
+
+export const createClient = (url: string): pg.Client =>
+  ignoreErrorEvents(new pg.Client(connectionConfig(url)));
+
+export const createPool = (url: string, max: number, log: Log): pg.Pool =>
+  new pg.Pool({ ...connectionConfig(url), max, query_timeout: 15_000 })
+    .on('connect', ignoreErrorEvents)
+    .on('error', err => log.warn({ err }, 'Lost a database connection'));
 
 /** Instances that start together take turns. The lock ends with the connection. */
 async function migrateInTurn(url: string): Promise<void> {
-  const client = new pg.Client({
-    connectionString: url,
-    connectionTimeoutMillis: 10_000,
-  });
+  const client = createClient(url);
   await client.connect().catch((cause: unknown) => {
     const { message, code } = driverErrorOf(cause);
     throw new Error(`Cannot connect to DATABASE_URL: ${message || code}`, {

@@ -1,9 +1,30 @@
+import { EventEmitter, once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
-import type { PoolClient } from 'pg';
+import type { Client, Pool } from 'pg';
 import type { Server } from 'socket.io';
-import { createPool } from '../db/postgres';
+import { createClient, createPool } from '../db/postgres';
 import type { Log } from '../log';
+
+/**
+ * The connection that the adapter listens on. Given a pool, it would keep each
+ * broken one for ever, and listen twice after a LISTEN that failed.
+ */
+function createListener(databaseUrl: string) {
+  const progress = new EventEmitter();
+  let current: Client | undefined;
+  const hangUp = () => void current?.removeAllListeners('end').end();
+
+  async function connect() {
+    hangUp();
+    const client = (current = createClient(databaseUrl));
+    await client.connect();
+    // The adapter reports no readiness, but its only query is the LISTEN.
+    client.once('drain', () => progress.emit('listening'));
+    return Object.assign(client, { release() {} });
+  }
+  return { connect, hangUp, listening: once(progress, 'listening') };
+}
 
 /** Carries `io`'s messages between the instances on one PostgreSQL, until the returned function is called. */
 export async function linkInstances(
@@ -11,13 +32,11 @@ export async function linkInstances(
   databaseUrl: string,
   log: Log,
 ): Promise<() => Promise<void>> {
-  const pool = createPool(databaseUrl, 4, log);
-  // The adapter reports no readiness, but its first query is the LISTEN.
-  const listening = new Promise(resolve =>
-    pool.once('acquire', (client: PoolClient) => client.once('drain', resolve)),
-  );
+  const pool = createPool(databaseUrl, 3, log);
+  const { connect, hangUp, listening } = createListener(databaseUrl);
+  const connections = { connect, query: pool.query.bind(pool) };
   io.adapter(
-    createAdapter(pool, {
+    createAdapter(connections as unknown as Pool, {
       errorHandler: err => log.warn({ err }, 'Could not reach other instances'),
     }),
   );
@@ -25,8 +44,10 @@ export async function linkInstances(
 
   return async () => {
     await io.sockets.adapter.close();
-    // An ending pool drops the messages that still wait for a connection.
-    while (pool.waitingCount > 0) await setTimeout(10);
+    hangUp();
+    // An ending pool drops the messages that are still on their way.
+    do await setTimeout(10);
+    while (pool.idleCount < pool.totalCount);
     await pool.end();
   };
 }

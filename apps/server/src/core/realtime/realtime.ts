@@ -5,7 +5,9 @@ import { linkInstances } from './instance-link';
 
 type UncheckedEvents = Record<ClientEvent, (...args: unknown[]) => void>;
 interface InstanceEvents {
-  'sessions:ended': () => void;
+  /** As JSON, since the adapter would turn a long message's `undefined`s into nulls. */
+  news: (userId: string, event: keyof ServerEvents, payload: string) => void;
+  'sessions:ended': (sessionIds: string[]) => void;
 }
 interface SocketData {
   userId: string;
@@ -28,7 +30,7 @@ export interface Realtime {
   ): void;
   /** Closes the sessions' sockets, and tells each instance's listeners. */
   announceSessionsEnded(sessionIds: string[]): void;
-  onSessionsEnded(listener: () => void): void;
+  onSessionsEnded(listener: InstanceEvents['sessions:ended']): void;
   close(): Promise<void>;
 }
 
@@ -47,24 +49,34 @@ export async function openRealtime(
     maxHttpBufferSize: maxEventBytes,
   });
   const unlink = databaseUrl ? await linkInstances(io, databaseUrl, log) : null;
-  const listeners: (() => void)[] = [];
-  const tellListeners = () => listeners.forEach(listener => listener());
-  io.on('sessions:ended', tellListeners);
+  const listeners: InstanceEvents['sessions:ended'][] = [];
 
+  const emitHere: Realtime['emitTo'] = (userId, event, ...payload) =>
+    io.local.to(userRoom(userId)).emit<keyof ServerEvents>(event, ...payload);
+
+  function endSessionsHere(sessionIds: string[]): void {
+    for (const listener of listeners) listener(sessionIds);
+    for (const id of sessionIds) {
+      io.local.in(sessionRoom(id)).disconnectSockets(true);
+    }
+  }
+
+  io.on('news', (userId, event, payload) =>
+    emitHere(userId, event, ...JSON.parse(payload)),
+  );
+  io.on('sessions:ended', endSessionsHere);
+
+  // The adapter's own broadcast would make this instance's sockets wait for the database.
   return {
     io,
     emitTo(userId, event, ...payload) {
-      io.to(userRoom(userId)).emit<keyof ServerEvents>(event, ...payload);
+      emitHere(userId, event, ...payload);
+      if (unlink)
+        io.serverSideEmit('news', userId, event, JSON.stringify(payload));
     },
     announceSessionsEnded(sessionIds) {
-      // To Socket.IO, no rooms means everyone.
-      if (sessionIds.length === 0) return;
-      const rooms = sessionIds.map(sessionRoom);
-      tellListeners();
-      io.local.in(rooms).disconnectSockets(true);
-      if (!unlink) return;
-      io.serverSideEmit('sessions:ended');
-      io.in(rooms).disconnectSockets(true);
+      endSessionsHere(sessionIds);
+      if (unlink) io.serverSideEmit('sessions:ended', sessionIds);
     },
     onSessionsEnded: listener => listeners.push(listener),
     close: async () => unlink?.(),
