@@ -52,21 +52,34 @@ test("one user's key never replays another's reply", async () => {
 });
 
 test.each([
-  ['a crash', true, new Error('Killed')],
-  ['a timeout', true, new RefusalError('payment_unavailable', '')],
-  ['a decline', false, new RefusalError('payment_declined', '')],
-])(
-  'a retry after %s resumes the same creation: %s',
-  async (_, resumes, error) => {
-    const request = {
-      userId: (await server.signIn()).id,
-      key: 'key',
-      content: 1,
-    };
-    const create = vi.fn().mockRejectedValueOnce(error).mockResolvedValue({});
-    await expect(createOnce(server.core, request, create)).rejects.toBe(error);
-    await createOnce(server.core, request, create);
-    const [[firstId], [secondId]] = create.mock.calls;
-    expect(firstId === secondId).toBe(resumes);
-  },
-);
+  ['a crash', new Error('Killed')],
+  ['a timeout', new RefusalError('payment_unavailable', '')],
+  ['a decline', new RefusalError('payment_declined', '')],
+])('a retry after %s resumes the same creation', async (_, error) => {
+  const request = {
+    userId: (await server.signIn()).id,
+    key: 'key',
+    content: 1,
+  };
+  const create = vi.fn().mockRejectedValueOnce(error).mockResolvedValue({});
+  await expect(createOnce(server.core, request, create)).rejects.toBe(error);
+  await createOnce(server.core, request, create);
+  const [[firstId], [secondId]] = create.mock.calls;
+  expect(secondId).toBe(firstId);
+});
+
+test('a refusal frees its key for another request', async () => {
+  const request = {
+    userId: (await server.signIn()).id,
+    key: 'key',
+    content: 1,
+  };
+  const decline = () =>
+    Promise.reject(new RefusalError('payment_declined', 'No'));
+  await expect(createOnce(server.core, request, decline)).rejects.toThrow('No');
+  expect(
+    await createOnce(server.core, { ...request, content: 2 }, () => ({
+      made: 2,
+    })),
+  ).toEqual({ made: 2 });
+});

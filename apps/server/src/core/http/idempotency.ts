@@ -1,4 +1,5 @@
 import { and, eq, isNull, lte, sql } from 'drizzle-orm';
+import { v5 as uuidFromName } from 'uuid';
 import { addSeconds } from '../clock';
 import type { Core } from '../core';
 import { onlyRow } from '../db/rows';
@@ -16,9 +17,7 @@ interface KeyedRequest {
 }
 
 const createdNothing = (error: unknown): boolean =>
-  error instanceof RefusalError &&
-  error.status < 500 &&
-  error.reason !== 'request_in_progress';
+  error instanceof RefusalError && error.status < 500;
 
 /**
  * Replays the first reply to a key. Until there is one, each try runs `create`
@@ -48,10 +47,10 @@ export async function createOnce(
   const thisKey = and(
     eq(keys.userId, userId),
     eq(keys.key, key),
-    eq(keys.creationId, first.creationId),
+    eq(keys.requestHash, requestHash),
   );
   try {
-    const reply = await create(first.creationId);
+    const reply = await create(uuidFromName(requestHash + key, userId));
     const [stored] = await db
       .update(keys)
       .set({
