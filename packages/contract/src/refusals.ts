@@ -19,7 +19,6 @@ export const statusOfReason = {
   payment_type_unavailable: 409,
   payment_method_in_use: 409,
   idempotency_key_reused: 409,
-  request_in_progress: 409,
   too_many_active_orders: 409,
   too_many_saved_places: 409,
   too_many_payment_methods: 409,

@@ -23,7 +23,6 @@ export class ApiError extends Error {
     const { reason } = this;
     return (
       reason === 'unreachable' ||
-      reason === 'request_in_progress' ||
       reason === 'rate_limited' ||
       statusOfReason[reason] >= 500
     );

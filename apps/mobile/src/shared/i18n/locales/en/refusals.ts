@@ -21,7 +21,6 @@ export const refusals = {
     'An active order uses this method. Remove it once the order ends.',
   idempotency_key_reused:
     'This was already sent with other details. Check your orders before trying again.',
-  request_in_progress: 'We are still working on that. Try again in a moment.',
   too_many_active_orders:
     'You have too many active orders. Wait for one to end.',
   too_many_saved_places: 'You cannot save more places. Remove one first.',

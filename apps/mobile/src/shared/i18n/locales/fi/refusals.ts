@@ -25,8 +25,6 @@ export const refusals: Finnish<typeof en.refusals> = {
     'Maksutapa on käytössä keskeneräisessä tilauksessa. Poista se tilauksen päätyttyä.',
   idempotency_key_reused:
     'Pyyntö on jo lähetetty eri tiedoilla. Tarkista tilauksesi ennen uutta yritystä.',
-  request_in_progress:
-    'Pyyntöä käsitellään vielä. Yritä hetken kuluttua uudelleen.',
   too_many_active_orders:
     'Sinulla on liian monta keskeneräistä tilausta. Odota, että jokin niistä päättyy.',
   too_many_saved_places:

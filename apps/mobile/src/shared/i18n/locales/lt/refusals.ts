@@ -25,7 +25,6 @@ export const refusals: Lithuanian<typeof en.refusals> = {
     'Šis būdas naudojamas vykdomam užsakymui. Pašalinkite jį užsakymui pasibaigus.',
   idempotency_key_reused:
     'Užklausa jau išsiųsta su kitais duomenimis. Prieš kartodami peržiūrėkite užsakymus.',
-  request_in_progress: 'Užklausa dar apdorojama. Netrukus bandykite dar kartą.',
   too_many_active_orders:
     'Turite per daug vykdomų užsakymų. Palaukite, kol kuris nors baigsis.',
   too_many_saved_places:
