@@ -9,8 +9,10 @@ export interface Size {
 }
 
 const closestFitZoom = 16;
+/** The strip along the bottom that holds the credit or Google's logo. */
+const creditHeight = 20;
 
-export const linesOf = (route?: DrawnRoute): RouteLines => ({
+export const linesOf = (route?: Partial<DrawnRoute>): RouteLines => ({
   road: decode(route?.polyline ?? '').map(([lat, lng]) => ({ lat, lng })),
   gaps: route?.gaps ?? [],
 });
@@ -29,11 +31,17 @@ export function viewpointFitting(
   { width, height }: Size,
   padding: number,
 ): Viewpoint {
+  const room = Math.min(padding, width / 5, height / 6);
   const { latitude, longitude, zoom } = fitBounds({
     width,
     height,
     bounds: [corner(points, Math.min), corner(points, Math.max)],
-    padding: Math.min(padding, width / 5, height / 5),
+    padding: {
+      top: room,
+      left: room,
+      right: room,
+      bottom: room + Math.min(creditHeight, height / 4),
+    },
     maxZoom: closestFitZoom,
   });
   return { centre: { lat: latitude, lng: longitude }, zoom };

@@ -34,11 +34,15 @@ export function useGlide(
   const [rotation] = useState(() => new Animated.Value(vehicle.heading));
   const target = useRef(vehicle);
   const leg = useRef<Animated.CompositeAnimation>(null);
+  const legEndsAt = useRef(0);
   const move = useEffectEvent(moveTo);
 
   useEffect(() => {
-    const duration = Math.min(vehicle.at - target.current.at, longestGlideMs);
-    if (duration <= 0) return;
+    const gapMs = Math.min(vehicle.at - target.current.at, longestGlideMs);
+    if (gapMs <= 0) return;
+    // A fix hard on the heels of another must not rush what is left of that leg.
+    const duration = Math.max(gapMs, legEndsAt.current - Date.now());
+    legEndsAt.current = Date.now() + duration;
     const heading = turnTowards(target.current.heading, vehicle.heading);
     target.current = { ...vehicle, heading };
     leg.current?.stop();

@@ -1,15 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { serviceQuery } from '../../core/query/service.query';
 import { createStyles, useTheme } from '../theme';
 import { Text } from '../ui';
 import type { MapCanvasProps } from './map.types';
+import { Credit } from './maplibre/credit.component.web';
 import { mapLibreStyle } from './maplibre/map-style.web';
 import {
   MapLibreContext,
   useMapLibre,
 } from './maplibre/use-map-libre.hook.web';
+import { useTileRecovery } from './maplibre/use-tile-recovery.hook.web';
 
 export function MapCanvas({
   viewpoint,
@@ -23,7 +23,6 @@ export function MapCanvas({
   const { t } = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
-  const attribution = useQuery(serviceQuery()).data?.attribution;
   const style = useMemo(() => mapLibreStyle(theme, lines), [theme, lines]);
   const [container, setContainer] = useState<HTMLElement | null>(null);
   const { zoom } = viewpoint;
@@ -42,6 +41,7 @@ export function MapCanvas({
     touchPitch: false,
   });
   const map = mapLibre?.map;
+  useTileRecovery(map);
 
   useEffect(() => {
     map?.getCanvas().setAttribute('aria-label', title);
@@ -68,25 +68,21 @@ export function MapCanvas({
       {mapLibre && (
         <MapLibreContext value={mapLibre}>{children}</MapLibreContext>
       )}
-      <Text
-        variant="caption"
-        color="mapLabel"
-        style={[styles.credit, { bottom }]}
-      >
-        {failed ? t('common.mapUnavailable') : attribution}
-      </Text>
+      {failed ? (
+        <Text
+          variant="caption"
+          color="mapLabel"
+          style={[styles.apology, { bottom }]}
+        >
+          {t('common.mapUnavailable')}
+        </Text>
+      ) : (
+        <Credit bottom={bottom} />
+      )}
     </>
   );
 }
 
 const useStyles = createStyles(({ space }) => ({
-  credit: {
-    position: 'absolute',
-    left: 0,
-    paddingHorizontal: space(3),
-    paddingBottom: space(0.5),
-    fontSize: 10,
-    lineHeight: 12,
-    pointerEvents: 'none',
-  },
+  apology: { position: 'absolute', padding: space(3) },
 }));

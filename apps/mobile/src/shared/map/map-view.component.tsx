@@ -41,7 +41,9 @@ export function MapView({
 }: MapViewProps): ReactElement {
   const styles = useStyles();
   const covered = use(CoveredEdges);
-  const lines = useMemo(() => linesOf(route), [route]);
+  // By its parts, since an order is a new object at every fix.
+  const { polyline, gaps } = route ?? {};
+  const lines = useMemo(() => linesOf({ polyline, gaps }), [polyline, gaps]);
   const [size, setSize] = useState<Size>();
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {

@@ -42,6 +42,15 @@ describe('a vehicle', () => {
     expect(marker().coordinate.latitude).toBeCloseTo(60.006, 4);
   });
 
+  it('does not jump when two fixes come close together', () => {
+    startAt({});
+    screen.rerender(mapWith({ lat: 60.004, at: 4000 }));
+    screen.rerender(mapWith({ lat: 60.004, at: 4050 }));
+
+    wait(1000);
+    expect(marker().coordinate.latitude).toBeCloseTo(60.001, 4);
+  });
+
   it('ignores a fix that comes late', () => {
     startAt({});
     screen.rerender(mapWith({ lat: 60.004, at: 8000 }));

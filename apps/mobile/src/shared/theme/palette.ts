@@ -54,7 +54,7 @@ export const darkColors: Colors = {
   dangerText: '#ff8078',
   dangerFill: '#3d1916',
   mapLand: '#24262b',
-  mapWater: '#142a42',
+  mapWater: '#17375a',
   mapRoad: '#3d4048',
   mapLabel: '#b4b9c4',
 };

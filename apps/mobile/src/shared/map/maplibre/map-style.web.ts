@@ -10,6 +10,8 @@ import { serverUrlOf } from '../../../core/api/server-url';
 import type { Theme } from '../../theme';
 import type { RouteLines } from '../map.types';
 
+export const baseSource = 'base';
+
 const rounded = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 const widthByClass = (
@@ -40,12 +42,11 @@ const roadWidth: ExpressionSpecification = [
 
 const tiled = (layer: string) => ({
   id: layer,
-  source: 'base',
+  source: baseSource,
   'source-layer': layer,
 });
 
 function groundLayers({ colors }: Theme): LayerSpecification[] {
-  const route = { 'line-color': colors.accent, 'line-width': 4 };
   return [
     {
       id: 'land',
@@ -67,19 +68,6 @@ function groundLayers({ colors }: Theme): LayerSpecification[] {
       type: 'line',
       layout: rounded,
       paint: { 'line-color': colors.mapRoad, 'line-width': roadWidth },
-    },
-    {
-      id: 'route',
-      source: 'route',
-      type: 'line',
-      layout: rounded,
-      paint: route,
-    },
-    {
-      id: 'gaps',
-      source: 'gaps',
-      type: 'line',
-      paint: { ...route, 'line-dasharray': [1.5, 1.5] },
     },
   ];
 }
@@ -110,12 +98,31 @@ function labelLayers({ colors, fonts }: Theme): LayerSpecification[] {
       minzoom: 16,
     },
     {
-      ...labels('roads', { 'symbol-placement': 'line', 'text-padding': 8 }),
+      ...labels('roads', { 'symbol-placement': 'line', 'text-padding': 14 }),
       minzoom: 13.5,
     },
     {
       ...labels('areas', { 'text-size': 12, 'text-padding': 24 }),
       maxzoom: 13.5,
+    },
+  ];
+}
+
+function routeLayers({ colors }: Theme): LayerSpecification[] {
+  const route = { 'line-color': colors.accent, 'line-width': 4 };
+  return [
+    {
+      id: 'route',
+      source: 'route',
+      type: 'line',
+      layout: rounded,
+      paint: route,
+    },
+    {
+      id: 'gaps',
+      source: 'gaps',
+      type: 'line',
+      paint: { ...route, 'line-dasharray': [1.5, 1.5] },
     },
   ];
 }
@@ -137,7 +144,7 @@ export const mapLibreStyle = (
 ): StyleSpecification => ({
   version: 8,
   sources: {
-    base: {
+    [baseSource]: {
       type: 'vector',
       tiles: [`${serverUrlOf('/tiles')}/{z}/{x}/{y}.pbf`],
       maxzoom: 15,
@@ -145,5 +152,9 @@ export const mapLibreStyle = (
     route: lineSource([road]),
     gaps: lineSource(gaps),
   },
-  layers: [...groundLayers(theme), ...labelLayers(theme)],
+  layers: [
+    ...groundLayers(theme),
+    ...labelLayers(theme),
+    ...routeLayers(theme),
+  ],
 });
