@@ -26,7 +26,10 @@ export const codeRequestSchema = z.object({
   language: languageSchema.optional(),
 });
 export const codeCheckSchema = codeRequestSchema.extend({
-  code: z.string().regex(/^\d{6}$/, 'Expected six digits'),
+  code: z
+    .string()
+    .overwrite(typed => typed.replace(/\s/g, ''))
+    .regex(/^\d{6}$/, 'Expected six digits'),
 });
 
 export const sessionSchema = z.object({

@@ -14,7 +14,7 @@ export const userText = (maxChars: number): z.ZodString =>
       'Contains a character that is not text',
     );
 
-export const idSchema = z.uuid();
+export const idSchema = z.guid();
 export const instantSchema = z.iso.datetime();
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
 /** Whole minor units, such as cents. */
