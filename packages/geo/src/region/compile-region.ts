@@ -13,7 +13,12 @@ import { boundsOf, joinBounds } from './tables/bounds';
 import { lineCount } from './tables/line-table';
 
 /** How far a typical build has come when each stage starts. */
-export const stageStarts = { reconciling: 0.3, routing: 0.4 };
+export const stageStarts = { reconciling: 0.6, routing: 0.8 };
+
+export interface CompiledRegion {
+  data: RegionData;
+  report: BuildReport;
+}
 
 function countryOf(
   { firstVertex, lat, lng }: RoadTable,
@@ -49,7 +54,7 @@ export async function compileRegion(
   source: Source,
   settings: RegionSettings,
   onProgress?: (progress: BuildProgress) => void,
-): Promise<{ data: RegionData; report: BuildReport }> {
+): Promise<CompiledRegion> {
   const { findings, skipped } = await readSource(source, ({ step, fraction }) =>
     onProgress?.({ step, fraction: fraction * stageStarts.reconciling }),
   );

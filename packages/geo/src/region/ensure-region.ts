@@ -1,14 +1,13 @@
-import { buildGraph } from '../routing/build-graph';
-import { compileRegion, stageStarts } from './compile-region';
+import { withFolderLock } from '../folder-lock';
+import { buildRegion } from './build-region';
 import type { Region } from './region';
 import { RegionError } from './region-error';
 import type { BuildProgress, BuildReport } from './report';
 import { readSettings } from './source/settings';
 import { findSource, fingerprintOf } from './source/source';
-import { withLock } from './store/lock';
 import { RegionFolder } from './store/region-folder';
 
-export interface RegionRequest {
+interface RegionRequest {
   /** An `.osm.pbf` file, or a folder that holds one. */
   source: string;
   regionsDir: string;
@@ -53,27 +52,28 @@ export async function ensureRegion(
   const folder = RegionFolder.named(regionsDir, settings.name);
 
   async function build(): Promise<EnsuredRegion> {
-    const { data, report } = await compileRegion(source, settings, onProgress);
-    onProgress?.({
-      step: 'Building the road graph',
-      fraction: stageStarts.routing,
-    });
-    const manifest = await folder.publish({
-      source: source.path,
-      fingerprint,
-      report,
-      data,
-      writeGraph: graphDir => buildGraph({ osmFile: source.osmFile, graphDir }),
-    });
+    const manifest = await folder.publish(
+      { source: source.path, fingerprint },
+      graphDir => buildRegion(source, settings, graphDir, onProgress),
+    );
     onProgress?.({ step: 'Done', fraction: 1 });
-    return { region: await folder.load(manifest), report, built: true };
+    return {
+      region: await folder.load(manifest),
+      report: manifest.report,
+      built: true,
+    };
   }
 
   return (
     (await loadIfCurrent(folder, fingerprint)) ??
-    withLock(
+    withFolderLock(
       folder.dir,
       async () => (await loadIfCurrent(folder, fingerprint)) ?? build(),
+      () =>
+        onProgress?.({
+          step: 'Waiting for another build of this region',
+          fraction: 0,
+        }),
     )
   );
 }

@@ -1,6 +1,6 @@
+import { withFolderLock } from '../folder-lock';
 import type { Region } from './region';
 import { RegionError } from './region-error';
-import { withLock } from './store/lock';
 import { type Manifest, RegionFolder } from './store/region-folder';
 
 export async function listRegions(regionsDir: string): Promise<Manifest[]> {
@@ -22,5 +22,5 @@ export async function removeRegion(
   const folder = RegionFolder.named(regionsDir, name);
   if (!folder.isBuilt())
     throw new RegionError(`There is no region named "${name}".`);
-  await withLock(folder.dir, () => folder.remove());
+  await withFolderLock(folder.dir, () => folder.remove());
 }

@@ -28,18 +28,23 @@ export interface GraphBuild {
   /** An `.osm.pbf` or `.osm` file, sorted by id. */
   osmFile: string;
   graphDir: string;
+  signal?: AbortSignal;
 }
 
 /** Builds Valhalla's graph of the roads that motor vehicles may use. */
 export async function buildGraph({
   osmFile,
   graphDir,
+  signal,
 }: GraphBuild): Promise<void> {
   assertSupportedPlatform();
   await mkdir(graphDir, { recursive: true });
   const args = ['--inline-config', JSON.stringify(buildConfig)];
   try {
-    await run(tileBuilder, [...args, path.resolve(osmFile)], { cwd: graphDir });
+    await run(tileBuilder, [...args, path.resolve(osmFile)], {
+      cwd: graphDir,
+      signal,
+    });
   } catch (cause) {
     const { stderr, message } = cause as Error & { stderr: string };
     throw new Error(

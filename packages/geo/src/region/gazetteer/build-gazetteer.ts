@@ -3,6 +3,7 @@ import type { Findings } from '../findings';
 import type { Gazetteer, Municipality, Street } from '../region';
 import { HouseTableWriter } from '../tables/house-table';
 import { districtFinder } from './districts';
+import { spellOutInitials } from './initials';
 import { distinctPlaces } from './places';
 import { groupByName } from './spellings';
 import { gatherStreets } from './streets';
@@ -41,6 +42,7 @@ function municipalitiesOf(
 /** Reconciles the findings into streets, houses and places, each listed once. */
 export function buildGazetteer(findings: Findings): Omit<Gazetteer, 'country'> {
   const towns = new Towns(findings);
+  spellOutInitials(findings.namedRoads.concat(findings.addresses), towns);
   const places = distinctPlaces(findings.places, towns);
   const districtOf = districtFinder(findings.addresses, places);
   const streets: Street[] = [];

@@ -2,7 +2,11 @@ import type { Point } from '@cargo-ride/contract';
 import { around, distance } from 'geokdbush';
 import KDBush from 'kdbush';
 
+const metresPerDegree = 111_000;
+
+/** Latitude alone settles most pairs, and cheaply. */
 export const isWithin = (metres: number, a: Point, b: Point): boolean =>
+  Math.abs(a.lat - b.lat) * metresPerDegree <= metres &&
   distance(a.lng, a.lat, b.lng, b.lat) * 1000 <= metres;
 
 /** Finds the items nearest to a point. The index is built when first asked. */

@@ -1,5 +1,6 @@
 import type { Position } from 'geojson';
 import { RegionError } from '../region-error';
+import { PackedStack } from './packed-stack';
 import {
   type OsmElement,
   type OsmRelation,
@@ -33,7 +34,11 @@ const precedes = (a: OsmElement, b: OsmElement): boolean =>
 class FeatureAssembler {
   readonly #store = new WayStore();
   readonly #relations: Required<OsmRelation>[] = [];
-  readonly #ways: { id: number; tags: Tags; stored: number }[] = [];
+  readonly #ways = new PackedStack<{
+    id: number;
+    tags: Tags;
+    stored: number;
+  }>();
   readonly #storedMembers = new Map<number, number | undefined>();
 
   constructor(private readonly visitor: FeatureVisitor) {}
@@ -60,8 +65,7 @@ class FeatureAssembler {
   }
 
   finish(): void {
-    for (let way; (way = this.#ways.pop());) {
-      const { id, tags, stored } = way;
+    for (const { id, tags, stored } of this.#ways.drain()) {
       this.visitor.visit({
         type: 'way',
         id,

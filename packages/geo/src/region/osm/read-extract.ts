@@ -114,7 +114,8 @@ function addPlace(
   const kind = name && placeKindOf(feature.tags);
   if (!kind) return;
   findings.places.push({
-    ...centre,
+    lat: centre.lat,
+    lng: centre.lng,
     name,
     altName,
     kind,
@@ -130,7 +131,8 @@ function addFeature(feature: OsmFeature, { findings, skipped }: Reading): void {
   if (lines.length === 0) return;
   const centre = centreOf(feature);
   const country = countryAt(centre);
-  const subject = { feature, centre, country, ...namesOf(tags, country) };
+  const { name, altName } = namesOf(tags, country);
+  const subject = { feature, centre, country, name, altName };
 
   const firstAddress = findings.addresses.length;
   for (const address of addressesOf(feature, centre)) {

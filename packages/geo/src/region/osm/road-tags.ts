@@ -73,7 +73,7 @@ function flagsOf(tags: Tags): number {
     (closedValues.has(vanAccess) ? roadFlags.closedToVans : 0) |
     (closedValues.has(accessOf(tags, 'hgv')) ? roadFlags.closedToTrucks : 0) |
     (privateValues.has(vanAccess) ? roadFlags.private : 0) |
- (hindersTrucks(tags) ? roadFlags.noThroughTrucks : 0)
+    (hindersTrucks(tags) ? roadFlags.noThroughTrucks : 0)
   );
 }
 

@@ -20,7 +20,10 @@ export function joinLines(lines: Position[][]): Position[][] {
       const tip = String(chain.at(-1));
       const onward =
         byStart.get(tip)?.find(line => unused.delete(line)) ??
-        byEnd.get(tip)?.find(line => unused.delete(line))?.toReversed();
+        byEnd
+          .get(tip)
+          ?.find(line => unused.delete(line))
+          ?.toReversed();
       if (!onward) break;
       for (const position of onward.slice(1)) chain.push(position);
     }

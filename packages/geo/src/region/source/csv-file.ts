@@ -14,27 +14,47 @@ type RowTaker = (point: Point, cells: Cells) => string | undefined;
 interface Row {
   line: number;
   values: string[];
-  hasOpenQuote: boolean;
 }
+
+/** Past this, a row can only be the rest of the file inside an open quote. */
+const maxRowLength = 4_000_000;
+
+const openQuote = (file: string, line: number): RegionError =>
+  new RegionError(
+    `${file}, line ${line}: a quote is not closed. The file is truncated, or a quote inside a field is not doubled.`,
+  );
 
 async function readOpening(file: string): Promise<string> {
   for await (const piece of readText(file)) return piece;
   return '';
 }
 
+/** A blank row comes last if, and only if, the file's last line is finished. */
 function forEachRow(
-  text: AsyncIterable<string>,
+  { file, onBytesRead }: Reading,
   format: { delimiter: string; newline: '\n' | '\r' },
   visit: (row: Row) => void,
 ): Promise<void> {
-  const input = Readable.from(text);
   let line = 1;
+  let rowLength = 0;
+  async function* pieces(): AsyncGenerator<string> {
+    for await (const piece of readText(file, onBytesRead)) {
+      rowLength += piece.length;
+      if (rowLength > maxRowLength) throw openQuote(file, line);
+      yield piece;
+    }
+    yield format.newline;
+  }
+
+  const input = Readable.from(pieces());
   return new Promise<void>((resolve, reject) => {
     Papa.parse<string[]>(input, {
       ...format,
       step({ data: values, errors }) {
-        visit({ line, values, hasOpenQuote: errors.length > 0 });
+        if (errors.length > 0) throw openQuote(file, line);
+        visit({ line, values });
         line += values.join('').split(format.newline).length;
+        rowLength = 0;
       },
       complete: () => resolve(),
       error: reject,
@@ -71,26 +91,15 @@ export async function readPointRows(
   required: string[],
   take: RowTaker,
 ): Promise<void> {
-  const { file, skipped, onBytesRead } = reading;
+  const { file, skipped } = reading;
   const opening = await readOpening(file);
   const header = findHeader(file, opening, ['lon', 'lat', ...required]);
   const newline = opening.includes('\n') ? '\n' : '\r';
   let goodRows = 0;
   let lastRow: Row | undefined;
 
-  // The added line break leaves a blank last row only after a finished line.
-  async function* text(): AsyncGenerator<string> {
-    yield* readText(file, onBytesRead);
-    yield newline;
-  }
-
-  await forEachRow(text(), { delimiter: header.delimiter, newline }, row => {
+  await forEachRow(reading, { delimiter: header.delimiter, newline }, row => {
     lastRow = row;
-    if (row.hasOpenQuote) {
-      throw new RegionError(
-        `${file}, line ${row.line}: a quote is not closed. The file is truncated, or a quote inside a field is not doubled.`,
-      );
-    }
     if (!holdsData(row, header)) return;
     const fault = takeRow(row.values, header.columns, take);
     if (fault) skipped.add(fault, `line ${row.line}`);

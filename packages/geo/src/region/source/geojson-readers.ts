@@ -61,10 +61,15 @@ function faultOfArea(area: Area): string | undefined {
   return faults.includes(undefined) ? undefined : faults[0];
 }
 
-async function readFeatures(file: string, onBytesRead?: (bytes: number) => void): Promise<Feature[]> {
+async function readFeatures(
+  file: string,
+  onBytesRead?: (bytes: number) => void,
+): Promise<Feature[]> {
   const { data } = featuresSchema.safeParse(await readJson(file, onBytesRead));
   if (!data) {
-    throw new RegionError(`${file} is not a GeoJSON FeatureCollection of polygons.`);
+    throw new RegionError(
+      `${file} is not a GeoJSON FeatureCollection of polygons.`,
+    );
   }
   return data;
 }
@@ -98,7 +103,8 @@ export async function readBorder(file: string): Promise<MultiPolygon> {
     if (typeof area !== 'string') return polygonsOf(area);
     throw new RegionError(`${file}, feature ${index + 1}: ${area}.`);
   });
-  if (coordinates.length === 0) throw new RegionError(`${file} holds no polygon.`);
+  if (coordinates.length === 0)
+    throw new RegionError(`${file} holds no polygon.`);
   return { type: 'MultiPolygon', coordinates };
 }
 

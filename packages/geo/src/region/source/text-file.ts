@@ -1,6 +1,9 @@
-import { createReadStream } from 'node:fs';
+import { createReadStream, statSync } from 'node:fs';
 import { text } from 'node:stream/consumers';
+import { attempt } from 'es-toolkit';
 import { RegionError } from '../region-error';
+
+const maxJsonMegabytes = 200;
 
 export const cutShort = (file: string, sign: string): RegionError =>
   new RegionError(
@@ -17,22 +20,27 @@ export async function* readText(
   file: string,
   onBytesRead?: (bytes: number) => void,
 ): AsyncGenerator<string> {
-  const decoder = new TextDecoder();
+  const decoder = new TextDecoder('utf-8', { fatal: true });
   const chunks: AsyncIterable<Buffer> = createReadStream(file);
   for await (const chunk of chunks) {
-    const piece = decoder.decode(chunk, { stream: true });
-    if (/[\0\ufffd]/.test(piece)) throw notUtf8(file);
+    const [, piece] = attempt(() => decoder.decode(chunk, { stream: true }));
+    if (piece === null || piece.includes('\0')) throw notUtf8(file);
     onBytesRead?.(chunk.length);
     yield piece;
   }
-  if (decoder.decode())
-    throw cutShort(file, 'it ends in the middle of a letter');
+  const [unfinished] = attempt(() => decoder.decode());
+  if (unfinished) throw cutShort(file, 'it ends in the middle of a letter');
 }
 
 export async function readJson(
   file: string,
   onBytesRead?: (bytes: number) => void,
 ): Promise<unknown> {
+  if (statSync(file).size > maxJsonMegabytes * 1e6) {
+    throw new RegionError(
+      `${file} is over ${maxJsonMegabytes} MB. Simplify its polygons, or leave some out.`,
+    );
+  }
   const content = (await text(readText(file, onBytesRead))).trim();
   if (!content) throw new RegionError(`${file} is empty.`);
   try {

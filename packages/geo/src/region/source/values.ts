@@ -1,24 +1,39 @@
 import { maxLength, type Point } from '@cargo-ride/contract';
+import { LRUCache } from 'lru-cache';
 import { isNearServedCountry } from '../countries';
 
-const noValue = /^(|-+|null|none|nan|#?n\/a|na|\\n)$/i;
+const noValue = /^(|-+|null|undefined|none|nan|#?n\/a|na|\\n)$/i;
 const invisible = /\p{Cf}/gu;
 const gaps = /[\s\p{Cc}]+/gu;
 
-/** A name as it should be shown, or nothing for a blank or an export's word for one. */
-export function cleanText(raw = ''): string | undefined {
-  if (!raw) return undefined;
-  const text = raw.normalize().replace(invisible, '').replace(gaps, ' ').trim();
-  return noValue.test(text) || text.length > maxLength.address
-    ? undefined
-    : text;
+/** Millions of rows repeat a few values, so each is read once and its result shared. */
+function remembering(
+  read: (raw: string) => string,
+): (raw?: string) => string | undefined {
+  const results = new LRUCache<string, string>({ max: 50_000 });
+  return raw => {
+    if (!raw) return undefined;
+    let result = results.get(raw);
+    if (result === undefined) {
+      // A slice, unlike a clone, would keep its whole piece of the file in memory.
+      const clone = structuredClone(raw);
+      results.set(clone, (result = read(clone)));
+    }
+    return result || undefined;
+  };
 }
 
+/** A name as it should be shown, or nothing for a blank or an export's word for one. */
+export const cleanText = remembering(raw => {
+  const text = raw.normalize().replace(invisible, '').replace(gaps, ' ').trim();
+  return noValue.test(text) || text.length > maxLength.address ? '' : text;
+});
+
 /** Five digits, with the leading zeros that a spreadsheet drops put back. */
-export function readPostcode(raw = ''): string | undefined {
-  const digits = /(?<!\d)(\d{5}|[1-9]\d{2,3})(?!\d)/.exec(raw)?.[0];
-  return digits?.padStart(5, '0');
-}
+export const readPostcode = remembering(
+  raw =>
+    /(?<!\d)(\d{5}|[1-9]\d{2,3})(?!\d)/.exec(raw)?.[0].padStart(5, '0') ?? '',
+);
 
 /** A number with a decimal point or comma, or else NaN. */
 export const readDecimal = (raw = ''): number =>

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import {
+  access,
   mkdir,
   readdir,
   readFile,
@@ -9,14 +10,15 @@ import {
 } from 'node:fs/promises';
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
-import { deserialize, serialize } from 'node:v8';
 import type { Country } from '@cargo-ride/contract';
-import type { Region, RegionData } from '../region';
+import type { CompiledRegion } from '../compile-region';
+import type { Region } from '../region';
 import { RegionError } from '../region-error';
 import type { BuildReport } from '../report';
+import { readRegionFiles, writeRegionFiles } from './region-files';
 
-/** Raise it when `RegionData` or the graph changes shape, and upgrade older builds in `load`. */
-export const formatVersion = 1;
+/** Raise it when a build's files change in shape or meaning. */
+const formatVersion = 2;
 
 /** Describes a region's current build. Replacing it is what replaces the region. */
 export interface Manifest {
@@ -31,21 +33,29 @@ export interface Manifest {
   report: BuildReport;
 }
 
-export interface NewBuild extends Pick<
-  Manifest,
-  'source' | 'fingerprint' | 'report'
-> {
-  data: RegionData;
-  writeGraph(graphDir: string): Promise<void>;
-}
+/** Writes the routing graph into the folder it is given, and returns the rest of the region. */
+type Builder = (graphDir: string) => Promise<CompiledRegion>;
 
 const manifestFile = 'manifest.json';
-const dataFile = 'region.bin';
 const graphFolder = 'graph';
 const buildPrefix = 'build-';
 
 const removeFolder = (dir: string): Promise<void> =>
-  rm(dir, { recursive: true, force: true });
+  rm(dir, { recursive: true, force: true, maxRetries: 5 });
+
+async function readStored<T>(
+  location: string,
+  read: (location: string) => Promise<T>,
+): Promise<T> {
+  try {
+    return await read(location);
+  } catch (cause) {
+    throw new RegionError(
+      `${location} cannot be read (${(cause as Error).message}). Add the region again.`,
+      { cause },
+    );
+  }
+}
 
 /** Where one region's builds are stored. */
 export class RegionFolder {
@@ -70,9 +80,9 @@ export class RegionFolder {
   }
 
   readManifest(): Promise<Manifest> {
-    return this.#read(
-      manifestFile,
-      bytes => JSON.parse(bytes.toString()) as Manifest,
+    return readStored(
+      path.join(this.dir, manifestFile),
+      async file => JSON.parse(await readFile(file, 'utf8')) as Manifest,
     );
   }
 
@@ -82,42 +92,46 @@ export class RegionFolder {
         `Region "${name}" is stored in format ${format}, and this release reads format ${formatVersion}. Add the region again.`,
       );
     }
-    const data = await this.#read<RegionData>(
-      path.join(build, dataFile),
-      deserialize,
-    );
-    return { ...data, graphDir: path.join(this.dir, build, graphFolder) };
+    return readStored(path.join(this.dir, build), async buildDir => {
+      const graphDir = path.join(buildDir, graphFolder);
+      await access(graphDir);
+      return { ...(await readRegionFiles(buildDir)), graphDir };
+    });
   }
 
-  /** Writes the build beside the current one, then switches to it in one step. */
-  async publish({ data, writeGraph, ...origin }: NewBuild): Promise<Manifest> {
+  /** Writes a build beside the current one, then switches to it in one step. */
+  async publish(
+    origin: Pick<Manifest, 'source' | 'fingerprint'>,
+    builder: Builder,
+  ): Promise<Manifest> {
     const previous = await this.readManifest().catch(() => undefined);
-    const manifest: Manifest = {
-      format: formatVersion,
-      build: buildPrefix + randomUUID(),
-      builtAt: new Date().toISOString(),
-      name: data.name,
-      country: data.country,
-      ...origin,
-    };
-    const inBuild = (name = ''): string =>
-      path.join(this.dir, manifest.build, name);
+    const build = buildPrefix + randomUUID();
+    const buildDir = path.join(this.dir, build);
+    const draft = path.join(buildDir, manifestFile);
+    let manifest: Manifest;
     try {
-      await mkdir(inBuild(), { recursive: true });
-      await writeFile(inBuild(dataFile), serialize(data), { flush: true });
-      await writeGraph(inBuild(graphFolder));
-      await writeFile(
-        inBuild(manifestFile),
-        JSON.stringify(manifest, null, 2),
-        { flush: true },
-      );
-      await rename(inBuild(manifestFile), path.join(this.dir, manifestFile));
+      await mkdir(buildDir, { recursive: true });
+      const { data, report } = await builder(path.join(buildDir, graphFolder));
+      await writeRegionFiles(buildDir, data);
+      manifest = {
+        format: formatVersion,
+        build,
+        builtAt: new Date().toISOString(),
+        name: data.name,
+        country: data.country,
+        ...origin,
+        report,
+      };
+      await writeFile(draft, JSON.stringify(manifest, null, 2), {
+        flush: true,
+      });
+      await rename(draft, path.join(this.dir, manifestFile));
     } catch (error) {
-      await removeFolder(inBuild());
+      await removeFolder(buildDir);
       throw error;
     }
     // A running server goes on reading the previous build's graph until it restarts.
-    await this.#removeBuildsExcept([manifest.build, previous?.build]);
+    await this.#removeBuildsExcept([build, previous?.build]);
     return manifest;
   }
 
@@ -131,18 +145,6 @@ export class RegionFolder {
       if (name.startsWith(buildPrefix) && !kept.includes(name)) {
         await removeFolder(path.join(this.dir, name));
       }
-    }
-  }
-
-  async #read<T>(name: string, decode: (bytes: Buffer) => T): Promise<T> {
-    const file = path.join(this.dir, name);
-    try {
-      return decode(await readFile(file));
-    } catch (cause) {
-      throw new RegionError(
-        `${file} cannot be read (${(cause as Error).message}). Add the region again.`,
-        { cause },
-      );
     }
   }
 }

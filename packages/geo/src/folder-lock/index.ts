@@ -1,0 +1,1 @@
+export { tryLockFolder, withFolderLock } from './folder-lock';
