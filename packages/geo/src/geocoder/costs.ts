@@ -23,8 +23,9 @@ export const costs = {
   lessLikelyDoor: 0.06,
   unlikelyDoor: 0.2,
   interpolated: 0.3,
-  streetWithoutNumbers: 0.35,
-  numberMissing: 0.7,
+  /** The map lacks the number, but it may well exist: near by, this beats a house across the country. */
+  numberUnmapped: 0.4,
+  numberMissing: 0.8,
   numberFirst: 0.1,
   numberApart: 0.3,
   numberOfOtherWords: 1.5,
@@ -32,6 +33,7 @@ export const costs = {
 
   // The rest of the text
   filler: 0.02,
+  aside: 0.5,
   looselyInArea: 0.15,
   otherPostcode: 0.35,
   distantPostcode: 1.3,

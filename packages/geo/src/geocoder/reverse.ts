@@ -2,10 +2,9 @@ import type { Place, Point } from '@cargo-ride/contract';
 import { metresBetween } from '@cargo-ride/contract';
 import type { Catalogue } from './catalogue/catalogue';
 import type { PlaceEntry } from './catalogue/entries';
-import { atHouseM } from './catalogue/locator';
+import { atHouseM, onStreetM } from './catalogue/locator';
 import { nearestTo } from './nearness';
 
-const onStreetM = 250;
 const inSettlementM = 3000;
 
 function settlementAt(
@@ -32,7 +31,9 @@ export function reverse(catalogue: Catalogue, { lat, lng }: Point): Place {
       precision: 'pin',
       town,
       district:
-        settlement?.place.kind === 'village' && settlement.town === town
+        settlement &&
+        settlement.municipality === town &&
+        settlement.name !== town
           ? settlement.name
           : undefined,
       country: (municipality ?? settlement)?.country,

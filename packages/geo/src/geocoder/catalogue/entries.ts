@@ -5,6 +5,8 @@ import type {
   NamedPlace,
   Street,
 } from '../../region/region';
+import { groupBy } from '../../region/collections';
+import { words } from '../grammar/grammar';
 import { impliedAreas, isArea } from './areas';
 import type { Locator } from './locator';
 
@@ -24,6 +26,8 @@ export interface StreetEntry extends Named {
   type: 'street';
   street: Street;
   houses: HouseTable;
+  /** The map has its town's house numbers, and not only the streets. */
+  isTownNumbered: boolean;
 }
 
 export interface PlaceEntry extends Named {
@@ -35,9 +39,13 @@ export interface PlaceEntry extends Named {
 export type Entry = StreetEntry | PlaceEntry;
 
 const wellKnownKinds =
-  /station|terminal|aerodrome|mall|department_store|hospital/;
+  words(`station bus_station ferry_terminal terminal aerodrome
+  mall department_store hospital library museum theatre stadium`);
+/** These borrow the name of the place that they serve. */
+const annexKinds = words('parking charging_station toilets atm');
 const assumedPopulation: Record<string, number> = {
-  town: 3000, postcode: 3000,
+  town: 3000,
+  postcode: 3000,
   district: 1000,
   municipality: 300,
 };
@@ -46,7 +54,9 @@ const streetObscurity = ({ houseCount }: Street): number =>
   0.3 - 0.06 * Math.log1p(houseCount);
 
 function placeObscurity(place: NamedPlace): number {
-  if (!isArea(place)) return wellKnownKinds.test(place.kind) ? 0.25 : 0.45;
+  if (wellKnownKinds.includes(place.kind)) return 0.25;
+  if (annexKinds.includes(place.kind)) return 0.7;
+  if (!isArea(place)) return 0.45;
   const population = place.population ?? assumedPopulation[place.kind] ?? 0;
   return 0.6 - 0.055 * Math.log1p(population);
 }
@@ -62,6 +72,17 @@ function withoutStreets(places: NamedPlace[], streets: Street[]): NamedPlace[] {
   );
 }
 
+const mostlyNumberedTowns = (streets: Street[]): Set<string> =>
+  new Set(
+    [...groupBy(streets, ({ town }) => town)]
+      .filter(
+        ([, own]) =>
+          own.filter(({ houseCount }) => houseCount > 0).length >
+          own.length / 2,
+      )
+      .map(([town]) => town),
+  );
+
 export function listEntries(
   gazetteer: Gazetteer,
   regionIndex: number,
@@ -75,6 +96,7 @@ export function listEntries(
     municipalities.has(town)
       ? town
       : (locator.municipalityAt(point)?.name ?? town);
+  const numberedTowns = mostlyNumberedTowns(streets);
   const streetEntries = streets.map((street, i): Entry => ({
     type: 'street',
     id: `${regionIndex}s${i}`,
@@ -88,6 +110,7 @@ export function listEntries(
     obscurity: streetObscurity(street),
     street,
     houses,
+    isTownNumbered: numberedTowns.has(street.town),
   }));
   const placeEntries = [
     ...withoutStreets(places, streets),

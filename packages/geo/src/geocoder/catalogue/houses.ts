@@ -1,4 +1,5 @@
 import type { Point } from '@cargo-ride/contract';
+import { range } from 'es-toolkit';
 import type { HouseTable, Street } from '../../region/region';
 
 export interface House extends Point {
@@ -18,6 +19,9 @@ export const houseAt = (houses: HouseTable, row: number): House => ({
 
 export const numberAt = (houses: HouseTable, row: number): string =>
   houses.texts[houses.number[row]!]!;
+
+export const rowsOf = ({ firstHouse, houseCount }: Street): number[] =>
+  range(firstHouse, firstHouse + houseCount);
 
 /** The house whose point stands for the whole street. */
 export function centralHouse(

@@ -1,5 +1,6 @@
 import { costs } from '../costs';
 import type { Grammar } from '../grammar';
+import { grammars } from '../grammar';
 import { tokenise } from '../text';
 import type { Entry } from './entries';
 
@@ -16,52 +17,121 @@ export interface Key {
   cost: number;
 }
 
+/** Some of a name's words, in an order that people say them in. */
+interface Wording extends Pick<Key, 'skipped' | 'cost'> {
+  words: string[];
+}
+
 /** Keeps a long name's keys in proportion to its length. */
 const maxSkippedWords = 5;
 const shortestLaterWord = 3;
+const terminalKinds = ['station', 'bus_station', 'aerodrome'];
 
-export const costOfLeavingOut = (word: string): number =>
-  word.length > 2 ? costs.wordLeftOut : costs.initial;
+/** What people call a place of this kind: "hotel", "mall". */
+export const kindWordsOf = (entry: Entry): string[] =>
+  entry.type === 'place'
+    ? grammars[entry.country].kindWords(entry.place.kind)
+    : [];
 
-/** "Urho Kekkosen katu" is also found as "Kekkosen katu", and either without its "katu". */
-function runKeys(entry: Entry, name: string, words: string[], { streetTypes, areaTypes }: Grammar): Key[] {
-  const isType = (word: string): boolean => streetTypes.has(word) || areaTypes.has(word);
-  const endsInType = words.length > 1 && isType(words.at(-1)!);
-  const keys: Key[] = [];
-  let cost = name === entry.name ? 0 : costs.otherLanguage;
+export const costOfLeavingOut = (word: string, entry: Entry): number =>
+  word.length <= 2 || kindWordsOf(entry).includes(word)
+    ? costs.initial
+    : costs.wordLeftOut;
+
+const isNumber = (word: string): boolean => /^\d/.test(word);
+
+const isType = (word: string, { streetTypes, areaTypes }: Grammar): boolean =>
+  streetTypes.has(word) || areaTypes.has(word);
+
+/** "Urho Kekkosen katu" is also "Kekkosen katu". */
+function endings(words: string[], entry: Entry, grammar: Grammar): Wording[] {
+  const wordings: Wording[] = [];
+  let cost = 0;
   words.slice(0, maxSkippedWords + 1).forEach((word, skipped) => {
-    if (skipped === 0 || (word.length >= shortestLaterWord && !isType(word)))
-      for (const lacksType of endsInType ? [false, true] : [false]) {
-        const text = words.slice(skipped, lacksType ? -1 : undefined).join('');
-        keys.push({ text, entry, name, skipped, lacksType, cost: cost + (lacksType ? costs.typeLeftOut : 0) });
-      }
-    cost += costOfLeavingOut(word);
+    const isOrdinalEnding =
+      entry.type === 'street' && isNumber(words[skipped - 1] ?? '');
+    if (
+      skipped === 0 ||
+      (word.length >= shortestLaterWord &&
+        !isType(word, grammar) &&
+        !isOrdinalEnding)
+    )
+      wordings.push({ words: words.slice(skipped), skipped, cost });
+    cost += costOfLeavingOut(word, entry);
   });
-  return keys;
+  return wordings;
 }
 
-/** "Kryžiokų Sodų 9-oji g." is also said "9-oji Kryžiokų Sodų g." */
-function ordinalFirstKeys(whole: Key, words: string[]): Key[] {
-  const at = words.findIndex(word => /^\d/.test(word));
-  if (whole.entry.type !== 'street' || at < 1 || at + 2 >= words.length) return [];
-  const text = [...words.slice(at, at + 2), ...words.toSpliced(at, 2)].join('');
-  return [{ ...whole, text, cost: costs.wordLeftOut }];
+/** "Laurų Sodų 5-oji g." is also "5-oji Laurų Sodų g.", "Laurų 5-oji Sodų g." and "Laurų 5-oji g." */
+function withOrdinalMoved(words: string[], at: number): string[][] {
+  const before = words.slice(0, at);
+  const ordinal = words.slice(at, at + 2);
+  const type = words.slice(at + 2);
+  if (type.length === 0) return [];
+  return [
+    ...before.map((_, to) => before.toSpliced(to, 0, ...ordinal)),
+    ...(at > 1 ? [before.toSpliced(-1, 1, ...ordinal)] : []),
+  ].map(start => [...start, ...type]);
 }
 
-const stationKeys = (whole: Key, { stationWords }: Grammar): Key[] =>
-  whole.entry.type === 'place' && whole.entry.place.kind === 'station'
-    ? stationWords.flatMap(word => [
-        { ...whole, text: whole.text + word },
-        { ...whole, text: word, cost: whole.cost + (whole.name === whole.entry.town ? 0 : costs.wordLeftOut) },
+/** "Dariaus ir Girėno g." is also "Dariaus Girėno g." */
+function withInnerWordLeftOut(words: string[], grammar: Grammar): string[][] {
+  const inner = words.slice(1, isType(words.at(-1)!, grammar) ? -2 : -1);
+  return inner.map((_, i) => words.toSpliced(i + 1, 1));
+}
+
+function rewordings(words: string[], grammar: Grammar): Wording[] {
+  if (words.length < 3 || words.length > maxSkippedWords + 1) return [];
+  const numberAt = words.findIndex(isNumber);
+  const variants =
+    numberAt < 0
+      ? withInnerWordLeftOut(words, grammar)
+      : withOrdinalMoved(words, numberAt);
+  return variants.map(variant => ({
+    words: variant,
+    skipped: 0,
+    cost: costs.wordLeftOut,
+  }));
+}
+
+/** On the map a station has only the name of its town or district. */
+const asTerminal = (words: string[], name: string, entry: Entry): Wording[] =>
+  entry.type === 'place' && terminalKinds.includes(entry.place.kind)
+    ? kindWordsOf(entry).flatMap(word => [
+        { words: [words.join('') + word], skipped: 0, cost: 0 },
+        {
+          words: [word],
+          skipped: 0,
+          cost: name === entry.town ? 0 : costs.wordLeftOut,
+        },
       ])
     : [];
 
-export function keysOf(entry: Entry, grammar: Grammar): Key[] {
-  const names = entry.altName && entry.altName !== entry.name ? [entry.name, entry.altName] : [entry.name];
-  return names.flatMap(name => {
-    const words = tokenise(name).tokens.map(({ word }) => word);
-    const keys = runKeys(entry, name, words, grammar);
-    const [whole] = keys;
-    return whole ? keys.concat(ordinalFirstKeys(whole, words), stationKeys(whole, grammar)) : [];
-  });
+function keysOfName(name: string, entry: Entry, grammar: Grammar): Key[] {
+  const own = tokenise(name).tokens.map(({ word }) => word);
+  if (own.length === 0) return [];
+  const languageCost = name === entry.name ? 0 : costs.otherLanguage;
+  const keys: Key[] = [];
+  for (const { words, skipped, cost } of [
+    ...endings(own, entry, grammar),
+    ...rewordings(own, grammar),
+    ...asTerminal(own, name, entry),
+  ]) {
+    const endsInType = words.length > 1 && isType(words.at(-1)!, grammar);
+    for (const lacksType of endsInType ? [false, true] : [false])
+      keys.push({
+        text: (lacksType ? words.slice(0, -1) : words).join(''),
+        entry,
+        name,
+        skipped,
+        lacksType,
+        cost: languageCost + cost + (lacksType ? costs.typeLeftOut : 0),
+      });
+  }
+  return keys;
 }
+
+export const keysOf = (entry: Entry, grammar: Grammar): Key[] =>
+  [...new Set([entry.name, entry.altName ?? entry.name])].flatMap(name =>
+    keysOfName(name, entry, grammar),
+  );

@@ -20,6 +20,7 @@ export interface Locator {
 
 /** A house's point may be the middle of a large building or plot. */
 export const atHouseM = 100;
+export const onStreetM = 250;
 
 /** Mercator keeps shapes, so what is nearest on it is nearest on the ground. */
 const mercatorY = (lat: number): number =>

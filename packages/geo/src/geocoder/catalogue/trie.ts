@@ -7,7 +7,7 @@ export type Arrival = (
 
 const isDigit = (code: number): boolean => code >= 48 && code <= 57;
 
-function sharedLength(a: string, b: string): number {
+export function sharedLength(a: string, b: string): number {
   let length = 0;
   while (length < a.length && a[length] === b[length]) length++;
   return length;

@@ -23,11 +23,13 @@ const fullEndings = endingTable(`
 const fullWords = wordTable(`
   p|pohj:pohjoinen|pohjois e|et|etel:etelainen|etela i|it:itainen l|lant:lantinen
   n:norra s:sodra o:ostra v:vastra|vanha l:lilla st:stora|sankt gla:gamla sankt:st
-  1:ensi|ensimmainen|forsta ensimmainen:ensi 2:toinen|andra 3:kolmas|tredje
-  4:neljas|fjarde 5:viides|femte 6:kuudes|sjatte 7:seitsemas|sjunde
+  1:ensi|ensimmainen|forsta ensimmainen:ensi 2|ii:toinen|andra 3|iii:kolmas|tredje
+  4|iv:neljas|fjarde 5|v:viides|femte 6:kuudes|sjatte 7:seitsemas|sjunde
   8:kahdeksas|attonde 9:yhdeksas|nionde 10:kymmenes|tionde
   hki|hesa|stadi:helsinki hfors:helsingfors tre|manse:tampere tku:turku
   jkl:jyvaskyla lpr:lappeenranta hml:hameenlinna roi:rovaniemi vnt:vantaa
+  jns:joensuu sjk:seinajoki kpo:kuopio kvl:kouvola jpaa:jarvenpaa uki:uusikaupunki knummi:kirkkonummi
+  munkka:munkkiniemi larde|laru:lauttasaari kruna:kruununhaka stokka:stockmann
   mansku:mannerheimintie freda:fredrikinkatu aleksi:aleksanterinkatu roba:roobertinkatu
   espa|esplanadi:pohjoisesplanadi|etelaesplanadi
 `);
@@ -35,6 +37,15 @@ const fullWords = wordTable(`
 const mistakenEndings = endingTable(`
   katu:tie|kuja tie:katu|kuja|polku kuja:tie|katu|polku polku:tie|kuja
   gatan:vagen vagen:gatan
+`);
+
+const kindWords = wordTable(`
+  station:rautatieasema|paarautatieasema|junaasema|jarnvagsstation|railwaystation
+  station|bus_station:asema|metroasema|station bus_station:linjaautoasema|bussiasema|busstation
+  aerodrome:lentoasema|lentokentta|flygplats|airport
+  mall:kauppakeskus|ostoskeskus|kopcentrum|mall department_store:tavaratalo|varuhus
+  hotel:hotelli|hotell|hotel restaurant:ravintola|restaurang|restaurant
+  supermarket|convenience|furniture|doityourself|hardware:kauppa|myymala
 `);
 
 const areaTypes = new Set(words('kaupunki kunta keskusta stad kommun centrum'));
@@ -87,7 +98,7 @@ function readUnit({ letter, stair, flat }: DoorParts): Door['readings'] {
 function readDoor(parts: DoorParts): Door {
   const number = Number(parts.number);
   const last = Number(parts.last);
-  const flat = parts.flat?.toLowerCase();
+  const flat = parts.flat?.replace(' ', '').toLowerCase();
   const hasUnit = Boolean(parts.stair ?? flat);
   return last > number && (hasUnit || last - number <= longestRange)
     ? { number, last, readings: readUnit({ ...parts, flat }) }
@@ -118,6 +129,8 @@ export const finland: Grammar = {
       ),
       ...formsAt(costs.otherStreetType, mistakenEndings(word)),
       ...formsAt(0, previous && areaTypes.has(word) ? [''] : [], true),
+      // The ordinal's ending in "5:e linjen".
+      ...formsAt(0, next === 'linjen' && word.length === 1 ? [''] : []),
     ];
   },
   streetTypes: new Set(
@@ -125,9 +138,7 @@ export const finland: Grammar = {
       gatan gata vagen vag granden grand stigen stig platsen plats torg`),
   ),
   areaTypes,
-  stationWords: words(
-    'asema rautatieasema paarautatieasema junaasema metroasema station jarnvagsstation',
-  ),
+  kindWords,
   fillers: new Set(
     words(`finland suomi fi fin ax aland ahvenanmaa uusimaa
       osoite osoitteeseen osoitteesta adress nro no nr numero talo i pa

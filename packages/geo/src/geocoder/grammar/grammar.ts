@@ -40,8 +40,8 @@ export interface Grammar {
   streetTypes: ReadonlySet<string>;
   /** "Town" and "village", which may follow an area's name. */
   areaTypes: ReadonlySet<string>;
-  /** What people call a station, whose name on the map is only that of its town or district. */
-  stationWords: string[];
+  /** What people call a kind of place, whether or not its name says so. */
+  kindWords(kind: string): string[];
   /** Words that say nothing about the place. */
   fillers: ReadonlySet<string>;
   /** Floors, post boxes and the like, whose numbers are not houses. Global. */
@@ -100,4 +100,5 @@ export const pattern = (flags: string, ...parts: string[]): RegExp =>
 export const loneLetter = '(?<![a-z])[a-z](?!:?[a-z])';
 /** At most four digits, so never a postcode. */
 export const houseDigits = String.raw`(?<!\d)[1-9]\d{0,3}(?!\d)`;
-export const flatDigits = `${houseDigits}(?:[a-z](?![a-z]))?`;
+/** Registers pad a flat's number with zeros. */
+export const flatDigits = String.raw`(?<!\d)(?!0+\b|0\d{3})\d{1,4}(?!\d)(?:[a-z](?![a-z])| [a-d](?=$|,| \d{5}))?`;

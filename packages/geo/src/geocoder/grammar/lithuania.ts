@@ -1,4 +1,5 @@
 import { costs } from '../costs';
+import { fold } from '../text';
 import type { Door, DoorParts, Grammar, WordForm } from './grammar';
 import {
   endingTable,
@@ -73,10 +74,17 @@ const withOrdinalEndings = (word: string): string[] =>
   /^\d+$/.test(word) ? ordinalEndings.map(ending => word + ending) : [word];
 
 const fullWords = wordTable(`
-  vln|vno|wilno:vilnius kns:kaunas klp:klaipeda pnv:panevezys
-  svento|sventos|sventojo|sventosios:sv sv:svento|sventos n:naujoji|naujosios
+  vln|vno|wilno|vilna:vilnius kns:kaunas klp:klaipeda pnv:panevezys
+  svento|sventos|sventojo|sventosios:sv sv:svento|sventos n:naujoji|naujosios s|sod:sodu
   pirmoji:1 antroji:2 trecioji:3 ketvirtoji:4 penktoji:5 sestoji:6 septintoji:7
   astuntoji:8 devintoji:9 desimtoji:10 vienuoliktosios:11 tryliktosios:13 sesioliktosios:16
+`);
+
+const kindWords = wordTable(`
+  station:gelezinkeliostotis|railwaystation station|bus_station:stotis|station
+  bus_station:autobusustotis|busstation aerodrome:orouostas|airport
+  mall:pc|plc|ppc|prekybos|centras|mall hotel:viesbutis|hotel restaurant:restoranas|restaurant
+  fuel:degaline supermarket|convenience|furniture|doityourself|hardware:parduotuve
 `);
 
 /** The words that a name may lack: "-oji" after a number, "m." after a town. */
@@ -90,23 +98,21 @@ const flatWord = '(?:butas|bute|buto|buta|but|bt|apartment|apt|flat)';
 const namedFlat = String.raw`(?<![a-z])(?:${flatWord}|b\.)[.: ]*(?:nr[. ]*)?`;
 const blockWord = '(?:korpusas|korp|k)';
 
+/** Houses are seldom lettered this far, and "9 V" may be on its way to "9 Vilnius". */
+const doubtfulLetter = / [i-z]/i;
+
 function readDoor({ number, letter = '', block, flat }: DoorParts): Door {
-  const suffix = letter.toUpperCase();
-  const unit = joinUnit(flat?.toUpperCase());
-  return {
-    number: Number(number),
-    readings: block
-      ? [
-          { suffix: `${suffix} K${block}`, unit, cost: 0 },
-          // Where the map has only the house, the driver still learns the block.
-          {
-            suffix,
-            unit: joinUnit(`K${block}`, unit),
-            cost: costs.unlikelyDoor,
-          },
-        ]
-      : [{ suffix, unit, cost: 0 }],
-  };
+  const suffix = letter.trim().toUpperCase();
+  const unit = joinUnit(flat?.replace(' ', '').toUpperCase());
+  const readings: Door['readings'] = [
+    { suffix: block ? `${suffix} K${block}` : suffix, unit, cost: 0 },
+  ];
+  // Where the map has only the plain house, the driver still learns the rest.
+  const cost = costs.unlikelyDoor;
+  if (block) readings.push({ suffix, unit: joinUnit(`K${block}`, unit), cost });
+  else if (doubtfulLetter.test(fold(letter)))
+    readings.push({ suffix: '', unit: joinUnit(suffix, unit), cost });
+  return { number: Number(number), readings };
 }
 
 export const lithuania: Grammar = {
@@ -118,6 +124,11 @@ export const lithuania: Grammar = {
       ...formsAt(0, previous ? typeSpellings(word) : []),
       ...formsAt(0, withOrdinalEndings(word)),
       ...omissions(word, previous),
+      // The second given name in "Dariaus ir Stasio Girėno g."
+      ...formsAt(
+        costs.shortForm,
+        previous === 'ir' && next ? [word.charAt(0), ''] : [],
+      ),
       ...formsAt(costs.shortForm, [
         ...fullWords(word).flatMap(withOrdinalEndings),
         // Foreign keyboards: "Zhalgirio".
@@ -132,7 +143,7 @@ export const lithuania: Grammar = {
   },
   streetTypes,
   areaTypes,
-  stationWords: words('stotis gelezinkeliostotis'),
+  kindWords,
   fillers: new Set(
     words(
       'lietuva lithuania lt adresas adresu nr namas namo i is butas bt korpusas aukstas',
@@ -150,7 +161,7 @@ export const lithuania: Grammar = {
   door: pattern(
     'gd',
     `(?<!${namedFlat})(?<number>${houseDigits})(?!-? ?i?(?:oj|osios))`,
-    `(?:(?! ${namedFlat}\\d) ?(?!k\\.? ?\\d\\b)(?<letter>${loneLetter}|[a-z](?=k\\d)))?`,
+    `(?:(?! ${namedFlat}\\d| ?k\\.? ?\\d\\b)(?<letter> ?(?:${loneLetter}|[a-z](?=k\\d))))?`,
     `(?:[-, ]*${blockWord}\\.? ?(?<block>\\d{1,2})\\b)?`,
     `(?:(?:[, ]*${namedFlat}|[-/ ]*)(?<flat>${flatDigits})(?: ${flatWord}\\b)?)?`,
   ),

@@ -1,17 +1,32 @@
 import type { Place } from '@cargo-ride/contract';
+import { metresBetween } from '@cargo-ride/contract';
 import type { PlaceEntry, StreetEntry } from '../catalogue/entries';
 import { centralHouse } from '../catalogue/houses';
 import type { Locator } from '../catalogue/locator';
-import { atHouseM } from '../catalogue/locator';
+import { atHouseM, onStreetM } from '../catalogue/locator';
 import type { Spot } from './resolve-door';
 
 export function describeStreet(entry: StreetEntry, label: string): Place {
   const { lat, lng, town, country, name: street } = entry;
   const { postcode, district } = centralHouse(entry.houses, entry.street) ?? {};
-  return { label, precision: 'street', lat, lng, street, town, postcode, district, country };
+  return {
+    label,
+    precision: 'street',
+    lat,
+    lng,
+    street,
+    town,
+    postcode,
+    district,
+    country,
+  };
 }
 
-export const describeSpot = (entry: StreetEntry, streetLabel: string, { house, precision, unit, between, nearestNumber }: Spot): Place => ({
+export const describeSpot = (
+  entry: StreetEntry,
+  streetLabel: string,
+  { house, precision, unit, between, nearestNumber }: Spot,
+): Place => ({
   label: `${streetLabel} ${house.number}`,
   precision,
   lat: house.lat,
@@ -28,9 +43,16 @@ export const describeSpot = (entry: StreetEntry, streetLabel: string, { house, p
 });
 
 /** A shop without an address of its own takes that of the house it stands at. */
-export function describePlace(entry: PlaceEntry, label: string, locator: Locator): Place {
+export function describePlace(
+  entry: PlaceEntry,
+  label: string,
+  locator: Locator,
+): Place {
   const { lat, lng, town, country, type: precision, place } = entry;
-  const house = precision === 'place' ? locator.houseNear(entry, atHouseM) : undefined;
+  const house =
+    precision === 'place' ? locator.houseNear(entry, onStreetM) : undefined;
+  const nearestNumber =
+    house && metresBetween(entry, house) <= atHouseM ? house.number : undefined;
   return {
     label,
     precision,
@@ -41,7 +63,7 @@ export function describePlace(entry: PlaceEntry, label: string, locator: Locator
     postcode: place.kind === 'postcode' ? place.name : house?.postcode,
     district: house?.district,
     country,
-    houseNumber: place.street ? place.houseNumber : house?.number,
+    houseNumber: place.street ? place.houseNumber : nearestNumber,
     kind: place.kind || undefined,
   };
 }

@@ -20,7 +20,8 @@ export function matchedSpans({
   reading: { name, door },
 }: Candidate): Span[] {
   const words = tokenise(key.name).tokens.slice(key.skipped);
-  const letters = hit.isComplete ? key.text.length : letterCount(name.tokens);
+  const whole = key.lacksType ? words.slice(0, -1) : words;
+  const letters = letterCount(hit.isComplete ? whole : name.tokens);
   const end =
     letters < letterCount(words) ? offsetAfter(words, letters) : undefined;
   const nameSpan: Span = [words[0]!.start, end ?? key.name.length];

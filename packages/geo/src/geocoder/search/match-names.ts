@@ -1,6 +1,6 @@
 import type { Key } from '../catalogue/keys';
 import type { NameIndex } from '../catalogue/name-index';
-import { Trie } from '../catalogue/trie';
+import { sharedLength, Trie } from '../catalogue/trie';
 import { costs } from '../costs';
 import type { Grammar, WordForm } from '../grammar';
 import type { Token } from '../text';
@@ -27,6 +27,11 @@ export interface NameMatch {
   hits: Hit[];
 }
 
+interface Form extends WordForm {
+  /** How many of its first letters may hold a typo. */
+  fallible: number;
+}
+
 interface Position extends Spelling {
   node: number;
   /** The last word stands as it was typed, so it may be unfinished. */
@@ -45,6 +50,7 @@ const start: Position = {
 const lettersNeeded = { complete: [1, 3, 7], unfinished: [1, 4, 9] };
 /** Two typos among the first letters would fit nearly every name. */
 const lettersBeforeSecondTypo = 3;
+const shortestFallibleStem = 4;
 
 export const letterCount = (tokens: Token[]): number =>
   tokens.reduce((sum, { word }) => sum + word.length, 0);
@@ -56,8 +62,14 @@ export const isExact = ({ isComplete, cost }: Hit): boolean =>
 export const reaches = (hit: Hit, key: Key): boolean =>
   !key.lacksType || (hit.isComplete && !hit.needsWholeName);
 
+/** A form takes typos only in the letters that were typed, and none if it is itself a correction. */
+function fallibleLetters({ text, cost }: WordForm, word: string): number {
+  const stem = sharedLength(text, word);
+  return cost < costs.typo && stem >= shortestFallibleStem ? stem : 0;
+}
+
 /** The word as typed, then what the grammar says it may stand for. */
-function formsOf(tokens: Token[], at: number, grammar: Grammar): WordForm[] {
+function formsOf(tokens: Token[], at: number, grammar: Grammar): Form[] {
   const { word, phrase } = tokens[at]!;
   const neighbour = (token?: Token): string | undefined =>
     token?.phrase === phrase ? token.word : undefined;
@@ -66,8 +78,10 @@ function formsOf(tokens: Token[], at: number, grammar: Grammar): WordForm[] {
     next: neighbour(tokens[at + 1]),
   });
   return [
-    { text: word, cost: 0 },
-    ...forms.filter(({ text }) => text !== word),
+    { text: word, cost: 0, fallible: word.length },
+    ...forms
+      .filter(({ text }) => text !== word)
+      .map(form => ({ ...form, fallible: fallibleLetters(form, word) })),
   ];
 }
 
@@ -75,18 +89,15 @@ function formsOf(tokens: Token[], at: number, grammar: Grammar): WordForm[] {
 function advance(
   trie: Trie,
   positions: Position[],
-  forms: WordForm[],
+  forms: Form[],
   typosBy: (at: number) => number,
 ): Position[] {
   const reached = new Map<number, Position>();
   for (const from of positions)
     for (const form of forms) {
       if (from === start && !form.text) continue;
-      // A form that is itself a correction takes no typos on top.
-      const typosLeft =
-        form.cost < costs.typo
-          ? (at: number) => typosBy(at) - from.typos
-          : () => 0;
+      const typosLeft = (at: number): number =>
+        at < form.fallible ? typosBy(at) - from.typos : 0;
       trie.spell(
         from.node,
         form.text,

@@ -4,7 +4,7 @@ import type { PlaceEntry, StreetEntry } from '../catalogue/entries';
 import { costs } from '../costs';
 import type { Token } from '../text';
 import type { Hit, NameMatch } from './match-names';
-import { isExact, letterCount, reaches } from './match-names';
+import { isExact, reaches } from './match-names';
 
 /** Words that name an area or a street, and so may say where something else is. */
 export interface Mention {
@@ -15,9 +15,6 @@ export interface Mention {
   cost: number;
 }
 
-/** A shorter word is within one typo of too many towns. */
-const shortestMisspelt = 6;
-
 function spellingOf(
   hit: Hit,
   tokens: Token[],
@@ -26,9 +23,7 @@ function spellingOf(
   if (isExact(hit)) return 'exact';
   if (!hit.isComplete && tokens.at(-1) !== lastToken) return undefined;
   if (hit.cost < costs.typo) return 'unfinished';
-  return hit.typos === 1 && letterCount(tokens) >= shortestMisspelt
-    ? 'misspelt'
-    : undefined;
+  return hit.typos === 1 ? 'misspelt' : undefined;
 }
 
 function mentionOf(
@@ -66,12 +61,23 @@ export const isMentioned = (token: Token, mentions: Mention[]): boolean =>
 
 export const isTown = ({ place }: PlaceEntry): boolean => place.kind === 'town';
 
+const covers = (outer: Mention, inner: Mention): boolean =>
+  inner.tokens.every(token => outer.tokens.includes(token));
+
 /** "Oulu" is not half of Oulunkylä, and "Kouvola" is no slip for Kontula. */
 const overrides = (exact: Mention, guess: Mention): boolean =>
-  guess.tokens.every(token => exact.tokens.includes(token)) &&
-  (guess.spelling === 'misspelt'
+  covers(exact, guess) &&
+  (guess.spelling === 'misspelt' && exact.cost === 0
     ? exact.areas.length > 0
     : exact.areas.some(isTown));
+
+/** The village of Pagrandos has no part in "Pagrandos g." */
+const swallows = (street: Mention, part: Mention): boolean =>
+  street.streets.length > 0 &&
+  street.areas.length === 0 &&
+  street.cost === 0 &&
+  street.tokens.length > part.tokens.length &&
+  covers(street, part);
 
 export function findMentions(
   matches: NameMatch[],
@@ -90,7 +96,7 @@ export function findMentions(
     ({ spelling }) => spelling === 'exact',
   );
   return [
-    ...exact,
+    ...exact.filter(part => !exact.some(street => swallows(street, part))),
     ...guesses.filter(guess => !exact.some(sure => overrides(sure, guess))),
   ];
 }

@@ -1,4 +1,5 @@
-import { costOfLeavingOut } from '../catalogue/keys';
+import type { Key } from '../catalogue/keys';
+import { costOfLeavingOut, kindWordsOf } from '../catalogue/keys';
 import { costs } from '../costs';
 import type { Token } from '../text';
 import { spanOf, tokenise } from '../text';
@@ -11,11 +12,24 @@ import type { Fit } from './whereabouts';
 const accentsOf = (text: string): string =>
   text.toLowerCase().replace(/[\n -~]/g, '');
 
+/** The keys of the same town that the typed name matches just as well. */
+const twinsOf = ({ key: { entry }, hit }: Lead, { name }: Reading): Key[] =>
+  hit.isComplete
+    ? name.index.keys
+        .slice(hit.firstKey, hit.endKey)
+        .filter(
+          twin =>
+            twin.entry.town === entry.town && twin.entry.type === entry.type,
+        )
+    : [];
+
 /**
  * Typed accents count against a name that lacks them. Missing ones count only
  * when another name is spelt just as typed, since many people never type any.
  */
-function accentCost({ key, hit }: Lead, { name, text }: Reading): number {
+function accentCost(lead: Lead, reading: Reading): number {
+  const { key, hit } = lead;
+  const { name, text } = reading;
   if (hit.needsWholeName) return 0;
   const typed = accentsOf(
     text.written.slice(...spanOf(name.tokens.slice(0, 1))),
@@ -23,18 +37,11 @@ function accentCost({ key, hit }: Lead, { name, text }: Reading): number {
   if (typed)
     return accentsOf(key.name).includes(typed) ? 0 : costs.otherAccents;
   const hasPlainTwin =
-    hit.isComplete &&
     hit.typos === 0 &&
     accentsOf(key.name) !== '' &&
-    name.index.keys
-      .slice(hit.firstKey, hit.endKey)
-      .some(
-        twin =>
-          twin.entry.town === key.entry.town &&
-          twin.skipped === 0 &&
-          twin.entry.type === key.entry.type &&
-          accentsOf(twin.name) === '',
-      );
+    twinsOf(lead, reading).some(
+      twin => twin.skipped === 0 && accentsOf(twin.name) === '',
+    );
   return hasPlainTwin ? costs.otherAccents : 0;
 }
 
@@ -46,11 +53,23 @@ const shortens = (typed: Token, own: Token): boolean =>
 const spellsOut = (typed: Token, own: Token): boolean =>
   !own.isNumber && own.word.length <= 2 && typed.word.startsWith(own.word);
 
+/** Any word may spell out an initial, unless the data has the full name too and it differs. */
+function givenNameCost({ word }: Token, lead: Lead, reading: Reading): number {
+  const givenNames = twinsOf(lead, reading)
+    .flatMap(({ name, skipped }) => tokenise(name).tokens.slice(0, skipped))
+    .filter(own => own.word.length > 2 && own.word[0] === word[0]);
+  const differs =
+    givenNames.length > 0 && !givenNames.some(own => own.word.startsWith(word));
+  return costs.shortForm + (differs ? costs.typo : 0);
+}
+
 /** Gives the cost of taking a stray word as one of the name's own, if it can be. */
 function ownWordCosts(
-  { key, hit }: Lead,
-  { name, text }: Reading,
+  lead: Lead,
+  reading: Reading,
 ): (token: Token) => number | undefined {
+  const { key, hit } = lead;
+  const { name, text } = reading;
   const ownWords = tokenise(key.name).tokens;
   const skipped = new Set(ownWords.slice(0, key.skipped));
   const [halfTyped, ...untyped] = hit.isComplete
@@ -71,8 +90,12 @@ function ownWordCosts(
     );
     if (earlier) {
       skipped.delete(earlier);
-      return costs.initial - costOfLeavingOut(earlier.word);
+      const cost = shortens(token, earlier)
+        ? costs.shortForm
+        : givenNameCost(token, lead, reading);
+      return cost - costOfLeavingOut(earlier.word, key.entry);
     }
+    if (kindWordsOf(key.entry).includes(token.word)) return costs.filler;
     // A single letter is too little to skip ahead on. "Mannerh. tie" leaves out a word's middle.
     const isWord = token.word.length > 1;
     if (

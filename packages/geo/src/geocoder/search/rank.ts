@@ -99,26 +99,34 @@ function rankWithTypos(
     .sort((a, b) => a.cost - b.cost);
 }
 
-/** Whether a name with this many typos could beat the best result, or offer a house that it lacks. */
+/** What a house in the user's own city may cost at most, if the text leaves no doubt about it. */
+const sureDoorCost = distanceCost((2 * cityRadiusKm) ** 2) + costs.shortForm;
+
+/** Whether a name with this many typos could beat the best result, or be a likely door beside a doubtful one. */
 function isWorthCorrecting(typos: number, best?: Ranked): boolean {
   if (!best) return true;
-  const { place, lead, textCost } = best.candidate;
+  const { place, lead, reading, textCost } = best.candidate;
+  if (typos === 1 && reading.door) return best.cost > sureDoorCost;
   const isFound = lead.hit.isComplete && place.precision === 'house';
-  const doubt = place.nearestNumber ? costs.numberMissing : 0;
-  return (isFound ? textCost : best.cost + doubt) > typos * costs.typo;
+  return (isFound ? textCost : best.cost) > typos * costs.typo;
 }
 
-const isSameResult = (a: Candidate, b: Candidate): boolean =>
-  a.id === b.id ||
-  (a.place.label === b.place.label &&
-    a.place.precision === b.place.precision &&
-    a.place.town === b.place.town &&
-    metresBetween(a.place, b.place) < samePlaceM);
+/** A street that the data holds in pieces is one row, unless each piece has the house. */
+function repeats({ id, place }: Candidate, better: Candidate): boolean {
+  if (id === better.id) return true;
+  if (place.label !== better.place.label || place.town !== better.place.town)
+    return false;
+  return (
+    (place.precision === 'street' && better.lead.key.entry.type === 'street') ||
+    (place.precision === better.place.precision &&
+      metresBetween(place, better.place) < samePlaceM)
+  );
+}
 
 function distinctBest(ranked: Ranked[]): Candidate[] {
   const results: Candidate[] = [];
   for (const { candidate } of ranked) {
-    if (!results.some(result => isSameResult(result, candidate)))
+    if (!results.some(result => repeats(candidate, result)))
       results.push(candidate);
     if (results.length === maxResults) break;
   }

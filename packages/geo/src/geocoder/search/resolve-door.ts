@@ -1,9 +1,9 @@
 import type { Place } from '@cargo-ride/contract';
 import { metresBetween } from '@cargo-ride/contract';
-import { memoize, minBy, range } from 'es-toolkit';
+import { memoize, minBy } from 'es-toolkit';
 import type { StreetEntry } from '../catalogue/entries';
 import type { House } from '../catalogue/houses';
-import { houseAt, numberAt } from '../catalogue/houses';
+import { houseAt, numberAt, rowsOf } from '../catalogue/houses';
 import { costs } from '../costs';
 import type { Door, DoorReading } from '../grammar';
 
@@ -32,6 +32,8 @@ interface Plot {
 
 /** Neighbours further apart than this say little about what lies between them. */
 const longestGapM = 2000;
+/** A street may have gained so many numbers since it was mapped. */
+const likelyGrowth = 4;
 
 const comparable = (suffix: string): string =>
   suffix.replaceAll(' ', '').toLowerCase();
@@ -47,11 +49,8 @@ const parseNumber = memoize((number: string): Numbering => {
   };
 });
 
-const plotsOf = ({
-  houses,
-  street: { firstHouse, houseCount },
-}: StreetEntry): Plot[] =>
-  range(firstHouse, firstHouse + houseCount)
+const plotsOf = ({ houses, street }: StreetEntry): Plot[] =>
+  rowsOf(street)
     .map(row => ({ row, numbering: parseNumber(numberAt(houses, row)) }))
     .filter(({ numbering }) => numbering.first >= 0);
 
@@ -126,7 +125,7 @@ function estimateSpot(entry: StreetEntry, plots: Plot[], door: Door): Spot {
       ...spot,
       house: { lat: entry.lat, lng: entry.lng, number },
       precision: 'street',
-      cost: costs.streetWithoutNumbers,
+      cost: entry.isTownNumbered ? costs.numberMissing : costs.numberUnmapped,
     };
   const house = houseAt(entry.houses, nearest.row);
   return {
@@ -134,9 +133,10 @@ function estimateSpot(entry: StreetEntry, plots: Plot[], door: Door): Spot {
     house: { ...house, number },
     precision: 'street',
     nearestNumber: house.number,
-    cost: holds(nearest.numbering, door.number)
-      ? costs.interpolated
-      : costs.numberMissing,
+    cost:
+      Math.abs(nearest.numbering.first - door.number) <= likelyGrowth
+        ? costs.numberUnmapped
+        : costs.numberMissing,
   };
 }
 

@@ -1,5 +1,6 @@
 import type { Place } from '@cargo-ride/contract';
-import type { PlaceEntry } from '../catalogue/entries';
+import type { PlaceEntry, StreetEntry } from '../catalogue/entries';
+import { rowsOf } from '../catalogue/houses';
 import type { Locator } from '../catalogue/locator';
 import { costs } from '../costs';
 import { squaredKmFrom } from '../nearness';
@@ -23,12 +24,13 @@ export interface Site {
 }
 
 /** Areas are points on our map, and people are vague about their edges. */
-const areaRadiusKm = 2.5;
+const radiusKm = { town: 8, other: 2.5 };
+const besideStreetKm = 0.15;
 /** Postcodes that share this many digits belong to one town or its surroundings. */
 const postalRegionDigits = 2;
 const postalZoneM = 25_000;
 /** "Tamp" can only be on its way to Tampere, while "Ta" may become anything. */
-const shortestTellingStart = 4;
+const lettersToTellArea = { exact: 0, unfinished: 4, misspelt: 6 };
 
 /** Infinite when the place is not in the area. */
 function costInArea({ place, municipality }: Site, area: PlaceEntry): number {
@@ -36,21 +38,31 @@ function costInArea({ place, municipality }: Site, area: PlaceEntry): number {
   if (area.name === place.town || area.name === place.district) return 0;
   if (area.name === municipality) return costs.looselyInArea;
   if (area.municipality !== municipality) return Infinity;
-  const squaredKm = squaredKmFrom(area)(place.lat, place.lng);
-  return squaredKm <= areaRadiusKm ** 2 ? costs.looselyInArea * Math.max(1, squaredKm) : Infinity;
+  const radius = isTown(area) ? radiusKm.town : radiusKm.other;
+  const share = squaredKmFrom(area)(place.lat, place.lng) / radius ** 2;
+  return share <= 1
+    ? Math.max(costs.looselyInArea, share * costs.otherDistrict)
+    : Infinity;
+}
+
+/** A shop on a corner is on both streets, whichever its address names. */
+function costOnStreet({ place }: Site, entry: StreetEntry): number {
+  if (place.precision !== 'place' || entry.town !== place.town) return Infinity;
+  if (entry.name === place.street) return 0;
+  const { lat, lng } = entry.houses;
+  const squaredKm = squaredKmFrom(place);
+  const isBeside = rowsOf(entry.street).some(
+    row => squaredKm(lat[row]!, lng[row]!) <= besideStreetKm ** 2,
+  );
+  return isBeside ? costs.looselyInArea : Infinity;
 }
 
 function agreementCost(site: Site, { areas, streets }: Mention): number {
-  const { precision, street, town } = site.place;
-  if (
-    precision === 'place' &&
-    streets.some(other => other.name === street && other.town === town)
-  )
-    return 0;
-  return areas.reduce(
-    (least, area) => Math.min(least, costInArea(site, area)),
-    Infinity,
-  );
+  let least = Infinity;
+  for (const area of areas) least = Math.min(least, costInArea(site, area));
+  for (const street of streets)
+    least = Math.min(least, costOnStreet(site, street));
+  return least;
 }
 
 /** Beside an unknown word, as in "Matti Salo" or "prie vartų", it may be no place at all. */
@@ -82,8 +94,7 @@ function conflictCost(
   reading: Reading,
 ): number {
   const { tokens, areas, spelling } = mention;
-  if (spelling === 'unfinished' && letterCount(tokens) < shortestTellingStart)
-    return Infinity;
+  if (letterCount(tokens) < lettersToTellArea[spelling]) return Infinity;
   if (areas.length === 0 || isFiller(tokens[0]!, reading.text)) return Infinity;
 
   const isAlone = standsAlone(mention, reading);
@@ -111,11 +122,20 @@ function mentionCost(site: Site, mention: Mention, reading: Reading): number {
   );
 }
 
-export function postcodeCost(typed: string | undefined, place: Place, locator: Locator): number {
+export function postcodeCost(
+  typed: string | undefined,
+  place: Place,
+  locator: Locator,
+): number {
   if (!typed || place.postcode?.startsWith(typed)) return 0;
   // Without a postcode of its own, a place shares the first digit of those around.
-  const region = place.postcode?.slice(0, postalRegionDigits) ?? locator.houseNear(place, postalZoneM)?.postcode?.charAt(0) ?? '';
-  return typed.length <= postalRegionDigits || typed.startsWith(region) ? costs.otherPostcode : costs.distantPostcode;
+  const region =
+    place.postcode?.slice(0, postalRegionDigits) ??
+    locator.houseNear(place, postalZoneM)?.postcode?.charAt(0) ??
+    '';
+  return typed.length <= postalRegionDigits || typed.startsWith(region)
+    ? costs.otherPostcode
+    : costs.distantPostcode;
 }
 
 /** Weighs a place against the areas and streets that some words of a reading name. */
