@@ -1,3 +1,15 @@
 export { ActiveOrders } from './components/active-orders.component';
+export { ContactButtons } from './components/contact-buttons.component';
+export { DriverSummary } from './components/driver-summary.component';
+export { PaymentResult } from './components/payment-result.component';
+export { Receipt } from './components/receipt.component';
+export { StarPicker } from './components/stars.component';
+export { BothStops, StopLine } from './components/stop-line.component';
+export { WithOrder } from './components/with-order.component';
+export { useCancellation } from './hooks/use-cancellation.hook';
+export { useContact } from './hooks/use-contact.hook';
+export { useActiveOrders } from './hooks/use-orders.hook';
+export { useRating } from './hooks/use-rating.hook';
 export { cacheOrder } from './order-cache';
-export { activeOrdersQuery, useActiveOrders } from './hooks/use-orders.hook';
+export { stageOf } from './order-stage';
+export { tripScene } from './trip-scene';

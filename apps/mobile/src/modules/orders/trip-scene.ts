@@ -1,7 +1,7 @@
-import type { Point, Route } from '@cargo-ride/contract';
+import type { OrderStatus, Point, Route } from '@cargo-ride/contract';
 import type { Camera } from '../../shared/map';
 
-type Trip = Route & { pickup: Point; dropoff: Point };
+type Trip = Route & { pickup: Point; dropoff: Point; status?: OrderStatus };
 
 interface TripScene {
   camera: Camera;
@@ -19,14 +19,13 @@ const blockCorner = ({ lat, lng }: Point, round: typeof Math.floor): Point => ({
 });
 
 /** What the map shows of a trip: a van's way to the pickup, or else the whole route. */
-export function tripScene(trip: Trip, approaching?: Point | null): TripScene {
-  const { pickup, dropoff } = trip;
-  if (!approaching)
+export function tripScene(trip: Trip, van?: Point | null): TripScene {
+  const { pickup, dropoff, status } = trip;
+  const isFetching = status === 'accepted' || status === 'arrived';
+  if (!van || !isFetching)
     return { camera: { fit: [pickup, dropoff] }, pickup, dropoff, route: trip };
 
   // Framing the van's block, and not the van, keeps the camera still between most fixes.
-  const corners = [Math.floor, Math.ceil].map(round =>
-    blockCorner(approaching, round),
-  );
+  const corners = [Math.floor, Math.ceil].map(round => blockCorner(van, round));
   return { camera: { fit: [pickup, ...corners] }, pickup };
 }

@@ -10,6 +10,8 @@ it.each([
   ['28,50 €', fi.money(2850, 'EUR')],
   ['1 028,05 €', lt.money(102805, 'EUR')],
   ['¥2,850', en.money(2850, 'JPY')],
+  ['4,0', fi.rating(4)],
+  ['4.7', en.rating(14 / 3)],
   ['340 m', en.distance(337)],
   ['1 km', en.distance(996)],
   ['9,7 km', fi.distance(9712)],

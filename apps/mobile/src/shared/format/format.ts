@@ -5,6 +5,8 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 export interface Format {
   money: (minorUnits: number, currency: string) => string;
   number: (value: number, maxDecimals?: number) => string;
+  /** An average of stars: "4.0". */
+  rating: (average: number) => string;
   distance: (metres: number) => string;
   /** An estimate, in whole minutes and never under one: "1 h 5 min". */
   duration: (seconds: number) => string;
@@ -32,6 +34,9 @@ export function createFormat(language: Language): Format {
   const number: Format['number'] = (value, maximumFractionDigits = 2) =>
     value.toLocaleString(language, { maximumFractionDigits });
 
+  // Making a formatter takes far longer than using one.
+  const moneyStyles: Record<string, Intl.NumberFormat> = {};
+
   const exactDuration: Format['exactDuration'] = seconds => {
     const parts: [number, string][] = [
       [Math.floor(seconds / 3600), h],
@@ -48,13 +53,18 @@ export function createFormat(language: Language): Format {
     number,
     exactDuration,
     money(minorUnits, currency) {
-      const style = new Intl.NumberFormat(language, {
+      const style = (moneyStyles[currency] ??= new Intl.NumberFormat(language, {
         style: 'currency',
         currency,
-      });
+      }));
       const { maximumFractionDigits = 2 } = style.resolvedOptions();
       return style.format(minorUnits / 10 ** maximumFractionDigits);
     },
+    rating: average =>
+      average.toLocaleString(language, {
+        minimumFractionDigits: 1,
+        maximumFractionDigits: 1,
+      }),
     distance(metres) {
       const rounded = Math.round(metres / 10) * 10;
       return rounded < 1000

@@ -1,8 +1,11 @@
-import { useMemo } from 'react';
+import type { Language } from '@cargo-ride/contract';
 import { useLanguage } from '../i18n';
 import { createFormat, type Format } from './format';
 
-export function useFormat(): Format {
-  const language = useLanguage();
-  return useMemo(() => createFormat(language), [language]);
-}
+const formats: Record<Language, Format> = {
+  en: createFormat('en'),
+  fi: createFormat('fi'),
+  lt: createFormat('lt'),
+};
+
+export const useFormat = (): Format => formats[useLanguage()];

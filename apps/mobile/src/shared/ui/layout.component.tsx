@@ -26,7 +26,7 @@ export function Stack({
   return (
     <View
       {...props}
-      style={[{ gap: space(gap) }, fill && styles.fill, style]}
+      style={[gap > 0 && { gap: space(gap) }, fill && styles.fill, style]}
     />
   );
 }

@@ -20,6 +20,8 @@ interface MapFrameProps {
   mapAction?: ReactNode;
   /** Pinned at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** Change it when the panel takes on a new subject, to show it from its top. */
+  panelKey?: string;
   children: ReactNode;
 }
 
@@ -30,6 +32,7 @@ export function MapFrame({
   header,
   mapAction,
   footer,
+  panelKey,
   children,
 }: MapFrameProps): ReactElement {
   const { t } = useTranslation();
@@ -56,15 +59,16 @@ export function MapFrame({
                 />
               )}
               <Stack fill gap={2} style={styles.passThrough}>
-                {header}
+                {header || <OfflineBanner />}
               </Stack>
             </Row>
-            <OfflineBanner />
+            {!!header && <OfflineBanner />}
           </Stack>
           <View style={styles.mapAction}>{mapAction}</View>
         </View>
         <View style={styles.panel}>
           <ScrollView
+            key={panelKey}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

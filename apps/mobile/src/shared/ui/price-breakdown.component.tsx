@@ -24,22 +24,32 @@ export function PriceBreakdown({
   const format = useFormat();
   const money = (amount: number): string => format.money(amount, currency);
   const lines = priced.breakdown.filter(({ amount }) => amount !== 0);
-const total = lines.reduce((sum, line) => sum + line.amount, 0);
+  const total = lines.reduce((sum, line) => sum + line.amount, 0);
   const perMinute = t('price.perMinute', { rate: money(tariff.perMin) });
-  const workings: Partial<Record<PriceLine['kind'], string>> = {
-    distance: `${format.number(priced.distanceM / 1000, 3)} km × ${money(tariff.perKm)}/km`,
-    time: `${format.exactDuration(priced.durationS)} × ${perMinute}`,
-    vehicle: `× ${format.number(priced.multiplier, 4)}`,
-    waiting: perMinute,
-  };
+
+  function workingOf({ kind, amount }: PriceLine): string | undefined {
+    switch (kind) {
+      case 'base':
+        return undefined;
+      case 'distance':
+        return `${format.number(priced.distanceM / 1000, 3)} km × ${money(tariff.perKm)}/km`;
+      case 'time':
+        return `${format.exactDuration(priced.durationS)} × ${perMinute}`;
+      case 'vehicle':
+        return `× ${format.number(priced.multiplier, 4)}`;
+      case 'waiting':
+        return `${format.duration((60 * amount) / tariff.perMin)} × ${perMinute}`;
+    }
+  }
+
   return (
     <Stack gap={2}>
-      {lines.map(({ kind, amount }) => (
+      {lines.map(line => (
         <ValueRow
-          key={kind}
-          name={t(`price.${kind}`)}
-          detail={workings[kind]}
-          value={money(amount)}
+          key={line.kind}
+          name={t(`price.${line.kind}`)}
+          detail={workingOf(line)}
+          value={money(line.amount)}
         />
       ))}
       <Divider />

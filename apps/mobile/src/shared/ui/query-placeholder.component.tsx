@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from './empty-state.component';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, ErrorState } from './empty-state.component';
 import { Skeleton } from './skeleton.component';
 
 export interface PendingQuery {
@@ -14,7 +15,17 @@ export function QueryPlaceholder({
 }: {
   query: PendingQuery;
 }): ReactElement {
-  return query.error || query.isPaused ? (
+  const { t } = useTranslation();
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={t('common.paused.title')}
+        text={t('common.paused.text')}
+      />
+    );
+  }
+  return query.error ? (
     <ErrorState error={query.error} onRetry={query.refetch} />
   ) : (
     <Skeleton height={72} count={3} />

@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,17 +29,10 @@ interface SheetProps extends SheetControl {
 const slide = { duration: 250 };
 
 /** A modal sheet as tall as its content. It is drawn outside its screen, so `useRoute` does not reach into it. */
-export function Sheet({
-  open,
-  onClose,
-  title,
-  children,
-}: SheetProps): ReactElement {
-  const { t } = useTranslation();
+export function Sheet(props: SheetProps): ReactElement {
   const { space } = useTheme();
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const modal = useSheetModal(open, onClose);
+  const modal = useSheetModal(props.open, props.onClose);
   return (
     <BottomSheetModal
       {...modal}
@@ -56,31 +49,44 @@ export function Sheet({
       handleComponent={Handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Stack
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          gap={3}
-          style={[styles.content, { paddingBottom: insets.bottom + space(5) }]}
-        >
-          <Row spread style={styles.header}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            <IconButton
-              icon="close"
-              color="textSecondary"
-              label={t('common.close')}
-              onPress={onClose}
-            />
-          </Row>
-          {children}
-        </Stack>
+        <SteadyContent {...props} />
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
 }
+
+function Content({ title, onClose, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { space } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Stack
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      gap={3}
+      style={[styles.content, { paddingBottom: insets.bottom + space(5) }]}
+    >
+      <Row spread style={styles.header}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <IconButton
+          icon="close"
+          color="textSecondary"
+          label={t('common.close')}
+          onPress={onClose}
+        />
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+/** A closing sheet keeps what it showed, though its owner has moved on. */
+const SteadyContent = memo(Content, (_, next) => !next.open);
 
 // The library's own three parts announce themselves in English only.
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {

@@ -5,14 +5,29 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { errorText } from '../i18n';
 import { createStyles, useTheme, type Tone } from '../theme';
 import { Notice } from './notice.component';
+import type { ControlProps } from './touchable.component';
 
 interface Message {
   text: string;
   tone: Tone;
+  action?: ControlProps;
 }
 
-export function showToast(text: string, tone: Tone = 'success'): void {
-  Toast.show({ type: 'notice', props: { text, tone } satisfies Message });
+const thenHide = (action: ControlProps): ControlProps => ({
+  ...action,
+  onPress() {
+    action.onPress();
+    Toast.hide();
+  },
+});
+
+export function showToast(
+  text: string,
+  tone: Tone = 'success',
+  action?: ControlProps,
+): void {
+  const props: Message = { text, tone, action: action && thenHide(action) };
+  Toast.show({ type: 'notice', props });
   AccessibilityInfo.announceForAccessibility(text);
 }
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useSelector } from 'react-redux';
 import { serviceQuery } from '../../../core/query/service.query';
 import { MapView } from '../../../shared/map';
-import { tripScene } from '../../orders/trip-scene';
+import { tripScene } from '../../orders';
 import { positionSlice } from '../store/position.slice';
 
 export function DriverMap({ driver }: { driver: DriverState }): ReactNode {
@@ -12,10 +12,8 @@ export function DriverMap({ driver }: { driver: DriverState }): ReactNode {
   const cities = useQuery(serviceQuery()).data?.cities;
   const vehicles = fix ? [{ ...fix, id: 'own' }] : [];
   const trip = driver.job ?? driver.offer;
-  if (trip) {
-    const approaching = driver.job?.status === 'accepted' ? fix : null;
-    return <MapView {...tripScene(trip, approaching)} vehicles={vehicles} />;
-  }
+  if (trip) return <MapView {...tripScene(trip, fix)} vehicles={vehicles} />;
+
   const centre = fix ?? cities?.find(({ id }) => id === driver.cityId)?.centre;
   return (
     centre && <MapView camera={{ centre, zoom: 14 }} vehicles={vehicles} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openDirections } from '../../../core/device/links';
 import { Button, Row, showToast } from '../../../shared/ui';
+import { useIsArmed } from '../hooks/use-is-armed.hook';
 import { forwardStepOf, useJobStep } from '../hooks/use-job-step.hook';
 
 const destinations: Partial<Record<JobStep, StopRole>> = {
@@ -14,6 +15,7 @@ export function JobButtons({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation();
   const { mutate, isPending } = useJobStep(job);
   const step = forwardStepOf(job);
+  const isArmed = useIsArmed(step);
   if (!step) return null;
   const destination = destinations[step];
 
@@ -37,6 +39,7 @@ export function JobButtons({ job }: { job: Job }): ReactNode {
         fill
         label={t(`driver.steps.${step}`)}
         loading={isPending}
+        disabled={!isArmed}
         onPress={() => mutate(step)}
       />
     </Row>

@@ -1,7 +1,6 @@
 import type { Job, StopRole } from '@cargo-ride/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openDialer } from '../../../core/device/links';
 import { useFormat } from '../../../shared/format';
 import {
   Button,
@@ -11,7 +10,7 @@ import {
   Stack,
   Text,
 } from '../../../shared/ui';
-import { StopLine } from '../../orders/components/stop-line.component';
+import { StopLine, useContact } from '../../orders';
 import { forwardStepOf, useJobStep } from '../hooks/use-job-step.hook';
 
 export function JobPanel({ job }: { job: Job }): ReactElement {
@@ -45,9 +44,10 @@ function JobStop({ job, role }: { job: Job; role: StopRole }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const phone = job[role].contactPhone;
+  const { call } = useContact(phone);
   return (
     <StopLine
-      detailed
+      detailed={role === 'dropoff' || job.status !== 'picked_up'}
       role={role}
       stop={job[role]}
       action={
@@ -56,7 +56,7 @@ function JobStop({ job, role }: { job: Job; role: StopRole }): ReactElement {
             icon="call-outline"
             color="link"
             label={t('driver.job.call', { phone: format.phone(phone) })}
-            onPress={() => openDialer(phone)}
+            onPress={call}
           />
         )
       }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { Button, Countdown, Row, Stack, Text } from '../../../shared/ui';
-import { BothStops } from '../../orders/components/stop-line.component';
+import { BothStops } from '../../orders';
 import { useDriverAction } from '../hooks/use-driver-state.hook';
 import {
   answerOffer,

@@ -1,6 +1,6 @@
 import type { Job } from '@cargo-ride/contract';
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { use, useEffect, useRef } from 'react';
+import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryClient } from '../../../core/query/query-client';
 import {
@@ -16,6 +16,8 @@ export function useDriverNews(job?: Job | null): void {
   const { t } = useTranslation();
   const notify = useNotify();
   const navigator = use(NavigationContainerRefContext);
+  const openDriverTab = (): void =>
+    navigator?.navigate('Tabs', { screen: 'Driver' }, { pop: true });
 
   useOnSocketConnect(refreshDriverState);
   useServerEvent('driver:changed', refreshDriverState);
@@ -26,23 +28,28 @@ export function useDriverNews(job?: Job | null): void {
     );
     // A read that began before the offer would wipe it out.
     void refreshDriverState();
-    notify({
-      id: 'offer',
-      title: t('driver.offer.title'),
-      body: offer.pickup.address,
+    const title = t('driver.offer.title');
+    notify({ id: 'offer', title, body: offer.pickup.address });
+    if (navigator?.getCurrentRoute()?.name === 'Driver') return;
+    showToast(title, 'info', {
+      label: t('common.open'),
+      onPress: openDriverTab,
     });
-    if (navigator?.getCurrentRoute()?.name !== 'Driver')
-      showToast(t('driver.offer.elsewhere'), 'info');
   });
 
-  const previous = useRef(job);
-  useEffect(() => {
+  const onJobChange = useEffectEvent((before?: Job | null) => {
+    // The app was started in the middle of a job.
+    if (job && before === undefined) openDriverTab();
     // A job that ends while it could still be cancelled was not delivered.
-    if (job === null && previous.current?.nextSteps.includes('cancel')) {
+    if (job === null && before?.nextSteps.includes('cancel')) {
       const title = t('driver.job.cancelled');
-      notify({ title, body: previous.current.pickup.address });
+      notify({ title, body: before.pickup.address });
       showToast(title, 'warning');
     }
+  });
+  const previous = useRef(job);
+  useEffect(() => {
+    onJobChange(previous.current);
     previous.current = job;
-  }, [job, notify, t]);
+  }, [job]);
 }

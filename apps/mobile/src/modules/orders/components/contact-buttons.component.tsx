@@ -1,26 +1,16 @@
 import { timing, type Order } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openDialer, openSms } from '../../../core/device/links';
-import { useFormat } from '../../../shared/format';
 import { useIsWithin } from '../../../shared/hooks/use-countdown.hook';
-import { Button, Row, showToast, Stack, Text } from '../../../shared/ui';
+import { Button, Row, Stack, Text } from '../../../shared/ui';
+import { useContact } from '../hooks/use-contact.hook';
 
 /** Call and SMS, through the driver's relay number. */
 export function ContactButtons({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const relayIsOpen = useIsWithin(timing.relayAfterEndS, order.endedAt);
   const phone = relayIsOpen ? order.driver?.relayPhone : undefined;
-
-  const contactBy = (open: typeof openSms) => async () => {
-    if (phone && !(await open(phone))) {
-      showToast(
-        t('orders.noAppForPhone', { phone: format.phone(phone) }),
-        'warning',
-      );
-    }
-  };
+  const contact = useContact(phone);
 
   return (
     <Stack gap={2}>
@@ -31,7 +21,7 @@ export function ContactButtons({ order }: { order: Order }): ReactElement {
           icon="call-outline"
           label={t('orders.call')}
           disabled={!phone}
-          onPress={contactBy(openDialer)}
+          onPress={contact.call}
         />
         <Button
           fill
@@ -39,7 +29,7 @@ export function ContactButtons({ order }: { order: Order }): ReactElement {
           icon="chatbubble-outline"
           label={t('orders.sms')}
           disabled={!phone}
-          onPress={contactBy(openSms)}
+          onPress={contact.text}
         />
       </Row>
       {!relayIsOpen && (

@@ -32,7 +32,7 @@ export function DriverSummary({
               {ratingAvg === null
                 ? t('orders.notRatedYet')
                 : t('orders.average', {
-                    average: format.number(ratingAvg, 1),
+                    average: format.rating(ratingAvg),
                     count: ratingCount,
                   })}
             </Text>

@@ -1,12 +1,10 @@
 import type { Order } from '@cargo-ride/contract';
-import { useTranslation } from 'react-i18next';
 import { queryClient } from '../../../core/query/query-client';
 import {
   useOnSocketConnect,
   useServerEvent,
 } from '../../../core/realtime/socket';
 import { useNotificationPrompt } from '../../settings/hooks/use-notification-prompt.hook';
-import { useNotify } from '../../settings/hooks/use-notify.hook';
 import {
   cacheDriverPosition,
   cachedOrder,
@@ -15,6 +13,7 @@ import {
   reconciled,
 } from '../order-cache';
 import { stageOf, type Stage } from '../order-stage';
+import { useOrderAnnouncer } from './use-order-announcer.hook';
 import { useActiveOrders } from './use-orders.hook';
 
 const customersOwnDoing: Stage[] = ['matching', 'cancelled_by_customer'];
@@ -25,18 +24,11 @@ const isNews = (order: Order): boolean =>
 
 /** Keeps the customer's orders current for the whole sign-in. */
 export function useOrderUpdates(): void {
-  const { t } = useTranslation();
-  const notify = useNotify();
+  const announce = useOrderAnnouncer();
   useNotificationPrompt(!!useActiveOrders().data?.length);
 
   useServerEvent('order:update', order => {
-    if (isNews(order)) {
-      notify({
-        id: order.id,
-        title: t(`orders.stages.${stageOf(order)}`),
-        body: `${order.pickup.address} → ${order.dropoff.address}`,
-      });
-    }
+    if (isNews(order)) announce(order);
     cacheOrder(order);
   });
   useServerEvent('driver:location', cacheDriverPosition);

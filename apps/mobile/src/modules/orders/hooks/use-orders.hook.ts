@@ -1,6 +1,5 @@
 import { isActiveStatus, type Order } from '@cargo-ride/contract';
 import {
-  queryOptions,
   useInfiniteQuery,
   useQuery,
   type UseInfiniteQueryResult,
@@ -17,19 +16,17 @@ export const useOrder = (id: string): UseQueryResult<Order> =>
     initialData: () => cachedOrder(id),
   });
 
-export const activeOrdersQuery = queryOptions({
-  ...keptOffline,
-  queryKey: orderKeys.active,
-  async queryFn({ signal }) {
-    const { orders } = await listOrders({ status: 'active' }, signal);
-    return orders
-      .map(reconciled)
-      .filter(({ status }) => isActiveStatus(status));
-  },
-});
-
 export const useActiveOrders = (): UseQueryResult<Order[]> =>
-  useQuery(activeOrdersQuery);
+  useQuery({
+    ...keptOffline,
+    queryKey: orderKeys.active,
+    async queryFn({ signal }) {
+      const { orders } = await listOrders({ status: 'active' }, signal);
+      return orders
+        .map(reconciled)
+        .filter(({ status }) => isActiveStatus(status));
+    },
+  });
 
 export const useRecentOrders = (): UseInfiniteQueryResult<Order[]> =>
   useInfiniteQuery({

@@ -11,7 +11,7 @@ import {
   Stack,
   Text,
 } from '../../../shared/ui';
-import { useCancellation } from '../hooks/use-cancellation.hook';
+import { useCancellation } from '../../orders';
 
 /** The Cancel button, and the sheet that names the fee before anything happens. */
 export function CancelAction({ order }: { order: Order }): ReactElement {

@@ -2,8 +2,7 @@ import type { Order } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider, Text } from '../../../shared/ui';
-import { PaymentResult } from '../../orders/components/payment-result.component';
-import { BothStops } from '../../orders/components/stop-line.component';
+import { BothStops, PaymentResult } from '../../orders';
 
 export function EndedPanel({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();

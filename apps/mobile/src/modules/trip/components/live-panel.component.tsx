@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { Notice } from '../../../shared/ui';
-import { ContactButtons } from '../../orders/components/contact-buttons.component';
-import { DriverSummary } from '../../orders/components/driver-summary.component';
+import { ContactButtons, DriverSummary } from '../../orders';
 
 export function LivePanel({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../../../shared/theme';
 import { Countdown, Divider, Row, Text } from '../../../shared/ui';
-import { BothStops } from '../../orders/components/stop-line.component';
+import { BothStops } from '../../orders';
 
 export function MatchingPanel({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();

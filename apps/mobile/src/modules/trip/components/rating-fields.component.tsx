@@ -4,7 +4,7 @@ import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createStyles } from '../../../shared/theme';
 import { Chip, FormField, Row } from '../../../shared/ui';
-import { StarPicker } from '../../orders/components/stars.component';
+import { StarPicker } from '../../orders';
 
 export function RatingFields({
   control,
@@ -26,7 +26,7 @@ export function RatingFields({
         control={control}
         name="tags"
         render={({ field: { value: chosen = [], onChange } }) => (
-          <Row wrap style={styles.tags}>
+          <Row wrap gap={0} style={styles.tags}>
             {ratingTags.map(tag => (
               <Chip
                 key={tag}
@@ -57,6 +57,6 @@ export function RatingFields({
   );
 }
 
-const useStyles = createStyles(() => ({
-  tags: { justifyContent: 'center', rowGap: 0 },
+const useStyles = createStyles(({ space }) => ({
+  tags: { justifyContent: 'center', columnGap: space(2) },
 }));

@@ -1,13 +1,13 @@
 import type { Order } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { MapView } from '../../../shared/map';
-import { tripScene } from '../../orders/trip-scene';
+import { tripScene } from '../../orders';
 
 export function TripMap({ order }: { order: Order }): ReactElement {
-  const { id, status, driverPosition } = order;
+  const { id, driverPosition } = order;
   return (
     <MapView
-      {...tripScene(order, status === 'accepted' ? driverPosition : null)}
+      {...tripScene(order, driverPosition)}
       vehicles={
         driverPosition
           ? [{ ...driverPosition, id, at: Date.parse(driverPosition.at) }]

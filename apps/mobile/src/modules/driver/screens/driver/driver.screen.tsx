@@ -30,6 +30,7 @@ export function DriverScreen(): ReactElement {
   return (
     <MapFrame
       map={<DriverMap driver={driver} />}
+      panelKey={job?.status ?? offer?.id}
       footer={
         job ? <JobButtons job={job} /> : offer && <OfferButtons offer={offer} />
       }

@@ -21,11 +21,17 @@ export function PaymentMethodsScreen(): ReactElement {
   const styles = useStyles();
   const { methods, cashCity, canAdd, adding, setAdding, opened, setOpened } =
     usePaymentMethodsViewModel();
-  const hasWayToPay = !!methods.data?.length || !!cashCity;
+  if (!methods.data) {
+    return (
+      <Screen title={t('payments.title')}>
+        <QueryPlaceholder query={methods} />
+      </Screen>
+    );
+  }
+  const hasWayToPay = methods.data.length > 0 || !!cashCity;
   return (
     <Screen title={t('payments.title')}>
-      {!methods.data && <QueryPlaceholder query={methods} />}
-      {methods.data && !hasWayToPay && (
+      {!hasWayToPay && (
         <EmptyState
           icon="card-outline"
           title={t('payments.empty.title')}
@@ -34,7 +40,7 @@ export function PaymentMethodsScreen(): ReactElement {
       )}
       {hasWayToPay && (
         <Card gap={0} style={styles.list}>
-          {methods.data?.map(method => (
+          {methods.data.map(method => (
             <ListRow
               key={method.id}
               icon={paymentIcons[method.type]}

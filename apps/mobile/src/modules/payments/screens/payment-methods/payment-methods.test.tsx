@@ -1,5 +1,6 @@
 import { endpoints, type PaymentMethod } from '@cargo-ride/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { renderWithProviders } from '../../../../testing/render';
 import { signInAs, standInServer } from '../../../../testing/stand-in-server';
@@ -62,4 +63,14 @@ it('lists cash alone where the city takes it and there is no processor', async (
 
   await screen.findByText('Accepted in Lokkilahti');
   expect(screen.queryByRole('button')).toBeNull();
+});
+
+it('waits while offline, and loads by itself on return', async () => {
+  onlineManager.setOnline(false);
+  await openScreen([applePay]);
+  await screen.findByText('Waiting for a connection');
+
+  act(() => onlineManager.setOnline(true));
+
+  expect(await screen.findByText('Apple Pay')).toBeOnTheScreen();
 });

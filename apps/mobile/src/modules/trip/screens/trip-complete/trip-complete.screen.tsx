@@ -7,10 +7,10 @@ import {
   Card,
   DiscardGuard,
   Screen,
+  Stack,
   Text,
 } from '../../../../shared/ui';
-import { Receipt } from '../../../orders/components/receipt.component';
-import { WithOrder } from '../../../orders/components/with-order.component';
+import { Receipt, WithOrder } from '../../../orders';
 import { RatingFields } from '../../components/rating-fields.component';
 import { useTripCompleteViewModel } from './trip-complete.view-model';
 
@@ -49,9 +49,14 @@ function TripComplete({ order }: { order: Order }): ReactElement {
       }
     >
       <Card>
-        <Text centred role="heading" variant="heading">
-          {t('rating.question')}
-        </Text>
+        <Stack gap={0.5}>
+          <Text centred role="heading" variant="heading">
+            {t('rating.question')}
+          </Text>
+          <Text centred variant="detail" color="textSecondary">
+            {order.driver?.name}
+          </Text>
+        </Stack>
         <RatingFields control={control} />
       </Card>
       <Receipt order={order} />

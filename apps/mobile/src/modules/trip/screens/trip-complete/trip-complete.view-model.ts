@@ -10,7 +10,7 @@ import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isOnline } from '../../../../core/network';
 import { showToast } from '../../../../shared/ui';
-import { useRating } from '../../../orders/hooks/use-rating.hook';
+import { useRating } from '../../../orders';
 
 interface TripCompleteViewModel {
   control: Control<NewRating>;

@@ -1,4 +1,4 @@
-import { endpoints, type Order } from '@cargo-ride/contract';
+import { endpoints, timing, type Order } from '@cargo-ride/contract';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { StackRoutes } from '../../../../navigation/routes';
@@ -51,8 +51,9 @@ const press = async (name: string) =>
 const vanLatitude = () =>
   screen.getByLabelText('Vehicle').props.coordinate.latitude;
 
+beforeEach(() => jest.useFakeTimers());
+
 it('glides through scripted fixes, and skips the one that comes late', async () => {
-  jest.useFakeTimers();
   const fixes = [
     aPosition({ lat: 60.002, etaS: 240, at: secondsFromNow(4) }),
     aPosition({ lat: 60.004, etaS: 120, at: secondsFromNow(8) }),
@@ -96,6 +97,30 @@ it('marks the last position while reconnecting, and catches up on return', async
   expect(screen.queryByText(/Reconnecting/)).toBeNull();
 });
 
+it("takes the ETA away once the driver's phone has gone quiet", async () => {
+  await openTrip(anAcceptedOrder());
+  expect(screen.getByText('5 min away')).toBeOnTheScreen();
+
+  act(() => jest.advanceTimersByTime((timing.fixLifetimeS + 1) * 1000));
+
+  expect(screen.queryByText('5 min away')).toBeNull();
+  expect(screen.getByText(/last known position/)).toBeOnTheScreen();
+});
+
+it('tells of another order in a toast that opens it', async () => {
+  await openTrip(anAcceptedOrder());
+  const other = anOrder({ id: 'order-2', status: 'no_driver_found' });
+  standInServer.on(endpoints.getOrder, () => other);
+
+  standInSocket.receive('order:update', other);
+  await screen.findByText('No driver found · Siilitie 9');
+  await press('Open');
+
+  expect(
+    await screen.findByRole('heading', { name: 'No driver found' }),
+  ).toBeOnTheScreen();
+});
+
 it('drops an update older than the one on screen', async () => {
   await openTrip(anOrder());
   standInSocket.receive(
@@ -107,7 +132,6 @@ it('drops an update older than the one on screen', async () => {
 });
 
 it("counts down by the server's clock when the phone's is an hour slow", async () => {
-  jest.useFakeTimers();
   standInServer.leadMs = 3_600_000;
   await openTrip(anOrder({ matchingEndsAt: secondsFromNow(3600 + 90) }));
   expect(screen.getByRole('timer')).toHaveTextContent('1:30');

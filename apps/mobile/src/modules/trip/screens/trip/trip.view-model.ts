@@ -6,10 +6,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../../shared/format';
-import { useIsLive } from '../../../../shared/hooks/use-is-live.hook';
 import type { ControlProps } from '../../../../shared/ui';
-import { stageOf } from '../../../orders/order-stage';
 import { useSendAgain } from '../../../quote/hooks/use-send-again.hook';
 
 type Phase = 'matching' | 'live' | 'ended';
@@ -28,9 +25,6 @@ const phases: Record<OrderStatus, Phase> = {
 
 interface TripViewModel {
   phase: Phase;
-  title: string;
-  eta?: string;
-  isReconnecting: boolean;
   canCancel: boolean;
   /** What follows a trip that ended undelivered. */
   nextAction: ControlProps;
@@ -40,15 +34,11 @@ interface TripViewModel {
 
 export function useTripViewModel(order: Order): TripViewModel {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
   const sendAgain = useSendAgain();
   const isFocused = useIsFocused();
-  const isLive = useIsLive();
   const { id: orderId, status } = order;
   const phase = phases[status];
-  const etaS =
-    isLive && status !== 'arrived' ? order.driverPosition?.etaS : null;
 
   useEffect(() => {
     if (isFocused && status === 'delivered') {
@@ -58,12 +48,6 @@ export function useTripViewModel(order: Order): TripViewModel {
 
   return {
     phase,
-    title: t(`orders.stages.${stageOf(order)}`),
-    eta:
-      typeof etaS === 'number'
-        ? t('trip.eta', { time: format.duration(etaS) })
-        : undefined,
-    isReconnecting: !isLive && phase !== 'ended',
     canCancel: phase !== 'ended' && !order.pickedUpAt,
     nextAction:
       order.cancelledBy === 'customer'

@@ -19,7 +19,6 @@ export const driver = {
     trip: 'Trip {{distance}} · {{duration}}',
     accept: 'Accept',
     decline: 'Decline',
-    elsewhere: 'New offer. Open the Driver tab to answer.',
   },
   tasks: {
     arrived: 'Drive to the pickup',

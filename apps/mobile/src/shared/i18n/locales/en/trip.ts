@@ -1,6 +1,6 @@
 export const trip = {
-  matching: 'We are asking the nearest drivers. Cancelling is free.',
-  eta: '{{time}} away',
+  matching: 'Asking nearby drivers. Cancelling is free.',
+  eta: { accepted: '{{time}} away', picked_up: '{{time}} to go' },
   waiting: 'Waiting is free for {{free}}, then {{rate}} a minute.',
   reconnecting: 'Reconnecting…',
   lastKnownPosition: 'Reconnecting… The map shows the last known position.',

@@ -9,7 +9,7 @@ export const driver: Finnish<typeof en.driver> = {
   reconnecting: 'Yhdistetään uudelleen… Keikat ja sijaintisi eivät nyt välity.',
   location: {
     sharing: 'Sijaintisi jaetaan, kun olet ajossa tai keikalla.',
-    denied: 'Keikat edellyttävät sijaintiasi. Salli sijainnin käyttö.',
+    denied: 'Salli sijainnin käyttö, jotta voit saada keikkoja.',
     unavailable: 'Sijaintiasi ei löydy. Tarkista, että paikannus on päällä.',
     openSettings: 'Avaa asetukset',
     simulated: 'Simuloitu sijainti',
@@ -21,7 +21,6 @@ export const driver: Finnish<typeof en.driver> = {
     trip: 'Matka {{distance}} · {{duration}}',
     accept: 'Hyväksy',
     decline: 'Hylkää',
-    elsewhere: 'Uusi keikka. Vastaa Kuljettaja-välilehdellä.',
   },
   tasks: {
     arrived: 'Aja noutopaikalle',

@@ -7,7 +7,7 @@ export const payments: Finnish<typeof en.payments> = {
   addMethod: 'Lisää maksutapa',
   default: 'Oletus',
   makeDefault: 'Aseta oletukseksi',
-  cashIn: 'Käytössä: {{city}}',
+  cashIn: 'Käy alueella {{city}}',
   types: {
     card: 'Kortti',
     apple_pay: 'Apple Pay',
@@ -25,10 +25,11 @@ export const payments: Finnish<typeof en.payments> = {
     cashOnly: 'Toistaiseksi maksat kuljettajalle käteisellä.',
   },
   standIn: {
-    card: 'Tämä demo korvaa korttilomakkeen. Valitse testikortti. Rahaa ei liiku.',
+    card: 'Tämä on korttilomakkeen demoversio. Valitse testikortti. Rahaa ei liiku.',
     apple_pay:
-      'Tämä demo korvaa Apple Payn. Lompakkoa ei avata, eikä rahaa liiku.',
-    paypal: 'Tämä demo korvaa PayPalin. Tiliä ei yhdistetä, eikä rahaa liiku.',
+      'Tämä demo jäljittelee Apple Payta. Lompakkoa ei avata, eikä rahaa liiku.',
+    paypal:
+      'Tämä demo jäljittelee PayPalia. Tiliä ei yhdistetä, eikä rahaa liiku.',
     accepted: 'Hyväksytään aina',
     declined: 'Hylätään aina',
     approve: 'Hyväksy',

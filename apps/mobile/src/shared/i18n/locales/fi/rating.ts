@@ -2,7 +2,7 @@ import type { Finnish } from '../../translation';
 import type * as en from '../en';
 
 export const rating: Finnish<typeof en.rating> = {
-  question: 'Miten kuljettaja onnistui?',
+  question: 'Millainen kuljettaja oli?',
   yours: 'Arviosi',
   stars_one: '{{count}} tähti',
   stars_other: '{{count}} tähteä',

@@ -2,8 +2,9 @@ import type { Finnish } from '../../translation';
 import type * as en from '../en';
 
 export const trip: Finnish<typeof en.trip> = {
-  matching: 'Kysymme lähimmiltä kuljettajilta. Peruuttaminen on maksutonta.',
-  eta: 'Vielä {{time}}',
+  matching:
+    'Tarjoamme kuljetusta lähimmille kuljettajille. Peruuttaminen on maksutonta.',
+  eta: { accepted: '{{time}} päässä', picked_up: 'Vielä {{time}}' },
   waiting: 'Odotus on maksutonta {{free}}, sen jälkeen {{rate}} minuutilta.',
   reconnecting: 'Yhdistetään uudelleen…',
   lastKnownPosition:
@@ -16,10 +17,10 @@ export const trip: Finnish<typeof en.trip> = {
     title: 'Peruutetaanko tilaus?',
     free: 'Maksuton',
     noCharge: 'Sinulta ei veloiteta mitään.',
-    charged: 'Maksu veloitetaan tilauksen maksutavalta.',
-    owed: 'Tilaus maksetaan käteisellä, joten maksu peritään myöhemmin.',
+    charged: 'Maksu veloitetaan tilaukselle valitulla maksutavalla.',
+    owed: 'Maksutapasi on käteinen, joten peruutusmaksu peritään myöhemmin.',
     confirmFree: 'Peruuta maksutta',
     confirmFee: 'Peruuta ja maksa {{amount}}',
-    keep: 'Pidä tilaus',
+    keep: 'Säilytä tilaus',
   },
 };

@@ -10,7 +10,7 @@ export const driver: Lithuanian<typeof en.driver> = {
     'Jungiamasi iš naujo… Pasiūlymai ir jūsų vieta kol kas neperduodami.',
   location: {
     sharing: 'Jūsų vieta bendrinama, kol priimate ar vykdote užsakymus.',
-    denied: 'Pasiūlymams reikia jūsų vietos. Leiskite ją nustatyti.',
+    denied: 'Kad gautumėte pasiūlymų, leiskite nustatyti jūsų vietą.',
     unavailable:
       'Nepavyksta nustatyti jūsų vietos. Patikrinkite, ar įjungtas vietos nustatymas.',
     openSettings: 'Atidaryti nustatymus',
@@ -23,7 +23,6 @@ export const driver: Lithuanian<typeof en.driver> = {
     trip: 'Maršrutas {{distance}} · {{duration}}',
     accept: 'Priimti',
     decline: 'Atmesti',
-    elsewhere: 'Naujas pasiūlymas. Atsakykite vairuotojo skirtuke.',
   },
   tasks: {
     arrived: 'Važiuokite paimti krovinio',

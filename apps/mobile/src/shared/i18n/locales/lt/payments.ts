@@ -7,7 +7,7 @@ export const payments: Lithuanian<typeof en.payments> = {
   addMethod: 'Pridėti mokėjimo būdą',
   default: 'Numatytasis',
   makeDefault: 'Nustatyti numatytuoju',
-  cashIn: 'Priimami: {{city}}',
+  cashIn: 'Priimami šiame mieste: {{city}}',
   types: {
     card: 'Kortelė',
     apple_pay: 'Apple Pay',

@@ -4,7 +4,7 @@ import type * as en from '../en';
 export const trip: Lithuanian<typeof en.trip> = {
   matching:
     'Siūlome užsakymą artimiausiems vairuotojams. Atšaukti galite nemokamai.',
-  eta: 'Liko {{time}}',
+  eta: { accepted: 'Atvyks po {{time}}', picked_up: 'Liko {{time}}' },
   waiting: '{{free}} laukiama nemokamai, vėliau – {{rate}} už minutę.',
   reconnecting: 'Jungiamasi iš naujo…',
   lastKnownPosition: 'Jungiamasi iš naujo… Rodoma paskutinė žinoma vieta.',
@@ -16,10 +16,10 @@ export const trip: Lithuanian<typeof en.trip> = {
     title: 'Atšaukti užsakymą?',
     free: 'Nemokamai',
     noCharge: 'Mokėti nereikės.',
-    charged: 'Mokestis bus nuskaitytas užsakymui pasirinktu būdu.',
+    charged: 'Mokestį nuskaitysime šiam užsakymui pasirinktu mokėjimo būdu.',
     owed: 'Pasirinkote mokėti grynaisiais, todėl mokestį reikės sumokėti vėliau.',
     confirmFree: 'Atšaukti nemokamai',
-    confirmFee: 'Atšaukti ir mokėti {{amount}}',
-    keep: 'Palikti užsakymą',
+    confirmFee: 'Atšaukti ir sumokėti {{amount}}',
+    keep: 'Neatšaukti',
   },
 };

@@ -5,11 +5,8 @@ import {
 } from '@tanstack/react-query';
 import { refusalOf } from '../../../core/api/api-error';
 import { queryClient } from '../../../core/query/query-client';
-import { cacheOrder, orderKeys } from '../../orders/order-cache';
-import {
-  cancelOrder,
-  getCancelFee,
-} from '../../orders/repositories/order.repository';
+import { cacheOrder, orderKeys } from '../order-cache';
+import { cancelOrder, getCancelFee } from '../repositories/order.repository';
 
 interface Cancellation {
   fee: UseQueryResult<number>;
