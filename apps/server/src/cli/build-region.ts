@@ -1,6 +1,17 @@
-import { ensureRegion, type BuildProgress, type Region } from '@cargo-ride/geo/region';
+import {
+  ensureRegion,
+  type BuildProgress,
+  type Region,
+} from '@cargo-ride/geo/region';
 import { Presets, SingleBar } from 'cli-progress';
-import { describeContents, describeOmissions } from './region-report';
+import {
+  describeContents,
+  describeIgnoredFiles,
+  describeOmissions,
+} from './region-report';
+
+/** `region list` shows more. */
+const locationsShown = 10;
 
 interface ProgressDisplay {
   show(progress: BuildProgress): void;
@@ -9,7 +20,12 @@ interface ProgressDisplay {
 
 function progressBar(): ProgressDisplay {
   const bar = new SingleBar(
-    { format: '{bar} {percentage}% {duration_formatted} {step}', barsize: 24, clearOnComplete: true, linewrap: true },
+    {
+      format: '{bar} {percentage}% {duration_formatted} {step}',
+      barsize: 24,
+      clearOnComplete: true,
+      linewrap: true,
+    },
     Presets.shades_classic,
   );
   return {
@@ -28,7 +44,10 @@ function progressLog(): ProgressDisplay {
   let shown: string | undefined;
   return {
     show({ step, fraction }) {
-      if (step !== shown) console.error(`${Math.floor(fraction * 100)}% ${step}`.padStart(step.length + 5));
+      if (step !== shown)
+        console.error(
+          `${Math.floor(fraction * 100)}% ${step}`.padStart(step.length + 5),
+        );
       shown = step;
     },
     close() {},
@@ -36,7 +55,10 @@ function progressLog(): ProgressDisplay {
 }
 
 /** Loads a region, building it first if its files changed, and says what it holds. */
-export async function buildRegionWithProgress(source: string, regionsDir: string): Promise<Region> {
+export async function buildRegionWithProgress(
+  source: string,
+  regionsDir: string,
+): Promise<Region> {
   const display = process.stderr.isTTY ? progressBar() : progressLog();
   const { region, report, built } = await ensureRegion({
     source,
@@ -46,6 +68,9 @@ export async function buildRegionWithProgress(source: string, regionsDir: string
 
   const outcome = built ? 'is built' : 'is up to date';
   console.log(`Region ${region.name} ${outcome}: ${describeContents(report)}.`);
-  if (built) describeOmissions(report).forEach(line => console.log(`  ${line}`));
+  const notes = built
+    ? describeOmissions(report, locationsShown)
+    : describeIgnoredFiles(report);
+  notes.forEach(line => console.log(`  ${line}`));
   return region;
 }

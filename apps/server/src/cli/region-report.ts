@@ -12,16 +12,31 @@ export const describeContents = (report: BuildReport): string =>
     counted(report.roads, 'road'),
   ].join(', ');
 
-function describeSkipped({ file, reason, count, locations }: Skipped): string {
-  const more = count > locations.length ? ', ...' : '';
-  return `${file}: skipped ${counted(count, 'entry', 'entries')} where ${reason} (${locations.join(', ')}${more}).`;
+function describeSkipped(
+  { file, reason, count, locations }: Skipped,
+  maxLocations: number,
+): string {
+  const shown = locations.slice(0, maxLocations);
+  const more = count > shown.length ? ', ...' : '';
+  return `${file}: skipped ${counted(count, 'entry', 'entries')} where ${reason} (${shown.join(', ')}${more}).`;
 }
 
+export const describeIgnoredFiles = ({ ignoredFiles }: BuildReport): string[] =>
+  ignoredFiles.map(
+    file =>
+      `${file}: not read. "cargo-ride region add --help" lists the names that files must have.`,
+  );
+
 /** What the files held that the region does not, a line for each cause. */
-export const describeOmissions = ({ duplicates, skipped, ignoredFiles }: BuildReport): string[] => [
-  ...(duplicates > 0 ? [`Merged ${counted(duplicates, 'repeated address', 'repeated addresses')}.`] : []),
-  ...skipped.map(describeSkipped),
-  ...ignoredFiles.map(
-    file => `${file}: not read. "cargo-ride region add --help" lists the names that files must have.`,
-  ),
+export const describeOmissions = (
+  report: BuildReport,
+  maxLocations = Infinity,
+): string[] => [
+  ...(report.duplicates > 0
+    ? [
+        `Merged ${counted(report.duplicates, 'repeated address', 'repeated addresses')}.`,
+      ]
+    : []),
+  ...report.skipped.map(skipped => describeSkipped(skipped, maxLocations)),
+  ...describeIgnoredFiles(report),
 ];

@@ -60,7 +60,9 @@ export async function compileRegion(
   );
   const roads = findings.roads.finish();
   if (lineCount(roads) === 0)
-    throw new RegionError(`${source.osmFile} holds no roads.`);
+    throw new RegionError(
+      `${source.osmFile} holds no roads. It may be truncated, or filtered.`,
+    );
 
   onProgress?.({
     step: 'Sorting addresses',

@@ -4,7 +4,7 @@ import type { Region } from './region';
 import { RegionError } from './region-error';
 import type { BuildProgress, BuildReport } from './report';
 import { readSettings } from './source/settings';
-import { findSource, fingerprintOf } from './source/source';
+import { findSource, fingerprintOf, type Source } from './source/source';
 import { RegionFolder } from './store/region-folder';
 
 interface RegionRequest {
@@ -25,13 +25,14 @@ export interface EnsuredRegion {
 async function loadIfCurrent(
   folder: RegionFolder,
   fingerprint: string,
+  { ignoredFiles }: Source,
 ): Promise<EnsuredRegion | undefined> {
   try {
     const manifest = await folder.readManifest();
     if (manifest.fingerprint !== fingerprint) return undefined;
     return {
       region: await folder.load(manifest),
-      report: manifest.report,
+      report: { ...manifest.report, ignoredFiles },
       built: false,
     };
   } catch (error) {
@@ -64,16 +65,15 @@ export async function ensureRegion(
     };
   }
 
+  const onWait = (): void =>
+    onProgress?.({
+      step: 'Waiting for another build of this region',
+      fraction: 0,
+    });
+  const load = () => loadIfCurrent(folder, fingerprint, source);
+
   return (
-    (await loadIfCurrent(folder, fingerprint)) ??
-    withFolderLock(
-      folder.dir,
-      async () => (await loadIfCurrent(folder, fingerprint)) ?? build(),
-      () =>
-        onProgress?.({
-          step: 'Waiting for another build of this region',
-          fraction: 0,
-        }),
-    )
+    (await load()) ??
+    withFolderLock(folder.dir, async () => (await load()) ?? build(), onWait)
   );
 }

@@ -4,7 +4,8 @@ import { ensureRegion } from '../region';
 
 export const repoRoot = fileURLToPath(new URL('../../../..', import.meta.url));
 
-export const cachedRegionsDir = (group: string) => path.join(repoRoot, '.cache', group, 'regions');
+export const cachedRegionsDir = (group: string) =>
+  path.join(repoRoot, '.cache', group, 'regions');
 
 export function once<T>(make: () => Promise<T>) {
   let made: Promise<T> | undefined;
@@ -13,6 +14,9 @@ export function once<T>(make: () => Promise<T>) {
 
 /** Built by the first test process that asks, and loaded by the rest. */
 export async function cachedRegion(group: string, source: string) {
-  const { region } = await ensureRegion({ source, regionsDir: cachedRegionsDir(group) });
+  const { region } = await ensureRegion({
+    source,
+    regionsDir: cachedRegionsDir(group),
+  });
   return region;
 }

@@ -1,8 +1,10 @@
 export { cachedRegion, cachedRegionsDir, repoRoot } from './cache';
 export {
   centreRegion,
+  centreSource,
   hasSharedData,
-  realRegions, realSources,
+  realRegions,
+  realSources,
   sharedPath,
 } from './real-regions';
 export { sampleRegions } from './sample-regions';

@@ -11,13 +11,18 @@ export const sharedPath = (...parts: string[]) =>
 
 export const hasSharedData = existsSync(sharedPath('geodata'));
 
-export const realSources = [sharedPath('geodata/finland'), sharedPath('geodata/lithuania')];
+export const realSources = [
+  sharedPath('geodata/finland'),
+  sharedPath('geodata/lithuania'),
+];
 
 export const realRegions = once(() =>
   Promise.all(realSources.map(source => cachedRegion('real', source))),
 );
 
-/** Central Helsinki, from a stock extract alone. */
-export const centreRegion = once(() =>
-  cachedRegion('centre', sharedPath('geodata/helsinki-centre/centre.osm.pbf')),
+/** Central Helsinki, as a stock extract alone. */
+export const centreSource = sharedPath(
+  'geodata/helsinki-centre/centre.osm.pbf',
 );
+
+export const centreRegion = once(() => cachedRegion('centre', centreSource));

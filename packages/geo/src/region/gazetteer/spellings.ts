@@ -19,7 +19,7 @@ const lithuanianTypes = new Map([
 export const nameKey = (name: string): string =>
   name
     .toLowerCase()
-    .split(/[\s.-]+/)
+    .split(/[\s.'’\p{Pd}]+/u)
     .map(word => lithuanianTypes.get(word) ?? word)
     .join('');
 

@@ -13,6 +13,7 @@ export function addAddress(
 ): string | undefined {
   const street = cleanText(raw.street);
   if (!street) return 'the street is missing';
+  if (street.includes('\ufffd')) return 'a letter of the street is garbled';
   const numberText = cleanText(raw.number);
   if (!numberText) return 'the house number is missing';
   const houses = readHouseNumbers(numberText, countryAt(raw));

@@ -29,31 +29,34 @@ async function readOpening(file: string): Promise<string> {
   return '';
 }
 
-/** A blank row comes last if, and only if, the file's last line is finished. */
+/** Visits the header and the rows under it. A blank one comes last only if the last line is finished. */
 function forEachRow(
   { file, onBytesRead }: Reading,
-  format: { delimiter: string; newline: '\n' | '\r' },
+  header: CsvHeader,
+  newline: '\n' | '\r',
   visit: (row: Row) => void,
 ): Promise<void> {
-  let line = 1;
+  let { line, offset } = header;
   let rowLength = 0;
   async function* pieces(): AsyncGenerator<string> {
     for await (const piece of readText(file, onBytesRead)) {
       rowLength += piece.length;
       if (rowLength > maxRowLength) throw openQuote(file, line);
-      yield piece;
+      yield piece.slice(offset);
+      offset = 0;
     }
-    yield format.newline;
+    yield newline;
   }
 
   const input = Readable.from(pieces());
   return new Promise<void>((resolve, reject) => {
     Papa.parse<string[]>(input, {
-      ...format,
+      delimiter: header.delimiter,
+      newline,
       step({ data: values, errors }) {
         if (errors.length > 0) throw openQuote(file, line);
         visit({ line, values });
-        line += values.join('').split(format.newline).length;
+        line += values.join('').split(newline).length;
         rowLength = 0;
       },
       complete: () => resolve(),
@@ -98,7 +101,7 @@ export async function readPointRows(
   let goodRows = 0;
   let lastRow: Row | undefined;
 
-  await forEachRow(reading, { delimiter: header.delimiter, newline }, row => {
+  await forEachRow(reading, header, newline, row => {
     lastRow = row;
     if (!holdsData(row, header)) return;
     const fault = takeRow(row.values, header.columns, take);

@@ -4,6 +4,8 @@ import { RegionError } from '../region-error';
 export interface CsvHeader {
   /** Counted from 1. Titles and blank lines may come before it. */
   line: number;
+  /** How many characters come before that line. */
+  offset: number;
   delimiter: string;
   columns: string[];
 }
@@ -35,12 +37,17 @@ export function findHeader(
   const missingFrom = ({ columns }: CsvHeader): string[] =>
     required.filter(column => !columns.includes(column));
 
-  const header = opening
-    .split(/\r\n?|\n/, maxHeaderLine)
-    .flatMap((text, index) =>
+  const header = [...opening.matchAll(/([^\r\n]*)\r?\n?/g)]
+    .slice(0, maxHeaderLine)
+    .flatMap(({ 1: text = '', index: offset }, index) =>
       delimiters.map(delimiter => {
         const [cells = []] = Papa.parse<string[]>(text, { delimiter }).data;
-        return { line: index + 1, delimiter, columns: cells.map(columnName) };
+        return {
+          line: index + 1,
+          offset,
+          delimiter,
+          columns: cells.map(columnName),
+        };
       }),
     )
     .reduce((best, next) =>
