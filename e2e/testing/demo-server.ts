@@ -11,7 +11,7 @@ import {
 import { enrolDriver } from '../../apps/server/src/modules/orders/testing/enrol-driver';
 import { apiClient } from '../../apps/server/src/testing/api-client';
 import { movableClock } from '../../apps/server/src/testing/movable-clock';
-import { cloneEmbeddedDatabase } from '../../apps/server/src/testing/test-database';
+import { borrowEmbeddedDatabase } from '../../apps/server/src/testing/test-database';
 
 interface DemoServerOptions {
   regions: Region[];
@@ -34,7 +34,7 @@ export async function startDemoServer({
     ...options,
     drivers,
     clock,
-    database: databaseOnDisk ? undefined : await cloneEmbeddedDatabase(),
+    database: databaseOnDisk ? undefined : await borrowEmbeddedDatabase(),
     settings: readSettings({
       PORT: '0',
       DATA_DIR: dataDir,
