@@ -5,6 +5,7 @@ import {
   statusOfReason,
   type Endpoint,
 } from '@cargo-ride/contract';
+import { once } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { reasonsOf } from '../core/http/openapi';
 import {
@@ -26,13 +27,22 @@ const commonFields = {
   token: 'test_card_ok',
 };
 
-/** A user who owns one of everything, and a valid request of theirs to the endpoint. */
-async function prepare(endpoint: Endpoint) {
+/** A user who owns one of everything. */
+async function createOwner() {
   const { customer, driver, order } = await fleet.job(untilDelivered);
   const draft = await customer.draft();
   const place = await customer.call(endpoints.savePlace, {
     body: exampleOf(endpoints.savePlace.body, commonFields),
   });
+  return { customer, driver, order, draft, place };
+}
+const sharedOwner = once(createOwner);
+
+/** A valid request of the owner's to the endpoint. */
+async function prepare(endpoint: Endpoint) {
+  const { customer, driver, order, place, ...owned } = await sharedOwner();
+  const needsFreshQuote = endpoint === endpoints.createOrder;
+  const draft = needsFreshQuote ? await customer.draft() : owned.draft;
   const [, area] = endpoint.path.split('/');
   const id =
     { me: place.id, 'payment-methods': draft.paymentMethodId }[area] ??

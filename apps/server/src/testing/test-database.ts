@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { PGlite } from '@electric-sql/pglite';
+import { getTableName } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/pglite';
 import { migrate } from 'drizzle-orm/pglite/migrator';
@@ -9,6 +10,7 @@ import pg from 'pg';
 import { onTestFinished } from 'vitest';
 import { drizzleConfig, type Database } from '../core/db/database';
 import { migrationsFolder } from '../shipped-folders';
+import { allTables } from './dump-database';
 
 const clusterUrl = process.env.TEST_DATABASE_URL ?? '';
 export const hasPostgres = clusterUrl !== '';
@@ -26,15 +28,28 @@ async function writeTemplate(file: URL) {
   await rename(draft, file);
 }
 
-/** An in-memory copy of a migrated database, which starts far sooner than a new one. */
-export async function cloneEmbeddedDatabase(): Promise<Database> {
+/** A copy of a migrated database starts far sooner than a new one. */
+async function cloneTemplate() {
   const latest = readMigrationFiles({ migrationsFolder }).at(-1);
   const template = new URL(`template-${latest?.hash}.tar`, cacheDir);
   if (!existsSync(template)) await writeTemplate(template);
-  const client = await PGlite.create({
-    loadDataDir: new Blob([await readFile(template)]),
-  });
-  return { db: drizzle(client, drizzleConfig), close: () => client.close() };
+  return PGlite.create({ loadDataDir: new Blob([await readFile(template)]) });
+}
+
+const emptiedClients: PGlite[] = [];
+
+/** An empty database in memory. Closing it keeps it for the next borrower. */
+export async function borrowEmbeddedDatabase(): Promise<Database> {
+  const client = emptiedClients.pop() ?? (await cloneTemplate());
+  return {
+    db: drizzle(client, drizzleConfig),
+    async close() {
+      await client.exec(
+        `truncate ${allTables.map(getTableName)} restart identity`,
+      );
+      emptiedClients.push(client);
+    },
+  };
 }
 
 async function runOnCluster(statement: string) {

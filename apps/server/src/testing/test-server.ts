@@ -1,6 +1,7 @@
 import type { Region } from '@cargo-ride/geo/region';
 import { sampleRegions } from '@cargo-ride/geo/testing';
 import { eq } from 'drizzle-orm';
+import { memoize } from 'es-toolkit';
 import { afterAll, beforeAll } from 'vitest';
 import { createModules, type Services } from '../app/modules';
 import { jobsOf, listen } from '../app/start-server';
@@ -16,7 +17,7 @@ import { startSession } from '../modules/auth/sessions';
 import { apiClient } from './api-client';
 import { movableClock } from './movable-clock';
 import {
-  cloneEmbeddedDatabase,
+  borrowEmbeddedDatabase,
   createPostgresDatabase,
   hasPostgres,
 } from './test-database';
@@ -28,6 +29,8 @@ interface TestServerOptions {
   env?: NodeJS.ProcessEnv;
   log?: Log;
 }
+
+const servicesOf = memoize(createDemoServices);
 
 let phonesMade = 0;
 export const newPhone = () => `+35840${7_000_000 + phonesMade++}`;
@@ -62,7 +65,7 @@ export async function startTestServer({
   const postgres =
     isFresh && hasPostgres ? await createPostgresDatabase() : null;
   const database =
-    isFresh && !postgres ? await cloneEmbeddedDatabase() : undefined;
+    isFresh && !postgres ? await borrowEmbeddedDatabase() : undefined;
   const settings = readSettings({
     PORT: '0',
     LOG_LEVEL: 'error',
@@ -76,8 +79,11 @@ export async function startTestServer({
 
   const regions = options.regions ?? (await sampleRegions());
   await seedDemoCities(core.db, regions);
+  const shared = await servicesOf(regions);
+  // A spy on the router must not outlive its server.
   const services = {
-    ...(await createDemoServices(regions)),
+    ...shared,
+    router: { ...shared.router },
     ...options.services,
   };
   const modules = createModules(core, services);
