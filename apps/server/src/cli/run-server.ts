@@ -23,6 +23,11 @@ export async function runServer(
   const core = await openCore({ settings });
   try {
     const server = await start(core);
+    // Node's own report would print a failed query's values.
+    process.on('uncaughtException', err => {
+      core.log.fatal({ err }, 'Crashed');
+      process.exit(1);
+    });
     await stopSignal();
     core.log.info('Stopping');
     setTimeout(() => {

@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import { throttle } from 'es-toolkit';
 import type { Log } from './log';
 
 /** Periodic work. Every instance runs it, so it must be safe beside itself. */
@@ -9,11 +10,17 @@ export interface Job {
   run(): Promise<unknown>;
 }
 
+const reportEveryMs = 30_000;
+
 async function repeat(job: Job, log: Log, signal: AbortSignal): Promise<void> {
+  // An outage would otherwise fill the log with one error.
+  const report = throttle(
+    (err: unknown) => log.error({ err, job: job.name }, 'A job failed'),
+    reportEveryMs,
+    { edges: ['leading'], signal },
+  );
   while (!signal.aborted) {
-    await job
-      .run()
-      .catch(err => log.error({ err, job: job.name }, 'A job failed'));
+    await job.run().catch(report);
     await setTimeout(job.everyS * 1000, null, { signal }).catch(() => {});
   }
 }

@@ -1,13 +1,27 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { pino, type DestinationStream, type Logger } from 'pino';
 import { driverErrorOf } from './db/errors';
 import type { Settings } from './settings';
 
 export type Log = Logger;
 
-// A failed query's own message and fields quote its values, which are personal data.
+// From the first quotation mark to the last, since a value may hold its own.
+const quotation = /".*"/s;
+
+/**
+ * Errors carry users' values in their other fields, and quote them in their
+ * messages. A query's text has only placeholders.
+ */
 function describeError(thrown: unknown): object {
-  const { name, code, stack } = driverErrorOf(thrown);
-  return { name, code, stack };
+  const { name, code, constraint, message, stack = '' } = driverErrorOf(thrown);
+  return {
+    name,
+    code,
+    constraint,
+    message: message.replace(quotation, '"…"'),
+    query: thrown instanceof DrizzleQueryError ? thrown.query : undefined,
+    stack: stack.replace(message, '').match(/(?<=^ +)at .+/gm),
+  };
 }
 
 export const createLog = (
