@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { createCallers } from '../core/callers';
 import type { Core } from '../core/core';
 import { createHttpApp } from '../core/http/http-app';
+import { createHttpServer, type HttpServer } from '../core/http/http-server';
 import { forgetOldKeys } from '../core/http/idempotency';
 import { startJob, type Job } from '../core/jobs';
 import type { ServerModule } from '../core/module';
@@ -17,42 +17,25 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-const drainMs = 10_000;
-// Longer than proxies keep an idle connection, so that none reuses one we are closing.
-const keepAliveTimeout = 75_000;
-
 export const jobsOf = (core: Core, modules: ServerModule[]): Job[] => [
   ...modules.flatMap(module => module.jobs ?? []),
   { name: 'old idempotency keys', everyS: 600, run: () => forgetOldKeys(core) },
 ];
 
-function assemble(core: Core, modules: ServerModule[]): Server {
+function assemble(core: Core, modules: ServerModule[]): HttpServer {
   const callers = createCallers(core);
   const app = createHttpApp(core, callers, {
     routes: modules.flatMap(module => module.routes),
     files: modules.flatMap(module => module.files ?? []),
   });
-  const server = createServer(
-    { keepAliveTimeout },
-    getRequestListener(app.fetch),
-  );
-  core.realtime.io.attach(server);
+  const http = createHttpServer(getRequestListener(app.fetch));
+  core.realtime.io.attach(http.server);
   admitSockets(core, callers);
   serveSocketEvents(
     core,
     Object.assign({}, ...modules.map(module => module.events)),
   );
-  return server;
-}
-
-/** Closes each connection once its request is answered, and all of them in the end. */
-async function drain(server: Server, { realtime }: Core): Promise<void> {
-  const sweep = setInterval(() => server.closeIdleConnections(), 20);
-  const deadline = setTimeout(() => server.closeAllConnections(), drainMs);
-  realtime.io.engine.close();
-  await once(server.close(), 'close');
-  clearInterval(sweep);
-  clearTimeout(deadline);
+  return http;
 }
 
 /** Answers requests and sockets, but runs no jobs. */
@@ -61,7 +44,7 @@ export async function listen(
   modules: ServerModule[],
   host = '127.0.0.1',
 ): Promise<RunningServer> {
-  const server = assemble(core, modules);
+  const { server, drain } = assemble(core, modules);
   await once(server.listen(core.settings.port, host), 'listening').catch(
     (cause: Error) => {
       throw new Error(`Cannot ${cause.message}. Set another PORT or --host.`, {
@@ -72,7 +55,11 @@ export async function listen(
   const { port } = server.address() as AddressInfo;
   return {
     url: `http://${isIPv6(host) ? `[${host}]` : host}:${port}`,
-    close: () => drain(server, core),
+    close() {
+      // Unlike a disconnect, this has clients reconnect by themselves.
+      core.realtime.io.engine.close();
+      return drain();
+    },
   };
 }
 

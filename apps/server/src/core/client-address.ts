@@ -1,4 +1,15 @@
 import type { IncomingMessage } from 'node:http';
+import { isIPv6 } from 'node:net';
+import ipaddr from 'ipaddr.js';
+
+/** An IPv6 subscriber holds a whole /64, and may use any address in it. */
+function subscriberOf(address: string): string {
+  if (!isIPv6(address)) return address;
+  const parsed = ipaddr.process(address);
+  return 'parts' in parsed
+    ? parsed.parts.slice(0, 4).join(':')
+    : String(parsed);
+}
 
 /**
  * Each proxy appends the address it saw to X-Forwarded-For, so the header is
@@ -12,5 +23,5 @@ export function clientAddressOf(
     trustedProxies > 0
       ? headers['x-forwarded-for']?.toString().split(',').at(-trustedProxies)
       : undefined;
-  return forwarded?.trim() || (socket.remoteAddress ?? '');
+  return subscriberOf(forwarded?.trim() || (socket.remoteAddress ?? ''));
 }

@@ -1,3 +1,4 @@
+import { unset } from 'es-toolkit/compat';
 import type { z } from 'zod';
 import { RefusalError } from './refusal';
 
@@ -8,6 +9,15 @@ const nestsDeeperThan = (levels: number, value: unknown): boolean =>
   value !== null &&
   (levels === 0 ||
     Object.values(value).some(child => nestsDeeperThan(levels - 1, child)));
+
+/** Many clients write an absent field as null, so a null that is refused counts as absent. */
+function parseLeniently<Parsed>(schema: z.ZodType<Parsed>, input: unknown) {
+  const asSent = schema.safeParse(input, { reportInput: true });
+  const nulls =
+    asSent.error?.issues.filter(issue => issue.input === null) ?? [];
+  for (const { path } of nulls) unset(input, path);
+  return nulls.length > 0 ? schema.safeParse(input) : asSent;
+}
 
 const describeIssue = ({ path, message }: z.core.$ZodIssue): string =>
   path.length > 0 ? `${path.join('.')}: ${message}` : message;
@@ -23,7 +33,7 @@ export function parseInput<Parsed>(
       `The JSON nests deeper than ${maxNesting} levels.`,
     );
   }
-  const result = schema.safeParse(input);
+  const result = parseLeniently(schema, input);
   if (result.success) return result.data;
   const firstIssues = result.error.issues.slice(0, 5).map(describeIssue);
   throw new RefusalError('invalid_request', firstIssues.join('; '));

@@ -7,9 +7,11 @@ const perMinute = {
   callsByUser: 600,
   keystrokesByUser: 3000,
   eventsByUser: 600,
+  connectionsByUser: 60,
   photosByUser: 20,
   // A mobile network puts many phones behind one address.
   requestsByAddress: 30_000,
+  signInCallsByAddress: 1200,
 };
 export type Budget = keyof typeof perMinute;
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { memoize } from 'es-toolkit';
 import type { HonoRequest } from 'hono';
 import type { Caller, Callers } from '../callers';
 import type { Core } from '../core';
-import { createRateLimit } from '../rate-limits';
+import { createRateLimit, type Budget } from '../rate-limits';
 import { createOnce } from './idempotency';
 import { bearerTokenOf, idempotencyKeyOf, readParts } from './request';
 import type { Route } from './route';
@@ -15,11 +16,9 @@ type Answer = (
 
 /** Takes a request through what its endpoint asks for: session, rate limit, validation and idempotency. */
 export function createAnswer(core: Core, callers: Callers): Answer {
-  const limitRate = {
-    callsByUser: createRateLimit('callsByUser', core.settings),
-    keystrokesByUser: createRateLimit('keystrokesByUser', core.settings),
-    photosByUser: createRateLimit('photosByUser', core.settings),
-  };
+  const limitOf = memoize((budget: Budget) =>
+    createRateLimit(budget, core.settings),
+  );
 
   async function admit(
     { budget = 'callsByUser' }: Route,
@@ -28,13 +27,14 @@ export function createAnswer(core: Core, callers: Callers): Answer {
     const caller = await (budget === 'keystrokesByUser'
       ? callers.recall(token)
       : callers.identify(token));
-    await limitRate[budget](caller.userId);
+    await limitOf(budget)(caller.userId);
     return caller;
   }
 
   return async (route, request, clientAddress) => {
-    const { endpoint, handle } = route;
+    const { endpoint, handle, budget } = route;
     if (endpoint.open) {
+      if (budget) await limitOf(budget)(clientAddress);
       return handle({ ...(await readParts(endpoint, request)), clientAddress });
     }
     const caller = await admit(route, bearerTokenOf(request));

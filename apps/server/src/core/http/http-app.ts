@@ -9,10 +9,10 @@ import { clientAddressOf } from '../client-address';
 import type { Core } from '../core';
 import type { Log } from '../log';
 import { createRateLimit } from '../rate-limits';
-import { RefusalError, refusalFor } from '../refusal';
+import { refusalFor } from '../refusal';
 import { createAnswer } from './answer';
 import { serveOpenApi, successStatusOf } from './openapi';
-import { limitBody } from './request';
+import { limitBody, nothingHere } from './request';
 import type { Route } from './route';
 
 interface HttpEnv {
@@ -108,12 +108,6 @@ export function createHttpApp(
   for (const fileRoutes of files) app.route('/', fileRoutes);
 
   app.onError((error, context) => refuse(error, context, core.log));
-  app.notFound(context =>
-    refuse(
-      new RefusalError('not_found', 'Nothing is at this address.'),
-      context,
-      core.log,
-    ),
-  );
+  app.notFound(context => refuse(nothingHere(), context, core.log));
   return app;
 }

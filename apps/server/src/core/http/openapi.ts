@@ -16,9 +16,9 @@ export const successStatusOf = (endpoint: Endpoint): 200 | 201 =>
 
 /** Every reason that a call to the endpoint can be refused for. */
 export function reasonsOf(endpoint: Endpoint): Reason[] {
-  const { open, creates, params, query, body, refusals = [] } = endpoint;
+  const { open, creates, query, body, refusals = [] } = endpoint;
   const reasons: Reason[] = [...refusals];
-  if (params || query || body) reasons.push('invalid_request');
+  if (query || body) reasons.push('invalid_request');
   if (body) reasons.push('payload_too_large');
   if (!open) reasons.push('unauthenticated');
   if (creates) reasons.push('idempotency_key_reused');

@@ -17,11 +17,14 @@ export const creationHeadersSchema = z.object({
   [idempotencyHeader]: z.string().min(1).max(255).optional(),
 });
 
+export const nothingHere = (): RefusalError =>
+  new RefusalError('not_found', 'Nothing is at this address.');
+
 export function limitBody({ body }: Endpoint): MiddlewareHandler {
-  if (!body) return (_context, next) => next();
   const limitKb = body === photoUploadSchema ? maxPhotoBodyKb : maxBodyKb;
-  return bodyLimit({
-    maxSize: limitKb * 1024,
+  const maxSize = limitKb * 1024;
+  const limit = bodyLimit({
+    maxSize,
     onError() {
       throw new RefusalError(
         'payload_too_large',
@@ -29,6 +32,11 @@ export function limitBody({ body }: Endpoint): MiddlewareHandler {
       );
     },
   });
+  // Hono's check opens the body as a web stream, which costs more than the rest of a request.
+  return (context, next) =>
+    !body || Number(context.req.header('Content-Length')) <= maxSize
+      ? next()
+      : limit(context, next);
 }
 
 /** An empty body reads as an empty object. */
@@ -42,12 +50,19 @@ async function readJson(request: HonoRequest): Promise<unknown> {
   }
 }
 
+/** A path with a malformed id leads to nothing, like one with an unknown id. */
+function parsePath(schema: z.ZodObject, params: object): object {
+  const { data } = schema.safeParse(params);
+  if (!data) throw nothingHere();
+  return data;
+}
+
 /** The validated parts of a request that its endpoint names. */
 export const readParts = async (
   { params, query, body }: Endpoint,
   request: HonoRequest,
 ): Promise<object> => ({
-  params: params && parseInput(params, request.param()),
+  params: params && parsePath(params, request.param()),
   query: query && parseInput(query, request.query()),
   body: body && parseInput(body, await readJson(request)),
 });

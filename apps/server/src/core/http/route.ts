@@ -1,5 +1,6 @@
 import type { Endpoint, ParsedRequestOf, ReplyOf } from '@cargo-ride/contract';
 import type { Caller } from '../callers';
+import type { Budget } from '../rate-limits';
 
 export interface Creation {
   /**
@@ -16,10 +17,10 @@ export type Call<E extends Endpoint> = ParsedRequestOf<E> &
 
 export interface RouteOptions {
   /**
-   * The rate limit that a user's calls count against. Keystrokes also skip the
+   * The rate limit that its calls count against. Keystrokes also skip the
    * database when their session was seen lately, so they must read no user's data.
    */
-  budget?: 'callsByUser' | 'keystrokesByUser' | 'photosByUser';
+  budget?: Budget;
 }
 
 export interface Route extends RouteOptions {

@@ -10,14 +10,18 @@ import { sessionRoom, userRoom, type UserSocket } from './realtime';
 /** Lets in only sockets with a session, and puts each in its own user's room. */
 export function admitSockets(core: Core, callers: Callers): void {
   const { settings, realtime, log } = core;
-  const limitRate = createRateLimit('requestsByAddress', settings);
+  const limitAddress = createRateLimit('requestsByAddress', settings);
+  const limitUser = createRateLimit('connectionsByUser', settings);
 
   async function identify(socket: UserSocket): Promise<void> {
-    await limitRate(clientAddressOf(socket.request, settings.trustedProxies));
+    await limitAddress(
+      clientAddressOf(socket.request, settings.trustedProxies),
+    );
     const token: unknown = socket.handshake.auth.token;
     socket.data = await callers.identify(
       typeof token === 'string' ? token : '',
     );
+    await limitUser(socket.data.userId);
   }
 
   realtime.io.use((socket, next) => {

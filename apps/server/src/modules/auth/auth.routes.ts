@@ -1,6 +1,6 @@
 import { endpoints } from '@cargo-ride/contract';
 import type { Core } from '../../core/core';
-import { done, route } from '../../core/http/route';
+import { done, route, type RouteOptions } from '../../core/http/route';
 import type { ServerModule } from '../../core/module';
 import { dropSignedOutSockets } from '../../core/realtime/socket-sessions';
 import { findOrCreateUser } from '../account/users';
@@ -14,21 +14,35 @@ import {
   startSession,
 } from './sessions';
 
+const byAddress: RouteOptions = { budget: 'signInCallsByAddress' };
+
 export const authModule = (
   core: Core,
   codeSender: CodeSender,
 ): ServerModule => ({
   routes: [
-    route(endpoints.requestCode, async ({ body, clientAddress }) => {
-      await sendCode(core, codeSender, { ...body, clientAddress });
-      return done;
-    }),
-    route(endpoints.verifyCode, async ({ body: { phone, code, language } }) => {
-      await redeemCode(core, phone, code);
-      const newUser = { phone, language, createdAt: core.clock.now() };
-      return startSession(core, await findOrCreateUser(core.db, newUser));
-    }),
-    route(endpoints.refreshSession, ({ body }) => refreshSession(core, body)),
+    route(
+      endpoints.requestCode,
+      async ({ body, clientAddress }) => {
+        await sendCode(core, codeSender, { ...body, clientAddress });
+        return done;
+      },
+      byAddress,
+    ),
+    route(
+      endpoints.verifyCode,
+      async ({ body: { phone, code, language } }) => {
+        await redeemCode(core, phone, code);
+        const newUser = { phone, language, createdAt: core.clock.now() };
+        return startSession(core, await findOrCreateUser(core.db, newUser));
+      },
+      byAddress,
+    ),
+    route(
+      endpoints.refreshSession,
+      ({ body }) => refreshSession(core, body),
+      byAddress,
+    ),
     route(endpoints.signOut, async ({ sessionId }) => {
       await endSession(core, sessionId);
       return done;

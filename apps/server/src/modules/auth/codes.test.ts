@@ -81,6 +81,12 @@ describe('signing in', () => {
     expect(JSON.stringify(stored)).not.toContain(rightCode);
   });
 
+  test('a code may be pasted with its spaces', async () => {
+    expect(
+      (await verify(server, await phoneWithCode(), ' 271 828\n')).status,
+    ).toBe(200);
+  });
+
   test('a wrong code gives 401, and the right one still works', async () => {
     const phone = await phoneWithCode();
     const wrong = await verify(server, phone, '000000');
@@ -151,6 +157,15 @@ describe('limits on sending', () => {
     expect(
       await tally(27, n => request(direct, newPhone(), `192.0.2.${n}`)),
     ).toEqual({ 200: 25, 429: 2 });
+  });
+
+  test('the addresses of one IPv6 network count as one', async () => {
+    expect(
+      await tally(27, n => request(proxied, newPhone(), `2001:db8:0:1::${n}`)),
+    ).toEqual({ 200: 25, 429: 2 });
+    expect((await request(proxied, newPhone(), '2001:db8:0:2::1')).status).toBe(
+      200,
+    );
   });
 
   test("behind a proxy, only the proxy's own entry counts", async () => {

@@ -21,7 +21,7 @@ import {
 } from '../../core/db/schema';
 import { sha256 } from '../../core/hash';
 import { RefusalError } from '../../core/refusal';
-import { presentUser, readUser } from '../account/users';
+import { lockUser, presentUser, readUser } from '../account/users';
 
 const tokenLifetimeS = 3600;
 const refreshLifetimeS = 90 * 24 * 3600;
@@ -54,6 +54,7 @@ export const startSession = (
   user: UserRow,
 ): Promise<Session> =>
   db.transaction(async tx => {
+    await lockUser(tx, user.id);
     const now = clock.now();
     const session = await tx
       .insert(sessions)
