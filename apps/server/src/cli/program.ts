@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { version } from '../../../../package.json';
 import { cityCommand } from './commands/city';
 import { demoCommand } from './commands/demo';
 import { driverCommand } from './commands/driver';
@@ -17,15 +18,23 @@ Settings, from the environment:
   RATE_LIMIT_FACTOR  multiplies the limits for each user and address (1)
   LOG_LEVEL          debug, info, warn, error or silent`;
 
+/** Added commands inherit no settings. */
+function hintAtHelp(command: Command): Command {
+  command.commands.forEach(hintAtHelp);
+  return command.showHelpAfterError('Add --help for usage.');
+}
+
 export const createProgram = (): Command =>
-  new Command('cargo-ride')
-    .description('Run and operate a Cargo Transport Ride service')
-    .addCommand(demoCommand())
-    .addCommand(serveCommand())
-    .showHelpAfterError('Add --help for usage.')
-    .addCommand(regionCommand())
-    .addCommand(cityCommand())
-    .addCommand(driverCommand())
-    .addCommand(orderCommand())
-    .addCommand(paymentCommand())
-    .addHelpText('after', settingsHelp);
+  hintAtHelp(
+    new Command('cargo-ride')
+      .description('Run and operate a Cargo Transport Ride service')
+      .version(version)
+      .addCommand(demoCommand())
+      .addCommand(serveCommand())
+      .addCommand(regionCommand())
+      .addCommand(cityCommand())
+      .addCommand(driverCommand())
+      .addCommand(orderCommand())
+      .addCommand(paymentCommand())
+      .addHelpText('after', settingsHelp),
+  );

@@ -8,6 +8,11 @@ export async function withCore(
 ): Promise<void> {
   const settings = readSettings();
   const core = await openCore({ settings });
+  if (!settings.databaseUrl) {
+    console.error(
+      `DATABASE_URL is not set: using the demo's database in ${settings.dataDir}.`,
+    );
+  }
   try {
     const mode = await settleMode(
       core.db,
