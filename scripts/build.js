@@ -41,6 +41,7 @@ async function bundleBrowserApp() {
   await build({
     configFile: 'apps/mobile/web/vite.config.mts',
     logLevel: 'warn',
+    build: { rolldownOptions: { checks: { bundlerTimings: false } } },
   });
 }
 
