@@ -10,6 +10,7 @@ export const costs = {
   shortForm: 0.12,
   inflection: 0.15,
   initial: 0.04,
+  qualifierLeftOut: 0.3,
   wordLeftOut: 0.4,
   wordOutOfPlace: 0.1,
   otherAccents: 0.35,
@@ -47,7 +48,7 @@ export const costs = {
   // An area that stands in for an address which the map lacks there
   numberInArea: 1.3,
   knownStreetInArea: 1.9,
-  unknownStreetInArea: 3.4,
+  unknownStreetInArea: 3.2,
 } as const;
 
 /** Results whose texts cost less than this apart fit equally well. */

@@ -38,6 +38,9 @@ export const costOfLeavingOut = (word: string, entry: Entry): number =>
     ? costs.initial
     : costs.wordLeftOut;
 
+const wordsOf = (name: string): string[] =>
+  tokenise(name).tokens.map(({ word }) => word);
+
 const isNumber = (word: string): boolean => /^\d/.test(word);
 
 const isType = (word: string, { streetTypes, areaTypes }: Grammar): boolean =>
@@ -94,6 +97,15 @@ function rewordings(words: string[], grammar: Grammar): Wording[] {
   }));
 }
 
+/** "Kotipolku - Talin siirtolapuutarha" is also "Kotipolku". */
+function withoutQualifier(name: string): Wording[] {
+  const [head = name] = name.split(/ - | \(/);
+  const words = head === name ? [] : wordsOf(head);
+  return words.length > 0
+    ? [{ words, skipped: 0, cost: costs.qualifierLeftOut }]
+    : [];
+}
+
 /** On the map a station has only the name of its town or district. */
 const asTerminal = (words: string[], name: string, entry: Entry): Wording[] =>
   entry.type === 'place' && terminalKinds.includes(entry.place.kind)
@@ -108,13 +120,14 @@ const asTerminal = (words: string[], name: string, entry: Entry): Wording[] =>
     : [];
 
 function keysOfName(name: string, entry: Entry, grammar: Grammar): Key[] {
-  const own = tokenise(name).tokens.map(({ word }) => word);
+  const own = wordsOf(name);
   if (own.length === 0) return [];
   const languageCost = name === entry.name ? 0 : costs.otherLanguage;
   const keys: Key[] = [];
   for (const { words, skipped, cost } of [
     ...endings(own, entry, grammar),
     ...rewordings(own, grammar),
+    ...withoutQualifier(name),
     ...asTerminal(own, name, entry),
   ]) {
     const endsInType = words.length > 1 && isType(words.at(-1)!, grammar);

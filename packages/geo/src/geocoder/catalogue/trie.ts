@@ -1,9 +1,23 @@
-/** Called with a node that a word leads to, and the typos that it took. */
-export type Arrival = (
-  node: number,
-  typos: number,
-  strayLetters: number,
-) => void;
+/** A node that a word leads to, and the typos that it took. */
+interface Arrival {
+  node: number;
+  typos: number;
+  strayLetters: number;
+}
+
+interface TypoAllowance {
+  most: number;
+  /** The last of them comes no earlier than this letter. */
+  lastFrom: number;
+  /** All of them come before this letter. */
+  before: number;
+}
+
+interface Walk {
+  word: string;
+  allowance: TypoAllowance;
+  arrivals: Arrival[];
+}
 
 const isDigit = (code: number): boolean => code >= 48 && code <= 57;
 
@@ -58,42 +72,49 @@ export class Trie {
     };
   }
 
-  /**
-   * Spells a word onwards from a node. A typo is a dropped, stray, wrong or
-   * swapped letter, never a digit. `typosBy(i)` allows so many up to letter `i`.
-   */
-  spell(
-    from: number,
-    word: string,
-    typosBy: (at: number) => number,
-    arrive: Arrival,
-  ): void {
-    const { letter, after } = this;
-    const step = (
-      node: number,
-      at: number,
-      typos: number,
-      strays: number,
-    ): void => {
-      if (node < 0) return;
-      if (at === word.length) return arrive(node, typos, strays);
-      const typed = word.charCodeAt(at);
-      step(this.child(node, typed), at + 1, typos, strays);
-      if (typos >= typosBy(at) || isDigit(typed)) return;
-
-      step(node, at + 1, typos + 1, strays + 1);
-      for (let child = node + 1; child < after[node]!; child = after[child]!) {
-        const meant = letter[child]!;
-        if (meant === typed || isDigit(meant)) continue;
-        step(child, at, typos + 1, strays);
-        step(child, at + 1, typos + 1, strays + 1);
-        if (at + 1 < word.length && meant === word.charCodeAt(at + 1))
-          step(this.child(child, typed), at + 2, typos + 1, strays);
-      }
-    };
+  /** Spells a word onwards from a node. A typo is a dropped, stray, wrong or swapped letter, never a digit. */
+  spell(from: number, word: string, allowance: TypoAllowance): Arrival[] {
+    const arrivals: Arrival[] = [];
     // Two numbers in a row are not one longer number.
-    if (!isDigit(letter[from]!) || !isDigit(word.charCodeAt(0)))
-      step(from, 0, 0, 0);
+    if (!isDigit(this.letter[from]!) || !isDigit(word.charCodeAt(0)))
+      this.step({ word, allowance, arrivals }, from, 0, 0, 0);
+    return arrivals;
+  }
+
+  private step(
+    walk: Walk,
+    node: number,
+    at: number,
+    typos: number,
+    strayLetters: number,
+  ): void {
+    if (node < 0) return;
+    const { word, allowance } = walk;
+    if (at === word.length) {
+      walk.arrivals.push({ node, typos, strayLetters });
+      return;
+    }
+    const typed = word.charCodeAt(at);
+    this.step(walk, this.child(node, typed), at + 1, typos, strayLetters);
+    const allowed = allowance.most - (at < allowance.lastFrom ? 1 : 0);
+    if (typos >= allowed || at >= allowance.before || isDigit(typed)) return;
+
+    const { letter, after } = this;
+    this.step(walk, node, at + 1, typos + 1, strayLetters + 1);
+    for (let child = node + 1; child < after[node]!; child = after[child]!) {
+      const meant = letter[child]!;
+      if (meant === typed || isDigit(meant)) continue;
+      this.step(walk, child, at, typos + 1, strayLetters);
+      this.step(walk, child, at + 1, typos + 1, strayLetters + 1);
+      if (at + 1 < word.length && meant === word.charCodeAt(at + 1))
+        this.step(
+          walk,
+          this.child(child, typed),
+          at + 2,
+          typos + 1,
+          strayLetters,
+        );
+    }
   }
 
   private child(node: number, code: number): number {

@@ -2,6 +2,7 @@ import { costs } from '../costs';
 import { finnishNominatives } from './finnish-cases';
 import type { Door, DoorParts, DoorReading, Grammar } from './grammar';
 import {
+  areaTypeLeftOut,
   endingTable,
   flatDigits,
   formsAt,
@@ -128,7 +129,7 @@ export const finland: Grammar = {
         true,
       ),
       ...formsAt(costs.otherStreetType, mistakenEndings(word)),
-      ...formsAt(0, previous && areaTypes.has(word) ? [''] : [], true),
+      ...(previous && areaTypes.has(word) ? [areaTypeLeftOut] : []),
       // The ordinal's ending in "5:e linjen".
       ...formsAt(0, next === 'linjen' && word.length === 1 ? [''] : []),
     ];

@@ -1,10 +1,14 @@
+import { groupBy } from '../../region/collections';
+
 /** Another spelling that a typed word may have in a name. */
 export interface WordForm {
   /** Empty for a word that names leave out. */
   text: string;
   cost: number;
-  /** An inflected word, or one such as "village", follows only a whole name. */
+  /** An inflected word ends only a whole name. */
   needsWholeName?: boolean;
+  /** A word such as "village" follows only an area's name. */
+  needsArea?: boolean;
 }
 
 export interface Neighbours {
@@ -76,9 +80,9 @@ export function wordTable(table: string): (word: string) => string[] {
 
 /** Gives a function that rewrites a word's ending in each way a table allows. */
 export function endingTable(table: string): (word: string) => string[] {
-  const rules = pairs(table);
+  const rules = groupBy(pairs(table), ([from]) => from.at(-1));
   return word =>
-    rules
+    (rules.get(word.at(-1)) ?? [])
       .filter(([from]) => word.endsWith(from))
       .map(([from, to]) => word.slice(0, word.length - from.length) + to);
 }
@@ -88,6 +92,13 @@ export const formsAt = (
   texts: string[],
   needsWholeName = false,
 ): WordForm[] => texts.map(text => ({ text, cost, needsWholeName }));
+
+export const areaTypeLeftOut: WordForm = {
+  text: '',
+  cost: 0,
+  needsWholeName: true,
+  needsArea: true,
+};
 
 export const joinUnit = (...parts: (string | undefined)[]): string =>
   parts.filter(Boolean).join(' ');

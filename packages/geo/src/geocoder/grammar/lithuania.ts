@@ -2,6 +2,7 @@ import { costs } from '../costs';
 import { fold } from '../text';
 import type { Door, DoorParts, Grammar, WordForm } from './grammar';
 import {
+  areaTypeLeftOut,
   endingTable,
   flatDigits,
   formsAt,
@@ -91,7 +92,7 @@ const kindWords = wordTable(`
 function omissions(word: string, previous = ''): WordForm[] {
   if (/^\d/.test(previous))
     return formsAt(0, typedOrdinalEnding.test(word) ? [''] : []);
-  return formsAt(0, previous && areaTypes.has(word) ? [''] : [], true);
+  return previous && areaTypes.has(word) ? [areaTypeLeftOut] : [];
 }
 
 const flatWord = '(?:butas|bute|buto|buta|but|bt|apartment|apt|flat)';

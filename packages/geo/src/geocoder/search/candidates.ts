@@ -5,13 +5,14 @@ import { costs } from '../costs';
 import type { Token } from '../text';
 import { describePlace, describeSpot, describeStreet } from './describe';
 import { letterCount } from './match-names';
-import { isTown } from './mentions';
-import { fitName } from './name-fit';
+import { isMentioned } from './mentions';
+import { fitOwnWords, spellingCost } from './name-fit';
 import type { Reading } from './reading';
 import { fillerCost, isFiller, shortestName } from './reading';
 import { resolveDoor } from './resolve-door';
 import type { Lead } from './shortlist';
-import { standIn, wordsBeforeDoor } from './stand-in';
+import { standIn } from './stand-in';
+import { unknownWordsCost } from './unknown-words';
 import type { Fit } from './whereabouts';
 import { fitWhereabouts, postcodeCost } from './whereabouts';
 
@@ -26,52 +27,6 @@ export interface Candidate {
   reading: Reading;
 }
 
-/** A company's name is one slip, however many words it has. */
-const unknownWordsCost = (words: Token[]): number =>
-  sumBy(words, ({ phrase }, i) =>
-    phrase === words[i - 1]?.phrase
-      ? costs.furtherUnknownWord
-      : costs.unknownWord,
-  );
-
-/** Whether a name is easily hit by chance beside these unknown words. */
-function isWeakName(
-  unknown: Token[],
-  { key: { entry, cost }, hit }: Lead,
-  { name, text, mentions }: Reading,
-): boolean {
-  if (!hit.isComplete) return true;
-  if (entry.type === 'area') return !isTown(entry);
-  if (entry.type === 'place')
-    return mentions.some(
-      ({ tokens, streets }) =>
-        streets.length > 0 && unknown.includes(tokens[0]!),
-    );
-  // Another word stands where the street's first one should.
-  const before = text.tokens[text.tokens.indexOf(name.tokens[0]!) - 1];
-  return (
-    cost >= costs.wordLeftOut &&
-    unknown.some(
-      token => token === before && token.phrase === name.tokens[0]!.phrase,
-    )
-  );
-}
-
-/** Unknown words cast doubt on a weak name, and on a number that follows them. */
-function coincidenceCost(
-  unknown: Token[],
-  lead: Lead,
-  reading: Reading,
-): number {
-  if (unknown.length === 0) return 0;
-  const beforeNumber = wordsBeforeDoor(reading).at(-1);
-  const isNumberTaken = unknown.some(token => token === beforeNumber);
-  return (
-    (isWeakName(unknown, lead, reading) ? costs.weakName : 0) +
-    (isNumberTaken ? costs.numberOfOtherWords : 0)
-  );
-}
-
 /** Explains words as a place's whereabouts, or else as parts of its name, or else as fillers. */
 function fitWords(
   place: Place,
@@ -81,24 +36,23 @@ function fitWords(
 ): Fit {
   const { municipality } = lead.key.entry;
   const where = fitWhereabouts({ place, municipality }, words, reading);
-  const name = fitName(lead, where.unexplained, reading);
+  const name = fitOwnWords(lead, where.unexplained, reading);
   const [fillers, unexplained] = partition(name.unexplained, token =>
     isFiller(token, reading.text),
   );
   return {
-    cost: where.cost + name.cost + sumBy(fillers, fillerCost),
+    cost:
+      spellingCost(lead, reading) +
+      where.cost +
+      name.cost +
+      sumBy(fillers, fillerCost),
     unexplained,
   };
 }
 
 /** An area takes the words that nothing explains as an address within it. */
-function fitArea(
-  area: Place,
-  lead: Lead,
-  reading: Reading,
-  locator: Locator,
-): [Place, Fit] {
-  const beforeDoor = wordsBeforeDoor(reading);
+function fitArea(area: Place, lead: Lead, reading: Reading): [Place, Fit] {
+  const { beforeDoor } = reading;
   const fit = fitWords(
     area,
     difference(reading.rest, beforeDoor),
@@ -109,8 +63,40 @@ function fitArea(
     beforeDoor.length > 0
       ? [beforeDoor, fit.unexplained]
       : [fit.unexplained, []];
-  const { place, cost } = standIn(area, street, reading, locator);
+  const { place, cost } = standIn(area, street, reading);
   return [place, { cost: fit.cost + cost, unexplained }];
+}
+
+/** An island or a park may stand in for a street, as any area may: "Lammassaari 3". */
+const canStandIn = (
+  { key: { entry }, hit }: Lead,
+  { name, door }: Reading,
+): boolean =>
+  entry.type === 'place'
+    ? entry.place.kind === 'landmark' && door?.cost === 0 && hit.isComplete
+    : hit.isComplete || letterCount(name.tokens) >= shortestName;
+
+/** No candidate of a lead costs less. This is much quicker to know than the candidates. */
+export function leastTextCost(lead: Lead, reading: Reading): number {
+  const { key, hit } = lead;
+  const { text, door, rest, beforeDoor, mentions } = reading;
+  const nameCost = hit.cost + (rest.length === 0 ? key.cost : 0);
+  const isStreet = key.entry.type === 'street';
+  if (!isStreet && canStandIn(lead, reading))
+    return nameCost + (beforeDoor.length > 0 ? costs.knownStreetInArea : 0);
+
+  const helpful = isStreet
+    ? mentions.filter(({ areas }) => areas.length > 0)
+    : mentions;
+  const strays = rest.filter(
+    token => !isMentioned(token, helpful) && !isFiller(token, text),
+  );
+  const { unexplained } = fitOwnWords(lead, strays, reading);
+  return (
+    nameCost +
+    (door && !isStreet ? costs.numberIgnored : 0) +
+    unknownWordsCost(unexplained, lead, reading)
+  );
 }
 
 export function candidatesFor(
@@ -132,8 +118,7 @@ export function candidatesFor(
       doorCost +
       (asides.length > 0 ? costs.aside : 0) +
       postcodeCost(postcode, place, locator) +
-      unknownWordsCost(unexplained) +
-      coincidenceCost(unexplained, lead, reading);
+      unknownWordsCost(unexplained, lead, reading);
     return { id, place, textCost, unexplained, lead, reading };
   };
 
@@ -148,19 +133,8 @@ export function candidatesFor(
         )
       : [weigh(entry.id, 0, describeStreet(entry, name))];
 
-  // A letter or two after an address could become any town.
-  if (
-    door &&
-    !lead.hit.isComplete &&
-    letterCount(reading.name.tokens) < shortestName
-  )
-    return [];
-
   const place = describePlace(entry, name, locator);
-  // An island or a park may stand in for a street: "Lammassaari 3".
-  const isNumbered =
-    place.kind === 'landmark' && door?.cost === 0 && lead.hit.isComplete;
-  return entry.type === 'area' || isNumbered
-    ? [weigh(entry.id, 0, ...fitArea(place, lead, reading, locator))]
+  return canStandIn(lead, reading)
+    ? [weigh(entry.id, 0, ...fitArea(place, lead, reading))]
     : [weigh(entry.id, door ? costs.numberIgnored : 0, place)];
 }

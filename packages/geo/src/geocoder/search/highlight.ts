@@ -20,8 +20,12 @@ export function matchedSpans({
   reading: { name, door },
 }: Candidate): Span[] {
   const words = tokenise(key.name).tokens.slice(key.skipped);
-  const whole = key.lacksType ? words.slice(0, -1) : words;
-  const letters = letterCount(hit.isComplete ? whole : name.tokens);
+  const isReworded = !words
+    .map(({ word }) => word)
+    .join('')
+    .startsWith(key.text);
+  const keyLetters = isReworded ? Infinity : key.text.length;
+  const letters = hit.isComplete ? keyLetters : letterCount(name.tokens);
   const end =
     letters < letterCount(words) ? offsetAfter(words, letters) : undefined;
   const nameSpan: Span = [words[0]!.start, end ?? key.name.length];

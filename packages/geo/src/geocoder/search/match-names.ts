@@ -1,15 +1,17 @@
 import type { Key } from '../catalogue/keys';
 import type { NameIndex } from '../catalogue/name-index';
-import { sharedLength, Trie } from '../catalogue/trie';
+import { Trie } from '../catalogue/trie';
 import { costs } from '../costs';
-import type { Grammar, WordForm } from '../grammar';
 import type { Token } from '../text';
+import type { Form } from './word-forms';
+import { formsOf } from './word-forms';
 
 /** How a run of typed words was spelt into the trie. */
 interface Spelling {
   cost: number;
   typos: number;
   needsWholeName: boolean;
+  needsArea: boolean;
 }
 
 /** A run of keys that some words match in the same way. */
@@ -27,11 +29,6 @@ export interface NameMatch {
   hits: Hit[];
 }
 
-interface Form extends WordForm {
-  /** How many of its first letters may hold a typo. */
-  fallible: number;
-}
-
 interface Position extends Spelling {
   node: number;
   /** The last word stands as it was typed, so it may be unfinished. */
@@ -43,6 +40,7 @@ const start: Position = {
   cost: 0,
   typos: 0,
   needsWholeName: false,
+  needsArea: false,
   isLiteral: false,
 };
 
@@ -50,7 +48,6 @@ const start: Position = {
 const lettersNeeded = { complete: [1, 3, 7], unfinished: [1, 4, 9] };
 /** Two typos among the first letters would fit nearly every name. */
 const lettersBeforeSecondTypo = 3;
-const shortestFallibleStem = 4;
 
 export const letterCount = (tokens: Token[]): number =>
   tokens.reduce((sum, { word }) => sum + word.length, 0);
@@ -60,94 +57,80 @@ export const isExact = ({ isComplete, cost }: Hit): boolean =>
 
 /** Whether a hit counts for one of its keys. */
 export const reaches = (hit: Hit, key: Key): boolean =>
-  !key.lacksType || (hit.isComplete && !hit.needsWholeName);
-
-/** A form takes typos only in the letters that were typed, and none if it is itself a correction. */
-function fallibleLetters({ text, cost }: WordForm, word: string): number {
-  const stem = sharedLength(text, word);
-  return cost < costs.typo && stem >= shortestFallibleStem ? stem : 0;
-}
-
-/** The word as typed, then what the grammar says it may stand for. */
-function formsOf(tokens: Token[], at: number, grammar: Grammar): Form[] {
-  const { word, phrase } = tokens[at]!;
-  const neighbour = (token?: Token): string | undefined =>
-    token?.phrase === phrase ? token.word : undefined;
-  const forms = grammar.formsOf(word, {
-    previous: neighbour(tokens[at - 1]),
-    next: neighbour(tokens[at + 1]),
-  });
-  return [
-    { text: word, cost: 0, fallible: word.length },
-    ...forms
-      .filter(({ text }) => text !== word)
-      .map(form => ({ ...form, fallible: fallibleLetters(form, word) })),
-  ];
-}
+  (!hit.needsArea || key.entry.type === 'area') &&
+  (!key.lacksType || (hit.isComplete && !hit.needsWholeName));
 
 /** Spells one more word, keeping the cheapest way to each node. */
 function advance(
   trie: Trie,
   positions: Position[],
   forms: Form[],
-  typosBy: (at: number) => number,
+  maxTypos: number,
+  lettersBefore: number,
 ): Position[] {
+  const lastFrom = maxTypos > 1 ? lettersBeforeSecondTypo - lettersBefore : 0;
   const reached = new Map<number, Position>();
   for (const from of positions)
     for (const form of forms) {
-      if (from === start && !form.text) continue;
-      const typosLeft = (at: number): number =>
-        at < form.fallible ? typosBy(at) - from.typos : 0;
-      trie.spell(
+      if (from.needsArea && !form.needsArea) continue;
+      const allowance = {
+        most: maxTypos - from.typos,
+        lastFrom,
+        before: form.fallible,
+      };
+      for (const { node, typos, strayLetters } of trie.spell(
         from.node,
         form.text,
-        typosLeft,
-        (node, typos, strayLetters) => {
-          const cost =
-            from.cost +
-            form.cost +
-            typos * costs.typo +
-            strayLetters * costs.strayLetter;
-          if (cost >= (reached.get(node)?.cost ?? Infinity)) return;
-          reached.set(node, {
-            node,
-            cost,
-            typos: from.typos + typos,
-            needsWholeName: form.needsWholeName ?? false,
-            isLiteral: form === forms[0],
-          });
-        },
-      );
+        allowance,
+      )) {
+        const cost =
+          from.cost +
+          form.cost +
+          typos * costs.typo +
+          strayLetters * costs.strayLetter;
+        if (node === Trie.root || cost >= (reached.get(node)?.cost ?? Infinity))
+          continue;
+        reached.set(node, {
+          node,
+          cost,
+          typos: from.typos + typos,
+          needsWholeName: form.needsWholeName ?? false,
+          needsArea: form.needsArea ?? false,
+          isLiteral: form === forms[0],
+        });
+      }
     }
   return [...reached.values()];
 }
 
+const hitOf = (
+  { cost, typos, needsWholeName, needsArea }: Spelling,
+  firstKey: number,
+  endKey: number,
+  isComplete: boolean,
+): Hit => ({
+  firstKey,
+  endKey,
+  isComplete,
+  cost: cost + (isComplete ? 0 : costs.unfinished),
+  typos,
+  needsWholeName,
+  needsArea,
+});
+
 function hitsAt(trie: Trie, positions: Position[], letters: number): Hit[] {
   const hits: Hit[] = [];
-  for (const { node, cost, typos, needsWholeName, isLiteral } of positions) {
+  for (const position of positions) {
+    const { node, typos, isLiteral } = position;
     const { first, longer, end } = trie.keysAt(node);
     if (first < longer && letters >= lettersNeeded.complete[typos]!)
-      hits.push({
-        firstKey: first,
-        endKey: longer,
-        isComplete: true,
-        cost,
-        typos,
-        needsWholeName,
-      });
+      hits.push(hitOf(position, first, longer, true));
     if (
       isLiteral &&
       longer < end &&
       letters >= lettersNeeded.unfinished[typos]!
     )
-      hits.push({
-        firstKey: longer,
-        endKey: end,
-        isComplete: false,
-        cost: cost + costs.unfinished,
-        typos,
-        needsWholeName,
-      });
+      hits.push(hitOf(position, longer, end, false));
   }
   return hits;
 }
@@ -173,9 +156,12 @@ export function matchNames(
       const letters = letterCount(run);
       // The "k." of a village is no slip for the "g." of a street.
       const limit = at > first && grammar.areaTypes.has(word) ? 0 : maxTypos;
-      const secondTypoFrom = lettersBeforeSecondTypo - (letters - word.length);
-      positions = advance(trie, positions, forms[at]!, letter =>
-        Math.min(limit, letter < secondTypoFrom ? 1 : 2),
+      positions = advance(
+        trie,
+        positions,
+        forms[at]!,
+        limit,
+        letters - word.length,
       );
       const hits = hitsAt(trie, positions, letters);
       if (hits.length > 0) matches.push({ index, tokens: run, hits });

@@ -113,12 +113,9 @@ function ownWordCosts(
   };
 }
 
-/** Weighs the typed name, with any other words of it that stand shortened or out of order. */
-export function fitName(lead: Lead, words: Token[], reading: Reading): Fit {
-  const fit: Fit = {
-    cost: lead.hit.cost + lead.key.cost + accentCost(lead, reading),
-    unexplained: [],
-  };
+/** Takes stray words as the name's own, shortened or out of order. */
+export function fitOwnWords(lead: Lead, words: Token[], reading: Reading): Fit {
+  const fit: Fit = { cost: 0, unexplained: [] };
   if (words.length === 0) return fit;
 
   const costOf = ownWordCosts(lead, reading);
@@ -129,3 +126,6 @@ export function fitName(lead: Lead, words: Token[], reading: Reading): Fit {
   }
   return fit;
 }
+
+export const spellingCost = (lead: Lead, reading: Reading): number =>
+  lead.hit.cost + lead.key.cost + accentCost(lead, reading);

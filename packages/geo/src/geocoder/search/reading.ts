@@ -1,3 +1,4 @@
+import { takeRightWhile } from 'es-toolkit';
 import { costs } from '../costs';
 import { grammars } from '../grammar';
 import { words } from '../grammar/grammar';
@@ -21,6 +22,8 @@ export interface Reading {
   asides: Span[];
   /** The words that are none of the above. */
   rest: Token[];
+  /** Those of `rest` that lead up to the house number: a street's name, whatever else they look like. */
+  beforeDoor: Token[];
   /** The areas and streets named among `rest`. */
   mentions: Mention[];
 }
@@ -62,6 +65,16 @@ const namesTown = (name: Token[], mentions: Mention[]): boolean =>
       areas.some(isTown),
   );
 
+function wordsBefore(door: TypedDoor, rest: Token[], text: Text): Token[] {
+  const before = text.tokens.filter(({ start }) => start < door.spans[0][0]);
+  const { phrase } = text.tokens[before.length]!;
+  const run = takeRightWhile(
+    before,
+    token => token.phrase === phrase && rest.includes(token),
+  );
+  return run.every(token => isFiller(token, text)) ? [] : run;
+}
+
 export function readAround(
   name: NameMatch,
   text: Text,
@@ -85,6 +98,7 @@ export function readAround(
     postcode: postcode?.word,
     asides,
     rest,
+    beforeDoor: door ? wordsBefore(door, rest, text) : [],
     mentions: mentions.filter(({ tokens }) =>
       tokens.every(token => rest.includes(token)),
     ),
@@ -104,6 +118,15 @@ function isTooShort(
     return false;
   const { word, isNumber } = tokens[0]!;
   if (isNumber && tokens[0] !== text.tokens[0]) return true;
+  if (
+    mentions.some(
+      other =>
+        other.streets.length > 0 &&
+        other.spelling === 'exact' &&
+        letterCount(other.tokens) >= shortestName,
+    )
+  )
+    return true;
   const { areaTypes, streetTypes } = index.grammar;
   const hasOtherJob =
     areaTypes.has(word) || streetTypes.has(word) || fillers.includes(word);

@@ -1,8 +1,9 @@
 import type { Point } from '@cargo-ride/contract';
 import { uniqBy } from 'es-toolkit';
 import type { Key } from '../catalogue/keys';
+import type { NameIndex } from '../catalogue/name-index';
 import { squaredKmFrom, weightOf } from '../nearness';
-import type { Hit, NameMatch } from './match-names';
+import type { Hit } from './match-names';
 import { reaches } from './match-names';
 import type { Reading } from './reading';
 
@@ -17,7 +18,8 @@ const leadsKept = { nameAlone: 10, withMore: 24 };
 const maxFoci = 3;
 
 function bestLeads(
-  { index, hits }: NameMatch,
+  index: NameIndex,
+  hits: Hit[],
   count: number,
   focus?: Point,
 ): Lead[] {
@@ -44,8 +46,10 @@ function bestLeads(
 /** The likeliest few of a reading's names: near the user, and near each place that the text names. */
 export function shortlist(
   { name, text, mentions }: Reading,
+  ceiling: number,
   near?: Point,
 ): Lead[] {
+  const hits = name.hits.filter(({ cost }) => cost < ceiling);
   const named = mentions
     .filter(
       ({ spelling, areas }) => spelling === 'exact' || areas.length <= maxFoci,
@@ -58,7 +62,9 @@ export function shortlist(
       ? leadsKept.nameAlone
       : leadsKept.withMore;
   return uniqBy(
-    [near, ...new Set(named)].flatMap(focus => bestLeads(name, count, focus)),
+    [near, ...new Set(named)].flatMap(focus =>
+      bestLeads(name.index, hits, count, focus),
+    ),
     ({ key }) => key,
   );
 }

@@ -147,10 +147,12 @@ export function fitWhereabouts(
   const verdicts = reading.mentions
     .map(mention => ({
       tokens: mention.tokens,
+      // Of two mentions the longer one counts, unless it takes a typo to be longer.
+      length: mention.tokens.length - (mention.spelling === 'misspelt' ? 1 : 0),
       cost: mentionCost(site, mention, reading),
     }))
     .filter(({ cost }) => cost < Infinity)
-    .sort((a, b) => b.tokens.length - a.tokens.length || a.cost - b.cost);
+    .sort((a, b) => b.length - a.length || a.cost - b.cost);
 
   const fit = {
     cost: 0,
