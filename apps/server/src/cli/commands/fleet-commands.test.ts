@@ -113,6 +113,18 @@ describe('order', () => {
     );
   });
 
+  test('list tells when each driver was last heard from', async () => {
+    const { driver, order } = await fleet.job();
+    await fleet.wait(5);
+    await driver.report(order.pickup);
+    const heardAt = fleet.server.clock.now().toISOString();
+    await fleet.wait(600);
+
+    expect(await runCommand(orderCommand, 'list')).toMatch(
+      new RegExp(`${order.id}.*accepted.*${heardAt}`),
+    );
+  });
+
   test('end --delivered charges the fare', async () => {
     const { order } = await fleet.job(['arrived', 'picked_up']);
     await runCommand(orderCommand, 'end', order.id, '--delivered');

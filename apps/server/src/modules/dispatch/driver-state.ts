@@ -5,8 +5,9 @@ import {
   type Offer,
   type Stop,
 } from '@cargo-ride/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Core } from '../../core/core';
+import { builtOnce } from '../../core/db/built-once';
 import {
   isBinding,
   offers,
@@ -55,16 +56,23 @@ function presentJob(order: OrderRow, customerName: string): Job {
   };
 }
 
-export async function viewDriverState(
-  { db, clock }: Core,
-  driver: Driver,
-): Promise<DriverState> {
-  const [held] = await db
+const offerOrJob = builtOnce(db =>
+  db
     .select({ offer: offers, order: orders, customerName: users.name })
     .from(offers)
     .innerJoin(orders, eq(orders.id, offers.orderId))
     .innerJoin(users, eq(users.id, orders.customerId))
-    .where(and(eq(offers.driverId, driver.userId), isBinding(offers)));
+    .where(
+      and(eq(offers.driverId, sql.placeholder('userId')), isBinding(offers)),
+    )
+    .prepare('offer_or_job'),
+);
+
+export async function viewDriverState(
+  { db, clock }: Core,
+  driver: Driver,
+): Promise<DriverState> {
+  const [held] = await offerOrJob(db).execute({ userId: driver.userId });
   const isOffered =
     held?.offer.state === 'open' &&
     held.offer.expiresAt > clock.now() &&

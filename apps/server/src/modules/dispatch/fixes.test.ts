@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import polyline from '@mapbox/polyline';
 import { afterEach, expect, test, vi } from 'vitest';
 import {
@@ -59,21 +60,40 @@ test("the ETA counts down along the order's own route with no routing", async ()
 test('a driver who leaves the route is routed again, at most every 30 s', async () => {
   const { driver } = await fleet.job();
   const routing = watchRouter();
+  async function strayAfter(seconds: number) {
+    await fleet.wait(seconds);
+    await driver.report(trip.dropoff);
+    await fleet.server.core.background.settled();
+  }
 
-  await driver.report(trip.dropoff);
+  await strayAfter(29);
   expect(routing).not.toHaveBeenCalled();
-  await fleet.wait(30);
-  await driver.report(trip.dropoff);
-  await fleet.wait(30);
-  await driver.report(trip.dropoff);
+  await strayAfter(1);
+  await strayAfter(30);
   expect(routing).toHaveBeenCalledOnce();
 });
 
-test('positions flow without an ETA when routing fails', async () => {
+test('a fix does not wait for a new route', async () => {
   const { customer, driver } = await fleet.job();
-  watchRouter().mockRejectedValue(new Error('No router'));
+  const routed = new EventEmitter();
+  const route = once(routed, 'done').then(() => null);
+  watchRouter().mockReturnValue(route);
   await fleet.wait(30);
 
+  await driver.report(trip.dropoff);
+  routed.emit('done');
+  expect(await customer.heard('driver:location')).toMatchObject([
+    { etaS: expect.any(Number) },
+  ]);
+});
+
+test('positions flow without an ETA when routing fails', async () => {
+  const driver = await fleet.driver();
+  const customer = await fleet.customer();
+  await customer.order();
+  watchRouter().mockRejectedValue(new Error('No router'));
+
+  expect(await driver.accept()).toEqual({ ok: true });
   expect(await driver.report(trip.dropoff)).toEqual({ ok: true });
   expect(await customer.heard('driver:location')).toMatchObject([
     { etaS: null },

@@ -1,7 +1,7 @@
 import type { Fix } from '@cargo-ride/contract';
 import DataLoader from 'dataloader';
 import { and, eq, sql } from 'drizzle-orm';
-import type { Db } from '../../core/db/database';
+import { builtOnce } from '../../core/db/built-once';
 import {
   driverLocations,
   drivers,
@@ -12,16 +12,16 @@ import { lostToDeletion, notADriver } from '../drivers/drivers';
 import type { OrderContext } from '../orders/context';
 import { isActive } from '../orders/order-store';
 
-const batchWindowMs = 20;
+const batchWindowMs = 40;
 
 /** Keeps each approved driver's newest fix, and returns those drivers with their active orders. */
-function storeFixes(db: Db, fixes: readonly LocationRow[]) {
+const storeFixes = builtOnce(db => {
   const stored = db.$with('stored').as(
     db
       .insert(driverLocations)
       .select(
         sql`select distinct on (fix."driverId") fix.*
-          from json_to_recordset(${JSON.stringify(fixes)}) as fix(
+          from json_to_recordset(${sql.placeholder('fixes')}) as fix(
             "driverId" uuid, lat float8, lng float8, heading float8, speed float8, at timestamptz
           )
           where (select approved from ${drivers} where user_id = fix."driverId")
@@ -50,8 +50,9 @@ function storeFixes(db: Db, fixes: readonly LocationRow[]) {
     .with(stored)
     .select()
     .from(stored)
-    .leftJoinLateral(job, sql`true`);
-}
+    .leftJoinLateral(job, sql`true`)
+    .prepare('store_fixes');
+});
 
 /**
  * Stores a driver's fix and passes it to the job's customer. Fixes are most of
@@ -65,8 +66,10 @@ export function createFixReporter({
 }: OrderContext): (driverId: string, fix: Fix) => Promise<void> {
   const batches = new DataLoader(
     async (fixes: readonly LocationRow[]) => {
-      const rows = await storeFixes(db, fixes).catch(error => {
-        if (lostToDeletion(error)) return storeFixes(db, fixes);
+      const store = () =>
+        storeFixes(db).execute({ fixes: JSON.stringify(fixes) });
+      const rows = await store().catch(error => {
+        if (lostToDeletion(error)) return store();
         throw error;
       });
       const byDriver = new Map(rows.map(row => [row.stored.driverId, row]));

@@ -5,11 +5,11 @@ import {
   type Point,
 } from '@cargo-ride/contract';
 import polyline from '@mapbox/polyline';
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../core/db/database';
 import { driverLocations, type OrderRow } from '../../core/db/schema';
 import { RefusalError } from '../../core/refusal';
-import { oldestFreshFix } from '../drivers/free-drivers';
+import { isFreshFix } from '../drivers/free-drivers';
 import type { OrderContext } from '../orders/context';
 import { allows, type OrderEvent } from '../orders/order-states';
 import {
@@ -61,12 +61,7 @@ async function requireAtPickup(
   const [fix] = await db
     .select()
     .from(driverLocations)
-    .where(
-      and(
-        eq(driverLocations.driverId, driverId),
-        gte(driverLocations.at, oldestFreshFix(now)),
-      ),
-    );
+    .where(and(eq(driverLocations.driverId, driverId), isFreshFix(now)));
   const isThere =
     fix &&
     pickupPoints(order).some(

@@ -2,6 +2,7 @@ import { timing, type Offer } from '@cargo-ride/contract';
 import { and, eq, gt, ne, notExists, sql, type SQL } from 'drizzle-orm';
 import { addSeconds } from '../../core/clock';
 import type { Core } from '../../core/core';
+import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
 import { isBinding, offers, orders, type OfferRow } from '../../core/db/schema';
 import { lostToDeletion } from '../drivers/drivers';
@@ -21,7 +22,8 @@ const pickup = {
 };
 
 /** Each waiting order's nearest untried driver, oldest order first. */
-function findMatches(db: Db, now: Date, orderId?: string): Promise<Match[]> {
+function selectMatches(db: Db, isChosen?: SQL) {
+  const now = sql.placeholder('now');
   const free = freeDrivers(db, now);
   const hasNoOffer = (which: SQL): SQL =>
     notExists(
@@ -41,7 +43,7 @@ function findMatches(db: Db, now: Date, orderId?: string): Promise<Match[]> {
     .innerJoin(free, eq(free.classId, orders.classId))
     .where(
       and(
-        orderId ? eq(orders.id, orderId) : undefined,
+        isChosen,
         isMatching,
         gt(orders.matchingEndsAt, now),
         hasNoOffer(isBinding(offers)),
@@ -52,6 +54,13 @@ function findMatches(db: Db, now: Date, orderId?: string): Promise<Match[]> {
     )
     .orderBy(orders.serial, metresApart(free, pickup));
 }
+
+const allMatches = builtOnce(db => selectMatches(db).prepare('all_matches'));
+const oneMatch = builtOnce(db =>
+  selectMatches(db, eq(orders.id, sql.placeholder('orderId'))).prepare(
+    'one_match',
+  ),
+);
 
 /** Null if the order or the driver was taken meanwhile, which the unique indexes decide. */
 async function recordOffer(
@@ -88,7 +97,8 @@ async function tryOffer(
 
 /** Offers one order, or every waiting one, to its nearest free driver. */
 export async function makeOffers(core: Core, orderId?: string): Promise<void> {
-  const matches = await findMatches(core.db, core.clock.now(), orderId);
+  const search = orderId ? oneMatch(core.db) : allMatches(core.db);
+  const matches = await search.execute({ orderId, now: core.clock.now() });
   const offeredTo = new Set<string>();
   for (const match of matches) {
     if (offeredTo.has(match.driverId)) continue;

@@ -83,7 +83,7 @@ export async function refuseIfOnJob(tx: Db, userId: string): Promise<void> {
   if (job) {
     throw new RefusalError(
       'active_order',
-      `The driver's job, order ${job.orderId}, must end first.`,
+      `The driver's job, order ${job.orderId}, must end first, and any cash for it be received.`,
     );
   }
 }

@@ -1,5 +1,13 @@
 import type { ClassCode } from '@cargo-ride/contract';
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
+import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
 import { driverErrorOf } from '../../core/db/errors';
 import {
@@ -28,11 +36,11 @@ const foreignKeyViolation = '23503';
 export const lostToDeletion = (error: unknown): boolean =>
   driverErrorOf(error).code === foreignKeyViolation;
 
-const isApproved = (userId: string): SQL | undefined =>
+const isApproved = (userId: string | Placeholder): SQL | undefined =>
   and(eq(drivers.userId, userId), drivers.approved);
 
-export async function readDriver(db: Db, userId: string): Promise<Driver> {
-  const [driver] = await db
+const approvedDriver = builtOnce(db =>
+  db
     .select({
       ...getTableColumns(drivers),
       vehicle: vehicles,
@@ -42,7 +50,12 @@ export async function readDriver(db: Db, userId: string): Promise<Driver> {
     .from(drivers)
     .innerJoin(vehicles, eq(vehicles.driverId, drivers.userId))
     .innerJoin(vehicleClasses, eq(vehicleClasses.id, vehicles.classId))
-    .where(isApproved(userId));
+    .where(isApproved(sql.placeholder('userId')))
+    .prepare('approved_driver'),
+);
+
+export async function readDriver(db: Db, userId: string): Promise<Driver> {
+  const [driver] = await approvedDriver(db).execute({ userId });
   if (!driver) throw notADriver();
   return driver;
 }

@@ -2,14 +2,14 @@ import { timing, type Point } from '@cargo-ride/contract';
 import {
   and,
   eq,
-  gte,
   ne,
   notExists,
   sql,
+  type Placeholder,
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
-import { addSeconds } from '../../core/clock';
+import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
 import {
   driverLocations,
@@ -20,7 +20,13 @@ import {
   vehicles,
 } from '../../core/db/schema';
 
-type SqlPoint = Record<keyof Point, SQLWrapper | number>;
+type SqlPoint = Record<keyof Point, SQLWrapper>;
+
+/** The `lat` and `lng` that a statement is run with. */
+export const givenPoint: SqlPoint = {
+  lat: sql.placeholder('lat'),
+  lng: sql.placeholder('lng'),
+};
 
 const reachM = 30_000;
 const metresPerDegree = 111_195;
@@ -35,12 +41,14 @@ export const metresApart = (a: SqlPoint, b: SqlPoint): SQL<number> =>
 export const isWithinReach = (a: SqlPoint, b: SqlPoint): SQL =>
   sql`${metresApart(a, b)} <= ${reachM}`;
 
-export const oldestFreshFix = (now: Date): Date =>
-  addSeconds(now, -timing.fixLifetimeS);
+export const isFreshFix = (now: Date | Placeholder): SQL =>
+  sql`${driverLocations.at} >= (
+    select ${now}::timestamptz - make_interval(secs => ${timing.fixLifetimeS})
+  )`;
 
 /** A subquery of the drivers who could take an offer now. */
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- its columns are inferred from the builder
-export const freeDrivers = (db: Db, now: Date) =>
+export const freeDrivers = (db: Db, now: Date | Placeholder) =>
   db
     .select({
       driverId: driverLocations.driverId,
@@ -57,7 +65,7 @@ export const freeDrivers = (db: Db, now: Date) =>
       and(
         drivers.approved,
         drivers.online,
-        gte(driverLocations.at, oldestFreshFix(now)),
+        isFreshFix(now),
         notExists(
           db
             .select({ id: offers.id })
@@ -75,13 +83,9 @@ interface Request {
   now: Date;
 }
 
-/** By class id, the position of the driver who would get the first offer. */
-export async function findNearestFreeDrivers(
-  db: Db,
-  { pickup, cityId, customerId, now }: Request,
-): Promise<Map<string, Point>> {
-  const free = freeDrivers(db, now);
-  const nearest = await db
+const nearestOfEachClass = builtOnce(db => {
+  const free = freeDrivers(db, sql.placeholder('now'));
+  return db
     .selectDistinctOn([free.classId], {
       classId: free.classId,
       lat: free.lat,
@@ -91,11 +95,23 @@ export async function findNearestFreeDrivers(
     .innerJoin(vehicleClasses, eq(vehicleClasses.id, free.classId))
     .where(
       and(
-        eq(vehicleClasses.cityId, cityId),
-        ne(free.driverId, customerId),
-        isWithinReach(free, pickup),
+        eq(vehicleClasses.cityId, sql.placeholder('cityId')),
+        ne(free.driverId, sql.placeholder('customerId')),
+        isWithinReach(free, givenPoint),
       ),
     )
-    .orderBy(free.classId, metresApart(free, pickup));
+    .orderBy(free.classId, metresApart(free, givenPoint))
+    .prepare('nearest_of_each_class');
+});
+
+/** By class id, the position of the driver who would get the first offer. */
+export async function findNearestFreeDrivers(
+  db: Db,
+  { pickup, ...request }: Request,
+): Promise<Map<string, Point>> {
+  const nearest = await nearestOfEachClass(db).execute({
+    ...pickup,
+    ...request,
+  });
   return new Map(nearest.map(({ classId, ...point }) => [classId, point]));
 }

@@ -1,8 +1,14 @@
 import type { NearbyDriver, Point } from '@cargo-ride/contract';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
 import { sha256 } from '../../core/hash';
-import { freeDrivers, isWithinReach, metresApart } from './free-drivers';
+import {
+  freeDrivers,
+  givenPoint,
+  isWithinReach,
+  metresApart,
+} from './free-drivers';
 
 const maxPins = 10;
 const idLifetimeMs = 5 * 60_000;
@@ -12,24 +18,28 @@ const cellsPerDegree = { lat: 1000, lng: 500 };
 const snapped = (degrees: SQLWrapper, cells: number): SQL<number> =>
   sql`(round(${degrees} * ${cells}) / ${cells})`;
 
-export async function listNearbyPins(
-  db: Db,
-  centre: Point,
-  now: Date,
-): Promise<NearbyDriver[]> {
-  const free = freeDrivers(db, now);
+const nearestPins = builtOnce(db => {
+  const free = freeDrivers(db, sql.placeholder('now'));
   // Choosing or sorting by exact positions would let a caller work them out.
   const coarse = {
     lat: snapped(free.lat, cellsPerDegree.lat),
     lng: snapped(free.lng, cellsPerDegree.lng),
   };
-  const pins = await db
+  return db
     .select({ ...coarse, heading: free.heading, secret: free.pinSecret })
     .from(free)
-    .where(isWithinReach(coarse, centre))
-    .orderBy(metresApart(coarse, centre), free.pinSecret)
-    .limit(maxPins);
+    .where(isWithinReach(coarse, givenPoint))
+    .orderBy(metresApart(coarse, givenPoint), free.pinSecret)
+    .limit(maxPins)
+    .prepare('nearest_pins');
+});
 
+export async function listNearbyPins(
+  db: Db,
+  centre: Point,
+  now: Date,
+): Promise<NearbyDriver[]> {
+  const pins = await nearestPins(db).execute({ ...centre, now });
   const period = Math.floor(now.getTime() / idLifetimeMs);
   return pins.map(({ secret, heading, ...point }) => ({
     ...point,

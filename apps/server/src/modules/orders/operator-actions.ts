@@ -3,6 +3,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
 import {
+  driverLocations,
   orders,
   payments,
   users,
@@ -20,6 +21,12 @@ interface Parties {
   driver: string | null;
 }
 
+interface ActiveOrder extends Parties, Pick<OrderRow, 'status'> {
+  requested: Date;
+  /** An old one tells of a driver who has gone silent. */
+  lastFix: Date | null;
+}
+
 const driver = alias(users, 'driver');
 const parties = {
   order: orders.id,
@@ -27,18 +34,18 @@ const parties = {
   driver: driver.phone,
 };
 
-export const listActiveOrders = (
-  db: Db,
-): Promise<(Parties & Pick<OrderRow, 'status'> & { requested: Date })[]> =>
+export const listActiveOrders = (db: Db): Promise<ActiveOrder[]> =>
   db
     .select({
       ...parties,
       status: orders.status,
       requested: orders.requestedAt,
+      lastFix: driverLocations.at,
     })
     .from(orders)
     .innerJoin(users, eq(users.id, orders.customerId))
     .leftJoin(driver, eq(driver.id, orders.driverId))
+    .leftJoin(driverLocations, eq(driverLocations.driverId, orders.driverId))
     .where(isActive)
     .orderBy(orders.serial);
 

@@ -3,7 +3,7 @@ import {
   type NewOrder,
   type QuoteOption,
 } from '@cargo-ride/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import type { Db } from '../../core/db/database';
 import { orders, type PaymentMethodRow } from '../../core/db/schema';
 import { RefusalError } from '../../core/refusal';
@@ -70,14 +70,18 @@ async function chooseMethod(
 
 /** The terms on which the order can be placed, or null if an earlier try placed it. */
 export async function reviewRequest(
-  tx: Db,
+  db: Db,
   request: OrderRequest,
 ): Promise<Terms | null> {
   const { customerId, quoteId } = request;
-  const [earlier] = await tx
-    .select({ id: orders.id })
+  // In one statement, so that a twin of this request is never counted as another order.
+  const rivals = await db
+    .select({ id: orders.id, quoteId: orders.quoteId })
     .from(orders)
-    .where(and(eq(orders.quoteId, quoteId), placedBy(customerId)));
+    .where(
+      and(placedBy(customerId), or(isActive, eq(orders.quoteId, quoteId))),
+    );
+  const earlier = rivals.find(order => order.quoteId === quoteId.toLowerCase());
   if (earlier?.id === request.id) return null;
   if (earlier)
     throw new RefusalError(
@@ -85,14 +89,10 @@ export async function reviewRequest(
       'This quote has already been ordered.',
     );
 
-  const quote = await readQuote(tx, customerId, quoteId);
+  const quote = await readQuote(db, customerId, quoteId);
   const option = chooseOption(quote, request);
-  const method = await chooseMethod(tx, request);
-  const activeOrders = await tx.$count(
-    orders,
-    and(placedBy(customerId), isActive),
-  );
-  if (activeOrders >= maxActiveOrders) {
+  const method = await chooseMethod(db, request);
+  if (rivals.length >= maxActiveOrders) {
     throw new RefusalError(
       'too_many_active_orders',
       `At most ${maxActiveOrders} orders can be active at once.`,

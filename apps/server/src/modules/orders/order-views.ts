@@ -7,6 +7,7 @@ import {
   type Rating,
 } from '@cargo-ride/contract';
 import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
 import { addSeconds } from '../../core/clock';
 import {
@@ -105,17 +106,19 @@ async function presentOrder(
   };
 }
 
-/** An order as its customer sees it. */
+const orderById = builtOnce(db =>
+  selectOrders(db, eq(orders.id, sql.placeholder('id'))).prepare('order_by_id'),
+);
+
+/** An order as its customer sees it. To any other `callerId` it does not exist. */
 export async function viewOrder(
   context: OrderContext,
   id: string,
-  isCallers?: SQL,
+  callerId?: string,
 ): Promise<Order> {
-  const [full] = await selectOrders(
-    context.db,
-    and(eq(orders.id, id), isCallers),
-  );
-  if (!full) throw noSuchOrder();
+  const [full] = await orderById(context.db).execute({ id });
+  if (!full || (callerId && callerId !== full.order.customerId))
+    throw noSuchOrder();
   return presentOrder(context, full);
 }
 

@@ -5,7 +5,6 @@ import { announceMissedChanges, announceOrder } from './announcements';
 import { cancelOrder, readCancelFee } from './cancellation';
 import type { OrderContext } from './context';
 import { eraseCustomer } from './erasure';
-import { placedBy } from './order-store';
 import { listOrders, viewOrder } from './order-views';
 import { placeOrder } from './place-order';
 import { followUp, settleDuePayments } from './settlement';
@@ -32,7 +31,7 @@ export const ordersModule = (
       listOrders(context, userId, query),
     ),
     route(endpoints.getOrder, ({ userId, params }) =>
-      viewOrder(context, params.id, placedBy(userId)),
+      viewOrder(context, params.id, userId),
     ),
     route(endpoints.getCancelFee, async ({ userId, params }) => ({
       fee: await readCancelFee(context, userId, params.id),

@@ -49,17 +49,17 @@ async function insertOrder(
   await applyEvent(tx, order, 'start_matching', now);
 }
 
-/** Runs `work` in a transaction in which the request's terms hold, unless its order exists already. */
-const onTerms = <Result>(
-  db: Db,
+/** False if an earlier try has placed it. */
+async function placeOnce(
+  tx: Db,
   request: OrderRequest,
-  work: (tx: Db, terms: Terms) => Promise<Result>,
-): Promise<Result | null> =>
-  db.transaction(async tx => {
-    await lockUser(tx, request.customerId);
-    const terms = await reviewRequest(tx, request);
-    return terms && work(tx, terms);
-  });
+  now: Date,
+): Promise<boolean> {
+  await lockUser(tx, request.customerId);
+  const terms = await reviewRequest(tx, request);
+  if (terms) await insertOrder(tx, request, terms, now);
+  return terms !== null;
+}
 
 /** No lock is held while the processor answers, so the terms are checked before and after. */
 async function placeWithHold(
@@ -69,25 +69,27 @@ async function placeWithHold(
 ): Promise<void> {
   const { db, clock } = context;
   const processor = processorFor(context, type);
-  const attempt = await onTerms(db, request, async (tx, terms) => {
-    const { quote, option, method } = terms;
-    const sum = { amount: option.holdAmount, currency: quote.currency };
-    const methodRef = method?.methodRef ?? null;
-    return {
-      hold: await recordHold(tx, { ...sum, methodRef }, clock.now()),
-      onSameMethod: { ...request, paymentMethodId: method?.id },
-    };
-  });
-  if (!attempt) return;
+  const terms = await reviewRequest(db, request);
+  if (!terms?.method) return;
 
-  const { hold, onSameMethod } = attempt;
+  const { quote, option, method } = terms;
+  const onSameMethod = { ...request, paymentMethodId: method.id };
+  const hold = await recordHold(
+    db,
+    {
+      amount: option.holdAmount,
+      currency: quote.currency,
+      methodRef: method.methodRef,
+    },
+    clock.now(),
+  );
   try {
     const holdRef = await authorize(processor, hold).catch(error =>
       refusePayment(context, error),
     );
-    await onTerms(db, onSameMethod, async (tx, terms) => {
-      await insertOrder(tx, request, terms, clock.now());
-      await claimHold(tx, hold.id, { orderId: request.id, holdRef });
+    await db.transaction(async tx => {
+      if (await placeOnce(tx, onSameMethod, clock.now()))
+        await claimHold(tx, hold.id, { orderId: request.id, holdRef });
     });
   } finally {
     await releaseIfUnclaimed(db, hold.id, clock.now());
@@ -101,9 +103,7 @@ export async function placeOrder(
 ): Promise<void> {
   const { db, clock } = context;
   if (request.paymentType === 'cash') {
-    await onTerms(db, request, (tx, terms) =>
-      insertOrder(tx, request, terms, clock.now()),
-    );
+    await db.transaction(tx => placeOnce(tx, request, clock.now()));
   } else {
     await placeWithHold(context, request, request.paymentType);
   }

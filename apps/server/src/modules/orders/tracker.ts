@@ -29,7 +29,10 @@ const rerouteEveryS = 30;
 const maxLegs = 20_000;
 
 /** Routing every fix would cost too much, so a leg is routed again only when its driver leaves it. */
-export function createTracker({ db, log }: Core, router: Router): Tracker {
+export function createTracker(
+  { db, log, background }: Core,
+  router: Router,
+): Tracker {
   const legs = new LRUCache<string, Leg>({ max: maxLegs });
 
   async function routeLeg(
@@ -50,25 +53,34 @@ export function createTracker({ db, log }: Core, router: Router): Tracker {
       : router.routeApproach(from, trip.dropoff, trip.profile);
   }
 
+  const startLeg = (order: TrackedOrder, fix: LocationRow): Leg => ({
+    routedAt: fix.at,
+    route: routeLeg(order, fix).catch(err => {
+      log.warn({ err }, 'Could not route a driver');
+      return null;
+    }),
+  });
+
+  /** The old route serves until the new one is ready, so that no fix waits for the router. */
+  async function replaceRoute(leg: Leg, next: Leg): Promise<void> {
+    leg.routedAt = next.routedAt;
+    if (await next.route) leg.route = next.route;
+  }
+
   async function secondsToNextStop(
     order: TrackedOrder,
     fix: LocationRow,
   ): Promise<number | null> {
     const key = `${order.id}:${order.status}`;
-    const leg = legs.get(key);
-    if (leg) {
-      const route = await leg.route;
-      const progress = route && progressOn(route, fix);
-      const isRecent = secondsBetween(leg.routedAt, fix.at) < rerouteEveryS;
-      if (isRecent || progress?.isOnRoute) return progress?.remainingS ?? null;
-    }
-    const routing = routeLeg(order, fix).catch(err => {
-      log.warn({ err }, 'Could not route a driver');
-      return null;
-    });
-    legs.set(key, { route: routing, routedAt: fix.at });
-    const route = await routing;
-    return route && progressOn(route, fix).remainingS;
+    const leg = legs.get(key) ?? startLeg(order, fix);
+    legs.set(key, leg);
+
+    const route = await leg.route;
+    const progress = route && progressOn(route, fix);
+    const isDue = secondsBetween(leg.routedAt, fix.at) >= rerouteEveryS;
+    if (isDue && !progress?.isOnRoute)
+      background.track(replaceRoute(leg, startLeg(order, fix)));
+    return progress?.remainingS ?? null;
   }
 
   return {
