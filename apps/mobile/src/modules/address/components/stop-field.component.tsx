@@ -62,7 +62,8 @@ export function StopField({
       onFocus={onFocus}
       onChangeText={onChangeText}
       onSubmitEditing={onSubmit}
-      submitBehavior="submit"
+      // Not `submitBehavior`, which react-native-web ignores.
+      blurOnSubmit={false}
       enterKeyHint="search"
       autoCorrect={false}
       autoComplete="off"
