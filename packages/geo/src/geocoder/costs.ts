@@ -25,7 +25,7 @@ export const costs = {
   unlikelyDoor: 0.2,
   interpolated: 0.3,
   /** The map lacks the number, but it may well exist: near by, this beats a house across the country. */
-  numberUnmapped: 0.4,
+  numberUnmapped: 0.45,
   numberMissing: 0.8,
   numberFirst: 0.1,
   numberApart: 0.3,
@@ -48,7 +48,7 @@ export const costs = {
   // An area that stands in for an address which the map lacks there
   numberInArea: 1.3,
   knownStreetInArea: 1.9,
-  unknownStreetInArea: 3.2,
+  unknownStreetInArea: 3.1,
 } as const;
 
 /** Results whose texts cost less than this apart fit equally well. */

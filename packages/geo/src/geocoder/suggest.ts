@@ -4,11 +4,16 @@ import { uniqBy } from 'es-toolkit';
 import type { Catalogue } from './catalogue/catalogue';
 import { findCoordinates } from './message/coordinates';
 import { spellOutLinks } from './message/links';
+import { spellOutPlusCodes } from './message/plus-codes';
 import { reverse } from './reverse';
 import { search } from './search/search';
 import { fold, normalise } from './text';
 
-const pinAt = (catalogue: Catalogue, point: Point, near?: Point): Suggestion => ({
+const pinAt = (
+  catalogue: Catalogue,
+  point: Point,
+  near?: Point,
+): Suggestion => ({
   ...reverse(catalogue, point),
   key: formatNear(point),
   matched: [],
@@ -16,10 +21,20 @@ const pinAt = (catalogue: Catalogue, point: Point, near?: Point): Suggestion => 
 });
 
 /** Answers whatever is in the search field: words, coordinates or a map link. */
-export function suggest(catalogue: Catalogue, query: string, near?: Point): SearchResult {
-  const { text, notice } = spellOutLinks(query);
-  const pins = findCoordinates(fold(normalise(text))).map(({ point }) => pinAt(catalogue, point, near));
+export function suggest(
+  catalogue: Catalogue,
+  query: string,
+  near?: Point,
+): SearchResult {
+  const { text, notice } = spellOutLinks(
+    spellOutPlusCodes(catalogue, query, near),
+  );
+  const pins = findCoordinates(fold(normalise(text))).map(({ point }) =>
+    pinAt(catalogue, point, near),
+  );
   const places =
-    pins.length > 0 ? uniqBy(pins, ({ key }) => key) : search(catalogue, text, near).map(({ suggestion }) => suggestion);
+    pins.length > 0
+      ? uniqBy(pins, ({ key }) => key)
+      : search(catalogue, text, near).map(({ suggestion }) => suggestion);
   return { places, notice };
 }

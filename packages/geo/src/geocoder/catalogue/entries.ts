@@ -5,10 +5,10 @@ import type {
   NamedPlace,
   Street,
 } from '../../region/region';
-import { groupBy } from '../../region/collections';
 import { words } from '../grammar/grammar';
 import { impliedAreas, isArea } from './areas';
 import type { Locator } from './locator';
+import { onStreetM } from './locator';
 
 interface Named extends Point {
   id: string;
@@ -26,8 +26,6 @@ export interface StreetEntry extends Named {
   type: 'street';
   street: Street;
   houses: HouseTable;
-  /** The map has its town's house numbers, and not only the streets. */
-  isTownNumbered: boolean;
 }
 
 export interface PlaceEntry extends Named {
@@ -72,17 +70,6 @@ function withoutStreets(places: NamedPlace[], streets: Street[]): NamedPlace[] {
   );
 }
 
-const mostlyNumberedTowns = (streets: Street[]): Set<string> =>
-  new Set(
-    [...groupBy(streets, ({ town }) => town)]
-      .filter(
-        ([, own]) =>
-          own.filter(({ houseCount }) => houseCount > 0).length >
-          own.length / 2,
-      )
-      .map(([town]) => town),
-  );
-
 export function listEntries(
   gazetteer: Gazetteer,
   regionIndex: number,
@@ -96,7 +83,11 @@ export function listEntries(
     municipalities.has(town)
       ? town
       : (locator.municipalityAt(point)?.name ?? town);
-  const numberedTowns = mostlyNumberedTowns(streets);
+  // A former municipality keeps its name as a town within the new one.
+  const townAround = (place: NamedPlace): string | undefined =>
+    place.kind === 'town'
+      ? locator.houseNear(place, onStreetM)?.street.town
+      : undefined;
   const streetEntries = streets.map((street, i): Entry => ({
     type: 'street',
     id: `${regionIndex}s${i}`,
@@ -110,7 +101,6 @@ export function listEntries(
     obscurity: streetObscurity(street),
     street,
     houses,
-    isTownNumbered: numberedTowns.has(street.town),
   }));
   const placeEntries = [
     ...withoutStreets(places, streets),
@@ -123,7 +113,7 @@ export function listEntries(
     town: ['town', 'municipality'].includes(place.kind)
       ? place.name
       : place.town || undefined,
-    municipality: municipalityOf(place, place.town),
+    municipality: municipalityOf(place, townAround(place) ?? place.town),
     country,
     lat: place.lat,
     lng: place.lng,

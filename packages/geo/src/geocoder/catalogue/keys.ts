@@ -33,10 +33,11 @@ export const kindWordsOf = (entry: Entry): string[] =>
     ? grammars[entry.country].kindWords(entry.place.kind)
     : [];
 
-export const costOfLeavingOut = (word: string, entry: Entry): number =>
-  word.length <= 2 || kindWordsOf(entry).includes(word)
-    ? costs.initial
-    : costs.wordLeftOut;
+export function costOfLeavingOut(word: string, entry: Entry): number {
+  if (word.length <= 2) return costs.initial;
+  if (kindWordsOf(entry).includes(word)) return costs.typeLeftOut;
+  return entry.type === 'area' ? costs.qualifierLeftOut : costs.wordLeftOut;
+}
 
 const wordsOf = (name: string): string[] =>
   tokenise(name).tokens.map(({ word }) => word);
@@ -98,7 +99,8 @@ function rewordings(words: string[], grammar: Grammar): Wording[] {
 }
 
 /** "Kotipolku - Talin siirtolapuutarha" is also "Kotipolku". */
-function withoutQualifier(name: string): Wording[] {
+function withoutQualifier(name: string, entry: Entry): Wording[] {
+  if (entry.type === 'street' && entry.street.houseCount === 0) return [];
   const [head = name] = name.split(/ - | \(/);
   const words = head === name ? [] : wordsOf(head);
   return words.length > 0
@@ -127,7 +129,7 @@ function keysOfName(name: string, entry: Entry, grammar: Grammar): Key[] {
   for (const { words, skipped, cost } of [
     ...endings(own, entry, grammar),
     ...rewordings(own, grammar),
-    ...withoutQualifier(name),
+    ...withoutQualifier(name, entry),
     ...asTerminal(own, name, entry),
   ]) {
     const endsInType = words.length > 1 && isType(words.at(-1)!, grammar);

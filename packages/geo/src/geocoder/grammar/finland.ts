@@ -52,11 +52,13 @@ const kindWords = wordTable(`
 const areaTypes = new Set(words('kaupunki kunta keskusta stad kommun centrum'));
 
 const stairWord =
-  '(?:rappu|rapussa|rapun|rp|porras|prs|trappa|trappan|uppgang|staircase|stair)';
+  '(?:rappu|rapussa|rapun|rp|porras|prs|trappa|trappan|uppgang|staircase|stair|talo|rakennus|ovi)';
 const flatWord =
-  '(?:asunto|asunnossa|asu|as|huoneisto|liiketila|lh|bostad|bst|lagenhet|lgh|apartment|apt|flat)';
+  '(?:asunto|asunnossa|asu|as|huoneisto|huone|toimisto|liiketila|lh|bostad|bst|lagenhet|lgh|apartment|apt|flat)';
 const floorWord = '(?:krs|kerros|kerroksessa|van|vaning|vaningen|floor)';
 const namedStair = String.raw`\b${stairWord}[. ]+`;
+/** The B of "15aB12". */
+const joinedStair = String.raw`(?<=\d[a-e])[a-k](?![a-z])`;
 const namedFlat = String.raw`(?<![a-z])${flatWord}[.: ]*`;
 
 /** A plot spans a few numbers at most; "12-45" is a house and a flat. */
@@ -141,7 +143,7 @@ export const finland: Grammar = {
   areaTypes,
   kindWords,
   fillers: new Set(
-    words(`finland suomi fi fin ax aland ahvenanmaa uusimaa
+    words(`finland suomi fi fin ax aland ahvenanmaa uusimaa keskusta centrum
       osoite osoitteeseen osoitteesta adress nro no nr numero talo i pa
       rappu porras trappa asunto as bostad bst krs kerros pl pb`),
   ),
@@ -150,7 +152,7 @@ export const finland: Grammar = {
     String.raw`\b(?:pl|pb|postilokero|p\.? ?o\.? box)\.? ?\d+`,
     String.raw`|\b(?:ovikoodi|koodi|portkod|summeri|puh|tel)[.: ]*\+?\d[\d -]*`,
     // Not the house in "Bulevardi 12 krs 3".
-    String.raw`|(?<![a-z]{3} ?)\b\d{1,2}(?:\.|:[a-z]|st|nd|rd|th)? ?${floorWord}\b(?!\.? ?\d{1,2}\b)`,
+    String.raw`|(?:(?<![a-z]{3} ?)|(?<=\b${stairWord} ))\b\d{1,2}(?:\.|:[a-z]|st|nd|rd|th)? ?${floorWord}\b(?!\.? ?\d{1,2}\b)`,
     String.raw`|\b\d{1,2}\. ?${floorWord}\b|\b${floorWord}\b\.?(?: ?\d{1,2}\b)?`,
     // The case ending in "6:ssa".
     String.raw`|(?<=\d ?[a-z]?):(?:[a-z]{0,3}n|[ls][a-z]{0,2}|t?a)\b`,
@@ -162,8 +164,8 @@ export const finland: Grammar = {
     'gd',
     `(?<!${namedFlat})(?<number>${houseDigits})(?![. ]*linj(?:a|en)\\b)`,
     `(?: ?- ?(?<last>${houseDigits}))?`,
-    `(?<letter> ?${loneLetter}(?![- ]${stairWord}(?![a-z]|[. ]+${loneLetter})))?`,
-    `(?:[-,/ ]*(?:${namedStair})?(?<stair>${loneLetter})(?:[- ]${stairWord}\\b)?)?`,
+    `(?<letter> ?${loneLetter}(?![- ]${stairWord}(?![a-z]|[. ]+${loneLetter}))|[a-e](?=${joinedStair}))?`,
+    `(?:[-,/ ]*(?:${namedStair})?(?<stair>${loneLetter}|${joinedStair})(?:[- ]${stairWord}\\b)?)?`,
     `(?:(?:[,. ]*${namedFlat}|[-/#. ]*)(?<flat>${flatDigits}))?`,
   ),
   looseUnits: [

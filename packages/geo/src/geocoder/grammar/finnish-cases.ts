@@ -14,7 +14,7 @@ const nominativesOfStem = endingTable(`
   lla:lta llo:lto rra:rta rro:rto mmi:mpi mme:mpi mmu:mpu
   ti:tti ta:tta to:tto tu:ttu ty:tty
   ki:kki ka:kka ko:kko ku:kku pi:ppi pa:ppa po:ppo vu:pu va:pa
-  ee:e ntee:nne rtee:rre ttee:te kkee:ke aa:as nkaa:ngas rtaa:rras
+  ee:e ntee:nne rtee:rre ttee:te kkee:ke aa:as nkaa:ngas rtaa:rras taa:das
   nkeree:nger ipalee:ival ntaree:nnar
   ude:us ute:us se:nen si:nen
   lmanne:lmas ljanne:ljas denne:des

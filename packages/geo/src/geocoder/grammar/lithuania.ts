@@ -95,8 +95,11 @@ function omissions(word: string, previous = ''): WordForm[] {
   return previous && areaTypes.has(word) ? [areaTypeLeftOut] : [];
 }
 
-const flatWord = '(?:butas|bute|buto|buta|but|bt|apartment|apt|flat)';
+const flatWord =
+  '(?:butas|bute|buto|buta|but|bt|kabinetas|kab|patalpa|apartment|apt|flat)';
 const namedFlat = String.raw`(?<![a-z])(?:${flatWord}|b\.)[.: ]*(?:nr[. ]*)?`;
+/** The N of "5 N. Vilnia". */
+const initial = String.raw` [a-z]\. ?[a-z]{5}`;
 const blockWord = '(?:korpusas|korp|k)';
 
 /** Houses are seldom lettered this far, and "9 V" may be on its way to "9 Vilnius". */
@@ -120,7 +123,7 @@ export const lithuania: Grammar = {
   formsOf(word, { previous, next = '' }) {
     // The genitives in "Kauno g." and "Kauno r." do not mean Kaunas.
     const isPartOfName = streetTypes.has(next) || ruralDistrict.includes(next);
-    const isGenitive = /[osu]$/.test(word);
+    const isGenitive = /[osu]$/.test(word) && !word.endsWith('osios');
     return [
       ...formsAt(0, previous ? typeSpellings(word) : []),
       ...formsAt(0, withOrdinalEndings(word)),
@@ -147,7 +150,7 @@ export const lithuania: Grammar = {
   kindWords,
   fillers: new Set(
     words(
-      'lietuva lithuania lt adresas adresu nr namas namo i is butas bt korpusas aukstas',
+      'lietuva lithuania lt adresas adresu nr namas namo namai i is butas bt korpusas aukstas centras centre',
     ),
   ),
   asides: pattern(
@@ -162,7 +165,9 @@ export const lithuania: Grammar = {
   door: pattern(
     'gd',
     `(?<!${namedFlat})(?<number>${houseDigits})(?!-? ?i?(?:oj|osios))`,
-    `(?:(?! ${namedFlat}\\d| ?k\\.? ?\\d\\b)(?<letter> ?(?:${loneLetter}|[a-z](?=k\\d))))?`,
+    `(?:(?! ${namedFlat}\\d| ?k\\.? ?\\d\\b|${initial})(?<letter> ?(?:${loneLetter}|[a-z](?=k\\d))))?`,
+    // A corner house's number on the other street: "22/1-5".
+    String.raw`(?:/\d+[a-z]?(?= ?- ?\d))?`,
     `(?:[-, ]*${blockWord}\\.? ?(?<block>\\d{1,2})\\b)?`,
     `(?:(?:[, ]*${namedFlat}|[-/ ]*)(?<flat>${flatDigits})(?: ${flatWord}\\b)?)?`,
   ),

@@ -6,15 +6,17 @@ import type { Token } from '../text';
 import { describePlace, describeSpot, describeStreet } from './describe';
 import { letterCount } from './match-names';
 import { isMentioned } from './mentions';
-import { fitOwnWords, spellingCost } from './name-fit';
+import { fitOwnWords } from './own-words';
+import { postcodeCost } from './postcodes';
 import type { Reading } from './reading';
 import { fillerCost, isFiller, shortestName } from './reading';
 import { resolveDoor } from './resolve-door';
 import type { Lead } from './shortlist';
+import { spellingCost } from './spelling';
 import { standIn } from './stand-in';
 import { unknownWordsCost } from './unknown-words';
 import type { Fit } from './whereabouts';
-import { fitWhereabouts, postcodeCost } from './whereabouts';
+import { fitWhereabouts } from './whereabouts';
 
 /** A place that the text may mean, and how well the text fits it. */
 export interface Candidate {
@@ -59,10 +61,13 @@ function fitArea(area: Place, lead: Lead, reading: Reading): [Place, Fit] {
     lead,
     reading,
   );
-  const [street, unexplained] =
+  const street =
     beforeDoor.length > 0
-      ? [beforeDoor, fit.unexplained]
-      : [fit.unexplained, []];
+      ? beforeDoor
+      : fit.unexplained.filter(
+          ({ phrase }) => phrase === fit.unexplained[0]!.phrase,
+        );
+  const unexplained = difference(fit.unexplained, street);
   const { place, cost } = standIn(area, street, reading);
   return [place, { cost: fit.cost + cost, unexplained }];
 }

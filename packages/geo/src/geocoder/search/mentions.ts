@@ -40,19 +40,28 @@ function mentionOf(
           sortedIndex(localityKeys, hit.endKey),
         );
   const areas: PlaceEntry[] = [];
+  const partlyNamed: PlaceEntry[] = [];
   const streets: StreetEntry[] = [];
   for (const position of positions) {
     const key = keys[position]!;
     if (!reaches(hit, key)) continue;
     if (key.entry.type === 'street') streets.push(key.entry);
-    else if (key.entry.type === 'area') areas.push(key.entry);
+    else if (key.entry.type === 'area' && key.skipped === 0)
+      areas.push(key.entry);
+    else if (key.entry.place.kind === 'district') partlyNamed.push(key.entry);
   }
+  const cost = {
+    exact: hit.cost,
+    unfinished: costs.shortForm,
+    misspelt: costs.typo,
+  }[spelling];
+  // "Töölö" means Etu-Töölö only because nothing is called just that.
   return {
     tokens,
-    areas,
+    areas: areas.length > 0 ? areas : partlyNamed,
     streets,
     spelling,
-    cost: spelling === 'unfinished' ? costs.shortForm : hit.cost,
+    cost,
   };
 }
 

@@ -2,16 +2,14 @@ import type { Point } from '@cargo-ride/contract';
 import { maxLength } from '@cargo-ride/contract';
 import type { Catalogue } from '../catalogue/catalogue';
 import { costs } from '../costs';
-import { distanceCost, squaredKmFrom } from '../nearness';
 import type { Text } from '../text';
 import { normalise, tokenise } from '../text';
 import type { Candidate } from './candidates';
 import { candidatesFor, leastTextCost } from './candidates';
-import { isExact, matchNames, withoutGuessesInNames } from './match-names';
-import { findMentions, isTown } from './mentions';
-import type { Reading } from './reading';
+import { matchNames, withoutGuessesInNames } from './match-names';
+import { findMentions } from './mentions';
+import { priorCost, sureDoorCost } from './prior';
 import { estimateCost, readAround } from './reading';
-import type { Lead } from './shortlist';
 import { shortlist } from './shortlist';
 import { Standings } from './standings';
 
@@ -21,32 +19,6 @@ const worstCosts = [3, 5, 7];
 /** The longest official address has some 25 words and numbers, and a handful of readings. */
 const maxTokens = 40;
 const maxReadings = 16;
-/** Within a city, every door is about as likely as the next. */
-const cityRadiusKm = 10;
-/** The most that a house in the user's own city costs when the text leaves no doubt about it. */
-const sureDoorCost = distanceCost((2 * cityRadiusKm) ** 2) + costs.shortForm;
-
-/** How unlikely a place is to be meant, whatever was typed. */
-function priorCost(
-  { key: { entry }, hit }: Lead,
-  { name, text, door, beforeDoor }: Reading,
-  near?: Point,
-): number {
-  const squaredKm = near ? squaredKmFrom(near)(entry.lat, entry.lng) : 0;
-  if (entry.type === 'street')
-    return door
-      ? distanceCost(squaredKm + cityRadiusKm ** 2)
-      : entry.obscurity + distanceCost(squaredKm);
-  // Whoever types just "Tampere" means the town, from however far.
-  const isTownAlone =
-    isTown(entry) && isExact(hit) && name.tokens.length === text.tokens.length;
-  const cost =
-    entry.obscurity + distanceCost(squaredKm) / (isTownAlone ? 4 : 1);
-  // An area named beside an address is meant, however small and far.
-  return entry.type === 'area' && isExact(hit) && beforeDoor.length > 0
-    ? cost / 2
-    : cost;
-}
 
 function rankWithTypos(
   catalogue: Catalogue,

@@ -125,7 +125,7 @@ function estimateSpot(entry: StreetEntry, plots: Plot[], door: Door): Spot {
       ...spot,
       house: { lat: entry.lat, lng: entry.lng, number },
       precision: 'street',
-      cost: entry.isTownNumbered ? costs.numberMissing : costs.numberUnmapped,
+      cost: costs.numberUnmapped,
     };
   const house = houseAt(entry.houses, nearest.row);
   return {

@@ -1,12 +1,11 @@
 import type { Point, Suggestion } from '@cargo-ride/contract';
 import { metresBetween } from '@cargo-ride/contract';
 import type { Catalogue } from '../catalogue/catalogue';
-import { tieMargin } from '../costs';
-import { atHouseM } from '../catalogue/locator';
 import { spanOf } from '../text';
 import type { Candidate } from './candidates';
 import { matchedSpans } from './highlight';
 import { rank } from './rank';
+import { isTie } from './ties';
 
 /** A row of results, with how the text led to it. */
 export interface Finding {
@@ -20,40 +19,6 @@ export interface Finding {
   unexplained: string[];
   /** The sum of `costs` for the text alone; zero for a perfect fit. */
   textCost: number;
-}
-
-/** Nearness settles between two towns when one is this many times as far. */
-const clearlyFurther = 2;
-
-const isDoor = ({ place, reading }: Candidate): boolean =>
-  reading.door !== undefined &&
-  ['house', 'interpolated'].includes(place.precision);
-
-/** A register may list one house under both "J. Zikaro g." and "Juozo Zikaro g." */
-function isSameDoor(a: Candidate, b: Candidate): boolean {
-  const [one, other] = [a.lead.key, b.lead.key];
-  return (
-    one.entry !== other.entry &&
-    (one.text.endsWith(other.text) || other.text.endsWith(one.text)) &&
-    a.place.houseNumber === b.place.houseNumber &&
-    metresBetween(a.place, b.place) <= atHouseM
-  );
-}
-
-function isTie(best: Candidate, other: Candidate, near?: Point): boolean {
-  if (
-    !isDoor(best) ||
-    !isDoor(other) ||
-    other.textCost - best.textCost >= tieMargin
-  )
-    return false;
-  if (isSameDoor(best, other)) return false;
-  return (
-    !near ||
-    best.place.town === other.place.town ||
-    metresBetween(near, other.place) <
-      clearlyFurther * metresBetween(near, best.place)
-  );
 }
 
 export function search(

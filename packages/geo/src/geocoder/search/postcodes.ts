@@ -1,0 +1,23 @@
+import type { Place } from '@cargo-ride/contract';
+import type { Locator } from '../catalogue/locator';
+import { costs } from '../costs';
+
+/** Postcodes that share this many digits belong to one town or its surroundings. */
+const postalRegionDigits = 2;
+const postalZoneM = 25_000;
+
+export function postcodeCost(
+  typed: string | undefined,
+  place: Place,
+  locator: Locator,
+): number {
+  if (!typed || place.postcode?.startsWith(typed)) return 0;
+  // Without a postcode of its own, a place shares the first digit of those around.
+  const region =
+    place.postcode?.slice(0, postalRegionDigits) ??
+    locator.houseNear(place, postalZoneM)?.postcode?.charAt(0) ??
+    '';
+  return typed.length <= postalRegionDigits || typed.startsWith(region)
+    ? costs.otherPostcode
+    : costs.distantPostcode;
+}

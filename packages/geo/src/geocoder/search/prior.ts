@@ -1,0 +1,55 @@
+import type { Point } from '@cargo-ride/contract';
+import type { PlaceEntry, StreetEntry } from '../catalogue/entries';
+import { costs } from '../costs';
+import { distanceCost, squaredKmFrom } from '../nearness';
+import { isExact } from './match-names';
+import type { Reading } from './reading';
+import type { Lead } from './shortlist';
+
+/** Within a city, every door is about as likely as the next. */
+const cityRadiusKm = 10;
+const neighbourhoodKm = 5;
+
+/** The most that a house in the user's own city costs when the text leaves no doubt about it. */
+export const sureDoorCost =
+  distanceCost((2 * cityRadiusKm) ** 2) + costs.shortForm;
+
+function doorPrior({ street }: StreetEntry, squaredKm: number): number {
+  // Only near the user is a street without numbers believed to have the typed one.
+  const isDoubted = street.houseCount === 0 && squaredKm > neighbourhoodKm ** 2;
+  return (
+    distanceCost(squaredKm + cityRadiusKm ** 2) +
+    (isDoubted ? costs.numberMissing - costs.numberUnmapped : 0)
+  );
+}
+
+/** Whoever names an area in full means it, from however far. */
+function namedAreaPrior(
+  { place, obscurity }: PlaceEntry,
+  { name, text, door }: Reading,
+  squaredKm: number,
+): number {
+  const isTownAlone =
+    ['town', 'municipality'].includes(place.kind) &&
+    name.tokens.length === text.tokens.length;
+  const distance = distanceCost(squaredKm);
+  if (isTownAlone) return obscurity + distance / 4;
+  return obscurity + (door ? distance / 2 : distance);
+}
+
+/** How unlikely a place is to be meant, however well the text fits it. */
+export function priorCost(
+  { key: { entry, cost }, hit }: Lead,
+  reading: Reading,
+  near?: Point,
+): number {
+  const squaredKm = near ? squaredKmFrom(near)(entry.lat, entry.lng) : 0;
+  if (entry.type === 'street' && reading.door)
+    return doorPrior(entry, squaredKm);
+  if (entry.type === 'area' && isExact(hit))
+    return namedAreaPrior(entry, reading, squaredKm);
+  // A street that is typed out letter for letter is meant, however small.
+  const isTypedOut =
+    entry.type === 'street' && hit.isComplete && hit.cost + cost === 0;
+  return (isTypedOut ? 0 : entry.obscurity) + distanceCost(squaredKm);
+}
