@@ -15,7 +15,7 @@ interface RegionRequest {
   onProgress?: (progress: BuildProgress) => void;
 }
 
-export interface EnsuredRegion {
+interface EnsuredRegion {
   region: Region;
   report: BuildReport;
   /** False if the stored build was up to date. */

@@ -7,10 +7,7 @@ import { isWithin } from './point-index';
 import { bestSpelling, groupByName, nameKey } from './spellings';
 import type { Towns } from './towns';
 
-export interface StreetWithHouses extends Omit<
-  Street,
-  'firstHouse' | 'houseCount'
-> {
+interface StreetWithHouses extends Omit<Street, 'firstHouse' | 'houseCount'> {
   houses: House[];
 }
 

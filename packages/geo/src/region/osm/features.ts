@@ -19,7 +19,7 @@ export interface OsmFeature {
   holes?: Position[][];
 }
 
-export interface FeatureVisitor {
+interface FeatureVisitor {
   /** The tags worth keeping, or nothing to pass the element by. */
   select(type: OsmElement['type'], tags: Tags): Tags | undefined;
   visit(feature: OsmFeature): void;

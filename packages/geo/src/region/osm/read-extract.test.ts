@@ -4,12 +4,12 @@ import { expect, test } from 'vitest';
 import { centreRegion, hasSharedData, realRegions } from '../../testing';
 import { roadFlags } from '../region';
 import { lineAt, lineCount } from '../tables/line-table';
-import { polygonAt } from '../tables/waters';
 import {
   compile,
   housesOf,
   origins,
   OsmSketch,
+  polygonAt,
   type Spot,
   squareAround,
 } from '../testing';

@@ -77,7 +77,7 @@ async function readFeatures(
 /** A feature's area, or else what is wrong with it. */
 function areaOrFault({ geometry }: Feature): Area | string {
   const area = areaSchema.safeParse(geometry).data;
-  if (!area) return 'the geometry is not a polygon';
+  if (!area) return 'the geometry is not a polygon of number pairs';
   return faultOfArea(area) ?? area;
 }
 

@@ -1,6 +1,6 @@
 import type { Country } from '@cargo-ride/contract';
 
-export interface HouseNumber {
+interface HouseNumber {
   number: string;
   /** The "C" of "Suomenlinna C 31", which belongs to the street's name. */
   streetLetter?: string;

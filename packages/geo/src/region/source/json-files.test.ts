@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
-import { polygonAt } from '../tables/waters';
-import { compile, origins, OsmSketch } from '../testing';
+import { compile, origins, OsmSketch, polygonAt } from '../testing';
 
 const ring = [
   [24, 60],
@@ -50,7 +49,10 @@ test('bad features are reported by their number', async () => {
   });
   expect(report.skipped).toMatchObject([
     { reason: 'the "name" property is missing', locations: ['feature 2'] },
-    { reason: 'the geometry is not a polygon', locations: ['feature 3'] },
+    {
+      reason: 'the geometry is not a polygon of number pairs',
+      locations: ['feature 3'],
+    },
   ]);
 });
 

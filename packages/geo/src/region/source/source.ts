@@ -15,7 +15,7 @@ const filePatterns = {
 export type FileKind = keyof typeof filePatterns;
 const fileKinds = Object.keys(filePatterns) as FileKind[];
 
-export interface SourceFile {
+interface SourceFile {
   kind: FileKind;
   path: string;
   bytes: number;

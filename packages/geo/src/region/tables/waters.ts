@@ -2,7 +2,7 @@ import { booleanClockwise } from '@turf/boolean-clockwise';
 import type { Position } from 'geojson';
 import { type Area, polygonsOf } from '../area';
 import type { Waters } from '../region';
-import { lineAt, LineTableWriter } from './line-table';
+import { LineTableWriter } from './line-table';
 
 export class WatersWriter {
   readonly #rings = new LineTableWriter();
@@ -31,22 +31,3 @@ export class WatersWriter {
     };
   }
 }
-
-export function packWaters(shapes: {
-  polygons: Area[];
-  coastlines: Position[][];
-}): Waters {
-  const writer = new WatersWriter();
-  shapes.polygons.forEach(polygon => writer.addArea(polygon));
-  shapes.coastlines.forEach(line => writer.addCoastline(line));
-  return writer.finish();
-}
-
-export const polygonAt = (
-  { rings, firstRing }: Waters,
-  polygon: number,
-): Position[][] =>
-  Array.from(
-    { length: firstRing[polygon + 1]! - firstRing[polygon]! },
-    (_, ring) => lineAt(rings, firstRing[polygon]! + ring),
-  );

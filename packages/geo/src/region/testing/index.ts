@@ -1,11 +1,13 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { range } from 'es-toolkit';
 import { onTestFinished } from 'vitest';
 import { compileRegion } from '../compile-region';
-import type { Gazetteer } from '../region';
+import type { Gazetteer, Waters } from '../region';
 import { readSettings } from '../source/settings';
 import { findSource } from '../source/source';
+import { lineAt } from '../tables/line-table';
 import { OsmSketch } from './osm-sketch';
 
 export * from './osm-sketch';
@@ -37,6 +39,11 @@ export const housesOf = ({ houses, streets }: Gazetteer) =>
     lat: houses.lat[row]!,
     lng: houses.lng[row]!,
   }));
+
+export const polygonAt = ({ rings, firstRing }: Waters, polygon: number) =>
+  range(firstRing[polygon]!, firstRing[polygon + 1]!).map(ring =>
+    lineAt(rings, ring),
+  );
 
 /** All of a region but its routing graph. */
 export async function compile(files: Files | OsmSketch) {
