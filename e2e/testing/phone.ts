@@ -6,9 +6,11 @@ import type {
 } from '@playwright/test';
 import { phoneOptions } from './chromium';
 
+type Tokens = Omit<Session, 'user'>;
+
 export interface PhoneOptions extends BrowserContextOptions {
   /** Left out, the app is freshly installed. */
-  account?: Session;
+  account?: Tokens;
   /** Left out, location permission is denied. */
   at?: Point & { accuracyM?: number };
   /** The phone's text size setting, such as 1.3. */
@@ -18,7 +20,7 @@ export interface PhoneOptions extends BrowserContextOptions {
 /** Fills the browser's stand-in for the keychain, on a tab's first load only. */
 const plantSession = (
   context: BrowserContext,
-  { sessionToken, refreshToken }: Session,
+  { sessionToken, refreshToken }: Tokens,
 ) =>
   context.addInitScript(credentials => {
     if (location.protocol !== 'http:' || sessionStorage.length > 0) return;

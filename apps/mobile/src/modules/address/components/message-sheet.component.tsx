@@ -17,6 +17,7 @@ export function MessageSheet({
     <Sheet {...reading.sheet} title={t('address.message.title')}>
       <Field
         multiline
+        numberOfLines={4}
         labelHidden
         label={t('address.message.field')}
         placeholder={t('address.message.placeholder')}

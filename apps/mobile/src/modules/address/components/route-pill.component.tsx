@@ -21,14 +21,12 @@ export function RoutePill({ pickup, dropoff }: RoutePillProps): ReactElement {
     `${t(`common.stops.${role}`)}: ${writeAddress(place)}`;
 
   const drawn = (role: StopRole, place: Place): ReactElement => (
-    <Row gap={1.5} style={styles.shrinking}>
+    <Row gap={0} style={styles.shrinking}>
       <StopMark role={role} />
       <Text variant="detail" weight="medium">
         {writeAddress(place)}
+        {role === 'pickup' && dropoff && '\u00a0→'}
       </Text>
-      {role === 'pickup' && dropoff && (
-        <Icon name="arrow-forward" size={14} color="textSecondary" />
-      )}
     </Row>
   );
 
@@ -41,7 +39,7 @@ export function RoutePill({ pickup, dropoff }: RoutePillProps): ReactElement {
       onPress={() => flow.edit(dropoff ? 'dropoff' : 'pickup')}
       style={styles.pill}
     >
-      <Row wrap gap={1.5} style={styles.shrinking}>
+      <Row wrap gap={0} style={styles.shrinking}>
         {drawn('pickup', pickup)}
         {dropoff && drawn('dropoff', dropoff)}
       </Row>
@@ -63,5 +61,5 @@ const useStyles = createStyles(({ colors, radius, shadow, space }) => ({
     backgroundColor: colors.card,
     boxShadow: shadow.floating,
   },
-  shrinking: { flexShrink: 1, rowGap: 0 },
+  shrinking: { flexShrink: 1, columnGap: space(1.5) },
 }));

@@ -61,7 +61,7 @@ export function CheckoutBar({
         />
       )}
       <Stack style={styles.terms}>
-        <Row spread style={styles.links}>
+        <Row spread wrap gap={0} style={styles.links}>
           <Touchable
             label={t('quote.paymentMethod', { method: method.label })}
             onPress={openPicker}
@@ -117,7 +117,7 @@ export function CheckoutBar({
 
 const useStyles = createStyles(({ space }) => ({
   terms: { minHeight: termsHeight },
-  links: { marginTop: -space(2), marginBottom: -space(1) },
+  links: { columnGap: space(2), marginTop: -space(2), marginBottom: -space(1) },
   method: {
     flexShrink: 1,
     flexDirection: 'row',

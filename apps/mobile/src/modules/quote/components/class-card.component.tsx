@@ -90,11 +90,11 @@ export function ClassCard({
         color={selected ? 'link' : 'textSecondary'}
       />
       <Stack fill>
-        <Row spread wrap style={styles.line}>
+        <Row spread wrap gap={0} style={styles.line}>
           <Text weight="semibold">{name}</Text>
           <Text weight="semibold">{price}</Text>
         </Row>
-        <Row spread wrap style={styles.line}>
+        <Row spread wrap gap={0} style={styles.line}>
           <Text variant="detail" color="textSecondary">
             {capacity}
           </Text>
@@ -132,5 +132,5 @@ const useStyles = createStyles(({ colors, radius, space }) => ({
     boxShadow: `inset 0 0 0 1px ${colors.accent}`,
     backgroundColor: colors.selected,
   },
-  line: { rowGap: 0 },
+  line: { columnGap: space(2) },
 }));

@@ -69,7 +69,7 @@ export function AddressSearchScreen(
           onPress={model.swap}
         />
       </Row>
-      <Row wrap style={styles.shortcuts}>
+      <Row wrap gap={0} style={styles.shortcuts}>
         <Chip
           icon="clipboard-outline"
           label={t('address.search.paste')}

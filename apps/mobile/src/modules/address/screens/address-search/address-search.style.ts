@@ -5,7 +5,7 @@ export const useStyles = createStyles(({ space }) => ({
   shortcuts: {
     paddingHorizontal: space(5),
     paddingVertical: space(2),
-    rowGap: 0,
+    columnGap: space(2),
   },
   list: {
     gap: space(3),

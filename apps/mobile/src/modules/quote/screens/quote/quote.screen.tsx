@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { StackScreenProps } from '../../../../navigation/routes';
 import { useFormat } from '../../../../shared/format';
 import { MapView } from '../../../../shared/map';
@@ -18,6 +19,9 @@ import {
   type QuotedStops,
 } from '../../hooks/use-quoted-stops.hook';
 import { useQuoteViewModel } from './quote.view-model';
+
+/** In less, the pinned money terms would leave the classes no room. */
+const shortestWindowForPinning = 600;
 
 export function QuoteScreen({
   navigation,
@@ -43,6 +47,8 @@ function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
     selectClass,
     retry,
   } = useQuoteViewModel(stops);
+  const { height, fontScale } = useWindowDimensions();
+  const isCheckoutPinned = height / fontScale >= shortestWindowForPinning;
   const option = purchase?.option;
   const pickup = stops.pickup.place;
   const dropoff = stops.dropoff.place;
@@ -73,7 +79,7 @@ function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
       }
       onBack={onBack}
       header={<RoutePill pickup={pickup} dropoff={dropoff} />}
-      footer={!failure && checkout}
+      footer={!failure && isCheckoutPinned && checkout}
     >
       {failure ? (
         <QuoteRefusal error={failure} onRetry={retry} />
@@ -101,6 +107,7 @@ function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
           {option?.routeKind === 'estimated' && (
             <Notice tone="neutral" text={t('quote.estimatedRoute')} />
           )}
+          {!isCheckoutPinned && checkout}
         </>
       )}
     </MapFrame>
