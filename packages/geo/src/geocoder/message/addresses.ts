@@ -1,10 +1,15 @@
-import type { Country, Point, Suggestion } from '@cargo-ride/contract';
+import type {
+  Country,
+  Point,
+  StopRole,
+  Suggestion,
+} from '@cargo-ride/contract';
 import { memoize } from 'es-toolkit';
 import type { Catalogue } from '../catalogue/catalogue';
 import { reverse } from '../reverse';
 import { search } from '../search/search';
 import { tokenise, type Span } from '../text';
-import { isCredible, isPromising, signsOf } from './credibility';
+import { isCredible, isPromising, isWayIn, signsOf } from './credibility';
 import { findLocalities, localitiesBeside } from './localities';
 import type { Message } from './message';
 import { findKnownNames, findMisspeltTowns, type KnownName } from './names';
@@ -25,6 +30,10 @@ interface Answer {
 export interface Address extends Answer, Addressed {
   /** Wherever the message names its street. */
   echoes: Span[];
+}
+
+export interface Stop extends Address {
+  role?: StopRole;
 }
 
 /** Far more than a real message has, and few enough to answer at once. */
@@ -105,7 +114,8 @@ function findWrittenAddresses(
 
   for (const [at, phrase] of phrases.entries()) {
     const previous = addresses.at(-1)?.span;
-    if (previous && phrase.span[0] < previous[1]) continue;
+    if (previous && (phrase.span[0] < previous[1] || isWayIn(message, phrase)))
+      continue;
     const neighbours = {
       previous,
       next: phrases.slice(at + 1).find(({ door, known }) => door && known)
@@ -150,14 +160,12 @@ export function findAddresses(
   roleWords: RoleWord[],
   near?: Point,
 ): Address[] {
-  const pins = message.pins
-    .slice(0, maxLookUps)
-    .map(({ span, point }) => ({
-      span,
-      place: reverse(catalogue, point),
-      inflected: [],
-      echoes: [],
-    }));
+  const pins = message.pins.slice(0, maxLookUps).map(({ span, point }) => ({
+    span,
+    place: reverse(catalogue, point),
+    inflected: [],
+    echoes: [],
+  }));
   return inTextOrder([
     ...findWrittenAddresses(catalogue, message, roleWords, near),
     ...pins,

@@ -16,6 +16,7 @@ export interface Signs {
   capitalised: boolean;
   opensPhrase: boolean;
   endsPhrase: boolean;
+  /** The number counts the word after it. */
   counts: boolean;
   hasFlat: boolean;
   isWholeText: boolean;
@@ -29,32 +30,46 @@ const phraseEnd = pattern(
 
 export function signsOf(
   message: Message,
-  phrase: StreetPhrase,
+  { name, door, span, country }: StreetPhrase,
   context: Pick<Signs, 'announced' | 'locality'>,
 ): Signs {
-  const { name, door, span, country } = phrase;
-  const before = textBefore(message.rest, span[0]);
-  const after = message.rest.slice(span[1]);
-  const nameText = message.plain.slice(...name);
+  const { plain, rest } = message;
+  const [before, after] = [textBefore(rest, span[0]), rest.slice(span[1])];
+  const nameText = plain.slice(...name);
   return {
     ...context,
     streetWord:
       hasStreetWord(nameText, country) ||
-      (message.plain[name[1]] === '.' &&
-        hasStreetWord(`${nameText}.`, country)),
+      (plain[name[1]] === '.' && hasStreetWord(`${nameText}.`, country)),
     capitalised:
       isCapitalised(message, name) && !/(?:^|[.!?\n]) ?$/.test(before),
     opensPhrase: /(?:^|[^a-z ]) ?$/.test(before),
     endsPhrase: phraseEnd.test(after),
     counts: counted.test(after),
-    hasFlat: door !== undefined && /\d\D+\d/.test(message.plain.slice(...door)),
+    hasFlat: door !== undefined && /\d ?[-a-z]\D*\d/.test(plain.slice(...door)),
     isWholeText: !/\w/.test(before + after),
   };
 }
 
-/** Whether a phrase is worth a search. The less its name proves, the more its setting must. */
+const wayIn = pattern(
+  '',
+  anyOf(`sisaankaynti kaynti ajo sisaanajo ovi portti pysakoi* parkk* ingang* infart*
+    entrance enter access park(?:ing)? near opposite next_to corner iejim* ivaziav* ivaziuo* salia priesais`),
+  `(?: ${anyOf('on is from via at of fran pa nuo per pihalle pihaan i kiema')}){0,3} $`,
+);
+
+/** In "Ukmergės g. 220, įvažiavimas nuo Ozo g." the second street only leads to the first. */
+export const isWayIn = ({ plain }: Message, { span }: StreetPhrase): boolean =>
+  wayIn.test(textBefore(plain, span[0]));
+
+/** Shorter words are streets only by chance: the Swedish "av" is also Åvägen, cut short. */
+const shortestName = { FI: 5, LT: 3 };
+/** Few words this long are both everyday ones and streets. */
+const distinctiveName = 9;
+
+/** Whether a phrase is worth a search. The less its name proves, the more the words around it must. */
 export function isPromising(
-  { name, door, known }: StreetPhrase,
+  { name, door, known, country }: StreetPhrase,
   signs: Signs,
 ): boolean {
   const {
@@ -62,47 +77,76 @@ export function isPromising(
     announced,
     locality,
     capitalised,
-    opensPhrase,
     endsPhrase,
+    isWholeText,
   } = signs;
-  const standsAlone = opensPhrase && endsPhrase;
-  if (!door) return streetWord && (announced || locality || signs.isWholeText);
+  const standsAlone = signs.opensPhrase && endsPhrase;
+  const letters = name[1] - name[0];
+  if (!door) return streetWord && (announced || locality || isWholeText);
   if (door[0] < name[0]) return announced || locality || standsAlone;
-  if (streetWord || locality) return true;
-  if (signs.counts) return false;
+  if (streetWord) return true;
+  if (signs.counts || letters < shortestName[country]) return false;
+  if (announced || locality || isWholeText) return true;
+  if (!known) return capitalised && standsAlone;
+  // Lithuanians leave out the "g." as a matter of course.
   return (
-    announced ||
-    (known
-      ? capitalised || endsPhrase || signs.hasFlat
-      : standsAlone && (capitalised || signs.hasFlat || signs.isWholeText))
+    capitalised ||
+    signs.hasFlat ||
+    letters >= distinctiveName ||
+    (country === 'LT' && endsPhrase)
   );
 }
 
 /** One typo is believed in any name, and a second only in a name this long. */
 const lettersForTwoTypos = 12;
 
-/** Search always offers something: this says whether the message really means it. */
-export function isCredible(
-  { suggestion, isComplete, typos, typedName, unexplained, textCost }: Finding,
+/** An area stands in for a street that it lacks, or numbers its houses itself. */
+function isCredibleArea(
+  { suggestion }: Finding,
   { known }: StreetPhrase,
   signs: Signs,
 ): boolean {
-  const { precision, typedAddress } = suggestion;
-  if (precision === 'area')
-    return (
-      typedAddress !== undefined &&
-      (signs.locality
-        ? signs.streetWord || known !== undefined
-        : known?.streets.length === 0)
-    );
+  if (!suggestion.typedAddress) return false;
+  if (known?.streets.length === 0) return true;
+  const isStreetLike =
+    known !== undefined ||
+    suggestion.postcode !== undefined ||
+    (signs.announced && signs.capitalised);
+  return (
+    signs.locality &&
+    (signs.streetWord || (isStreetLike && suggestion.kind === 'town'))
+  );
+}
+
+/** Search always offers something: this says whether the message really means it. */
+export function isCredible(
+  finding: Finding,
+  phrase: StreetPhrase,
+  signs: Signs,
+): boolean {
+  const {
+    suggestion: { precision, houseNumber = '' },
+    isComplete,
+    typos,
+    typedName,
+    unexplained,
+    textCost,
+  } = finding;
+  if (precision === 'area') return isCredibleArea(finding, phrase, signs);
   if (precision === 'place' || !isComplete || unexplained.length > 0)
     return false;
   if (typos > 1 && typedName.length < lettersForTwoTypos) return false;
   // With no town to go by, "Kauppakatu" is likelier a street that the map lacks than a "Kauppatie".
   if (!signs.locality && textCost - typos * costs.typo >= costs.otherStreetType)
     return false;
-  if (known && signs.streetWord) return true;
-  if (signs.streetWord) return precision !== 'street' || textCost < costs.typo;
+
+  // Door codes and prices have four digits far more often than houses do.
+  if (precision === 'street' && !signs.locality && /\d{4}/.test(houseNumber))
+    return false;
+
+  const isKnown = phrase.known !== undefined;
+  if (signs.streetWord)
+    return isKnown || precision !== 'street' || textCost < costs.typo;
   const proofs = [
     signs.announced,
     signs.capitalised,
@@ -112,7 +156,7 @@ export function isCredible(
   if (precision === 'house')
     return signs.locality || proofs > 0 || textCost < costs.wordLeftOut;
   return (
-    known !== undefined &&
+    isKnown &&
     (signs.locality || proofs > (precision === 'interpolated' ? 0 : 1))
   );
 }

@@ -12,7 +12,7 @@ const code = pattern(
   '',
   String.raw`[a-z#*]{0,2}\d{1,8}`,
   // "12K3456", "12 raktas 3456", "48 21" and "4 8 2 1"
-  String.raw`(?:[a-z#*]{1,2}\d{0,6}|(?:-| ?(?:raktas|raktelis|raktelio|raktukas|key) ?)\d{2,6}|(?<=\b\d\d) \d\d\b|(?<=\b\d)(?:[- ]\d\b){3,5})?`,
+  String.raw`(?:[a-z#*]{1,2}\d{0,6}|(?:-| ?(?:rakt[a-z]+|varpel[a-z]+|skambut[a-z]+|grotel[a-z]+|zvaigzd[a-z]+|key|bell|risuaita|ruutu|tahti|[#*+]) ?)\d{2,6}|(?<=\b\d\d) \d\d\b|(?<=\b\d)(?:[- ]\d\b){3,5})?`,
   String.raw`[#*]?(?![a-z\d])`,
 ).source;
 const named = `(?<!${anyOf('pasto post postal zip')} )(?:${owner} )?${codeWord}`;
@@ -23,8 +23,9 @@ export const doorCodes = pattern(
   String.raw`|(?<![\d-])\d{4,6}[#*]? (?:${copula} (?:the |se )?|\()${named}(?![-: ]*\d)\)?`,
 );
 
-/** The reply to "What is the door code?" in a copied chat. */
-export const answeredCodes = pattern(
+/** Codes with no word of their own: the reply to "What is the door code?", and a second one after "and". */
+export const impliedCodes = pattern(
   'g',
   String.raw`(?=\d{3})(?<=${codeWord}[a-z ]{0,20}\?[|\s]{1,80}(?:[a-z' ]{1,20}:? )?)${code}`,
+  String.raw`|(?=\d{4}\b(?! ?[e€]))(?<=\| ${anyOf('ja and och ir')} [a-z]{2,30} )${code}`,
 );

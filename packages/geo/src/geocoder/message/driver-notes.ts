@@ -20,18 +20,18 @@ export const floors = pattern(
   // The 12 of "Bulevardi 12 krs 3" is the house.
   `(?:(?<!\\d-)${ordinal} ?|${ordinalWord} )${floorWord}(?!:? ?\\d{1,2}\\b(?! but))`,
   `|${floorWord}${floorNumber}`,
-  String.raw`|(?<=\d[a-z]?,? \(?|, )\d{1,2}(?: ?a\.| a\b(?! ?\d)| ?tr\b)`,
+  String.raw`|(?<=\d[a-z]?,? \(?|, )(?:\d{1,2}|[ivx]{1,4}(?= a\.))(?: ?a\.| a\b(?! ?\d)| ?tr\b)`,
 );
 
 const accessWord =
   anyOf(`hissi* tavarahissi* sisapiha* takapiha* piha(?:lle|lla|lta|an|ssa|sta|n) porttikong* porti(?:sta|lle|lla|n) portti puomi*
   (?:taka|sivu|ala|paa|ulko|nosto)ov(?:i|e[a-z]+) ove(?:lle|lta|lla|sta) oven_(?:eteen|edessa|taakse|viere*) ovi_(?:[a-z]|\\d+) ove(?:ssa|s)_(?:lukee|nimi)
   ovikello* ovipuheli* ovisummeri* summeri* lastaus* laituri* sisaankayn* kellari(?:ssa|sta|in) ullak* autotalli* aula(?:an|ssa|sta)
-  katutaso* pohjakerro* portaat portaita pysakoi* parkk* avain avaimet vahtimestari* varo naapuril*
+  katutaso* pohjakerro* portaat portaita pysakoi* parkk* avain avaimet vahtimestari* kysy(?!_(?:lisa|jos|vaan|rohke)*) varo naapuril*
   hiss hissen innergard* garden_?sida* bakdorr* lastkaj* lastbrygg* ingang* porten porttelefon* kallare* bottenvaning* nyckel*
   (?:no|a|the|small|goods|freight|without)_lift lift_(?:is|available|works) elevator stairs courtyard back_?yard (?:back|side|front|rear|main|blue|red|green)_door
-  (?:at|by|outside)_the_door door_(?:[b-h]|\\d+) doorbell bell buzz* intercom loading dock gate entrance reception basement garage parking neighbou?r keys?_(?:is|are) beware
-  lift(?:as|o|u) kiem(?:as|o|e|a) vart(?:ai|u|us) vartel* laiptin* iejim* ivaziavim* ramp(?:a|os) domofon* rusy* garaz* slagbaum* uztvar* sarg(?:as|ui) prie_duru kaimyn*`);
+  (?:at|by|outside)_the_door door_(?:[b-h]|\\d+) doorbell bell buzz* intercom loading dock gate entrance reception basement garage parking neighbou?r ask_for keys?_(?:is|are) beware
+  lift(?:as|o|u) kiem(?:as|o|e|a) vart(?:ai|u|us) vartel* laiptin* iejim* ivaziavim* ramp(?:a|os) domofon* rusy* garaz* slagbaum* uztvar* sarg(?:as|ui) sandelis_nr prie_duru kaimyn*`);
 const houseLook =
   anyOf(`(?:punai|keltai|sini|valkoi)nen_(?:*talo|ovi) (?:harmaa|vihrea|ruskea)_(?:*talo|ovi)
   (?:red|yellow|blue|white|grey|green|brick)_(?:house|building) (?:gul|rod|rot|vit|bla|gron)[at]{1,2}_hus* (?:raudon|gelton|melyn|balt|pilk|zali)as_(?:namas|pastatas)`);
@@ -70,13 +70,13 @@ const conjunction = anyOf(
 );
 const clause = pattern(
   'g',
-  String.raw`(?!${conjunction})\b[a-z\d](?:(?! ${conjunction}| - )[a-z\d :'’"/#&-])*`,
+  String.raw`(?!${conjunction})\b[a-z\d](?:(?! ${conjunction}| - )[a-z\d :'’"/#&-]|(?<=\bnro?)\.)*`,
 );
 /** A longer clause is a story that happens to have a gate in it. */
 const longestInstruction = 80;
 const looseEnd = pattern(
   '',
-  `(?:[ :-]|${anyOf('at (?<!hissi_)on in to from the is i pa till fran osoitteessa osoitteesta osoitteeseen adresu puh tel')})+$`,
+  `(?:[ :-]|${anyOf('at (?<!hissi_)on in to from the is i pa till fran osoitteessa osoitteesta osoitteeseen adresu puh tel nii soita')})+$`,
 );
 
 /** The clauses that say how to get in: lifts, gates, buzzers and docks. A question says nothing. */

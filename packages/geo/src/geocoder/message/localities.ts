@@ -4,9 +4,9 @@ import { costs } from '../costs';
 import { pattern } from '../grammar/grammar';
 import { isTown } from '../search/mentions';
 import type { Span } from '../text';
+import { roleOfEnding } from './directions';
 import { textBetween, type Message } from './message';
 import type { KnownName } from './names';
-import { roleOfEnding } from './roles';
 import {
   anyOf,
   inTextOrder,
@@ -44,6 +44,14 @@ const leadsOn: Record<Country, RegExp> = {
 const leadsUp = pattern(
   '',
   String.raw`^(?:[-,.:/() ]|\n(?! ?\n)|${anyOf('osoit* os on keskust* cent(?:re|er|rum) at the address is pa adress* ar adres(?:as|u) yra sav')})*$`,
+);
+/** "Terveisiä Tampereelta" says nothing of where the goods are. */
+const elsewhere = pattern(
+  '',
+  anyOf(
+    'kavin olin ostin ostettu terveis* was bought greetings var kopt* buvau pirk(?:au|ta|tas) linkejim*',
+  ),
+  '(?: [a-z]+){0,2} $',
 );
 const endsPhrase = /^ ?(?:[^a-z ]|$)/;
 const afterGivenName = /\p{Lu}\p{Ll}+ $/u;
@@ -110,6 +118,7 @@ function canFollow(
 
 function canPrecede(message: Message, { span, name }: Locality): boolean {
   if (!name) return true;
+  if (elsewhere.test(textBefore(message.plain, span[0]))) return false;
   // Salo and Lahti are surnames too.
   const surname =
     name.cost < costs.inflection ? afterGivenName : afterGivenNameInSentence;

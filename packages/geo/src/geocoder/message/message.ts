@@ -2,7 +2,7 @@ import type { Country } from '@cargo-ride/contract';
 import { pattern } from '../grammar/grammar';
 import { fold, type Span } from '../text';
 import { findCoordinates } from './coordinates';
-import { answeredCodes, doorCodes } from './door-codes';
+import { impliedCodes, doorCodes } from './door-codes';
 import { floors, timedInstructions } from './driver-notes';
 import { counts, measures, references } from './other-numbers';
 import { findPhones, isContact, type Phone } from './phones';
@@ -39,7 +39,7 @@ export function readMessage(written: string, home?: Country): Message {
   // The surest kinds go first, so that looser patterns cannot take their digits.
   const pins = take(findCoordinates(rest));
   takeAll(references);
-  const codes = [...takeAll(doorCodes), ...takeAll(answeredCodes)];
+  const codes = [...takeAll(doorCodes), ...takeAll(impliedCodes)];
   const hours = takeAll(timedInstructions);
   takeAll(measures);
   const phones = take(findPhones(rest, home)).filter(phone =>

@@ -17,7 +17,12 @@ export function findKnownNames(
   { indexes }: Catalogue,
   tokens: Token[],
 ): KnownName[] {
-  return findMentions(indexes.flatMap(index => matchNames(index, tokens, 0)))
+  return indexes
+    .flatMap(index => matchNames(index, tokens, 0))
+    .filter(match =>
+      match.tokens.some(({ word, isNumber }) => !isNumber && word.length > 1),
+    )
+    .flatMap(match => findMentions([match]))
     .flatMap(mention => {
       const entry = mention.streets[0] ?? mention.areas[0];
       return entry && mention.spelling === 'exact'

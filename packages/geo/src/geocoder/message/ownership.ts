@@ -1,6 +1,5 @@
-import type { Span } from '../text';
-import type { Address } from './addresses';
-import type { Stop } from './choose-stops';
+import { fold, type Span } from '../text';
+import type { Address, Stop } from './addresses';
 import { inSame, type breaks, type Message } from './message';
 import type { RoleWord } from './roles';
 import { inTextOrder, overlap, withoutOverlaps, type Located } from './spans';
@@ -18,10 +17,25 @@ export function createOwnerFinder(
   roleWords: RoleWord[],
 ): (detail: Span) => Stop | undefined {
   const topicsOf = (stop: Stop): Topic[] =>
-    [stop.span, ...stop.echoes, ...roleWords.filter(({ role }) => role === stop.role).map(({ span }) => span)].map(span => ({ span, stop }));
+    [
+      stop.span,
+      ...stop.echoes,
+      ...roleWords
+        .filter(({ role }) => role === stop.role)
+        .map(({ span }) => span),
+    ].map(span => ({ span, stop }));
   const topics = inTextOrder(
-    withoutOverlaps<Topic>([...stops.map(stop => ({ span: stop.span, stop })), ...stops.flatMap(topicsOf), ...addresses]),
+    withoutOverlaps<Topic>([
+      ...stops.map(stop => ({ span: stop.span, stop })),
+      ...stops.flatMap(topicsOf),
+      ...addresses,
+    ]),
   );
+
+  // "Ovikoodi Kalevankadulle on 1111"
+  const isNamedIn = (detail: Span, { place: { street } }: Stop) =>
+    street !== undefined &&
+    message.plain.slice(...detail).includes(` ${fold(street).slice(0, -2)}`);
 
   return detail => {
     const before = topics.findLast(({ span }) => span[0] < detail[0]);
@@ -36,6 +50,6 @@ export function createOwnerFinder(
       sharing('paragraph', after) ??
       before ??
       after;
-    return topic?.stop;
+    return stops.find(stop => isNamedIn(detail, stop)) ?? topic?.stop;
   };
 }

@@ -4,8 +4,13 @@ import { grammars } from '../grammar';
 import { reverse } from '../reverse';
 import { search } from '../search/search';
 import type { Span } from '../text';
-import { findAddresses, placeOf, type FoundPlace } from './addresses';
-import { chooseStops, type Stop } from './choose-stops';
+import {
+  findAddresses,
+  placeOf,
+  type FoundPlace,
+  type Stop,
+} from './addresses';
+import { chooseStops } from './choose-stops';
 import { findInstructions, joinNote } from './driver-notes';
 import { spellOutLinks } from './links';
 import { readMessage } from './message';

@@ -28,9 +28,9 @@ const helpDesk = pattern(
   String.raw`[^\d\n]*$`,
 );
 
-/** Only Lithuania dials with an 8, and its numbers are all of one length. */
-const isOverlong = (typed: string): boolean =>
-  /^8\d{9}/.test(typed.replace(/\D/g, ''));
+/** Finland has valid numbers as short as a price. Only Lithuania dials with an 8, and always nine digits. */
+const hasPhoneLength = (typed: string): boolean =>
+  /^(?:8\d{8}|[^8]\d{7,})$/.test(typed.replace(/\D/g, ''));
 
 function readPhone(
   { index, 1: run = '', input }: RegExpExecArray,
@@ -40,7 +40,7 @@ function readPhone(
     const typed = run.slice(0, end);
     const number =
       !/\d/.test(input.charAt(index + end)) &&
-      !isOverlong(typed) &&
+      hasPhoneLength(typed) &&
       toE164(typed, home);
     return number ? { number, span: [index, index + end] } : [];
   });

@@ -1,6 +1,7 @@
 import type { StopRole } from '@cargo-ride/contract';
 import { pattern } from '../grammar/grammar';
 import type { Span } from '../text';
+import { directionOf, roleOfPreposition } from './directions';
 import { inSame, textBetween, type Message } from './message';
 import {
   anyOf,
@@ -26,11 +27,11 @@ const roleWords: Record<StopRole, RegExp> = {
   ),
   dropoff: pattern(
     'g',
-    anyOf(`toimit(?:us*|uks*|a|atte*|atko|taa|takaa|etaan|ettav*|taisi*) vie vieda* viekaa vienti vietav* veisi* tuo(?=_(?:sen?|ne)_) pitaisi?_saada tuoda* tuokaa tuotko tuothan tuoisi*
-      purku* kohde* maaranpaa* vastaanottaj* perill[ae] (?:minne|mihin)(?=:)
-      leverans* leverer* lamna* mottagar*
-      deliver* drop(?:ped)?(?:_(?:it|them))?(?:[-_]?off)? bring shipping ship_to destination recipient* receiver* (?<=^|\\n)to(?=:)
-      pristat* (?:at|nu)vez* vezti vezkit* iskrov* iskraut* gavej* i(?=:)`),
+    anyOf(`toimit(?:us*|uks*|a|atte*|atko|taa|takaa|etaan|ettav*|taisi*) vie vieda* viekaa vienti vietav* veisi* tuo(?=_(?:sen?_|ne_|*_\\d)) pitaisi?_saada tuoda* tuokaa tuotko tuothan tuoisi*
+      purku* kohde* maaranpaa* vastaanottaj* ostaj* perill[ae] (?:minne|mihin)(?=:)
+      leverans* leverer* lamna* mottagar* kopar*
+      deliver* drop(?:ped)?(?:_(?:it|them))?(?:[-_]?off)? bring shipping ship_to destination recipient* receiver* buyer* (?<=^|\\n)to(?=:)
+      pristat* (?:at|nu)vez* vezti vezkit* iskrov* iskraut* gavej* pirkej* i(?=:)`),
   ),
 };
 
@@ -42,56 +43,6 @@ export const findRoleWords = ({ plain }: Message): RoleWord[] =>
       ),
     ),
   ).filter(({ span }) => !/^:[^\n]*@/.test(plain.slice(span[1])));
-
-/** Finnish says "from" and "to" with a word's ending. */
-export function roleOfEnding(word: string): StopRole | undefined {
-  if (/[aeiouy:][ls]ta$/.test(word)) return 'pickup';
-  return /(?:lle|([aeiou])h?\1n|:[a-z]{1,2}n)$/.test(word)
-    ? 'dropoff'
-    : undefined;
-}
-
-// As in "from our shop at" and "į sandėlį adresu".
-const upToAddress = String.raw`(?:(?: [a-z'’]+){1,3}(?:,| ${anyOf('at on in pa adresu')}))?[:\s]{0,3}$`;
-const leadingUp = (preposition: string): RegExp =>
-  pattern('', `(?:${preposition})`, upToAddress);
-const fromWord = anyOf('from fran nuo osoitteesta');
-const toWord = `${anyOf('(?<!(?:next|close)_)to till iki osoitteeseen')}|[-=]>|[→➡➜].?`;
-const prepositions = { from: leadingUp(fromWord), to: leadingUp(toWord) };
-/** Without their accents, "iš" and "į" are words of English and Swedish too. */
-const withLithuanian = {
-  from: leadingUp(`${fromWord}|\\bis`),
-  to: leadingUp(`${toWord}|\\bi`),
-};
-const englishOrSwedish = pattern(
-  '',
-  anyOf(`the my our your his her it this that which and at to address place delivery destination pickup up off am live
-    jag vi bor finns och pa det den hamta* adressen`),
-);
-const prepositionsIn = (text: string): typeof prepositions =>
-  englishOrSwedish.test(text) ? prepositions : withLithuanian;
-const comeWord = pattern(
-  '',
-  anyOf(
-    'tule* tulla tulkaa tuu* tervetuloa come welcome kom komma valkom* atvaziuo* atvyk* ateik* uzsuk*',
-  ),
-  '[^.!?]*$',
-);
-
-/** What the grammar around an address says. Whoever is asked to come to it may be fetching or bringing. */
-function directionOf(
-  { plain }: Message,
-  { span, inflected }: Addressed,
-): StopRole | undefined {
-  const before = textBefore(plain, span[0]);
-  const endings = inflected.map(roleOfEnding);
-  if (endings.includes('pickup')) return 'pickup';
-  const { from, to } = prepositionsIn(before);
-  const [fromAt, toAt] = [before.search(from), before.search(to)];
-  if (endings.includes('dropoff') || toAt > fromAt)
-    return comeWord.test(before) ? undefined : 'dropoff';
-  return fromAt >= 0 ? 'pickup' : undefined;
-}
 
 export interface Addressed extends Located {
   /** Its words that may bear a Finnish case ending. */
@@ -136,27 +87,36 @@ function wordFor(
 }
 
 /** The role that the words give each address, if any. */
-export const rolesOf = (
+export function rolesOf(
   message: Message,
   words: RoleWord[],
   addresses: Addressed[],
-): (StopRole | undefined)[] =>
-  addresses.map(
-    (address, at) =>
-      directionOf(message, address) ??
-      wordFor(
-        message,
-        words,
-        address.span,
-        addresses[at - 1]?.span,
-        addresses[at + 1]?.span,
-      )?.role,
-  );
+): (StopRole | undefined)[] {
+  const spans = addresses.map(({ span }) => span);
+  const directions = addresses.map(({ span, inflected }, at) => {
+    const sincePrevious = message.plain.slice(spans[at - 1]?.[1], span[0]);
+    return directionOf(
+      textBefore(sincePrevious, sincePrevious.length),
+      inflected,
+    );
+  });
+  return spans.map((span, at) => {
+    const named = wordFor(
+      message,
+      words,
+      span,
+      spans[at - 1],
+      spans[at + 1],
+    )?.role;
+    // In "Deliver Bulevardi 12 to Siilitie 9" the verb is about the second.
+    return directions[at] ?? (directions.includes(named) ? undefined : named);
+  });
+}
 
 const addressWord = pattern(
   '',
   anyOf(
-    'osoit* os adress* address adres(?:as|u|a) gatve at pa asun asumme gyvenu gyvenam* esu stovi randasi lauk(?:iu|siu) sijait* sijainti',
+    'osoit* osote os adress* address adres(?:as|u|a) gatve at pa asun asumme gyvenu gyvenam* esu yra stovi randasi lauk(?:iu|siu) sijait* sijainti',
   ),
   String.raw`(?: ${anyOf('on is ar yra')})?[-.:\s]{0,3}$`,
 );
@@ -169,9 +129,8 @@ export function isAnnounced(
 ): boolean {
   const before = textBefore(message.plain, span[0]);
   return (
-    [addressWord, ...Object.values(prepositionsIn(before))].some(lead =>
-      lead.test(before),
-    ) ||
+    addressWord.test(before) ||
+    roleOfPreposition(before) !== undefined ||
     words.some(
       word =>
         word.span[1] <= span[0] &&

@@ -1,10 +1,11 @@
 import { pattern } from '../grammar/grammar';
 import { isTown } from '../search/mentions';
 import type { Span } from '../text';
+import { roleOfEnding } from './directions';
 import type { Locality, Neighbours } from './localities';
 import { inSame, textBetween, type Message } from './message';
 import { townLabel } from './other-numbers';
-import { roleOfEnding, type RoleWord } from './roles';
+import type { RoleWord } from './roles';
 import { anyOf, textBefore, type Located } from './spans';
 
 /** A town that is named apart from an address, and may still be where it is. */

@@ -2,13 +2,13 @@ import { countries, type Country } from '@cargo-ride/contract';
 import { grammars } from '../grammar';
 import { pattern } from '../grammar/grammar';
 import type { Span, Token } from '../text';
+import { doorAfter, doorBefore } from './doors';
 import type { Message } from './message';
 import type { KnownName } from './names';
 import {
   anyOf,
   around,
   inTextOrder,
-  spansOf,
   textBefore,
   withoutOverlaps,
   type Located,
@@ -25,7 +25,7 @@ export interface StreetPhrase extends Located {
 }
 
 const finnishEnding =
-  /(?:(?<=..)(?:katu|kadu|tie|kuja|polku|polu|kaar[ie]|aukio|raitt?i|tori|rinne|rintee|ranta|ranna|vayla|linja)|bulevardi|esplanadi)(?:ll[ae]|lta|s[st]a|h?[aeiou]?n)?$|(?:gatan?|vag(?:en)?|grand(?:en)?|stigen|platsen|torget|n[kt]\.)$/;
+  /(?:(?<=..)(?:katu|kadu|tie|kuja|polku|polu|kaar[ie]|aukio|raitt?i|tori|rinne|rintee|ranta|ranna|vayla|linja)|bulevardi|esplanadi)(?:ll[ae]|lta|s[st]a|h?[aeiou]?n)?$|(?:gatan?|vag(?:en)?|grand(?:en)?|stigen|platsen|torget|svangen|brinken|n[kt]\.)$/;
 
 /** Whether a name says that it is a street, as "Siilitielle" and "Ozo g." do. */
 export function hasStreetWord(name: string, country: Country): boolean {
@@ -34,44 +34,6 @@ export function hasStreetWord(name: string, country: Country): boolean {
     grammars[country].streetTypes.has(lastWord) ||
     (country === 'FI' && finnishEnding.test(name))
   );
-}
-
-const numberWord = anyOf(
-  'nro no nr numero(?:ssa|on|sta)? number nummer talo(?:ssa|on|sta)? namas namo(?:_nr)?',
-);
-const gapBeforeNumber = pattern(
-  '',
-  String.raw`^\.?(?:,?\s?${numberWord}[.:]?|,)? ?#?(?=[1-9]\d{0,3}(?!\d))`,
-);
-const longestDoor = 40;
-/** A full stop after the number, a count, or a letter that is a word: "į", "i", "o", "I" and "a". */
-const endOfDoor =
-  /(?<=\d ?\p{L}?)\. |[ ,]+[įĮ]|[ ,]+[iIo](?=[ '’]\p{L})|, ?a(?= \p{L})| a(?= (?:bit|couple|little|few|lot|big|small|large)\b)|[ ,]+\p{L}(?=[/'’]\p{L})|[ ,]+[pPtTn][.:]|(?<=\d) \d+(?: ?- ?\d|(?= \p{Ll}{3})(?! but))| -+ (?!\d)| ?-+>/u;
-const numberFirst = /(?<![\d-])[1-9]\d{0,2}[a-z]?(?=,? $)/g;
-
-function doorAfter(
-  { rest, written }: Message,
-  nameEnd: number,
-  country: Country,
-): Span | undefined {
-  const gap = gapBeforeNumber.exec(rest.slice(nameEnd));
-  if (!gap) return undefined;
-  const start = nameEnd + gap[0].length;
-  const length =
-    endOfDoor.exec(written.slice(start, start + longestDoor))?.index ??
-    longestDoor;
-  const [door] = spansOf(
-    rest.slice(start, start + length),
-    grammars[country].door,
-  );
-  return door && [start, start + door[1]];
-}
-
-function doorBefore({ rest }: Message, nameStart: number): Span | undefined {
-  const before = textBefore(rest, nameStart);
-  const [door] = spansOf(before, numberFirst);
-  const offset = nameStart - before.length;
-  return door && [offset + door[0], offset + door[1]];
 }
 
 function phraseOf(
@@ -107,10 +69,43 @@ function unknownPhrase(
   return door ? phraseOf([first.start, token.end], door, country) : [];
 }
 
+const qualifier = pattern(
+  '',
+  anyOf(
+    'Vanha Uusi Iso Pieni Pohjoinen Etel[aä]inen It[aä]inen L[aä]ntinen Gamla Stora Lilla Norra S[oö]dra [OÖ]stra V[aä]stra',
+  ),
+  ' $',
+);
+
+/** "Vanha Porvoontie" is not Porvoontie, even where the map has only that. */
+function withQualifier(
+  { written }: Message,
+  phrase: StreetPhrase,
+): StreetPhrase {
+  const { name, door, country, known } = phrase;
+  const [word = ''] = qualifier.exec(textBefore(written, name[0])) ?? [];
+  return phraseOf([name[0] - word.length, name[1]], door, country, known);
+}
+
 /** A village without streets numbers its houses itself: "Pušynėlių k. 5". */
 const canHaveHouses = ({ streets, tokens, country }: KnownName): boolean =>
   streets.length > 0 ||
   (country === 'LT' && /^(?:k|kaim.*|vs)$/.test(tokens.at(-1)?.word ?? ''));
+
+/** In "ok Raekuja" the first word is no part of Okrakuja. */
+const takesStrayWord = (
+  { tokens, streets, span }: KnownName,
+  names: KnownName[],
+): boolean =>
+  tokens.length > 1 &&
+  streets.length > 0 &&
+  streets.every(({ name, altName = '' }) => !/[- ]/.test(name + altName)) &&
+  names.some(
+    other =>
+      other.span[1] === span[1] &&
+      other.span[0] > span[0] &&
+      hasStreetWord(other.tokens[0]!.word, other.country),
+  );
 
 /** Where two readings share words, the one listed earlier here wins. */
 export function findStreetPhrases(
@@ -118,7 +113,9 @@ export function findStreetPhrases(
   tokens: Token[],
   names: KnownName[],
 ): StreetPhrase[] {
-  const streets = names.filter(canHaveHouses);
+  const streets = names.filter(
+    name => canHaveHouses(name) && !takesStrayWord(name, names),
+  );
   const numbered = (findDoor: (name: KnownName) => Span | undefined) =>
     streets
       .map(name => phraseOf(name.span, findDoor(name), name.country, name))
@@ -143,5 +140,5 @@ export function findStreetPhrases(
         phraseOf(name.span, undefined, name.country, name),
       ),
     ]),
-  );
+  ).map(phrase => withQualifier(message, phrase));
 }

@@ -1,3 +1,4 @@
+import { maxLength } from '@cargo-ride/contract';
 import { pattern } from '../grammar/grammar';
 import { normalise } from '../text';
 
@@ -17,6 +18,8 @@ const correctedNumber = pattern(
 /** Drops the marks of quoted mail and of bold type, and what else would split an address. */
 export const tidy = (text: string): string =>
   normalise(text)
+    // Normalising makes some signs many times longer.
+    .slice(0, 2 * maxLength.message)
     .replace(/ +/g, ' ')
     .replace(quoteMarks, '')
     .replace(emphasis, '$2')

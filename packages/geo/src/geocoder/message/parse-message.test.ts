@@ -1,0 +1,147 @@
+import { maxLength, parsedMessageSchema } from '@cargo-ride/contract';
+import fc from 'fast-check';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { sampleFacts } from '../../sample/testing';
+import { hasSharedData, realRegions, sampleRegions } from '../../testing';
+import { createGeocoder } from '../create-geocoder';
+import type { Geocoder } from '../geocoder';
+import { readCases } from '../testing/case-files';
+import {
+  isReadRight,
+  madeUpMessages,
+  outlineOf,
+  type MessageCase,
+} from './testing/message-cases';
+
+const sample = createGeocoder(await sampleRegions());
+const parse = (text: string) =>
+  sample.parseMessage(text, sampleFacts.centres.lokkilahti);
+
+test.each(madeUpMessages)('$kind: $text', ({ text, stops, notice }) => {
+  const parsed = parse(text);
+  expect(outlineOf(parsed)).toEqual(stops);
+  expect(parsed.notice).toBe(notice);
+});
+
+test('decomposed accents, hard spaces and Windows line ends change nothing', () => {
+  for (const { text } of madeUpMessages) {
+    const saved = text
+      .normalize('NFD')
+      .replaceAll(' ', '\u00a0')
+      .replace(/\r?\n/g, '\r\n');
+    expect(parse(`\ufeff${saved}`), text).toEqual(parse(text));
+  }
+});
+
+// Kirkkokatu is in Lokkilahti and in Koivukoski. The map has no streets in Haukivaara or Gandrava.
+test.each([
+  ['Kirkkokatu 5', 'Lokkilahti'],
+  ['Kirkkokatu 5\n90100 KOIVUKOSKI', 'Koivukoski'],
+  ['Kirkkokatu 5, ovikoodi 1234, 90100', 'Koivukoski'],
+  ['Se on Koivukoskella, Kirkkokatu 5', 'Koivukoski'],
+  [
+    'Nouto Koivukoskelta Kirkkokatu 5 ja vienti Lokkilahteen Kirkkokatu 6',
+    'Koivukoski,Lokkilahti',
+  ],
+  ['Kirkkokatu 5, Haukivara', 'Haukivaara'],
+  ['Haukivaaran keskustassa, Kirkkokatu 5', 'Haukivaara'],
+  [
+    'Osoite: Kirkkokatu 5\nPostinumero: 45100\nKaupunki: Haukivaara',
+    'Haukivaara',
+  ],
+  ['Sijainti: Haukivaara\nHinta: 40 €\nNouto Kirkkokatu 5', 'Haukivaara'],
+  ['Asun Haukivaarassa ja osoite on Kirkkokatu 5', 'Haukivaara'],
+  ['Kirkkokatu 5. Se on Haukivaarassa.', 'Haukivaara'],
+  ['Nouto Haukivaarasta. Mun osoite on Kirkkokatu 5', 'Haukivaara'],
+  ['Tietäjänmäki 5, 45100 Haukivaara', 'Haukivaara'],
+  ['Gyvenu Gandravoje. Adresas Ozo g. 25', 'Gandrava'],
+  [
+    'Terveisiä Haukivaarasta! Sohvan voi hakea osoitteesta Kirkkokatu 5',
+    'Lokkilahti',
+  ],
+  ['Kävin eilen Haukivaarassa. Osoite on Kirkkokatu 5', 'Lokkilahti'],
+  ['Olen Haukivaarassa, mutta vaimo on kotona. Kirkkokatu 5', 'Lokkilahti'],
+  ['Sohva on Haukivaarassa, toimitus Kirkkokatu 5', 'Lokkilahti'],
+  ['Tuo Haukivaarasta Kirkkokadulle 5', 'Lokkilahti'],
+  ['Vie sohva Kirkkokadulta 5 Haukivaaraan', 'Lokkilahti'],
+])('town: %j is in %s', (text, towns) => {
+  expect(
+    parse(text)
+      .stops.map(({ place }) => place.town)
+      .join(),
+  ).toBe(towns);
+});
+
+test('a town without streets keeps the address as it was written', () => {
+  expect(
+    parse('Nouto Haukivaarasta, Vanha Kirkkokatu 5 A 4').stops,
+  ).toMatchObject([
+    {
+      place: {
+        precision: 'area',
+        typedAddress: 'Vanha Kirkkokatu 5',
+        unit: 'A 4',
+      },
+    },
+  ]);
+});
+
+// A pattern that backtracks without bound never returns at this length.
+test('any text up to the limit gets a valid reply', () => {
+  const word = fc.oneof(
+    fc.constantFrom(
+      ...madeUpMessages.flatMap(({ text }) => text.split(/(?<= )/)),
+    ),
+    fc.constantFrom(
+      ...'\n ,.-/+*_(@%°18ﷺ',
+      '60.1234,',
+      'geo:',
+      'https://google.com/maps/dir/',
+      '626Q+23 ',
+    ),
+    fc.string({ unit: 'binary', maxLength: 4 }),
+  );
+  const phrase = fc
+    .array(word, { minLength: 1, maxLength: 40, size: 'max' })
+    .map(words => words.join(''));
+  const flood = fc
+    .tuple(phrase, fc.array(word, { minLength: 1, maxLength: 3 }))
+    .map(([start, words]) => start.padEnd(maxLength.message, words.join('')));
+  fc.assert(
+    fc.property(fc.oneof(phrase, phrase, flood), text => {
+      expect(
+        parsedMessageSchema.parse(parse(text)).stops.length,
+      ).toBeLessThanOrEqual(2);
+    }),
+    { seed: 1, numRuns: 600 },
+  );
+});
+
+describe.skipIf(!hasSharedData)('on real data', () => {
+  const helsinki = { lat: 60.1699, lng: 24.9384 };
+  let real: Geocoder;
+  beforeAll(async () => {
+    real = createGeocoder(await realRegions());
+  });
+
+  test('every message of the case file is read right', () => {
+    const cases = readCases<MessageCase>('messages.jsonl');
+    expect(cases.filter(each => !isReadRight(real, each))).toEqual([]);
+  });
+
+  test('the made-up messages are read as on the sample', () => {
+    for (const { text, stops } of madeUpMessages) {
+      expect
+        .soft(outlineOf(real.parseMessage(text, helsinki)), text)
+        .toEqual(stops);
+    }
+  });
+
+  test('a town that is only mentioned, but has the house too, makes a tie', () => {
+    const { stops } = real.parseMessage(
+      'Olen itse Oulussa töissä, mutta vaimo on kotona. Kirkkokatu 5',
+      helsinki,
+    );
+    expect(stops).toMatchObject([{ tied: true }]);
+  });
+});
