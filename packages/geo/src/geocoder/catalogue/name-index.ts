@@ -16,22 +16,25 @@ export interface NameIndex {
   lat: Float32Array;
   lng: Float32Array;
   weight: Float32Array;
-  /** The keys of towns and districts, which are known even when half typed. */
+  /** The keys of towns, districts and villages with streets, which are known even when half typed. */
   localityKeys: number[];
 }
 
-const isLocality = ({ entry, skipped }: Key): boolean =>
+const isLocality = (
+  { entry, skipped }: Key,
+  postTowns: Set<string | undefined>,
+): boolean =>
   entry.type === 'area' &&
   skipped === 0 &&
-  !['village', 'postcode'].includes(entry.place.kind);
+  (postTowns.has(entry.name) ||
+    !['village', 'postcode'].includes(entry.place.kind));
 
 export function indexNames(country: Country, entries: Entry[]): NameIndex {
   const grammar = grammars[country];
   const keys = entries
-    .flatMap(entry =>
-      keysOf(entry, grammar),
-    )
+    .flatMap(entry => keysOf(entry, grammar))
     .sort((a, b) => (a.text < b.text ? -1 : Number(a.text > b.text)));
+  const postTowns = new Set(entries.map(({ town }) => town));
   return {
     grammar,
     keys,
@@ -41,6 +44,6 @@ export function indexNames(country: Country, entries: Entry[]): NameIndex {
     weight: new Float32Array(
       keys.map(({ entry, cost }) => weightOf(cost + entry.obscurity)),
     ),
-    localityKeys: [...keys.keys()].filter(i => isLocality(keys[i]!)),
+    localityKeys: [...keys.keys()].filter(i => isLocality(keys[i]!, postTowns)),
   };
 }

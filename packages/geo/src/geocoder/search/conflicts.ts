@@ -1,11 +1,11 @@
 import { metresBetween } from '@cargo-ride/contract';
 import type { PlaceEntry } from '../catalogue/entries';
 import { costs } from '../costs';
+import { isFiller } from './fillers';
 import { letterCount } from './match-names';
 import type { Mention } from './mentions';
 import { isMentioned, isTown } from './mentions';
 import type { Reading } from './reading';
-import { isFiller } from './reading';
 import type { Site } from './site';
 
 /** "Tamp" can only be on its way to Tampere, while "Ta" may become anything. */

@@ -49,6 +49,8 @@ const lettersNeeded = { complete: [1, 3, 7], unfinished: [1, 4, 9] };
 /** Two typos among the first letters would fit nearly every name. */
 const lettersBeforeSecondTypo = 3;
 
+export const shortestName = 3;
+
 export const letterCount = (tokens: Token[]): number =>
   tokens.reduce((sum, { word }) => sum + word.length, 0);
 

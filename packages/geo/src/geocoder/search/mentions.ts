@@ -70,6 +70,15 @@ export const isMentioned = (token: Token, mentions: Mention[]): boolean =>
 
 export const isTown = ({ place }: PlaceEntry): boolean => place.kind === 'town';
 
+export const namesTown = (name: Token[], mentions: Mention[]): boolean =>
+  mentions.some(
+    ({ tokens, spelling, areas }) =>
+      spelling === 'exact' &&
+      tokens[0] === name[0] &&
+      tokens.length === name.length &&
+      areas.some(isTown),
+  );
+
 const covers = (outer: Mention, inner: Mention): boolean =>
   inner.tokens.every(token => outer.tokens.includes(token));
 

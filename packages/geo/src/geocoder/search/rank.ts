@@ -6,10 +6,11 @@ import type { Text } from '../text';
 import { normalise, tokenise } from '../text';
 import type { Candidate } from './candidates';
 import { candidatesFor, leastTextCost } from './candidates';
+import { estimateCost } from './estimate';
 import { matchNames, withoutGuessesInNames } from './match-names';
 import { findMentions } from './mentions';
 import { priorCost, sureDoorCost } from './prior';
-import { estimateCost, readAround } from './reading';
+import { readAround } from './reading';
 import { shortlist } from './shortlist';
 import { Standings } from './standings';
 

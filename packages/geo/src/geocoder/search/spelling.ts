@@ -28,18 +28,19 @@ function accentCost(lead: Lead, reading: Reading): number {
   const { key, hit } = lead;
   const { name, text } = reading;
   if (hit.needsWholeName) return 0;
-  const typed = accentsOf(
+  const own = accentsOf(key.name);
+  const inFirstWord = accentsOf(
     text.written.slice(...spanOf(name.tokens.slice(0, 1))),
   );
-  if (typed)
-    return accentsOf(key.name).includes(typed) ? 0 : costs.otherAccents;
-  const hasPlainTwin =
+  if (!own.includes(inFirstWord)) return costs.otherAccents;
+  const typed = accentsOf(text.written.slice(...spanOf(name.tokens)));
+  const hasExactTwin =
     hit.typos === 0 &&
-    accentsOf(key.name) !== '' &&
+    own !== typed &&
     twinsOf(lead, reading).some(
-      twin => twin.skipped === 0 && accentsOf(twin.name) === '',
+      twin => twin.skipped === 0 && accentsOf(twin.name) === typed,
     );
-  return hasPlainTwin ? costs.otherAccents : 0;
+  return hasExactTwin ? costs.otherAccents : 0;
 }
 
 /** Any word may spell out an initial, unless the data has the full name too and it differs. */

@@ -1,0 +1,87 @@
+import type { Place, Point } from '@cargo-ride/contract';
+import type { Gazetteer } from '../../region/region';
+import { randomLcg } from 'd3-random';
+import { deburr, maxBy, meanBy, memoize, range, sumBy } from 'es-toolkit';
+
+export interface Address {
+  street: string;
+  number: string;
+  town: string;
+  /** The centre of its town. */
+  near: Point;
+}
+
+/** Set SEED to measure on addresses that nothing was tuned to. */
+const random = randomLcg(Number(process.env.SEED ?? 1));
+export const randomIndex = (length: number): number =>
+  Math.floor(random() * length);
+export const pick = <T>(items: ArrayLike<T>): T =>
+  items[randomIndex(items.length)]!;
+
+function townCentres({ places, streets }: Gazetteer): (town: string) => Point {
+  return memoize((town: string) => {
+    const own = streets.filter(street => street.town === town);
+    const mean = {
+      lat: meanBy(own, ({ centre }) => centre.lat),
+      lng: meanBy(own, ({ centre }) => centre.lng),
+    };
+    const marked = places.filter(
+      ({ name, kind, lat }) =>
+        name === town && kind === 'town' && Math.abs(lat - mean.lat) < 0.2,
+    );
+    const { lat, lng } =
+      maxBy(marked, ({ population = 0 }) => population) ?? mean;
+    return { lat, lng };
+  });
+}
+
+/** Every house of every region is as likely as any other. */
+export function randomAddresses(
+  regions: Gazetteer[],
+  count: number,
+): Address[] {
+  const total = sumBy(regions, ({ houses }) => houses.lat.length);
+  return regions.flatMap(region => {
+    const { houses, streets } = region;
+    const centreOf = townCentres(region);
+    return range(Math.round((count * houses.lat.length) / total)).map(() => {
+      const row = randomIndex(houses.lat.length);
+      const { name, town } = streets[houses.street[row]!]!;
+      return {
+        street: name,
+        number: houses.texts[houses.number[row]!]!,
+        town,
+        near: centreOf(town),
+      };
+    });
+  });
+}
+
+/** Drops, adds, changes or swaps one letter, the first included, and leaves out the accents. */
+export function withTypo(name: string): string {
+  const plain = deburr(name).toLowerCase();
+  const { index } = pick([...plain.matchAll(/[a-z]/g)]);
+  const [before, letter, after] = [
+    plain.slice(0, index),
+    plain.charAt(index),
+    plain.slice(index + 1),
+  ];
+  const stray = pick('abcdefghijklmnopqrstuvwxyz');
+  const typed =
+    before +
+    pick([
+      after,
+      stray + letter + after,
+      stray + after,
+      after.charAt(0) + letter + after.slice(1),
+    ]);
+  return typed === plain ? withTypo(name) : typed;
+}
+
+export const isOnStreet = (place: Place, { street, town }: Address) =>
+  place.precision !== 'place' && place.street === street && place.town === town;
+
+export const isHouse = (place: Place, address: Address) =>
+  isOnStreet(place, address) &&
+  place.precision === 'house' &&
+  place.houseNumber === address.number;
