@@ -167,6 +167,18 @@ test('a named road with no houses is one street of its town, however many ways i
   ]);
 });
 
+test("a name that joins a street's two languages is that street", async () => {
+  const osm = new OsmSketch();
+  osm.house([0, 0], 'Rantatie 1, Kotila', { 'addr:street:sv': 'Strandvägen' });
+  osm.house([9, 0], 'Rantatie - Strandvägen 2');
+  osm.house([20, 0], 'Strandvägen/Rantatie 3');
+  osm.house([30, 0], 'Rantatie - Satama 1');
+  expect((await compile(osm)).streets).toMatchObject([
+    { name: 'Rantatie', altName: 'Strandvägen', houseCount: 3 },
+    { name: 'Rantatie - Satama' },
+  ]);
+});
+
 test('a place mapped twice is one, but two branches of a chain are two', async () => {
   const osm = new OsmSketch();
   const shop = { shop: 'supermarket', name: 'Lähikauppa' };

@@ -4,6 +4,7 @@ import type { Gazetteer, Municipality, Street } from '../region';
 import { HouseTableWriter } from '../tables/house-table';
 import { districtFinder } from './districts';
 import { spellOutInitials } from './initials';
+import { partJoinedNames } from './joined-names';
 import { distinctPlaces } from './places';
 import { groupByName } from './spellings';
 import { gatherStreets } from './streets';
@@ -42,7 +43,10 @@ function municipalitiesOf(
 /** Reconciles the findings into streets, houses and places, each listed once. */
 export function buildGazetteer(findings: Findings): Omit<Gazetteer, 'country'> {
   const towns = new Towns(findings);
-  spellOutInitials(findings.namedRoads.concat(findings.addresses), towns);
+  const mentions = findings.namedRoads.concat(findings.addresses);
+  partJoinedNames(mentions);
+  spellOutInitials(mentions, towns);
+
   const places = distinctPlaces(findings.places, towns);
   const districtOf = districtFinder(findings.addresses, places);
   const streets: Street[] = [];

@@ -80,6 +80,17 @@ test('region.json may name a demo city in any case or language', async () => {
   });
 });
 
+test('region.json has its texts tidied, and a blank value left to its default', async () => {
+  const settings = { name: ' Etelä\nSuomi\0', country: null, attribution: '' };
+  expect(
+    await compile({ 'region.json': JSON.stringify(settings) }),
+  ).toMatchObject({
+    name: 'Etelä Suomi',
+    country: 'FI',
+    attribution: '© OpenStreetMap contributors',
+  });
+});
+
 test.each(['FI', 'LT'] as const)(
   'the country %s is told from the coordinates',
   async country => {

@@ -1,10 +1,14 @@
 import { countrySchema } from '@cargo-ride/contract';
+import { omitBy } from 'es-toolkit';
 import { z } from 'zod';
 import { RegionError } from '../region-error';
 import type { Source } from './source';
 import { readJson } from './text-file';
+import { tidyText } from './values';
 
-const text = z.string().trim().normalize();
+const text = z.string().overwrite(tidyText);
+
+const isBlank = (value: unknown): boolean => value === null || value === '';
 
 const settingsSchema = z.object({
   name: text.max(100).regex(/[\p{L}\p{N}]/u, 'Expected a letter or a digit'),
@@ -19,7 +23,7 @@ export async function readSettings(source: Source): Promise<RegionSettings> {
   const file = source.files.find(({ kind }) => kind === 'settings')?.path;
   const parsed = z
     .looseObject({})
-    .transform(given => ({ name: source.name, ...given }))
+    .transform(given => ({ name: source.name, ...omitBy(given, isBlank) }))
     .pipe(settingsSchema)
     .safeParse(file ? await readJson(file) : {});
   if (!parsed.success) {

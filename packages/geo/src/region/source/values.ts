@@ -6,6 +6,9 @@ const noValue = /^(|-+|null|undefined|none|nan|#?n\/a|na|\\n)$/i;
 const invisible = /\p{Cf}/gu;
 const gaps = /[\s\p{Cc}]+/gu;
 
+export const tidyText = (raw: string): string =>
+  raw.normalize().replace(invisible, '').replace(gaps, ' ').trim();
+
 /** Millions of rows repeat a few values, so each is read once and its result shared. */
 function remembering(
   read: (raw: string) => string,
@@ -25,7 +28,7 @@ function remembering(
 
 /** A name as it should be shown, or nothing for a blank or an export's word for one. */
 export const cleanText = remembering(raw => {
-  const text = raw.normalize().replace(invisible, '').replace(gaps, ' ').trim();
+  const text = tidyText(raw);
   return noValue.test(text) || text.length > maxLength.address ? '' : text;
 });
 
