@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { isIPv6, type AddressInfo } from 'node:net';
-import { getRequestListener } from '@hono/node-server';
 import { createCallers } from '../core/callers';
 import type { Core } from '../core/core';
 import { createHttpApp } from '../core/http/http-app';
@@ -28,7 +27,7 @@ function assemble(core: Core, modules: ServerModule[]): HttpServer {
     routes: modules.flatMap(module => module.routes),
     files: modules.flatMap(module => module.files ?? []),
   });
-  const http = createHttpServer(getRequestListener(app.fetch));
+  const http = createHttpServer(app.fetch);
   core.realtime.io.attach(http.server);
   admitSockets(core, callers);
   serveSocketEvents(

@@ -1,4 +1,4 @@
-import { unset } from 'es-toolkit/compat';
+import { get, unset } from 'es-toolkit/compat';
 import type { z } from 'zod';
 import { RefusalError } from './refusal';
 
@@ -12,9 +12,9 @@ const nestsDeeperThan = (levels: number, value: unknown): boolean =>
 
 /** Many clients write an absent field as null, so a null that is refused counts as absent. */
 function parseLeniently<Parsed>(schema: z.ZodType<Parsed>, input: unknown) {
-  const asSent = schema.safeParse(input, { reportInput: true });
+  const asSent = schema.safeParse(input);
   const nulls =
-    asSent.error?.issues.filter(issue => issue.input === null) ?? [];
+    asSent.error?.issues.filter(({ path }) => get(input, path) === null) ?? [];
   for (const { path } of nulls) unset(input, path);
   return nulls.length > 0 ? schema.safeParse(input) : asSent;
 }

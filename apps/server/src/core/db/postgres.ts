@@ -23,7 +23,7 @@ export const createClient = (url: string): pg.Client =>
   ignoreErrorEvents(new pg.Client(connectionConfig(url)));
 
 export const createPool = (url: string, max: number, log: Log): pg.Pool =>
-  new pg.Pool({ ...connectionConfig(url), max, query_timeout: 15_000 })
+  new pg.Pool({ ...connectionConfig(url), max, query_timeout: 10_000 })
     .on('connect', ignoreErrorEvents)
     .on('error', err => log.warn({ err }, 'Lost a database connection'));
 

@@ -1,12 +1,8 @@
 import { once } from 'node:events';
-import {
-  createServer,
-  STATUS_CODES,
-  type RequestListener,
-  type Server,
-} from 'node:http';
+import { createServer, STATUS_CODES, type Server } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { statusOfReason, type Refusal } from '@cargo-ride/contract';
+import { getRequestListener } from '@hono/node-server';
 
 export interface HttpServer {
   server: Server;
@@ -45,25 +41,29 @@ function refuseUnparsed({ code }: NodeJS.ErrnoException, socket: Duplex): void {
   socket.end(reply.join('\r\n'), () => socket.destroy());
 }
 
-export function createHttpServer(listener: RequestListener): HttpServer {
+export function createHttpServer(
+  answer: Parameters<typeof getRequestListener>[0],
+): HttpServer {
   const server = createServer(
     { keepAliveTimeout, maxHeaderSize: maxHeadKb * 1024 },
-    listener,
+    getRequestListener(answer, {
+      errorHandler: () => Response.json(notHttp, { status: 400 }),
+    }),
   );
   server.on('clientError', refuseUnparsed);
 
-  // Node's own list leaves out those that became WebSockets.
-  const connections = new Set<Duplex>();
-  server.on('connection', socket => {
-    connections.add(socket.on('close', () => connections.delete(socket)));
+  // Node loses track of these, and a phone out of coverage never closes its own.
+  const webSockets = new Set<Duplex>();
+  server.on('upgrade', (_request, socket) => {
+    webSockets.add(socket.on('close', () => webSockets.delete(socket)));
   });
 
   async function drain(): Promise<void> {
-    const sweep = setInterval(() => server.closeIdleConnections(), 20);
-    const deadline = setTimeout(
-      () => connections.forEach(socket => socket.destroy()),
-      drainMs,
-    );
+    const sweep = setInterval(() => {
+      server.closeIdleConnections();
+      webSockets.forEach(socket => socket.destroy());
+    }, 20);
+    const deadline = setTimeout(() => server.closeAllConnections(), drainMs);
     await once(server.close(), 'close');
     clearInterval(sweep);
     clearTimeout(deadline);

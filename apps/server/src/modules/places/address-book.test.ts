@@ -36,6 +36,14 @@ test('a saved place keeps its details, and can be renamed and removed', async ()
   expect((await bookOf(user)).saved).toEqual([]);
 });
 
+test('a mistyped contact is refused, not dropped', async () => {
+  const user = await server.signIn();
+  const body = { ...home, contactPhone: '040 1' };
+  await expect(user.call(endpoints.savePlace, { body })).rejects.toThrow(
+    'contactPhone: Not a phone number',
+  );
+});
+
 test('the limit on saved places holds when raced', async () => {
   const user = await server.signIn();
   const replies = await Promise.all(
