@@ -47,6 +47,8 @@ export const suggestionSchema = placeSchema.extend({
   matched: z.array(z.tuple([z.int(), z.int()])),
   /** From `near`. */
   distanceM: z.int().optional(),
+  /** Typed words or a postcode that do not fit it, and may name a town that the map lacks. */
+  ignored: z.string().optional(),
   /** The text fits another door in the list just as well. */
   tied: z.boolean().optional(),
 });
