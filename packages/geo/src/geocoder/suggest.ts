@@ -35,6 +35,9 @@ export function suggest(
   const places =
     pins.length > 0
       ? uniqBy(pins, ({ key }) => key)
-      : search(catalogue, text, near).map(({ suggestion }) => suggestion);
+      : search(catalogue, text, near).map(({ suggestion, ignored }) => ({
+          ...suggestion,
+          ignored,
+        }));
   return { places, notice };
 }

@@ -1,6 +1,8 @@
+import { LRUCache } from 'lru-cache';
 import { costs } from '../costs';
 import type { Grammar } from '../grammar';
 import { grammars } from '../grammar';
+import type { Token } from '../text';
 import { tokenise } from '../text';
 import type { Entry } from './entries';
 
@@ -26,6 +28,14 @@ interface Wording extends Pick<Key, 'skipped' | 'cost'> {
 const maxSkippedWords = 5;
 const shortestLaterWord = 3;
 const terminalKinds = ['station', 'bus_station', 'aerodrome'];
+
+/** Most names are never shown, so only the recent ones keep their words. */
+const tokenCache = new LRUCache<string, Token[]>({
+  max: 5000,
+  memoMethod: name => tokenise(name).tokens,
+});
+
+export const tokensOf = ({ name }: Key): Token[] => tokenCache.memo(name);
 
 /** What people call a place of this kind: "hotel", "mall". */
 export const kindWordsOf = (entry: Entry): string[] =>

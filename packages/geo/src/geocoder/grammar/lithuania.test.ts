@@ -27,6 +27,7 @@ describe('a Lithuanian street', () => {
       'Jono Basanavičiaus g. 5',
       'J. Basanavičiaus g. 5',
     ],
+    ['the initial last', 'Kudirkos V. g. 4', 'V. Kudirkos g. 4'],
     ['no initial', 'Basanaviciaus 5', 'J. Basanavičiaus g. 5'],
     ['a second initial', 'Dariaus ir S. Girėno g. 4', 'Dariaus ir Girėno g. 4'],
     ['an inner word left out', 'Dariaus Girėno 4', 'Dariaus ir Girėno g. 4'],

@@ -1,5 +1,5 @@
+import { tokensOf } from '../catalogue/keys';
 import type { Span, Token } from '../text';
-import { tokenise } from '../text';
 import type { Candidate } from './candidates';
 import { letterCount } from './match-names';
 
@@ -19,7 +19,7 @@ export function matchedSpans({
   lead: { key, hit },
   reading: { name, door },
 }: Candidate): Span[] {
-  const words = tokenise(key.name).tokens.slice(key.skipped);
+  const words = tokensOf(key).slice(key.skipped);
   const isReworded = !words
     .map(({ word }) => word)
     .join('')

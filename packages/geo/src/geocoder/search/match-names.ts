@@ -171,26 +171,3 @@ export function matchNames(
   });
   return matches;
 }
-
-/** Within a name that is typed out in full, no shorter run is half typed or misspelt. */
-export function withoutGuessesInNames(matches: NameMatch[]): NameMatch[] {
-  const names = matches.filter(({ hits }) =>
-    hits.some(hit => hit.isComplete && hit.cost === 0 && !hit.needsWholeName),
-  );
-  const isInName = ({ tokens }: NameMatch): boolean =>
-    names.some(
-      name =>
-        name.tokens.length > tokens.length &&
-        tokens.every(token => name.tokens.includes(token)),
-    );
-  return matches
-    .map(match =>
-      isInName(match)
-        ? {
-            ...match,
-            hits: match.hits.filter(hit => isExact(hit) && !hit.needsWholeName),
-          }
-        : match,
-    )
-    .filter(({ hits }) => hits.length > 0);
-}

@@ -1,7 +1,6 @@
-import { costOfLeavingOut, kindWordsOf } from '../catalogue/keys';
+import { costOfLeavingOut, kindWordsOf, tokensOf } from '../catalogue/keys';
 import { costs } from '../costs';
 import type { Token } from '../text';
-import { tokenise } from '../text';
 import { letterCount, shortestName } from './match-names';
 import type { Reading } from './reading';
 import type { Lead } from './shortlist';
@@ -23,7 +22,7 @@ function ownWordCosts(
 ): (token: Token) => number | undefined {
   const { key, hit } = lead;
   const { name, text } = reading;
-  const ownWords = tokenise(key.name).tokens;
+  const ownWords = tokensOf(key);
   const skipped = new Set(ownWords.slice(0, key.skipped));
   const [halfTyped, ...untyped] = hit.isComplete
     ? []

@@ -6,6 +6,11 @@ import { costs } from '../costs';
 const postalRegionDigits = 2;
 const postalZoneM = 25_000;
 
+/** Either may be only the start of a postcode. */
+export const isOtherRegion = (typed: string, own: string): boolean =>
+  typed.length > postalRegionDigits &&
+  !typed.startsWith(own.slice(0, postalRegionDigits));
+
 export function postcodeCost(
   typed: string | undefined,
   place: Place,
@@ -13,11 +18,11 @@ export function postcodeCost(
 ): number {
   if (!typed || place.postcode?.startsWith(typed)) return 0;
   // Without a postcode of its own, a place shares the first digit of those around.
-  const region =
-    place.postcode?.slice(0, postalRegionDigits) ??
+  const own =
+    place.postcode ??
     locator.houseNear(place, postalZoneM)?.postcode?.charAt(0) ??
     '';
-  return typed.length <= postalRegionDigits || typed.startsWith(region)
-    ? costs.otherPostcode
-    : costs.distantPostcode;
+  return isOtherRegion(typed, own)
+    ? costs.distantPostcode
+    : costs.otherPostcode;
 }

@@ -7,9 +7,10 @@ import { normalise, tokenise } from '../text';
 import type { Candidate } from './candidates';
 import { candidatesFor, leastTextCost } from './candidates';
 import { estimateCost } from './estimate';
-import { matchNames, withoutGuessesInNames } from './match-names';
+import { matchNames } from './match-names';
 import { findMentions } from './mentions';
 import { priorCost, sureDoorCost } from './prior';
+import { pruneMatches } from './prune-matches';
 import { readAround } from './reading';
 import { shortlist } from './shortlist';
 import { Standings } from './standings';
@@ -27,7 +28,7 @@ function rankWithTypos(
   typos: number,
   near?: Point,
 ): Standings {
-  const matches = withoutGuessesInNames(
+  const matches = pruneMatches(
     catalogue.indexes.flatMap(index => matchNames(index, text.tokens, typos)),
   );
   const mentions = findMentions(matches, text.tokens.at(-1));

@@ -120,6 +120,30 @@ describe('a town whose streets the map lacks', () => {
   );
 });
 
+describe('a town or postcode that the map does not know', () => {
+  it.each(['Tampere', '33100', '33100 Tampere'])(
+    'is reported when %j is ignored',
+    ignored => {
+      expect(places(`Bulevardi 12 A 3, ${ignored}`)[0]).toMatchObject({
+        town: 'Lokkilahti',
+        ignored,
+      });
+    },
+  );
+
+  it.each([
+    'Bulevardi 12',
+    'Bulevardi 12, 00121',
+    'Virtanen, Bulevardi 12, Lokkilahti',
+    'Bulevardi 12 sisäpiha 00120',
+  ])('is not suspected in %j', query => {
+    expect(places(query)[0]).toMatchObject({
+      label: 'Bulevardi 12',
+      ignored: undefined,
+    });
+  });
+});
+
 describe('named places', () => {
   it.each([
     'Kalustetalo Ankkuri',

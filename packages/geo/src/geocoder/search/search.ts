@@ -2,8 +2,8 @@ import type { Point, Suggestion } from '@cargo-ride/contract';
 import { metresBetween } from '@cargo-ride/contract';
 import type { Catalogue } from '../catalogue/catalogue';
 import { spanOf } from '../text';
-import type { Candidate } from './candidates';
 import { matchedSpans } from './highlight';
+import { ignoredText } from './ignored';
 import { rank } from './rank';
 import { isTie } from './ties';
 
@@ -17,6 +17,8 @@ export interface Finding {
   isComplete: boolean;
   /** Typed words, folded, that have nothing to do with it. */
   unexplained: string[];
+  /** Those of them, and a postcode, that may mean another town. As typed. */
+  ignored?: string;
   /** The sum of `costs` for the text alone; zero for a perfect fit. */
   textCost: number;
 }
@@ -44,6 +46,7 @@ export function search(
       typos: lead.hit.typos,
       isComplete: lead.hit.isComplete,
       unexplained: unexplained.map(({ word }) => word),
+      ignored: ignoredText(candidate),
       textCost,
     };
   });

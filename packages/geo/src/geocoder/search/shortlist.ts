@@ -1,10 +1,12 @@
 import type { Point } from '@cargo-ride/contract';
 import { uniqBy } from 'es-toolkit';
+import type { Entry } from '../catalogue/entries';
 import type { Key } from '../catalogue/keys';
 import type { NameIndex } from '../catalogue/name-index';
 import { squaredKmFrom, weightOf } from '../nearness';
 import type { Hit } from './match-names';
 import { reaches } from './match-names';
+import type { Mention } from './mentions';
 import type { Reading } from './reading';
 
 /** A key, and how the typed name reached it. */
@@ -43,6 +45,12 @@ function bestLeads(
   return best;
 }
 
+/** Half a name, or one that many streets share, points nowhere in particular. */
+const fociOf = ({ spelling, areas, streets }: Mention): Entry[] => [
+  ...(spelling === 'exact' || areas.length <= maxFoci ? areas : []),
+  ...(streets.length <= maxFoci ? streets : []),
+];
+
 /** The likeliest few of a reading's names: near the user, and near each place that the text names. */
 export function shortlist(
   { name, text, mentions }: Reading,
@@ -51,10 +59,7 @@ export function shortlist(
 ): Lead[] {
   const hits = name.hits.filter(({ cost }) => cost < ceiling);
   const named = mentions
-    .filter(
-      ({ spelling, areas }) => spelling === 'exact' || areas.length <= maxFoci,
-    )
-    .flatMap(({ areas, streets }) => [...areas, ...streets])
+    .flatMap(fociOf)
     .sort((a, b) => a.obscurity - b.obscurity)
     .slice(0, maxFoci);
   const count =

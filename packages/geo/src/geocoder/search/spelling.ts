@@ -1,7 +1,8 @@
 import type { Key } from '../catalogue/keys';
+import { tokensOf } from '../catalogue/keys';
 import { costs } from '../costs';
 import type { Token } from '../text';
-import { fold, spanOf, tokenise } from '../text';
+import { fold, spanOf } from '../text';
 import type { Reading } from './reading';
 import type { Lead } from './shortlist';
 
@@ -50,29 +51,28 @@ export function givenNameCost(
   reading: Reading,
 ): number {
   const givenNames = twinsOf(lead, reading)
-    .flatMap(({ name, skipped }) => tokenise(name).tokens.slice(0, skipped))
+    .flatMap(twin => tokensOf(twin).slice(0, twin.skipped))
     .filter(own => own.word.length > 2 && own.word[0] === word[0]);
   const differs =
     givenNames.length > 0 && !givenNames.some(own => own.word.startsWith(word));
   return costs.shortForm + (differs ? costs.typo : 0);
 }
 
-/** A first word that the data elsewhere cuts to an initial is as easily left out. */
+/** A given name that the data elsewhere cuts to an initial is as easily left out. */
 function keyCost(lead: Lead, reading: Reading): number {
   const { cost, name, skipped } = lead.key;
-  const initial = fold(name.charAt(0));
-  if (
-    skipped === 0 ||
-    reading.rest.some(
-      ({ word, start }) =>
-        word.startsWith(initial) && start < reading.name.tokens[0]!.start,
-    )
-  )
-    return cost;
-  const sameNames = twinsOf(lead, reading).filter(
-    twin => twin.skipped === skipped && twin.name.startsWith(`${name[0]}.`),
+  if (skipped !== 1) return cost;
+  const { rest, name: typed } = reading;
+  const initial = name.charAt(0);
+  const isTyped = rest.some(
+    ({ word, start }) =>
+      word.startsWith(fold(initial)) && start < typed.tokens[0]!.start,
   );
-  return Math.min(cost, ...sameNames.map(twin => twin.cost));
+  if (isTyped) return cost;
+  const twin = twinsOf(lead, reading).find(
+    other => other.skipped === 1 && other.name.startsWith(`${initial}.`),
+  );
+  return twin?.cost ?? cost;
 }
 
 export const spellingCost = (lead: Lead, reading: Reading): number =>

@@ -14,7 +14,7 @@ export interface Fit {
 
 /** Of two mentions the longer one counts, unless it takes a typo to be longer. */
 const weightOf = ({ tokens, spelling }: Mention): number =>
-  tokens.length - (spelling === 'misspelt' ? 1 : 0);
+  spelling === 'misspelt' ? Math.max(1, tokens.length - 1) : tokens.length;
 
 /** The genitive in "Vilniaus r." does not count, since it is part of another name. */
 const namesOwnTown = ({ areas, cost }: Mention, { place }: Site): boolean =>
