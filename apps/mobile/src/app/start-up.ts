@@ -8,14 +8,8 @@ import {
 import { queryClient } from '../core/query/query-client';
 import { onSignedOut, restoreSession } from '../core/session/session';
 import { signedOut } from '../core/storage/stored-slice';
-import { preferencesSlice } from '../modules/settings/store/preferences.slice';
-import { i18n } from '../shared/i18n';
+import { followLanguage } from '../modules/settings/store/follow-language';
 import { createStore, restoreStore, type AppStore } from '../store/store';
-
-function applyChosenLanguage(store: AppStore): void {
-  const chosen = preferencesSlice.selectors.chosenLanguage(store.getState());
-  if (chosen && chosen !== i18n.language) void i18n.changeLanguage(chosen);
-}
 
 function forgetUser(store: AppStore): void {
   store.dispatch(signedOut());
@@ -26,7 +20,7 @@ function forgetUser(store: AppStore): void {
 /** Reads what the phone has kept. It waits for no network. */
 export async function startUp(): Promise<AppStore> {
   const store = createStore();
-  store.subscribe(() => applyChosenLanguage(store));
+  followLanguage(store);
   makeQueriesFollowDevice();
 
   await Promise.allSettled([

@@ -29,7 +29,7 @@ export function useTabOptions(): (tab: TabName) => BottomTabNavigationOptions {
     tabBarLabelPosition: 'below-icon',
     // Five labels share the width of the narrowest phone.
     tabBarAllowFontScaling: false,
-    tabBarLabelStyle: { fontSize: 11, lineHeight: 15 },
+    tabBarLabelStyle: { minWidth: space(16), fontSize: 11, lineHeight: 15 },
     tabBarIcon: ({ focused }) => (
       <Icon
         size={24}

@@ -54,6 +54,11 @@ jest.mock('react-native-keychain', () => {
   };
 });
 
+// The test renderer gives views no native handle, which the sheet warns of.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
+
 jest.mock('socket.io-client', () => ({
   io: require('./stand-in-socket').openStandInSocket,
 }));

@@ -6,6 +6,9 @@ import notifee, {
 import { androidAppearance } from './android-notification';
 import type { Notice } from './notice';
 
+// A tap only opens the app, but notifee wants a handler all the same.
+notifee.onBackgroundEvent(async () => {});
+
 const isAllowed = ({ authorizationStatus }: NotificationSettings): boolean =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 

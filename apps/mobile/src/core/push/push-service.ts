@@ -1,7 +1,11 @@
+import { deviceSchema, endpoints } from '@cargo-ride/contract';
+import { Platform } from 'react-native';
+import { request } from '../api/request';
 import type { Notice } from '../device/notice';
 
 /** What the app needs of a push vendor. */
 export interface PushService {
+  /** Tells the server the token that a vendor gave this phone. */
   register(token: string): Promise<void>;
   /** Returns a function that stops listening. */
   onMessage(handler: (message: Notice) => void): () => void;
@@ -22,6 +26,9 @@ function createLocalPushService(): LocalPushService {
     tokenLog,
     async register(token) {
       tokenLog.push(token);
+      await request(endpoints.registerDevice, {
+        body: deviceSchema.parse({ pushToken: token, platform: Platform.OS }),
+      });
     },
     onMessage(handler) {
       handlers.add(handler);

@@ -11,12 +11,12 @@ import {
 
 export interface Confirmation extends SheetControl {
   onConfirm: () => void;
-  isBusy?: boolean;
-  error?: Error | null;
+  isBusy: boolean;
+  error: Error | null;
 }
 
 interface ConfirmSheetProps extends Confirmation {
-  topic: 'signOut' | 'deletion' | 'discard';
+  topic: 'signOut' | 'deletion';
 }
 
 export function ConfirmSheet({

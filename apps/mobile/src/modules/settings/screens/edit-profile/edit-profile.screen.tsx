@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../../shared/ui';
-import { ConfirmSheet } from '../../components/confirm-sheet.component';
+import { DiscardGuard, Screen } from '../../../../shared/ui';
 import { ProfileFields } from '../../components/profile-fields.component';
 import { ProfileSubmit } from '../../components/profile-submit.component';
 import { useEditProfileViewModel } from './edit-profile.view-model';
 
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const { form, goBack, discard } = useEditProfileViewModel();
+  const { form, goBack } = useEditProfileViewModel();
   return (
     <Screen
       title={t('settings.profile.edit')}
@@ -17,7 +16,7 @@ export function EditProfileScreen(): ReactElement {
       footer={<ProfileSubmit form={form} label={t('common.save')} />}
     >
       <ProfileFields form={form} />
-      <ConfirmSheet topic="discard" {...discard} />
+      <DiscardGuard when={form.hasUnsavedChanges} />
     </Screen>
   );
 }

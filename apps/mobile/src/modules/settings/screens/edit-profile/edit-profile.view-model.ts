@@ -1,10 +1,5 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import type { Confirmation } from '../../components/confirm-sheet.component';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import {
   useProfileForm,
   type ProfileForm,
@@ -13,30 +8,16 @@ import {
 interface EditProfileViewModel {
   form: ProfileForm;
   goBack: () => void;
-  discard: Confirmation;
 }
 
 export function useEditProfileViewModel(): EditProfileViewModel {
   const navigation = useNavigation();
   const form = useProfileForm();
-  const [heldExit, setHeldExit] = useState<NavigationAction>();
 
-  usePreventRemove(form.hasUnsavedChanges, ({ data }) =>
-    setHeldExit(data.action),
-  );
-
-  // In an effect, so that the guard above has been lifted by then.
+  // In an effect, so that the screen's guard has been lifted by then.
   useEffect(() => {
     if (form.isSaved) navigation.goBack();
   }, [form.isSaved, navigation]);
 
-  return {
-    form,
-    goBack: navigation.goBack,
-    discard: {
-      open: heldExit !== undefined,
-      onClose: () => setHeldExit(undefined),
-      onConfirm: () => heldExit && navigation.dispatch(heldExit),
-    },
-  };
+  return { form, goBack: navigation.goBack };
 }

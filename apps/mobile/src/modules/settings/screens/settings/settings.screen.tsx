@@ -26,7 +26,7 @@ export function SettingsScreen(): ReactElement {
           onPress={openSavedPlaces}
         />
       </Card>
-      <Card style={styles.languages}>
+      <Card>
         <LanguageChoice />
       </Card>
       <Card gap={0} style={styles.rows}>

@@ -2,5 +2,4 @@ import { createStyles } from '../../../../shared/theme';
 
 export const useStyles = createStyles(({ space }) => ({
   rows: { paddingVertical: space(1) },
-  languages: { paddingBottom: space(1) },
 }));

@@ -14,7 +14,7 @@ const schema = codeCheckSchema.pick({ code: true });
 interface CodeViewModel {
   code: string;
   codeError?: string;
-  typeCode: (text: string) => void;
+  typeCode: (code: string) => void;
   submit: () => void;
   checking: AttemptStatus;
   resend: () => void;
@@ -26,9 +26,10 @@ interface CodeViewModel {
 export function useCodeViewModel(phone: string): CodeViewModel {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { control, handleSubmit, reset, setError } = useForm({
+  const { control, handleSubmit, reset, setError, clearErrors } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { code: '' },
+    reValidateMode: 'onSubmit',
   });
   const { field, fieldState } = useController({ control, name: 'code' });
 
@@ -54,8 +55,8 @@ export function useCodeViewModel(phone: string): CodeViewModel {
     codeError:
       fieldState.error &&
       t(wasRefused ? 'refusals.wrong_code' : 'signIn.codeIncomplete'),
-    typeCode(text) {
-      const code = text.replace(/\D/g, '');
+    typeCode(code) {
+      clearErrors();
       field.onChange(code);
       if (schema.safeParse({ code }).success) void submit();
     },

@@ -1,18 +1,15 @@
 import { maxLength } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image } from 'react-native';
-import logo from '../../../../../assets/logo.png';
 import { FormField, Row, Screen, Stack, Text } from '../../../../shared/ui';
 import { AttemptButton } from '../../components/attempt-button.component';
 import { ServerPicker } from '../../components/server-picker.component';
-import { useStyles } from './welcome.style';
+import { TownPicture } from '../../components/town-picture.component';
 import { useWelcomeViewModel } from './welcome.view-model';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { control, submit, sending } = useWelcomeViewModel();
+  const { control, submit, sending, isDemo } = useWelcomeViewModel();
   return (
     <Screen
       background="card"
@@ -24,14 +21,14 @@ export function WelcomeScreen(): ReactElement {
         />
       }
     >
-      <Row spread style={styles.brand}>
-        <Image aria-hidden source={logo} style={styles.logo} />
-        {__DEV__ && <ServerPicker />}
-      </Row>
-      <Stack gap={2} style={styles.pitch}>
-        <Text role="heading" variant="title">
-          Cargo Transport Ride
-        </Text>
+      <TownPicture />
+      <Stack gap={1}>
+        <Row spread>
+          <Text role="heading" variant="title">
+            Cargo Transport Ride
+          </Text>
+          {__DEV__ && <ServerPicker />}
+        </Row>
         <Text color="textSecondary">{t('signIn.pitch')}</Text>
       </Stack>
       <FormField
@@ -39,7 +36,7 @@ export function WelcomeScreen(): ReactElement {
         name="phone"
         label={t('signIn.phone')}
         placeholder={t('signIn.phoneExample')}
-        hint={t('signIn.phoneHint')}
+        hint={t(isDemo ? 'signIn.demoPhoneHint' : 'signIn.phoneHint')}
         invalidText={t('signIn.phoneInvalid')}
         inputMode="tel"
         autoComplete="tel"

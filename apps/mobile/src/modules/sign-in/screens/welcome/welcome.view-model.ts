@@ -1,7 +1,9 @@
 import { codeRequestSchema } from '@cargo-ride/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useForm, type Control } from 'react-hook-form';
+import { serviceQuery } from '../../../../core/query/service.query';
 import { useLanguage } from '../../../../shared/i18n';
 import { useAttempt, type AttemptStatus } from '../../hooks/use-attempt.hook';
 import { sendCode } from '../../repositories/sign-in.repository';
@@ -12,6 +14,7 @@ interface WelcomeViewModel {
   control: Control<{ phone: string }>;
   submit: () => void;
   sending: AttemptStatus;
+  isDemo: boolean;
 }
 
 export function useWelcomeViewModel(): WelcomeViewModel {
@@ -29,5 +32,6 @@ export function useWelcomeViewModel(): WelcomeViewModel {
     control,
     submit: handleSubmit(({ phone }) => sending.run({ phone, language })),
     sending,
+    isDemo: !!useQuery(serviceQuery()).data?.demo,
   };
 }

@@ -35,9 +35,4 @@ export const settings = {
       'Your name, phone number, photo, addresses and payment methods are erased for good. Only the amounts and times of orders are kept, for accounting.',
     done: 'Your profile has been deleted.',
   },
-  discard: {
-    action: 'Discard changes',
-    question: 'Leave without saving?',
-    consequence: 'Your profile stays as it was.',
-  },
 };

@@ -37,9 +37,4 @@ export const settings: Finnish<typeof en.settings> = {
       'Nimesi, puhelinnumerosi, kuvasi, osoitteesi ja maksutapasi poistetaan pysyvästi. Vain tilausten summat ja ajat säilytetään kirjanpitoa varten.',
     done: 'Profiilisi on poistettu.',
   },
-  discard: {
-    action: 'Hylkää muutokset',
-    question: 'Poistutaanko tallentamatta?',
-    consequence: 'Profiilisi säilyy ennallaan.',
-  },
 };

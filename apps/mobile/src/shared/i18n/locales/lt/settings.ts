@@ -38,9 +38,4 @@ export const settings: Lithuanian<typeof en.settings> = {
       'Jūsų vardas, telefono numeris, nuotrauka, adresai ir mokėjimo būdai bus ištrinti visam laikui. Apskaitai liks tik užsakymų sumos ir laikai.',
     done: 'Jūsų profilis ištrintas.',
   },
-  discard: {
-    action: 'Atmesti pakeitimus',
-    question: 'Išeiti neišsaugojus?',
-    consequence: 'Jūsų profilis liks nepakeistas.',
-  },
 };
