@@ -3,8 +3,10 @@ export const gapRules = {
   /** A door this near its road is reached. */
   reachedM: 150,
   longestM: 5000,
-  /** More water than this is open water. Less is a ditch, a dock or the map's error. */
-  widestWaterM: 100,
+  /** Water this wide from bank to bank is a ditch or a dock, not open water. */
+  widestDitchM: 30,
+  /** A door this far out in the map's water is on a pier, or on landfill. */
+  furthestOffshoreM: 100,
   detourFactor: 1.4,
   speedKmh: 30,
 } as const;

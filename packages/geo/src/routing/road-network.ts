@@ -1,24 +1,29 @@
+import { sumBy } from 'es-toolkit';
 import type { Region, RoadTable } from '../region/region';
 import { surveyConnectivity } from './connectivity';
 import type { Drive } from './drive';
 import { createKerbFinder, type KerbFinder } from './kerbs';
-import { midpoint, rulerAt } from './lng-lat';
-import { admits, isLimited } from './road-rules';
-import { indexSegments } from './segment-index';
+import { indexRestrictions, type Restriction } from './restrictions';
+import { isPrivateTunnel } from './road-rules';
 import type { Shores } from './shores';
-import { openEngine, type Engine } from './valhalla/engine';
+import { openEngine, type Waypoint } from './valhalla/engine';
 import type { VehicleProfile } from './vehicle-profile';
 
 /** One region's roads, ready to route on. */
 export interface RoadNetwork {
   roads: RoadTable;
-  drive: Engine['drive'];
   findKerb: KerbFinder;
-  /** Whether no limit along another vehicle's drive shuts this one out. */
-  isOpenTo(profile: VehicleProfile, drive: Drive): boolean;
+  /** Null where no road takes the vehicle there. */
+  drive(
+    from: Waypoint,
+    to: Waypoint,
+    profile: VehicleProfile,
+  ): Promise<(Drive & { restrictions: Restriction[] }) | null>;
 }
 
-const sameRoadM = 0.5;
+// Valhalla takes a private road where there is no other. That suits the archway
+// into a yard, but not the service tunnel to an island.
+const longestArchwayM = 200;
 
 export async function openRoadNetwork(
   { roads, graphDir }: Region,
@@ -26,21 +31,20 @@ export async function openRoadNetwork(
 ): Promise<RoadNetwork> {
   const engine = await openEngine(graphDir);
   const isConnected = await surveyConnectivity(roads, engine);
-  const limitsIn = indexSegments(roads, road => isLimited(roads, road));
+  const restrictionsOn = indexRestrictions(roads);
   return {
     roads,
-    drive: engine.drive,
     findKerb: createKerbFinder(roads, isConnected, shores),
-    isOpenTo(profile, { line }) {
-      const ruler = rulerAt(line[0]!);
-      return line.slice(1).every((end, at) => {
-        const spot = midpoint(line[at]!, end);
-        return limitsIn(ruler.bufferPoint(spot, sameRoadM)).every(
-          ({ line: road, from, to }) =>
-            admits(roads, road, profile) ||
-            ruler.pointToSegmentDistance(spot, from, to) > sameRoadM,
-        );
-      });
+    async drive(from, to, profile) {
+      const drive = await engine.drive(from, to, profile);
+      if (!drive) return null;
+      const restrictions = restrictionsOn(drive.line);
+      const privateTunnelM = sumBy(restrictions, ({ road, metres }) =>
+        isPrivateTunnel(roads, road) ? metres : 0,
+      );
+      return privateTunnelM > longestArchwayM
+        ? null
+        : { ...drive, restrictions };
     },
   };
 }

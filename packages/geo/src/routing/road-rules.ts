@@ -11,6 +11,9 @@ export const allowsStopping = (roads: RoadTable, road: number): boolean =>
   !/^motorway$|_link$/.test(highwayOf(roads, road)) &&
   !isFlagged(roads, road, roadFlags.tunnel | roadFlags.closedToVans);
 
+export const isTrunk = (roads: RoadTable, road: number): boolean =>
+  highwayOf(roads, road) === 'trunk';
+
 export const isBridge = (roads: RoadTable, road: number): boolean =>
   isFlagged(roads, road, roadFlags.bridge);
 
@@ -19,10 +22,20 @@ export const isByway = (roads: RoadTable, road: number): boolean =>
   ['service', 'track'].includes(highwayOf(roads, road)) ||
   isFlagged(roads, road, roadFlags.private);
 
-export const isLimited = (roads: RoadTable, road: number): boolean =>
+export const isPrivateTunnel = (roads: RoadTable, road: number): boolean =>
+  isFlagged(roads, road, roadFlags.tunnel) &&
+  isFlagged(roads, road, roadFlags.private);
+
+/** Whether any vehicle could be kept from driving through. */
+export const isRestricted = (roads: RoadTable, road: number): boolean =>
   roads.maxHeightM[road] !== 0 ||
   roads.maxWeightT[road] !== 0 ||
-  isFlagged(roads, road, roadFlags.closedToTrucks);
+  isFlagged(
+    roads,
+    road,
+    roadFlags.closedToTrucks | roadFlags.noThroughTrucks,
+  ) ||
+  isPrivateTunnel(roads, road);
 
 const isWithin = (value: number, limit: number): boolean =>
   limit === 0 || Math.fround(value) <= limit;
@@ -35,3 +48,11 @@ export const admits = (
   isWithin(profile.heightM, roads.maxHeightM[road]!) &&
   isWithin(profile.weightT, roads.maxWeightT[road]!) &&
   !(isTruck(profile) && isFlagged(roads, road, roadFlags.closedToTrucks));
+
+export const letsThrough = (
+  roads: RoadTable,
+  road: number,
+  profile: VehicleProfile,
+): boolean =>
+  admits(roads, road, profile) &&
+  !(isTruck(profile) && isFlagged(roads, road, roadFlags.noThroughTrucks));

@@ -1,8 +1,7 @@
 import Flatbush from 'flatbush';
 import type { LineTable } from '../region/region';
+import { boundsOf, type Bounds } from '../region/tables/bounds';
 import type { LngLat } from './lng-lat';
-
-type Box = [west: number, south: number, east: number, north: number];
 
 /** The straight piece of a line that starts at one of its vertices. */
 export interface Segment {
@@ -13,25 +12,25 @@ export interface Segment {
 }
 
 /** Finds the segments whose bounds meet a box. */
-export type SegmentIndex = (box: Box) => Segment[];
+export type SegmentIndex = (box: Bounds) => Segment[];
 
 // Indexing runs keeps a country's index small and a long shore quick to search.
 const segmentsInRun = 16;
 
-export const boxOf = (one: LngLat, other: LngLat): Box => [
+export const boxOf = (one: LngLat, other: LngLat): Bounds => [
   Math.min(one[0], other[0]),
   Math.min(one[1], other[1]),
   Math.max(one[0], other[0]),
   Math.max(one[1], other[1]),
 ];
 
-const meet = (one: Box, other: Box): boolean =>
+const meet = (one: Bounds, other: Bounds): boolean =>
   one[0] <= other[2] &&
   other[0] <= one[2] &&
   one[1] <= other[3] &&
   other[1] <= one[3];
 
-export const vertexAt = (table: LineTable, vertex: number): LngLat => [
+const vertexAt = (table: LineTable, vertex: number): LngLat => [
   table.lng[vertex]!,
   table.lat[vertex]!,
 ];
@@ -46,17 +45,6 @@ export const segmentAt = (
   from: vertexAt(table, vertex),
   to: vertexAt(table, vertex + 1),
 });
-
-function boundsOf({ lng, lat }: LineTable, first: number, last: number): Box {
-  const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
-  for (let vertex = first; vertex <= last; vertex++) {
-    box[0] = Math.min(box[0], lng[vertex]!);
-    box[1] = Math.min(box[1], lat[vertex]!);
-    box[2] = Math.max(box[2], lng[vertex]!);
-    box[3] = Math.max(box[3], lat[vertex]!);
-  }
-  return box;
-}
 
 export function indexSegments(
   table: LineTable,
@@ -80,7 +68,7 @@ export function indexSegments(
 
   const tree = new Flatbush(runs.line.length);
   runs.first.forEach((first, run) =>
-    tree.add(...boundsOf(table, first, runs.last[run]!)),
+    tree.add(...boundsOf(table, first, runs.last[run]! + 1)),
   );
   tree.finish();
 

@@ -2,7 +2,7 @@ import { slowedTo, type Drive } from './drive';
 import { gapRules } from './gap';
 import type { Kerb } from './kerbs';
 import type { RoadNetwork } from './road-network';
-import { admits, isByway } from './road-rules';
+import { admits, isByway, letsThrough } from './road-rules';
 import type { Waypoint } from './valhalla/engine';
 import { isAtLeastAsNimble, type VehicleProfile } from './vehicle-profile';
 
@@ -66,12 +66,16 @@ export async function driveEach(
   );
   const scouted = scout && (await driveAlone(trip, scout));
   if (scouted === null) return profiles.map(() => null);
+  const { roads } = trip.network;
   return Promise.all(
-    profiles.map(profile => {
-      if (scouted && profile === scout) return scouted;
-      return scouted && trip.network.isOpenTo(profile, scouted)
+    profiles.map(profile =>
+      scouted &&
+      (profile === scout ||
+        scouted.restrictions.every(({ road }) =>
+          letsThrough(roads, road, profile),
+        ))
         ? slowedTo(scouted, profile.topSpeedKmh)
-        : driveAlone(trip, profile);
-    }),
+        : driveAlone(trip, profile),
+    ),
   );
 }

@@ -53,7 +53,11 @@ export const engineConfig = (graphDir: string): Record<string, unknown> => ({
       mvt_cache_min_zoom: 14,
     },
   },
-  thor: { source_to_target_algorithm: 'select_optimal' },
+  thor: {
+    source_to_target_algorithm: 'select_optimal',
+    // How many seconds' drive the search goes on past its first route. The default is 420.
+    bidirectional_astar: { threshold_delta: 90 },
+  },
   meili: { default: { breakage_distance: 2000 } },
   service_limits: {
     auto: routeLimits,

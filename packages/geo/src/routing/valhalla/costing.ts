@@ -8,7 +8,7 @@ const townTruck = {
   axle_count: 2,
   axle_load: 5,
   low_class_penalty: 0,
-  low_class_factor: 0.1,
+  low_class_factor: 1,
   service_penalty: 75,
   use_living_streets: 0.1,
 };

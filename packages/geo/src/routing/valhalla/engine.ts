@@ -51,10 +51,13 @@ const atKerb = {
   search_filter: { exclude_tunnel: true, exclude_ferry: true },
 };
 
+// A phone's fix may lie nearer to a yard or a tunnel than to the road it is on.
+const atFix = { radius: 25, search_filter: { exclude_ferry: true } };
+
 const locationOf = ({ position: [lon, lat], underWay }: Waypoint): object => ({
   lon,
   lat,
-  ...(underWay ? { search_filter: { exclude_ferry: true } } : atKerb),
+  ...(underWay ? atFix : atKerb),
 });
 
 // The binding finds a thread's graph by the actor's memory address. Actors are
