@@ -4,6 +4,7 @@ import { bbox } from '@turf/bbox';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { and, eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
 import { onlyRow } from '../../core/db/rows';
 import {
@@ -37,13 +38,18 @@ export async function readCity(db: Db, id: string): Promise<City> {
   };
 }
 
-/** In the order of their names. */
-export async function listServedCities(db: Db): Promise<City[]> {
-  const served = await db
+const servedRevisions = builtOnce(db =>
+  db
     .select({ id: cities.id, revision: cities.revision })
     .from(cities)
     .where(eq(cities.served, true))
-    .orderBy(cities.name);
+    .orderBy(cities.name)
+    .prepare('served_revisions'),
+);
+
+/** In the order of their names. */
+export async function listServedCities(db: Db): Promise<City[]> {
+  const served = await servedRevisions(db).execute();
   return Promise.all(
     served.map(async ({ id, revision }) => {
       const city = citiesByRevision.get(revision) ?? (await readCity(db, id));

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   metresBetween,
   timing,
@@ -6,9 +7,10 @@ import {
   type Quote,
   type QuoteRequest,
   type Route,
+  type Stop,
   type VehicleClass,
 } from '@cargo-ride/contract';
-import type { Router } from '@cargo-ride/geo/routing';
+import type { Door, Router } from '@cargo-ride/geo/routing';
 import { addSeconds } from '../../core/clock';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
@@ -42,15 +44,24 @@ async function cityServing(db: Db, pickup: Point): Promise<City> {
   });
 }
 
+/** A stop that names no street is on the one that its address starts with. */
+const doorOf = ({ lat, lng, street, address }: Stop): Door => ({
+  lat,
+  lng,
+  street: street || address.split(/\s\d|,/)[0],
+});
+
 async function routeClasses(
   router: Router,
   { pickup, dropoff }: QuoteRequest,
   { classes }: City,
 ): Promise<(Route | null)[]> {
-  const trip = await router.routeTrip(pickup, dropoff, classes);
+  const trip = await router.routeTrip(doorOf(pickup), doorOf(dropoff), classes);
   if (trip.reachable) return trip.routes;
   const { stop } = trip;
-  throw new RefusalError('no_road_access', noRoadMessages[stop ?? 'between'], { stop });
+  throw new RefusalError('no_road_access', noRoadMessages[stop ?? 'between'], {
+    stop,
+  });
 }
 
 const paymentTypesOf = (
@@ -81,15 +92,23 @@ export async function createQuote(
 ): Promise<Quote> {
   const city = await cityServing(core.db, trip.pickup);
   if (metresBetween(trip.pickup, trip.dropoff) < shortestTripM) {
-    throw new RefusalError('same_place', `The stops are under ${shortestTripM} m apart.`);
+    throw new RefusalError(
+      'same_place',
+      `The stops are under ${shortestTripM} m apart.`,
+    );
   }
   const [routes, etas] = await Promise.all([
     routeClasses(router, trip, city),
-    estimatePickupTimes(core, router, { city, pickup: trip.pickup, customerId: userId }),
+    estimatePickupTimes(core, router, {
+      city,
+      pickup: doorOf(trip.pickup),
+      customerId: userId,
+    }),
   ]);
 
   const classes = city.classes.map(presentClass);
   const terms = {
+    id: randomUUID(),
     currency: city.currency,
     tariff: city.tariff,
     paymentTypes: paymentTypesOf(city, processor),
@@ -101,9 +120,14 @@ export async function createQuote(
     }),
   };
   const expiresAt = addSeconds(core.clock.now(), timing.quoteLifetimeS);
-  const id = await storeQuote(core.db, { ...trip, ...terms, userId, cityId: city.id, expiresAt });
+  await storeQuote(core.db, {
+    ...trip,
+    ...terms,
+    userId,
+    cityId: city.id,
+    expiresAt,
+  });
   return {
-    id,
     expiresAt: expiresAt.toISOString(),
     ...terms,
     unreachable: classes.filter((_, at) => !routes[at]),

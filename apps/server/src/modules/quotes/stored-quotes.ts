@@ -1,23 +1,37 @@
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, lt, sql } from 'drizzle-orm';
+import { mapValues } from 'es-toolkit';
 import { addSeconds } from '../../core/clock';
+import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
-import { onlyRow } from '../../core/db/rows';
-import { quotes } from '../../core/db/schema';
+import { quotes, users } from '../../core/db/schema';
 import { RefusalError } from '../../core/refusal';
-import { lockUser } from '../account/users';
 
 export type StoredQuote = typeof quotes.$inferSelect;
 
 /** So that a late order is told that its quote expired, not that there is none. */
 export const keptAfterExpiryS = 600;
 
-/** Returns its id. */
-export const storeQuote = (db: Db, quote: Omit<StoredQuote, 'id'>): Promise<string> =>
-  db.transaction(async tx => {
-    await lockUser(tx, quote.userId);
-    const stored = tx.insert(quotes).values(quote).returning({ id: quotes.id });
-    return onlyRow(await stored).id;
-  });
+// One statement, whose lock keeps a quote from outliving a profile that is being deleted.
+const insertion = builtOnce(db => {
+  const given = mapValues(getTableColumns(quotes), (column, name) =>
+    sql`${sql.param(sql.placeholder(name), column)}`.as(name),
+  );
+  const isOwner = and(
+    eq(users.id, sql.placeholder('userId')),
+    isNull(users.deletedAt),
+  );
+  return db
+    .insert(quotes)
+    .select(db.select(given).from(users).where(isOwner).for('share'))
+    .returning({ id: quotes.id })
+    .prepare('store_quote');
+});
+
+export async function storeQuote(db: Db, quote: StoredQuote): Promise<void> {
+  const [stored] = await insertion(db).execute(quote);
+  if (!stored)
+    throw new RefusalError('unauthenticated', 'This profile was deleted.');
+}
 
 /** The user's own quote, expired or not. */
 export async function readQuote(
