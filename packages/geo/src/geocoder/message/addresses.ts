@@ -12,7 +12,12 @@ import { tokenise, type Span } from '../text';
 import { isCredible, isPromising, isWayIn, signsOf } from './credibility';
 import { findLocalities, localitiesBeside } from './localities';
 import type { Message } from './message';
-import { findKnownNames, findMisspeltTowns, type KnownName } from './names';
+import {
+  findKnownNames,
+  findMisspeltStreets,
+  findMisspeltTowns,
+  type KnownName,
+} from './names';
 import { isAnnounced, type Addressed, type RoleWord } from './roles';
 import { findSetting, type Setting } from './setting';
 import { around, inTextOrder } from './spans';
@@ -101,10 +106,10 @@ function findWrittenAddresses(
 ): Address[] {
   const { tokens } = tokenise(message.rest);
   const names = findKnownNames(catalogue, tokens);
-  const phrases = findStreetPhrases(message, tokens, names).slice(
-    0,
-    maxPhrases,
-  );
+  const phrases = findStreetPhrases(message, tokens, [
+    ...names,
+    ...findMisspeltStreets(catalogue, tokens),
+  ]).slice(0, maxPhrases);
   const towns = findMisspeltTowns(catalogue, message, tokens, phrases);
   const localitiesIn = memoize((country: Country) =>
     findLocalities(message, [...names, ...towns], country),

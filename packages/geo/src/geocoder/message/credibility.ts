@@ -87,7 +87,7 @@ export function isPromising(
   if (streetWord) return true;
   if (signs.counts || letters < shortestName[country]) return false;
   if (announced || locality || isWholeText) return true;
-  if (!known) return capitalised && standsAlone;
+  if (known?.spelling !== 'exact') return capitalised && standsAlone;
   // Lithuanians leave out the "g." as a matter of course.
   return (
     capitalised ||
@@ -97,7 +97,8 @@ export function isPromising(
   );
 }
 
-/** One typo is believed in any name, and a second only in a name this long. */
+/** A typo is believed in a name this long, even with no street word or town. */
+const lettersForBareTypo = 7;
 const lettersForTwoTypos = 12;
 
 /** An area stands in for a street that it lacks, or numbers its houses itself. */
@@ -109,7 +110,7 @@ function isCredibleArea(
   if (!suggestion.typedAddress) return false;
   if (known?.streets.length === 0) return true;
   const isStreetLike =
-    known !== undefined ||
+    known?.spelling === 'exact' ||
     suggestion.postcode !== undefined ||
     (signs.announced && signs.capitalised);
   return (
@@ -125,7 +126,7 @@ export function isCredible(
   signs: Signs,
 ): boolean {
   const {
-    suggestion: { precision, houseNumber = '' },
+    suggestion: { precision, street, houseNumber = '' },
     isComplete,
     typos,
     typedName,
@@ -133,9 +134,18 @@ export function isCredible(
     textCost,
   } = finding;
   if (precision === 'area') return isCredibleArea(finding, phrase, signs);
-  if (precision === 'place' || !isComplete || unexplained.length > 0)
-    return false;
+  // A dropped last letter looks like a name half typed.
+  const isWhole =
+    isComplete || phrase.known?.streets.some(({ name }) => name === street);
+  if (precision === 'place' || !isWhole || unexplained.length > 0) return false;
   if (typos > 1 && typedName.length < lettersForTwoTypos) return false;
+  if (
+    typos > 0 &&
+    !signs.streetWord &&
+    !signs.locality &&
+    typedName.length < lettersForBareTypo
+  )
+    return false;
   // With no town to go by, "Kauppakatu" is likelier a street that the map lacks than a "Kauppatie".
   if (!signs.locality && textCost - typos * costs.typo >= costs.otherStreetType)
     return false;
@@ -144,7 +154,7 @@ export function isCredible(
   if (precision === 'street' && !signs.locality && /\d{4}/.test(houseNumber))
     return false;
 
-  const isKnown = phrase.known !== undefined;
+  const isKnown = phrase.known?.spelling === 'exact';
   if (signs.streetWord)
     return isKnown || precision !== 'street' || textCost < costs.typo;
   const proofs = [

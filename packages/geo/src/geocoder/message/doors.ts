@@ -6,18 +6,18 @@ import type { Message } from './message';
 import { anyOf, spansOf, textBefore } from './spans';
 
 const numberWord = anyOf(
-  'nro no nr numero(?:ssa|on|sta)? number nummer talo(?:ssa|on|sta)? namas namo(?:_nr)?',
+  'nro no nr numero(?:ssa|on|sta)? (?:house_)?number nummer talon_numero talo(?:ssa|on|sta)? namas namo(?:_nr)?',
 );
 const gapBeforeNumber = pattern(
   '',
-  String.raw`^\.?(?:,?\s?${numberWord}[.:]?|,)? ?#?(?=[1-9]\d{0,3}(?!\d))`,
+  String.raw`^\.?(?:,?\s?${numberWord}[.:]{0,2}|,)? ?#?(?=[1-9]\d{0,3}(?!\d|-[a-z]{2}))`,
 );
 const longestDoor = 40;
 
 /** Where the sentence goes on, though it could pass for more of the unit. */
 const endOfDoor = pattern(
   'u',
-  String.raw`(?<=\d ?\p{L}?)\. | -+ (?!\d)| ?-+>`,
+  String.raw`(?<=\d ?\p{L}?)\. | -+ (?!\d)| ?-+>|(?<=\d ?\p{L}):\p{L}`,
   // Words of one letter, and the short forms "p.", "t." and "n."
   String.raw`|[ ,]+(?:[įĮ]|[iIo](?=[ '’]\p{L})|\p{L}(?=[/'’]\p{L})|[pPtTn][.:])`,
   String.raw`|, ?a(?= \p{L})| a(?= (?:bit|couple|little|few|lot|big|small|large)\b)`,

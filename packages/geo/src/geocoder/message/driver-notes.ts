@@ -19,7 +19,7 @@ export const floors = pattern(
   'g',
   // The 12 of "Bulevardi 12 krs 3" is the house.
   `(?:(?<!\\d-)${ordinal} ?|${ordinalWord} )${floorWord}(?!:? ?\\d{1,2}\\b(?! but))`,
-  `|${floorWord}${floorNumber}`,
+  `|${floorWord}${floorNumber}|${anyOf('(?:ykkos|kakkos|kolmos|nelos|vii?tos|kuu?tos|pohja|katu)kerro*')}`,
   String.raw`|(?<=\d[a-z]?,? \(?|, )(?:\d{1,2}|[ivx]{1,4}(?= a\.))(?: ?a\.| a\b(?! ?\d)| ?tr\b)`,
 );
 
@@ -27,11 +27,11 @@ const accessWord =
   anyOf(`hissi* tavarahissi* sisapiha* takapiha* piha(?:lle|lla|lta|an|ssa|sta|n) porttikong* porti(?:sta|lle|lla|n) portti puomi*
   (?:taka|sivu|ala|paa|ulko|nosto)ov(?:i|e[a-z]+) ove(?:lle|lta|lla|sta) oven_(?:eteen|edessa|taakse|viere*) ovi_(?:[a-z]|\\d+) ove(?:ssa|s)_(?:lukee|nimi)
   ovikello* ovipuheli* ovisummeri* summeri* lastaus* laituri* sisaankayn* kellari(?:ssa|sta|in) ullak* autotalli* aula(?:an|ssa|sta)
-  katutaso* pohjakerro* portaat portaita pysakoi* parkk* avain avaimet vahtimestari* kysy(?!_(?:lisa|jos|vaan|rohke)*) varo naapuril*
-  hiss hissen innergard* garden_?sida* bakdorr* lastkaj* lastbrygg* ingang* porten porttelefon* kallare* bottenvaning* nyckel*
+  katutaso* huone_\\d+ portaat portaita pysakoi* parkk* avain avaimet vahtimestari* kysy(?!_(?:lisa|jos|vaan|rohke)*) varo naapuril*
+  hiss hissen innergard* garden_?sida* bakdorr* lastkaj* lastbrygg* ingang* porten porttelefon* kallare* bottenvaning* nyckel* ring_pa_hos
   (?:no|a|the|small|goods|freight|without)_lift lift_(?:is|available|works) elevator stairs courtyard back_?yard (?:back|side|front|rear|main|blue|red|green)_door
-  (?:at|by|outside)_the_door door_(?:[b-h]|\\d+) doorbell bell buzz* intercom loading dock gate entrance reception basement garage parking neighbou?r ask_for keys?_(?:is|are) beware
-  lift(?:as|o|u) kiem(?:as|o|e|a) vart(?:ai|u|us) vartel* laiptin* iejim* ivaziavim* ramp(?:a|os) domofon* rusy* garaz* slagbaum* uztvar* sarg(?:as|ui) sandelis_nr prie_duru kaimyn*`);
+  (?:at|by|outside)_the_door door_(?:[b-h]|\\d+) doorbell bell buzz* intercom loading dock gate entrance reception basement garage parking (?:room|unit)_\\d+ front_desk neighbou?r ask_for keys?_(?:is|are) beware
+  lift(?:as|o|u) kiem(?:as|o|e|a) vart(?:ai|u|us) vartel* laiptin* iejim* ivaziavim* ramp(?:a|os) domofon* rusy* garaz* slagbaum* uztvar* sarg(?:as|ui) sandelis_nr kabinet* prie_duru kaimyn*`);
 const houseLook =
   anyOf(`(?:punai|keltai|sini|valkoi)nen_(?:*talo|ovi) (?:harmaa|vihrea|ruskea)_(?:*talo|ovi)
   (?:red|yellow|blue|white|grey|green|brick)_(?:house|building) (?:gul|rod|rot|vit|bla|gron)[at]{1,2}_hus* (?:raudon|gelton|melyn|balt|pilk|zali)as_(?:namas|pastatas)`);
@@ -70,7 +70,7 @@ const conjunction = anyOf(
 );
 const clause = pattern(
   'g',
-  String.raw`(?!${conjunction})\b[a-z\d](?:(?! ${conjunction}| - )[a-z\d :'’"/#&-]|(?<=\bnro?)\.)*`,
+  String.raw`(?!${conjunction}|(?<=\|:)[a-z]{1,3}\b)\b[a-z\d](?:(?! ${conjunction}| - )[a-z\d :'’"/#&-]|(?<=\bnro?)\.)*`,
 );
 /** A longer clause is a story that happens to have a gate in it. */
 const longestInstruction = 80;

@@ -6,7 +6,7 @@ import { isTown } from '../search/mentions';
 import type { Span } from '../text';
 import { roleOfEnding } from './directions';
 import { textBetween, type Message } from './message';
-import type { KnownName } from './names';
+import { longestFirst, type KnownName } from './names';
 import {
   anyOf,
   inTextOrder,
@@ -89,6 +89,7 @@ export function findLocalities(
         name.areas.length > 0 &&
         hasOwnAccents(message, name),
     )
+    .sort(longestFirst)
     .map(name => ({ span: name.span, name }));
   return inTextOrder(withoutOverlaps<Locality>([...postcodes, ...areas]));
 }

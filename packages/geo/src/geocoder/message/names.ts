@@ -1,9 +1,16 @@
 import type { Country } from '@cargo-ride/contract';
 import type { Catalogue } from '../catalogue/catalogue';
+import type { Key } from '../catalogue/keys';
 import { costs } from '../costs';
-import { matchNames } from '../search/match-names';
+import {
+  letterCount,
+  matchNames,
+  reaches,
+  type Hit,
+  type NameMatch,
+} from '../search/match-names';
 import { findMentions, isTown, type Mention } from '../search/mentions';
-import { spanOf, type Token } from '../text';
+import { spanOf, tokenise, type Token } from '../text';
 import type { Message } from './message';
 import type { Located } from './spans';
 
@@ -12,7 +19,10 @@ export interface KnownName extends Mention, Located {
   country: Country;
 }
 
-/** Longest first, then best spelt. */
+/** Of names as long, the best spelt comes first. */
+export const longestFirst = (a: KnownName, b: KnownName): number =>
+  b.tokens.length - a.tokens.length || a.cost - b.cost;
+
 export function findKnownNames(
   { indexes }: Catalogue,
   tokens: Token[],
@@ -28,9 +38,68 @@ export function findKnownNames(
       return entry && mention.spelling === 'exact'
         ? { ...mention, span: spanOf(mention.tokens), country: entry.country }
         : [];
-    })
-    .sort((a, b) => b.tokens.length - a.tokens.length || a.cost - b.cost);
+    });
 }
+
+/** A shorter word is within a typo of too many streets. */
+const shortestMisspelt = 5;
+/** "Kryžiokų Sodų 9-oji g." */
+const mostWordsInName = 5;
+const maxNumbersTried = 24;
+
+function asMisspeltStreet({ index, tokens, hits }: NameMatch): KnownName | [] {
+  const letters = letterCount(tokens);
+  // A typo never joins a stray word to the name: "i Ozo g.", "yra Kiškių g."
+  if (letters < shortestMisspelt || tokens[0]!.word.length < 3) return [];
+  const hasWordsEnough = ({ name, skipped, lacksType }: Key) =>
+    tokenise(name).tokens.length - skipped - Number(lacksType) >= tokens.length;
+  const isOneOff = ({ isComplete, typos }: Hit, key: Key) =>
+    isComplete ? typos === 1 : typos === 0 && key.text.length === letters + 1;
+
+  const streets = hits
+    .flatMap(hit =>
+      index.keys
+        .slice(hit.firstKey, hit.endKey)
+        .filter(
+          key => isOneOff(hit, key) && reaches(hit, key) && hasWordsEnough(key),
+        ),
+    )
+    .flatMap(({ entry }) => (entry.type === 'street' ? entry : []));
+  if (!streets[0]) return [];
+  return {
+    tokens,
+    streets,
+    areas: [],
+    spelling: 'misspelt',
+    cost: costs.typo,
+    span: spanOf(tokens),
+    country: streets[0].country,
+  };
+}
+
+/** A typo is looked for only where a street is expected: right before a number. */
+export const findMisspeltStreets = (
+  { indexes }: Catalogue,
+  tokens: Token[],
+): KnownName[] =>
+  tokens
+    .flatMap((token, at) =>
+      token.isNumber
+        ? [
+            tokens
+              .slice(Math.max(0, at - mostWordsInName), at)
+              .filter(({ phrase }) => phrase === token.phrase),
+          ]
+        : [],
+    )
+    .filter(words => words.at(-1)?.isNumber === false)
+    .slice(0, maxNumbersTried)
+    .flatMap(words =>
+      indexes
+        .flatMap(index => matchNames(index, words, 1))
+        .filter(match => match.tokens.at(-1) === words.at(-1)),
+    )
+    .flatMap(asMisspeltStreet);
 
 const capitalisedLastWord =
   /^(?:,? |,?\n)(?:\d{5} )?\p{Lu}\p{L}+(?= ?(?:[,.)\n]|$))/u;

@@ -16,6 +16,15 @@ const denials: Record<Country, RegExp> = {
   LT: denialBy('ne nebe vietoj'),
 };
 
+const laterDenial = pattern(
+  '',
+  `^[-,( ]{0,3}${anyOf('ala_[a-z]+_sinne on_(?:vanha|vaara)_osoite is_(?:the|my|our)_(?:old|wrong)_address (?:senas|blogas)_adresas')}`,
+);
+
+const isDenied = ({ plain }: Message, { place, span }: Stop): boolean =>
+  denials[place.country ?? 'FI'].test(textBefore(plain, span[0])) ||
+  laterDenial.test(plain.slice(span[1]));
+
 const madeOf = (list: string): RegExp =>
   pattern('', `^[^a-z]*(?:${anyOf(list)}[^a-z]*){1,4}$`);
 const correction =
@@ -26,12 +35,7 @@ const alternative = madeOf('tai vai or eller ar arba');
 /** Drops an address that is denied, or corrected at once. Of two alternatives, the user is asked about the first. */
 export const settleSecondThoughts = (message: Message, stops: Stop[]): Stop[] =>
   stops
-    .filter(
-      ({ place, span }) =>
-        !denials[place.country ?? 'FI'].test(
-          textBefore(message.plain, span[0]),
-        ),
-    )
+    .filter(stop => !isDenied(message, stop))
     .reduce<Stop[]>((settled, stop) => {
       const last = settled.at(-1);
       if (!last?.query || !stop.query) return [...settled, stop];

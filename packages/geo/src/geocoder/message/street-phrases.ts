@@ -4,7 +4,7 @@ import { pattern } from '../grammar/grammar';
 import type { Span, Token } from '../text';
 import { doorAfter, doorBefore } from './doors';
 import type { Message } from './message';
-import type { KnownName } from './names';
+import { longestFirst, type KnownName } from './names';
 import {
   anyOf,
   around,
@@ -20,7 +20,7 @@ export interface StreetPhrase extends Located {
   /** The house number, with the unit that follows it. */
   door?: Span;
   country: Country;
-  /** Missing when the map has no street spelt so. */
+  /** Missing when the map has no street spelt so, or nearly so. */
   known?: KnownName;
 }
 
@@ -45,10 +45,9 @@ function phraseOf(
   return { span: around([name, door ?? name]), name, door, country, known };
 }
 
-/** A shorter word is within a typo of too many streets. */
-const shortestMisspelt = 7;
+const shortestUnknown = 7;
 
-/** A word before a number may be a misspelt street, or one that the map lacks. */
+/** A word before a number may be a street that the map lacks, or one badly misspelt. */
 function unknownPhrase(
   message: Message,
   token: Token,
@@ -59,7 +58,7 @@ function unknownPhrase(
   );
   const first = typeOf ? previous : token;
   if (!first || first.isNumber || first.phrase !== token.phrase) return [];
-  if (first.word.length < (typeOf ? 3 : shortestMisspelt)) return [];
+  if (first.word.length < (typeOf ? 3 : shortestUnknown)) return [];
   const country =
     typeOf ??
     (/(?:o|u|[eou]s)$/.test(token.word) && !finnishEnding.test(token.word)
@@ -113,9 +112,9 @@ export function findStreetPhrases(
   tokens: Token[],
   names: KnownName[],
 ): StreetPhrase[] {
-  const streets = names.filter(
-    name => canHaveHouses(name) && !takesStrayWord(name, names),
-  );
+  const streets = names
+    .filter(name => canHaveHouses(name) && !takesStrayWord(name, names))
+    .sort(longestFirst);
   const numbered = (findDoor: (name: KnownName) => Span | undefined) =>
     streets
       .map(name => phraseOf(name.span, findDoor(name), name.country, name))
@@ -136,9 +135,9 @@ export function findStreetPhrases(
       ...tokens.flatMap((token, at) =>
         unknownPhrase(message, token, tokens[at - 1]),
       ),
-      ...streets.map(name =>
-        phraseOf(name.span, undefined, name.country, name),
-      ),
+      ...streets
+        .filter(({ spelling }) => spelling === 'exact')
+        .map(name => phraseOf(name.span, undefined, name.country, name)),
     ]),
   ).map(phrase => withQualifier(message, phrase));
 }

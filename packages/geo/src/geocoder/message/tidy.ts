@@ -6,6 +6,9 @@ const quoteMarks = /^[> ]+| $/gm;
 const emphasis = /(?<![\p{L}\d])([*_]{1,2})(\p{L}[^*_\n]{0,80})\1/gu;
 /** A label may give the house or the flat a line of its own. */
 const doorLine = /,?\n(?=(?:[1-9]\d{0,2} ?)?[A-Z](?: ?\d{1,3})?,?$)/gm;
+/** "Rappu on C" */
+const staircaseVerb =
+  /(?<=\b(?:[Rr]appu|[Tt]rappan?|[Ss]taircase)) (?:on|är|is)(?= [A-Z]\b)/g;
 const house = String.raw`[1-9]\d{0,2}(?: ?[a-z](?: ?\d{1,3})?|-\d{1,3})?`;
 const slip =
   'ei ?kun?|vaan|sori|sorry|siis|korjaan|i mean|utan|nej|tai yra|tiksliau|oi ne';
@@ -24,4 +27,5 @@ export const tidy = (text: string): string =>
     .replace(quoteMarks, '')
     .replace(emphasis, '$2')
     .replace(doorLine, ' ')
+    .replace(staircaseVerb, '')
     .replace(correctedNumber, '');
