@@ -60,7 +60,7 @@ function placeObscurity(place: NamedPlace): number {
 }
 
 const identity = ({ name, town }: Street | NamedPlace): string =>
-  `${name}\n${town}`;
+  `${name.toLowerCase().replaceAll(' ', '')}\n${town}`;
 
 /** Registers of landmarks repeat streets and squares, which would show twice. */
 function withoutStreets(places: NamedPlace[], streets: Street[]): NamedPlace[] {

@@ -153,7 +153,7 @@ export const finland: Grammar = {
     String.raw`|\b(?:ovikoodi|koodi|portkod|summeri|puh|tel)[.: ]*\+?\d[\d -]*`,
     // Not the house in "Bulevardi 12 krs 3".
     String.raw`|(?:(?<![a-z]{3} ?)|(?<=\b${stairWord} ))\b\d{1,2}(?:\.|:[a-z]|st|nd|rd|th)? ?${floorWord}\b(?!\.? ?\d{1,2}\b)`,
-    String.raw`|\b\d{1,2}\. ?${floorWord}\b|\b${floorWord}\b\.?(?: ?\d{1,2}\b)?`,
+    String.raw`|\b(?:\d{1,2}\. ?|[ivx]{1,4} )${floorWord}\b|\b${floorWord}\b\.?(?: ?\d{1,2}\b)?`,
     // The case ending in "6:ssa".
     String.raw`|(?<=\d ?[a-z]?):(?:[a-z]{0,3}n|[ls][a-z]{0,2}|t?a)\b`,
     // The Swedish "i Helsingfors" is not staircase I.
@@ -166,7 +166,7 @@ export const finland: Grammar = {
     `(?: ?- ?(?<last>${houseDigits}))?`,
     `(?<letter> ?${loneLetter}(?![- ]${stairWord}(?![a-z]|[. ]+${loneLetter}))|[a-e](?=${joinedStair}))?`,
     `(?:[-,/ ]*(?:${namedStair})?(?<stair>${loneLetter}|${joinedStair})(?:[- ]${stairWord}\\b)?)?`,
-    `(?:(?:[,. ]*${namedFlat}|[-/#. ]*)(?<flat>${flatDigits}))?`,
+    `(?:(?:[,. ]*${namedFlat}|(?<=[a-z]), ?|[-/#. ]*)(?<flat>${flatDigits}))?`,
   ),
   looseUnits: [
     pattern(

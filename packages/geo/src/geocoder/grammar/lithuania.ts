@@ -158,7 +158,7 @@ export const lithuania: Grammar = {
     String.raw`\b(?:p\.? ?d|a\.? ?d|pasto dezute)\.? ?\d+`,
     String.raw`|\b(?:(?:duru )?kodas|tel)[.: ]*\+?\d[\d -]*`,
     String.raw`|(?<!-)\b(?:\d{1,2}|[ivx]{1,4})(?:-?[a-z]{1,4})? ?(?:aukst(?:as|e|a)|laiptine(?:je)?)\b`,
-    String.raw`|\b(?:aukstas|laiptine) \d{1,2}\b|(?<=\d[a-z]?,? )\d{1,2} ?a\.`,
+    String.raw`|\b(?:aukstas|laiptine) \d{1,2}\b|(?<=\d[a-z]?,? )(?:\d{1,2}|[ivx]{1,4}) ?a\.`,
     String.raw`|\b[a-z]+ (?:apskr[a-z]*|aps)\b`,
     String.raw`|\b(?:uab|mb|ab|vsi) (?:["„“][a-z ]+["“”]|[a-z ]+(?=[,\n]))`,
   ),

@@ -53,12 +53,10 @@ export function estimateCost(
       !isFiller(token, text),
   );
   if (isTooShort(name, unplaced, text, mentions)) return Infinity;
-  const ignoresName = unplaced.some(token =>
-    isMentioned(
-      token,
-      mentions.filter(({ tokens }) => !tokens.includes(name.tokens.at(-1)!)),
-    ),
+  const others = mentions.filter(
+    ({ tokens }) => !tokens.includes(name.tokens.at(-1)!),
   );
+  const ignoresName = unplaced.some(token => isMentioned(token, others));
   return (
     Math.min(...name.hits.map(({ cost }) => cost)) +
     (ignoresName ? costs.unknownWord : 0)

@@ -33,6 +33,7 @@ function namedAreaPrior(
     ['town', 'municipality'].includes(place.kind) &&
     name.tokens.length === text.tokens.length;
   const distance = distanceCost(squaredKm);
+  if (place.kind === 'postcode' && !door) return 0;
   if (isTownAlone) return obscurity + distance / 4;
   return obscurity + (door ? distance / 2 : distance);
 }

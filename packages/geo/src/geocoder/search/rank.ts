@@ -15,12 +15,13 @@ import { readAround } from './reading';
 import { shortlist } from './shortlist';
 import { Standings } from './standings';
 
-const maxTypos = 2;
 /** By the typos allowed: past this, one more typo explains the text better, or nothing does. */
 const worstCosts = [3, 5, 7];
 /** The longest official address has some 25 words and numbers, and a handful of readings. */
-const maxTokens = 40;
+const maxTokens = 28;
 const maxReadings = 16;
+/** In a longer text, two typos would turn some word into a name by chance. */
+const maxTokensForTwoTypos = 16;
 
 function rankWithTypos(
   catalogue: Catalogue,
@@ -74,6 +75,7 @@ export function rank(
     normalise(query).replace(/ +/g, ' ').trim().slice(0, maxLength.query),
   );
   const text = tokenise(whole.written.slice(0, whole.tokens[maxTokens]?.start));
+  const maxTypos = text.tokens.length <= maxTokensForTwoTypos ? 2 : 1;
   let standings = rankWithTypos(catalogue, text, 0, near);
   for (
     let typos = 1;

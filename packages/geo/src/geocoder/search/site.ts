@@ -20,7 +20,9 @@ function costInArea({ place, municipality }: Site, area: PlaceEntry): number {
   if (area.country !== place.country) return Infinity;
   if (area.name === place.town || area.name === place.district) return 0;
   if (area.name === municipality) return costs.looselyInArea;
-  if (area.municipality !== municipality) return Infinity;
+  // A town is not within its own districts.
+  if (area.municipality !== municipality || place.kind === 'town')
+    return Infinity;
   const radius = isTown(area) ? radiusKm.town : radiusKm.other;
   const share = squaredKmFrom(area)(place.lat, place.lng) / radius ** 2;
   return share <= 1
