@@ -8,6 +8,7 @@ export const maxLength = {
   note: 200,
   goodsNote: 200,
   comment: 500,
+  tag: 40,
   phone: 40,
   token: 4096,
 } as const;

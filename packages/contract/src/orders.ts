@@ -35,6 +35,7 @@ export type OrderStatus = z.infer<typeof orderStatusSchema>;
 export const isActiveStatus = (status: OrderStatus): boolean =>
   activeStatuses.some(active => active === status);
 
+/** Those that the app offers and translates. Other clients may send their own. */
 export const ratingTags = [
   'on_time',
   'careful',
@@ -43,11 +44,11 @@ export const ratingTags = [
   'late',
   'damaged_goods',
 ] as const;
-export type RatingTag = (typeof ratingTags)[number];
+const maxTags = 10;
 
 export const newRatingSchema = z.object({
   stars: z.int().min(1).max(5),
-  tags: z.array(z.enum(ratingTags)).max(ratingTags.length).optional(),
+  tags: z.array(userText(maxLength.tag).min(1)).max(maxTags).optional(),
   comment: userText(maxLength.comment).optional(),
 });
 export type NewRating = z.infer<typeof newRatingSchema>;
@@ -56,7 +57,7 @@ export const ratingSchema = z.object({
   id: idSchema,
   orderId: idSchema,
   stars: z.int(),
-  tags: z.array(z.enum(ratingTags)),
+  tags: z.array(z.string()),
   comment: z.string().nullable(),
   createdAt: instantSchema,
 });

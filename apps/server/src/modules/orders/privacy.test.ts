@@ -103,7 +103,7 @@ test("deletion erases a customer's words and places, and keeps the amounts", asy
   for (const step of untilDelivered) await driver.step(order, step);
   await customer.call(endpoints.rateOrder, {
     params: order,
-    body: { stars: 4, comment: 'Private comment' },
+    body: { stars: 4, tags: ['Private tag'], comment: 'Private comment' },
   });
   expect(await dumpDatabase(fleet.server.db)).toContain('Private');
 

@@ -5,7 +5,7 @@ import type { ServerModule } from '../../core/module';
 import { announceOrder } from '../orders/announcements';
 import type { OrderContext } from '../orders/context';
 import { presentRating } from '../orders/order-views';
-import { editRating, eraseComments, rateOrder } from './ratings';
+import { editRating, eraseFeedback, rateOrder } from './ratings';
 
 export function ratingsModule(context: OrderContext): ServerModule {
   async function announce(rating: RatingRow): Promise<Rating> {
@@ -30,6 +30,6 @@ export function ratingsModule(context: OrderContext): ServerModule {
         }).then(announce),
       ),
     ],
-    eraseUser: eraseComments,
+    eraseUser: eraseFeedback,
   };
 }

@@ -21,7 +21,7 @@ test('an order is rated once, though a queued request may be replayed', async ()
   const { customer, order, rate } = await tripToRate();
   const body: NewRating = {
     stars: 4,
-    tags: ['careful', 'careful'],
+    tags: ['careful', 'punctual', 'careful'],
     comment: 'Kiitos 🚚',
   };
   const [rating, replay] = await Promise.all([
@@ -29,7 +29,7 @@ test('an order is rated once, though a queued request may be replayed', async ()
     rate(body, 'key'),
   ]);
 
-  expect(rating).toMatchObject({ ...body, tags: ['careful'] });
+  expect(rating).toMatchObject({ ...body, tags: ['careful', 'punctual'] });
   expect(replay).toEqual(rating);
   await expect(rate({ stars: 1 })).rejects.toMatchObject(
     refusal('already_rated'),

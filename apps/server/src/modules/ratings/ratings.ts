@@ -117,13 +117,13 @@ export const editRating = (
   });
 
 /** The stars stay, as part of each driver's average. */
-export async function eraseComments(tx: Db, userId: string): Promise<void> {
+export async function eraseFeedback(tx: Db, userId: string): Promise<void> {
   const ownOrders = tx
     .select({ id: orders.id })
     .from(orders)
     .where(placedBy(userId));
   await tx
     .update(ratings)
-    .set({ comment: null })
+    .set({ comment: null, tags: [] })
     .where(inArray(ratings.orderId, ownOrders));
 }

@@ -4,7 +4,6 @@ import type {
   OrderStatus,
   PaymentType,
   PriceLine,
-  RatingTag,
   Route,
   Stop,
   Tariff,
@@ -93,7 +92,7 @@ export const ratings = pgTable('ratings', {
     .unique('one_rating_for_an_order')
     .references(() => orders.id),
   stars: integer().notNull(),
-  tags: jsonb().$type<RatingTag[]>().notNull(),
+  tags: jsonb().$type<string[]>().notNull(),
   comment: text(),
   createdAt: instant().notNull(),
 });
