@@ -135,6 +135,17 @@ test('Enter on a tie between two doors asks, and leads back to both', async ({
   });
 });
 
+test('Enter on an address in a town that the map has never heard of asks first', async ({
+  customer: { page },
+}) => {
+  await typeDropoff(page, 'Torikatu 2, Nummela');
+  await expect(placeRows(page).first()).toContainText('No match for “Nummela”');
+  await page.keyboard.press('Enter');
+  await expect(
+    shown(page, 'Part of what you typed is not on our map'),
+  ).toBeVisible();
+});
+
 test('a pasted message fills both stops, once confirmed', async ({
   server,
   openApp,

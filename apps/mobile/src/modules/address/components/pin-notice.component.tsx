@@ -27,6 +27,8 @@ function explain(t: TFunction, doubt: Doubt, place: Place): string {
   return t('address.doubt.wide', { label });
 }
 
+const guesses: Doubt[] = ['tie', 'partMatch'];
+
 interface PinNoticeProps {
   pin: Pin;
   doubt?: Doubt;
@@ -62,7 +64,7 @@ export function PinNotice({
     <Notice
       tone="warning"
       text={explain(t, doubt, pin.place)}
-      action={doubt === 'tie' ? seeOthers : undefined}
+      action={guesses.includes(doubt) ? seeOthers : undefined}
     />
   ) : (
     <Notice tone="neutral" icon="move" text={t('address.details.howToMove')} />

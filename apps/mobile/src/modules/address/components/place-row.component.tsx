@@ -55,7 +55,7 @@ function caveatOf(
 
 function subtitleOf(
   t: TFunction,
-  { origin, stop: { place, note } }: PlaceOption,
+  { origin, ignored, stop: { place, note } }: PlaceOption,
 ): string {
   switch (origin) {
     case 'saved':
@@ -64,6 +64,7 @@ function subtitleOf(
       return joinParts([t('address.row.recent'), place.town, note]);
     case 'search':
       return joinParts([
+        ignored && t('address.row.ignored', { words: ignored }),
         caveatOf(t, place),
         localityOf({ ...place, typedAddress: undefined }),
       ]);

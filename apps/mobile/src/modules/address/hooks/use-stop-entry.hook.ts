@@ -3,7 +3,7 @@ import { noop, useQueryClient } from '@tanstack/react-query';
 import { useDispatch, useSelector } from 'react-redux';
 import { messageQuery, searchQuery } from '../repositories/places.repository';
 import { isSameAddress } from '../rules/address-text';
-import { doubtAbout, textOf } from '../rules/draft';
+import { doubtAbout, textOf, type Guesswork } from '../rules/draft';
 import { saysMoreThanAnAddress } from '../rules/message-roles';
 import type { PlaceOption } from '../rules/place-options';
 import { searchTermsOf } from '../rules/search-terms';
@@ -53,7 +53,7 @@ export function useStopEntry(
 
   function pick(
     { origin, stop: { place, ...details } }: PlaceOption,
-    tied = false,
+    guesswork?: Guesswork,
   ): void {
     if (origin !== 'search') {
       dispatch(knownStopChosen({ role, place, ...details }));
@@ -63,7 +63,7 @@ export function useStopEntry(
     ) {
       dispatch(textTyped({ role, text: `${place.label} `, anchor: place }));
     } else {
-      const doubt = doubtAbout(place, tied);
+      const doubt = doubtAbout(place, guesswork);
       dispatch(placeChosen({ role, place, doubt, text: stop.text }));
     }
     flow.advance(role);
@@ -93,7 +93,7 @@ export function useStopEntry(
     async pickTop() {
       if (stop.place || !stop.text.trim()) return flow.advance(role);
       const [top] = (await flow.unlessOvertaken(role, search.settled())) ?? [];
-      if (top) pick(top, top.tied);
+      if (top) pick(top, { tied: top.tied, ignored: top.ignored });
     },
   };
 }

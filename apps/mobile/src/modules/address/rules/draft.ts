@@ -4,12 +4,13 @@ import {
   type PlacedStop,
   type Precision,
   type StopRole,
+  type Suggestion,
 } from '@cargo-ride/contract';
 import { z } from 'zod';
 import { writeAddress } from './address-text';
 
 /** Why the customer must look at the pin before it is priced. */
-const doubtSchema = z.enum(['inexact', 'coarseFix', 'tie']);
+const doubtSchema = z.enum(['inexact', 'coarseFix', 'tie', 'partMatch']);
 export type Doubt = z.infer<typeof doubtSchema>;
 
 const draftStopSchema = z.object({
@@ -49,7 +50,14 @@ export const settledStopOf = ({
 
 const inexact: Precision[] = ['interpolated', 'street', 'area'];
 
-export function doubtAbout(place: Place, tied = false): Doubt | undefined {
+/** What may be wrong with a match that nobody picked from the list. */
+export type Guesswork = Pick<Suggestion, 'tied' | 'ignored'>;
+
+export function doubtAbout(
+  place: Place,
+  { tied, ignored }: Guesswork = {},
+): Doubt | undefined {
+  if (ignored) return 'partMatch';
   if (inexact.includes(place.precision)) return 'inexact';
   return tied ? 'tie' : undefined;
 }

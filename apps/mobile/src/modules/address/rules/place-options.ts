@@ -6,17 +6,17 @@ import {
   type Suggestion,
 } from '@cargo-ride/contract';
 import { isSameAddress, joinParts, nameOf, writeAddress } from './address-text';
+import type { Guesswork } from './draft';
 import { matchKnown, type Span } from './known-match';
 
 /** One row that the customer can pick. */
-export interface PlaceOption {
+export interface PlaceOption extends Guesswork {
   key: string;
   origin: 'saved' | 'recent' | 'search';
   title: string;
   /** The spans of `title` that the typed text matched. */
   matched: Span[];
   stop: PlacedStop;
-  tied?: boolean;
 }
 
 /** Further apart than this, two shops or villages of one name are two places. */
@@ -63,13 +63,14 @@ function ifMatched(option: PlaceOption, text: string): PlaceOption | [] {
 }
 
 function toOption(suggestion: Suggestion): PlaceOption {
-  const { key, matched, tied, distanceM, ...place } = suggestion;
+  const { key, matched, tied, ignored, distanceM, ...place } = suggestion;
   return {
     key,
     origin: 'search',
     title: place.label,
     matched,
     tied,
+    ignored,
     stop: { place },
   };
 }

@@ -28,6 +28,7 @@ export const address = {
     stair: 'stair {{stair}}',
     flat: 'flat {{flat}}',
     recent: 'Recent',
+    ignored: 'No match for “{{words}}”',
     estimated: 'Estimated position',
     unknownNumber: 'Number not on our map',
     needsPin: 'Show us {{address}} on the map',
@@ -60,6 +61,8 @@ export const address = {
     coarseFix:
       'Your location is only approximate. Check that the pin is at the door.',
     tie: 'More than one door fits what you typed. Check that this is the right one.',
+    partMatch:
+      'Part of what you typed is not on our map. Check that this is the right address.',
     seeOthers: 'See the others',
   },
   details: {

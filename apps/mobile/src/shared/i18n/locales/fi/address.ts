@@ -31,6 +31,7 @@ export const address: Finnish<typeof en.address> = {
     stair: 'rappu {{stair}}',
     flat: 'asunto {{flat}}',
     recent: 'Viimeksi käytetty',
+    ignored: 'Ei osumaa: ”{{words}}”',
     estimated: 'Arvioitu sijainti',
     unknownNumber: 'Numeroa ei ole kartallamme',
     needsPin: 'Näytä {{address}} kartalta',
@@ -63,6 +64,8 @@ export const address: Finnish<typeof en.address> = {
     coarseFix:
       'Sijaintisi on vain likimääräinen. Tarkista, että merkki on ovella.',
     tie: 'Hakuusi sopii useampi ovi. Tarkista, että tämä on oikea.',
+    partMatch:
+      'Osa kirjoittamastasi ei löydy kartaltamme. Tarkista, että osoite on oikea.',
     seeOthers: 'Näytä muut',
   },
   details: {

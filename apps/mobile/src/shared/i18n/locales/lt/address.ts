@@ -31,6 +31,7 @@ export const address: Lithuanian<typeof en.address> = {
     stair: '{{stair}} laiptinė',
     flat: '{{flat}} butas',
     recent: 'Neseniai',
+    ignored: 'Nerasta: „{{words}}“',
     estimated: 'Apytikslė vieta',
     unknownNumber: 'Numerio nėra mūsų žemėlapyje',
     needsPin: 'Pažymėkite žemėlapyje: {{address}}',
@@ -62,6 +63,8 @@ export const address: Lithuanian<typeof en.address> = {
     wide: '{{label}} nėra tikslus adresas. Perkelkite žymeklį prie reikiamų durų.',
     coarseFix: 'Jūsų vieta tik apytikslė. Patikrinkite, ar žymeklis prie durų.',
     tie: 'Jūsų įrašą atitinka kelios durys. Patikrinkite, ar šios tinkamos.',
+    partMatch:
+      'Dalies įvesto teksto mūsų žemėlapyje nėra. Patikrinkite, ar adresas teisingas.',
     seeOthers: 'Rodyti kitus',
   },
   details: {
