@@ -4,7 +4,11 @@ import { pipeline } from 'node:stream';
 import { endpoints } from '@cargo-ride/contract';
 import { sampleFacts } from '@cargo-ride/geo/sample/testing';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { hasPostgres, scratchDatabaseUrl } from '../testing/test-database';
+import {
+  hasPostgres,
+  runOnCluster,
+  scratchDatabaseUrl,
+} from '../testing/test-database';
 import { newPhone, startTestServer } from '../testing/test-server';
 
 /** A loopback line to the database, which drops each connection that sends what `cut` names. */
@@ -34,7 +38,9 @@ async function cuttableLine(databaseUrl: string) {
 async function serverOnLine() {
   const databaseUrl = await scratchDatabaseUrl();
   const line = await cuttableLine(databaseUrl);
-  const server = await startTestServer({ env: { DATABASE_URL: line.url, LOG_LEVEL: 'silent' } });
+  const server = await startTestServer({
+    env: { DATABASE_URL: line.url, LOG_LEVEL: 'silent' },
+  });
   onTestFinished(server.close);
   return { databaseUrl, line, server, user: await server.signIn() };
 }
@@ -60,7 +66,9 @@ describe.skipIf(!hasPostgres)('when the database goes away', () => {
       expect(response.status).toBe(503);
       expect(await response.json()).toMatchObject(unavailable);
     }
-    expect(await socket.emitWithAck('driver:online', { online: true })).toMatchObject(unavailable);
+    expect(
+      await socket.emitWithAck('driver:online', { online: true }),
+    ).toMatchObject(unavailable);
     await expect(user.connect()).rejects.toMatchObject({ data: unavailable });
 
     line.mend();
@@ -76,13 +84,36 @@ describe.skipIf(!hasPostgres)('when the database goes away', () => {
     }, 15_000);
   });
 
-  test.each([/begin/, /commit/])('more transactions than the pool holds can fail at %s', async statement => {
-    const { line, user } = await serverOnLine();
-    line.cut(statement);
-    for (let attempt = 0; attempt < 20; attempt++) {
-      expect((await user.send(endpoints.addRecentPlace, { body })).status).toBe(503);
-    }
+  test('a database that turns connections down counts as away', async () => {
+    const { databaseUrl, line, user } = await serverOnLine();
+    const name = new URL(databaseUrl).pathname.slice(1);
+    const readProfile = async () =>
+      (await user.send(endpoints.getProfile)).status;
+
+    await runOnCluster(`alter database ${name} allow_connections false`);
+    line.cut(/^/);
+    expect(await readProfile()).toBe(503);
     line.mend();
-    expect((await user.send(endpoints.addRecentPlace, { body })).status).toBe(200);
+    expect(await readProfile()).toBe(503);
+
+    await runOnCluster(`alter database ${name} allow_connections true`);
+    expect(await readProfile()).toBe(200);
   });
+
+  test.each([/begin/, /commit/])(
+    'more transactions than the pool holds can fail at %s',
+    async statement => {
+      const { line, user } = await serverOnLine();
+      line.cut(statement);
+      for (let attempt = 0; attempt < 20; attempt++) {
+        expect(
+          (await user.send(endpoints.addRecentPlace, { body })).status,
+        ).toBe(503);
+      }
+      line.mend();
+      expect((await user.send(endpoints.addRecentPlace, { body })).status).toBe(
+        200,
+      );
+    },
+  );
 });

@@ -23,7 +23,10 @@ async function twoInstances() {
 
 describe.skipIf(!hasPostgres)('instances on one PostgreSQL', () => {
   test('several migrate an empty database at once', async () => {
-    const settings = readSettings({ DATABASE_URL: await scratchDatabaseUrl() });
+    const settings = readSettings({
+      DATABASE_URL: await scratchDatabaseUrl(),
+      LOG_LEVEL: 'error',
+    });
     async function start() {
       const { db, close } = await openCore({ settings });
       await requireMode(db, 'serve');

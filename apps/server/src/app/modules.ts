@@ -5,16 +5,16 @@ import type { PaymentProcessor } from '../core/payment-processor';
 import { accountModule } from '../modules/account/account.routes';
 import { authModule } from '../modules/auth/auth.routes';
 import type { CodeSender } from '../modules/auth/code-sender';
-import { placesModule } from '../modules/places/places.routes';
-import { serviceModule } from '../modules/service/service.routes';
-import type { Geography } from './geography';
 import { dispatchModule } from '../modules/dispatch/dispatch.routes';
 import { makeOffers } from '../modules/dispatch/matching';
 import { createOrderContext } from '../modules/orders/context';
 import { ordersModule } from '../modules/orders/orders.routes';
 import { paymentsModule } from '../modules/payments/payments.routes';
+import { placesModule } from '../modules/places/places.routes';
 import { quotesModule } from '../modules/quotes/quotes.routes';
 import { ratingsModule } from '../modules/ratings/ratings.routes';
+import { serviceModule } from '../modules/service/service.routes';
+import type { Geography } from './geography';
 
 /** What the modules use beside the core. */
 export interface Services extends Geography {

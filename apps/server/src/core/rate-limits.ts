@@ -16,7 +16,7 @@ const perMinute = {
 export type Budget = keyof typeof perMinute;
 
 /** Counts one call by `key`, and refuses it if that is one too many. */
-export type RateLimit = (key: string) => Promise<unknown>;
+type RateLimit = (key: string) => Promise<unknown>;
 
 export const scaledLimit = (limit: number, settings: Settings): number =>
   Math.ceil(limit * settings.rateLimitFactor);

@@ -10,4 +10,3 @@ export function movableClock(base: Clock = systemClock) {
     },
   };
 }
-export type MovableClock = ReturnType<typeof movableClock>;

@@ -52,7 +52,7 @@ export async function borrowEmbeddedDatabase(): Promise<Database> {
   };
 }
 
-async function runOnCluster(statement: string) {
+export async function runOnCluster(statement: string) {
   const client = new pg.Client(clusterUrl);
   await client.connect();
   await client.query(statement).finally(() => client.end());

@@ -5,7 +5,7 @@ import { endpoints } from '@cargo-ride/contract';
 import { writeSampleSources } from '@cargo-ride/geo/sample';
 import { sampleFacts } from '@cargo-ride/geo/sample/testing';
 import { repoRoot } from '@cargo-ride/geo/testing';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { openCore } from '../../core/core';
 import { requireMode } from '../../core/db/mode';
 import { readSettings } from '../../core/settings';
@@ -158,6 +158,9 @@ describe.runIf(hasPostgres)('on PostgreSQL', { timeout: 300_000 }, () => {
     const server = spawnCli('serve', env);
     const user = await signIn(await server.ready(), customerPhone);
     const disconnected = once(await user.connect(), 'disconnect');
+    const outOfCoverage = await user.connect();
+    outOfCoverage.io.engine.transport.ws.pause();
+    onTestFinished(() => void outOfCoverage.close());
 
     sms.answer.mockImplementationOnce(async () => {
       void server.stop('SIGTERM');
@@ -178,7 +181,9 @@ describe.runIf(hasPostgres)('on PostgreSQL', { timeout: 300_000 }, () => {
     ['demo', 'serve', /belongs to `cargo-ride serve`/],
   ])('%s refuses the database of %s', async (command, owner, cause) => {
     const { env } = await emptyService();
-    const { db, close } = await openCore({ settings: readSettings(env) });
+    const { db, close } = await openCore({
+      settings: readSettings({ ...env, LOG_LEVEL: 'error' }),
+    });
     await requireMode(db, owner).finally(close);
     expect(await spawnCli(command, env).ended).toEqual(failureNaming(cause));
   });

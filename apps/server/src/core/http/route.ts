@@ -2,7 +2,7 @@ import type { Endpoint, ParsedRequestOf, ReplyOf } from '@cargo-ride/contract';
 import type { Caller } from '../callers';
 import type { Budget } from '../rate-limits';
 
-export interface Creation {
+interface Creation {
   /**
    * The id to give the new row. Every try of one Idempotency-Key gets the same,
    * so a handler that finds the row already there has met its own earlier work.
