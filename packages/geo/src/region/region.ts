@@ -88,8 +88,6 @@ export interface RoadTable extends LineTable {
 }
 
 export const roadFlags = {
-  /** Driven only in the order of its vertices. */
-  oneWay: 1,
   tunnel: 2,
   bridge: 4,
   closedToVans: 8,

@@ -9,12 +9,7 @@ import { addressesOf, addressKeys, hasAddress } from './address-tags';
 import { type OsmFeature, visitFeatures } from './features';
 import type { OsmElement, Tags } from './pbf-file';
 import { namesOf, placeKeys, placeKindOf } from './place-tags';
-import {
-  isDrawnAgainstTraffic,
-  isRoad,
-  roadKeys,
-  roadRulesOf,
-} from './road-tags';
+import { isRoad, roadKeys, roadRulesOf } from './road-tags';
 import { areaOf, centreOf, joinLines, middleOf } from './shapes';
 
 const usedKeys = new Set([
@@ -85,7 +80,7 @@ function addRoad(
       wayId: id,
       name,
       altName,
-      line: isDrawnAgainstTraffic(tags) ? line.toReversed() : line,
+      line,
       ...roadRulesOf(tags),
     });
   }

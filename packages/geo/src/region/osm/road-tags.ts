@@ -35,7 +35,7 @@ const limitKeys = {
 const truckSizeM = { length: 7.5, width: 2.3 };
 
 export const roadKeys = [
-  ...['highway', 'area', 'oneway', 'junction', 'tunnel', 'bridge'],
+  ...['highway', 'area', 'tunnel', 'bridge'],
   ...['goods', 'hgv', ...motorAccessKeys],
   ...Object.values(limitKeys).flat(),
 ];
@@ -52,11 +52,6 @@ function accessOf(tags: Tags, vehicleKey: 'goods' | 'hgv'): string {
   return key ? tags[key]! : 'yes';
 }
 
-function isOneWay({ oneway, junction, highway }: Tags): boolean {
-  if (oneway) return ['yes', 'true', '1', '-1'].includes(oneway);
-  return junction === 'roundabout' || highway === 'motorway';
-}
-
 const isSet = (value = 'no'): boolean => value !== 'no';
 
 const hindersTrucks = (tags: Tags): boolean =>
@@ -67,7 +62,6 @@ const hindersTrucks = (tags: Tags): boolean =>
 function flagsOf(tags: Tags): number {
   const vanAccess = accessOf(tags, 'goods');
   return (
-    (isOneWay(tags) ? roadFlags.oneWay : 0) |
     (isSet(tags.tunnel) ? roadFlags.tunnel : 0) |
     (isSet(tags.bridge) ? roadFlags.bridge : 0) |
     (closedValues.has(vanAccess) ? roadFlags.closedToVans : 0) |
@@ -95,6 +89,3 @@ export const roadRulesOf = (
   maxHeightM: limitOf(tags, 'height'),
   maxWeightT: limitOf(tags, 'weight'),
 });
-
-export const isDrawnAgainstTraffic = (tags: Tags): boolean =>
-  tags.oneway === '-1';
