@@ -9,7 +9,11 @@ import { isTile, maxTileZoom, type Tile, tileAt } from './tile';
 
 export interface BaseMap {
   /** A Mapbox vector tile, or null where there is nothing to draw. */
-  tile(z: number, x: number, y: number): Promise<Uint8Array<ArrayBuffer> | null>;
+  tile(
+    z: number,
+    x: number,
+    y: number,
+  ): Promise<Uint8Array<ArrayBuffer> | null>;
 }
 
 const cacheBytes = 32 * 2 ** 20;
@@ -27,11 +31,22 @@ function* batches<T>(items: Iterable<T>, size: number): Generator<T[]> {
   if (batch.length > 0) yield batch;
 }
 
-async function cutToTile(drawn: Iterable<Feature>, { z, x, y }: Tile): Promise<TileFeature[]> {
+async function cutToTile(
+  drawn: Iterable<Feature>,
+  { z, x, y }: Tile,
+): Promise<TileFeature[]> {
   const options = { clip: true, maxZoom: maxTileZoom, tolerance: 2, extent };
   const cut: TileFeature[] = [];
   for (const features of batches(drawn, featuresPerTurn)) {
-    cut.push(...geoJSONToTile({ type: 'FeatureCollection', features }, z, x, y, options).features);
+    cut.push(
+      ...geoJSONToTile(
+        { type: 'FeatureCollection', features },
+        z,
+        x,
+        y,
+        options,
+      ).features,
+    );
     await nextTurn();
   }
   return cut;
@@ -39,13 +54,17 @@ async function cutToTile(drawn: Iterable<Feature>, { z, x, y }: Tile): Promise<T
 
 /** Draws tiles when they are first asked for, in short turns that let other requests through. */
 export function createBaseMap(regions: Drawable[]): BaseMap {
-  const layers: (Layer & { finder?: Promise<ShapeFinder> })[] = regions.flatMap(layersOf);
+  const layers: (Layer & { finder?: Promise<ShapeFinder> })[] =
+    regions.flatMap(layersOf);
 
   async function render(tile: Tile): Promise<Uint8Array<ArrayBuffer>> {
     const drawn: Record<string, { features: TileFeature[] }> = {};
     for (const layer of layers) {
       const findShapes = await (layer.finder ??= indexShapes(layer));
-      for (const feature of await cutToTile(layer.draw(findShapes(tile), tile), tile)) {
+      for (const feature of await cutToTile(
+        layer.draw(findShapes(tile), tile),
+        tile,
+      )) {
         (drawn[layer.name] ??= { features: [] }).features.push(feature);
       }
     }
@@ -63,7 +82,9 @@ export function createBaseMap(regions: Drawable[]): BaseMap {
   return {
     async tile(z, x, y) {
       if (!isTile(z, x, y)) return null;
-      const bytes = await cache.fetch(`${z}/${x}/${y}`, { context: tileAt(z, x, y) });
+      const bytes = await cache.fetch(`${z}/${x}/${y}`, {
+        context: tileAt(z, x, y),
+      });
       return bytes?.length ? bytes : null;
     },
   };

@@ -19,7 +19,10 @@ export interface Layer extends Shapes {
   draw(shapes: number[], tile: Tile): Iterable<Feature>;
 }
 
-const feature = (geometry: Geometry, properties: GeoJsonProperties = {}): Feature => ({
+const feature = (
+  geometry: Geometry,
+  properties: GeoJsonProperties = {},
+): Feature => ({
   type: 'Feature',
   geometry,
   properties,
@@ -45,7 +48,7 @@ const waterLayer = ({ rings, firstRing }: Waters): Layer => ({
   ...shores(rings),
   *draw(shownRings, tile) {
     let polygon = 0;
-    for (let next = 0; next < shownRings.length; ) {
+    for (let next = 0; next < shownRings.length;) {
       while (firstRing[polygon + 1]! <= shownRings[next]!) polygon++;
       const coordinates: Position[][] = [];
       while (shownRings[next]! < firstRing[polygon + 1]!) {
@@ -77,12 +80,14 @@ const roadStyles: Partial<Record<string, typeof minorRoad>> = {
 const roadNameZoom = 13;
 
 function roadLayer(roads: RoadTable): Layer {
-  const styleOf = (road: number) => roadStyles[roads.texts[roads.highway[road]!]!] ?? minorRoad;
+  const styleOf = (road: number) =>
+    roadStyles[roads.texts[roads.highway[road]!]!] ?? minorRoad;
   return {
     name: 'roads',
     count: lineCount(roads),
     boundsOf: road => lineBounds(roads, road),
-    minZoomOf: (road, bounds) => Math.max(styleOf(road).minZoom, zoomToSpan(0.25, bounds)),
+    minZoomOf: (road, bounds) =>
+      Math.max(styleOf(road).minZoom, zoomToSpan(0.25, bounds)),
     *draw(shownRoads, tile) {
       for (const road of shownRoads) {
         const name = tile.z >= roadNameZoom && roads.texts[roads.name[road]!];
@@ -139,7 +144,12 @@ const areaLayer = (places: NamedPlace[]): Layer => ({
 
 export type Drawable = Pick<Region, 'waters' | 'roads' | 'houses' | 'places'>;
 
-export const layersOf = ({ waters, roads, houses, places }: Drawable): Layer[] => [
+export const layersOf = ({
+  waters,
+  roads,
+  houses,
+  places,
+}: Drawable): Layer[] => [
   waterLayer(waters),
   coastLayer(waters),
   roadLayer(roads),

@@ -20,7 +20,11 @@ export async function indexShapes(shapes: Shapes): Promise<ShapeFinder> {
   const minZooms = new Uint8Array(shapes.count);
   const trees: { first: number; tree: Flatbush }[] = [];
   for (let first = 0; first < shapes.count; first += shapesPerTree) {
-    const tree = new Flatbush(Math.min(shapesPerTree, shapes.count - first), 16, Float32Array);
+    const tree = new Flatbush(
+      Math.min(shapesPerTree, shapes.count - first),
+      16,
+      Float32Array,
+    );
     for (let shape = first; shape < first + tree.numItems; shape++) {
       const bounds = shapes.boundsOf(shape);
       tree.add(...bounds);

@@ -28,12 +28,20 @@ export function tileAt(z: number, x: number, y: number): Tile {
     z,
     x,
     y,
-    bounds: [lngAt(x - margin), latAt(y + 1 + margin), lngAt(x + 1 + margin), latAt(y - margin)],
+    bounds: [
+      lngAt(x - margin),
+      latAt(y + 1 + margin),
+      lngAt(x + 1 + margin),
+      latAt(y - margin),
+    ],
   };
 }
 
 /** The first zoom at which something spans this many pixels. The last zoom shows everything. */
-export function zoomToSpan(pixels: number, [west, south, east, north]: Bounds): number {
+export function zoomToSpan(
+  pixels: number,
+  [west, south, east, north]: Bounds,
+): number {
   const height = (north - south) / Math.cos((north * Math.PI) / 180);
   const pixelsAtZoom0 = (Math.max(east - west, height) / 360) * tilePixels;
   const zoom = Math.ceil(Math.log2(pixels / pixelsAtZoom0));

@@ -28,7 +28,8 @@ export function traceLine(
   let previous = firstVertex[line]!;
   const kept = [previous];
   for (let row = previous + 1; row < last; row++) {
-    const isOutOfSight = edgesPassed(previous) & edgesPassed(row) & edgesPassed(row + 1);
+    const isOutOfSight =
+      edgesPassed(previous) & edgesPassed(row) & edgesPassed(row + 1);
     if (isOutOfSight || areClose(previous, row)) continue;
     kept.push(row);
     previous = row;

@@ -23,7 +23,9 @@ async function list(): Promise<void> {
   const { regionsDir } = readSettings();
   const regions = await listRegions(regionsDir);
   if (regions.length === 0) {
-    console.log(`${regionsDir} holds no region. Add one with "cargo-ride region add".`);
+    console.log(
+      `${regionsDir} holds no region. Add one with "cargo-ride region add".`,
+    );
   }
   for (const { name, country, builtAt, source, report } of regions) {
     console.log(
@@ -38,11 +40,15 @@ async function list(): Promise<void> {
 
 async function remove(name: string): Promise<void> {
   await removeRegion(readSettings().regionsDir, name);
-  console.log(`Region ${name} is removed. Restart any server that had loaded it.`);
+  console.log(
+    `Region ${name} is removed. Restart any server that had loaded it.`,
+  );
 }
 
 export function regionCommand(): Command {
-  const region = new Command('region').description('manage the maps that serve searches and routes on');
+  const region = new Command('region').description(
+    'manage the maps that serve searches and routes on',
+  );
   region
     .command('add')
     .description('build a region, or replace the one of the same name')
