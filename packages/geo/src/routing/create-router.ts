@@ -1,12 +1,12 @@
 import type { Region } from '../region/region';
 import { gapRules } from './gap';
+import { indexHouseDoors } from './house-doors';
 import type { Kerb } from './kerbs';
-import { lngLatOf } from './lng-lat';
 import { openRoadNetwork, type RoadNetwork } from './road-network';
 import { routeOf } from './route-of';
 import type { Door, Router } from './router';
 import { indexShores } from './shores';
-import { driveEach, driveToKerb, type JoinedTrip } from './trip-drives';
+import { driveEach, driveFromFix, type JoinedTrip } from './trip-drives';
 
 /** How poorly a map serves a door. All reached doors but those on their own street are alike. */
 const misfitOf = ({ onOwnStreet, gapM }: Kerb): number =>
@@ -33,6 +33,7 @@ async function kerbsOf(
  */
 export async function createRouter(regions: Region[]): Promise<Router> {
   const shores = indexShores(regions.map(({ waters }) => waters));
+  const doorAt = indexHouseDoors(regions);
   const networks = await Promise.all(
     regions
       .toSorted((a, b) => b.roads.wayId.length - a.roads.wayId.length)
@@ -40,7 +41,8 @@ export async function createRouter(regions: Region[]): Promise<Router> {
   );
 
   return {
-    async routeTrip(from, to, profiles) {
+    async routeTrip(pickupPin, dropoffPin, profiles) {
+      const [from, to] = [doorAt(pickupPin), doorAt(dropoffPin)];
       const [pickups, dropoffs] = await Promise.all([
         kerbsOf(networks, from),
         kerbsOf(networks, to),
@@ -62,13 +64,13 @@ export async function createRouter(regions: Region[]): Promise<Router> {
       return { reachable: false };
     },
 
-    async routeApproach(from, to, profile) {
-      const start = { position: lngLatOf(from), underWay: true } as const;
+    async routeApproach(from, pin, profile) {
+      const to = doorAt(pin);
       const kerbs = [...(await kerbsOf(networks, to))].sort(
         ([, a], [, b]) => misfitOf(a) - misfitOf(b),
       );
       for (const [network, kerb] of kerbs) {
-        const drive = await driveToKerb(network, start, kerb, profile);
+        const drive = await driveFromFix(network, from, kerb, profile);
         if (drive) return routeOf(from, drive, to);
       }
       return null;

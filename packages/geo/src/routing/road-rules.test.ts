@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createRouter } from '.';
-import { sketchedRegion, tripOn } from './testing/trips';
+import { sketchedRegion, tripOn, truck } from './testing/trips';
 
 const street = { highway: 'residential' };
 const coast = { natural: 'coastline' };
@@ -42,7 +42,7 @@ test.each([
 
 describe('a vehicle stops', () => {
   test('in the street when it does not fit in the yard', async () => {
-    const { trip } = await sketchedRegion({
+    const { trip, router, door } = await sketchedRegion({
       ...town,
       '1000,100 1020,100': {
         highway: 'service',
@@ -57,6 +57,9 @@ describe('a vehicle stops', () => {
       smallVan: metres(1100),
       truck: { ...metres(1000), routeKind: 'road' },
     });
+    expect(
+      await router.routeApproach(door('1100,95'), door('0,90'), truck),
+    ).toMatchObject(metres(1000));
   });
 
   test.each(['trunk', 'primary_link'])(

@@ -122,6 +122,15 @@ describe('a stop joins', () => {
   });
 });
 
+test('a pin anywhere on the plot of a house gets the route of that house', async () => {
+  const house = trips.finnish.dropoff;
+  const pins = [0, 90, 180, 270].map(bearing => moved(house, 10, bearing));
+
+  expect(await Promise.all(pins.map(routeTo))).toEqual(
+    Array(4).fill(await routeTo(house)),
+  );
+});
+
 describe('a door beyond reach of its road', () => {
   test('adds the gap × 1.4 at 30 km/h, at either end', async () => {
     const { lat, lng } = stops.farm;

@@ -12,7 +12,7 @@ export interface Segment {
 }
 
 /** Finds the segments whose bounds meet a box. */
-export type SegmentIndex = (box: Bounds) => Segment[];
+type SegmentIndex = (box: Bounds) => Segment[];
 
 // Indexing runs keeps a country's index small and a long shore quick to search.
 const segmentsInRun = 16;
@@ -24,11 +24,15 @@ export const boxOf = (one: LngLat, other: LngLat): Bounds => [
   Math.max(one[1], other[1]),
 ];
 
-const meet = (one: Bounds, other: Bounds): boolean =>
-  one[0] <= other[2] &&
-  other[0] <= one[2] &&
-  one[1] <= other[3] &&
-  other[1] <= one[3];
+/** Whether the segment that starts at a vertex meets a range of one coordinate. */
+const meets = (
+  axis: Float64Array,
+  vertex: number,
+  min: number,
+  max: number,
+): boolean =>
+  Math.min(axis[vertex]!, axis[vertex + 1]!) <= max &&
+  Math.max(axis[vertex]!, axis[vertex + 1]!) >= min;
 
 const vertexAt = (table: LineTable, vertex: number): LngLat => [
   table.lng[vertex]!,
@@ -72,12 +76,16 @@ export function indexSegments(
   );
   tree.finish();
 
-  return box => {
+  return ([west, south, east, north]) => {
     const found: Segment[] = [];
-    for (const run of tree.search(...box)) {
+    for (const run of tree.search(west, south, east, north)) {
       for (let at = runs.first[run]!; at < runs.last[run]!; at++) {
-        const segment = segmentAt(table, runs.line[run]!, at);
-        if (meet(box, boxOf(segment.from, segment.to))) found.push(segment);
+        if (
+          meets(table.lng, at, west, east) &&
+          meets(table.lat, at, south, north)
+        ) {
+          found.push(segmentAt(table, runs.line[run]!, at));
+        }
       }
     }
     return found;

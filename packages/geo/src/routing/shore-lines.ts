@@ -1,8 +1,7 @@
 import { memoize, minBy } from 'es-toolkit';
 import type { LineTable, Waters } from '../region/region';
-import type { Bounds } from '../region/tables/bounds';
 import { rulerAt, type LngLat } from './lng-lat';
-import { boxOf, indexSegments, type Segment } from './segment-index';
+import { boxOf, indexSegments } from './segment-index';
 
 /** One line of a table of shores. Each has one such object, so they compare by identity. */
 export interface Shore {
@@ -26,23 +25,9 @@ interface ShoreIndex {
 const leftOf = (a: LngLat, b: LngLat, p: LngLat): number =>
   (b[0] - a[0]) * (p[1] - a[1]) - (b[1] - a[1]) * (p[0] - a[0]);
 
-const straddles = (a: number, b: number): boolean => a > 0 !== b > 0;
-
-function cross(
-  start: LngLat,
-  end: LngLat,
-  { from, to, shore }: Segment & { shore: Shore },
-): Crossing | undefined {
-  const startSide = leftOf(from, to, start);
-  const endSide = leftOf(from, to, end);
-  if (!straddles(startSide, endSide)) return;
-  if (!straddles(leftOf(start, end, from), leftOf(start, end, to))) return;
-  return {
-    along: startSide / (startSide - endSide),
-    descent: startSide > 0 ? 1 : -1,
-    shore,
-  };
-}
+/** Whether the line through `a` and `b` passes between `p` and `q`. */
+const separates = (a: LngLat, b: LngLat, p: LngLat, q: LngLat): boolean =>
+  leftOf(a, b, p) > 0 !== leftOf(a, b, q) > 0;
 
 /** With land on its left, a shore that closes anticlockwise goes round an island. */
 function isIsland({ lng, lat, firstVertex }: LineTable, line: number): boolean {
@@ -65,26 +50,38 @@ export function indexShoreLines(waters: Waters[]): ShoreIndex {
       })),
     }));
 
-  const shoresIn = (box: Bounds) =>
-    layers.flatMap(({ segmentsIn, shoreOf }) =>
-      segmentsIn(box).map(segment => ({
-        ...segment,
-        shore: shoreOf(segment.line),
-      })),
-    );
-
   return {
     crossings: (start, end) =>
-      shoresIn(boxOf(start, end))
-        .flatMap(segment => cross(start, end, segment) ?? [])
+      layers
+        .flatMap(({ segmentsIn, shoreOf }) =>
+          segmentsIn(boxOf(start, end))
+            .filter(
+              ({ from, to }) =>
+                separates(start, end, from, to) &&
+                separates(from, to, start, end),
+            )
+            .map(({ from, to, line }) => {
+              const startSide = leftOf(from, to, start);
+              return {
+                along: startSide / (startSide - leftOf(from, to, end)),
+                descent: startSide > 0 ? 1 : -1,
+                shore: shoreOf(line),
+              };
+            }),
+        )
         .sort((one, other) => one.along - other.along),
 
     nearest(position, withinM) {
       const ruler = rulerAt(position);
-      const metresTo = ({ from, to }: Segment): number =>
-        ruler.pointToSegmentDistance(position, from, to);
-      return minBy(shoresIn(ruler.bufferPoint(position, withinM)), metresTo)
-        ?.shore;
+      const around = layers.flatMap(({ segmentsIn, shoreOf }) =>
+        segmentsIn(ruler.bufferPoint(position, withinM)).map(
+          ({ from, to, line }) => ({
+            metres: ruler.pointToSegmentDistance(position, from, to),
+            shore: shoreOf(line),
+          }),
+        ),
+      );
+      return minBy(around, ({ metres }) => metres)?.shore;
     },
   };
 }

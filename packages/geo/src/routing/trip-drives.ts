@@ -1,6 +1,8 @@
+import type { Point } from '@cargo-ride/contract';
 import { slowedTo, type Drive } from './drive';
 import { gapRules } from './gap';
 import type { Kerb } from './kerbs';
+import { lngLatOf } from './lng-lat';
 import type { RoadNetwork } from './road-network';
 import { admits, isByway, letsThrough } from './road-rules';
 import type { Waypoint } from './valhalla/engine';
@@ -32,7 +34,7 @@ async function* stoppingPlaces(
   if (outside && outside.segment.line !== kerb.segment.line) yield outside;
 }
 
-export async function driveToKerb(
+async function driveToKerb(
   network: RoadNetwork,
   from: Waypoint,
   kerb: Kerb,
@@ -54,6 +56,20 @@ async function driveAlone(
     if (drive) return drive;
   }
   return null;
+}
+
+/** A fix on a road that the vehicle cannot leave is astray, and counts as a stop there. */
+export async function driveFromFix(
+  network: RoadNetwork,
+  fix: Point,
+  dropoff: Kerb,
+  profile: VehicleProfile,
+): Promise<Drive | null> {
+  const start = { position: lngLatOf(fix), underWay: true } as const;
+  const drive = await driveToKerb(network, start, dropoff, profile);
+  if (drive) return drive;
+  const pickup = await network.findKerb(fix);
+  return pickup ? driveAlone({ network, pickup, dropoff }, profile) : null;
 }
 
 /** The nimblest vehicle's drive serves every other that it is open to. */

@@ -44,6 +44,7 @@ export async function sketchedRegion(ways: Record<string, OsmTags>) {
   const door = (spot: string) => sketch.pointAt(spotOf(spot));
   return {
     region,
+    router,
     door,
     trip: (from: string, to: string, street?: string) =>
       tripOn(router, door(from), { ...door(to), street }),
