@@ -1,13 +1,14 @@
-import type { Db } from '../../core/db/database';
+import type { Db } from './database';
 
-/** Keeps a statement for each database. Writing its SQL costs Drizzle more than running it does. */
+/** Keeps a statement, since writing its SQL costs Drizzle more than running it does. */
 export function builtOnce<Statement>(
   build: (db: Db) => Statement,
 ): (db: Db) => Statement {
-  const statements = new WeakMap<Db, Statement>();
+  // The transactions on one connection share its session.
+  const bySession = new WeakMap<object, Statement>();
   return db => {
-    const statement = statements.get(db) ?? build(db);
-    statements.set(db, statement);
+    const statement = bySession.get(db._.session) ?? build(db);
+    bySession.set(db._.session, statement);
     return statement;
   };
 }

@@ -12,12 +12,7 @@ import { RefusalError } from '../../core/refusal';
 import { isFreshFix } from '../drivers/free-drivers';
 import type { OrderContext } from '../orders/context';
 import { allows, type OrderEvent } from '../orders/order-states';
-import {
-  applyEvent,
-  drivenBy,
-  lockOrder,
-  wrongStatus,
-} from '../orders/order-store';
+import { applyEvent, lockOrder, wrongStatus } from '../orders/order-store';
 import { closeOwedPayments } from '../orders/owed-payments';
 import { followUp } from '../orders/settlement';
 
@@ -83,7 +78,7 @@ export async function takeJobStep(
   step: JobStep,
 ): Promise<void> {
   await context.db.transaction(async tx => {
-    const order = await lockOrder(tx, orderId, drivenBy(driverId));
+    const order = await lockOrder(tx, orderId, { driverId });
     const statusStep = step === 'cash_received' ? null : statusSteps[step];
     if (statusStep?.isTaken(order)) return;
     if (!canTake(order, step)) throw wrongStatus(order);

@@ -1,5 +1,6 @@
 import type { Order } from '@cargo-ride/contract';
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
 import { offers, orders } from '../../core/db/schema';
 import type { OrderContext } from './context';
@@ -17,6 +18,20 @@ async function driverConcerned(db: Db, order: Order): Promise<string | null> {
   return offer?.driverId ?? null;
 }
 
+const markAnnounced = builtOnce(db => {
+  const version = sql`${sql.placeholder('version')}`;
+  return db
+    .update(orders)
+    .set({ announcedVersion: version })
+    .where(
+      and(
+        eq(orders.id, sql.placeholder('id')),
+        lt(orders.announcedVersion, version),
+      ),
+    )
+    .prepare('mark_announced');
+});
+
 /** Tells an order's customer and driver how it stands, after the change has committed. */
 export async function announceOrder(
   context: OrderContext,
@@ -28,10 +43,7 @@ export async function announceOrder(
   const driverId = await driverConcerned(db, order);
   if (driverId) realtime.emitTo(driverId, 'driver:changed');
 
-  await db
-    .update(orders)
-    .set({ announcedVersion: order.version })
-    .where(and(eq(orders.id, id), lt(orders.announcedVersion, order.version)));
+  await markAnnounced(db).execute({ id, version: order.version });
   return order;
 }
 

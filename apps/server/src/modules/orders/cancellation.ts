@@ -3,7 +3,7 @@ import type { OrderRow } from '../../core/db/schema';
 import { RefusalError } from '../../core/refusal';
 import { cancellationFee } from './fees';
 import { allows } from './order-states';
-import { applyEvent, lockOrder, placedBy, wrongStatus } from './order-store';
+import { applyEvent, lockOrder, wrongStatus } from './order-store';
 
 function feeToCancel(order: OrderRow, now: Date): number {
   if (!allows(order.status, 'customer_cancel')) throw wrongStatus(order);
@@ -15,7 +15,7 @@ export const readCancelFee = async (
   customerId: string,
   orderId: string,
 ): Promise<number> =>
-  feeToCancel(await lockOrder(db, orderId, placedBy(customerId)), clock.now());
+  feeToCancel(await lockOrder(db, orderId, { customerId }), clock.now());
 
 /** Cancels for no more than the fee that the customer saw. A repeat changes nothing. */
 export const cancelOrder = (
@@ -25,7 +25,7 @@ export const cancelOrder = (
   acceptedFee: number,
 ): Promise<void> =>
   db.transaction(async tx => {
-    const order = await lockOrder(tx, orderId, placedBy(customerId));
+    const order = await lockOrder(tx, orderId, { customerId });
     if (order.cancelledBy === 'customer') return;
     const now = clock.now();
     const fee = feeToCancel(order, now);

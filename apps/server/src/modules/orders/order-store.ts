@@ -1,6 +1,6 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
-import { onlyRow } from '../../core/db/rows';
 import { isBinding, offers, orders, type OrderRow } from '../../core/db/schema';
 import { RefusalError } from '../../core/refusal';
 import { billOrder } from '../payments/billing';
@@ -20,33 +20,45 @@ export const wrongStatus = ({ status }: OrderRow): RefusalError =>
     `That cannot be done while the order's status is ${status}.`,
   );
 
+/** Whose order a caller asks for. To anyone else it does not exist. */
+export type Party = { customerId: string } | { driverId: string };
+
+export const belongsTo = (order: OrderRow, party: Party): boolean =>
+  'driverId' in party
+    ? order.driverId === party.driverId
+    : order.customerId === party.customerId;
+
+const lockedOrder = builtOnce(db =>
+  db
+    .select()
+    .from(orders)
+    .where(eq(orders.id, sql.placeholder('id')))
+    .for('no key update')
+    .prepare('locked_order'),
+);
+
 /** Every change to an order, its job or its payments takes this lock first. */
 export async function lockOrder(
   tx: Db,
   id: string,
-  isCallers?: SQL,
+  party?: Party,
 ): Promise<OrderRow> {
-  const [order] = await tx
-    .select()
-    .from(orders)
-    .where(and(eq(orders.id, id), isCallers))
-    .for('no key update');
-  if (!order) throw noSuchOrder();
+  const [order] = await lockedOrder(tx).execute({ id });
+  if (!order || (party && !belongsTo(order, party))) throw noSuchOrder();
   return order;
 }
 
 /** Raises the order's version, which also marks it for announcing. */
-export const reviseOrder = (
+export async function reviseOrder(
   tx: Db,
   id: string,
   change: Partial<OrderRow> = {},
-): Promise<OrderRow> =>
-  tx
+): Promise<void> {
+  await tx
     .update(orders)
     .set({ ...change, version: sql`${orders.version} + 1` })
-    .where(eq(orders.id, id))
-    .returning()
-    .then(onlyRow);
+    .where(eq(orders.id, id));
+}
 
 /** Frees whichever driver has the order as an offer or a job. */
 export async function releaseDriver(
@@ -71,10 +83,9 @@ export async function applyEvent(
   assignment?: Pick<OrderRow, 'driverId' | 'vehicle'>,
 ): Promise<OrderRow> {
   if (!allows(order.status, event)) throw wrongStatus(order);
-  const changed = await reviseOrder(tx, order.id, {
-    ...changeOn(event, order, at),
-    ...assignment,
-  });
+  const change = { ...changeOn(event, order, at), ...assignment };
+  await reviseOrder(tx, order.id, change);
+  const changed = { ...order, ...change, version: order.version + 1 };
   if (changed.endedAt) {
     await billOrder(tx, changed, at);
     if (!awaitsCash(changed)) await releaseDriver(tx, changed);

@@ -21,7 +21,13 @@ import {
 } from '../../core/db/schema';
 import { averageRating } from '../drivers/drivers';
 import type { OrderContext } from './context';
-import { isActive, noSuchOrder, placedBy } from './order-store';
+import {
+  belongsTo,
+  isActive,
+  noSuchOrder,
+  placedBy,
+  type Party,
+} from './order-store';
 import { pageOf, rowsForPage } from './paging';
 
 const paymentsOfOrder = sql<Payment[]>`(
@@ -110,15 +116,14 @@ const orderById = builtOnce(db =>
   selectOrders(db, eq(orders.id, sql.placeholder('id'))).prepare('order_by_id'),
 );
 
-/** An order as its customer sees it. To any other `callerId` it does not exist. */
+/** An order as its customer sees it. */
 export async function viewOrder(
   context: OrderContext,
   id: string,
-  callerId?: string,
+  party?: Party,
 ): Promise<Order> {
   const [full] = await orderById(context.db).execute({ id });
-  if (!full || (callerId && callerId !== full.order.customerId))
-    throw noSuchOrder();
+  if (!full || (party && !belongsTo(full.order, party))) throw noSuchOrder();
   return presentOrder(context, full);
 }
 

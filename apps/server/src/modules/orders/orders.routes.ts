@@ -31,7 +31,7 @@ export const ordersModule = (
       listOrders(context, userId, query),
     ),
     route(endpoints.getOrder, ({ userId, params }) =>
-      viewOrder(context, params.id, userId),
+      viewOrder(context, params.id, { customerId: userId }),
     ),
     route(endpoints.getCancelFee, async ({ userId, params }) => ({
       fee: await readCancelFee(context, userId, params.id),

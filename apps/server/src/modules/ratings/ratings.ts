@@ -40,7 +40,7 @@ async function lockRatedOrder(
   { customerId, orderId }: RatingRequest,
 ): Promise<{ order: OrderRow; rating?: RatingRow }> {
   await lockUser(tx, customerId);
-  const order = await lockOrder(tx, orderId, placedBy(customerId));
+  const order = await lockOrder(tx, orderId, { customerId });
   const [rating] = await tx
     .select()
     .from(ratings)
