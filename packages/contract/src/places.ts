@@ -98,6 +98,7 @@ export const parsedStopSchema = placedStopSchema.extend({
   role: stopRoleSchema.optional(),
   /** The words fit another door just as well. */
   tied: z.boolean().optional(),
+  ignored: suggestionSchema.shape.ignored,
 });
 export type ParsedStop = z.infer<typeof parsedStopSchema>;
 
