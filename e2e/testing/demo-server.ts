@@ -67,7 +67,7 @@ export async function startDemoServer({
     return signIn(await enrolDriver(core, newPhone(), id));
   }
 
-  return { url, core, clock, close, addCustomer, addDriver };
+  return { url, dataDir, core, clock, close, addCustomer, addDriver };
 }
 
 export type DemoServer = Awaited<ReturnType<typeof startDemoServer>>;

@@ -3,6 +3,7 @@ import type {
   Browser,
   BrowserContext,
   BrowserContextOptions,
+  Page,
 } from '@playwright/test';
 import { phoneOptions } from './chromium';
 
@@ -79,3 +80,7 @@ export function watchForFaults(
       report(`Outside request: ${url}`);
   });
 }
+
+/** All that the app keeps on the phone, as text to search. */
+export const storedOn = (page: Page) =>
+  page.evaluate(() => JSON.stringify([sessionStorage, localStorage]));
