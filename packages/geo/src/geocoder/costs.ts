@@ -19,6 +19,8 @@ export const costs = {
   /** Of two typos, a dropped or swapped letter is likelier than a given stray one. */
   strayLetter: 0.09,
   otherStreetType: 1.3,
+  /** Dearer than any village of that name. */
+  areaTypeForStreet: 2.3,
 
   // The number
   lessLikelyDoor: 0.06,

@@ -72,6 +72,17 @@ describe.skipIf(!hasSharedData)('search on real data', () => {
     );
   });
 
+  it('never takes the district around Vilnius for the city', () => {
+    const towns = addresses
+      .filter(({ town }) => town === 'Vilnius')
+      .map(
+        ({ street, number, near }) =>
+          geocoder.search(`${street} ${number}, Vilniaus r.`, near).places[0]
+            .town,
+      );
+    expect(new Set(towns)).toEqual(new Set(['Vilniaus rajono savivaldybė']));
+  });
+
   it('finds a door and a shop in a stock extract alone', async () => {
     const { search } = createGeocoder([await centreRegion()]);
     expect(search('Bulevarden 12 A 3').places[0]).toMatchObject({

@@ -113,7 +113,10 @@ export function listEntries(
     town: ['town', 'municipality'].includes(place.kind)
       ? place.name
       : place.town || undefined,
-    municipality: municipalityOf(place, townAround(place) ?? place.town),
+    municipality:
+      place.kind === 'municipality'
+        ? place.name
+        : municipalityOf(place, townAround(place) ?? place.town),
     country,
     lat: place.lat,
     lng: place.lng,

@@ -97,14 +97,16 @@ export class Trie {
     const typed = word.charCodeAt(at);
     this.step(walk, this.child(node, typed), at + 1, typos, strayLetters);
     const allowed = allowance.most - (at < allowance.lastFrom ? 1 : 0);
-    if (typos >= allowed || at >= allowance.before || isDigit(typed)) return;
+    if (typos >= allowed || at >= allowance.before) return;
 
     const { letter, after } = this;
-    this.step(walk, node, at + 1, typos + 1, strayLetters + 1);
+    const isLetter = !isDigit(typed);
+    if (isLetter) this.step(walk, node, at + 1, typos + 1, strayLetters + 1);
     for (let child = node + 1; child < after[node]!; child = after[child]!) {
       const meant = letter[child]!;
       if (meant === typed || isDigit(meant)) continue;
       this.step(walk, child, at, typos + 1, strayLetters);
+      if (!isLetter) continue;
       this.step(walk, child, at + 1, typos + 1, strayLetters + 1);
       if (at + 1 < word.length && meant === word.charCodeAt(at + 1))
         this.step(

@@ -14,6 +14,7 @@ describe('a Lithuanian street', () => {
     ['its type spelt out', 'Gedimino prospektas 9', 'Gedimino pr. 9'],
     ['its type inflected', 'Ozo gatvėje 25', 'Ozo g. 25'],
     ['its type first', 'pr. Gedimino 9', 'Gedimino pr. 9'],
+    ['its English name', 'Gediminas avenue 9', 'Gedimino pr. 9'],
     ['no type', 'Konstitucijos 7A', 'Konstitucijos pr. 7A'],
     ['the wrong type', 'Gedimino g. 9', 'Gedimino pr. 9'],
     ['no accents', 'zalgirio g 90', 'Žalgirio g. 90'],
@@ -58,6 +59,12 @@ describe('a Lithuanian street', () => {
       'Kryžiokų Sodų 9-oji g. 8',
     ],
     ['a short word', 'Kryžiokų sod. 9-oji g. 8', 'Kryžiokų Sodų 9-oji g. 8'],
+    [
+      'a letter dropped before a digit',
+      'Vasari 16-osios g. 5',
+      'Vasario 16-osios g. 5',
+    ],
+    ['a village’s type', 'Ozo k. 25', 'Ozo g. 25'],
     ['a date for a name', 'Vasario 16 5', 'Vasario 16-osios g. 5'],
     ['an inflected town', 'Ozo g. 25 Liepiškyje', 'Ozo g. 25'],
     [

@@ -68,6 +68,8 @@ const nominatives = endingTable(`
   osios|ojoje|aja:oji uju|uosiuose:ieji|osios ojo|ajame:asis
 `);
 
+const genitives = endingTable('as:o is:io us:aus a:os ai:u');
+
 const ordinalEndings = words('oji ioji osios iosios asis ojo');
 // In any case, and half typed.
 const typedOrdinalEnding = /^(?:i|i?(?:o|oj[a-z]*|os[a-z]*|aja|asis))$/;
@@ -128,6 +130,15 @@ export const lithuania: Grammar = {
       ...formsAt(0, previous ? typeSpellings(word) : []),
       ...formsAt(0, withOrdinalEndings(word)),
       ...omissions(word, previous),
+      ...formsAt(
+        costs.areaTypeForStreet,
+        previous && /^[km]$/.test(word) ? ['g'] : [],
+      ),
+      // In English the name is not inflected: "Gediminas avenue".
+      ...formsAt(
+        costs.inflection,
+        ['street', 'avenue', 'ave'].includes(next) ? genitives(word) : [],
+      ),
       // The second given name in "Dariaus ir Stasio Girėno g."
       ...formsAt(
         costs.shortForm,

@@ -72,14 +72,16 @@ function fitArea(area: Place, lead: Lead, reading: Reading): [Place, Fit] {
   return [place, { cost: fit.cost + cost, unexplained }];
 }
 
-/** An island or a park may stand in for a street, as any area may: "Lammassaari 3". */
-const canStandIn = (
+/** An island or a park may stand in for a street, as any area may: "Susisaari B 21". */
+function canStandIn(
   { key: { entry }, hit }: Lead,
-  { name, door }: Reading,
-): boolean =>
-  entry.type === 'place'
-    ? entry.place.kind === 'landmark' && door?.cost === 0 && hit.isComplete
-    : hit.isComplete || letterCount(name.tokens) >= shortestName;
+  { name, door, beforeDoor }: Reading,
+): boolean {
+  if (entry.type !== 'place')
+    return hit.isComplete || letterCount(name.tokens) >= shortestName;
+  const isNumbered = door?.cost === 0 || letterCount(beforeDoor) === 1;
+  return entry.place.kind === 'landmark' && isNumbered && hit.isComplete;
+}
 
 /** No candidate of a lead costs less. This is much quicker to know than the candidates. */
 export function leastTextCost(lead: Lead, reading: Reading): number {
@@ -88,7 +90,9 @@ export function leastTextCost(lead: Lead, reading: Reading): number {
   const nameCost = hit.cost + (rest.length === 0 ? key.cost : 0);
   const isStreet = key.entry.type === 'street';
   if (!isStreet && canStandIn(lead, reading))
-    return nameCost + (beforeDoor.length > 0 ? costs.knownStreetInArea : 0);
+    return (
+      nameCost + (letterCount(beforeDoor) > 1 ? costs.knownStreetInArea : 0)
+    );
 
   const helpful = isStreet
     ? mentions.filter(({ areas }) => areas.length > 0)

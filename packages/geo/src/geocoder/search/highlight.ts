@@ -24,10 +24,11 @@ export function matchedSpans({
     .map(({ word }) => word)
     .join('')
     .startsWith(key.text);
-  const keyLetters = isReworded ? Infinity : key.text.length;
-  const letters = hit.isComplete ? keyLetters : letterCount(name.tokens);
+  const letters = hit.isComplete ? key.text.length : letterCount(name.tokens);
   const end =
-    letters < letterCount(words) ? offsetAfter(words, letters) : undefined;
+    !isReworded && letters < letterCount(words)
+      ? offsetAfter(words, letters)
+      : undefined;
   const nameSpan: Span = [words[0]!.start, end ?? key.name.length];
   if (!door || key.entry.type !== 'street') return [nameSpan];
 

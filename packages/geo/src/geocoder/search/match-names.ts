@@ -90,7 +90,10 @@ function advance(
           form.cost +
           typos * costs.typo +
           strayLetters * costs.strayLetter;
-        if (node === Trie.root || cost >= (reached.get(node)?.cost ?? Infinity))
+        // A whole word is never a stray letter.
+        const isDropped =
+          node === Trie.root || (node === from.node && typos > 0);
+        if (isDropped || cost >= (reached.get(node)?.cost ?? Infinity))
           continue;
         reached.set(node, {
           node,

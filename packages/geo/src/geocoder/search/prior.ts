@@ -10,10 +10,6 @@ import type { Lead } from './shortlist';
 const cityRadiusKm = 10;
 const neighbourhoodKm = 5;
 
-/** The most that a house in the user's own city costs when the text leaves no doubt about it. */
-export const sureDoorCost =
-  distanceCost((2 * cityRadiusKm) ** 2) + costs.shortForm;
-
 function doorPrior({ street }: StreetEntry, squaredKm: number): number {
   // Only near the user is a street without numbers believed to have the typed one.
   const isDoubted = street.houseCount === 0 && squaredKm > neighbourhoodKm ** 2;

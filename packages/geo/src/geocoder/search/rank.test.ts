@@ -20,12 +20,21 @@ const geocoder = createGeocoder([
       [oulu, 'Koulutie', ['3']],
       [helsinki, 'Kansankuja', ['5']],
       [oulu, 'Kanankuja', ['5']],
+      [helsinki, 'Allitie', ['8']],
+      [helsinki, 'Hallitie', ['8']],
       [helsinki, 'Saratie', ['1']],
       [helsinki, 'Särätie', ['1']],
       [helsinki, 'Vaasankatu', ['5']],
       [helsinki, 'Kotipolku - Talin siirtolapuutarha', ['41']],
     ],
     [
+      {
+        name: 'Susisaari',
+        kind: 'landmark',
+        town: 'Helsinki',
+        lat: 60.14,
+        lng: 24.98,
+      },
       { name: 'Vaasa', kind: 'town', lat: 63.1, lng: 21.6, population: 70_000 },
       {
         name: 'Kaskinen',
@@ -101,6 +110,13 @@ describe('the exact spelling', () => {
     },
   );
 
+  it('is followed by a house of the same town one typo away', () => {
+    expect(rows('Allitie 8')).toEqual([
+      'Allitie 8, Helsinki',
+      'Hallitie 8, Helsinki',
+    ]);
+  });
+
   it('may leave out what follows a dash in the name', () => {
     expect(firstRow('Kotipolulle 41')).toBe(
       'Kotipolku - Talin siirtolapuutarha 41, Helsinki',
@@ -150,3 +166,14 @@ describe('a street that the data spells both with an initial and in full', () =>
     expect(firstRow(query)).toBe('Juozo Zikaro g. 4, Vilnius');
   });
 });
+
+it.each(['Susisaari 21', 'Susisaari B 21'])(
+  'lets an island stand in for the street in %j',
+  typedAddress => {
+    expect(places(`${typedAddress}, Helsinki`)[0]).toMatchObject({
+      label: 'Susisaari',
+      precision: 'area',
+      typedAddress,
+    });
+  },
+);

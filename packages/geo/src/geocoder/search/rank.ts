@@ -9,7 +9,7 @@ import { candidatesFor, leastTextCost } from './candidates';
 import { estimateCost } from './estimate';
 import { matchNames } from './match-names';
 import { findMentions } from './mentions';
-import { priorCost, sureDoorCost } from './prior';
+import { priorCost } from './prior';
 import { pruneMatches } from './prune-matches';
 import { readAround } from './reading';
 import { shortlist } from './shortlist';
@@ -56,11 +56,10 @@ function rankWithTypos(
   return standings;
 }
 
-/** Whether a name with this many typos could beat the best result, or be a likely door beside a doubtful one. */
+/** Whether a name with this many typos could beat the best result. */
 function isWorthCorrecting(typos: number, { best }: Standings): boolean {
   if (!best) return true;
-  const { place, lead, reading, textCost } = best.candidate;
-  if (typos === 1 && reading.door) return best.cost > sureDoorCost;
+  const { place, lead, textCost } = best.candidate;
   const isFound = lead.hit.isComplete && place.precision === 'house';
   return (isFound ? textCost : best.cost) > typos * costs.typo;
 }
@@ -76,12 +75,10 @@ export function rank(
   );
   const text = tokenise(whole.written.slice(0, whole.tokens[maxTokens]?.start));
   const maxTypos = text.tokens.length <= maxTokensForTwoTypos ? 2 : 1;
-  let standings = rankWithTypos(catalogue, text, 0, near);
-  for (
-    let typos = 1;
-    typos <= maxTypos && isWorthCorrecting(typos, standings);
-    typos++
-  )
+  // A slip may spell another real address, so its neighbours in spelling are always listed.
+  let typos = text.tokens.some(({ isNumber }) => isNumber) ? 1 : 0;
+  let standings = rankWithTypos(catalogue, text, typos, near);
+  while (++typos <= maxTypos && isWorthCorrecting(typos, standings))
     standings = rankWithTypos(catalogue, text, typos, near);
   return standings.results;
 }

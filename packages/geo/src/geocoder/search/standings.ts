@@ -9,6 +9,8 @@ interface Ranked {
 }
 
 const maxResults = 8;
+/** Just enough for a house in the same city, one typo from the best. */
+const shownMargin = costs.typo + costs.strayLetter + costs.initial;
 /** Sources list one shop or station several times, a few steps apart. */
 const samePlaceM = 150;
 
@@ -62,7 +64,7 @@ export class Standings {
   get #relevance(): number {
     const { best } = this;
     return best
-      ? best.cost + costs.typo + best.candidate.textCost / 2
+      ? best.cost + shownMargin + best.candidate.textCost / 2
       : Infinity;
   }
 
