@@ -2,7 +2,6 @@ export { ActiveOrders } from './components/active-orders.component';
 export { ContactButtons } from './components/contact-buttons.component';
 export { DriverSummary } from './components/driver-summary.component';
 export { PaymentResult } from './components/payment-result.component';
-export { Receipt } from './components/receipt.component';
 export { StarPicker } from './components/stars.component';
 export { BothStops, StopLine } from './components/stop-line.component';
 export { WithOrder } from './components/with-order.component';

@@ -19,13 +19,17 @@ const blockCorner = ({ lat, lng }: Point, round: typeof Math.floor): Point => ({
 });
 
 /** What the map shows of a trip: a van's way to the pickup, or else the whole route. */
-export function tripScene(trip: Trip, van?: Point | null): TripScene {
+export function tripScene(trip: Trip, ...fixes: (Point | null)[]): TripScene {
   const { pickup, dropoff, status } = trip;
   const isFetching = status === 'accepted' || status === 'arrived';
-  if (!van || !isFetching)
+  const van = fixes.filter(fix => fix !== null);
+  if (!isFetching || van.length === 0)
     return { camera: { fit: [pickup, dropoff] }, pickup, dropoff, route: trip };
 
   // Framing the van's block, and not the van, keeps the camera still between most fixes.
-  const corners = [Math.floor, Math.ceil].map(round => blockCorner(van, round));
+  const corners = van.flatMap(fix => [
+    blockCorner(fix, Math.floor),
+    blockCorner(fix, Math.ceil),
+  ]);
   return { camera: { fit: [pickup, ...corners] }, pickup };
 }

@@ -1,2 +1,2 @@
-export { createFormat, type Format } from './format';
+export type { Format } from './format';
 export { useFormat } from './use-format.hook';

@@ -20,7 +20,7 @@ const steadily = (duration: number): Pace => ({
 });
 
 /** The angle nearest to `from` that points at `heading`: from 350 to 10 it is 370. */
-export const turnTowards = (from: number, heading: number): number =>
+const turnTowards = (from: number, heading: number): number =>
   heading + 360 * Math.round((from - heading) / 360);
 
 /**

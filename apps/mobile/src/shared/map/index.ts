@@ -1,3 +1,2 @@
-export { linesOf } from './framing';
 export { MapView } from './map-view.component';
 export type { Camera, VehiclePin } from './map.types';

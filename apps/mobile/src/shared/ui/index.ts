@@ -5,7 +5,7 @@ export { Chip } from './chip.component';
 export { Countdown } from './countdown.component';
 export { DiscardGuard } from './discard-guard.component';
 export { EmptyState, ErrorState } from './empty-state.component';
-export { Field, type FieldProps } from './field.component';
+export { Field } from './field.component';
 export { FormField } from './form-field.component';
 export { IconButton } from './icon-button.component';
 export { Icon, type IconName } from './icon.component';
@@ -13,7 +13,6 @@ export { Card, Divider, Row, Stack } from './layout.component';
 export { ListRow } from './list-row.component';
 export { CoveredEdges, MapFrame } from './map-frame.component';
 export { Notice } from './notice.component';
-export { OfflineBanner } from './offline-banner.component';
 export { PagedList } from './paged-list.component';
 export { PriceBreakdown } from './price-breakdown.component';
 export {

@@ -70,7 +70,7 @@ function Content({ title, onClose, children }: SheetProps): ReactElement {
       style={[styles.content, { paddingBottom: insets.bottom + space(5) }]}
     >
       <Row spread style={styles.header}>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>
         <IconButton
@@ -90,12 +90,15 @@ const SteadyContent = memo(Content, (_, next) => !next.open);
 
 // The library's own three parts announce themselves in English only.
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const styles = useStyles();
   return (
-    <View aria-hidden style={useStyles().backdrop}>
+    <View aria-hidden style={styles.backdrop}>
       <BottomSheetBackdrop
         {...props}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
+        opacity={1}
+        style={[props.style, styles.scrim]}
       />
     </View>
   );
@@ -111,6 +114,7 @@ function Handle(): ReactElement {
 
 const useStyles = createStyles(({ colors, radius, space }) => ({
   backdrop: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  scrim: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
@@ -126,5 +130,6 @@ const useStyles = createStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.border,
   },
   header: { marginRight: -space(3), marginBottom: -space(1) },
+  title: { paddingVertical: space(2) },
   content: { paddingHorizontal: space(5) },
 }));

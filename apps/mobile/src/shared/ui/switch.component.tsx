@@ -43,7 +43,11 @@ export function Switch({
   );
 }
 
-const useStyles = createStyles(() => ({
-  target: { alignItems: 'center', justifyContent: 'center' },
+const useStyles = createStyles(({ space }) => ({
+  target: {
+    marginLeft: space(2),
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   picture: { pointerEvents: 'none' },
 }));

@@ -25,7 +25,7 @@ export function DutyPanel({ driver }: { driver: DriverState }): ReactElement {
       </Text>
       <Text variant="detail" color="textSecondary">
         {t(`common.classes.${classCode}`)} · {vehicle.plate}
-        {ratingAvg !== null && ` · ★ ${format.rating(ratingAvg)}`}
+        {ratingAvg !== null && ` · ★\u00a0${format.rating(ratingAvg)}`}
       </Text>
       <ListRow
         icon="power"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { serverUrlOf } from '../../../core/api/server-url';
 import { useFormat } from '../../../shared/format';
+import { useVocabulary } from '../../../shared/i18n';
 import { createStyles } from '../../../shared/theme';
 import { Avatar, Icon, Row, Stack, Text } from '../../../shared/ui';
 
@@ -15,11 +16,8 @@ export function DriverSummary({
   const format = useFormat();
   const styles = useStyles();
   const { name, photoUrl, ratingAvg, ratingCount, vehicle } = driver;
-  // The operator types the colour: a common English name is translated, any other shown as typed.
-  const colours = new Map(
-    Object.entries(t('orders.colours', { returnObjects: true })),
-  );
-  const colour = colours.get(vehicle.colour.toLowerCase()) ?? vehicle.colour;
+  const colour = useVocabulary('orders.colours')(vehicle.colour);
+
   return (
     <Stack gap={3}>
       <Row gap={3}>

@@ -1,6 +1,7 @@
 import type { Order } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useVocabulary } from '../../../shared/i18n';
 import { Badge, Button, Card, Notice, Row, Text } from '../../../shared/ui';
 import { useRating } from '../hooks/use-rating.hook';
 import { Stars } from './stars.component';
@@ -16,6 +17,7 @@ export function RatingSummary({
 }: RatingSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { rating, isQueued, canRate } = useRating(order);
+  const tagName = useVocabulary('rating.tags');
   return (
     <Card>
       <Text role="heading" variant="heading">
@@ -25,7 +27,7 @@ export function RatingSummary({
       {!!rating?.tags?.length && (
         <Row wrap>
           {rating.tags.map(tag => (
-            <Badge key={tag} text={t(`rating.tags.${tag}`)} />
+            <Badge key={tag} text={tagName(tag)} />
           ))}
         </Row>
       )}

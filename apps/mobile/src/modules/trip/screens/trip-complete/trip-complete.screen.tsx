@@ -6,11 +6,12 @@ import {
   Button,
   Card,
   DiscardGuard,
+  PriceBreakdown,
   Screen,
   Stack,
   Text,
 } from '../../../../shared/ui';
-import { Receipt, WithOrder } from '../../../orders';
+import { PaymentResult, WithOrder } from '../../../orders';
 import { RatingFields } from '../../components/rating-fields.component';
 import { useTripCompleteViewModel } from './trip-complete.view-model';
 
@@ -49,6 +50,9 @@ function TripComplete({ order }: { order: Order }): ReactElement {
       }
     >
       <Card>
+        <PaymentResult order={order} />
+      </Card>
+      <Card>
         <Stack gap={0.5}>
           <Text centred role="heading" variant="heading">
             {t('rating.question')}
@@ -59,7 +63,13 @@ function TripComplete({ order }: { order: Order }): ReactElement {
         </Stack>
         <RatingFields control={control} />
       </Card>
-      <Receipt order={order} />
+      <Card>
+        <PriceBreakdown
+          priced={order}
+          tariff={order.tariff}
+          currency={order.currency}
+        />
+      </Card>
       <DiscardGuard when={hasUnsavedComment} />
     </Screen>
   );

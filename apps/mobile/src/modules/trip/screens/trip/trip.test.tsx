@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { StackRoutes } from '../../../../navigation/routes';
 import { renderWithProviders } from '../../../../testing/render';
-import { layOutMap } from '../../../../testing/stand-in-maps';
+import { animateCamera, layOutMap } from '../../../../testing/stand-in-maps';
 import {
   refusal,
   signInAs,
@@ -79,6 +79,22 @@ it('glides through scripted fixes, and skips the one that comes late', async () 
     '60.004',
   ]);
   expect(screen.getByText('2 min away')).toBeOnTheScreen();
+});
+
+it('zooms in on the pickup only once the van is drawn there', async () => {
+  const order = anAcceptedOrder();
+  await openTrip(order);
+
+  const [onTheWay, there] = [4, 8].map(seconds => {
+    standInSocket.receive(
+      'driver:location',
+      aPosition({ lat: order.pickup.lat, at: secondsFromNow(seconds) }),
+    );
+    act(() => jest.advanceTimersByTime(1));
+    return animateCamera.mock.lastCall[0].zoom;
+  });
+
+  expect(there - onTheWay).toBeGreaterThan(1);
 });
 
 it('marks the last position while reconnecting, and catches up on return', async () => {

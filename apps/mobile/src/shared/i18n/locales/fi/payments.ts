@@ -7,7 +7,7 @@ export const payments: Finnish<typeof en.payments> = {
   addMethod: 'Lisää maksutapa',
   default: 'Oletus',
   makeDefault: 'Aseta oletukseksi',
-  cashIn: 'Käy alueella {{city}}',
+  cashIn: 'Käytössä kaupungissa: {{city}}',
   types: {
     card: 'Kortti',
     apple_pay: 'Apple Pay',
