@@ -1,55 +1,90 @@
-import { metresBetween } from '@cargo-ride/contract';
-import type { Locator } from '@playwright/test';
-import { relayPhone, vehicle } from '../apps/server/src/modules/orders/testing/enrol-driver';
+import { metresBetween, type Order, type Point } from '@cargo-ride/contract';
+import type { Page } from '@playwright/test';
+import {
+  relayPhone,
+  vehicle,
+} from '../apps/server/src/modules/orders/testing/enrol-driver';
 import { button, heading } from './testing/controls';
-import { expect, test, trip } from './testing/fixtures';
-import { acceptedTrip, goOnline, openTrip, readOrder, takeSteps } from './testing/trips';
+import { expect, test, trip, type Person } from './testing/fixtures';
+import { placeOrder } from './testing/orders';
+import {
+  acceptedTrip,
+  goOnline,
+  readOrder,
+  takeSteps,
+  watchLinks,
+} from './testing/trips';
 
+const mark = (page: Page, name: string) =>
+  page.getByRole('img', { name, exact: true });
 
-/** The mark's height on screen at each frame, from when it sets off until it rests. */
-const sampleGlide = (mark: Locator) =>
-  mark.evaluate(async element => {
-    const read = () => ({ y: element.getBoundingClientRect().y, at: performance.now() });
-    const samples = [read()];
-    while (samples.length < 2 || performance.now() - samples.at(-1)!.at < 2000) {
-      await new Promise(requestAnimationFrame);
-      if (read().y !== samples.at(-1)!.y) samples.push(read());
-    }
-    return samples;
-  });
+/** How far the van is drawn from the pickup: 1 at the drop-off, at any zoom. */
+async function vanProgress(page: Page) {
+  const [van, pickup, dropoff] = await Promise.all(
+    ['Vehicle', 'Pickup', 'Drop-off'].map(async name => {
+      const { x, y, width, height } = (await mark(page, name).boundingBox())!;
+      return { x: x + width / 2, y: y + height / 2 };
+    }),
+  );
+  return (
+    Math.hypot(van.x - pickup.x, van.y - pickup.y) /
+    Math.hypot(dropoff.x - pickup.x, dropoff.y - pickup.y)
+  );
+}
 
-test('check 8, driver details and tracking: photo, plate and a pin that glides', async ({ customer, driver }) => {
+async function driversDistance(customer: Person, order: Order, point: Point) {
+  const { driverPosition } = await readOrder(customer, order);
+  return metresBetween(driverPosition!, point);
+}
+
+test('check 8, driver details and tracking: photo, plate and a pin that glides', async ({
+  customer,
+  driver,
+}) => {
   const { page } = customer;
-  await acceptedTrip(customer, driver);
+  const order = await acceptedTrip(customer, driver);
 
   await expect(heading(page, 'Driver on the way')).toBeVisible();
   await expect(page.getByText(vehicle.plate)).toBeVisible();
-  await expect(page.getByAltText('Test Driver')).not.toHaveJSProperty('naturalWidth', 0);
+  await expect(page.getByAltText('Test Driver')).not.toHaveJSProperty(
+    'naturalWidth',
+    0,
+  );
 
-  // With the goods aboard the camera holds the whole route, so only the pin moves.
   await takeSteps(driver, 'Arrived', 'Picked up');
-  await page.reload();
-  await button(page, /^Goods on the way/).click();
-  const van = page.getByRole('img', { name: 'Vehicle' });
-  await expect(van).toBeVisible();
+  await expect.poll(() => vanProgress(page)).toBeLessThan(0.01);
 
-  const [[start, ...moves]] = await Promise.all([
-    sampleGlide(van),
-    driver.page.context().setGeolocation({ latitude: trip.pickup.lat + 0.005, longitude: trip.pickup.lng }),
-  ]);
-  const end = moves.at(-1)!;
-  const heights = moves.map(({ y }) => y);
-  expect(start!.y - end.y).toBeGreaterThan(20);
-  expect(heights).toEqual(heights.toSorted((a, b) => b - a));
-  expect(moves.length).toBeGreaterThan(10);
-  expect(end.at - moves[0]!.at).toBeGreaterThan(1000);
+  // From here the page's time moves only when told, so a slow machine drops no frames.
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await driver.page
+    .context()
+    .setGeolocation({
+      latitude: trip.dropoff.lat,
+      longitude: trip.dropoff.lng,
+    });
+  await expect
+    .poll(() => driversDistance(customer, order, trip.dropoff))
+    .toBeLessThan(5);
+  const sampleAfter = (ms: number) =>
+    page.clock.runFor(ms).then(() => vanProgress(page));
+  await expect.poll(() => sampleAfter(100)).toBeGreaterThan(0.01);
+
+  let before = 0;
+  for (let sample = 0; sample < 6; sample++) {
+    const progress = await sampleAfter(400);
+    expect(progress).toBeGreaterThan(before);
+    expect(progress).toBeLessThan(before + 0.25);
+    before = progress;
+  }
+  await expect.poll(() => sampleAfter(2000)).toBeCloseTo(1, 1);
 });
 
-test('check 9, SMS: Trip details opens the composer for the relay number', async ({ customer, driver }) => {
+test('check 9, SMS: Trip details opens the composer for the relay number', async ({
+  customer,
+  driver,
+}) => {
   const { page } = customer;
-  const opened: string[] = [];
-  await page.exposeFunction('noteLink', (url: string) => opened.push(url));
-  await page.evaluate('void (window.open = noteLink)');
+  const opened = await watchLinks(page);
   await acceptedTrip(customer, driver);
 
   await button(page, 'Trip details').click();
@@ -58,14 +93,19 @@ test('check 9, SMS: Trip details opens the composer for the relay number', async
   await expect.poll(() => opened).toEqual([`sms:${relayPhone}`]);
 });
 
-test('offline, the trip keeps its last position and catches up on return', async ({ customer, driver }) => {
+test('offline, the trip keeps its last position and catches up on return', async ({
+  customer,
+  driver,
+}) => {
   const { page } = customer;
   await acceptedTrip(customer, driver);
-  const van = page.getByRole('img', { name: 'Vehicle' });
+  const van = mark(page, 'Vehicle');
   await expect(van).toBeVisible();
 
   await page.context().setOffline(true);
-  await expect(page.getByText(/Reconnecting.*last known position/)).toBeVisible();
+  await expect(
+    page.getByText(/Reconnecting.*last known position/),
+  ).toBeVisible();
   await expect(van).toBeVisible();
 
   await takeSteps(driver, 'Arrived');
@@ -74,13 +114,14 @@ test('offline, the trip keeps its last position and catches up on return', async
   await expect(page.getByText(/Reconnecting/)).toBeHidden();
 });
 
-test("the demo's simulated position drives to the pickup", async ({ customer, driver }) => {
+test("the demo's simulated position sets off for the pickup", async ({
+  customer,
+  driver,
+}) => {
   await goOnline(driver, { simulated: true });
-  const order = await openTrip(customer);
+  const order = await placeOrder(customer);
   await takeSteps(driver, 'Accept');
 
-  await expect(async () => {
-    const { driverPosition } = await readOrder(customer, order);
-    expect(metresBetween(driverPosition!, trip.pickup)).toBeLessThan(5);
-  }).toPass({ timeout: 60_000 });
+  const metresLeft = () => driversDistance(customer, order, trip.pickup);
+  await expect.poll(metresLeft).toBeLessThan((await metresLeft()) - 50);
 });

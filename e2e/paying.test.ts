@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import { button, field, heading, radio, sheet, tab } from './testing/controls';
 import { expect, test } from './testing/fixtures';
 import { placeOrder } from './testing/orders';
-import { goOnline, takeSteps } from './testing/trips';
+import { goOnline, inEuros, takeSteps } from './testing/trips';
 
 // The Lithuanian town takes cash too.
 const trip = sampleFacts.trips.lithuanian;
@@ -44,14 +44,19 @@ for (const [paymentType, choose] of Object.entries(ways)) {
     await expect(page.getByText('Paid', { exact: true })).toBeVisible();
     const [order] = (await customer.call(endpoints.listOrders)).orders;
     const amount = order!.finalAmount!;
-    expect(order).toMatchObject({ paymentType, payments: [{ state: 'captured', amount }] });
+    expect(order).toMatchObject({
+      paymentType,
+      payments: [{ state: 'captured', amount }],
+    });
 
     await button(driver.page, 'Earnings').click();
-    await expect(driver.page.getByText(`€${(amount / 100).toFixed(2)}`)).toBeVisible();
+    await expect(driver.page.getByText(inEuros(amount))).toBeVisible();
   });
 }
 
-test('a method can be made the default, and removed unless an order uses it', async ({ customer }) => {
+test('a method can be made the default, and removed unless an order uses it', async ({
+  customer,
+}) => {
   const { page } = customer;
   await placeOrder(customer, { stops: trip });
   await tab(page, 'Payment').click();
@@ -67,5 +72,7 @@ test('a method can be made the default, and removed unless an order uses it', as
 
   await button(page, /^Visa 4242/).click();
   await button(page, 'Remove').click();
-  await expect(page.getByText(/An active order uses this method/)).toBeVisible();
+  await expect(
+    page.getByText(/An active order uses this method/),
+  ).toBeVisible();
 });

@@ -16,28 +16,39 @@ async function rate({ page }: Person, stars: string) {
 }
 
 const expectAverage = (driver: Person, ratingAvg: number) =>
-  expect.poll(() => driver.call(endpoints.getDriverState)).toMatchObject({ ratingAvg });
+  expect
+    .poll(() => driver.call(endpoints.getDriverState))
+    .toMatchObject({ ratingAvg });
 
-test('check 10, rating: 4 stars update the average, and a second submission is refused', async ({ customer, driver }) => {
+test('check 10, rating: 4 stars update the average, and a second submission is refused', async ({
+  customer,
+  driver,
+}) => {
   const { page } = customer;
   const { id } = await deliveredTrip(customer, driver);
   await rate(customer, '4 stars');
   await expectAverage(driver, 4);
 
-  await expect(customer.call(endpoints.rateOrder, { params: { id }, body: { stars: 1 } })).rejects.toMatchObject({
+  await expect(
+    customer.call(endpoints.rateOrder, { params: { id }, body: { stars: 1 } }),
+  ).rejects.toMatchObject({
     status: 409,
     reason: 'already_rated',
   });
 
   await tab(page, 'Orders').click();
   await button(page, /^Delivered/).click();
-  await expect(page.getByText('4 (1 rating)')).toBeVisible();
+  await expect(page.getByText('4.0 (1 rating)')).toBeVisible();
   await button(page, 'Edit rating').click();
   await rate(customer, '5 stars');
-  await expect(page.getByText('5 (1 rating)')).toBeVisible();
+  await expect(page.getByText('5.0 (1 rating)')).toBeVisible();
 });
 
-test('a comment is not lost by going back or by being offline', async ({ customer, driver }) => {
+test('a rating is not lost by going back, being offline or a restart', async ({
+  customer,
+  driver,
+  server,
+}) => {
   const { page } = customer;
   const order = await deliveredTrip(customer, driver);
   await field(page, 'Comment').fill('Took care of the sofa');
@@ -49,8 +60,14 @@ test('a comment is not lost by going back or by being offline', async ({ custome
   await rate(customer, '5 stars');
   await expect(page.getByText(/Your rating is saved/)).toBeVisible();
 
+  await page.goto('about:blank');
   await page.context().setOffline(false);
+  expect(await readOrder(customer, order)).toMatchObject({ rating: null });
+  await page.goto(server.url);
   await expectAverage(driver, 5);
   const { rating } = await readOrder(customer, order);
-  expect(rating).toMatchObject({ tags: ['careful'], comment: 'Took care of the sofa' });
+  expect(rating).toMatchObject({
+    tags: ['careful'],
+    comment: 'Took care of the sofa',
+  });
 });
