@@ -139,11 +139,13 @@ describe('payment', () => {
     ['settle', 'captured', 800],
     ['waive', 'released', 0],
   ])('%s closes an owed fee, once', async (action, state, cancelFee) => {
-    const { customer, order } = await fleet.job(['arrived'], {
+    const { customer, driver, order } = await fleet.job(['arrived'], {
       paymentType: 'cash',
     });
     await customer.cancel(order, 800);
-    expect(await runCommand(paymentCommand, 'list')).toContain(order.id);
+    expect(await runCommand(paymentCommand, 'list')).toContain(
+      [order.id, customer.phone, driver.phone].join(' | '),
+    );
 
     expect(await runCommand(paymentCommand, action, order.id)).toContain(
       '€8.00',

@@ -14,7 +14,7 @@ import { RefusalError } from '../../core/refusal';
 import { encodePhoto, savePhoto } from '../account/photos';
 import { changeUser, findOrCreateUser, lockUser } from '../account/users';
 
-export interface Approval {
+interface Approval {
   /** In E.164, as is `relayPhone`. */
   phone: string;
   relayPhone: string;

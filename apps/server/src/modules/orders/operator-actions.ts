@@ -1,5 +1,4 @@
-import { eq } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
 import {
@@ -27,11 +26,13 @@ interface ActiveOrder extends Parties, Pick<OrderRow, 'status'> {
   lastFix: Date | null;
 }
 
-const driver = alias(users, 'driver');
+const phoneOf = (userId: Column): SQL<string | null> =>
+  sql`(select ${users.phone} from ${users} where ${users.id} = ${userId})`;
+
 const parties = {
   order: orders.id,
-  customer: users.phone,
-  driver: driver.phone,
+  customer: phoneOf(orders.customerId),
+  driver: phoneOf(orders.driverId),
 };
 
 export const listActiveOrders = (db: Db): Promise<ActiveOrder[]> =>
@@ -43,8 +44,6 @@ export const listActiveOrders = (db: Db): Promise<ActiveOrder[]> =>
       lastFix: driverLocations.at,
     })
     .from(orders)
-    .innerJoin(users, eq(users.id, orders.customerId))
-    .leftJoin(driver, eq(driver.id, orders.driverId))
     .leftJoin(driverLocations, eq(driverLocations.driverId, orders.driverId))
     .where(isActive)
     .orderBy(orders.serial);
@@ -61,8 +60,6 @@ export const listDebts = (
     })
     .from(payments)
     .innerJoin(orders, eq(orders.id, payments.orderId))
-    .innerJoin(users, eq(users.id, orders.customerId))
-    .leftJoin(driver, eq(driver.id, orders.driverId))
     .where(isOwed)
     .orderBy(payments.serial);
 

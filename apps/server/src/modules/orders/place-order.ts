@@ -3,7 +3,6 @@ import { addSeconds } from '../../core/clock';
 import type { Db } from '../../core/db/database';
 import { onlyRow } from '../../core/db/rows';
 import { orders } from '../../core/db/schema';
-import { RefusalError } from '../../core/refusal';
 import { lockUser } from '../account/users';
 import { releaseIfUnclaimed, claimHold, recordHold } from '../payments/holds';
 import {

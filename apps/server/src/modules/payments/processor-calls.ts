@@ -12,7 +12,7 @@ export interface PaymentContext extends Core {
   processor: PaymentProcessor | null;
 }
 
-export const processorTimeoutS = 5;
+const processorTimeoutS = 5;
 
 export const inTime = <Answer>(call: Promise<Answer>): Promise<Answer> =>
   pTimeout(call, { milliseconds: processorTimeoutS * 1000 });
