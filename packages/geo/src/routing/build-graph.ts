@@ -24,7 +24,7 @@ const buildConfig = {
   },
 };
 
-export interface GraphBuild {
+interface GraphBuild {
   /** An `.osm.pbf` or `.osm` file, sorted by id. */
   osmFile: string;
   graphDir: string;

@@ -9,6 +9,10 @@ import type { Shores } from './shores';
 import { openEngine, type Waypoint } from './valhalla/engine';
 import type { VehicleProfile } from './vehicle-profile';
 
+export interface CheckedDrive extends Drive {
+  restrictions: Restriction[];
+}
+
 /** One region's roads, ready to route on. */
 export interface RoadNetwork {
   roads: RoadTable;
@@ -18,7 +22,7 @@ export interface RoadNetwork {
     from: Waypoint,
     to: Waypoint,
     profile: VehicleProfile,
-  ): Promise<(Drive & { restrictions: Restriction[] }) | null>;
+  ): Promise<CheckedDrive | null>;
 }
 
 // Valhalla takes a private road where there is no other. That suits the archway

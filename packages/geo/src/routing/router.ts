@@ -5,7 +5,7 @@ export interface Door extends Point {
   street?: string;
 }
 
-export type TripRoutes =
+type TripRoutes =
   /** One entry for each profile: null where that vehicle cannot get there. */
   | { reachable: true; routes: (Route | null)[] }
   | { reachable: false; stop?: StopRole };

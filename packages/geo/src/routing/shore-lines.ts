@@ -4,7 +4,7 @@ import { rulerAt, type LngLat } from './lng-lat';
 import { boxOf, indexSegments } from './segment-index';
 
 /** One line of a table of shores. Each has one such object, so they compare by identity. */
-export interface Shore {
+interface Shore {
   isIsland: boolean;
 }
 

@@ -3,7 +3,7 @@ import { slowedTo, type Drive } from './drive';
 import { gapRules } from './gap';
 import type { Kerb } from './kerbs';
 import { lngLatOf } from './lng-lat';
-import type { RoadNetwork } from './road-network';
+import type { CheckedDrive, RoadNetwork } from './road-network';
 import { admits, isByway, letsThrough } from './road-rules';
 import type { Waypoint } from './valhalla/engine';
 import { isAtLeastAsNimble, type VehicleProfile } from './vehicle-profile';
@@ -39,7 +39,7 @@ async function driveToKerb(
   from: Waypoint,
   kerb: Kerb,
   profile: VehicleProfile,
-): Promise<Drive | null> {
+): Promise<CheckedDrive | null> {
   for await (const to of stoppingPlaces(network, kerb, profile)) {
     const drive = await network.drive(from, to, profile);
     if (drive) return drive;
@@ -50,7 +50,7 @@ async function driveToKerb(
 async function driveAlone(
   { network, pickup, dropoff }: JoinedTrip,
   profile: VehicleProfile,
-): Promise<Drive | null> {
+): Promise<CheckedDrive | null> {
   for await (const from of stoppingPlaces(network, pickup, profile)) {
     const drive = await driveToKerb(network, from, dropoff, profile);
     if (drive) return drive;

@@ -10,7 +10,7 @@ import {
 } from './city-changes';
 import { readCity, type City } from './city-directory';
 
-export interface CitySetup extends Pick<CityChange, 'cashAllowed' | 'tariff'> {
+interface CitySetup extends Pick<CityChange, 'cashAllowed' | 'tariff'> {
   name: string;
   /** The border, or else the municipality that lends its own. */
   polygon?: CityArea['polygon'];

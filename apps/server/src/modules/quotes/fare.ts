@@ -1,6 +1,6 @@
 import type { QuoteOption, Route, Tariff } from '@cargo-ride/contract';
 
-export type Fare = Pick<QuoteOption, 'amount' | 'breakdown' | 'holdAmount'>;
+type Fare = Pick<QuoteOption, 'amount' | 'breakdown' | 'holdAmount'>;
 
 // In these parts of a cent, both a metre and a second cost a whole number.
 const parts = 60_000n;
@@ -23,8 +23,10 @@ export function fareOf(
   multiplier: number,
 ): Fare {
   const withDistance =
-    BigInt(baseFare) * parts + (BigInt(perKm) * BigInt(distanceM) * parts) / 1000n;
-  const withTime = withDistance + (BigInt(perMin) * BigInt(durationS) * parts) / 60n;
+    BigInt(baseFare) * parts +
+    (BigInt(perKm) * BigInt(distanceM) * parts) / 1000n;
+  const withTime =
+    withDistance + (BigInt(perMin) * BigInt(durationS) * parts) / 60n;
   const factor = BigInt(Math.round(multiplier * Number(thousandths)));
   const amount = halfUp(withTime * factor, parts * thousandths);
 
