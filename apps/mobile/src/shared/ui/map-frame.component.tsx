@@ -2,6 +2,7 @@ import { createContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsKeyboardUp } from '../hooks/use-is-keyboard-up.hook';
 import { createStyles, useTheme } from '../theme';
 import { Frame } from './frame.component';
 import { IconButton } from './icon-button.component';
@@ -39,6 +40,8 @@ export function MapFrame({
   const { radius, space } = useTheme();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  // A form needs the room more: the strip then holds only the back button.
+  const strip = space(useIsKeyboardUp() ? 21 : 40);
   const covered = {
     top: top + (onBack || header ? space(15) : 0),
     bottom: radius.sheet,
@@ -46,7 +49,7 @@ export function MapFrame({
   return (
     <Frame background="card" footer={footer}>
       <View style={styles.body}>
-        <View style={[styles.mapArea, { height: top + space(40) }]}>
+        <View style={[styles.mapArea, { height: top + strip }]}>
           <CoveredEdges value={covered}>{map}</CoveredEdges>
           <Stack gap={2} style={[styles.top, { top }]}>
             <Row style={styles.passThrough}>

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { reasonOf } from '../../../core/api/api-error';
 import { serviceQuery } from '../../../core/query/service.query';
-import { useNotificationPrompt } from '../../settings/hooks/use-notification-prompt.hook';
+import { useNotificationPrompt } from '../../settings';
 import { useSimulatedPosition } from '../demo/use-simulated-position.hook';
 import { positionSlice } from '../store/position.slice';
 import { useDevicePosition } from './use-device-position.hook';

@@ -8,7 +8,7 @@ import {
   useServerEvent,
 } from '../../../core/realtime/socket';
 import { showToast } from '../../../shared/ui';
-import { useNotify } from '../../settings/hooks/use-notify.hook';
+import { useNotify } from '../../settings';
 import { driverStateQuery, refreshDriverState } from './use-driver-state.hook';
 
 /** Tells the driver of offers and cancellations, wherever in the app they are. */

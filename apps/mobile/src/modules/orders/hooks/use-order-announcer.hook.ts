@@ -3,7 +3,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../shared/ui';
-import { useNotify } from '../../settings/hooks/use-notify.hook';
+import { useNotify } from '../../settings';
 import { stageOf, stageTones } from '../order-stage';
 
 /** Tells of an order's new stage: by notification outside the app, and by toast on its other screens. */

@@ -4,7 +4,7 @@ import {
   useOnSocketConnect,
   useServerEvent,
 } from '../../../core/realtime/socket';
-import { useNotificationPrompt } from '../../settings/hooks/use-notification-prompt.hook';
+import { useNotificationPrompt } from '../../settings';
 import {
   cacheDriverPosition,
   cachedOrder,
