@@ -66,8 +66,8 @@ export function useMessageReading(inHand: StopRole): MessageReading {
     retry: query.refetch,
     swap: () => setMessage({ ...message, swapped: !swapped }),
     confirm() {
-      for (const { tied, ...stop } of stops) {
-        const doubt = doubtAbout(stop.place, tied);
+      for (const { tied, ignored, ...stop } of stops) {
+        const doubt = doubtAbout(stop.place, { tied, ignored });
         dispatch(
           placeChosen({ ...stop, doubt, text: writeAddress(stop.place) }),
         );

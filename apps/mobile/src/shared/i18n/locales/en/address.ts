@@ -52,9 +52,9 @@ export const address = {
   },
   doubt: {
     between:
-      'Number {{number}} is not on our map. We placed it between {{low}} and {{high}}. Drag the pin to the door.',
+      'Number {{number}} is not on our map. We placed it between {{low}} and {{high}}. Tap the door on the map.',
     nearest:
-      'Number {{number}} is not on our map. The pin is at number {{nearest}}. Drag it to the door.',
+      'Number {{number}} is not on our map. The pin is at number {{nearest}}. Tap the door on the map.',
     unmapped:
       'Our map of {{label}} does not have {{address}}. Move the pin to the door to go on.',
     wide: '{{label}} has many doors. Move the pin to the right one.',
@@ -70,7 +70,7 @@ export const address = {
       pickup: 'Pickup pin and details',
       dropoff: 'Drop-off pin and details',
     },
-    howToMove: 'Drag the pin or tap the map to mark the door.',
+    howToMove: 'Tap the door on the map, or hold and drag the pin.',
     relabelled: 'The pin has left {{address}}, so the address has changed.',
     keep: 'Keep {{address}}',
     unit: 'Stair, flat',

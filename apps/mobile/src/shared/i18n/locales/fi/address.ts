@@ -55,9 +55,9 @@ export const address: Finnish<typeof en.address> = {
   },
   doubt: {
     between:
-      'Numeroa {{number}} ei ole kartallamme. Sijoitimme sen numeroiden {{low}} ja {{high}} väliin. Vedä merkki ovelle.',
+      'Numeroa {{number}} ei ole kartallamme. Sijoitimme sen numeroiden {{low}} ja {{high}} väliin. Napauta oven kohtaa kartalla.',
     nearest:
-      'Numeroa {{number}} ei ole kartallamme. Merkki on numeron {{nearest}} kohdalla. Vedä se ovelle.',
+      'Numeroa {{number}} ei ole kartallamme. Merkki on numeron {{nearest}} kohdalla. Napauta oven kohtaa kartalla.',
     unmapped:
       'Osoitetta {{address}}, {{label}} ei ole kartallamme. Jatka siirtämällä merkki ovelle.',
     wide: '{{label}} ei ole tarkka osoite. Siirrä merkki oikealle ovelle.',

@@ -55,9 +55,9 @@ export const address: Lithuanian<typeof en.address> = {
   },
   doubt: {
     between:
-      'Numerio {{number}} nėra mūsų žemėlapyje. Pažymėjome jį tarp {{low}} ir {{high}}. Nuvilkite žymeklį prie durų.',
+      'Numerio {{number}} nėra mūsų žemėlapyje. Pažymėjome jį tarp {{low}} ir {{high}}. Palieskite durų vietą žemėlapyje.',
     nearest:
-      'Numerio {{number}} nėra mūsų žemėlapyje. Žymeklis yra prie numerio {{nearest}}. Nuvilkite jį prie durų.',
+      'Numerio {{number}} nėra mūsų žemėlapyje. Žymeklis yra prie numerio {{nearest}}. Palieskite durų vietą žemėlapyje.',
     unmapped:
       'Adreso {{address}}, {{label}} nėra mūsų žemėlapyje. Norėdami tęsti, perkelkite žymeklį prie durų.',
     wide: '{{label}} nėra tikslus adresas. Perkelkite žymeklį prie reikiamų durų.',
