@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-export interface Observable<Value> {
+interface Observable<Value> {
   get: () => Value;
   set: (value: Value) => void;
   subscribe: (listener: (value: Value) => void) => () => void;

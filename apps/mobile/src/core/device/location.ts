@@ -5,9 +5,9 @@ import Geolocation, {
 } from 'react-native-geolocation-service';
 import { askForLocation } from './location-permission';
 
-export type DeviceFix = Fix & { accuracyM: number };
+type DeviceFix = Fix & { accuracyM: number };
 export type LocationFailure = 'denied' | 'unavailable';
-export type LocationResult =
+type LocationResult =
   { status: 'found'; fix: DeviceFix } | { status: LocationFailure };
 
 const permissionDeniedCode = 1;

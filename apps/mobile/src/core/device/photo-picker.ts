@@ -8,7 +8,7 @@ export interface Photo {
   base64: string;
 }
 export type PhotoFailure = 'unreadable' | 'tooLarge';
-export type PhotoResult =
+type PhotoResult =
   { status: 'picked'; photo: Photo } | { status: 'cancelled' | PhotoFailure };
 
 /** Opens the system's own picker, which needs no permission. */

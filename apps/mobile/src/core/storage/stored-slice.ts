@@ -12,7 +12,7 @@ import { storage } from '../device/storage';
 export const signedOut = createAction('session/signedOut');
 
 /** Makes a reducer forget its state at sign-out. */
-export const perUserReducer =
+const perUserReducer =
   <State>(reducer: Reducer<State>): Reducer<State> =>
   (state, action) =>
     reducer(signedOut.match(action) ? undefined : state, action);
