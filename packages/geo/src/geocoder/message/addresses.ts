@@ -10,6 +10,14 @@ import { reverse } from '../reverse';
 import { search } from '../search/search';
 import { tokenise, type Span } from '../text';
 import { isCredible, isPromising, isWayIn, signsOf } from './credibility';
+import {
+  isSurelyPlace,
+  lookUpIn,
+  withDoubtfulPlaces,
+  type Answer,
+  type FoundPlace,
+  type LookUp,
+} from './doubts';
 import { findLocalities, localitiesBeside } from './localities';
 import type { Message } from './message';
 import {
@@ -19,17 +27,9 @@ import {
   type KnownName,
 } from './names';
 import { isAnnounced, type Addressed, type RoleWord } from './roles';
-import { findSetting, type Setting } from './setting';
+import { findSetting } from './setting';
 import { around, inTextOrder } from './spans';
 import { findStreetPhrases, type StreetPhrase } from './street-phrases';
-
-export type FoundPlace = Omit<Suggestion, 'key' | 'matched' | 'distanceM'>;
-
-interface Answer {
-  place: FoundPlace;
-  /** What search was asked. Missing for coordinates. */
-  query?: string;
-}
 
 /** A place that a message names, in words or by coordinates. */
 export interface Address extends Answer, Addressed {
@@ -83,21 +83,6 @@ const echoesOf = ({ street }: FoundPlace, names: KnownName[]): Span[] =>
     .filter(({ streets }) => streets.some(({ name }) => name === street))
     .map(({ span }) => span);
 
-/** A town that is only mentioned wins if it alone has the house. If two have it, the user is asked. */
-function lookUpIn(
-  { span, isFirm }: Setting,
-  lookUp: (localities: Span[]) => Answer | undefined,
-): Answer | undefined {
-  const there = lookUp([span]);
-  if (there && isFirm) return there;
-  const anywhere = lookUp([]);
-  if (there?.place.precision !== 'house') return anywhere;
-  const hasRival =
-    anywhere?.place.precision === 'house' &&
-    anywhere.place.town !== there.place.town;
-  return hasRival ? { ...there, place: { ...there.place, tied: true } } : there;
-}
-
 function findWrittenAddresses(
   catalogue: Catalogue,
   message: Message,
@@ -127,7 +112,10 @@ function findWrittenAddresses(
         ?.span,
     };
     const localities = localitiesIn(phrase.country);
-    const beside = localitiesBeside(message, phrase, localities, neighbours);
+    const nearby = localitiesBeside(message, phrase, localities, neighbours);
+    const beside = nearby
+      .filter(each => isSurelyPlace(message, each))
+      .map(each => each.span);
     const span = around([phrase.span, ...beside]);
     const signs = signsOf(message, phrase, {
       announced: isAnnounced(message, roleWords, span),
@@ -136,7 +124,7 @@ function findWrittenAddresses(
     if (!isPromising(phrase, signs)) continue;
     if (++lookUps > maxLookUps) break;
 
-    const lookUp = (where: Span[]): Answer | undefined => {
+    const lookUp: LookUp = where => {
       const query = queryOf(message, phrase, where);
       const [finding] = search(catalogue, query, near);
       return finding &&
@@ -147,7 +135,8 @@ function findWrittenAddresses(
     const setting =
       beside.length === 0 &&
       findSetting(message, span, localities, roleWords, neighbours);
-    const answer = setting ? lookUpIn(setting, lookUp) : lookUp(beside);
+    const likeliest = setting ? lookUpIn(setting, lookUp) : lookUp(beside);
+    const answer = withDoubtfulPlaces(message, likeliest, nearby, lookUp);
     if (answer)
       addresses.push({
         ...answer,

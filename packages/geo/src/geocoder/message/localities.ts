@@ -165,9 +165,9 @@ export function localitiesBeside(
   phrase: StreetPhrase,
   localities: Locality[],
   { previous, next }: Neighbours,
-): Span[] {
+): Locality[] {
   const { span, country } = phrase;
-  const chain = (candidates: Locality[], link: RegExp): Span[] => {
+  const chain = (candidates: Locality[], link: RegExp): Locality[] => {
     const linked: Locality[] = [];
     for (const candidate of candidates) {
       const gap = textBetween(
@@ -183,7 +183,7 @@ export function localitiesBeside(
         break;
       linked.push(candidate);
     }
-    return linked.map(each => each.span);
+    return linked;
   };
   const within = (start = 0, end = Infinity) =>
     localities.filter(each => each.span[0] >= start && each.span[1] <= end);

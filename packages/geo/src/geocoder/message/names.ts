@@ -1,5 +1,6 @@
 import type { Country } from '@cargo-ride/contract';
 import type { Catalogue } from '../catalogue/catalogue';
+import type { PlaceEntry } from '../catalogue/entries';
 import type { Key } from '../catalogue/keys';
 import { costs } from '../costs';
 import {
@@ -47,16 +48,28 @@ const shortestMisspelt = 5;
 const mostWordsInName = 5;
 const maxNumbersTried = 24;
 
-function asMisspeltStreet({ index, tokens, hits }: NameMatch): KnownName | [] {
+/** Only the larger towns are worth a guess. */
+const leastMisspeltPopulation = 10_000;
+
+export const populationOf = (areas: PlaceEntry[]): number =>
+  Math.max(0, ...areas.map(({ place }) => place.population ?? 0));
+
+/** The streets and areas that some words are one letter away from. */
+function asMisspelt({ index, tokens, hits }: NameMatch): KnownName | [] {
   const letters = letterCount(tokens);
   // A typo never joins a stray word to the name: "i Ozo g.", "yra Kiškių g."
   if (letters < shortestMisspelt || tokens[0]!.word.length < 3) return [];
   const hasWordsEnough = ({ name, skipped, lacksType }: Key) =>
     tokenise(name).tokens.length - skipped - Number(lacksType) >= tokens.length;
-  const isOneOff = ({ isComplete, typos }: Hit, key: Key) =>
-    isComplete ? typos === 1 : typos === 0 && key.text.length === letters + 1;
+  const isOneOff = (
+    { isComplete, typos, needsWholeName }: Hit,
+    { entry, text }: Key,
+  ) =>
+    isComplete
+      ? typos === 1 && (entry.type === 'street' || !needsWholeName)
+      : typos === 0 && text.length === letters + 1;
 
-  const streets = hits
+  const entries = hits
     .flatMap(hit =>
       index.keys
         .slice(hit.firstKey, hit.endKey)
@@ -64,16 +77,16 @@ function asMisspeltStreet({ index, tokens, hits }: NameMatch): KnownName | [] {
           key => isOneOff(hit, key) && reaches(hit, key) && hasWordsEnough(key),
         ),
     )
-    .flatMap(({ entry }) => (entry.type === 'street' ? entry : []));
-  if (!streets[0]) return [];
+    .map(({ entry }) => entry);
+  if (!entries[0]) return [];
   return {
     tokens,
-    streets,
-    areas: [],
+    streets: entries.filter(entry => entry.type === 'street'),
+    areas: entries.flatMap(entry => (entry.type === 'area' ? entry : [])),
     spelling: 'misspelt',
     cost: costs.typo,
     span: spanOf(tokens),
-    country: streets[0].country,
+    country: entries[0].country,
   };
 }
 
@@ -99,7 +112,8 @@ export const findMisspeltStreets = (
         .flatMap(index => matchNames(index, words, 1))
         .filter(match => match.tokens.at(-1) === words.at(-1)),
     )
-    .flatMap(asMisspeltStreet);
+    .flatMap(asMisspelt)
+    .filter(({ streets }) => streets.length > 0);
 
 const capitalisedLastWord =
   /^(?:,? |,?\n)(?:\d{5} )?\p{Lu}\p{L}+(?= ?(?:[,.)\n]|$))/u;
@@ -115,13 +129,13 @@ export const findMisspeltTowns = (
     const tail = capitalisedLastWord.exec(written.slice(end));
     const word =
       tail && tokens.find(token => token.end === end + tail[0].length);
-    if (!word) return [];
-    return findMentions(indexes.flatMap(index => matchNames(index, [word], 1)))
+    if (!word || word.word.length <= shortestMisspelt) return [];
+    return indexes
+      .flatMap(index => matchNames(index, [word], 1))
+      .flatMap(asMisspelt)
       .filter(
-        ({ spelling, areas, cost }) =>
-          spelling === 'misspelt' &&
-          cost < costs.typo + costs.inflection &&
-          areas.some(area => isTown(area) && area.country === country),
-      )
-      .map(mention => ({ ...mention, span: spanOf([word]), country }));
+        name =>
+          name.country === country &&
+          populationOf(name.areas.filter(isTown)) >= leastMisspeltPopulation,
+      );
   });

@@ -86,6 +86,17 @@ test('a town without streets keeps the address as it was written', () => {
   ]);
 });
 
+test('a word that is also a hamlet does not move a house that exists', () => {
+  const house = { label: 'Ozo g. 25' };
+  expect(outlineOf(parse('Pušynėlių Ozo g. 25'))).toEqual([house]);
+  expect(outlineOf(parse('Ozo g. 25, Pušynėliai'))).toEqual([
+    { ...house, ignored: 'Pušynėliai' },
+  ]);
+  expect(outlineOf(parse('Ozo g. 25, Pušynėlių k.'))).toEqual([
+    { label: 'Pušynėliai', precision: 'area' },
+  ]);
+});
+
 // A pattern that backtracks without bound never returns at this length.
 test('any text up to the limit gets a valid reply', () => {
   const word = fc.oneof(
@@ -135,6 +146,18 @@ describe.skipIf(!hasSharedData)('on real data', () => {
         .soft(outlineOf(real.parseMessage(text, helsinki)), text)
         .toEqual(stops);
     }
+  });
+
+  test.each([
+    'Laukiu Ozo g. 25',
+    'Sofa, Ozo g. 25',
+    'Ozo g. 25, Vartai žali',
+    'Kalevankatu 6, Kiitos',
+    'Kalevankatu 6 kello kuusi',
+  ])('no word of %j is taken for a town', text => {
+    expect(real.parseMessage(text, helsinki).stops).toMatchObject([
+      { place: { precision: 'house' }, ignored: undefined },
+    ]);
   });
 
   test('a town that is only mentioned, but has the house too, makes a tie', () => {

@@ -4,13 +4,9 @@ import { grammars } from '../grammar';
 import { reverse } from '../reverse';
 import { search } from '../search/search';
 import type { Span } from '../text';
-import {
-  findAddresses,
-  placeOf,
-  type FoundPlace,
-  type Stop,
-} from './addresses';
+import { findAddresses, placeOf, type Stop } from './addresses';
 import { chooseStops } from './choose-stops';
+import type { FoundPlace } from './doubts';
 import { findInstructions, joinNote } from './driver-notes';
 import { spellOutLinks } from './links';
 import { readMessage } from './message';
@@ -81,10 +77,16 @@ export function parseMessage(
       spans
         .filter(span => ownerOf(span) === stop)
         .map(span => message.written.slice(...span).replaceAll('\n', ' '));
-    const { tied, ...place } = withUnits(catalogue, stop, own(units), near);
+    const { tied, ignored, ...place } = withUnits(
+      catalogue,
+      stop,
+      own(units),
+      near,
+    );
     return {
       place,
       tied,
+      ignored,
       role: stop.role,
       note: joinNote(own(remarks)) || undefined,
       contactPhone: message.phones.find(({ span }) => ownerOf(span) === stop)

@@ -3,7 +3,8 @@ import {
   type Point,
   type Precision,
 } from '@cargo-ride/contract';
-import type { FoundPlace, Stop } from './addresses';
+import type { Stop } from './addresses';
+import type { FoundPlace } from './doubts';
 
 /** A pin this near a written address points at its door. */
 const pinReachM: Record<Precision, number> = {
@@ -37,7 +38,15 @@ function isSameStop(a: Stop, b: Stop): boolean {
 
 /** A pin leaves nothing to guess. */
 const pinnedAt = (
-  { typedAddress, nearestNumber, between, kind, tied, ...place }: FoundPlace,
+  {
+    typedAddress,
+    nearestNumber,
+    between,
+    kind,
+    tied,
+    ignored,
+    ...place
+  }: FoundPlace,
   { lat, lng }: Point,
 ): FoundPlace => ({
   ...place,

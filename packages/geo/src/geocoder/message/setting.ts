@@ -14,7 +14,7 @@ export interface Setting extends Located {
   isFirm: boolean;
 }
 
-const locative = /(?:ssa|lla|[aeiouy]je?|[^aeiou]e)$/;
+export const locative = /(?:ssa|lla|[aeiouy]je?|[^aeiou]e)$/;
 const inWord = /\bin? $/;
 const label = pattern('', `${townLabel}: ?$`);
 const isIn = pattern(
