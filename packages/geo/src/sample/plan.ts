@@ -20,12 +20,12 @@ export interface RoadPlan {
 }
 
 /** Winding side streets, each with two lanes, spread along a planned road. */
-export interface SuburbPlan {
+interface SuburbPlan {
   along: string;
   sideStreets: number;
 }
 
-export interface AreaPlan {
+interface AreaPlan {
   names: Names;
   kind: 'town' | 'village' | 'district';
   at: Spot;

@@ -108,9 +108,7 @@ describe.each([
         roadsOf(region).filter(road => road.is('bridge')).length,
       ).toBeGreaterThan(2);
       expect(
-        roadsOf(region).some(
-          road => road.is('oneWay') && road.highway === 'residential',
-        ),
+        roads.some(({ tags }) => tags.oneway && tags.highway === 'residential'),
       ).toBe(true);
     });
 

@@ -27,7 +27,6 @@ export const sampleFacts = {
     lokkilahti: pin('-50,0'),
     koivukoski: pin('8480,2600'),
     liepiskis: pin('0,0', lithuania),
-    berziskes: pin('-6400,-3100', lithuania),
   },
   trips: {
     /** Both cross a river, and are open to every class. */
