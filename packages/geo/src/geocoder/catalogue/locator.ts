@@ -7,7 +7,7 @@ import { nearestTo } from '../nearness';
 import type { House } from './houses';
 import { houseAt } from './houses';
 
-export interface NearbyHouse extends House {
+interface NearbyHouse extends House {
   street: Street;
   country: Country;
 }

@@ -78,7 +78,7 @@ const withOrdinalEndings = (word: string): string[] =>
 
 const fullWords = wordTable(`
   vln|vno|wilno|vilna:vilnius kns:kaunas klp:klaipeda pnv:panevezys
-  svento|sventos|sventojo|sventosios:sv sv:svento|sventos n:naujoji|naujosios s|sod:sodu
+  svento|sventos|sventojo|sventosios:sv sv:svento|sventos n:naujoji|naujosios s|so|sod:sodu
   pirmoji:1 antroji:2 trecioji:3 ketvirtoji:4 penktoji:5 sestoji:6 septintoji:7
   astuntoji:8 devintoji:9 desimtoji:10 vienuoliktosios:11 tryliktosios:13 sesioliktosios:16
 `);

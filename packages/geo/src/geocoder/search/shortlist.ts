@@ -1,4 +1,5 @@
 import type { Point } from '@cargo-ride/contract';
+import { metresBetween } from '@cargo-ride/contract';
 import { uniqBy } from 'es-toolkit';
 import type { Entry } from '../catalogue/entries';
 import type { Key } from '../catalogue/keys';
@@ -18,6 +19,7 @@ export interface Lead {
 /** More are kept when the rest of the text may yet reorder them. */
 const leadsKept = { nameAlone: 10, withMore: 24 };
 const maxFoci = 3;
+const sameFocusM = 500;
 
 function bestLeads(
   index: NameIndex,
@@ -61,7 +63,8 @@ export function shortlist(
   const named = mentions
     .flatMap(fociOf)
     .sort((a, b) => a.obscurity - b.obscurity)
-    .slice(0, maxFoci);
+    .slice(0, maxFoci)
+    .filter(focus => !near || metresBetween(near, focus) > sameFocusM);
   const count =
     name.tokens.length === text.tokens.length
       ? leadsKept.nameAlone

@@ -37,6 +37,7 @@ function accentCost(lead: Lead, reading: Reading): number {
   const typed = accentsOf(text.written.slice(...spanOf(name.tokens)));
   const hasExactTwin =
     hit.typos === 0 &&
+    key.skipped === 0 &&
     own !== typed &&
     twinsOf(lead, reading).some(
       twin => twin.skipped === 0 && accentsOf(twin.name) === typed,
