@@ -1,10 +1,11 @@
 import { endpoints } from '@cargo-ride/contract';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
-import { devices, type UserRow } from '../../core/db/schema';
+import type { UserRow } from '../../core/db/schema';
 import { done, route } from '../../core/http/route';
 import type { EraseUser, ServerModule } from '../../core/module';
 import { deleteProfile } from './delete-profile';
+import { registerDevice } from './devices';
 import { encodePhoto, photoFiles, savePhoto } from './photos';
 import { changeUser, lockUser, presentUser, readUser } from './users';
 
@@ -46,11 +47,8 @@ export function accountModule(core: Core, erasers: EraseUser[]): ServerModule {
         await deleteProfile(core, userId, erasers);
         return done;
       }),
-      route(endpoints.registerDevice, async ({ userId, sessionId, body }) => {
-        await db
-          .insert(devices)
-          .values({ ...body, userId, sessionId })
-          .onConflictDoUpdate({ target: devices.sessionId, set: body });
+      route(endpoints.registerDevice, async ({ body, ...caller }) => {
+        await registerDevice(db, caller, body);
         return done;
       }),
     ],

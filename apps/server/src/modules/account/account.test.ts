@@ -2,6 +2,7 @@ import { endpoints, maxPhotoBytes } from '@cargo-ride/contract';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { useTestServer, type TestUser } from '../../testing/test-server';
+import { registerDevice } from './devices';
 
 const server = useTestServer();
 
@@ -35,6 +36,16 @@ describe('the profile', () => {
       user.call(endpoints.changeProfile, { body: { name: ' ' } }),
     ).rejects.toThrow(/^name: /);
   });
+});
+
+test('a device whose sign-in has just ended is refused', async () => {
+  const caller = {
+    userId: (await server.signIn()).id,
+    sessionId: crypto.randomUUID(),
+  };
+  await expect(
+    registerDevice(server.db, caller, { pushToken: 'late', platform: 'ios' }),
+  ).rejects.toMatchObject({ reason: 'unauthenticated' });
 });
 
 describe('photos', () => {
