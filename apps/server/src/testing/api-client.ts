@@ -87,7 +87,11 @@ export function apiClient(url: string, token?: string) {
 export type ApiClient = ReturnType<typeof apiClient>;
 
 /** Signs in as the app does. `readCode` tells what was texted. */
-export async function signInByCode(url: string, phone: string, readCode = () => demoSignInCode) {
+export async function signInByCode(
+  url: string,
+  phone: string,
+  readCode = () => demoSignInCode,
+) {
   const { call } = apiClient(url);
   await call(endpoints.requestCode, { body: { phone } });
   return call(endpoints.verifyCode, { body: { phone, code: readCode() } });

@@ -2,7 +2,10 @@ import { z } from 'zod';
 
 type JsonSchema = z.core.JSONSchema.JSONSchema;
 
-function exampleOfJson(schema: JsonSchema, known: Record<string, unknown>): unknown {
+function exampleOfJson(
+  schema: JsonSchema,
+  known: Record<string, unknown>,
+): unknown {
   if (schema.anyOf) return exampleOfJson(schema.anyOf[0], known);
   if (schema.enum || schema.const) return schema.const ?? schema.enum?.[0];
   switch ([schema.type].flat()[0]) {
@@ -14,7 +17,9 @@ function exampleOfJson(schema: JsonSchema, known: Record<string, unknown>): unkn
         ]),
       );
     case 'array':
-      return (schema.prefixItems ?? [schema.items]).map(item => exampleOfJson(item as JsonSchema, known));
+      return (schema.prefixItems ?? [schema.items]).map(item =>
+        exampleOfJson(item as JsonSchema, known),
+      );
     case 'string':
       return schema.format === 'uuid' ? crypto.randomUUID() : 'text';
     case 'boolean':
