@@ -32,6 +32,7 @@ export default {
     ...oneWay('server-layers', [
       `${server}/cli/`,
       `${server}/demo/`,
+      `${server}/app/`,
       `${server}/modules/`,
       `${server}/core/`,
       '^packages/geo/',

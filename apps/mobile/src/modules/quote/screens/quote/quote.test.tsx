@@ -9,7 +9,7 @@ import {
   signInAs,
   standInServer,
 } from '../../../../testing/stand-in-server';
-import { createStore } from '../../../../store/store';
+import { createStore, restoreStore } from '../../../../store/store';
 import { placeChosen } from '../../../address';
 import { aHouse } from '../../../address/testing/a-place';
 import { aQuote } from '../../testing/a-quote';
@@ -24,6 +24,7 @@ async function openQuote() {
     paymentMethods: [],
   }));
   const store = createStore();
+  await restoreStore(store);
   store.dispatch(
     placeChosen({ role: 'pickup', place: aHouse('Bulevardi', '12') }),
   );
