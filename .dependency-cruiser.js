@@ -29,6 +29,15 @@ export default {
         dependencyTypesNot: ['type-only'],
       },
     },
+    {
+      name: 'app-modules-meet-at-their-index',
+      severity: 'error',
+      from: { path: `${app}/modules/([^/]+)/` },
+      to: {
+        path: `${app}/modules/`,
+        pathNot: [`${app}/modules/$1/`, '/index\\.ts$'],
+      },
+    },
     ...oneWay('server-layers', [
       `${server}/cli/`,
       `${server}/demo/`,

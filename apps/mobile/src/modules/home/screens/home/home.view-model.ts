@@ -19,7 +19,7 @@ import {
   usePickupFromDevice,
   type PlaceOption,
 } from '../../../address';
-import { useSettleUnansweredOrder } from '../../../quote/hooks/use-settle-unanswered-order.hook';
+import { useSettleUnansweredOrder } from '../../../quote';
 import { useNearbyDrivers } from '../../../trip';
 
 const shortcutCount = 3;

@@ -2,7 +2,7 @@ import { isActiveStatus, type Order } from '@cargo-ride/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { ControlProps } from '../../../../shared/ui';
-import { useSendAgain } from '../../../quote/hooks/use-send-again.hook';
+import { useSendAgain } from '../../../address';
 
 interface TripDetailsViewModel {
   mainAction: ControlProps;

@@ -2,7 +2,7 @@ import type { MethodType, PaymentMethod } from '@cargo-ride/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { serviceQuery } from '../../../../core/query/service.query';
-import { useOrigin } from '../../../address/hooks/use-origin.hook';
+import { useOrigin } from '../../../address';
 import { usePaymentMethods } from '../../hooks/use-payment-methods.hook';
 import { useStandInMethods } from '../../hooks/use-stand-in-methods.hook';
 

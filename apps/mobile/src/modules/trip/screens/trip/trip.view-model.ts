@@ -7,7 +7,7 @@ import {
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ControlProps } from '../../../../shared/ui';
-import { useSendAgain } from '../../../quote/hooks/use-send-again.hook';
+import { useSendAgain } from '../../../address';
 
 type Phase = 'matching' | 'live' | 'ended';
 

@@ -1,7 +1,7 @@
 import type { Order } from '@cargo-ride/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
-import { orderRepeated } from '../../address';
+import { orderRepeated } from '../store/draft.slice';
 
 /** Opens a new quote for an order's stops, class and goods. */
 export function useSendAgain(): (order: Order) => void {

@@ -1,0 +1,1 @@
+export { useSettleUnansweredOrder } from './hooks/use-settle-unanswered-order.hook';
