@@ -6,11 +6,13 @@ import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
 import { isBinding, offers, orders, type OfferRow } from '../../core/db/schema';
 import { lostToDeletion } from '../drivers/drivers';
+import { freeDrivers } from '../drivers/free-drivers';
 import {
-  freeDrivers,
-  isWithinReach,
+  isWithinRadius,
   metresApart,
-} from '../drivers/free-drivers';
+  reachM,
+  searchOutwards,
+} from '../drivers/reach';
 import { isMatching, lockOrder } from '../orders/order-store';
 import { presentOffer } from './driver-state';
 
@@ -49,7 +51,7 @@ function selectMatches(db: Db, isChosen?: SQL) {
         hasNoOffer(isBinding(offers)),
         hasNoOffer(eq(offers.driverId, free.driverId)),
         ne(free.driverId, orders.customerId),
-        isWithinReach(free, pickup),
+        isWithinRadius(free, pickup),
       ),
     )
     .orderBy(orders.serial, metresApart(free, pickup));
@@ -61,6 +63,13 @@ const oneMatch = builtOnce(db =>
     'one_match',
   ),
 );
+
+const findMatches = (db: Db, now: Date, orderId?: string): Promise<Match[]> =>
+  orderId
+    ? searchOutwards(1, radiusM =>
+        oneMatch(db).execute({ orderId, now, radiusM }),
+      )
+    : allMatches(db).execute({ now, radiusM: reachM });
 
 /** Null if the order or the driver was taken meanwhile, which the unique indexes decide. */
 async function recordOffer(
@@ -97,8 +106,7 @@ async function tryOffer(
 
 /** Offers one order, or every waiting one, to its nearest free driver. */
 export async function makeOffers(core: Core, orderId?: string): Promise<void> {
-  const search = orderId ? oneMatch(core.db) : allMatches(core.db);
-  const matches = await search.execute({ orderId, now: core.clock.now() });
+  const matches = await findMatches(core.db, core.clock.now(), orderId);
   const offeredTo = new Set<string>();
   for (const match of matches) {
     if (offeredTo.has(match.driverId)) continue;

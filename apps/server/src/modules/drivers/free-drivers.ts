@@ -7,7 +7,6 @@ import {
   sql,
   type Placeholder,
   type SQL,
-  type SQLWrapper,
 } from 'drizzle-orm';
 import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
@@ -16,30 +15,14 @@ import {
   drivers,
   isBinding,
   offers,
-  vehicleClasses,
   vehicles,
 } from '../../core/db/schema';
-
-type SqlPoint = Record<keyof Point, SQLWrapper>;
-
-/** The `lat` and `lng` that a statement is run with. */
-export const givenPoint: SqlPoint = {
-  lat: sql.placeholder('lat'),
-  lng: sql.placeholder('lng'),
-};
-
-const reachM = 30_000;
-const metresPerDegree = 111_195;
-
-/** The straight line on a flat map, which is true enough within a driver's reach. */
-export const metresApart = (a: SqlPoint, b: SqlPoint): SQL<number> =>
-  sql`${sql.raw(String(metresPerDegree))} * (point(0, 0) <-> point(
-    ${a.lat} - ${b.lat},
-    (${a.lng} - ${b.lng}) * cosd((${a.lat} + ${b.lat}) / 2)
-  ))`;
-
-export const isWithinReach = (a: SqlPoint, b: SqlPoint): SQL =>
-  sql`${metresApart(a, b)} <= ${reachM}`;
+import {
+  givenPoint,
+  isWithinRadius,
+  metresApart,
+  searchOutwards,
+} from './reach';
 
 export const isFreshFix = (now: Date | Placeholder): SQL =>
   sql`${driverLocations.at} >= (
@@ -78,7 +61,7 @@ export const freeDrivers = (db: Db, now: Date | Placeholder) =>
 
 interface Request {
   pickup: Point;
-  cityId: string;
+  classIds: string[];
   customerId: string;
   now: Date;
 }
@@ -92,12 +75,11 @@ const nearestOfEachClass = builtOnce(db => {
       lng: free.lng,
     })
     .from(free)
-    .innerJoin(vehicleClasses, eq(vehicleClasses.id, free.classId))
     .where(
       and(
-        eq(vehicleClasses.cityId, sql.placeholder('cityId')),
+        sql`${free.classId} = any(${sql.placeholder('classIds')})`,
         ne(free.driverId, sql.placeholder('customerId')),
-        isWithinReach(free, givenPoint),
+        isWithinRadius(free, givenPoint),
       ),
     )
     .orderBy(free.classId, metresApart(free, givenPoint))
@@ -109,9 +91,8 @@ export async function findNearestFreeDrivers(
   db: Db,
   { pickup, ...request }: Request,
 ): Promise<Map<string, Point>> {
-  const nearest = await nearestOfEachClass(db).execute({
-    ...pickup,
-    ...request,
-  });
+  const nearest = await searchOutwards(request.classIds.length, radiusM =>
+    nearestOfEachClass(db).execute({ ...pickup, ...request, radiusM }),
+  );
   return new Map(nearest.map(({ classId, ...point }) => [classId, point]));
 }

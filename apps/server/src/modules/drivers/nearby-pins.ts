@@ -3,12 +3,13 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
 import { sha256 } from '../../core/hash';
+import { freeDrivers } from './free-drivers';
 import {
-  freeDrivers,
   givenPoint,
-  isWithinReach,
+  isWithinRadius,
   metresApart,
-} from './free-drivers';
+  searchOutwards,
+} from './reach';
 
 const maxPins = 10;
 const idLifetimeMs = 5 * 60_000;
@@ -28,7 +29,7 @@ const nearestPins = builtOnce(db => {
   return db
     .select({ ...coarse, heading: free.heading, secret: free.pinSecret })
     .from(free)
-    .where(isWithinReach(coarse, givenPoint))
+    .where(isWithinRadius(coarse, givenPoint))
     .orderBy(metresApart(coarse, givenPoint), free.pinSecret)
     .limit(maxPins)
     .prepare('nearest_pins');
@@ -39,7 +40,9 @@ export async function listNearbyPins(
   centre: Point,
   now: Date,
 ): Promise<NearbyDriver[]> {
-  const pins = await nearestPins(db).execute({ ...centre, now });
+  const pins = await searchOutwards(maxPins, radiusM =>
+    nearestPins(db).execute({ ...centre, now, radiusM }),
+  );
   const period = Math.floor(now.getTime() / idLifetimeMs);
   return pins.map(({ secret, heading, ...point }) => ({
     ...point,

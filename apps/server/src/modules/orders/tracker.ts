@@ -1,9 +1,10 @@
 import type { DriverPosition, Point, Route } from '@cargo-ride/contract';
 import type { Router } from '@cargo-ride/geo/routing';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { secondsBetween } from '../../core/clock';
 import type { Core } from '../../core/core';
+import { builtOnce } from '../../core/db/built-once';
 import { onlyRow } from '../../core/db/rows';
 import {
   orders,
@@ -28,6 +29,16 @@ interface Leg {
 const rerouteEveryS = 30;
 const maxLegs = 20_000;
 
+const tripOfOrder = builtOnce(db => {
+  const { pickup, dropoff, route } = orders;
+  return db
+    .select({ pickup, dropoff, route, profile: vehicleClasses })
+    .from(orders)
+    .innerJoin(vehicleClasses, eq(vehicleClasses.id, orders.classId))
+    .where(eq(orders.id, sql.placeholder('id')))
+    .prepare('trip_of_order');
+});
+
 /** Routing every fix would cost too much, so a leg is routed again only when its driver leaves it. */
 export function createTracker(
   { db, log, background }: Core,
@@ -39,13 +50,7 @@ export function createTracker(
     { id, status }: TrackedOrder,
     from: Point,
   ): Promise<Route | null> {
-    const { pickup, dropoff, route } = orders;
-    const trip = await db
-      .select({ pickup, dropoff, route, profile: vehicleClasses })
-      .from(orders)
-      .innerJoin(vehicleClasses, eq(vehicleClasses.id, orders.classId))
-      .where(eq(orders.id, id))
-      .then(onlyRow);
+    const trip = onlyRow(await tripOfOrder(db).execute({ id }));
     if (status === 'accepted')
       return router.routeApproach(from, trip.pickup, trip.profile);
     return progressOn(trip.route, from).isOnRoute

@@ -17,14 +17,15 @@ export async function estimatePickupTimes(
 ): Promise<(number | undefined)[]> {
   const drivers = await findNearestFreeDrivers(db, {
     pickup,
-    cityId: city.id,
+    classIds: city.classes.map(({ id }) => id),
     customerId,
     now: clock.now(),
   });
   return Promise.all(
     city.classes.map(async vehicleClass => {
       const driver = drivers.get(vehicleClass.id);
-      const route = driver && (await router.routeApproach(driver, pickup, vehicleClass));
+      const route =
+        driver && (await router.routeApproach(driver, pickup, vehicleClass));
       return route?.durationS;
     }),
   );
