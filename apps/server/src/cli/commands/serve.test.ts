@@ -106,7 +106,7 @@ describe.runIf(hasPostgres)('on PostgreSQL', { timeout: 300_000 }, () => {
     }
     expect(await customer.call(endpoints.getOrder, { params })).toMatchObject({
       status: 'delivered',
-      driver: { name: 'Jonas', vehicle: { plate: 'ABC 123' } },
+      driver: { name: 'Example Driver', vehicle: { plate: 'ABC 123' } },
       payments: [{ state: 'captured', amount }],
     });
 
