@@ -1,5 +1,15 @@
 import { timing, type Offer } from '@cargo-ride/contract';
-import { and, eq, gt, ne, notExists, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  exists,
+  gt,
+  ne,
+  notExists,
+  sql,
+  type SQL,
+  type WithSubquery,
+} from 'drizzle-orm';
 import { addSeconds } from '../../core/clock';
 import type { Core } from '../../core/core';
 import { builtOnce } from '../../core/db/built-once';
@@ -18,15 +28,19 @@ import { presentOffer } from './driver-state';
 
 type Match = Pick<OfferRow, 'orderId' | 'driverId' | 'pickupDistanceM'>;
 
+const givenNow = sql.placeholder('now');
 const pickup = {
   lat: sql`(${orders.pickup} -> 'lat')::float8`,
   lng: sql`(${orders.pickup} -> 'lng')::float8`,
 };
 
 /** Each waiting order's nearest untried driver, oldest order first. */
-function selectMatches(db: Db, isChosen?: SQL) {
-  const now = sql.placeholder('now');
-  const free = freeDrivers(db, now);
+function selectMatches(
+  db: Db,
+  free: ReturnType<typeof freeDrivers>,
+  isChosen: SQL,
+  shared: WithSubquery[] = [],
+) {
   const hasNoOffer = (which: SQL): SQL =>
     notExists(
       db
@@ -36,6 +50,7 @@ function selectMatches(db: Db, isChosen?: SQL) {
     );
 
   return db
+    .with(...shared)
     .selectDistinctOn([orders.serial], {
       orderId: orders.id,
       driverId: free.driverId,
@@ -47,8 +62,9 @@ function selectMatches(db: Db, isChosen?: SQL) {
       and(
         isChosen,
         isMatching,
-        gt(orders.matchingEndsAt, now),
-        hasNoOffer(isBinding(offers)),
+        gt(orders.matchingEndsAt, givenNow),
+        // `is true` keeps the planner from pairing orders with drivers before this test.
+        sql`(${hasNoOffer(isBinding(offers))}) is true`,
         hasNoOffer(eq(offers.driverId, free.driverId)),
         ne(free.driverId, orders.customerId),
         isWithinRadius(free, pickup),
@@ -57,12 +73,19 @@ function selectMatches(db: Db, isChosen?: SQL) {
     .orderBy(orders.serial, metresApart(free, pickup));
 }
 
-const allMatches = builtOnce(db => selectMatches(db).prepare('all_matches'));
-const oneMatch = builtOnce(db =>
-  selectMatches(db, eq(orders.id, sql.placeholder('orderId'))).prepare(
+const allMatches = builtOnce(db => {
+  const free = db.$with('free').as(db.select().from(freeDrivers(db, givenNow)));
+  // Named twice, the free drivers are worked out once, rather than again for each order.
+  const anyIsFree = exists(db.select().from(free));
+  return selectMatches(db, free, anyIsFree, [free]).prepare('all_matches');
+});
+
+const oneMatch = builtOnce(db => {
+  const isGiven = eq(orders.id, sql.placeholder('orderId'));
+  return selectMatches(db, freeDrivers(db, givenNow), isGiven).prepare(
     'one_match',
-  ),
-);
+  );
+});
 
 const findMatches = (db: Db, now: Date, orderId?: string): Promise<Match[]> =>
   orderId
