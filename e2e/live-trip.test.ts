@@ -56,12 +56,10 @@ test('check 8, driver details and tracking: photo, plate and a pin that glides',
 
   // From here the page's time moves only when told, so a slow machine drops no frames.
   await page.clock.pauseAt(Date.now() + 10_000);
-  await driver.page
-    .context()
-    .setGeolocation({
-      latitude: trip.dropoff.lat,
-      longitude: trip.dropoff.lng,
-    });
+  await driver.page.context().setGeolocation({
+    latitude: trip.dropoff.lat,
+    longitude: trip.dropoff.lng,
+  });
   await expect
     .poll(() => driversDistance(customer, order, trip.dropoff))
     .toBeLessThan(5);

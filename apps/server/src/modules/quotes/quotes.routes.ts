@@ -5,9 +5,14 @@ import type { ServerModule } from '../../core/module';
 import { createQuote, type QuoteServices } from './create-quote';
 import { deleteExpiredQuotes, deleteQuotesOf } from './stored-quotes';
 
-export const quotesModule = (core: Core, services: QuoteServices): ServerModule => ({
+export const quotesModule = (
+  core: Core,
+  services: QuoteServices,
+): ServerModule => ({
   routes: [
-    route(endpoints.createQuote, ({ userId, body }) => createQuote(core, services, userId, body)),
+    route(endpoints.createQuote, ({ userId, body }) =>
+      createQuote(core, services, userId, body),
+    ),
   ],
   jobs: [
     {

@@ -38,7 +38,7 @@ export const anOrder = (changes?: Partial<Order>): Order => ({
   version: 1,
   status: 'matching',
   quoteId: 'quote-1',
-customerId: 'customer-1',
+  customerId: 'customer-1',
   driverId: null,
   cityId: 'city-1',
   classId: 'class-1',

@@ -37,11 +37,9 @@ test.each([
   [
     'the system blocks them',
     () =>
-      jest
-        .mocked(notifee.getNotificationSettings)
-        .mockResolvedValueOnce({
-          authorizationStatus: AuthorizationStatus.DENIED,
-        }),
+      jest.mocked(notifee.getNotificationSettings).mockResolvedValueOnce({
+        authorizationStatus: AuthorizationStatus.DENIED,
+      }),
   ],
 ])('none is shown when %s', async (_, arrange) => {
   const { store } = renderHookWithProviders(usePushMessages);
