@@ -109,3 +109,12 @@ test('a town whose streets the map lacks keeps the typed text, and needs a pin',
   await expect(heading(page, 'Koulukatu 3')).toBeVisible();
   expect((await confirm(page)).dropoff.address).toBe('Koulukatu 3, Haukivaara');
 });
+
+test('the map opens on a street that was just picked', async ({
+  customer: { page },
+}) => {
+  await typeDropoff(page, 'siilit');
+  await button(page, /^Siilitie,/).click();
+  await button(page, 'On map').click();
+  expect((await confirm(page)).dropoff.street).toBe('Siilitie');
+});

@@ -20,7 +20,7 @@ import { greyPhoto, vehicle } from '../orders/testing/enrol-driver';
 const trip = sampleFacts.trips.lithuanian;
 const ofCustomer = {
   phone: '+37061200001',
-  name: 'Ona Slaptauskienė',
+  name: 'Slapta Užsakovė',
   company: 'Slapta UAB',
   address: 'Slaptoji g. 77',
   unit: 'Butas 4711',
@@ -28,11 +28,11 @@ const ofCustomer = {
   contactPhone: '+37061200002',
   goodsNote: 'A grand piano',
   comment: 'Carried it upstairs',
-  pushToken: 'push-token-of-ona',
+  pushToken: 'secret-push-token',
 };
 const ofDriver = {
   phone: '+37061200003',
-  name: 'Jonas Slaptauskas',
+  name: 'Slaptas Vairuotojas',
   relayPhone: '+37061200004',
   plate: 'SLP-777',
 };

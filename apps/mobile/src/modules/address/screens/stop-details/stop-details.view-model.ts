@@ -15,6 +15,7 @@ import { addressBookQuery } from '../../repositories/address-book.repository';
 import { isSameAddress } from '../../rules/address-text';
 import type { Doubt, DraftStop } from '../../rules/draft';
 import { bothCountries } from '../../rules/overview';
+import { searchTermsOf } from '../../rules/search-terms';
 import { pinConfirmed, selectDraft } from '../../store/draft.slice';
 
 interface StopDetailsViewModel {
@@ -44,9 +45,9 @@ export function useStopDetailsViewModel(role: StopRole): StopDetailsViewModel {
   const dispatch = useDispatch();
   const flow = useBookingFlow();
   const stop = useSelector(selectDraft)[role];
-  const origin = useOrigin(role).assumed;
+  const { near } = searchTermsOf(stop, useOrigin(role).assumed);
   // Read once: a late fix must not move the map under a finger.
-  const [camera] = useState(() => openingView(stop, origin));
+  const [camera] = useState(() => openingView(stop, near));
   const pin = usePin(stop, camera.centre);
   const form = useDetailsForm(role, stop);
 

@@ -28,13 +28,12 @@ export function HomeScreen(): ReactElement {
         />
       }
       header={
-        model.pickup ? (
-          <RoutePill pickup={model.pickup} />
-        ) : (
-          model.locationFailure && (
+        <>
+          {model.pickup && <RoutePill pickup={model.pickup} />}
+          {model.locationFailure && (
             <LocationNotice failure={model.locationFailure} />
-          )
-        )
+          )}
+        </>
       }
       mapAction={
         <IconButton
