@@ -208,7 +208,7 @@ test('in the demo, a device outside every city is offered a start in one', async
     account: await server.addCustomer(),
     at: { lat: 48.85, lng: 2.35 },
   });
-  await expect(shown(page, 'sample map')).toBeVisible();
+  await expect(shown(page, 'This is a sample map')).toBeVisible();
   await button(page, 'Start in Lokkilahti').click();
   await expect(button(page, 'Start in Lokkilahti')).toBeHidden();
 
