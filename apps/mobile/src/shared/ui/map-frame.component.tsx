@@ -87,7 +87,11 @@ export function MapFrame({
 const useStyles = createStyles(({ colors, radius, shadow, space }) => ({
   // Keeps the panel's shadow off the footer.
   body: { flex: 1, overflow: 'hidden' },
-  mapArea: { flexGrow: 1, marginBottom: -radius.sheet },
+  mapArea: {
+    flexGrow: 1,
+    marginBottom: -radius.sheet,
+    backgroundColor: colors.mapLand,
+  },
   top: {
     position: 'absolute',
     left: 0,

@@ -38,15 +38,7 @@ interface PricedTripProps {
 function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const {
-    purchase,
-    previous,
-    failure,
-    awaitsConnection,
-    goods,
-    selectClass,
-    retry,
-  } = useQuoteViewModel(stops);
+  const { purchase, failure, goods, ...model } = useQuoteViewModel(stops);
   const { height, fontScale } = useWindowDimensions();
   const isCheckoutPinned = height / fontScale >= shortestWindowForPinning;
   const option = purchase?.option;
@@ -56,7 +48,7 @@ function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
   const checkout = purchase ? (
     <>
       <PriceChange
-        previous={previous}
+        previous={model.previous}
         quote={purchase.quote}
         option={purchase.option}
       />
@@ -69,20 +61,23 @@ function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
   return (
     <MapFrame
       map={
-        <MapView
-          camera={{ fit: [pickup, dropoff] }}
-          padding={24}
-          pickup={pickup}
-          dropoff={dropoff}
-          route={option}
-        />
+        // Starting a map is slow, so it waits for its route and holds up no price.
+        !model.isLoading && (
+          <MapView
+            camera={{ fit: [pickup, dropoff] }}
+            padding={24}
+            pickup={pickup}
+            dropoff={dropoff}
+            route={option}
+          />
+        )
       }
       onBack={onBack}
       header={<RoutePill pickup={pickup} dropoff={dropoff} />}
       footer={!failure && isCheckoutPinned && checkout}
     >
       {failure ? (
-        <QuoteRefusal error={failure} onRetry={retry} />
+        <QuoteRefusal error={failure} onRetry={model.retry} />
       ) : (
         <>
           <Row spread wrap gap={1}>
@@ -95,14 +90,14 @@ function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
             </Text>
           </Row>
           <GoodsPicker goods={goods} />
-          {awaitsConnection && (
+          {model.awaitsConnection && (
             <Notice tone="neutral" text={t('quote.offline')} />
           )}
           <ClassList
             quote={purchase?.quote}
             items={goods.items}
             selected={option?.classCode}
-            onSelect={selectClass}
+            onSelect={model.selectClass}
           />
           {option?.routeKind === 'estimated' && (
             <Notice tone="neutral" text={t('quote.estimatedRoute')} />

@@ -17,6 +17,7 @@ interface QuoteViewModel {
   purchase?: Purchase;
   previous?: Quote;
   failure: Error | null;
+  isLoading: boolean;
   awaitsConnection: boolean;
   goods: Goods;
   selectClass: (code: ClassCode) => void;
@@ -31,7 +32,7 @@ export function useQuoteViewModel({
   const booking = useSelector(selectBooking);
   const goods = useGoods();
   const isFocused = useIsFocused();
-  const { data, error, isPaused, refetch } = useQuery({
+  const { data, error, isLoading, isPaused, refetch } = useQuery({
     ...quoteQuery({ pickup: toStop(pickup), dropoff: toStop(dropoff) }),
     enabled: isFocused,
   });
@@ -50,6 +51,7 @@ export function useQuoteViewModel({
       option && { quote, option, goodsNote: goods.note, renew },
     previous: data?.previous,
     failure,
+    isLoading,
     awaitsConnection: isPaused && !data,
     goods,
     selectClass: code => dispatch(classTapped(code)),
