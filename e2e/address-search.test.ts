@@ -64,6 +64,17 @@ test('an address can be entered by keyboard alone', async ({
   expect(dropoff.address).toBe('Kauppakartanonkatu 7, Lokkilahti');
 });
 
+test('a door, floor and code typed with the address reach the driver', async ({
+  customer: { page },
+}) => {
+  await typeDropoff(page, 'Siilitie 9');
+  await page.keyboard.type(' ovi 2, 3. krs, koodi 4821');
+  const { dropoff } = await quoteAfter(page, () =>
+    page.keyboard.press('Enter'),
+  );
+  expect(dropoff).toMatchObject({ unit: 'ovi 2', note: '3. krs, koodi 4821' });
+});
+
 test('while a reply is late the list stays, and Enter waits for the new one', async ({
   customer: { page },
 }) => {

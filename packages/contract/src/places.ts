@@ -47,7 +47,9 @@ export const suggestionSchema = placeSchema.extend({
   matched: z.array(z.tuple([z.int(), z.int()])),
   /** From `near`. */
   distanceM: z.int().optional(),
-  /** Typed words or a postcode that do not fit it, and may name a town that the map lacks. */
+  /** A floor or door code that was typed with the address. */
+  note: z.string().optional(),
+  /** Typed words or a postcode that do not fit it, and may name a place that the map lacks. */
   ignored: z.string().optional(),
   /** The text fits another door in the list just as well. */
   tied: z.boolean().optional(),

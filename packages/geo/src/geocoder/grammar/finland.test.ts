@@ -93,6 +93,12 @@ describe('a Finnish door', () => {
     ['12 B 7, 3. krs', 'B 7'],
     ['12 B 7:ään', 'B 7'],
     ['12 Lokkilahti B 7', 'B 7'],
+    ['12, 34', '34'],
+    ['12 A 1-2', 'A 1-2'],
+    ['12 LT 2', 'LT 2'],
+    ['12 halli B ovi 3, Lokkilahti', 'halli B, ovi 3'],
+    ['12 A 3 laituri nro 2', 'A 3, laituri nro 2'],
+    ['12, Dock 4', 'Dock 4'],
     ['12 A 3\n00120 Lokkilahti\nFinland', 'A 3'],
   ])('reads %j as house 12, unit %s', (door, unit) => {
     expect(firstRow(`Bulevardi ${door}`)).toBe(

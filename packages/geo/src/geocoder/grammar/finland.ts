@@ -3,12 +3,15 @@ import { finnishNominatives } from './finnish-cases';
 import type { Door, DoorParts, DoorReading, Grammar } from './grammar';
 import {
   areaTypeLeftOut,
+  codeDigits,
+  commaBeforeFlat,
   endingTable,
   flatDigits,
   formsAt,
   houseDigits,
   joinUnit,
   loneLetter,
+  numberedPremises,
   pattern,
   wordTable,
   words,
@@ -60,6 +63,9 @@ const namedStair = String.raw`\b${stairWord}[. ]+`;
 /** The B of "15aB12". */
 const joinedStair = String.raw`(?<=\d[a-e])[a-k](?![a-z])`;
 const namedFlat = String.raw`(?<![a-z])${flatWord}[.: ]*`;
+
+/** The 2 of "A 1-2", where two flats were made one. */
+const joinedFlat = String.raw`(?:(?<=[a-z] ?\d+)-\d{1,3}\b)?`;
 
 /** A plot spans a few numbers at most; "12-45" is a house and a flat. */
 const longestRange = 12;
@@ -147,13 +153,16 @@ export const finland: Grammar = {
       osoite osoitteeseen osoitteesta adress nro no nr numero talo i pa
       rappu porras trappa asunto as bostad bst krs kerros pl pb`),
   ),
-  asides: pattern(
+  remarks: pattern(
     'g',
-    String.raw`\b(?:pl|pb|postilokero|p\.? ?o\.? box)\.? ?\d+`,
-    String.raw`|\b(?:ovikoodi|koodi|portkod|summeri|puh|tel)[.: ]*\+?\d[\d -]*`,
+    String.raw`\b(?:ovikoodi|porttikoodi|koodi|portkod|summeri|puh|tel)[.: ]*${codeDigits}`,
     // Not the house in "Bulevardi 12 krs 3".
     String.raw`|(?:(?<![a-z]{3} ?)|(?<=\b${stairWord} ))\b\d{1,2}(?:\.|:[a-z]|st|nd|rd|th)? ?${floorWord}\b(?!\.? ?\d{1,2}\b)`,
     String.raw`|\b(?:\d{1,2}\. ?|[ivx]{1,4} )${floorWord}\b|\b${floorWord}\b\.?(?: ?\d{1,2}\b)?`,
+  ),
+  asides: pattern(
+    'g',
+    String.raw`\b(?:pl|pb|postilokero|p\.? ?o\.? box)\.? ?\d+`,
     // The case ending in "6:ssa".
     String.raw`|(?<=\d ?[a-z]?):(?:[a-z]{0,3}n|[ls][a-z]{0,2}|t?a)\b`,
     // The Swedish "i Helsingfors" is not staircase I.
@@ -166,7 +175,7 @@ export const finland: Grammar = {
     `(?: ?- ?(?<last>${houseDigits}))?`,
     `(?<letter> ?${loneLetter}(?![- ]${stairWord}(?![a-z]|[. ]+${loneLetter}))|[a-e](?=${joinedStair}))?`,
     `(?:[-,/ ]*(?:${namedStair})?(?<stair>${loneLetter}|${joinedStair})(?:[- ]${stairWord}\\b)?)?`,
-    `(?:(?:[,. ]*${namedFlat}|(?<=[a-z]), ?|[-/#. ]*)(?<flat>${flatDigits}))?`,
+    `(?:(?:[,. ]*${namedFlat}|(?<=[a-z]), ?|${commaBeforeFlat}|[-/#. ]*)(?<flat>${flatDigits}${joinedFlat}))?`,
   ),
   looseUnits: [
     pattern(
@@ -180,5 +189,12 @@ export const finland: Grammar = {
     ),
     pattern('gd', `(?<stair>${loneLetter}) ?(?<flat>${flatDigits})`),
   ],
+  premises: pattern(
+    'g',
+    numberedPremises(`${stairWord} halli varasto laituri lastauslaituri portti
+      nosto-ovi hus lager port lastkaj`),
+    // Flats' kinds have short forms of their own: "LT 2", "TH 14".
+    String.raw`|\b(?!${flatWord}\b)[a-z]{2}\.? ?[1-9]\d{0,2}\b`,
+  ),
   readDoor,
 };

@@ -48,12 +48,16 @@ export interface Grammar {
   kindWords(kind: string): string[];
   /** Words that say nothing about the place. */
   fillers: ReadonlySet<string>;
-  /** Floors, post boxes and the like, whose numbers are not houses. Global. */
+  /** Floors and door codes, which a driver needs to know. Global. */
+  remarks: RegExp;
+  /** Post boxes, companies and the like, which nobody needs. Global. */
   asides: RegExp;
   /** A house number and the unit that follows it. Global, with indices. */
   door: RegExp;
   /** Parts of a unit written apart from the house number. Global, with indices. */
   looseUnits: RegExp[];
+  /** A hall, dock or gate with its number, which joins the unit as written. Global. */
+  premises: RegExp;
   readDoor(parts: DoorParts): Door;
 }
 
@@ -111,5 +115,16 @@ export const pattern = (flags: string, ...parts: string[]): RegExp =>
 export const loneLetter = '(?<![a-z])[a-z](?!:?[a-z])';
 /** At most four digits, so never a postcode. */
 export const houseDigits = String.raw`(?<!\d)[1-9]\d{0,3}(?!\d)`;
+/** A door code or a phone number, short of the postcode that may follow. */
+export const codeDigits = String.raw`[+#*]?\d(?:(?! \d{5} [a-z])[ -]?\d|[a-z#*](?![a-z]))*`;
+/** The comma of "12, 34", but not one before a postcode or a numbered name. */
+export const commaBeforeFlat = String.raw`, ?(?=[1-9]\d{0,2}(?:$|,| \d{5}))`;
 /** Registers pad a flat's number with zeros. */
 export const flatDigits = String.raw`(?<!\d)(?!0+\b|0\d{3})\d{1,4}(?!\d)(?:[a-z](?![a-z])| [a-d](?=$|,| \d{5}))?`;
+
+const englishPremises =
+  'building hall warehouse dock gate door suite unit office room';
+
+/** One of these words, or an English one, and then its number or letter: "halli 3". */
+export const numberedPremises = (list: string): string =>
+  String.raw`\b(?:${words(`${list} ${englishPremises}`).join('|')})(?:[. #]*(?:n[or]{1,2}[. ]*)?\d{1,4}[a-z]?|[. ]+[a-z]\d{0,4})\b`;

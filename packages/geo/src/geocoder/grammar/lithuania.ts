@@ -3,12 +3,15 @@ import { fold } from '../text';
 import type { Door, DoorParts, Grammar, WordForm } from './grammar';
 import {
   areaTypeLeftOut,
+  codeDigits,
+  commaBeforeFlat,
   endingTable,
   flatDigits,
   formsAt,
   houseDigits,
   joinUnit,
   loneLetter,
+  numberedPremises,
   pattern,
   wordTable,
   words,
@@ -164,12 +167,15 @@ export const lithuania: Grammar = {
       'lietuva lithuania lt adresas adresu nr namas namo namai i is butas bt korpusas aukstas centras centre',
     ),
   ),
+  remarks: pattern(
+    'g',
+    String.raw`\b(?:(?:duru )?kodas|tel)[.: ]*${codeDigits}`,
+    String.raw`|(?<!-)\b(?:\d{1,2}|[ivx]{1,4})(?:-?[a-z]{1,4})? ?(?:aukst(?:as|e|a)|laiptine(?:je)?)\b`,
+    String.raw`|\b(?:aukstas|laiptine) \d{1,2}\b|(?<=\d[a-z]?,? )(?:\d{1,2}|[ivx]{1,4}) ?a\.`,
+  ),
   asides: pattern(
     'g',
     String.raw`\b(?:p\.? ?d|a\.? ?d|pasto dezute)\.? ?\d+`,
-    String.raw`|\b(?:(?:duru )?kodas|tel)[.: ]*\+?\d[\d -]*`,
-    String.raw`|(?<!-)\b(?:\d{1,2}|[ivx]{1,4})(?:-?[a-z]{1,4})? ?(?:aukst(?:as|e|a)|laiptine(?:je)?)\b`,
-    String.raw`|\b(?:aukstas|laiptine) \d{1,2}\b|(?<=\d[a-z]?,? )(?:\d{1,2}|[ivx]{1,4}) ?a\.`,
     String.raw`|\b[a-z]+ (?:apskr[a-z]*|aps)\b`,
     String.raw`|\b(?:uab|mb|ab|vsi) (?:["„“][a-z ]+["“”]|[a-z ]+(?=[,\n]))`,
   ),
@@ -180,11 +186,19 @@ export const lithuania: Grammar = {
     // A corner house's number on the other street: "22/1-5".
     String.raw`(?:/\d+[a-z]?(?= ?- ?\d))?`,
     `(?:[-, ]*${blockWord}\\.? ?(?<block>\\d{1,2})\\b)?`,
-    `(?:(?:[, ]*${namedFlat}|[-/ ]*)(?<flat>${flatDigits})(?: ${flatWord}\\b)?)?`,
+    `(?:(?:[, ]*${namedFlat}|${commaBeforeFlat}|[-/ ]*)(?<flat>${flatDigits})(?! korp)(?: ${flatWord}\\b)?)?`,
   ),
   looseUnits: [
     pattern('gd', `${namedFlat}(?<flat>${flatDigits})`),
     pattern('gd', `(?<flat>${flatDigits}) ${flatWord}\\b`),
+    pattern('gd', String.raw`\b(?<block>\d{1,2}) korp[a-z]*`),
   ],
+  premises: pattern(
+    'g',
+    numberedPremises(
+      'pastatas sandelis angaras rampa vartai durys ofisas biuras',
+    ),
+    String.raw`|\b[ivx]{1,4} korp[a-z]*|\b\d{1,2} (?:vartai|rampa|sandelis)\b`,
+  ),
   readDoor,
 };

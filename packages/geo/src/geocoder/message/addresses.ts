@@ -49,6 +49,7 @@ export const placeOf = ({
   key,
   matched,
   distanceM,
+  note,
   ...place
 }: Suggestion): FoundPlace => place;
 

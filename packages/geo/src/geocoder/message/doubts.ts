@@ -7,7 +7,10 @@ import type { Message } from './message';
 import { populationOf, type KnownName } from './names';
 import { locative, type Setting } from './setting';
 
-export type FoundPlace = Omit<Suggestion, 'key' | 'matched' | 'distanceM'>;
+export type FoundPlace = Omit<
+  Suggestion,
+  'key' | 'matched' | 'distanceM' | 'note'
+>;
 
 export interface Answer {
   place: FoundPlace;

@@ -1,4 +1,5 @@
-import { minBy } from 'es-toolkit';
+import { maxLength } from '@cargo-ride/contract';
+import { compact, inRange, minBy } from 'es-toolkit';
 import { costs } from '../costs';
 import type { Door, DoorParts, Grammar } from '../grammar';
 import type { Span, Text } from '../text';
@@ -10,6 +11,14 @@ export interface TypedDoor extends Door {
   spans: [Span, ...Span[]];
   /** For standing anywhere but right after the name. */
   cost: number;
+}
+
+export interface Numbers {
+  door?: TypedDoor;
+  /** Floors, companies and the like. */
+  asides: Span[];
+  /** Those of `asides` that a driver needs. */
+  remarks: Span[];
 }
 
 /** Stands for the name, so that no pattern reads into it or across it. */
@@ -41,34 +50,57 @@ function placementCost(
   return (isFirst ? costs.numberFirst : 0) + (isApart ? costs.numberApart : 0);
 }
 
-/** Reads the numbers around a name: its door, and the asides that are no part of it. */
-export function findDoor(
-  text: Text,
-  name: Span,
-  grammar: Grammar,
-): { door?: TypedDoor; asides: Span[] } {
-  const masked = blank(text.plain, name, nameMask);
-  const asides = allMatches(masked, grammar.asides).map(spanOfMatch);
-  let rest = asides.reduce((left, span) => blank(left, span), masked);
+/** The 3 of "halli 3" is no house when another number comes before it. */
+function findHouseNumbers(text: string, grammar: Grammar): RegExpExecArray[] {
+  const numbers = allMatches(text, grammar.door);
+  if (numbers.length < 2) return numbers;
+  const premises = allMatches(text, grammar.premises).map(spanOfMatch);
+  return numbers.filter(
+    ({ index }, i) =>
+      i === 0 || !premises.some(([start, end]) => inRange(index, start, end)),
+  );
+}
+
+function withPremises(door: Door, premises: string[]): Door {
+  for (const reading of door.readings)
+    reading.unit = compact([reading.unit, ...premises])
+      .join(', ')
+      .slice(0, maxLength.unit);
+  return door;
+}
+
+/** Reads the numbers around a name: its door, and what is no part of it. */
+export function findDoor(text: Text, name: Span, grammar: Grammar): Numbers {
+  let rest = blank(text.plain, name, nameMask);
+  const take = (kind: RegExp): Span[] => {
+    const spans = allMatches(rest, kind).map(spanOfMatch);
+    for (const span of spans) rest = blank(rest, span);
+    return spans;
+  };
+  const remarks = take(grammar.remarks);
+  const asides = [...remarks, ...take(grammar.asides)];
 
   const costOf = (match: RegExpExecArray): number =>
     placementCost(spanOfMatch(match), name, text, grammar);
-  const nearest = minBy(allMatches(rest, grammar.door), costOf);
-  if (!nearest) return { asides };
+  const nearest = minBy(findHouseNumbers(rest, grammar), costOf);
+  if (!nearest) return { asides, remarks };
 
-  const spans: TypedDoor['spans'] = [spanOfMatch(nearest)];
   const parts = partsOf(nearest, text);
+  rest = blank(rest, spanOfMatch(nearest), nameMask);
+  const premises = take(grammar.premises);
+  const spans: TypedDoor['spans'] = [spanOfMatch(nearest), ...premises];
   for (const looseUnit of grammar.looseUnits) {
-    rest = blank(rest, spans.at(-1)!, nameMask);
     const [match] = allMatches(rest, looseUnit);
     if (!match) continue;
     const more = partsOf(match, text);
     if (Object.keys(more).some(part => part in parts)) continue;
     Object.assign(parts, more);
     spans.push(spanOfMatch(match));
+    rest = blank(rest, spanOfMatch(match), nameMask);
   }
-  return {
-    door: { ...grammar.readDoor(parts), spans, cost: costOf(nearest) },
-    asides,
-  };
+  const door = withPremises(
+    grammar.readDoor(parts),
+    premises.map(span => text.written.slice(...span)),
+  );
+  return { door: { ...door, spans, cost: costOf(nearest) }, asides, remarks };
 }

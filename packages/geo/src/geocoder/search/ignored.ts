@@ -1,22 +1,48 @@
+import { costs } from '../costs';
+import type { Token } from '../text';
 import type { Candidate } from './candidates';
 import { shortestName } from './match-names';
 import { isOtherRegion } from './postcodes';
 
-/** What may be a town or postcode that the map does not know, unless the text also says the right one. */
-export function ignoredText({
-  place,
-  unexplained,
-  reading: { text, postcode, mentions },
-}: Candidate): string | undefined {
-  const isPlaced =
-    place.precision === 'area' ||
-    (postcode !== undefined && postcode === place.postcode) ||
-    mentions.some(({ areas }) => areas.some(({ name }) => name === place.town));
-  if (isPlaced) return undefined;
+/** "Laisvės al." may be a slip for "Laisvės pr.", or a street of a town that the map lacks. */
+function nameOfOtherType({
+  lead: { key, hit },
+  reading: { name, text, rest },
+}: Candidate): Token[] {
+  if (hit.typos === 0 && hit.cost >= costs.otherStreetType) return name.tokens;
+  const next = text.tokens[text.tokens.indexOf(name.tokens.at(-1)!) + 1];
+  const isOtherType =
+    key.lacksType &&
+    next &&
+    rest.includes(next) &&
+    name.index.grammar.streetTypes.has(next.word);
+  return isOtherType ? [...name.tokens, next] : [];
+}
 
-  const parts = unexplained
-    .filter(({ word, isNumber }) => !isNumber && word.length >= shortestName)
-    .map(({ start, end }) => text.written.slice(start, end));
+/** With its town typed, a street is certain. A shop's name may still be only half right. */
+const isCertain = ({
+  place,
+  reading: { postcode, mentions },
+}: Candidate): boolean =>
+  place.precision !== 'place' &&
+  (place.precision === 'area' ||
+    (postcode !== undefined && postcode === place.postcode) ||
+    mentions.some(({ areas }) =>
+      areas.some(({ name }) => name === place.town),
+    ));
+
+/** The typed words and postcode that may mean a place which the map does not know. */
+export function ignoredText(candidate: Candidate): string | undefined {
+  if (isCertain(candidate)) return undefined;
+  const { place, unexplained, reading } = candidate;
+  const { text, postcode } = reading;
+
+  const parts = [
+    ...nameOfOtherType(candidate),
+    ...unexplained.filter(
+      ({ word, isNumber }) => isNumber || word.length >= shortestName,
+    ),
+  ].map(({ start, end }) => text.written.slice(start, end));
   if (postcode && place.postcode && isOtherRegion(postcode, place.postcode))
     parts.unshift(postcode);
   return parts.join(' ') || undefined;

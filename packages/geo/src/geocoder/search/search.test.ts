@@ -90,6 +90,12 @@ describe('a number that the map lacks', () => {
 describe('a town whose streets the map lacks', () => {
   it.each([
     ['Kirkkokatu 5 B 7, Haukivaara', 'Haukivaara', 'Kirkkokatu 5', 'B 7'],
+    [
+      'Kirkkokatu 5 halli 3 Haukivaara',
+      'Haukivaara',
+      'Kirkkokatu 5',
+      'halli 3',
+    ],
     ['Haukivaara Kirkkokatu 5', 'Haukivaara', 'Kirkkokatu 5', undefined],
     ['Kirkkokatu 5 Haukivaarassa', 'Haukivaara', 'Kirkkokatu 5', undefined],
     ['Kirkkokatu 5, Haukivara', 'Haukivaara', 'Kirkkokatu 5', undefined],
@@ -142,6 +148,29 @@ describe('a town or postcode that the map does not know', () => {
       ignored: undefined,
     });
   });
+});
+
+describe('a name that is only partly right', () => {
+  it.each([
+    ['Hämeenkatu 3', 'Hämeentie 3', 'Hämeenkatu'],
+    ['Gedimino al. 9', 'Gedimino pr. 9', 'Gedimino al'],
+    ['Ankkuri Outlet, Lokkilahti', 'Kalustetalo Ankkuri', 'Outlet'],
+  ])('is reported in %j', (query, label, ignored) => {
+    expect(places(query)[0]).toMatchObject({ label, ignored });
+  });
+
+  it('is taken for a slip when the town is typed too', () => {
+    expect(places('Hämeenkatu 3, Lokkilahti')[0].ignored).toBeUndefined();
+  });
+});
+
+it.each([
+  ['Bulevardi 12 B 7, 3. krs ovikoodi 1234#', '3. krs, ovikoodi 1234#'],
+  ['Bulevardi 12 koodi 1234 00120 Lokkilahti', 'koodi 1234'],
+  ['Ozo g. 25-4, 2 laiptinė, kodas 4K7788', '2 laiptinė, kodas 4K7788'],
+  ['Esimerkki Oy, PL 45, Bulevardi 12', undefined],
+])('keeps what a driver needs from %j', (query, note) => {
+  expect(places(query)[0]).toMatchObject({ precision: 'house', note });
 });
 
 describe('named places', () => {

@@ -1,10 +1,11 @@
 import type { Point, Suggestion } from '@cargo-ride/contract';
-import { metresBetween } from '@cargo-ride/contract';
+import { maxLength, metresBetween } from '@cargo-ride/contract';
 import type { Catalogue } from '../catalogue/catalogue';
 import { spanOf } from '../text';
 import { matchedSpans } from './highlight';
 import { ignoredText } from './ignored';
 import { rank } from './rank';
+import type { Reading } from './reading';
 import { isTie } from './ties';
 
 /** A row of results, with how the text led to it. */
@@ -17,11 +18,17 @@ export interface Finding {
   isComplete: boolean;
   /** Typed words, folded, that have nothing to do with it. */
   unexplained: string[];
-  /** Those of them, and a postcode, that may mean another town. As typed. */
+  /** What may mean another place altogether, as typed. */
   ignored?: string;
   /** The sum of `costs` for the text alone; zero for a perfect fit. */
   textCost: number;
 }
+
+const noteOf = ({ text, remarks }: Reading): string | undefined =>
+  remarks
+    .map(span => text.written.slice(...span))
+    .join(', ')
+    .slice(0, maxLength.note) || undefined;
 
 export function search(
   catalogue: Catalogue,
@@ -40,6 +47,7 @@ export function search(
         matched: matchedSpans(candidate),
         distanceM: near && Math.round(metresBetween(near, place)),
         tied: (tied.length > 1 && tied.includes(candidate)) || undefined,
+        note: noteOf(reading),
         ...place,
       },
       typedName: reading.text.written.slice(...spanOf(reading.name.tokens)),

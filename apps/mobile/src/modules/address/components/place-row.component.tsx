@@ -67,6 +67,7 @@ function subtitleOf(
         ignored && t('address.row.ignored', { words: ignored }),
         caveatOf(t, place),
         localityOf({ ...place, typedAddress: undefined }),
+        note,
       ]);
   }
 }

@@ -64,7 +64,9 @@ export function useStopEntry(
       dispatch(textTyped({ role, text: `${place.label} `, anchor: place }));
     } else {
       const doubt = doubtAbout(place, guesswork);
-      dispatch(placeChosen({ role, place, doubt, text: stop.text }));
+      dispatch(
+        placeChosen({ role, place, ...details, doubt, text: stop.text }),
+      );
     }
     flow.advance(role);
   }

@@ -63,7 +63,7 @@ function ifMatched(option: PlaceOption, text: string): PlaceOption | [] {
 }
 
 function toOption(suggestion: Suggestion): PlaceOption {
-  const { key, matched, tied, ignored, distanceM, ...place } = suggestion;
+  const { key, matched, tied, ignored, distanceM, note, ...place } = suggestion;
   return {
     key,
     origin: 'search',
@@ -71,7 +71,7 @@ function toOption(suggestion: Suggestion): PlaceOption {
     matched,
     tied,
     ignored,
-    stop: { place },
+    stop: { place, note },
   };
 }
 
@@ -89,7 +89,9 @@ export function rankOptions(
     .map(suggestion => {
       // Found despite a typo, a known place still brings its pin and note.
       const twin = known.find(option => standsFor(option, suggestion));
-      return twin ? { ...twin, key: suggestion.key } : toOption(suggestion);
+      if (!twin) return toOption(suggestion);
+      const { key, note = twin.stop.note } = suggestion;
+      return { ...twin, key, stop: { ...twin.stop, note } };
     });
   return [...leading, ...rest];
 }
