@@ -1,4 +1,9 @@
-import { metresBetween, type Order, type Point } from '@cargo-ride/contract';
+import {
+  metresBetween,
+  timing,
+  type Order,
+  type Point,
+} from '@cargo-ride/contract';
 import type { Page } from '@playwright/test';
 import {
   relayPhone,
@@ -38,6 +43,7 @@ async function driversDistance(customer: Person, order: Order, point: Point) {
 }
 
 test('check 8, driver details and tracking: photo, plate and a pin that glides', async ({
+  server,
   customer,
   driver,
 }) => {
@@ -56,6 +62,8 @@ test('check 8, driver details and tracking: photo, plate and a pin that glides',
 
   // From here the page's time moves only when told, so a slow machine drops no frames.
   await page.clock.pauseAt(Date.now() + 10_000);
+  // Arrived sent a fix between beats, and a glide lasts only as long as the gap to the next.
+  server.clock.advance(timing.jobFixIntervalS);
   await driver.page.context().setGeolocation({
     latitude: trip.dropoff.lat,
     longitude: trip.dropoff.lng,

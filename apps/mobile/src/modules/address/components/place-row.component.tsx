@@ -42,6 +42,16 @@ function spellUnit(t: TFunction, unit = ''): string {
   );
 }
 
+/** A saved place goes by its name, and a known place's note stands in its second line. */
+const doorOf = (t: TFunction, { origin, stop }: PlaceOption): string =>
+  joinParts(
+    [
+      origin !== 'saved' && spellUnit(t, stop.place.unit),
+      origin === 'search' && stop.note,
+    ],
+    ', ',
+  );
+
 function caveatOf(
   t: TFunction,
   { precision, houseNumber, typedAddress }: Place,
@@ -62,13 +72,18 @@ function subtitleOf(
       return joinParts([writeAddress(place), note ?? place.town]);
     case 'recent':
       return joinParts([t('address.row.recent'), place.town, note]);
-    case 'search':
+    case 'search': {
+      const caveat = ignored
+        ? t('address.row.ignored', { words: ignored })
+        : caveatOf(t, place);
+      // The postcode gives way, so that most rows keep to two lines.
+      const hasRoom = !caveat && place.precision !== 'place';
+      const postcode = hasRoom ? place.postcode : undefined;
       return joinParts([
-        ignored && t('address.row.ignored', { words: ignored }),
-        caveatOf(t, place),
-        localityOf({ ...place, typedAddress: undefined }),
-        note,
+        caveat,
+        localityOf({ ...place, postcode, typedAddress: undefined }),
       ]);
+    }
   }
 }
 
@@ -88,17 +103,18 @@ export function PlaceRow({
   const format = useFormat();
   const { place } = option.stop;
   const isSaved = option.origin === 'saved';
-  const unit = place.unit && !isSaved ? `, ${spellUnit(t, place.unit)}` : '';
+  const door = doorOf(t, option);
+  const afterTitle = door && `, ${door}`;
   return (
     <ListRow
       testID="place-row"
       icon={icons[option.origin === 'search' ? place.precision : option.origin]}
       iconColor={isSaved ? 'link' : 'textSecondary'}
-      title={option.title + unit}
+      title={option.title + afterTitle}
       richTitle={
         <>
           <MatchedText text={option.title} spans={option.matched} />
-          {unit}
+          {afterTitle}
         </>
       }
       subtitle={subtitleOf(t, option)}
