@@ -8,6 +8,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import './install-if-needed.js';
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
@@ -36,13 +37,22 @@ async function bundleCommand(outdir) {
   });
 }
 
-async function bundleBrowserApp() {
+/** Done once here, so that the server never spends a thread on it. */
+function compressFilesIn(folder) {
+  for (const name of readdirSync(folder)) {
+    const file = join(folder, name);
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+  }
+}
+
+async function bundleBrowserApp(outdir) {
   const { build } = await import('vite');
   await build({
     configFile: 'apps/mobile/web/vite.config.mts',
     logLevel: 'warn',
     build: { rolldownOptions: { checks: { bundlerTimings: false } } },
   });
+  compressFilesIn(join(outdir, 'assets'));
 }
 
 const commonSources = ['package-lock.json', 'scripts', 'packages/contract/src'];

@@ -18,6 +18,6 @@ export function browserAppFiles(root = browserAppFolder): Hono | undefined {
         isAsset ? 'public, max-age=31536000, immutable' : 'no-cache',
       );
     },
-    serveStatic({ root }),
+    serveStatic({ root, precompressed: true }),
   );
 }

@@ -1,5 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { endpoints, formatNear } from '@cargo-ride/contract';
 import { sampleFacts } from '@cargo-ride/geo/sample/testing';
 import { expect, onTestFinished, test } from 'vitest';
@@ -47,4 +48,21 @@ test("the browser app's files are served, and none beside them", async () => {
   ]) {
     expect(await get(path)).toBe('404 no-store');
   }
+});
+
+test('an asset goes compressed to a browser that takes that', async () => {
+  const webDir = await scratchDir();
+  await writeFile(join(webDir, 'app.js'), 'start()');
+  await writeFile(join(webDir, 'app.js.gz'), gzipSync('start()'));
+  const { url, close } = await startTestServer({ services: { webDir } });
+  onTestFinished(close);
+  async function get(accepted: string) {
+    const reply = await fetch(`${url}/app.js`, {
+      headers: { 'Accept-Encoding': accepted },
+    });
+    return [reply.headers.get('Content-Encoding'), await reply.text()];
+  }
+
+  expect(await get('gzip, br')).toEqual(['gzip', 'start()']);
+  expect(await get('identity')).toEqual([null, 'start()']);
 });
