@@ -2,21 +2,23 @@ import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import { RefusalError } from './refusal';
 import type { Settings } from './settings';
 
-/** Calls a minute on one instance. */
+/** What may be spent in a minute on one instance. */
 const perMinute = {
   callsByUser: 600,
   keystrokesByUser: 3000,
   eventsByUser: 600,
   connectionsByUser: 60,
   photosByUser: 20,
+  // Reading a message holds up every other request, for longer the longer it is.
+  messageCharactersByUser: 300_000,
   // A mobile network puts many phones behind one address.
   requestsByAddress: 30_000,
   signInCallsByAddress: 1200,
 };
 export type Budget = keyof typeof perMinute;
 
-/** Counts one call by `key`, and refuses it if that is one too many. */
-type RateLimit = (key: string) => Promise<unknown>;
+/** Counts a call's cost against `key`, and refuses it if that is over the budget. */
+type RateLimit = (key: string, cost?: number) => Promise<unknown>;
 
 export const scaledLimit = (limit: number, settings: Settings): number =>
   Math.ceil(limit * settings.rateLimitFactor);
@@ -32,5 +34,5 @@ export function createRateLimit(budget: Budget, settings: Settings): RateLimit {
     points: scaledLimit(perMinute[budget], settings),
     duration: 60,
   });
-  return key => limiter.consume(key).catch(refuse);
+  return (key, cost = 1) => limiter.consume(key, cost).catch(refuse);
 }

@@ -2,8 +2,10 @@ import { endpoints } from '@cargo-ride/contract';
 import type { BaseMap } from '@cargo-ride/geo/base-map';
 import type { Geocoder } from '@cargo-ride/geo/geocoder';
 import type { Core } from '../../core/core';
-import { done, route } from '../../core/http/route';
+import { done, route, type Route } from '../../core/http/route';
 import type { ServerModule } from '../../core/module';
+import { createRateLimit } from '../../core/rate-limits';
+import type { Settings } from '../../core/settings';
 import {
   addRecentPlace,
   clearRecentPlaces,
@@ -15,8 +17,16 @@ import {
 } from './address-book';
 import { tileFiles } from './tiles';
 
+function messageRoute(geocoder: Geocoder, settings: Settings): Route {
+  const limitRate = createRateLimit('messageCharactersByUser', settings);
+  return route(endpoints.parseMessage, async ({ userId, body }) => {
+    await limitRate(userId, body.text.length);
+    return geocoder.parseMessage(body.text, body.near);
+  });
+}
+
 export const placesModule = (
-  { db }: Core,
+  { db, settings }: Core,
   { geocoder, baseMap }: { geocoder: Geocoder; baseMap: BaseMap },
 ): ServerModule => ({
   routes: [
@@ -30,9 +40,7 @@ export const placesModule = (
       ({ query }) => ({ place: geocoder.reverse(query) }),
       { budget: 'keystrokesByUser' },
     ),
-    route(endpoints.parseMessage, ({ body }) =>
-      geocoder.parseMessage(body.text, body.near),
-    ),
+    messageRoute(geocoder, settings),
     route(endpoints.getAddressBook, ({ userId }) =>
       readAddressBook(db, userId),
     ),
