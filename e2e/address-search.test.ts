@@ -153,7 +153,7 @@ test('Enter on an address in a town that the map has never heard of asks first',
   await expect(placeRows(page).first()).toContainText('No match for “Nummela”');
   await page.keyboard.press('Enter');
   await expect(
-    shown(page, 'Part of what you typed is not on our map'),
+    shown(page, 'This does not match all that you typed'),
   ).toBeVisible();
 });
 

@@ -15,7 +15,7 @@ import type { Lead } from './shortlist';
 import { spellingCost } from './spelling';
 import { standIn } from './stand-in';
 import { unknownWordsCost } from './unknown-words';
-import type { Fit } from './whereabouts';
+import type { Whereabouts } from './whereabouts';
 import { fitWhereabouts } from './whereabouts';
 
 /** A place that the text may mean, and how well the text fits it. */
@@ -25,6 +25,8 @@ export interface Candidate {
   textCost: number;
   /** The typed words that have nothing to do with it. */
   unexplained: Token[];
+  /** The typed words that name an area where it is not. */
+  contradicted: Token[];
   lead: Lead;
   reading: Reading;
 }
@@ -35,7 +37,7 @@ function fitWords(
   words: Token[],
   lead: Lead,
   reading: Reading,
-): Fit {
+): Whereabouts {
   const { municipality } = lead.key.entry;
   const where = fitWhereabouts({ place, municipality }, words, reading);
   const name = fitOwnWords(lead, where.unexplained, reading);
@@ -49,11 +51,16 @@ function fitWords(
       name.cost +
       sumBy(fillers, fillerCost),
     unexplained,
+    contradicted: where.contradicted,
   };
 }
 
 /** An area takes the words that nothing explains as an address within it. */
-function fitArea(area: Place, lead: Lead, reading: Reading): [Place, Fit] {
+function fitArea(
+  area: Place,
+  lead: Lead,
+  reading: Reading,
+): [Place, Whereabouts] {
   const { beforeDoor } = reading;
   const fit = fitWords(
     area,
@@ -69,7 +76,7 @@ function fitArea(area: Place, lead: Lead, reading: Reading): [Place, Fit] {
         );
   const unexplained = difference(fit.unexplained, street);
   const { place, cost } = standIn(area, street, reading);
-  return [place, { cost: fit.cost + cost, unexplained }];
+  return [place, { ...fit, cost: fit.cost + cost, unexplained }];
 }
 
 /** An island or a park may stand in for a street, as any area may: "Susisaari B 21". */
@@ -120,7 +127,7 @@ export function candidatesFor(
     id: string,
     doorCost: number,
     place: Place,
-    { cost, unexplained } = fitWords(place, rest, lead, reading),
+    { cost, unexplained, contradicted } = fitWords(place, rest, lead, reading),
   ): Candidate => {
     const textCost =
       cost +
@@ -128,7 +135,7 @@ export function candidatesFor(
       (asides.length > 0 ? costs.aside : 0) +
       postcodeCost(postcode, place, locator) +
       unknownWordsCost(unexplained, lead, reading);
-    return { id, place, textCost, unexplained, lead, reading };
+    return { id, place, textCost, unexplained, contradicted, lead, reading };
   };
 
   if (entry.type === 'street')

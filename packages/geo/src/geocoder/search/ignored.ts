@@ -19,6 +19,10 @@ function nameOfOtherType({
   return isOtherType ? [...name.tokens, next] : [];
 }
 
+/** The map lacks many shops, so a name one letter from another may be no slip. */
+const nameOfOtherShop = ({ place, lead, reading }: Candidate): Token[] =>
+  place.precision === 'place' && lead.hit.typos > 0 ? reading.name.tokens : [];
+
 /** With its town typed, a street is certain. A shop's name may still be only half right. */
 const isCertain = ({
   place,
@@ -34,11 +38,13 @@ const isCertain = ({
 /** The typed words and postcode that may mean a place which the map does not know. */
 export function ignoredText(candidate: Candidate): string | undefined {
   if (isCertain(candidate)) return undefined;
-  const { place, unexplained, reading } = candidate;
+  const { place, unexplained, contradicted, reading } = candidate;
   const { text, postcode } = reading;
 
   const parts = [
     ...nameOfOtherType(candidate),
+    ...nameOfOtherShop(candidate),
+    ...contradicted,
     ...unexplained.filter(
       ({ word, isNumber }) => isNumber || word.length >= shortestName,
     ),

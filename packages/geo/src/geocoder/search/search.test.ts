@@ -155,6 +155,7 @@ describe('a name that is only partly right', () => {
     ['Hämeenkatu 3', 'Hämeentie 3', 'Hämeenkatu'],
     ['Gedimino al. 9', 'Gedimino pr. 9', 'Gedimino al'],
     ['Ankkuri Outlet, Lokkilahti', 'Kalustetalo Ankkuri', 'Outlet'],
+    ['Kokkimarket', 'Lokkimarket', 'Kokkimarket'],
   ])('is reported in %j', (query, label, ignored) => {
     expect(places(query)[0]).toMatchObject({ label, ignored });
   });
@@ -162,6 +163,28 @@ describe('a name that is only partly right', () => {
   it('is taken for a slip when the town is typed too', () => {
     expect(places('Hämeenkatu 3, Lokkilahti')[0].ignored).toBeUndefined();
   });
+});
+
+describe('a typed district', () => {
+  it.each([
+    ['Lokkimarket Sahanmäki', 'Lokkimarket', 'Sahanmäki'],
+    ['Länsimäki Lokkimarket, Lokkilahti', 'Lokkimarket', 'Länsimäki'],
+    ['Punavuoren rautakauppa', 'Rautakauppa Vasara', 'Punavuoren'],
+    ['Baldų namai Žirmūnai', 'Baldų namai', 'Žirmūnai'],
+    ['Bulevardi 12, Sahanmäki', 'Bulevardi 12', 'Sahanmäki'],
+  ])(
+    'is reported when the row for %j is elsewhere',
+    (query, label, ignored) => {
+      expect(places(query)[0]).toMatchObject({ label, ignored });
+    },
+  );
+
+  it.each(['Lokkimarket Itäranta', 'Bulevardi 12, Keskusta'])(
+    'fits the row for %j',
+    query => {
+      expect(places(query)[0]).toMatchObject({ ignored: undefined });
+    },
+  );
 });
 
 it.each([

@@ -1,4 +1,5 @@
 import { difference } from 'es-toolkit';
+import { costs } from '../costs';
 import type { Token } from '../text';
 import { conflictCost } from './conflicts';
 import type { Mention } from './mentions';
@@ -12,6 +13,11 @@ export interface Fit {
   unexplained: Token[];
 }
 
+export interface Whereabouts extends Fit {
+  /** The words that name an area where the result is not. */
+  contradicted: Token[];
+}
+
 /** Of two mentions the longer one counts, unless it takes a typo to be longer. */
 const weightOf = ({ tokens, spelling }: Mention): number =>
   spelling === 'misspelt' ? Math.max(1, tokens.length - 1) : tokens.length;
@@ -20,12 +26,18 @@ const weightOf = ({ tokens, spelling }: Mention): number =>
 const namesOwnTown = ({ areas, cost }: Mention, { place }: Site): boolean =>
   cost === 0 && areas.some(({ name }) => name === place.town);
 
+/** A street is one of its name in a town, but a shop in the next district is another branch. */
+const isElsewhere = ({ place }: Site, agreement: number): boolean =>
+  place.precision === 'place'
+    ? agreement > costs.looselyInArea
+    : agreement === Infinity;
+
 /** Weighs a place against the areas and streets that some words of a reading name. */
 export function fitWhereabouts(
   site: Site,
   words: Token[],
   reading: Reading,
-): Fit {
+): Whereabouts {
   const isTownTyped = reading.mentions.some(mention =>
     namesOwnTown(mention, site),
   );
@@ -36,19 +48,20 @@ export function fitWhereabouts(
         agreement < Infinity
           ? agreement
           : conflictCost(site, mention, reading, isTownTyped);
-      return { mention, cost: mention.cost + cost };
+      return { mention, agreement, cost: mention.cost + cost };
     })
     .filter(({ cost }) => cost < Infinity)
     .sort(
       (a, b) => weightOf(b.mention) - weightOf(a.mention) || a.cost - b.cost,
     );
 
-  const fit = { cost: 0, unexplained: words };
-  for (const { mention, cost } of verdicts) {
+  const fit: Whereabouts = { cost: 0, unexplained: words, contradicted: [] };
+  for (const { mention, agreement, cost } of verdicts) {
     if (!mention.tokens.every(token => fit.unexplained.includes(token)))
       continue;
     fit.cost += cost;
     fit.unexplained = difference(fit.unexplained, mention.tokens);
+    if (isElsewhere(site, agreement)) fit.contradicted.push(...mention.tokens);
   }
   return fit;
 }

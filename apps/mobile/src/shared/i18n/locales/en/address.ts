@@ -62,7 +62,7 @@ export const address = {
       'Your location is only approximate. Check that the pin is at the door.',
     tie: 'More than one door fits what you typed. Check that this is the right one.',
     partMatch:
-      'Part of what you typed is not on our map. Check that this is the right address.',
+      'This does not match all that you typed. Check that this is the right address.',
     seeOthers: 'See the others',
   },
   details: {

@@ -65,7 +65,7 @@ export const address: Finnish<typeof en.address> = {
       'Sijaintisi on vain likimääräinen. Tarkista, että merkki on ovella.',
     tie: 'Hakuusi sopii useampi ovi. Tarkista, että tämä on oikea.',
     partMatch:
-      'Osa kirjoittamastasi ei löydy kartaltamme. Tarkista, että osoite on oikea.',
+      'Tämä ei täysin vastaa kirjoittamaasi. Tarkista, että osoite on oikea.',
     seeOthers: 'Näytä muut',
   },
   details: {

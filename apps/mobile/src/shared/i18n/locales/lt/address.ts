@@ -64,7 +64,7 @@ export const address: Lithuanian<typeof en.address> = {
     coarseFix: 'Jūsų vieta tik apytikslė. Patikrinkite, ar žymeklis prie durų.',
     tie: 'Jūsų įrašą atitinka kelios durys. Patikrinkite, ar šios tinkamos.',
     partMatch:
-      'Dalies įvesto teksto mūsų žemėlapyje nėra. Patikrinkite, ar adresas teisingas.',
+      'Ši vieta ne visai atitinka įvestą tekstą. Patikrinkite, ar adresas teisingas.',
     seeOthers: 'Rodyti kitus',
   },
   details: {
