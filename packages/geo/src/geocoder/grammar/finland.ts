@@ -13,6 +13,7 @@ import {
   loneLetter,
   numberedPremises,
   pattern,
+  unitTail,
   wordTable,
   words,
 } from './grammar';
@@ -55,7 +56,7 @@ const kindWords = wordTable(`
 const areaTypes = new Set(words('kaupunki kunta keskusta stad kommun centrum'));
 
 const stairWord =
-  '(?:rappu|rapussa|rapun|rp|porras|prs|trappa|trappan|uppgang|staircase|stair|talo|rakennus|ovi)';
+  '(?:rappu|rapussa|rapun|rp|porras|prs|trappa|trappan|uppgang|staircase|stair|talo|rakennus|rak|ovi)';
 const flatWord =
   '(?:asunto|asunnossa|asu|as|huoneisto|huone|toimisto|liiketila|lh|bostad|bst|lagenhet|lgh|apartment|apt|flat)';
 const floorWord = '(?:krs|kerros|kerroksessa|van|vaning|vaningen|floor)';
@@ -98,6 +99,9 @@ function readUnit({ letter, stair, flat }: DoorParts): Door['readings'] {
   if (letter && !stair) return readLetter(letter, flat);
   const suffix = letter?.trim().toLowerCase() ?? '';
   const plain = { suffix, unit: joinUnit(stair?.toUpperCase(), flat), cost: 0 };
+  // "12 B, rappu B" may name its staircase twice.
+  if (suffix === stair?.toLowerCase())
+    return [plain, { ...plain, suffix: '', cost: costs.unlikelyDoor }];
   if (!letter || flat) return [plain];
   // "A b" is also staircase A and one half of a split flat.
   const unit = joinUnit(suffix.toUpperCase(), stair?.toLowerCase());
@@ -176,6 +180,7 @@ export const finland: Grammar = {
     `(?<letter> ?${loneLetter}(?![- ]${stairWord}(?![a-z]|[. ]+${loneLetter}))|[a-e](?=${joinedStair}))?`,
     `(?:[-,/ ]*(?:${namedStair})?(?<stair>${loneLetter}|${joinedStair})(?:[- ]${stairWord}\\b)?)?`,
     `(?:(?:[,. ]*${namedFlat}|(?<=[a-z]), ?|${commaBeforeFlat}|[-/#. ]*)(?<flat>${flatDigits}${joinedFlat}))?`,
+    unitTail,
   ),
   looseUnits: [
     pattern(

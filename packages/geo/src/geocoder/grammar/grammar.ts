@@ -18,7 +18,10 @@ export interface Neighbours {
 
 /** The named groups of a grammar's door patterns, as they were written. */
 export type DoorParts = Partial<
-  Record<'number' | 'last' | 'letter' | 'block' | 'stair' | 'flat', string>
+  Record<
+    'number' | 'last' | 'letter' | 'block' | 'stair' | 'flat' | 'tail',
+    string
+  >
 >;
 
 /** One way to share what follows a number between the house and the unit. */
@@ -121,6 +124,8 @@ export const codeDigits = String.raw`[+#*]?\d(?:(?! \d{5} [a-z])[ -]?\d|[a-z#*](
 export const commaBeforeFlat = String.raw`, ?(?=[1-9]\d{0,2}(?:$|,| \d{5}))`;
 /** Registers pad a flat's number with zeros. */
 export const flatDigits = String.raw`(?<!\d)(?!0+\b|0\d{3})\d{1,4}(?!\d)(?:[a-z](?![a-z])| [a-d](?=$|,| \d{5}))?`;
+/** Whatever a unit runs on with: the "/2" of "B 7/2", or the "C 45" of "29/4 C 45". */
+export const unitTail = String.raw`(?<tail>(?:(?<=\d)(?:[-/][a-z]?| [a-z] ?)[1-9]\d{0,3}[a-z]?\b)+)?`;
 
 const englishPremises =
   'building hall warehouse dock gate door suite unit office room';

@@ -13,6 +13,7 @@ import {
   loneLetter,
   numberedPremises,
   pattern,
+  unitTail,
   wordTable,
   words,
 } from './grammar';
@@ -187,6 +188,7 @@ export const lithuania: Grammar = {
     String.raw`(?:/\d+[a-z]?(?= ?- ?\d))?`,
     `(?:[-, ]*${blockWord}\\.? ?(?<block>\\d{1,2})\\b)?`,
     `(?:(?:[, ]*${namedFlat}|${commaBeforeFlat}|[-/ ]*)(?<flat>${flatDigits})(?! korp)(?: ${flatWord}\\b)?)?`,
+    unitTail,
   ),
   looseUnits: [
     pattern('gd', `${namedFlat}(?<flat>${flatDigits})`),

@@ -3,7 +3,7 @@ import { compact, inRange, minBy } from 'es-toolkit';
 import { costs } from '../costs';
 import type { Door, DoorParts, Grammar } from '../grammar';
 import type { Span, Text } from '../text';
-import { allMatches, blank, isInside } from '../text';
+import { allMatches, blank, fold, isInside } from '../text';
 
 /** The house number and unit that go with a name. */
 export interface TypedDoor extends Door {
@@ -61,10 +61,17 @@ function findHouseNumbers(text: string, grammar: Grammar): RegExpExecArray[] {
   );
 }
 
-function withPremises(door: Door, premises: string[]): Door {
+const differs = (more: DoorParts, known: DoorParts): boolean =>
+  (['block', 'stair', 'flat'] as const).some(
+    part => more[part] && known[part] && fold(more[part]) !== fold(known[part]),
+  );
+
+/** What the grammar has no place for still reaches the driver, as written. */
+function withLeftovers(door: Door, tail: string, premises: string[]): Door {
   for (const reading of door.readings)
-    reading.unit = compact([reading.unit, ...premises])
+    reading.unit = compact([reading.unit + tail, ...premises])
       .join(', ')
+      .replace(/^[-/ ]/, '')
       .slice(0, maxLength.unit);
   return door;
 }
@@ -93,13 +100,14 @@ export function findDoor(text: Text, name: Span, grammar: Grammar): Numbers {
     const [match] = allMatches(rest, looseUnit);
     if (!match) continue;
     const more = partsOf(match, text);
-    if (Object.keys(more).some(part => part in parts)) continue;
-    Object.assign(parts, more);
+    if (differs(more, parts)) premises.push(spanOfMatch(match));
+    else Object.assign(parts, more);
     spans.push(spanOfMatch(match));
     rest = blank(rest, spanOfMatch(match), nameMask);
   }
-  const door = withPremises(
+  const door = withLeftovers(
     grammar.readDoor(parts),
+    parts.tail ?? '',
     premises.map(span => text.written.slice(...span)),
   );
   return { door: { ...door, spans, cost: costOf(nearest) }, asides, remarks };
