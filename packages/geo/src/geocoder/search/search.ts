@@ -6,6 +6,7 @@ import { matchedSpans } from './highlight';
 import { ignoredText } from './ignored';
 import { rank } from './rank';
 import type { Reading } from './reading';
+import { withStrayNumber } from './stray-number';
 import { isTie } from './ties';
 
 /** A row of results, with how the text led to it. */
@@ -48,7 +49,7 @@ export function search(
         distanceM: near && Math.round(metresBetween(near, place)),
         tied: (tied.length > 1 && tied.includes(candidate)) || undefined,
         note: noteOf(reading),
-        ...place,
+        ...withStrayNumber(candidate),
       },
       typedName: reading.text.written.slice(...spanOf(reading.name.tokens)),
       typos: lead.hit.typos,
