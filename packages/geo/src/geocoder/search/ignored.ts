@@ -3,6 +3,7 @@ import type { Token } from '../text';
 import type { Candidate } from './candidates';
 import { shortestName } from './match-names';
 import { isOtherRegion } from './postcodes';
+import { isNamedAfter } from './site';
 
 /** "Laisvės al." may be a slip for "Laisvės pr.", or a street of a town that the map lacks. */
 function nameOfOtherType({
@@ -23,6 +24,12 @@ function nameOfOtherType({
 const nameOfOtherShop = ({ place, lead, reading }: Candidate): Token[] =>
   place.precision === 'place' && lead.hit.typos > 0 ? reading.name.tokens : [];
 
+/** A large district reaches far from its point on the map. */
+const nameOfOtherArea = ({ place, contradicted }: Candidate): Token[] =>
+  contradicted.length === 0 || isNamedAfter(place.district ?? '', contradicted)
+    ? []
+    : contradicted;
+
 /** With its town typed, a street is certain. A shop's name may still be only half right. */
 const isCertain = ({
   place,
@@ -38,13 +45,13 @@ const isCertain = ({
 /** The typed words and postcode that may mean a place which the map does not know. */
 export function ignoredText(candidate: Candidate): string | undefined {
   if (isCertain(candidate)) return undefined;
-  const { place, unexplained, contradicted, reading } = candidate;
+  const { place, unexplained, reading } = candidate;
   const { text, postcode } = reading;
 
   const parts = [
     ...nameOfOtherType(candidate),
     ...nameOfOtherShop(candidate),
-    ...contradicted,
+    ...nameOfOtherArea(candidate),
     ...unexplained.filter(
       ({ word, isNumber }) => isNumber || word.length >= shortestName,
     ),

@@ -3,6 +3,7 @@ import type { PlaceEntry, StreetEntry } from '../catalogue/entries';
 import { rowsOf } from '../catalogue/houses';
 import { costs } from '../costs';
 import { squaredKmFrom } from '../nearness';
+import { tokenise, type Token } from '../text';
 import type { Mention } from './mentions';
 import { isTown } from './mentions';
 
@@ -15,6 +16,8 @@ export interface Site {
 /** Areas are points on our map, and people are vague about their edges. */
 const radiusKm = { town: 8, other: 2.5 };
 const besideStreetKm = 0.15;
+const shortestStem = 5;
+const longestEnding = 3;
 
 function costInArea({ place, municipality }: Site, area: PlaceEntry): number {
   if (area.country !== place.country) return Infinity;
@@ -28,6 +31,17 @@ function costInArea({ place, municipality }: Site, area: PlaceEntry): number {
   return share <= 1
     ? Math.max(costs.looselyInArea, share * costs.otherDistrict)
     : Infinity;
+}
+
+const stemOf = (word: string): string =>
+  word.slice(0, Math.max(shortestStem, word.length - longestEnding));
+
+/** "Keski-Pasila" is named after Pasila, and "Verkių sen." after Verkiai. */
+export function isNamedAfter(district: string, name: Token[]): boolean {
+  const { tokens } = tokenise(district);
+  return name.every(({ word }) =>
+    tokens.some(own => own.word.startsWith(stemOf(word))),
+  );
 }
 
 /** A shop on a corner is on both streets, whichever its address names. */
