@@ -31,6 +31,25 @@ test('check 2, location denied: a banner appears, and a typed pickup reaches Quo
   await expect(radio(page, /€\d/)).toHaveCount(3);
 });
 
+for (const [phone, town] of [
+  ['+358401234567', 'Lokkilahti'],
+  ['+37061234567', 'Liepiškis'],
+  ['+46701234567', 'Liepiškis'],
+]) {
+  test(`with location off, ${phone} searches in ${town} first`, async ({
+    server,
+    openApp,
+  }) => {
+    const page = await openApp({
+      account: await server.addCustomer({ phone }),
+    });
+    await button(page, 'Where to?').click();
+    await field(page, 'Drop-off').fill('kal');
+
+    await expect(placeRows(page).first()).toContainText(town);
+  });
+}
+
 test('a picked street waits for its number, and keeps its town', async ({
   customer: { page },
 }) => {

@@ -15,6 +15,11 @@ export function toE164(typed: string, home: Country = 'FI'): string | null {
   return (mobile ?? readings[0])?.number ?? null;
 }
 
+export function countryOfPhone(e164: string): Country | undefined {
+  const found = parsePhoneNumberFromString(e164)?.country;
+  return countries.find(country => country === found);
+}
+
 export const phoneSchema = z
   .string()
   .max(maxLength.phone)

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pointSchema } from './geometry';
 import { methodTypeSchema, newPaymentMethodSchema } from './payments';
-import { idSchema } from './values';
+import { countrySchema, idSchema } from './values';
 
 const demoSchema = z.object({
   signInCode: z.string(),
@@ -17,6 +17,8 @@ export const servedCitySchema = z.object({
   id: idSchema,
   name: z.string(),
   centre: pointSchema,
+  /** Left out where no loaded region covers the centre. */
+  country: countrySchema.optional(),
   cashAllowed: z.boolean(),
 });
 export type ServedCity = z.infer<typeof servedCitySchema>;

@@ -2,6 +2,7 @@ export { PlaceList } from './components/place-list.component';
 export { RoutePill } from './components/route-pill.component';
 export { useBookingFlow } from './hooks/use-booking-flow.hook';
 export { useKnownOptions } from './hooks/use-known-options.hook';
+export { useLikelyCity } from './hooks/use-likely-city.hook';
 export { useOrigin } from './hooks/use-origin.hook';
 export { usePickupFromDevice } from './hooks/use-pickup-from-device.hook';
 export { useRememberStops } from './hooks/use-remember-stops.hook';

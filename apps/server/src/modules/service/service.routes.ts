@@ -1,4 +1,5 @@
 import { endpoints, type Point, type Service } from '@cargo-ride/contract';
+import type { Geocoder } from '@cargo-ride/geo/geocoder';
 import type { Region } from '@cargo-ride/geo/region';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
@@ -10,6 +11,7 @@ import { browserAppFiles } from './browser-app';
 
 interface Offering {
   regions: Region[];
+  geocoder: Geocoder;
   processor: PaymentProcessor | null;
   demo: Service['demo'];
   webDir?: string;
@@ -17,7 +19,7 @@ interface Offering {
 
 async function describeService(
   db: Db,
-  { regions, processor, demo }: Offering,
+  { regions, geocoder, processor, demo }: Offering,
   near?: Point,
 ): Promise<Service> {
   const cities = await listServedCities(db);
@@ -28,6 +30,7 @@ async function describeService(
       id,
       name,
       centre,
+      country: geocoder.reverse(centre).country,
       cashAllowed,
     })),
     cityIdHere: cityHere?.id ?? null,

@@ -17,8 +17,8 @@ test('the service names its cities, and the one that holds a point', async () =>
     formatNear(sampleFacts.trips.finnish.pickup),
   );
   expect(cities).toMatchObject([
-    { name: 'Liepiškis', cashAllowed: true },
-    { name: 'Lokkilahti', cashAllowed: false, id: cityIdHere },
+    { name: 'Liepiškis', country: 'LT', cashAllowed: true },
+    { name: 'Lokkilahti', country: 'FI', cashAllowed: false, id: cityIdHere },
   ]);
   expect((await serviceAt('0,0')).cityIdHere).toBeNull();
 });

@@ -1,21 +1,21 @@
 import type { Point, StopRole } from '@cargo-ride/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
-import { serviceQuery } from '../../../core/query/service.query';
 import { deviceQuery } from '../repositories/device.repository';
 import { selectDraft } from '../store/draft.slice';
+import { useLikelyCity } from './use-likely-city.hook';
 
 interface Origin {
   /** Where the customer or their goods are known to be. Distances are from here. */
   known?: Point;
-  /** Where to look first: the same or, failing that, a city that is served. */
+  /** Where to look first: the same or, failing that, their likely city. */
   assumed?: Point;
 }
 
 export function useOrigin(role: StopRole): Origin {
   const { pickup, dropoff } = useSelector(selectDraft);
   const device = useQuery(deviceQuery).data?.place;
-  const city = useQuery(serviceQuery()).data?.cities[0];
+  const city = useLikelyCity();
   const known =
     role === 'dropoff' ? (pickup.place ?? device) : (device ?? dropoff.place);
   return { known, assumed: known ?? city?.centre };

@@ -16,6 +16,7 @@ import {
   textOf,
   useBookingFlow,
   useKnownOptions,
+  useLikelyCity,
   usePickupFromDevice,
   type PlaceOption,
 } from '../../../address';
@@ -54,12 +55,13 @@ export function useHomeViewModel(): HomeViewModel {
   const flow = useBookingFlow();
   const { pickup, dropoff } = useSelector(selectDraft);
   const device = useQuery(deviceQuery);
+  const likelyCity = useLikelyCity();
   const [cameraKey, setCameraKey] = useState(0);
 
   const here = pickup.place ?? device.data?.place;
   const service = useQuery(serviceQuery(here)).data;
   const isOffDemoMap = !!service?.demo && !service.cityIdHere;
-  const centre = (!isOffDemoMap && here) || service?.cities[0]?.centre;
+  const centre = (!isOffDemoMap && here) || likelyCity?.centre;
 
   return {
     camera: centre ? { centre, zoom: districtZoom } : bothCountries,
