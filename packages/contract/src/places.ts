@@ -1,11 +1,20 @@
 import { z } from 'zod';
-import { nearSchema, pointSchema } from './geometry';
+import { pointSchema } from './geometry';
 import { maxLength } from './limits';
 import { phoneSchema } from './phone';
-import { stopRoleSchema } from './refusals';
-import { countrySchema, idSchema, userText } from './values';
+import { countrySchema, userText } from './values';
 
 const addressPart = userText(maxLength.address);
+
+/** A way into a building. */
+export const entranceSchema = z.object({
+  kind: z.enum(['staircase', 'main', 'service', 'dock']),
+  /** What is written over the door: "B". */
+  ref: userText(maxLength.unit).optional(),
+  /** The flats behind it: "1-12". */
+  flats: userText(maxLength.unit).optional(),
+});
+export type Entrance = z.infer<typeof entranceSchema>;
 
 export const placeSchema = pointSchema.extend({
   /** Street and number, or a name, in the language typed. No unit or town. */
@@ -35,29 +44,15 @@ export const placeSchema = pointSchema.extend({
   nearestNumber: addressPart.optional(),
   /** For `area`: the street and number typed, which the map lacks there. */
   typedAddress: addressPart.optional(),
+  /** Set when the point is on this door of the building. */
+  entrance: entranceSchema.optional(),
 });
 export type Place = z.infer<typeof placeSchema>;
 export type Precision = Place['precision'];
 
-/** A place as a row of search results. */
-export const suggestionSchema = placeSchema.extend({
-  /** Unique in its list, and the same from one keystroke to the next. */
-  key: z.string(),
-  /** The [start, end) spans of `label` that the query matched. */
-  matched: z.array(z.tuple([z.int(), z.int()])),
-  /** From `near`. */
-  distanceM: z.int().optional(),
-  /** A floor or door code that was typed with the address. */
-  note: z.string().optional(),
-  /** Typed words or a postcode that do not fit it, and may name a place that the map lacks. */
-  ignored: z.string().optional(),
-  /** The text fits another door in the list just as well. */
-  tied: z.boolean().optional(),
-});
-export type Suggestion = z.infer<typeof suggestionSchema>;
-
 const driverDetails = {
   note: userText(maxLength.note).optional(),
+  contactName: userText(maxLength.name).optional(),
   contactPhone: phoneSchema.optional(),
 };
 
@@ -72,58 +67,11 @@ export type PlacedStop = z.infer<typeof placedStopSchema>;
 export const stopSchema = pointSchema.extend({
   address: addressPart.min(1),
   street: addressPart.optional(),
+  town: addressPart.optional(),
+  /** `interpolated`, `street` and `area` tell the driver that the pin is approximate. */
+  precision: placeSchema.shape.precision.optional(),
+  entrance: entranceSchema.optional(),
   unit: userText(maxLength.unit).optional(),
   ...driverDetails,
 });
 export type Stop = z.infer<typeof stopSchema>;
-
-export const placeQuerySchema = z.object({
-  q: z.string().max(maxLength.query).default(''),
-  near: nearSchema,
-});
-
-/** `short_link`: the text has a map link without coordinates, which is never fetched. */
-const noticeSchema = z.enum(['short_link']).optional();
-
-export const searchResultSchema = z.object({
-  places: z.array(suggestionSchema),
-  notice: noticeSchema,
-});
-export type SearchResult = z.infer<typeof searchResultSchema>;
-
-export const messageSchema = z.object({
-  text: z.string().max(maxLength.message),
-  near: nearSchema,
-});
-
-export const parsedStopSchema = placedStopSchema.extend({
-  role: stopRoleSchema.optional(),
-  /** The words fit another door just as well. */
-  tied: z.boolean().optional(),
-  ignored: suggestionSchema.shape.ignored,
-});
-export type ParsedStop = z.infer<typeof parsedStopSchema>;
-
-export const parsedMessageSchema = z.object({
-  stops: z.array(parsedStopSchema),
-  notice: noticeSchema,
-});
-export type ParsedMessage = z.infer<typeof parsedMessageSchema>;
-
-export const newSavedPlaceSchema = placedStopSchema.extend({
-  name: userText(maxLength.name).min(1),
-});
-export type NewSavedPlace = z.infer<typeof newSavedPlaceSchema>;
-
-export const savedPlaceSchema = newSavedPlaceSchema.extend({ id: idSchema });
-export type SavedPlace = z.infer<typeof savedPlaceSchema>;
-
-export const recentPlaceSchema = placedStopSchema.extend({ id: idSchema });
-export type RecentPlace = z.infer<typeof recentPlaceSchema>;
-
-export const addressBookSchema = z.object({
-  saved: z.array(savedPlaceSchema),
-  /** Newest first. */
-  recent: z.array(recentPlaceSchema),
-});
-export type AddressBook = z.infer<typeof addressBookSchema>;

@@ -3,15 +3,12 @@ import type { Endpoint } from '../endpoint';
 import { pointQuerySchema } from '../geometry';
 import {
   addressBookSchema,
-  messageSchema,
   newSavedPlaceSchema,
-  parsedMessageSchema,
-  placedStopSchema,
-  placeQuerySchema,
-  placeSchema,
   savedPlaceSchema,
-  searchResultSchema,
-} from '../places';
+} from '../address-book';
+import { messageSchema, parsedMessageSchema } from '../messages';
+import { placedStopSchema, placeSchema } from '../places';
+import { placeQuerySchema, searchResultSchema } from '../search';
 import { byIdSchema, doneSchema } from '../values';
 
 export const placeEndpoints = {

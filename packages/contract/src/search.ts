@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { nearSchema } from './geometry';
+import { maxLength } from './limits';
+import { placeSchema } from './places';
+
+/** A place as a row of search results. */
+export const suggestionSchema = placeSchema.extend({
+  /** Unique in its list, and the same from one keystroke to the next. */
+  key: z.string(),
+  /** The [start, end) spans of `label` that the query matched. */
+  matched: z.array(z.tuple([z.int(), z.int()])),
+  /** From `near`. */
+  distanceM: z.int().optional(),
+  /** A floor or door code that was typed with the address. */
+  note: z.string().optional(),
+  /** Typed words or a postcode that do not fit it, and may name a place that the map lacks. */
+  ignored: z.string().optional(),
+  /** The text fits another door in the list just as well. */
+  tied: z.boolean().optional(),
+});
+export type Suggestion = z.infer<typeof suggestionSchema>;
+
+export const placeQuerySchema = z.object({
+  q: z.string().max(maxLength.query).default(''),
+  near: nearSchema,
+});
+
+/** `short_link`: the text has a map link without coordinates, which is never fetched. */
+export const noticeSchema = z.enum(['short_link']).optional();
+
+export const searchResultSchema = z.object({
+  places: z.array(suggestionSchema),
+  notice: noticeSchema,
+});
+export type SearchResult = z.infer<typeof searchResultSchema>;
