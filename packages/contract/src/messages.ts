@@ -15,11 +15,33 @@ export const parsedStopSchema = placedStopSchema.extend({
   /** The words fit another door just as well. */
   tied: z.boolean().optional(),
   ignored: suggestionSchema.shape.ignored,
+  /**
+   * Why the message, rather than the map, leaves the stop in doubt.
+   * `other_address`: one of `others` may be the stop instead.
+   * `unclear`: the writer is unsure of it, takes it back, or may not mean it as a stop.
+   */
+  doubt: z.enum(['other_address', 'unclear']).optional(),
 });
 export type ParsedStop = z.infer<typeof parsedStopSchema>;
 
+/** An address that the message names, and that was not taken as a stop. */
+export const otherAddressSchema = parsedStopSchema.extend({
+  /** The first four account for it. The last three leave a stop in doubt. */
+  why: z.enum([
+    'refused',
+    'former',
+    'corrected',
+    'not_a_stop',
+    'extra_stop',
+    'alternative',
+    'unexplained',
+  ]),
+});
+export type OtherAddress = z.infer<typeof otherAddressSchema>;
+
 export const parsedMessageSchema = z.object({
   stops: z.array(parsedStopSchema),
+  others: z.array(otherAddressSchema),
   notice: noticeSchema,
 });
 export type ParsedMessage = z.infer<typeof parsedMessageSchema>;

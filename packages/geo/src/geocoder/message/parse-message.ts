@@ -93,5 +93,10 @@ export function parseMessage(
         ?.number,
     };
   };
-  return { stops: stops.map(describe), notice };
+  const others = addresses
+    .filter(
+      ({ place }) => !stops.some(stop => stop.place.label === place.label),
+    )
+    .map(address => ({ ...describe(address), why: 'unexplained' as const }));
+  return { stops: stops.map(describe), others, notice };
 }
