@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pointSchema } from './geometry';
 import { methodTypeSchema, newPaymentMethodSchema } from './payments';
-import { countrySchema, idSchema } from './values';
+import { countrySchema, idSchema, instantSchema } from './values';
 
 const demoSchema = z.object({
   signInCode: z.string(),
@@ -23,6 +23,34 @@ export const servedCitySchema = z.object({
 });
 export type ServedCity = z.infer<typeof servedCitySchema>;
 
+const vatRateSchema = z.object({ since: instantSchema, percent: z.number() });
+export type VatRate = z.infer<typeof vatRateSchema>;
+
+/** Who runs the service, and sells its trips. */
+export const operatorSchema = z.object({
+  name: z.string(),
+  businessId: z.string(),
+  address: z.string().nullable(),
+  supportPhone: z.string(),
+  privacyUrl: z.string(),
+  /** Oldest first. The first also covers every trip before it. */
+  vatRates: z.array(vatRateSchema).min(1),
+});
+export type Operator = z.infer<typeof operatorSchema>;
+
+/** The VAT inside a price, rounded half up, at the rate of the moment that its trip ended. */
+export function vatWithin(
+  price: number,
+  { vatRates }: Pick<Operator, 'vatRates'>,
+  endedAt: string,
+): { percent: number; amount: number } {
+  const inForce = vatRates.filter(({ since }) => since <= endedAt).at(-1);
+  const percent = (inForce ?? vatRates[0])?.percent ?? 0;
+  const basisPoints = Math.round(percent * 100);
+  const amount = Math.round((price * basisPoints) / (10_000 + basisPoints));
+  return { percent, amount };
+}
+
 /** What this server offers. */
 export const serviceSchema = z.object({
   cities: z.array(servedCitySchema),
@@ -31,6 +59,8 @@ export const serviceSchema = z.object({
   /** Empty without a payment processor. */
   methodTypes: z.array(methodTypeSchema),
   attribution: z.string(),
+  /** Left out until `cargo-ride operator set` is run. */
+  operator: operatorSchema.optional(),
   demo: demoSchema.nullable(),
 });
 export type Service = z.infer<typeof serviceSchema>;

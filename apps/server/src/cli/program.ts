@@ -3,6 +3,7 @@ import { version } from '../../../../package.json';
 import { cityCommand } from './commands/city';
 import { demoCommand } from './commands/demo';
 import { driverCommand } from './commands/driver';
+import { operatorCommand } from './commands/operator';
 import { orderCommand } from './commands/order';
 import { paymentCommand } from './commands/payment';
 import { regionCommand } from './commands/region';
@@ -31,6 +32,7 @@ export const createProgram = (): Command =>
       .version(version)
       .addCommand(demoCommand())
       .addCommand(serveCommand())
+      .addCommand(operatorCommand())
       .addCommand(regionCommand())
       .addCommand(cityCommand())
       .addCommand(driverCommand())

@@ -8,6 +8,7 @@ import type { ServerModule } from '../../core/module';
 import type { PaymentProcessor } from '../../core/payment-processor';
 import { cityAt, listServedCities } from '../cities/city-directory';
 import { browserAppFiles } from './browser-app';
+import { findOperator } from './operator';
 
 interface Offering {
   regions: Region[];
@@ -36,6 +37,7 @@ async function describeService(
     cityIdHere: cityHere?.id ?? null,
     methodTypes: [...(processor?.methodTypes ?? [])],
     attribution: [...credits].join(' · '),
+    operator: await findOperator(db),
     demo,
   };
 }

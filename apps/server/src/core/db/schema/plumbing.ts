@@ -1,8 +1,10 @@
+import type { Operator } from '@cargo-ride/contract';
 import {
   bigserial,
   boolean,
   index,
   json,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -15,6 +17,12 @@ import { userRef } from './users';
 export const installation = pgTable('installation', {
   only: boolean().primaryKey().default(true),
   mode: text({ enum: ['demo', 'serve'] }).notNull(),
+});
+
+/** One row, once the operator has given their details. */
+export const operators = pgTable('operators', {
+  only: boolean().primaryKey().default(true),
+  details: jsonb().$type<Operator>().notNull(),
 });
 
 export const idempotencyKeys = pgTable(
