@@ -26,3 +26,17 @@ export const centreSource = sharedPath(
 );
 
 export const centreRegion = once(() => cachedRegion('centre', centreSource));
+
+/** Helsinki, Espoo, Vantaa and Kauniainen, as a stock extract alone. */
+export const capitalSource = sharedPath(
+  'geodata/capital-region/capital.osm.pbf',
+);
+
+export const capitalRegion = once(() => cachedRegion('capital', capitalSource));
+
+/** Every address in Lithuania's register. */
+export const wholeLithuaniaSource = sharedPath('geodata/lithuania-whole');
+
+export const wholeLithuaniaRegion = once(() =>
+  cachedRegion('whole-lithuania', wholeLithuaniaSource),
+);

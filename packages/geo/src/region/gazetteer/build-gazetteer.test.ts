@@ -203,3 +203,31 @@ test('a house with no district takes the nearest one of its town', async () => {
     '',
   ]);
 });
+
+test('streets, places and municipalities keep the other names that they go by', async () => {
+  const osm = new OsmSketch(origins.LT);
+  osm.border([squareAround([0, 0], 900)], {
+    name: 'Salos',
+    admin_level: '5',
+    'name:pl': 'Soły',
+  });
+  osm.node([0, 50], { shop: 'mall', name: 'Turgus', 'name:uk': 'Ринок' });
+  osm.way(
+    [
+      [0, 0],
+      [100, 0],
+    ],
+    {
+      highway: 'residential',
+      name: 'Ozo g.',
+      'name:ru': 'улица Озо',
+      alt_name: 'Senoji g.;Ozo g.;Plati g.',
+    },
+  );
+  osm.house([0, 9], 'Ozo g. 1');
+  expect(await compile(osm)).toMatchObject({
+    streets: [{ altName: 'Senoji g.', otherNames: ['улица Озо', 'Plati g.'] }],
+    places: [{ otherNames: ['Ринок'] }],
+    municipalities: [{ otherNames: ['Soły'] }],
+  });
+});

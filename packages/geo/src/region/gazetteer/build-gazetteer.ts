@@ -24,11 +24,12 @@ function municipalitiesOf(
     border => !border.isSettlement || townBorders.has(border),
   );
   return [...groupByName(kept, ({ name }) => name).values()].map(namesakes => {
-    const { name, altName, border, isSettlement } = namesakes[0]!;
+    const { name, altName, otherNames, border, isSettlement } = namesakes[0]!;
     const parts = namesakes.filter(part => part.isSettlement === isSettlement);
     return {
       name: towns.mainName(name)!,
       altName,
+      otherNames,
       border:
         parts.length === 1
           ? border

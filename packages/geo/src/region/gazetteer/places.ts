@@ -1,7 +1,12 @@
 import { cluster } from '../collections';
 import type { NamedPlace } from '../region';
 import { isWithin } from './point-index';
-import { bestSpelling, groupByName } from './spellings';
+import {
+  bestSpelling,
+  gatherNames,
+  groupByName,
+  otherNamesOf,
+} from './spellings';
 import type { Towns } from './towns';
 
 /** How far apart two sources may put the middle of one area. */
@@ -37,8 +42,7 @@ function merge(twins: NamedPlace[], towns: Towns): NamedPlace {
   return {
     lat: first.lat,
     lng: first.lng,
-    name,
-    altName: altName === name ? undefined : altName,
+    ...gatherNames(name, altName, otherNamesOf(twins)),
     kind,
     town: towns.ofPlace(firstWith('town')),
     population: firstWith('population').population,

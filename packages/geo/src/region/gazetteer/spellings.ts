@@ -1,4 +1,6 @@
+import { uniq, without } from 'es-toolkit';
 import { commonest, groupBy } from '../collections';
+import type { Names } from '../region';
 
 const lithuanianTypes = new Map([
   ['gatvė', 'g'],
@@ -59,3 +61,20 @@ export function unifySpellings(
   }
   return unified;
 }
+
+/** Lists each of a thing's names once. */
+export function gatherNames(
+  name: string,
+  altName: string | undefined,
+  others: string[],
+): Names {
+  const otherNames = without(uniq(others), name, altName ?? name);
+  return {
+    name,
+    altName: altName === name ? undefined : altName,
+    otherNames: otherNames.length > 0 ? otherNames : undefined,
+  };
+}
+
+export const otherNamesOf = (things: Pick<Names, 'otherNames'>[]): string[] =>
+  things.flatMap(({ otherNames = [] }) => otherNames);

@@ -4,7 +4,13 @@ import type { AddressMention, Findings, StreetMention } from '../findings';
 import type { Street } from '../region';
 import { distinctHouses, type House } from './houses';
 import { isWithin } from './point-index';
-import { bestSpelling, groupByName, nameKey } from './spellings';
+import {
+  bestSpelling,
+  gatherNames,
+  groupByName,
+  nameKey,
+  otherNamesOf,
+} from './spellings';
 import type { Towns } from './towns';
 
 interface StreetWithHouses extends Omit<Street, 'firstHouse' | 'houseCount'> {
@@ -51,7 +57,13 @@ function* namesakes(
       .map(mentions => bestSpelling(mentions.map(({ streetAlt }) => streetAlt)))
       .find(other => other && nameKey(other) !== nameKey(name));
     const centre = middlemost(houses.length > 0 ? houses : ownRoads);
-    return { name, altName, town, centre, houses };
+    return {
+      ...gatherNames(name, altName, otherNamesOf(ownRoads)),
+      town,
+      municipality: towns.municipalityOf(centre),
+      centre,
+      houses,
+    };
   }
 
   const hasFrontage = (road: Point): boolean =>

@@ -44,6 +44,7 @@ function mainNames({
 export class Towns {
   readonly #mainNames: Map<string | undefined, string>;
   readonly #borders: AreaIndex<Border>;
+  readonly #municipalities: AreaIndex<Border>;
   readonly #bordered: Set<string | undefined>;
   readonly #tagged: PointIndex<AddressMention>;
   readonly #settlements: PointIndex<NamedPlace>;
@@ -52,6 +53,10 @@ export class Towns {
     const { addresses, places, borders } = findings;
     this.#mainNames = mainNames(findings);
     this.#borders = new AreaIndex(borders, ({ border }) => border);
+    this.#municipalities = new AreaIndex(
+      borders.filter(({ isSettlement }) => !isSettlement),
+      ({ border }) => border,
+    );
     this.#bordered = new Set(borders.map(({ name }) => this.mainName(name)));
     this.#tagged = new PointIndex(addresses.filter(({ town }) => town));
     this.#settlements = new PointIndex(
@@ -65,6 +70,10 @@ export class Towns {
 
   borderAround(point: Point): Border | undefined {
     return this.#borders.at(point);
+  }
+
+  municipalityOf(point: Point): string | undefined {
+    return this.mainName(this.#municipalities.at(point)?.name);
   }
 
   /** Its own tag, else the border around it, else its neighbours', else the nearest settlement. */

@@ -1,4 +1,7 @@
 import type { Country } from '@cargo-ride/contract';
+import { compact } from 'es-toolkit';
+import { gatherNames } from '../gazetteer/spellings';
+import type { Names } from '../region';
 import { cleanText } from '../source/values';
 import type { Tags } from './pbf-file';
 
@@ -39,16 +42,11 @@ const streetFurniture = new Set([
   ...['parking_entrance', 'post_box', 'taxi', 'vending_machine'],
 ]);
 
+const otherNameKeys = ['name:ru', 'name:uk', 'name:pl', 'alt_name'];
+
 export const placeKeys = [
-  ...[
-    'name',
-    'name:fi',
-    'name:sv',
-    'alt_name',
-    'place',
-    'population',
-    'building',
-  ],
+  ...['name', 'name:fi', 'name:sv', 'place', 'population', 'building'],
+  ...otherNameKeys,
   ...kindKeys,
   ...destinations.map(([key]) => key),
 ];
@@ -67,16 +65,16 @@ export function placeKindOf(tags: Tags): string | undefined {
   return kind === 'yes' ? key : kind;
 }
 
-/** The main name and, in Finland, the one in the other national language. */
-export function namesOf(
-  tags: Tags,
-  country?: Country,
-): { name?: string; altName?: string } {
+const namesUnder = (tags: Tags, keys: string[]): string[] =>
+  keys.flatMap(key => compact(tags[key]?.split(';').map(cleanText) ?? []));
+
+/** In Finland, the second name is the one in the other national language. */
+export function namesOf(tags: Tags, country?: Country): Names | undefined {
   const name = cleanText(tags.name);
-  const translations =
-    country === 'FI' ? [tags['name:sv'], tags['name:fi']] : [];
-  const altName = [...translations, tags.alt_name]
-    .map(names => cleanText(names?.split(';')[0]))
-    .find(other => other && other !== name);
-  return { name, altName };
+  if (!name) return undefined;
+  const altName = namesUnder(tags, [
+    ...(country === 'FI' ? ['name:sv', 'name:fi'] : []),
+    'alt_name',
+  ]).find(other => other !== name);
+  return gatherNames(name, altName, namesUnder(tags, otherNameKeys));
 }

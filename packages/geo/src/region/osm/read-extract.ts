@@ -2,6 +2,7 @@ import type { Country, Point } from '@cargo-ride/contract';
 import type { Position } from 'geojson';
 import { countryAt } from '../countries';
 import type { AddressMention, Findings } from '../findings';
+import type { Names } from '../region';
 import { addAddress } from '../source/add-address';
 import type { Reading } from '../source/reading';
 import { cleanText, readCount } from '../source/values';
@@ -60,19 +61,22 @@ interface Subject {
   feature: OsmFeature;
   centre: Point;
   country?: Country;
-  name?: string;
-  altName?: string;
+  names?: Names;
 }
 
-function addRoad(
-  { feature, name, altName }: Subject,
-  findings: Findings,
-): void {
+function addRoad({ feature, names }: Subject, findings: Findings): void {
+  const { name, altName, otherNames } = names ?? {};
   const { id, tags, lines } = feature;
   for (const line of lines) {
     if (name) {
       const { lat, lng } = middleOf(line);
-      findings.namedRoads.push({ lat, lng, street: name, streetAlt: altName });
+      findings.namedRoads.push({
+        lat,
+        lng,
+        street: name,
+        streetAlt: altName,
+        otherNames,
+      });
     }
     // The outline of a square lends its name, but is no road.
     if (tags.area === 'yes') continue;
@@ -87,32 +91,34 @@ function addRoad(
 }
 
 function addBorder(
-  { feature, country, name, altName }: Subject,
+  { feature, country, names }: Subject,
   findings: Findings,
 ): void {
-  if (!name || !country) return;
+  if (!names || !country) return;
   const level = feature.tags.admin_level;
   const isSettlement = level !== municipalLevels[country];
   if (isSettlement && level !== townLevel) return;
   // The operator's own border file was read first, and wins.
-  if (!isSettlement && findings.borders.some(known => known.name === name))
+  const known = findings.borders.find(({ name }) => name === names.name);
+  if (known && !isSettlement) {
+    known.otherNames ??= names.otherNames;
     return;
+  }
   const border = areaOf(feature);
-  if (border) findings.borders.push({ name, altName, border, isSettlement });
+  if (border) findings.borders.push({ ...names, border, isSettlement });
 }
 
 function addPlace(
-  { feature, centre, name, altName }: Subject,
+  { feature, centre, names }: Subject,
   findings: Findings,
   address?: AddressMention,
 ): void {
-  const kind = name && placeKindOf(feature.tags);
+  const kind = names && placeKindOf(feature.tags);
   if (!kind) return;
   findings.places.push({
     lat: centre.lat,
     lng: centre.lng,
-    name,
-    altName,
+    ...names,
     kind,
     town: cleanText(feature.tags['addr:city']),
     population: readCount(feature.tags.population),
@@ -126,8 +132,7 @@ function addFeature(feature: OsmFeature, { findings, skipped }: Reading): void {
   if (lines.length === 0) return;
   const centre = centreOf(feature);
   const country = countryAt(centre);
-  const { name, altName } = namesOf(tags, country);
-  const subject = { feature, centre, country, name, altName };
+  const subject = { feature, centre, country, names: namesOf(tags, country) };
 
   const firstAddress = findings.addresses.length;
   for (const address of addressesOf(feature, centre)) {

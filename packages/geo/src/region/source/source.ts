@@ -9,7 +9,7 @@ const filePatterns = {
   municipalities: /^municipalities\.geojson$/i,
   water: /^water\.geojson$/i,
   places: /^places\.csv$/i,
-  addresses: /^addresses.*\.csv$/i,
+  addresses: /^addresses.*\.csv(\.gz)?$/i,
   osm: /^[^.].*\.pbf$/i,
 };
 export type FileKind = keyof typeof filePatterns;

@@ -1,6 +1,8 @@
 import { createReadStream, statSync } from 'node:fs';
+import { pipeline } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { attempt } from 'es-toolkit';
+import { createGunzip } from 'node:zlib';
+import { attempt, noop } from 'es-toolkit';
 import { RegionError } from '../region-error';
 
 const maxJsonMegabytes = 200;
@@ -15,17 +17,37 @@ const notUtf8 = (file: string): RegionError =>
     `${file} is not UTF-8 text. Save it as UTF-8 (in a spreadsheet: "CSV UTF-8").`,
   );
 
+/** A file's content, gunzipped if its name says so. */
+async function* readBytes(
+  file: string,
+  onBytesRead: (bytes: number) => void = noop,
+): AsyncGenerator<Buffer> {
+  const stored = createReadStream(file);
+  stored.on('data', ({ length }) => onBytesRead(length));
+  try {
+    yield* /\.gz$/i.test(file)
+      ? pipeline(stored, createGunzip({ chunkSize: 2 ** 16 }), noop)
+      : stored;
+  } catch (cause) {
+    const { code, message } = cause as NodeJS.ErrnoException;
+    if (code === 'Z_BUF_ERROR')
+      throw cutShort(file, 'its packed data ends early');
+    if (!code?.startsWith('Z_')) throw cause;
+    throw new RegionError(
+      `${file} is damaged, or not packed with gzip (${message}). Download it again.`,
+    );
+  }
+}
+
 /** A UTF-8 file's text, piece by piece, without its byte order mark. */
 export async function* readText(
   file: string,
   onBytesRead?: (bytes: number) => void,
 ): AsyncGenerator<string> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  const chunks: AsyncIterable<Buffer> = createReadStream(file);
-  for await (const chunk of chunks) {
+  for await (const chunk of readBytes(file, onBytesRead)) {
     const [, piece] = attempt(() => decoder.decode(chunk, { stream: true }));
     if (piece === null || piece.includes('\0')) throw notUtf8(file);
-    onBytesRead?.(chunk.length);
     yield piece;
   }
   const [unfinished] = attempt(() => decoder.decode());

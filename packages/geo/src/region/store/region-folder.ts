@@ -18,7 +18,7 @@ import type { BuildReport } from '../report';
 import { readRegionFiles, writeRegionFiles } from './region-files';
 
 /** Raise it when a build's files change in shape or meaning. */
-const formatVersion = 1;
+const formatVersion = 2;
 
 /** Describes a region's current build. Replacing it is what replaces the region. */
 export interface Manifest {
