@@ -58,7 +58,9 @@ export async function createRouter(regions: Region[]): Promise<Router> {
         .sort((a, b) => tripMisfitOf(a) - tripMisfitOf(b));
       for (const trip of trips) {
         const drives = await driveEach(trip, profiles);
-        const routes = drives.map(drive => drive && routeOf(from, drive, to));
+        const routes = drives.map(
+          (drive, at) => drive && routeOf(from, drive, to, profiles[at]!),
+        );
         if (routes.some(Boolean)) return { reachable: true, routes };
       }
       return { reachable: false };
@@ -71,7 +73,7 @@ export async function createRouter(regions: Region[]): Promise<Router> {
       );
       for (const [network, kerb] of kerbs) {
         const drive = await driveFromFix(network, from, kerb, profile);
-        if (drive) return routeOf(from, drive, to);
+        if (drive) return routeOf(from, drive, to, profile);
       }
       return null;
     },

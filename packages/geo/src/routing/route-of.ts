@@ -4,12 +4,18 @@ import type { Drive } from './drive';
 import { gapRules } from './gap';
 import { lngLatOf, pointOf, rulerAt, type LngLat } from './lng-lat';
 import type { Door } from './router';
+import type { VehicleProfile } from './vehicle-profile';
 
 const metresOf = ([from, to]: [LngLat, LngLat]): number =>
   rulerAt(from).distance(from, to);
 
 /** A drive, with an estimate for each end that lies beyond reach of its road. */
-export function routeOf(from: Door, drive: Drive, to: Door): Route {
+export function routeOf(
+  from: Door,
+  drive: Drive,
+  to: Door,
+  { timeFactor = 1 }: VehicleProfile,
+): Route {
   const ends: [LngLat, LngLat][] = [
     [lngLatOf(from), drive.line[0]!],
     [drive.line.at(-1)!, lngLatOf(to)],
@@ -20,7 +26,7 @@ export function routeOf(from: Door, drive: Drive, to: Door): Route {
   const offRoadS = (offRoadM * 3.6) / gapRules.speedKmh;
   return {
     distanceM: Math.round(drive.distanceM + offRoadM),
-    durationS: Math.round(drive.durationS + offRoadS),
+    durationS: Math.round((drive.durationS + offRoadS) * timeFactor),
     routeKind: gaps.length > 0 ? 'estimated' : 'road',
     polyline: polyline.encode(drive.line.map(([lng, lat]) => [lat, lng])),
     gaps: gaps.map(([start, end]) => [pointOf(start), pointOf(end)]),

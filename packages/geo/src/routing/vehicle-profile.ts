@@ -1,9 +1,13 @@
 /** What decides the roads a vehicle may take, and how fast. */
 export interface VehicleProfile {
   heightM: number;
+  widthM: number;
+  lengthM: number;
   /** Gross weight. */
   weightT: number;
   topSpeedKmh: number;
+  /** Multiplies its driving times, but changes no route. */
+  timeFactor?: number;
 }
 
 /** Signs for heavy goods vehicles apply above 3.5 tonnes. */
@@ -15,5 +19,7 @@ export const isAtLeastAsNimble = (
   other: VehicleProfile,
 ): boolean =>
   one.heightM <= other.heightM &&
+  one.widthM <= other.widthM &&
+  one.lengthM <= other.lengthM &&
   one.weightT <= other.weightT &&
   one.topSpeedKmh >= other.topSpeedKmh;

@@ -40,6 +40,11 @@ const loadSpace = parserOf(
   'length, width and height in centimetres, such as 290x170x185',
 );
 
+const timeZone = parserOf(
+  z.enum(Intl.supportedValuesOf('timeZone')),
+  'an IANA time zone, such as Europe/Vilnius',
+);
+
 const option = (
   flags: string,
   description: string,
@@ -69,6 +74,15 @@ export const tariffOptions = [
   ),
 ];
 
+export const timeOptions = [
+  option(
+    '--time-factor <number>',
+    'multiplies driving times: 1.1 where traffic is a tenth slower',
+    decimal(0.5, 3),
+  ),
+  option('--time-zone <name>', "where the city's days begin and end", timeZone),
+];
+
 /** Each is named after its field of `ClassTerms`. */
 export const classOptions = [
   option(
@@ -87,6 +101,8 @@ export const classOptions = [
     "the vehicle's height, for routing",
     decimal(1, 4.5),
   ),
+  option('--width-m <metres>', 'its width, for routing', decimal(1, 3)),
+  option('--length-m <metres>', 'its length, for routing', decimal(2, 25)),
   option(
     '--weight-t <tonnes>',
     'its gross weight, for routing',

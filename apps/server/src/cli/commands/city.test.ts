@@ -77,6 +77,27 @@ describe('city set', () => {
     });
   });
 
+  test('takes a time zone by its name, and no other', async () => {
+    await city('set Liepiškis --time-zone Europe/Vilnius');
+
+    expect(await city('show Liepiškis')).toContain('Europe/Vilnius');
+    await expect(city('set Liepiškis --time-zone Vilnius')).rejects.toThrow(
+      'IANA',
+    );
+  });
+
+  test('slows every class by its time factor, on the same route', async () => {
+    const before = await quote(finnish);
+    await city('set Lokkilahti --time-factor 1,5');
+
+    expect((await quote(finnish)).options).toMatchObject(
+      before.options.map(({ distanceM, durationS }) => ({
+        distanceM,
+        durationS: expect.closeTo(durationS * 1.5, -0.5),
+      })),
+    );
+  });
+
   test('takes a border from a file, or from a municipality', async () => {
     const back = { pickup: lithuanian.dropoff, dropoff: lithuanian.pickup };
     await city(

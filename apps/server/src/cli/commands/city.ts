@@ -13,9 +13,11 @@ import type { ClassTerms } from '../../modules/cities/standard-terms';
 import { parseName } from '../arguments';
 import { printTable } from '../print-table';
 import { withCore } from '../with-core';
-import { classOptions, tariffOptions } from './city-options';
+import { classOptions, tariffOptions, timeOptions } from './city-options';
 
-interface SetFlags extends Partial<Tariff> {
+interface SetFlags extends Partial<
+  Tariff & Pick<City, 'timeFactor' | 'timeZone'>
+> {
   polygon?: string;
   municipality?: string;
   cash?: boolean;
@@ -34,14 +36,18 @@ const summaryOf = (city: City): object => ({
   km2: (city.areaM2 / 1e6).toFixed(1),
   cash: city.cashAllowed,
   currency: city.currency,
+  timeFactor: city.timeFactor,
+  timeZone: city.timeZone,
   classes: city.classes.map(({ code }) => code).join(' '),
 });
 
 function printCity(city: City): void {
-  const classes = city.classes.map(({ id, cityId, offered, ...terms }) => {
-    const { length, width, height } = terms.loadSpaceCm;
-    return { ...terms, loadSpaceCm: `${length}x${width}x${height}` };
-  });
+  const classes = city.classes.map(
+    ({ id, cityId, offered, timeFactor, ...terms }) => {
+      const { length, width, height } = terms.loadSpaceCm;
+      return { ...terms, loadSpaceCm: `${length}x${width}x${height}` };
+    },
+  );
   for (const rows of [[summaryOf(city)], [city.tariff], classes]) {
     printTable(rows, '');
     console.log();
@@ -50,7 +56,14 @@ function printCity(city: City): void {
 
 const set = (
   name: string,
-  { polygon: file, municipality, cash, ...tariff }: SetFlags,
+  {
+    polygon: file,
+    municipality,
+    cash,
+    timeFactor,
+    timeZone,
+    ...tariff
+  }: SetFlags,
 ): Promise<void> =>
   withCore(async ({ db, settings }, mode) => {
     if (cash === false && mode === 'serve') {
@@ -59,7 +72,15 @@ const set = (
       );
     }
     const polygon = file === undefined ? undefined : await readBorder(file);
-    const setup = { name, polygon, municipality, cashAllowed: cash, tariff };
+    const setup = {
+      name,
+      polygon,
+      municipality,
+      cashAllowed: cash,
+      timeFactor,
+      timeZone,
+      tariff,
+    };
     printCity(
       await setUpCity(db, setup, () => loadRegions(settings.regionsDir)),
     );
@@ -89,7 +110,9 @@ export function cityCommand(): Command {
     .option('--no-cash', 'they may not; needs a payment processor')
     .addHelpText('after', setHelp)
     .action(set);
-  tariffOptions.forEach(option => setCommand.addOption(option));
+  [...tariffOptions, ...timeOptions].forEach(option =>
+    setCommand.addOption(option),
+  );
 
   const classCommand = commandOnCity(
     'class',

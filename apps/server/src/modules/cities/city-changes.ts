@@ -14,7 +14,11 @@ import {
 export type CityArea = Pick<CityRow, 'polygon' | 'centre'>;
 
 export interface CityChange extends Partial<
-  CityArea & Pick<CityRow, 'served' | 'seeded' | 'cashAllowed'>
+  CityArea &
+    Pick<
+      CityRow,
+      'served' | 'seeded' | 'cashAllowed' | 'timeFactor' | 'timeZone'
+    >
 > {
   tariff?: Partial<Tariff>;
   vehicleClass?: { code: ClassCode; offered?: boolean } & Partial<ClassTerms>;

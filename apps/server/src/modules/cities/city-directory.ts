@@ -16,8 +16,8 @@ import {
 
 export interface City extends CityRow {
   areaM2: number;
-  /** Those on offer, smallest first. */
-  classes: VehicleClassRow[];
+  /** Those on offer, smallest first, each ready to be routed. */
+  classes: (VehicleClassRow & Pick<CityRow, 'timeFactor'>)[];
 }
 
 // Borders are large, so each look-up reads only the revisions. A change made by
@@ -34,7 +34,9 @@ export async function readCity(db: Db, id: string): Promise<City> {
     ...city,
     polygon: { ...city.polygon, bbox: bbox(city.polygon) },
     areaM2: area(city.polygon),
-    classes: classCodes.flatMap(code => classes.filter(it => it.code === code)),
+    classes: classCodes
+      .flatMap(code => classes.filter(it => it.code === code))
+      .map(row => ({ ...row, timeFactor: city.timeFactor })),
   };
 }
 

@@ -10,7 +10,10 @@ import {
 } from './city-changes';
 import { readCity, type City } from './city-directory';
 
-interface CitySetup extends Pick<CityChange, 'cashAllowed' | 'tariff'> {
+interface CitySetup extends Pick<
+  CityChange,
+  'cashAllowed' | 'tariff' | 'timeFactor' | 'timeZone'
+> {
   name: string;
   /** The border, or else the municipality that lends its own. */
   polygon?: CityArea['polygon'];
@@ -63,7 +66,8 @@ export async function setUpCity(
   setup: CitySetup,
   loadRegions: () => Promise<Gazetteer[]>,
 ): Promise<City> {
-  const change = { cashAllowed: setup.cashAllowed, tariff: setup.tariff };
+  const { cashAllowed, tariff, timeFactor, timeZone } = setup;
+  const change = { cashAllowed, tariff, timeFactor, timeZone };
   const known = await findCity(db, setup.name);
   if (known && !setup.polygon && !setup.municipality) {
     return db.transaction(tx => changeCity(tx, known.id, change));

@@ -2,6 +2,7 @@ import { endpoints, timing, type QuoteRequest } from '@cargo-ride/contract';
 import { moved } from '@cargo-ride/geo/routing/testing';
 import { sampleDoor, sampleFacts } from '@cargo-ride/geo/sample/testing';
 import { describe, expect, test } from 'vitest';
+import { changeNamedCity } from '../cities/city-setup';
 import { useFleet } from '../orders/testing/fleet';
 import { createQuote } from './create-quote';
 import { fareOf } from './fare';
@@ -126,6 +127,10 @@ test("the time to pickup is the drive of the class's nearest free driver", async
   await (await fleet.customer()).order();
   await near.accept();
   expect(await etas()).toEqual([null, farS, null]);
+
+  await changeNamedCity(fleet.server.db, 'Liepiškis', { timeFactor: 2 });
+  expect((await etas())[1]).toBeCloseTo(farS * 2, -0.5);
+  await changeNamedCity(fleet.server.db, 'Liepiškis', { timeFactor: 1 });
 });
 
 describe('a stored quote', () => {
@@ -134,7 +139,16 @@ describe('a stored quote', () => {
     const user = await signIn();
     const body = {
       ...trips.finnish,
-      pickup: { ...home, note: 'Code "12\\34" 🔑' },
+      pickup: {
+        ...home,
+        town: 'Lokkilahti',
+        precision: 'house',
+        entrance: { kind: 'staircase', ref: 'B', flats: '1-12' },
+        unit: 'B 7',
+        note: 'Code "12\\34" 🔑',
+        contactName: 'Aino',
+        contactPhone: '+358401234567',
+      },
     };
     const { id, options, tariff, expiresAt } = await user.call(
       endpoints.createQuote,

@@ -10,9 +10,27 @@ import type { OsmTags } from '../../sample';
 import { createRouter } from '../create-router';
 import type { Door, Router } from '../router';
 
-export const smallVan = { heightM: 1.9, weightT: 2.3, topSpeedKmh: 120 };
-const van = { heightM: 2.6, weightT: 3.5, topSpeedKmh: 120 };
-export const truck = { heightM: 3.4, weightT: 7.5, topSpeedKmh: 80 };
+export const smallVan = {
+  heightM: 1.9,
+  widthM: 1.85,
+  lengthM: 4.5,
+  weightT: 2.3,
+  topSpeedKmh: 120,
+};
+const van = {
+  heightM: 2.6,
+  widthM: 2.05,
+  lengthM: 5.9,
+  weightT: 3.5,
+  topSpeedKmh: 120,
+};
+export const truck = {
+  heightM: 3.4,
+  widthM: 2.3,
+  lengthM: 7.5,
+  weightT: 7.5,
+  topSpeedKmh: 80,
+};
 
 /** Each class's route with its ends on the road, or else where the trip is refused. */
 export async function tripOn(router: Router, pickup: Door, dropoff: Door) {

@@ -3,8 +3,6 @@ import { isTruck, type VehicleProfile } from '../vehicle-profile';
 // Valhalla's truck is a semi-trailer that shuns side streets. Ours is a town
 // truck that chooses roads as a van does, wherever it is let in.
 const townTruck = {
-  length: 7.5,
-  width: 2.3,
   axle_count: 2,
   axle_load: 5,
   low_class_penalty: 0,
@@ -17,6 +15,8 @@ const townTruck = {
 export function costingOf(profile: VehicleProfile): Record<string, unknown> {
   const options = {
     height: profile.heightM,
+    width: profile.widthM,
+    length: profile.lengthM,
     weight: profile.weightT,
     top_speed: profile.topSpeedKmh,
     // Or else a slow vehicle is steered off roads that allow more.

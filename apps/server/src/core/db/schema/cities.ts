@@ -32,6 +32,10 @@ export const cities = pgTable('cities', {
   currency: text().notNull(),
   cashAllowed: boolean().notNull(),
   tariff: jsonb().$type<Tariff>().notNull(),
+  /** Multiplies every driving time, for a city that is slower or faster than the map's. */
+  timeFactor: doublePrecision().notNull().default(1),
+  /** An IANA name. Vilnius keeps the same hours as the default. */
+  timeZone: text().notNull().default('Europe/Helsinki'),
 });
 
 export const vehicleClasses = pgTable(
@@ -51,6 +55,8 @@ export const vehicleClasses = pgTable(
     pallets: integer().notNull(),
     tailLift: boolean().notNull(),
     heightM: doublePrecision().notNull(),
+    widthM: doublePrecision().notNull().default(2.3),
+    lengthM: doublePrecision().notNull().default(7.5),
     weightT: doublePrecision().notNull(),
     topSpeedKmh: integer().notNull(),
   },
