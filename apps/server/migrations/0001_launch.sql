@@ -7,6 +7,19 @@ ALTER TABLE "cities" ADD COLUMN "time_factor" double precision DEFAULT 1 NOT NUL
 ALTER TABLE "cities" ADD COLUMN "time_zone" text DEFAULT 'Europe/Helsinki' NOT NULL;--> statement-breakpoint
 ALTER TABLE "vehicle_classes" ADD COLUMN "width_m" double precision DEFAULT 2.3 NOT NULL;--> statement-breakpoint
 ALTER TABLE "vehicle_classes" ADD COLUMN "length_m" double precision DEFAULT 7.5 NOT NULL;--> statement-breakpoint
+ALTER TABLE "driver_locations" ADD COLUMN "accuracy_m" double precision DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "driver_locations" ADD COLUMN "silent_s" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "driver_locations" ADD COLUMN "first_driving_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "driver_locations" ADD COLUMN "last_driving_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "driver_fell_silent" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "silent_s" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "driven_s" integer;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "delivered_from_afar" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "problem" text;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "problem_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "pickup_corrected_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "dropoff_corrected_at" timestamp (3) with time zone;--> statement-breakpoint
+CREATE INDEX "orders_by_number" ON "orders" USING btree ("serial");--> statement-breakpoint
 UPDATE "payments" p SET
   "method_label" = (SELECT m."label" FROM "payment_methods" m WHERE m."id" = o."payment_method_id"),
   "owed_since" = CASE

@@ -63,15 +63,25 @@ export const ratingSchema = z.object({
 });
 export type Rating = z.infer<typeof ratingSchema>;
 
+/** How long a driver may go without a fix before pickup, in seconds. */
+export const silence = {
+  /** After this, waiting stops counting and cancelling is free. */
+  allowedS: 5 * 60,
+  /** After this, the system cancels. */
+  fatalS: 15 * 60,
+} as const;
+
 export const fixSchema = pointSchema.extend({
   /** Degrees clockwise from north. */
   heading: z.number().min(0).max(360),
   /** Metres a second. */
   speed: z.number().min(0).max(1000),
+  /** How far off the device says that it may be. */
+  accuracyM: z.number().min(0).optional(),
 });
 export type Fix = z.infer<typeof fixSchema>;
 
-export const driverPositionSchema = fixSchema.extend({
+export const driverPositionSchema = fixSchema.omit({ accuracyM: true }).extend({
   orderId: idSchema,
   at: instantSchema,
   /** Time to the job's next stop. */
@@ -99,8 +109,14 @@ export const orderDriverSchema = z.object({
 });
 export type OrderDriver = z.infer<typeof orderDriverSchema>;
 
+export const problemKinds = ['nobody_there', 'no_cash'] as const;
+export const problemKindSchema = z.enum(problemKinds);
+export type ProblemKind = z.infer<typeof problemKindSchema>;
+
 export const orderSchema = z.object({
   id: idSchema,
+  /** What people call it by: on a receipt, or to support. */
+  number: z.int(),
   /** Rises with each change, so that a late update can be dropped. */
   version: z.int(),
   status: orderStatusSchema,
@@ -126,7 +142,13 @@ export const orderSchema = z.object({
   payments: z.array(paymentSchema),
   cancelFee: moneySchema,
   cancelledBy: z.enum(['customer', 'driver', 'system']).nullable(),
+  /** Whether it was cancelled because its driver's positions stopped. */
+  driverFellSilent: z.boolean(),
+  /** The last that the driver reported. The order keeps its status. */
+  problem: problemKindSchema.nullable(),
+  /** Null again once the driver's profile is deleted, while `vehicle` stays. */
   driver: orderDriverSchema.nullable(),
+  vehicle: vehicleSchema.nullable(),
   /** The last fix, while the job is on. */
   driverPosition: driverPositionSchema.nullable(),
   rating: ratingSchema.nullable(),

@@ -1,18 +1,19 @@
-import type { Fix } from '@cargo-ride/contract';
+import { silence, type Fix } from '@cargo-ride/contract';
 import DataLoader from 'dataloader';
 import { and, eq, sql } from 'drizzle-orm';
 import { builtOnce } from '../../core/db/built-once';
-import {
-  driverLocations,
-  drivers,
-  orders,
-  type LocationRow,
-} from '../../core/db/schema';
+import { driverLocations, drivers, orders } from '../../core/db/schema';
 import { lostToDeletion, notADriver } from '../drivers/drivers';
 import type { OrderContext } from '../orders/context';
 import { isActive } from '../orders/order-store';
 
 const batchWindowMs = 40;
+/** Faster than anyone carries goods. */
+const drivingMps = 3;
+
+type Report = Fix & { driverId: string; at: Date };
+
+const { at, silentS, firstDrivingAt, lastDrivingAt } = driverLocations;
 
 /** Keeps each approved driver's newest fix, and returns those drivers with their active orders. */
 const storeFixes = builtOnce(db => {
@@ -20,10 +21,11 @@ const storeFixes = builtOnce(db => {
     db
       .insert(driverLocations)
       .select(
-        sql`select distinct on (fix."driverId") fix.*
+        sql`select distinct on (fix."driverId") fix."driverId", lat, lng, heading, speed, at,
+            coalesce("accuracyM", 0), 0, driving_at, driving_at
           from json_to_recordset(${sql.placeholder('fixes')}) as fix(
-            "driverId" uuid, lat float8, lng float8, heading float8, speed float8, at timestamptz
-          )
+            "driverId" uuid, lat float8, lng float8, heading float8, speed float8, at timestamptz, "accuracyM" float8
+          ), lateral (select case when speed >= ${drivingMps} then at end as driving_at) as motion
           where (select approved from ${drivers} where user_id = fix."driverId")
           order by fix."driverId", fix.at desc`,
       )
@@ -35,9 +37,13 @@ const storeFixes = builtOnce(db => {
           heading: sql`excluded.heading`,
           speed: sql`excluded.speed`,
           at: sql`excluded.at`,
+          accuracyM: sql`excluded.accuracy_m`,
+          silentS: sql`${silentS} + greatest(0, extract(epoch from excluded.at - ${at}) - ${silence.allowedS})`,
+          firstDrivingAt: sql`coalesce(${firstDrivingAt}, excluded.first_driving_at)`,
+          lastDrivingAt: sql`coalesce(excluded.last_driving_at, ${lastDrivingAt})`,
         },
       })
-      .returning({ driverId: driverLocations.driverId }),
+      .returning(),
   );
   const { id, status, customerId } = orders;
   const job = db
@@ -65,7 +71,7 @@ export function createFixReporter({
   tracker,
 }: OrderContext): (driverId: string, fix: Fix) => Promise<void> {
   const batches = new DataLoader(
-    async (fixes: readonly LocationRow[]) => {
+    async (fixes: readonly Report[]) => {
       const store = () =>
         storeFixes(db).execute({ fixes: JSON.stringify(fixes) });
       const rows = await store().catch(error => {
@@ -79,12 +85,11 @@ export function createFixReporter({
   );
 
   return async (driverId, fix) => {
-    const location = { ...fix, driverId, at: clock.now() };
-    const stored = await batches.load(location);
-    if (!stored) throw notADriver();
-    const { job } = stored;
+    const row = await batches.load({ ...fix, driverId, at: clock.now() });
+    if (!row) throw notADriver();
+    const { job, stored } = row;
     if (!job) return;
-    const position = await tracker.positionOn(job, location);
+    const position = await tracker.positionOn(job, stored);
     realtime.emitTo(job.customerId, 'driver:location', position);
   };
 }

@@ -94,10 +94,22 @@ async function presentOrder(
   { clock, tracker }: OrderContext,
   full: FullOrder,
 ): Promise<Order> {
-  const { serial, announcedVersion, vehicle, route, ...order } = full.order;
+  const {
+    serial,
+    route,
+    announcedVersion,
+    silentS,
+    drivenS,
+    deliveredFromAfar,
+    problemAt,
+    pickupCorrectedAt,
+    dropoffCorrectedAt,
+    ...order
+  } = full.order;
   return {
     ...order,
     ...route,
+    number: serial,
     payments: full.payments,
     driver: presentDriver(full, clock.now()),
     driverPosition: full.fix && (await tracker.positionOn(order, full.fix)),

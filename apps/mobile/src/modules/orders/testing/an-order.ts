@@ -35,6 +35,7 @@ export const aPosition = (
 
 export const anOrder = (changes?: Partial<Order>): Order => ({
   id: orderId,
+  number: 1042,
   version: 1,
   status: 'matching',
   quoteId: 'quote-1',
@@ -74,7 +75,10 @@ export const anOrder = (changes?: Partial<Order>): Order => ({
   payments: [],
   cancelFee: 0,
   cancelledBy: null,
+  driverFellSilent: false,
+  problem: null,
   driver: null,
+  vehicle: null,
   driverPosition: null,
   rating: null,
   requestedAt: secondsFromNow(0),
@@ -92,6 +96,7 @@ export const anAcceptedOrder = (changes?: Partial<Order>) =>
     version: 2,
     status: 'accepted',
     driver: aDriver,
+    vehicle: aDriver.vehicle,
     driverPosition: aPosition(),
     ...changes,
   });
@@ -101,6 +106,7 @@ export const aDeliveredOrder = (changes?: Partial<Order>) =>
     version: 5,
     status: 'delivered',
     driver: aDriver,
+    vehicle: aDriver.vehicle,
     finalAmount: 1900,
     endedAt: secondsFromNow(0),
     ...changes,

@@ -49,5 +49,11 @@ export const driverLocations = pgTable('driver_locations', {
   heading: doublePrecision().notNull(),
   speed: doublePrecision().notNull(),
   at: instant().notNull(),
+  accuracyM: doublePrecision().notNull().default(0),
+  /** Since the job's last step: how long gaps between fixes ran past the silence allowed. */
+  silentS: integer().notNull().default(0),
+  /** Since the job's last step: the first and the last fix at driving speed. */
+  firstDrivingAt: instant(),
+  lastDrivingAt: instant(),
 });
 export type LocationRow = typeof driverLocations.$inferSelect;

@@ -4,6 +4,7 @@ import type {
   OrderStatus,
   PaymentType,
   PriceLine,
+  ProblemKind,
   Route,
   Stop,
   Tariff,
@@ -12,6 +13,7 @@ import type {
 import { isNull, lt } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   doublePrecision,
   index,
   integer,
@@ -28,6 +30,7 @@ export const orders = pgTable(
   'orders',
   {
     id: id(),
+    /** The order's number, as people see it. */
     serial: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     version: integer().notNull().default(1),
     /** The last version sent to sockets. */
@@ -61,6 +64,19 @@ export const orders = pgTable(
     paymentMethodId: uuid(),
     cancelFee: integer().notNull().default(0),
     cancelledBy: text().$type<NonNullable<Order['cancelledBy']>>(),
+    /** Whether it was cancelled because its driver's positions stopped. */
+    driverFellSilent: boolean().notNull().default(false),
+    /** The part of the wait at the pickup that its driver's silence made free. */
+    silentS: integer().notNull().default(0),
+    /** From moving off with the goods to the last stop. Null where the fixes do not tell. */
+    drivenS: integer(),
+    /** The driver confirmed the delivery without a fix at the drop-off. */
+    deliveredFromAfar: boolean().notNull().default(false),
+    /** The last that the driver reported. */
+    problem: text().$type<ProblemKind>(),
+    problemAt: instant(),
+    pickupCorrectedAt: instant(),
+    dropoffCorrectedAt: instant(),
     requestedAt: instant().notNull(),
     matchingEndsAt: instant().notNull(),
     acceptedAt: instant(),
@@ -70,6 +86,7 @@ export const orders = pgTable(
     endedAt: instant(),
   },
   table => [
+    index('orders_by_number').on(table.serial),
     index('orders_by_customer').on(table.customerId, table.serial),
     index('orders_by_driver').on(table.driverId, table.endedAt, table.serial),
     index('active_orders_by_customer')
