@@ -1,3 +1,28 @@
+CREATE TABLE "discarded_methods" (
+	"method_ref" text PRIMARY KEY NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payment_setups" (
+	"token" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"method_id" uuid,
+	"url" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "repayments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"amount" integer NOT NULL,
+	"state" text NOT NULL,
+	"error" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "operators" (
 	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"details" jsonb NOT NULL
@@ -19,7 +44,31 @@ ALTER TABLE "orders" ADD COLUMN "problem" text;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "problem_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "pickup_corrected_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "dropoff_corrected_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "payment_methods" ADD COLUMN "fingerprint" text;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "method_label" text;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "capture_ref" text;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "held_for" text;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "asked_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "owed_since" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "debtor_hash" text;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "collected_with" uuid;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "settled_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "paid_to" text;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "cash_holder_id" uuid;--> statement-breakpoint
+ALTER TABLE "payment_setups" ADD CONSTRAINT "payment_setups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repayments" ADD CONSTRAINT "repayments_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "repayments_by_payment" ON "repayments" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "repayments_by_time" ON "repayments" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "due_repayments" ON "repayments" USING btree ("due_at") WHERE "repayments"."due_at" is not null;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_collected_with_orders_id_fk" FOREIGN KEY ("collected_with") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_cash_holder_id_users_id_fk" FOREIGN KEY ("cash_holder_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "orders_by_number" ON "orders" USING btree ("serial");--> statement-breakpoint
+CREATE INDEX "payments_by_settling" ON "payments" USING btree ("settled_at");--> statement-breakpoint
+CREATE INDEX "payments_by_hold" ON "payments" USING btree ("hold_ref");--> statement-breakpoint
+CREATE INDEX "payments_by_capture" ON "payments" USING btree ("capture_ref");--> statement-breakpoint
+CREATE INDEX "payments_by_collection" ON "payments" USING btree ("collected_with") WHERE "payments"."collected_with" is not null;--> statement-breakpoint
+CREATE INDEX "open_debts" ON "payments" USING btree ("order_id") WHERE "payments"."owed_since" is not null and "payments"."settled_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_hold_for_a_request" ON "payments" USING btree ("held_for") WHERE "payments"."held_for" is not null;--> statement-breakpoint
 UPDATE "payments" p SET
   "method_label" = (SELECT m."label" FROM "payment_methods" m WHERE m."id" = o."payment_method_id"),
   "owed_since" = CASE

@@ -42,5 +42,11 @@ export const paymentSchema = z.object({
     'released',
   ]),
   error: z.string().nullable(),
+  /** The card or wallet that pays, such as "Visa 4242". */
+  methodLabel: z.string().nullish(),
+  /** A debt: an unpaid fee or fare, or a charge that was declined. */
+  isOwed: z.boolean().optional(),
+  /** How much of it was paid back. With all of it, the state is `refunded`. */
+  refunded: moneySchema.optional(),
 });
 export type Payment = z.infer<typeof paymentSchema>;

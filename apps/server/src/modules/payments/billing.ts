@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../core/db/database';
 import { onlyRow } from '../../core/db/rows';
 import { payments, type OrderRow } from '../../core/db/schema';
+import { leaveUncollected } from './debts';
 
 type Bill = Pick<Payment, 'orderId' | 'kind' | 'amount'> & { currency: string };
 
@@ -25,18 +26,20 @@ async function billHold(tx: Db, bill: Bill, dueAt: Date): Promise<void> {
     return;
   }
 
-  const { amount: held, methodRef } = await tx
-    .select()
-    .from(payments)
-    .where(isHold)
-    .then(onlyRow);
+  const {
+    amount: held,
+    methodRef,
+    methodLabel,
+  } = await tx.select().from(payments).where(isHold).then(onlyRow);
   const charge = { ...bill, methodRef, goal: 'captured', dueAt } as const;
   await tx
     .update(payments)
     .set({ ...charge, amount: Math.min(bill.amount, held) })
     .where(isHold);
   if (bill.amount > held) {
-    await tx.insert(payments).values({ ...charge, amount: bill.amount - held });
+    await tx
+      .insert(payments)
+      .values({ ...charge, methodLabel, amount: bill.amount - held });
   }
 }
 
@@ -47,6 +50,9 @@ export async function billOrder(
   now: Date,
 ): Promise<void> {
   const bill = billOf(order);
-  if (order.paymentType !== 'cash') await billHold(tx, bill, now);
-  else if (bill.amount > 0) await tx.insert(payments).values(bill);
+  if (order.paymentType !== 'cash') return billHold(tx, bill, now);
+  if (!order.finalAmount) await leaveUncollected(tx, order.id);
+  if (bill.amount === 0) return;
+  const owedSince = bill.kind === 'cancel_fee' ? now : null;
+  await tx.insert(payments).values({ ...bill, owedSince });
 }
