@@ -35,6 +35,8 @@ export const placeSchema = pointSchema.extend({
   unit: userText(maxLength.unit).optional(),
   postcode: addressPart.optional(),
   district: addressPart.optional(),
+  /** Set where it is not the `town`, as for a village. */
+  municipality: addressPart.optional(),
   country: countrySchema.optional(),
   /** What a named place or area is: "supermarket", "town", "postcode". */
   kind: addressPart.optional(),
@@ -63,15 +65,20 @@ export const placedStopSchema = z.object({
 });
 export type PlacedStop = z.infer<typeof placedStopSchema>;
 
-/** One end of a quote or an order. */
-export const stopSchema = pointSchema.extend({
+/** One end of a quote or an order: its place, as much of it as the caller knows, and the details. */
+export const stopSchema = z.object({
+  ...placeSchema.partial().shape,
+  ...pointSchema.shape,
+  /** The whole address as it is shown, without the unit. */
   address: addressPart.min(1),
-  street: addressPart.optional(),
-  town: addressPart.optional(),
-  /** `interpolated`, `street` and `area` tell the driver that the pin is approximate. */
-  precision: placeSchema.shape.precision.optional(),
-  entrance: entranceSchema.optional(),
-  unit: userText(maxLength.unit).optional(),
   ...driverDetails,
 });
 export type Stop = z.infer<typeof stopSchema>;
+
+/** The point is the map's guess, which nobody has moved to the door. */
+export const isApproximate = ({
+  precision,
+}: Pick<Stop, 'precision'>): boolean =>
+  precision === 'interpolated' ||
+  precision === 'street' ||
+  precision === 'area';

@@ -72,6 +72,14 @@ export const placeEndpoints = {
     body: placedStopSchema,
     reply: doneSchema,
   },
+  removeRecentPlace: {
+    method: 'delete',
+    path: '/me/places/recent/{id}',
+    summary: 'Remove one recent place',
+    params: byIdSchema,
+    reply: doneSchema,
+    refusals: ['not_found'],
+  },
   clearRecentPlaces: {
     method: 'delete',
     path: '/me/places/recent',

@@ -1,4 +1,5 @@
 import { endpoints, maxSavedPlaces, type Place } from '@cargo-ride/contract';
+import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { useTestServer, type TestUser } from '../../testing/test-server';
 
@@ -14,6 +15,7 @@ const home = {
   name: 'Home',
   place,
   note: 'Gate 1234',
+  contactName: 'Virtanen',
   contactPhone: '040 123 4567',
 };
 
@@ -84,4 +86,38 @@ test("the latest twenty places are kept, and clearing them leaves others'", asyn
   await user.call(endpoints.clearRecentPlaces);
   expect((await bookOf(user)).recent).toEqual([]);
   expect((await bookOf(other)).recent).toHaveLength(1);
+});
+
+test('a recent place is removed singly, and only by its owner', async () => {
+  const [user, other] = [await server.signIn(), await server.signIn()];
+  await visit(user, { label: 'Tie 1' });
+  await visit(user, { label: 'Tie 2' });
+  const [newest, oldest] = (await bookOf(user)).recent;
+  const params = { id: newest!.id };
+
+  const refused = await other.send(endpoints.removeRecentPlace, { params });
+  expect(refused.status).toBe(404);
+  await user.call(endpoints.removeRecentPlace, { params });
+  expect((await bookOf(user)).recent).toEqual([oldest]);
+});
+
+test('places that 0.1.0 stored open whole, and can be saved again', async () => {
+  const user = await server.signIn();
+  const { id: userId } = await user.call(endpoints.getProfile);
+  const stored = `{"note": "Dock 2", "place": {"lat": 60.4, "lng": 25.95, "town": "Lokkilahti", "unit": "A 4", "label": "Tehtaankatu 17", "street": "Tehtaankatu", "between": ["15", "19"], "country": "FI", "precision": "interpolated", "houseNumber": "17"}, "contactPhone": "+358401234567"}`;
+  const { db } = server.core;
+  await db.execute(
+    sql`insert into saved_places (user_id, name, stop) values (${userId}, 'Shop', ${stored}::text::jsonb)`,
+  );
+  await db.execute(
+    sql`insert into recent_places (user_id, stop) values (${userId}, ${stored}::text::jsonb)`,
+  );
+
+  const stop = { ...JSON.parse(stored), id: expect.any(String) };
+  const book = await bookOf(user);
+  expect(book).toEqual({ saved: [{ ...stop, name: 'Shop' }], recent: [stop] });
+
+  const { id, ...body } = book.saved[0]!;
+  await user.call(endpoints.replaceSavedPlace, { params: { id }, body });
+  expect(await bookOf(user)).toEqual(book);
 });

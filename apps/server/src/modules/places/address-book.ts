@@ -27,7 +27,7 @@ const isOwned = ({ userId, id }: OwnedId): SQL | undefined =>
 
 function refuseIfNone(changedRows: unknown[]): void {
   if (changedRows.length === 0) {
-    throw new RefusalError('not_found', 'There is no such saved place.');
+    throw new RefusalError('not_found', 'There is no such place.');
   }
 }
 
@@ -120,6 +120,16 @@ export const addRecentPlace = (
     await tx.delete(recentPlaces).where(inArray(recentPlaces.id, droppedIds));
     await tx.insert(recentPlaces).values({ userId, stop });
   });
+
+export const removeRecentPlace = (
+  db: Db,
+  { userId, id }: OwnedId,
+): Promise<void> =>
+  db
+    .delete(recentPlaces)
+    .where(and(eq(recentPlaces.id, id), eq(recentPlaces.userId, userId)))
+    .returning()
+    .then(refuseIfNone);
 
 export async function clearRecentPlaces(db: Db, userId: string): Promise<void> {
   await db.delete(recentPlaces).where(eq(recentPlaces.userId, userId));
