@@ -3,6 +3,18 @@ import { nearSchema } from './geometry';
 import { maxLength } from './limits';
 import { placeSchema } from './places';
 
+/** `sure` alone decides whether the user is asked. The rest, with the place's `precision`, say why. */
+export const verdictSchema = z.object({
+  sure: z.boolean(),
+  /** The text fits another door just as well. */
+  tied: z.boolean().optional(),
+  /** Typed words or a postcode that do not fit it, and may name a place that the map lacks. */
+  ignored: z.string().optional(),
+  /** A typed name or number that the map lacks, of which this is a guess: "Meklininkatu", "62". */
+  guessed: z.string().optional(),
+});
+export type Verdict = z.infer<typeof verdictSchema>;
+
 /** A place as a row of search results. */
 export const suggestionSchema = placeSchema.extend({
   /** Unique in its list, and the same from one keystroke to the next. */
@@ -13,10 +25,7 @@ export const suggestionSchema = placeSchema.extend({
   distanceM: z.int().optional(),
   /** A floor or door code that was typed with the address. */
   note: z.string().optional(),
-  /** Typed words or a postcode that do not fit it, and may name a place that the map lacks. */
-  ignored: z.string().optional(),
-  /** The text fits another door in the list just as well. */
-  tied: z.boolean().optional(),
+  ...verdictSchema.shape,
 });
 export type Suggestion = z.infer<typeof suggestionSchema>;
 

@@ -8,17 +8,18 @@ import { spellOutPlusCodes } from './message/plus-codes';
 import { reverse } from './reverse';
 import { search } from './search/search';
 import { fold, normalise } from './text';
+import { verdictOn } from './verdict';
 
-const pinAt = (
-  catalogue: Catalogue,
-  point: Point,
-  near?: Point,
-): Suggestion => ({
-  ...reverse(catalogue, point),
-  key: formatNear(point),
-  matched: [],
-  distanceM: near && Math.round(metresBetween(near, point)),
-});
+function pinAt(catalogue: Catalogue, point: Point, near?: Point): Suggestion {
+  const place = reverse(catalogue, point);
+  return {
+    ...place,
+    ...verdictOn(place, {}),
+    key: formatNear(point),
+    matched: [],
+    distanceM: near && Math.round(metresBetween(near, point)),
+  };
+}
 
 /** Answers whatever is in the search field: words, coordinates or a map link. */
 export function suggest(
@@ -35,9 +36,6 @@ export function suggest(
   const places =
     pins.length > 0
       ? uniqBy(pins, ({ key }) => key)
-      : search(catalogue, text, near).map(({ suggestion, ignored }) => ({
-          ...suggestion,
-          ignored,
-        }));
+      : search(catalogue, text, near).map(({ suggestion }) => suggestion);
   return { places, notice };
 }

@@ -1,6 +1,9 @@
+import anyAscii from 'any-ascii';
+import { memoize } from 'es-toolkit';
+
 /** A run of letters or of digits. */
 export interface Token {
-  /** In lower case and without accents. */
+  /** In lower case, without accents, and in Latin letters: "Жирмуну" is "zhirmunu". */
   word: string;
   start: number;
   end: number;
@@ -11,7 +14,7 @@ export interface Token {
 
 export interface Text {
   written: string;
-  /** `written` in lower case and without accents, at the same offsets. */
+  /** `written`, folded. */
   plain: string;
   tokens: Token[];
 }
@@ -24,19 +27,58 @@ const tokenPattern =
   /(\d+)|\p{L}{1,3}:\p{L}{1,4}(?!\p{L})|\p{L}+|([,;()|\n])/gu;
 const nonAscii = /[^\n -~]/g;
 
+const cyrillic = /\p{Script=Cyrillic}/u;
+const lookAlikes = {
+  cyrillic: 'АВЕІКМНОРСТХУаеіорсху',
+  latin: 'ABEIKMHOPCTXYaeiopcxy',
+};
+/** A word, or the letter after a number, which is no Russian preposition. */
+const wordOrDoorLetter =
+  /(?<=\d)\p{L}(?!\p{L})|(?<=\d )\p{Lu}(?!\p{L})|(\p{L}{2,})/gu;
+
+const swapLetters = (word: string, from: string, to: string): string =>
+  word.replace(/./g, letter => to[from.indexOf(letter)] ?? letter);
+
+/** With two keyboards on one phone, a letter may come from the wrong one and look just the same. */
+function inOneAlphabet(letters: string, word?: string): string {
+  if (!cyrillic.test(letters)) return letters;
+  const latin = swapLetters(letters, lookAlikes.cyrillic, lookAlikes.latin);
+  if (!word) return anyAscii(latin);
+  return /\p{Script=Latin}/u.test(word) && !cyrillic.test(latin)
+    ? latin
+    : swapLetters(word, lookAlikes.latin, lookAlikes.cyrillic);
+}
+
 /** Evens out the ways that keyboards and web pages encode the same text. */
-export const normalise = (text: string): string =>
-  text
+export function normalise(text: string): string {
+  const even = text
     .replace(/\p{Cf}/gu, '')
     .normalize('NFKC')
     .replace(/[\p{Pd}−]/gu, '-')
     .replace(/(?!\n)[\p{Cc}\p{Cs}\s]/gu, ' ');
+  return cyrillic.test(even)
+    ? even.replace(wordOrDoorLetter, inOneAlphabet)
+    : even;
+}
 
-/** Drops case and accents, keeping every character at its offset. */
+/** A letter that takes two Latin ones keeps the telling one: ж is z, and я is a. */
+const foldLetter = memoize((letter: string): string =>
+  cyrillic.test(letter) || /[łŁøØ]/.test(letter)
+    ? (/^y?([a-z])/i.exec(anyAscii(letter))?.[1] ?? 'j')
+    : letter.normalize('NFD').charAt(0),
+);
+
+/** Drops case and accents and spells Cyrillic in Latin, keeping every character at its offset. */
 export const fold = (text: string): string =>
-  text
-    .replace(nonAscii, letter => letter.normalize('NFD').charAt(0))
-    .toLowerCase();
+  text.replace(nonAscii, letter => foldLetter(letter)).toLowerCase();
+
+/** Cyrillic is spelt in full, as it would be typed on a Latin keyboard. */
+const wordOf = (written: string, folded: string): string =>
+  cyrillic.test(written)
+    ? anyAscii(written)
+        .toLowerCase()
+        .replace(/[^a-z]/g, '') || folded
+    : folded.replace(':', '');
 
 /** As `matchAll`, which spends most of its time copying the pattern. */
 export function allMatches(text: string, pattern: RegExp): RegExpExecArray[] {
@@ -55,12 +97,13 @@ export function tokenise(written: string): Text {
   let phrase = 0;
   for (const match of allMatches(plain, tokenPattern)) {
     const [word, digits, separator] = match;
+    const end = match.index + word.length;
     if (separator) phrase++;
     else
       tokens.push({
-        word: word.replace(':', ''),
+        word: wordOf(written.slice(match.index, end), word),
         start: match.index,
-        end: match.index + word.length,
+        end,
         isNumber: digits !== undefined,
         phrase,
       });

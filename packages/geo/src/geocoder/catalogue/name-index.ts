@@ -18,6 +18,8 @@ export interface NameIndex {
   weight: Float32Array;
   /** The keys of towns, districts and villages with streets, which are known even when half typed. */
   localityKeys: number[];
+  /** The best known town of each name. */
+  towns: Map<string | undefined, Entry>;
 }
 
 const isLocality = (
@@ -45,5 +47,11 @@ export function indexNames(country: Country, entries: Entry[]): NameIndex {
       keys.map(({ entry, cost }) => weightOf(cost + entry.obscurity)),
     ),
     localityKeys: [...keys.keys()].filter(i => isLocality(keys[i]!, postTowns)),
+    towns: new Map(
+      entries
+        .filter(entry => entry.type === 'area' && entry.place.kind === 'town')
+        .sort((a, b) => b.obscurity - a.obscurity)
+        .map(town => [town.name, town]),
+    ),
   };
 }

@@ -17,6 +17,7 @@ import {
   wordTable,
   words,
 } from './grammar';
+import { finnishPostTowns } from './post-towns';
 
 const fullEndings = endingTable(`
   k:katu t:tie kj:kuja p:polku kri:kaari auk:aukio al:alue pgr:penger
@@ -152,6 +153,7 @@ export const finland: Grammar = {
   ),
   areaTypes,
   kindWords,
+  postTowns: finnishPostTowns,
   fillers: new Set(
     words(`finland suomi fi fin ax aland ahvenanmaa uusimaa keskusta centrum
       osoite osoitteeseen osoitteesta adress nro no nr numero talo i pa

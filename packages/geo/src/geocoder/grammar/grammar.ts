@@ -1,4 +1,5 @@
 import { groupBy } from '../../region/collections';
+import type { PostTowns } from './post-towns';
 
 /** Another spelling that a typed word may have in a name. */
 export interface WordForm {
@@ -49,6 +50,7 @@ export interface Grammar {
   areaTypes: ReadonlySet<string>;
   /** What people call a kind of place, whether or not its name says so. */
   kindWords(kind: string): string[];
+  postTowns: PostTowns;
   /** Words that say nothing about the place. */
   fillers: ReadonlySet<string>;
   /** Floors and door codes, which a driver needs to know. Global. */

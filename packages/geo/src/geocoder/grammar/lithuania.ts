@@ -17,6 +17,7 @@ import {
   wordTable,
   words,
 } from './grammar';
+import { lithuanianPostTowns } from './post-towns';
 
 // In each row the first two are the spellings that names use.
 const streetTypeRows = [
@@ -163,6 +164,7 @@ export const lithuania: Grammar = {
   streetTypes,
   areaTypes,
   kindWords,
+  postTowns: lithuanianPostTowns,
   fillers: new Set(
     words(
       'lietuva lithuania lt adresas adresu nr namas namo namai i is butas bt korpusas aukstas centras centre',

@@ -121,7 +121,7 @@ export function candidatesFor(
   locator: Locator,
 ): Candidate[] {
   const { entry, name } = lead.key;
-  const { door, rest, postcode, asides } = reading;
+  const { door, rest, asides } = reading;
 
   const weigh = (
     id: string,
@@ -133,7 +133,7 @@ export function candidatesFor(
       cost +
       doorCost +
       (asides.length > 0 ? costs.aside : 0) +
-      postcodeCost(postcode, place, locator) +
+      postcodeCost(place, reading, locator) +
       unknownWordsCost(unexplained, lead, reading);
     return { id, place, textCost, unexplained, contradicted, lead, reading };
   };

@@ -1,8 +1,9 @@
+import type { Locator } from '../catalogue/locator';
 import { costs } from '../costs';
 import type { Token } from '../text';
 import type { Candidate } from './candidates';
 import { shortestName } from './match-names';
-import { isOtherRegion } from './postcodes';
+import { isPostedElsewhere } from './postcodes';
 import { isNamedAfter } from './site';
 
 /** "Laisvės al." may be a slip for "Laisvės pr.", or a street of a town that the map lacks. */
@@ -43,7 +44,10 @@ const isCertain = ({
     ));
 
 /** The typed words and postcode that may mean a place which the map does not know. */
-export function ignoredText(candidate: Candidate): string | undefined {
+export function ignoredText(
+  candidate: Candidate,
+  locator: Locator,
+): string | undefined {
   if (isCertain(candidate)) return undefined;
   const { place, unexplained, reading } = candidate;
   const { text, postcode } = reading;
@@ -56,7 +60,7 @@ export function ignoredText(candidate: Candidate): string | undefined {
       ({ word, isNumber }) => isNumber || word.length >= shortestName,
     ),
   ].map(({ start, end }) => text.written.slice(start, end));
-  if (postcode && place.postcode && isOtherRegion(postcode, place.postcode))
+  if (postcode && isPostedElsewhere(place, reading, locator))
     parts.unshift(postcode);
   return parts.join(' ') || undefined;
 }

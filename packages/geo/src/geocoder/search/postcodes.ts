@@ -1,28 +1,44 @@
 import type { Place } from '@cargo-ride/contract';
+import { metresBetween } from '@cargo-ride/contract';
 import type { Locator } from '../catalogue/locator';
 import { costs } from '../costs';
+import type { Reading } from './reading';
 
 /** Postcodes that share this many digits belong to one town or its surroundings. */
 const postalRegionDigits = 2;
 const postalZoneM = 25_000;
+/** A village lies at most this far from the town whose postcodes it shares. */
+const hinterlandM = 50_000;
 
-/** Either may be only the start of a postcode. */
-export const isOtherRegion = (typed: string, own: string): boolean =>
-  typed.length > postalRegionDigits &&
-  !typed.startsWith(own.slice(0, postalRegionDigits));
+/** Whether the typed postcode, or the start of one, belongs to another town than the place. */
+export function isPostedElsewhere(
+  place: Place,
+  { postcode: typed, name: { index } }: Reading,
+  locator: Locator,
+): boolean {
+  if (!typed || typed.length <= postalRegionDigits) return false;
+  const { postTowns } = index.grammar;
+  const town = postTowns.townOf(typed);
+  if (place.postcode)
+    return (
+      !typed.startsWith(place.postcode.slice(0, postalRegionDigits)) &&
+      (!town || town !== postTowns.townOf(place.postcode))
+    );
+  if (postTowns.names.has(place.town ?? '')) return town !== place.town;
+  const centre = index.towns.get(town);
+  if (centre) return metresBetween(centre, place) > hinterlandM;
+  const around = locator.houseNear(place, postalZoneM)?.postcode;
+  return around !== undefined && around[0] !== typed[0];
+}
 
 export function postcodeCost(
-  typed: string | undefined,
   place: Place,
+  reading: Reading,
   locator: Locator,
 ): number {
+  const typed = reading.postcode;
   if (!typed || place.postcode?.startsWith(typed)) return 0;
-  // Without a postcode of its own, a place shares the first digit of those around.
-  const own =
-    place.postcode ??
-    locator.houseNear(place, postalZoneM)?.postcode?.charAt(0) ??
-    '';
-  return isOtherRegion(typed, own)
+  return isPostedElsewhere(place, reading, locator)
     ? costs.distantPostcode
     : costs.otherPostcode;
 }

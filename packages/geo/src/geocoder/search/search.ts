@@ -1,7 +1,8 @@
-import type { Point, Suggestion } from '@cargo-ride/contract';
+import type { Place, Point, Suggestion } from '@cargo-ride/contract';
 import { maxLength, metresBetween } from '@cargo-ride/contract';
 import type { Catalogue } from '../catalogue/catalogue';
 import { spanOf } from '../text';
+import { verdictOn, type Doubts } from '../verdict';
 import { matchedSpans } from './highlight';
 import { ignoredText } from './ignored';
 import { rank } from './rank';
@@ -12,6 +13,9 @@ import { isTie } from './ties';
 /** A row of results, with how the text led to it. */
 export interface Finding {
   suggestion: Suggestion;
+  /** The row's place and reasons, apart. */
+  place: Place;
+  doubts: Doubts;
   /** The typed words that were taken as its name. */
   typedName: string;
   typos: number;
@@ -19,8 +23,6 @@ export interface Finding {
   isComplete: boolean;
   /** Typed words, folded, that have nothing to do with it. */
   unexplained: string[];
-  /** What may mean another place altogether, as typed. */
-  ignored?: string;
   /** The sum of `costs` for the text alone; zero for a perfect fit. */
   textCost: number;
 }
@@ -41,21 +43,27 @@ export function search(
     (other, i) => i === 0 || isTie(candidates[0]!, other, near),
   );
   return candidates.map(candidate => {
-    const { id, place, lead, reading, unexplained, textCost } = candidate;
+    const { id, lead, reading, unexplained, textCost } = candidate;
+    const place = withStrayNumber(candidate);
+    const doubts: Doubts = {
+      tied: (tied.length > 1 && tied.includes(candidate)) || undefined,
+      ignored: ignoredText(candidate, catalogue),
+    };
     return {
       suggestion: {
         key: id,
         matched: matchedSpans(candidate),
         distanceM: near && Math.round(metresBetween(near, place)),
-        tied: (tied.length > 1 && tied.includes(candidate)) || undefined,
         note: noteOf(reading),
-        ...withStrayNumber(candidate),
+        ...place,
+        ...verdictOn(place, doubts),
       },
+      place,
+      doubts,
       typedName: reading.text.written.slice(...spanOf(reading.name.tokens)),
       typos: lead.hit.typos,
       isComplete: lead.hit.isComplete,
       unexplained: unexplained.map(({ word }) => word),
-      ignored: ignoredText(candidate),
       textCost,
     };
   });
