@@ -3,7 +3,7 @@ import { nearSchema } from './geometry';
 import { maxLength } from './limits';
 import { placedStopSchema } from './places';
 import { stopRoleSchema } from './refusals';
-import { noticeSchema, suggestionSchema } from './search';
+import { noticeSchema, verdictSchema } from './search';
 
 export const messageSchema = z.object({
   text: z.string().max(maxLength.message),
@@ -12,9 +12,7 @@ export const messageSchema = z.object({
 
 export const parsedStopSchema = placedStopSchema.extend({
   role: stopRoleSchema.optional(),
-  /** The words fit another door just as well. */
-  tied: z.boolean().optional(),
-  ignored: suggestionSchema.shape.ignored,
+  ...verdictSchema.shape,
   /**
    * Why the message, rather than the map, leaves the stop in doubt.
    * `other_address`: one of `others` may be the stop instead.

@@ -50,6 +50,7 @@ export const placeOf = ({
   matched,
   distanceM,
   note,
+  sure,
   ...place
 }: Suggestion): FoundPlace => place;
 

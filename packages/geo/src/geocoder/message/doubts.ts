@@ -9,7 +9,7 @@ import { locative, type Setting } from './setting';
 
 export type FoundPlace = Omit<
   Suggestion,
-  'key' | 'matched' | 'distanceM' | 'note'
+  'key' | 'matched' | 'distanceM' | 'note' | 'sure'
 >;
 
 export interface Answer {

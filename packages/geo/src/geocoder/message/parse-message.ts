@@ -4,6 +4,7 @@ import { grammars } from '../grammar';
 import { reverse } from '../reverse';
 import { search } from '../search/search';
 import type { Span } from '../text';
+import { verdictOn } from '../verdict';
 import { findAddresses, placeOf, type Stop } from './addresses';
 import { chooseStops } from './choose-stops';
 import type { FoundPlace } from './doubts';
@@ -77,7 +78,7 @@ export function parseMessage(
       spans
         .filter(span => ownerOf(span) === stop)
         .map(span => message.written.slice(...span).replaceAll('\n', ' '));
-    const { tied, ignored, ...place } = withUnits(
+    const { tied, ignored, guessed, ...place } = withUnits(
       catalogue,
       stop,
       own(units),
@@ -85,8 +86,7 @@ export function parseMessage(
     );
     return {
       place,
-      tied,
-      ignored,
+      ...verdictOn(place, { tied, ignored, guessed }),
       role: stop.role,
       note: joinNote(own(remarks)) || undefined,
       contactPhone: message.phones.find(({ span }) => ownerOf(span) === stop)

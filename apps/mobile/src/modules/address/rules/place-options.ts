@@ -63,7 +63,17 @@ function ifMatched(option: PlaceOption, text: string): PlaceOption | [] {
 }
 
 function toOption(suggestion: Suggestion): PlaceOption {
-  const { key, matched, tied, ignored, distanceM, note, ...place } = suggestion;
+  const {
+    key,
+    matched,
+    sure,
+    tied,
+    ignored,
+    guessed,
+    distanceM,
+    note,
+    ...place
+  } = suggestion;
   return {
     key,
     origin: 'search',

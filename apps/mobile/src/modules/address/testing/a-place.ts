@@ -27,4 +27,5 @@ export const suggested = (place: Place): Suggestion => ({
   ...place,
   key: `${place.label}/${place.town}`,
   matched: [],
+  sure: ['house', 'place', 'pin'].includes(place.precision),
 });

@@ -22,7 +22,7 @@ export const madeUpMessages: MadeUpMessage[] = readFileSync(
 
 /** What is read the same on any map. A stop is a house unless it says otherwise. */
 export const outlineOf = ({ stops }: ParsedMessage) =>
-  stops.map(({ place: { label, unit, precision }, ...details }) =>
+  stops.map(({ place: { label, unit, precision }, sure, ...details }) =>
     omitBy(
       { label, unit, precision, ...details },
       value => value === undefined || value === 'house',
