@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { maxLength, maxPhotoBytes } from './limits';
 import { phoneSchema } from './phone';
-import { idSchema, instantSchema, userText } from './values';
+import { idSchema, instantSchema, nameText, userText } from './values';
 
 export const languages = ['en', 'fi', 'lt'] as const;
 export const languageSchema = z.enum(languages);
@@ -21,16 +21,25 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
+const secretSchema = userText(maxLength.token).min(16);
+
 export const codeRequestSchema = z.object({
   phone: phoneSchema,
   language: languageSchema.optional(),
+  /** Random, and kept by the phone: it tells the phone's tries from a stranger's. */
+  deviceKey: secretSchema.optional(),
 });
+export type CodeRequest = z.infer<typeof codeRequestSchema>;
+
 export const codeCheckSchema = codeRequestSchema.extend({
   code: z
     .string()
     .overwrite(typed => typed.replace(/\s/g, ''))
     .regex(/^\d{6}$/, 'Expected six digits'),
+  /** Random: after a lost reply, the used code works again with the same key. */
+  retryKey: secretSchema.optional(),
 });
+export type CodeCheck = z.infer<typeof codeCheckSchema>;
 
 export const sessionSchema = z.object({
   sessionToken: z.string(),
@@ -47,13 +56,15 @@ export const refreshRequestSchema = z.object({
 export type RefreshRequest = z.infer<typeof refreshRequestSchema>;
 
 export const profileChangeSchema = z.object({
-  name: userText(maxLength.name).min(1).optional(),
-  company: userText(maxLength.name).nullish(),
+  name: nameText.min(1).optional(),
+  company: nameText.nullish(),
   language: languageSchema.optional(),
+  /** Null removes the photo. A path, as in a profile sent back whole, changes nothing. */
+  photoUrl: z.string().nullish(),
 });
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
 
-export const photoUploadSchema = z.object({
+export const photoUploadSchema = profileChangeSchema.extend({
   base64: z.string().max(Math.ceil(maxPhotoBytes / 3) * 4),
 });
 

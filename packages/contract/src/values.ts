@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { maxLength } from './limits';
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const unstorable = /[\0\ud800-\udfff]/u;
@@ -13,6 +14,15 @@ export const userText = (maxChars: number): z.ZodString =>
       text => !unstorable.test(text),
       'Contains a character that is not text',
     );
+
+// Line breaks, terminal escapes, and the marks that reorder the text around them.
+const controls = /[\p{Cc}\u2028-\u202e\u2066-\u2069]/u;
+const visible = /[^\s\p{Default_Ignorable_Code_Point}\p{M}\u2800]/u;
+
+/** A name on one line. One with nothing to see is empty. */
+export const nameText = userText(maxLength.name)
+  .refine(text => !controls.test(text), 'Contains a control character')
+  .overwrite(text => (visible.test(text) ? text : ''));
 
 export const idSchema = z.guid();
 export const instantSchema = z.iso.datetime();

@@ -15,6 +15,7 @@ Settings, from the environment:
   DATA_DIR           the folder for regions and the embedded database (.data)
   DATABASE_URL       a PostgreSQL database, in place of the embedded one
   SMS_WEBHOOK_URL    where serve POSTs {phone, text} to send a sign-in code
+  SMS_COUNTRIES      where codes may go, such as FI,LT,EE (the EEA)
   TRUSTED_PROXIES    how many proxies of yours add to X-Forwarded-For (0)
   RATE_LIMIT_FACTOR  multiplies the limits for each user and address (1)
   LOG_LEVEL          debug, info, warn, error or silent`;

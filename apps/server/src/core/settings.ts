@@ -1,5 +1,9 @@
 import { join, resolve } from 'node:path';
+import { getCountries } from 'libphonenumber-js/max';
 import { z } from 'zod';
+
+const eeaCountries =
+  'AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IS IT LI LT LU LV MT NL NO PL PT RO SE SI SK';
 
 const environmentSchema = z.object({
   PORT: z.coerce
@@ -16,6 +20,13 @@ const environmentSchema = z.object({
   SMS_WEBHOOK_URL: z
     .url({ protocol: /^https?$/, error: 'Expected an http(s):// URL' })
     .optional(),
+  SMS_COUNTRIES: z
+    .string()
+    .default(eeaCountries)
+    .transform(list => list.toUpperCase().match(/\w+/g))
+    .pipe(
+      z.array(z.enum(getCountries(), 'Expected country codes such as FI,LT')),
+    ),
   RATE_LIMIT_FACTOR: z.coerce.number('Expected a number').positive().default(1),
   TRUSTED_PROXIES: z.coerce
     .number('Expected the number of proxies in front of the server')
@@ -33,6 +44,7 @@ const settingsSchema = environmentSchema.transform(env => ({
   regionsDir: join(resolve(env.DATA_DIR), 'regions'),
   databaseUrl: env.DATABASE_URL,
   smsWebhookUrl: env.SMS_WEBHOOK_URL,
+  smsCountries: env.SMS_COUNTRIES,
   rateLimitFactor: env.RATE_LIMIT_FACTOR,
   trustedProxies: env.TRUSTED_PROXIES,
   logLevel: env.LOG_LEVEL,

@@ -19,7 +19,13 @@ export const accountEndpoints = {
     open: true,
     body: codeRequestSchema,
     reply: doneSchema,
-    refusals: ['too_many_attempts', 'sms_unavailable'],
+    refusals: [
+      'phone_not_mobile',
+      'phone_country_not_served',
+      'too_many_attempts',
+      'sms_allowance_spent',
+      'sms_unavailable',
+    ],
   },
   verifyCode: {
     method: 'post',
@@ -45,6 +51,15 @@ export const accountEndpoints = {
     summary: 'End this sign-in and its sockets',
     reply: doneSchema,
   },
+  revokeSession: {
+    method: 'post',
+    path: '/auth/revoke',
+    summary:
+      'End the sign-in of a refresh token, however old its session token',
+    open: true,
+    body: refreshRequestSchema.pick({ refreshToken: true }),
+    reply: doneSchema,
+  },
   getProfile: {
     method: 'get',
     path: '/me',
@@ -54,14 +69,14 @@ export const accountEndpoints = {
   changeProfile: {
     method: 'patch',
     path: '/me',
-    summary: 'Change name, company or language',
+    summary: 'Change name, company or language, or remove the photo',
     body: profileChangeSchema,
     reply: userSchema,
   },
   setPhoto: {
     method: 'put',
     path: '/me/photo',
-    summary: 'Set the profile photo',
+    summary: 'Set the profile photo, with other changes or none of them',
     body: photoUploadSchema,
     reply: userSchema,
     refusals: ['invalid_photo'],

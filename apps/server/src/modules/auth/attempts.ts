@@ -1,23 +1,44 @@
-import { eq, lte, sql } from 'drizzle-orm';
+import type { Reason } from '@cargo-ride/contract';
+import { and, eq, gt, gte, inArray, lte, sql } from 'drizzle-orm';
 import { addSeconds, secondsBetween } from '../../core/clock';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
-import { onlyRow } from '../../core/db/rows';
 import { signInAttempts as attempts } from '../../core/db/schema';
 import { sha256 } from '../../core/hash';
 import { RefusalError } from '../../core/refusal';
 
-const windowS = 15 * 60;
+/** A limit that all instances share. */
+export interface Allowance {
+  key: string;
+  limit: number;
+  windowS: number;
+  reason?: Reason;
+}
 
-/** Counts one attempt in a single statement, so that parallel ones cannot slip past the limit. */
-export async function countAttempt(
+export const refusalToWait = (
+  retryAfterS: number,
+  reason: Reason = 'too_many_attempts',
+): RefusalError =>
+  new RefusalError(
+    reason,
+    `Too many tries. Try again in ${retryAfterS} seconds.`,
+    { retryAfterS },
+  );
+
+const isAnyOf = (allowances: Allowance[]) =>
+  inArray(
+    attempts.keyHash,
+    allowances.map(({ key }) => sha256(key)),
+  );
+
+/** Takes one in a single statement, so that parallel calls cannot slip past the limit. */
+export async function tryToSpend(
   { db, clock }: Core,
-  key: string,
-  limit: number,
-): Promise<void> {
+  { key, limit, windowS }: Allowance,
+): Promise<boolean> {
   const now = clock.now();
   const lapsed = lte(attempts.resetsAt, now);
-  const { count, resetsAt } = await db
+  const taken = await db
     .insert(attempts)
     .values({
       keyHash: sha256(key),
@@ -30,20 +51,50 @@ export async function countAttempt(
         count: sql`case when ${lapsed} then 1 else ${attempts.count} + 1 end`,
         resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${attempts.resetsAt} end`,
       },
+      setWhere: sql`${lapsed} or ${attempts.count} < ${limit}`,
     })
-    .returning()
-    .then(onlyRow);
-  if (count <= limit) return;
-  const retryAfterS = Math.ceil(secondsBetween(now, resetsAt));
-  throw new RefusalError(
-    'too_many_attempts',
-    `Too many tries. Try again in ${retryAfterS} seconds.`,
-    { retryAfterS },
-  );
+    .returning();
+  return taken.length > 0;
 }
 
-export async function resetAttempts(db: Db, key: string): Promise<void> {
-  await db.delete(attempts).where(eq(attempts.keyHash, sha256(key)));
+/** Zero while some of it is left. */
+export async function secondsUntilRenewed(
+  { db, clock }: Core,
+  { key, limit }: Allowance,
+): Promise<number> {
+  const now = clock.now();
+  const spent = await db.query.signInAttempts.findFirst({
+    where: and(
+      eq(attempts.keyHash, sha256(key)),
+      gte(attempts.count, limit),
+      gt(attempts.resetsAt, now),
+    ),
+  });
+  return spent ? Math.ceil(secondsBetween(now, spent.resetsAt)) : 0;
+}
+
+export async function giveBack(db: Db, allowances: Allowance[]): Promise<void> {
+  await db
+    .update(attempts)
+    .set({ count: sql`greatest(${attempts.count} - 1, 0)` })
+    .where(isAnyOf(allowances));
+}
+
+/** Takes one of each or, with a refusal, of none. */
+export async function spend(
+  core: Core,
+  allowances: Allowance[],
+): Promise<void> {
+  for (const [index, allowance] of allowances.entries()) {
+    if (await tryToSpend(core, allowance)) continue;
+    await giveBack(core.db, allowances.slice(0, index));
+    const waitS = await secondsUntilRenewed(core, allowance);
+    throw refusalToWait(Math.max(waitS, 1), allowance.reason);
+  }
+}
+
+export async function renew(db: Db, allowances: Allowance[]): Promise<void> {
+  await db.delete(attempts).where(isAnyOf(allowances));
 }
 
 export async function forgetOldAttempts({ db, clock }: Core): Promise<void> {

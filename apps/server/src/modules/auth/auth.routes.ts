@@ -4,15 +4,24 @@ import { done, route, type RouteOptions } from '../../core/http/route';
 import type { ServerModule } from '../../core/module';
 import { dropSignedOutSockets } from '../../core/realtime/socket-sessions';
 import { findOrCreateUser } from '../account/users';
+import {
+  eraseAskers,
+  forgetOldAskers,
+  identifyAsker,
+  rememberAsker,
+} from './askers';
 import { forgetOldAttempts } from './attempts';
 import type { CodeSender } from './code-sender';
-import { forgetOldCodes, redeemCode, sendCode } from './codes';
+import { redeemCode } from './redeem-code';
+import { sendCode } from './send-code';
 import {
   endSession,
   forgetOldSessions,
   refreshSession,
+  revokeSession,
   startSession,
 } from './sessions';
+import { forgetOldCodes } from './stored-codes';
 
 const byAddress: RouteOptions = { budget: 'signInCallsByAddress' };
 
@@ -24,23 +33,37 @@ export const authModule = (
     route(
       endpoints.requestCode,
       async ({ body, clientAddress }) => {
-        await sendCode(core, codeSender, { ...body, clientAddress });
+        const asker = await identifyAsker(core, body, clientAddress);
+        await sendCode(core, codeSender, asker, body.language);
         return done;
       },
       byAddress,
     ),
     route(
       endpoints.verifyCode,
-      async ({ body: { phone, code, language } }) => {
-        await redeemCode(core, phone, code);
+      async ({ body, clientAddress }) => {
+        const { phone, language } = body;
+        const asker = await identifyAsker(core, body, clientAddress);
+        await redeemCode(core, asker, body);
         const newUser = { phone, language, createdAt: core.clock.now() };
-        return startSession(core, await findOrCreateUser(core.db, newUser));
+        const user = await findOrCreateUser(core.db, newUser);
+        const session = await startSession(core, user);
+        await rememberAsker(core, asker, user.id);
+        return session;
       },
       byAddress,
     ),
     route(
       endpoints.refreshSession,
       ({ body }) => refreshSession(core, body),
+      byAddress,
+    ),
+    route(
+      endpoints.revokeSession,
+      async ({ body }) => {
+        await revokeSession(core, body.refreshToken);
+        return done;
+      },
       byAddress,
     ),
     route(endpoints.signOut, async ({ sessionId }) => {
@@ -51,6 +74,7 @@ export const authModule = (
   jobs: [
     { name: 'old codes', everyS: 60, run: () => forgetOldCodes(core) },
     { name: 'old attempts', everyS: 60, run: () => forgetOldAttempts(core) },
+    { name: 'old askers', everyS: 3600, run: () => forgetOldAskers(core) },
     { name: 'old sessions', everyS: 3600, run: () => forgetOldSessions(core) },
     {
       name: 'signed-out sockets',
@@ -58,4 +82,5 @@ export const authModule = (
       run: () => dropSignedOutSockets(core),
     },
   ],
+  eraseUser: eraseAskers,
 });

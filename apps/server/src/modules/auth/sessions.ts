@@ -69,6 +69,16 @@ export async function endSession(core: Core, sessionId: string): Promise<void> {
   core.realtime.announceSessionsEnded([sessionId]);
 }
 
+export async function revokeSession(
+  core: Core,
+  refreshToken: string,
+): Promise<void> {
+  const token = await core.db.query.sessionTokens.findFirst({
+    where: eq(tokens.refreshHash, sha256(refreshToken)),
+  });
+  if (token) await endSession(core, token.sessionId);
+}
+
 /** A rotated token that turns up again was copied, unless its owner is retrying. */
 const isReuse = (
   token: TokenRow,

@@ -3,12 +3,37 @@ import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { id, instant } from './columns';
 import { userRef } from './users';
 
-export const signInCodes = pgTable('sign_in_codes', {
-  phoneHash: text().primaryKey(),
+const hashedCode = () => ({
   salt: text().notNull(),
   codeHash: text().notNull(),
   expiresAt: instant().notNull(),
 });
+
+/** A code has two rows: one as its asker's, and one as its number's latest. */
+export const signInCodes = pgTable('sign_in_codes', {
+  key: text('phone_hash').primaryKey(),
+  ...hashedCode(),
+  asker: text(),
+  /** Set once it is used, to the hash of the key that may use it again. */
+  usedWith: text(),
+});
+
+/** The one standing code, for an app store's reviewer. */
+export const reviewCodes = pgTable('review_codes', {
+  phone: text().primaryKey(),
+  ...hashedCode(),
+});
+
+/** The askers that have signed in to a number. */
+export const knownAskers = pgTable(
+  'known_askers',
+  {
+    asker: text().primaryKey(),
+    userId: userRef(),
+    expiresAt: instant().notNull(),
+  },
+  table => [index().on(table.userId), index().on(table.expiresAt)],
+);
 
 /** Counts of codes sent and tried, which all instances share. */
 export const signInAttempts = pgTable('sign_in_attempts', {

@@ -6,6 +6,12 @@ export const refusals = {
   invalid_photo: 'We could not read that photo. Choose another.',
   unauthenticated: 'Your sign-in has ended. Sign in again.',
   wrong_code: 'That code is wrong or has expired. Try again.',
+  phone_not_mobile:
+    'Codes go to mobile numbers only. Enter a number that can receive texts.',
+  phone_country_not_served:
+    'We do not send codes to that country. Use a Finnish or Lithuanian mobile number.',
+  sms_allowance_spent:
+    'We cannot send more codes to numbers like yours just now. Try again later.',
   payment_declined: 'The payment was declined. Choose another method.',
   not_a_driver: 'Driver mode is for approved drivers only.',
   not_found: 'We could not find that. It may have been removed.',

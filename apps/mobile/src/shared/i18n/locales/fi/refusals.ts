@@ -9,6 +9,12 @@ export const refusals: Finnish<typeof en.refusals> = {
   invalid_photo: 'Kuvaa ei voitu lukea. Valitse toinen kuva.',
   unauthenticated: 'Kirjautumisesi on päättynyt. Kirjaudu uudelleen.',
   wrong_code: 'Koodi on väärä tai vanhentunut. Yritä uudelleen.',
+  phone_not_mobile:
+    'Koodi lähetetään vain matkapuhelinnumeroon. Anna numero, johon voi lähettää tekstiviestin.',
+  phone_country_not_served:
+    'Emme lähetä koodeja tähän maahan. Käytä suomalaista tai liettualaista matkapuhelinnumeroa.',
+  sms_allowance_spent:
+    'Emme juuri nyt voi lähettää lisää koodeja tällaisiin numeroihin. Yritä myöhemmin uudelleen.',
   payment_declined: 'Maksu hylättiin. Valitse toinen maksutapa.',
   not_a_driver: 'Kuljettajatila on vain hyväksytyille kuljettajille.',
   not_found: 'Tietoa ei löytynyt. Se on ehkä poistettu.',

@@ -9,6 +9,12 @@ export const refusals: Lithuanian<typeof en.refusals> = {
   invalid_photo: 'Nepavyko nuskaityti nuotraukos. Pasirinkite kitą.',
   unauthenticated: 'Prisijungimas nebegalioja. Prisijunkite iš naujo.',
   wrong_code: 'Kodas neteisingas arba nebegalioja. Bandykite dar kartą.',
+  phone_not_mobile:
+    'Kodus siunčiame tik mobiliaisiais numeriais. Įveskite numerį, kuris gali gauti SMS.',
+  phone_country_not_served:
+    'Į šią šalį kodų nesiunčiame. Naudokite Lietuvos arba Suomijos mobilųjį numerį.',
+  sms_allowance_spent:
+    'Šiuo metu nebegalime siųsti kodų tokiais numeriais. Bandykite vėliau.',
   payment_declined: 'Mokėjimas atmestas. Pasirinkite kitą mokėjimo būdą.',
   not_a_driver: 'Vairuotojo režimas skirtas tik patvirtintiems vairuotojams.',
   not_found: 'Įrašo rasti nepavyko. Galbūt jis pašalintas.',
