@@ -1,3 +1,16 @@
+CREATE TABLE "known_askers" (
+	"asker" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "review_codes" (
+	"phone" text PRIMARY KEY NOT NULL,
+	"salt" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "discarded_methods" (
 	"method_ref" text PRIMARY KEY NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL
@@ -28,6 +41,8 @@ CREATE TABLE "operators" (
 	"details" jsonb NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD COLUMN "asker" text;--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD COLUMN "used_with" text;--> statement-breakpoint
 ALTER TABLE "cities" ADD COLUMN "time_factor" double precision DEFAULT 1 NOT NULL;--> statement-breakpoint
 ALTER TABLE "cities" ADD COLUMN "time_zone" text DEFAULT 'Europe/Helsinki' NOT NULL;--> statement-breakpoint
 ALTER TABLE "vehicle_classes" ADD COLUMN "width_m" double precision DEFAULT 2.3 NOT NULL;--> statement-breakpoint
@@ -55,8 +70,11 @@ ALTER TABLE "payments" ADD COLUMN "collected_with" uuid;--> statement-breakpoint
 ALTER TABLE "payments" ADD COLUMN "settled_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "payments" ADD COLUMN "paid_to" text;--> statement-breakpoint
 ALTER TABLE "payments" ADD COLUMN "cash_holder_id" uuid;--> statement-breakpoint
+ALTER TABLE "known_askers" ADD CONSTRAINT "known_askers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_setups" ADD CONSTRAINT "payment_setups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repayments" ADD CONSTRAINT "repayments_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "known_askers_user_id_index" ON "known_askers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "known_askers_expires_at_index" ON "known_askers" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "repayments_by_payment" ON "repayments" USING btree ("payment_id");--> statement-breakpoint
 CREATE INDEX "repayments_by_time" ON "repayments" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "due_repayments" ON "repayments" USING btree ("due_at") WHERE "repayments"."due_at" is not null;--> statement-breakpoint
@@ -68,27 +86,4 @@ CREATE INDEX "payments_by_hold" ON "payments" USING btree ("hold_ref");--> state
 CREATE INDEX "payments_by_capture" ON "payments" USING btree ("capture_ref");--> statement-breakpoint
 CREATE INDEX "payments_by_collection" ON "payments" USING btree ("collected_with") WHERE "payments"."collected_with" is not null;--> statement-breakpoint
 CREATE INDEX "open_debts" ON "payments" USING btree ("order_id") WHERE "payments"."owed_since" is not null and "payments"."settled_at" is null;--> statement-breakpoint
-CREATE UNIQUE INDEX "one_hold_for_a_request" ON "payments" USING btree ("held_for") WHERE "payments"."held_for" is not null;--> statement-breakpoint
-UPDATE "payments" p SET
-  "method_label" = (SELECT m."label" FROM "payment_methods" m WHERE m."id" = o."payment_method_id"),
-  "owed_since" = CASE
-    WHEN p."state" = 'failed' THEN o."ended_at"
-    WHEN o."payment_type" = 'cash' AND (p."kind" = 'cancel_fee' OR p."state" = 'released') THEN o."ended_at"
-  END,
-  "settled_at" = CASE
-    WHEN p."state" = 'captured' OR (p."state" = 'released' AND o."payment_type" = 'cash') THEN o."ended_at"
-  END,
-  "paid_to" = CASE
-    WHEN p."state" <> 'captured' THEN NULL
-    WHEN p."hold_ref" IS NOT NULL THEN 'processor'
-    WHEN o."payment_type" = 'cash' AND p."kind" = 'fare' THEN 'driver'
-    ELSE 'operator'
-  END,
-  "cash_holder_id" = CASE
-    WHEN p."state" = 'captured' AND o."payment_type" = 'cash' AND p."kind" = 'fare' THEN o."driver_id"
-  END
-FROM "orders" o WHERE o."id" = p."order_id";
---> statement-breakpoint
-UPDATE "vehicle_classes" SET "width_m" = 1.85, "length_m" = 4.5 WHERE "code" = 'small_van';
---> statement-breakpoint
-UPDATE "vehicle_classes" SET "width_m" = 2.05, "length_m" = 5.9 WHERE "code" = 'van';
+CREATE UNIQUE INDEX "one_hold_for_a_request" ON "payments" USING btree ("held_for") WHERE "payments"."held_for" is not null;

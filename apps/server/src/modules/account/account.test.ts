@@ -30,12 +30,15 @@ describe('the profile', () => {
     });
   });
 
-  test('a blank name is refused, by its field', async () => {
-    const user = await server.signIn();
-    await expect(
-      user.call(endpoints.changeProfile, { body: { name: ' ' } }),
-    ).rejects.toThrow(/^name: /);
-  });
+  test.each([' ', '\u200b', '\u2060 \u3164', 'A\nB', 'A\u001b[2J', 'A\u202eB'])(
+    'the name %j is refused, by its field',
+    async name => {
+      const user = await server.signIn();
+      await expect(
+        user.call(endpoints.changeProfile, { body: { name } }),
+      ).rejects.toThrow(/^name: /);
+    },
+  );
 });
 
 test('a device whose sign-in has just ended is refused', async () => {
@@ -77,6 +80,28 @@ describe('photos', () => {
     const second = await upload(user, await paddedTo(maxPhotoBytes));
     expect((await fetch(server.url + first.photoUrl)).status).toBe(404);
     expect((await fetch(server.url + second.photoUrl)).status).toBe(200);
+  });
+
+  test('one can be removed, but not by a profile that is sent back whole', async () => {
+    const user = await server.signIn();
+    const profile = await upload(user, await picture().png().toBuffer());
+    const change = (body: object) =>
+      user.call(endpoints.changeProfile, { body });
+    expect(await change({ ...profile, photoUrl: '/photos/other' })).toEqual(
+      profile,
+    );
+    expect((await change({ photoUrl: null })).photoUrl).toBeNull();
+    expect((await fetch(server.url + profile.photoUrl)).status).toBe(404);
+  });
+
+  test('one is saved together with a name, or not at all', async () => {
+    const user = await server.signIn();
+    const base64 = (await picture().png().toBuffer()).toString('base64');
+    await user.send(endpoints.setPhoto, { body: { base64, name: '' } });
+    expect((await user.call(endpoints.getProfile)).photoUrl).toBeNull();
+    expect(
+      await user.call(endpoints.setPhoto, { body: { base64, name: 'Ona' } }),
+    ).toMatchObject({ name: 'Ona', photoUrl: expect.any(String) });
   });
 
   test.each(

@@ -23,6 +23,18 @@ test('a session token lasts an hour, and refreshing gives a new one', async () =
   expect(await works(await refresh(first))).toBe(true);
 });
 
+test('a refresh token ends its sign-in, long after the session token expired', async () => {
+  const session = await signIn();
+  server.clock.advance(2 * 3600);
+  const revoke = () =>
+    server.call(endpoints.revokeSession, {
+      body: { refreshToken: session.refreshToken },
+    });
+  await revoke();
+  await expect(refresh(session)).rejects.toMatchObject(unauthenticated);
+  await expect(revoke()).resolves.toEqual({ ok: true });
+});
+
 test('neither token stands in for the other', async () => {
   const session = await signIn();
   const swapped = {
