@@ -4,8 +4,8 @@ import {
   phoneSchema,
   userText,
 } from '@cargo-ride/contract';
-import { InvalidArgumentError } from 'commander';
-import type { z } from 'zod';
+import { Argument, InvalidArgumentError } from 'commander';
+import { z } from 'zod';
 
 /** A parser for Commander that says what it expected. */
 export const parserOf =
@@ -23,3 +23,13 @@ export const parseName = parserOf(
   userText(maxLength.name).min(1),
   `1 to ${maxLength.name} characters`,
 );
+
+const orderNumberSchema = z
+  .string()
+  .regex(/^#?\d{1,15}$/)
+  .transform(typed => Number(typed.replace('#', '')));
+
+export const orderArgument = (): Argument =>
+  new Argument('<order>', "the order's number, or its id").argParser(
+    parserOf(z.union([orderNumberSchema, idSchema]), 'a number or a whole id'),
+  );

@@ -10,7 +10,7 @@ export type EraseUser = (tx: Db, userId: string) => Promise<unknown>;
 /** What one feature adds to the server. */
 export interface ServerModule {
   routes: Route[];
-  /** Open routes that answer with a file rather than JSON. */
+  /** Open routes outside the contract: files, pages and webhooks. */
   files?: Hono;
   events?: EventHandlers;
   jobs?: Job[];

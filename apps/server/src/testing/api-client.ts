@@ -1,73 +1,66 @@
 import {
+  callApi,
   endpoints,
-  idempotencyHeader,
+  httpRequestOf,
+  statusOfReason,
+  type ApiCall,
+  type ApiError,
   type ClientEvents,
   type Endpoint,
   type ReplyOf,
   type RequestOf,
   type ServerEvents,
 } from '@cargo-ride/contract';
+import axios from 'axios';
 import { io, type Socket } from 'socket.io-client';
 import { demoSignInCode } from '../demo/demo-services';
 
 export type TestSocket = Socket<ServerEvents, ClientEvents>;
 
-interface Parts {
-  params?: Record<string, string>;
-  query?: Record<string, string | undefined>;
-  /** A string is sent as it is. */
-  body?: unknown;
-}
-
-interface CallOptions {
-  idempotencyKey?: string;
-  headers?: Record<string, string>;
-}
-
-function pathOf({ path }: Endpoint, { params = {}, query = {} }: Parts) {
-  const given = Object.entries(query).filter(
-    ([, value]) => value !== undefined,
-  );
-  const filled = path.replace(/{(\w+)}/g, (_, name) =>
-    encodeURIComponent(params[name] ?? ''),
-  );
-  return `${filled}?${new URLSearchParams(given as [string, string][])}`;
-}
+type Parts = Pick<ApiCall, 'params' | 'query' | 'body'>;
+type CallOptions = Pick<ApiCall, 'idempotencyKey' | 'headers'>;
 
 /** Calls the server at `url` as any outside program would. */
 export function apiClient(url: string, token?: string) {
-  const send = (
+  const http = axios.create({
+    baseURL: url,
+    proxy: false,
+    maxRedirects: 0,
+    headers: { 'Content-Type': 'application/json' },
+    // A string is sent as it is.
+    transformRequest: body =>
+      typeof body === 'string' ? body : JSON.stringify(body),
+  });
+
+  /** Resolves to the whole response, whatever its status. */
+  async function send(
     endpoint: Endpoint,
-    parts: Parts = {},
-    { idempotencyKey, headers }: CallOptions = {},
-  ) =>
-    fetch(url + pathOf(endpoint, parts), {
-      method: endpoint.method.toUpperCase(),
-      headers: {
-        'Content-Type': 'application/json',
-        ...(token && { Authorization: `Bearer ${token}` }),
-        ...(idempotencyKey && { [idempotencyHeader]: idempotencyKey }),
-        ...headers,
-      },
-      body:
-        typeof parts.body === 'string'
-          ? parts.body
-          : JSON.stringify(parts.body),
+    parts?: Parts,
+    options?: CallOptions,
+  ) {
+    const { data, status, headers } = await http.request({
+      ...httpRequestOf(endpoint, { ...parts, ...options, token }),
+      responseType: 'text',
     });
+    return new Response(data, { status, headers: Object.entries(headers) });
+  }
 
   /** Resolves to the reply, checked against the contract. Rejects with the refusal and its `status`. */
   async function call<E extends Endpoint>(
     endpoint: E,
     request?: RequestOf<E>,
     options?: CallOptions,
-  ) {
-    const response = await send(endpoint, request as Parts, options);
-    const reply = await response.json();
-    if (!response.ok) {
-      throw Object.assign(new Error(), reply, { status: response.status });
-    }
+  ): Promise<ReplyOf<E>> {
+    const reply = await callApi(http, endpoint, {
+      ...(request as Parts),
+      ...options,
+      token,
+    }).catch(({ refusal, message }: ApiError) => {
+      const status = refusal && statusOfReason[refusal.reason];
+      throw Object.assign(new Error(message), refusal, { status });
+    });
     endpoint.reply.parse(reply);
-    return reply as ReplyOf<E>;
+    return reply;
   }
 
   const connect = () =>

@@ -1,33 +1,10 @@
 import {
-  statusOfReason,
-  type Reason,
+  ApiError,
+  type FailureReason,
   type Refusal,
 } from '@cargo-ride/contract';
 
-export type FailureReason = Reason | 'unreachable';
-
-/** A call that the server refused or, with no `refusal`, never answered. */
-export class ApiError extends Error {
-  override readonly name = 'ApiError';
-
-  constructor(readonly refusal?: Refusal) {
-    super(refusal?.message ?? 'The server did not answer');
-  }
-
-  get reason(): FailureReason {
-    return this.refusal?.reason ?? 'unreachable';
-  }
-
-  /** The same call may succeed later, or may have taken effect already. */
-  get isTransient(): boolean {
-    const { reason } = this;
-    return (
-      reason === 'unreachable' ||
-      reason === 'rate_limited' ||
-      statusOfReason[reason] >= 500
-    );
-  }
-}
+export { ApiError, type FailureReason };
 
 export const reasonOf = (error: unknown): FailureReason =>
   error instanceof ApiError ? error.reason : 'internal_error';

@@ -7,11 +7,18 @@ import {
   standInTokens,
   standInUser,
 } from '../../testing/stand-in-server';
+import { queryClient } from '../query/query-client';
 import { request } from './request';
 import { serverNow } from './server-clock';
 import { httpClient } from './transport';
 
 const cancellation = { params: { id: 'order-1' }, body: { acceptedFee: 0 } };
+
+const readProfile = () =>
+  queryClient.fetchQuery({
+    queryKey: ['read'],
+    queryFn: ({ signal }) => request(endpoints.getProfile, {}, { signal }),
+  });
 
 async function outcomeOf(call: Promise<unknown>) {
   const outcome = call.catch(error => error);
@@ -67,20 +74,19 @@ test.each([
   async (_, error, tries) => {
     standInServer.fail(endpoints.getProfile, error);
 
-    await outcomeOf(request(endpoints.getProfile));
+    await outcomeOf(readProfile());
 
     expect(standInServer.callsTo(endpoints.getProfile)).toHaveLength(tries);
   },
 );
 
 test('an abandoned read is not retried', async () => {
-  const caller = new AbortController();
   standInServer.on(endpoints.getProfile, () => {
-    caller.abort();
+    void queryClient.cancelQueries();
     throw noAnswer();
   });
 
-  await outcomeOf(request(endpoints.getProfile, {}, { signal: caller.signal }));
+  await outcomeOf(readProfile());
 
   expect(standInServer.callsTo(endpoints.getProfile)).toHaveLength(1);
 });

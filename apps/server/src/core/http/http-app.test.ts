@@ -126,3 +126,19 @@ describe('rate limits, at a hundredth', () => {
     expect(await send()).toMatchObject({ ok: false, reason: 'rate_limited' });
   });
 });
+
+test('a parameter given twice counts by its first value', async () => {
+  const reply = await fetch(`${server.url}/service?near=0,0&near=nowhere`);
+  expect(reply.status).toBe(200);
+});
+
+test.each([
+  ['text/plain', '{"name":"Aino"}'],
+  ['application/x-www-form-urlencoded', '{"name":"Aino"}'],
+  ['application/json', ''],
+])('a body of %s, `%s`, is read as JSON', async (type, body) => {
+  const user = await server.signIn({ name: 'Aino' });
+  const headers = { 'Content-Type': type };
+  const reply = await user.send(endpoints.changeProfile, { body }, { headers });
+  expect(await reply.json()).toMatchObject({ name: 'Aino' });
+});

@@ -1,7 +1,7 @@
 import { serverTimeHeader, statusOfReason } from '@cargo-ride/contract';
-import type { HttpBindings } from '@hono/node-server';
 import { OpenAPIHono } from '@hono/zod-openapi';
 import type { Context, Hono, MiddlewareHandler } from 'hono';
+import { HTTPException } from 'hono/http-exception';
 import { routePath } from 'hono/route';
 import { secureHeaders } from 'hono/secure-headers';
 import type { Callers } from '../callers';
@@ -10,27 +10,28 @@ import type { Core } from '../core';
 import type { Log } from '../log';
 import { createRateLimit } from '../rate-limits';
 import { refusalFor } from '../refusal';
-import { createAnswer } from './answer';
-import { serveOpenApi, successStatusOf } from './openapi';
-import { limitBody, nothingHere } from './request';
+import { serveOpenApi } from './openapi';
+import { nothingHere, notJson } from './request';
 import type { Route } from './route';
+import { serveRoutes, type HttpEnv } from './serve-routes';
 
-interface HttpEnv {
-  Bindings: HttpBindings;
-  Variables: { clientAddress: string };
-}
-
-// The browser app needs inline styles, and its map and photo picker need blobs.
 const securityHeaders = secureHeaders({
   xFrameOptions: 'DENY',
-  contentSecurityPolicy: {
-    defaultSrc: ["'self'"],
-    styleSrc: ["'self'", "'unsafe-inline'"],
-    imgSrc: ["'self'", 'data:', 'blob:'],
-    workerSrc: ["'self'", 'blob:'],
-    baseUri: ["'none'"],
-    frameAncestors: ["'none'"],
-  },
+  crossOriginOpenerPolicy: false,
+});
+
+/** A page that needs other policies sets its own. */
+const pagePolicies = Object.entries({
+  'Cross-Origin-Opener-Policy': 'same-origin',
+  // The browser app needs inline styles, and its map and photo picker need blobs.
+  'Content-Security-Policy': [
+    "default-src 'self'",
+    "style-src 'self' 'unsafe-inline'",
+    "img-src 'self' data: blob:",
+    "worker-src 'self' blob:",
+    "base-uri 'none'",
+    "frame-ancestors 'none'",
+  ].join('; '),
 });
 
 /** Logs the route's pattern, since a URL can hold an address or a position. */
@@ -50,6 +51,9 @@ const stampReplies =
   async (context, next) => {
     await next();
     const { headers } = context.res;
+    for (const [name, policy] of pagePolicies) {
+      if (!headers.has(name)) headers.set(name, policy);
+    }
     // A cached reply would carry a stale time.
     if (headers.has('Cache-Control')) return;
     headers.set('Cache-Control', 'no-store');
@@ -88,26 +92,15 @@ export function createHttpApp(
     limitByAddress(core),
   );
 
-  const answer = createAnswer(core, callers);
-  for (const route of routes) {
-    const { endpoint } = route;
-    const path = endpoint.path.replaceAll(/{(\w+)}/g, ':$1');
-    app.on(endpoint.method, path, limitBody(endpoint), async context => {
-      const reply = await answer(
-        route,
-        context.req,
-        context.get('clientAddress'),
-      );
-      return context.json(reply, successStatusOf(endpoint));
-    });
-  }
-  serveOpenApi(
-    app,
-    routes.map(route => route.endpoint),
-  );
+  serveRoutes(app, core, callers, routes);
+  serveOpenApi(app);
   for (const fileRoutes of files) app.route('/', fileRoutes);
 
-  app.onError((error, context) => refuse(error, context, core.log));
+  app.onError((error, context) => {
+    // The validator's word for a body that it cannot parse.
+    const isUnparsed = error instanceof HTTPException && error.status === 400;
+    return refuse(isUnparsed ? notJson() : error, context, core.log);
+  });
   app.notFound(context => refuse(nothingHere(), context, core.log));
   return app;
 }

@@ -1,13 +1,23 @@
 import {
+  idempotencyHeader,
   refusalSchema,
   statusOfReason,
   type Endpoint,
   type Reason,
 } from '@cargo-ride/contract';
 import type { OpenAPIHono, RouteConfig } from '@hono/zod-openapi';
+import { mapValues } from 'es-toolkit';
 import type { Env } from 'hono';
-import type { z } from 'zod';
-import { creationHeadersSchema } from './request';
+import { z } from 'zod';
+import { asSent } from '../input';
+
+const creationHeadersSchema = z.object({
+  [idempotencyHeader]: z.string().min(1).max(255).optional(),
+});
+
+/** A parameter that is given twice counts by its first value. */
+const firstValues = (query: Record<string, string | string[]>): object =>
+  mapValues(query, value => (Array.isArray(value) ? value[0] : value));
 
 const namedRefusalSchema = refusalSchema.meta({ id: 'Refusal' });
 
@@ -40,16 +50,21 @@ function refusalResponses(reasons: Reason[]): RouteConfig['responses'] {
   );
 }
 
-const describe = (endpoint: Endpoint): RouteConfig => ({
+/** What the library validates a request by, and describes in OpenAPI. */
+export const routeConfigOf = (endpoint: Endpoint): RouteConfig => ({
   method: endpoint.method,
   path: endpoint.path,
   summary: endpoint.summary,
   security: endpoint.open ? [] : [{ session: [] }],
   request: {
     params: endpoint.params,
-    query: endpoint.query,
+    query:
+      endpoint.query && z.preprocess(firstValues, endpoint.query as z.ZodType),
     headers: endpoint.creates && creationHeadersSchema,
-    body: endpoint.body && { ...json('', endpoint.body), required: true },
+    body: endpoint.body && {
+      ...json('', asSent(endpoint.body)),
+      required: true,
+    },
   },
   responses: {
     [successStatusOf(endpoint)]: json('Done', endpoint.reply),
@@ -57,17 +72,11 @@ const describe = (endpoint: Endpoint): RouteConfig => ({
   },
 });
 
-export function serveOpenApi<E extends Env>(
-  app: OpenAPIHono<E>,
-  endpoints: Endpoint[],
-): void {
+export function serveOpenApi<E extends Env>(app: OpenAPIHono<E>): void {
   app.openAPIRegistry.registerComponent('securitySchemes', 'session', {
     type: 'http',
     scheme: 'bearer',
   });
-  for (const endpoint of endpoints) {
-    app.openAPIRegistry.registerPath(describe(endpoint));
-  }
   let document: object | undefined;
   app.get('/openapi.json', context => {
     document ??= app.getOpenAPI31Document({

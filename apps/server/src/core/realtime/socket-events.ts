@@ -4,9 +4,10 @@ import {
   type ClientEvent,
   type ClientPayload,
 } from '@cargo-ride/contract';
+import { mapValues } from 'es-toolkit';
 import type { z } from 'zod';
 import type { Core } from '../core';
-import { parseInput } from '../input';
+import { asSent, invalidInput } from '../input';
 import { createRateLimit } from '../rate-limits';
 import { RefusalError, refusalFor } from '../refusal';
 
@@ -17,8 +18,9 @@ export type EventHandlers = {
   ) => Promise<unknown>;
 };
 
-const schemas: { [Event in ClientEvent]: z.ZodType<ClientPayload<Event>> } =
-  clientEventSchemas;
+const schemas = mapValues(clientEventSchemas, asSent<unknown>) as {
+  [Event in ClientEvent]: z.ZodType<ClientPayload<Event>>;
+};
 
 const isClientEvent = (name: string): name is ClientEvent =>
   Object.hasOwn(schemas, name);
@@ -29,8 +31,9 @@ async function handleEvent<Event extends ClientEvent>(
   event: Event,
   input: unknown,
 ): Promise<void> {
-  const payload = parseInput(schemas[event], input);
-  await handlers[event]?.(userId, payload);
+  const { data, error } = schemas[event].safeParse(input);
+  if (error) throw invalidInput(error);
+  await handlers[event]?.(userId, data);
 }
 
 /** Validates, handles and acknowledges each socket's events, in the order sent. */
