@@ -1,5 +1,6 @@
 export * from './account';
 export * from './address-book';
+export * from './client';
 export * from './driver';
 export * from './endpoint';
 export * from './endpoints';

@@ -12,7 +12,6 @@ import {
 } from '@cargo-ride/contract';
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { ApiError } from '../core/api/api-error';
-import { serverUrl } from '../core/api/server-url';
 import { httpClient } from '../core/api/transport';
 import { profileQuery } from '../core/query/profile.query';
 import { queryClient } from '../core/query/query-client';
@@ -93,7 +92,7 @@ export async function signInAs(changes?: Partial<User>) {
 function findRoute({ method, url = '' }: InternalAxiosRequestConfig) {
   for (const endpoint of Object.values<Endpoint>(endpoints)) {
     const pattern = `^${endpoint.path.replace('{id}', '([^/]+)')}$`;
-    const match = url.replace(serverUrl(), '').match(pattern);
+    const match = url.match(pattern);
     if (match && endpoint.method === method) {
       return { endpoint, params: match[1] && { id: match[1] } };
     }

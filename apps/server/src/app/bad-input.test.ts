@@ -8,6 +8,7 @@ import {
 import { once } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { reasonsOf } from '../core/http/openapi';
+import { asSent } from '../core/input';
 import {
   trip,
   untilDelivered,
@@ -170,7 +171,7 @@ describe('sockets', () => {
       ]) {
         const { reason } = await socket.emitWithAck(event, odd);
         expect(reason === 'invalid_request').toBe(
-          !schema.safeParse(odd).success,
+          !asSent<unknown>(schema).safeParse(odd).success,
         );
         expect(reason).not.toBe('internal_error');
       }
