@@ -20,6 +20,6 @@ test('the phone app starts on Home from the keychain, and leaves at sign-out', a
     await screen.findByRole('button', { name: 'Where to?' }),
   ).toBeOnTheScreen();
 
-  await act(endSession);
+  await act(() => endSession());
   expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useSelector } from 'react-redux';
 import { profileQuery } from '../core/query/profile.query';
-import { useIsSignedIn } from '../core/session/session';
+import { sessionSlice } from '../core/session/session.slice';
+import { keepSendingSignOuts } from '../core/session/sign-out';
 import { ProfileSetupScreen } from '../modules/sign-in/screens/profile-setup/profile-setup.screen';
 import { QueryPlaceholder, Screen } from '../shared/ui';
 import { MainStack } from './main-stack.navigator';
@@ -9,7 +11,9 @@ import { SignInStack } from './sign-in-stack.navigator';
 
 /** The session picks the stack, so no screen navigates in or out of sign-in. */
 export function SessionNavigator(): ReactElement {
-  return useIsSignedIn() ? <SignedIn /> : <SignInStack />;
+  useEffect(() => keepSendingSignOuts(), []);
+  const isSignedIn = useSelector(sessionSlice.selectors.isSignedIn);
+  return isSignedIn ? <SignedIn /> : <SignInStack />;
 }
 
 function SignedIn(): ReactElement {

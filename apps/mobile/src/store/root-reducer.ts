@@ -1,4 +1,5 @@
 import { combineReducers } from '@reduxjs/toolkit';
+import { sessionSlice } from '../core/session/session.slice';
 import { draftReducer, draftSlice } from '../modules/address/store/draft.slice';
 import {
   positionReducer,
@@ -18,6 +19,7 @@ import {
 } from '../modules/settings/store/preferences.slice';
 
 export const rootReducer = combineReducers({
+  [sessionSlice.name]: sessionSlice.reducer,
   [draftSlice.name]: draftReducer,
   [bookingSlice.name]: bookingReducer,
   [positionSlice.name]: positionReducer,

@@ -4,6 +4,7 @@ import {
   configureReanimatedLogger,
   ReanimatedLogLevel,
 } from 'react-native-reanimated';
+import { clearSecret } from '../core/device/keychain';
 import { storage } from '../core/device/storage';
 import { queryClient } from '../core/query/query-client';
 import { endSession } from '../core/session/session';
@@ -27,7 +28,7 @@ afterEach(async () => {
   cleanup();
   jest.useRealTimers();
   await endSession();
-  queryClient.clear();
+  await clearSecret('sign-outs');
   await storage.clear();
   onlineManager.setOnline(true);
   standInServer.reset();

@@ -14,6 +14,7 @@ interface Options {
 /** The part of a Socket.IO client that the app uses. */
 class InMemorySocket extends EventEmitter {
   connected = false;
+  id = 0;
   /** As in Socket.IO: whether it would reconnect by itself. */
   active = false;
 
@@ -26,6 +27,7 @@ class InMemorySocket extends EventEmitter {
     this.options.auth(({ token }) => {
       const reason = standInSocket.refuseHandshake(token);
       this.connected = this.active = !reason;
+      this.id += 1;
       if (reason) this.emit('connect_error', new Error(reason));
       else this.emit('connect');
     });

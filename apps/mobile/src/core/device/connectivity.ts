@@ -9,3 +9,12 @@ export function watchConnectivity(
     onChange(isConnected !== false),
   );
 }
+
+/** Tells of a move from one network to another, such as from Wi-Fi to mobile data. */
+export function watchNetworkSwitch(onSwitch: () => void): () => void {
+  let lastType: string | undefined;
+  return NetInfo.addEventListener(({ type }) => {
+    if (lastType && lastType !== type) onSwitch();
+    lastType = type;
+  });
+}

@@ -11,3 +11,6 @@ export function watchConnectivity(
   window.addEventListener('offline', () => onChange(false), { signal });
   return () => watch.abort();
 }
+
+/** A browser closes its own sockets when the network changes. */
+export const watchNetworkSwitch = (): (() => void) => () => {};

@@ -1,10 +1,10 @@
 import { storage } from './storage';
 
-const key = 'session';
+export const readSecret = (name: string): Promise<string | null> =>
+  storage.getItem(name);
 
-export const readSecret = (): Promise<string | null> => storage.getItem(key);
+export const writeSecret = (name: string, secret: string): Promise<void> =>
+  storage.setItem(name, secret);
 
-export const writeSecret = (secret: string): Promise<void> =>
-  storage.setItem(key, secret);
-
-export const clearSecret = (): Promise<void> => storage.removeItem(key);
+export const clearSecret = (name: string): Promise<void> =>
+  storage.removeItem(name);

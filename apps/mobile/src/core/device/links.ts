@@ -2,7 +2,7 @@ import { formatNear, type Point } from '@cargo-ride/contract';
 import { Linking, Platform } from 'react-native';
 
 /** Resolves to false when no app on the phone takes the link. */
-async function open(url: string): Promise<boolean> {
+export async function openLink(url: string): Promise<boolean> {
   try {
     await Linking.openURL(url);
     return true;
@@ -14,19 +14,19 @@ async function open(url: string): Promise<boolean> {
 const dialable = (phone: string): string => phone.replace(/[^+\d]/g, '');
 
 export const openSms = (phone: string): Promise<boolean> =>
-  open(`sms:${dialable(phone)}`);
+  openLink(`sms:${dialable(phone)}`);
 
 export const openDialer = (phone: string): Promise<boolean> =>
-  open(`tel:${dialable(phone)}`);
+  openLink(`tel:${dialable(phone)}`);
 
 export function openDirections(destination: Point): Promise<boolean> {
   const point = formatNear(destination);
   switch (Platform.OS) {
     case 'ios':
-      return open(`https://maps.apple.com/?daddr=${point}&dirflg=d`);
+      return openLink(`https://maps.apple.com/?daddr=${point}&dirflg=d`);
     case 'android':
-      return open(`geo:${point}?q=${point}`);
+      return openLink(`geo:${point}?q=${point}`);
     default:
-      return open(`https://www.openstreetmap.org/directions?to=${point}`);
+      return openLink(`https://www.openstreetmap.org/directions?to=${point}`);
   }
 }

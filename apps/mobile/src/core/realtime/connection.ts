@@ -5,21 +5,28 @@ import type {
 } from '@cargo-ride/contract';
 import { io, type Socket } from 'socket.io-client';
 import { serverUrl } from '../api/server-url';
+import { watchNetworkSwitch } from '../device/connectivity';
 import { isOnline, onOnlineChange } from '../network';
 import type { ActiveSession } from '../session/session';
 import { renewTokens } from '../session/session-token';
 
 const firstDelayMs = 500;
 const longestDelayMs = 10_000;
+const acknowledgementTimeoutMs = 8_000;
 
 type Acknowledged = (
   payload: unknown,
   acknowledge: (reply: Acknowledgement) => void,
 ) => void;
-export type AppSocket = Socket<ServerEvents, Record<ClientEvent, Acknowledged>>;
+type AppSocket = Socket<ServerEvents, Record<ClientEvent, Acknowledged>>;
 
-interface Connection {
+export interface Connection {
   socket: AppSocket;
+  /** Resolves to nothing if the server does not answer. */
+  send: (
+    event: ClientEvent,
+    payload: unknown,
+  ) => Promise<Acknowledgement | void>;
   close: () => void;
 }
 
@@ -66,12 +73,31 @@ export function openConnection(session: ActiveSession): Connection {
     online ? socket.connect() : socket.disconnect(),
   );
 
+  // A dead link looks open until its heartbeat is missed, two offers later.
+  function replaceLink(): void {
+    if (!socket.connected) return;
+    socket.disconnect();
+    socket.connect();
+  }
+  const stopWatchingSwitches = watchNetworkSwitch(replaceLink);
+
   return {
     socket,
+    async send(event, payload) {
+      if (!socket.connected) return;
+      const linkId = socket.id;
+      return socket
+        .timeout(acknowledgementTimeoutMs)
+        .emitWithAck(event, payload)
+        .catch(() => {
+          if (socket.id === linkId) replaceLink();
+        });
+    },
     close() {
       isClosed = true;
       clearTimeout(timer);
       stopFollowingNetwork();
+      stopWatchingSwitches();
       socket.disconnect();
     },
   };

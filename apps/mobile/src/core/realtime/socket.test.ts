@@ -1,4 +1,5 @@
 import { endpoints } from '@cargo-ride/contract';
+import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import { renderHookWithProviders } from '../../testing/render';
@@ -125,4 +126,23 @@ test("it follows the phone's network at once", async () => {
 
   act(() => onlineManager.setOnline(true));
   expect(result.current).toBe(true);
+});
+
+test('it reconnects when the phone moves from Wi-Fi to mobile data', async () => {
+  await connect();
+  const [report] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
+  for (const type of ['wifi', 'wifi', 'cellular']) {
+    act(() => report({ type, isConnected: true }));
+  }
+  expect(onConnect).toHaveBeenCalledTimes(2);
+});
+
+test('it reconnects once when reports go unanswered', async () => {
+  await connect();
+  standInSocket.acknowledge = () => {
+    throw new Error('operation has timed out');
+  };
+  const report = () => sendEvent('driver:online', { online: true });
+  await act(() => Promise.allSettled([report(), report()]));
+  expect(onConnect).toHaveBeenCalledTimes(2);
 });

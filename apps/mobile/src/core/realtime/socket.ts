@@ -4,61 +4,63 @@ import type {
   ServerEvents,
 } from '@cargo-ride/contract';
 import { useEffect, useEffectEvent } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import { ApiError } from '../api/api-error';
-import { observable, useObservable } from '../observable';
 import { activeSession } from '../session/session';
-import { openConnection, type AppSocket } from './connection';
+import { sessionSlice } from '../session/session.slice';
+import { openConnection, type Connection } from './connection';
 
-const acknowledgementTimeoutMs = 8_000;
+interface Events extends ServerEvents {
+  connect: () => void;
+}
+type Payload<Event extends keyof Events> = Parameters<Events[Event]>[0];
 
-type ServerEvent = keyof ServerEvents;
-type ServerPayload<Event extends ServerEvent> = Parameters<
-  ServerEvents[Event]
->[0];
+const { actions, selectors } = sessionSlice;
 
-const connected = observable<AppSocket | null>(null);
-const listeners = new Set<(event: ServerEvent, payload: unknown) => void>();
+let connection: Connection | undefined;
+const listeners = new Set<(event: keyof Events, payload?: unknown) => void>();
+
+function tell(event: keyof Events, payload?: unknown): void {
+  listeners.forEach(listener => listener(event, payload));
+}
 
 /** Holds the signed-in user's socket open while the caller is mounted. */
 export function useSocketConnection(): void {
+  const dispatch = useDispatch();
   useEffect(() => {
     const session = activeSession();
     if (!session) return;
-
-    const { socket, close } = openConnection(session);
-    socket.on('connect', () => connected.set(socket));
-    socket.on('disconnect', () => connected.set(null));
-    socket.onAny((event: ServerEvent, payload: unknown) =>
-      listeners.forEach(listener => listener(event, payload)),
-    );
+    const { socket, close } = (connection = openConnection(session));
+    socket.on('connect', () => {
+      dispatch(actions.socketConnected());
+      tell('connect');
+    });
+    socket.on('disconnect', () => dispatch(actions.socketLost()));
+    socket.onAny(tell);
     return close;
-  }, []);
+  }, [dispatch]);
 }
 
 export const useIsSocketConnected = (): boolean =>
-  useObservable(connected) !== null;
+  useSelector(selectors.isSocketConnected);
 
-/** Runs on every connection, since events sent in between were missed. */
-export function useOnSocketConnect(handler: () => void): void {
-  const onChange = useEffectEvent((socket: AppSocket | null) => {
-    if (socket) handler();
-  });
-  useEffect(() => connected.subscribe(socket => onChange(socket)), []);
-}
-
-export function useServerEvent<Event extends ServerEvent>(
+export function useServerEvent<Event extends keyof Events>(
   event: Event,
-  handler: (payload: ServerPayload<Event>) => void,
+  handler: (payload: Payload<Event>) => void,
 ): void {
   const onEvent = useEffectEvent(handler);
   useEffect(() => {
-    const listener = (received: ServerEvent, payload: unknown): void => {
-      if (received === event) onEvent(payload as ServerPayload<Event>);
+    const listener = (received: keyof Events, payload: unknown): void => {
+      if (received === event) onEvent(payload as Payload<Event>);
     };
     listeners.add(listener);
     return () => void listeners.delete(listener);
   }, [event]);
 }
+
+/** Runs on every connection, since events sent in between were missed. */
+export const useOnSocketConnect = (handler: () => void): void =>
+  useServerEvent('connect', handler);
 
 /**
  * Resolves once the server has taken the event, and rejects with an
@@ -68,10 +70,6 @@ export async function sendEvent<Event extends ClientEvent>(
   event: Event,
   payload: ClientPayload<Event>,
 ): Promise<void> {
-  const reply = await connected
-    .get()
-    ?.timeout(acknowledgementTimeoutMs)
-    .emitWithAck<ClientEvent>(event, payload)
-    .catch(() => undefined);
+  const reply = await connection?.send(event, payload);
   if (!reply?.ok) throw new ApiError(reply);
 }

@@ -30,7 +30,8 @@ async function tradeRefreshToken(session: ActiveSession): Promise<void> {
     await keep(session, tokens);
   } catch (error) {
     assertActive(session);
-    if (reasonOf(error) === 'unauthenticated') await endSession();
+    if (reasonOf(error) === 'unauthenticated')
+      await endSession(session.farewell ?? 'ended');
     throw error;
   }
 }

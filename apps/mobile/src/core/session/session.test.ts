@@ -80,7 +80,7 @@ describe('an expired token', () => {
 
     expect(replies).toEqual([standInUser, standInUser]);
     expect(standInServer.callsTo(endpoints.refreshSession)).toHaveLength(1);
-    expect(await readSecret()).toBe(JSON.stringify(renewed));
+    expect(await readSecret('session')).toBe(JSON.stringify(renewed));
   });
 
   test('ends the session when the server refuses to renew it', async () => {
@@ -91,7 +91,7 @@ describe('an expired token', () => {
     });
 
     expect(activeSession()).toBeNull();
-    expect(await readSecret()).toBeNull();
+    expect(await readSecret('session')).toBeNull();
   });
 
   test('survives a lost reply and a restart, by repeating its retry key', async () => {
@@ -119,7 +119,7 @@ describe('an expired token', () => {
       reason: 'unauthenticated',
     });
 
-    expect(await readSecret()).toBeNull();
+    expect(await readSecret('session')).toBeNull();
   });
 });
 

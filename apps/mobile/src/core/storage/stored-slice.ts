@@ -9,7 +9,11 @@ import {
 import type { z } from 'zod';
 import { storage } from '../device/storage';
 
-export const signedOut = createAction('session/signedOut');
+export type Farewell = 'deleted' | 'ended';
+
+export const signedOut = createAction<Farewell | undefined>(
+  'session/signedOut',
+);
 
 /** Makes a reducer forget its state at sign-out. */
 const perUserReducer =

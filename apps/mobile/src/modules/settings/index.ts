@@ -4,4 +4,3 @@ export { ProfileSubmit } from './components/profile-submit.component';
 export { useNotificationPrompt } from './hooks/use-notification-prompt.hook';
 export { useNotify } from './hooks/use-notify.hook';
 export { useProfileForm } from './hooks/use-profile-form.hook';
-export { signOut } from './repositories/account.repository';

@@ -57,7 +57,7 @@ test('a wrong code can be retried, and the right one fills the keychain', async 
   await enterCode(` ${standInCode} `);
 
   expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
-  expect(await readSecret()).toBe(JSON.stringify(standInTokens));
+  expect(await readSecret('session')).toBe(JSON.stringify(standInTokens));
 });
 
 test('too many tries start a countdown, after which sign-in works', async () => {
@@ -73,6 +73,7 @@ test('too many tries start a countdown, after which sign-in works', async () => 
   await act(() => jest.advanceTimersByTimeAsync(30_000));
   await screen.findByText(/Try again in 1:00/);
   expect(button('Sign in')).toBeDisabled();
+  expect(button('Send a new code')).toBeDisabled();
 
   await act(() => jest.advanceTimersByTimeAsync(61_000));
   expect(button('Sign in')).toBeEnabled();
@@ -99,4 +100,29 @@ test('an unreachable server is named beside the button', async () => {
   expect(
     await screen.findByText(/could not reach the server/),
   ).toBeOnTheScreen();
+});
+
+test('a refused number is told why', async () => {
+  standInServer.fail(endpoints.requestCode, refusal('phone_not_mobile'));
+  await sendCodeTo('09 310 1691');
+  expect(await screen.findByText(/mobile numbers only/)).toBeOnTheScreen();
+});
+
+test('a code whose reply was lost is sent again with the same keys', async () => {
+  standInServer.fail(endpoints.verifyCode, noAnswer());
+  await sendCodeTo('040 123 4567');
+  await enterCode(standInCode);
+  await screen.findByText(/could not reach the server/);
+  await act(async () => fireEvent.press(button('Sign in')));
+
+  await waitFor(() =>
+    expect(standInServer.callsTo(endpoints.verifyCode)).toHaveLength(2),
+  );
+  const [first, second] = standInServer.callsTo(endpoints.verifyCode);
+  const [asked] = standInServer.callsTo(endpoints.requestCode);
+  expect(second.body).toEqual(first.body);
+  expect(first.body).toMatchObject({
+    retryKey: expect.any(String),
+    deviceKey: asked.body.deviceKey,
+  });
 });

@@ -1,19 +1,25 @@
 import { languages } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import { sessionSlice } from '../../../core/session/session.slice';
 import { languageNames, useLanguage } from '../../../shared/i18n';
 import { createStyles } from '../../../shared/theme';
 import { Row, Stack, Text, Touchable } from '../../../shared/ui';
 import { preferencesSlice } from '../store/preferences.slice';
 
-const { languageChosen } = preferencesSlice.actions;
+const { profileLanguageChosen, welcomeLanguageChosen } =
+  preferencesSlice.actions;
 
 export function LanguageChoice(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useDispatch();
   const current = useLanguage();
+  const isSignedIn = useSelector(sessionSlice.selectors.isSignedIn);
+  const languageChosen = isSignedIn
+    ? profileLanguageChosen
+    : welcomeLanguageChosen;
   return (
     <Stack gap={1.5}>
       <Text variant="detail" weight="medium">

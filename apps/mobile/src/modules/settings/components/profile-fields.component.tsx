@@ -18,13 +18,21 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactElement {
     <Stack gap={4}>
       <Row gap={4}>
         <Avatar name={t('settings.photo.label')} uri={photoUri} size={80} />
-        <Row fill>
+        <Row fill wrap>
           <Button
             variant="link"
             icon="camera-outline"
             label={t(photoUri ? 'settings.photo.change' : 'settings.photo.add')}
             onPress={form.choosePhoto}
           />
+          {!!photoUri && (
+            <Button
+              variant="link"
+              icon="trash-outline"
+              label={t('settings.photo.remove')}
+              onPress={form.removePhoto}
+            />
+          )}
         </Row>
       </Row>
       {photoFailure && (

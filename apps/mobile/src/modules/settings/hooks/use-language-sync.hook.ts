@@ -1,21 +1,26 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import type { Language } from '@cargo-ride/contract';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useSelector } from 'react-redux';
-import { useIsOnline } from '../../../core/network';
-import { profileQuery } from '../../../core/query/profile.query';
+import { useDispatch, useSelector } from 'react-redux';
+import { useIsLive } from '../../../shared/hooks/use-is-live.hook';
 import { changeProfile } from '../repositories/account.repository';
 import { preferencesSlice } from '../store/preferences.slice';
 
+const { actions, selectors } = preferencesSlice;
+
 /** The phone switches language at once. The profile follows when it can. */
 export function useLanguageSync(): void {
-  const isOnline = useIsOnline();
-  const language = useSelector(preferencesSlice.selectors.chosenLanguage);
-  const languageOnServer = useQuery(profileQuery).data?.language;
-  const { mutate } = useMutation({ mutationFn: changeProfile });
+  const dispatch = useDispatch();
+  const isLive = useIsLive();
+  const unsent = useSelector(selectors.unsentLanguage);
+  const { mutate } = useMutation({
+    // In turn, so that the last choice is the one that stays.
+    scope: { id: 'language' },
+    mutationFn: (language: Language) => changeProfile({ language }),
+    onSuccess: (_, language) => dispatch(actions.languageSent(language)),
+  });
 
   useEffect(() => {
-    if (isOnline && language && language !== languageOnServer) {
-      mutate({ language });
-    }
-  }, [isOnline, language, languageOnServer, mutate]);
+    if (isLive && unsent) mutate(unsent);
+  }, [isLive, unsent, mutate]);
 }

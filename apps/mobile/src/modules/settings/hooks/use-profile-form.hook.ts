@@ -12,7 +12,7 @@ import {
   type PhotoFailure,
 } from '../../../core/device/photo-picker';
 import { profileQuery } from '../../../core/query/profile.query';
-import { changeProfile, uploadPhoto } from '../repositories/account.repository';
+import { changeProfile } from '../repositories/account.repository';
 
 const schema = profileChangeSchema.pick({ name: true, company: true });
 type ProfileValues = z.infer<typeof schema>;
@@ -22,6 +22,7 @@ export interface ProfileForm {
   photoUri?: string | null;
   photoFailure?: PhotoFailure;
   choosePhoto: () => void;
+  removePhoto: () => void;
   hasUnsavedChanges: boolean;
   save: () => void;
   isSaving: boolean;
@@ -31,7 +32,9 @@ export interface ProfileForm {
 
 export function useProfileForm(): ProfileForm {
   const profile = useQuery(profileQuery).data;
-  const [photo, setPhoto] = useState<Photo>();
+  const storedUri = profile?.photoUrl && serverUrlOf(profile.photoUrl);
+  // Null removes the stored one.
+  const [photo, setPhoto] = useState<Photo | null>();
   const [photoFailure, setPhotoFailure] = useState<PhotoFailure>();
   const { control, handleSubmit, formState } = useForm<ProfileValues>({
     resolver: zodResolver(schema),
@@ -42,11 +45,7 @@ export function useProfileForm(): ProfileForm {
   });
 
   const saving = useMutation({
-    async mutationFn({ name, company }: ProfileValues) {
-      // The photo goes first: a saved name ends Profile setup.
-      if (photo) await uploadPhoto(photo);
-      await changeProfile({ name, company: company || null });
-    },
+    mutationFn: (values: ProfileValues) => changeProfile(values, photo),
     onError(error) {
       if (reasonOf(error) === 'invalid_photo') setPhoto(undefined);
     },
@@ -61,11 +60,12 @@ export function useProfileForm(): ProfileForm {
 
   return {
     control,
-    photoUri:
-      photo?.uri ?? (profile?.photoUrl && serverUrlOf(profile.photoUrl)),
+    photoUri: photo === undefined ? storedUri : photo?.uri,
     photoFailure,
     choosePhoto,
-    hasUnsavedChanges: (formState.isDirty || !!photo) && !saving.isSuccess,
+    removePhoto: () => setPhoto(storedUri ? null : undefined),
+    hasUnsavedChanges:
+      (formState.isDirty || photo !== undefined) && !saving.isSuccess,
     save: handleSubmit(values => saving.mutate(values)),
     isSaving: saving.isPending,
     isSaved: saving.isSuccess,

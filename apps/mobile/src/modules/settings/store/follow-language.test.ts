@@ -1,9 +1,16 @@
 import { focusManager } from '@tanstack/react-query';
 import { findBestLanguageTag } from 'react-native-localize';
+import { endSession, reportSessionTo } from '../../../core/session/session';
 import { i18n } from '../../../shared/i18n';
 import { createStore } from '../../../store/store';
+import { signInAs } from '../../../testing/stand-in-server';
 import { followLanguage } from './follow-language';
 import { preferencesSlice } from './preferences.slice';
+
+const { actions } = preferencesSlice;
+const store = createStore();
+followLanguage(store);
+reportSessionTo(store.dispatch);
 
 function returnWithPhoneIn(languageTag: string) {
   focusManager.setFocused(false);
@@ -12,15 +19,30 @@ function returnWithPhoneIn(languageTag: string) {
 }
 
 test("the app follows the phone's language until one is chosen", () => {
-  const store = createStore();
-  followLanguage(store);
-
   returnWithPhoneIn('lt');
   expect(i18n.language).toBe('lt');
 
-  store.dispatch(preferencesSlice.actions.languageChosen('fi'));
+  store.dispatch(actions.welcomeLanguageChosen('fi'));
   expect(i18n.language).toBe('fi');
 
   returnWithPhoneIn('en');
   expect(i18n.language).toBe('fi');
+});
+
+test("on a shared phone the profile's language wins, and no choice passes to the next user", async () => {
+  store.dispatch(actions.welcomeLanguageChosen('en'));
+  await signInAs({ language: 'fi' });
+  expect(i18n.language).toBe('fi');
+  expect(store.getState().preferences.unsentLanguage).toBeNull();
+
+  store.dispatch(actions.profileLanguageChosen('lt'));
+  store.dispatch(actions.notificationsSwitched(false));
+  expect(i18n.language).toBe('lt');
+
+  await endSession();
+  expect(i18n.language).toBe('en');
+  expect(store.getState().preferences).toMatchObject({
+    unsentLanguage: null,
+    wantsNotifications: true,
+  });
 });

@@ -1,16 +1,19 @@
 import { languageSchema, type Language } from '@cargo-ride/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { storedReducer } from '../../../core/storage/stored-slice';
+import { signedOut, storedReducer } from '../../../core/storage/stored-slice';
 
 const schema = z.object({
-  /** Null follows the device's language. */
+  /** Chosen on Welcome. It is the phone's, and the rest is the user's. */
   language: languageSchema.nullable(),
+  /** Chosen while signed in, and not yet in the profile. */
+  unsentLanguage: languageSchema.nullable().default(null),
   wantsNotifications: z.boolean(),
 });
 
 const initialState: z.infer<typeof schema> = {
   language: null,
+  unsentLanguage: null,
   wantsNotifications: true,
 };
 
@@ -18,15 +21,27 @@ export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState,
   reducers: {
-    languageChosen(state, { payload }: PayloadAction<Language>) {
+    welcomeLanguageChosen(state, { payload }: PayloadAction<Language>) {
       state.language = payload;
+    },
+    profileLanguageChosen(state, { payload }: PayloadAction<Language>) {
+      state.unsentLanguage = payload;
+    },
+    languageSent(state, { payload }: PayloadAction<Language>) {
+      if (state.unsentLanguage === payload) state.unsentLanguage = null;
     },
     notificationsSwitched(state, { payload }: PayloadAction<boolean>) {
       state.wantsNotifications = payload;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(signedOut, ({ language }) => ({
+      ...initialState,
+      language,
+    })),
   selectors: {
-    chosenLanguage: state => state.language,
+    welcomeLanguage: state => state.language,
+    unsentLanguage: state => state.unsentLanguage,
     wantsNotifications: state => state.wantsNotifications,
   },
 });

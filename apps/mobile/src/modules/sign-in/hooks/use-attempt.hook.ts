@@ -48,7 +48,12 @@ export function useAttempt<Input>(
   const isBlocked = !isOnline || waitS > 0;
 
   function describeProblem(): string | undefined {
-    if (waitS > 0) return t('signIn.wait', { time: format.countdown(waitS) });
+    if (waitS > 0) {
+      const isOthersDoing = reasonOf(error) === 'sms_allowance_spent';
+      return t(isOthersDoing ? 'signIn.busy' : 'signIn.wait', {
+        time: format.countdown(waitS),
+      });
+    }
     const isToldElsewhere =
       reasonOf(error) === 'wrong_code' || refusalOf(error)?.retryAfterS;
     return error && !isToldElsewhere ? errorText(error) : undefined;

@@ -4,6 +4,7 @@ import { Card, Divider, Icon, ListRow, Screen } from '../../../../shared/ui';
 import { ConfirmSheet } from '../../components/confirm-sheet.component';
 import { LanguageChoice } from '../../components/language-choice.component';
 import { NotificationSwitch } from '../../components/notification-switch.component';
+import { OperatorLinks } from '../../components/operator-links.component';
 import { ProfileCard } from '../../components/profile-card.component';
 import { useStyles } from './settings.style';
 import { useSettingsViewModel } from './settings.view-model';
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactElement {
           trailing={<Icon name="chevron-forward" color="textSecondary" />}
           onPress={openSavedPlaces}
         />
+        <OperatorLinks />
       </Card>
       <Card>
         <LanguageChoice />

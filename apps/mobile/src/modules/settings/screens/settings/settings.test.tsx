@@ -1,36 +1,69 @@
 import { endpoints } from '@cargo-ride/contract';
 import notifee, { AuthorizationStatus } from '@notifee/react-native';
+import { onlineManager } from '@tanstack/react-query';
 import {
+  act,
   fireEvent,
   screen,
   waitFor,
   within,
 } from '@testing-library/react-native';
+import { readSecret } from '../../../../core/device/keychain';
 import { activeSession } from '../../../../core/session/session';
+import { renewTokens } from '../../../../core/session/session-token';
+import { keepSendingSignOuts } from '../../../../core/session/sign-out';
 import { renderWithProviders } from '../../../../testing/render';
 import {
   noAnswer,
   refusal,
   signInAs,
   standInServer,
+  standInTokens,
 } from '../../../../testing/stand-in-server';
 import { SettingsScreen } from './settings.screen';
 
 async function confirm(action: string, question: string) {
-  renderWithProviders(<SettingsScreen />);
+  const { store } = renderWithProviders(<SettingsScreen />);
   fireEvent.press(screen.getByRole('button', { name: action }));
   const sheet = within(await screen.findByLabelText(question));
   fireEvent.press(sheet.getByRole('button', { name: action }));
+  return store;
 }
 
 beforeEach(() => signInAs());
 
-test('sign-out works even when the server cannot be reached', async () => {
-  standInServer.fail(endpoints.signOut, noAnswer());
-
+test('a sign-out made offline reaches the server when the connection returns', async () => {
+  const stopSending = keepSendingSignOuts();
+  onlineManager.setOnline(false);
+  standInServer.fail(endpoints.revokeSession, noAnswer());
   await confirm('Sign out', 'Sign out?');
+  await waitFor(() =>
+    expect(standInServer.callsTo(endpoints.revokeSession)).toHaveLength(1),
+  );
+  expect(activeSession()).toBeNull();
 
-  await waitFor(() => expect(activeSession()).toBeNull());
+  standInServer.on(endpoints.revokeSession, () => ({ ok: true }));
+  act(() => onlineManager.setOnline(true));
+  await waitFor(async () => expect(await readSecret('sign-outs')).toBeNull());
+  expect(standInServer.callsTo(endpoints.revokeSession)[1].body).toEqual({
+    refreshToken: standInTokens.refreshToken,
+  });
+  stopSending();
+});
+
+test.each([
+  ['comes after the socket has told of it', () => ({ ok: true as const })],
+  ['is lost', () => Promise.reject(noAnswer())],
+])('a deletion is told as one when its reply %s', async (_, reply) => {
+  standInServer.fail(endpoints.refreshSession, refusal('unauthenticated'));
+  standInServer.on(endpoints.deleteProfile, async () => {
+    await act(() => renewTokens(activeSession()!).catch(() => {}));
+    return reply();
+  });
+  const store = await confirm('Delete profile', 'Delete your profile?');
+  await waitFor(() =>
+    expect(store.getState().session.farewell).toBe('deleted'),
+  );
 });
 
 test.each([

@@ -2,11 +2,10 @@ import type { User } from '@cargo-ride/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { profileQuery } from '../../../../core/query/profile.query';
-import { showToast } from '../../../../shared/ui';
+import { signOut } from '../../../../core/session/sign-out';
 import type { Confirmation } from '../../components/confirm-sheet.component';
-import { deleteProfile, signOut } from '../../repositories/account.repository';
+import { deleteProfile } from '../../repositories/account.repository';
 
 interface ConfirmedAction {
   ask: () => void;
@@ -40,16 +39,12 @@ function useConfirmedAction(mutationFn: () => Promise<void>): ConfirmedAction {
 }
 
 export function useSettingsViewModel(): SettingsViewModel {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   return {
     profile: useQuery(profileQuery).data,
     editProfile: () => navigation.navigate('EditProfile'),
     openSavedPlaces: () => navigation.navigate('SavedPlaces'),
     signOut: useConfirmedAction(signOut),
-    deletion: useConfirmedAction(async () => {
-      await deleteProfile();
-      showToast(t('settings.deletion.done'));
-    }),
+    deletion: useConfirmedAction(deleteProfile),
   };
 }

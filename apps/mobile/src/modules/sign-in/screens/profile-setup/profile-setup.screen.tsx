@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { signOut } from '../../../../core/session/sign-out';
 import { Screen, Stack } from '../../../../shared/ui';
 import {
   LanguageChoice,
   ProfileFields,
   ProfileSubmit,
-  signOut,
   useProfileForm,
 } from '../../../settings';
 

@@ -29,27 +29,40 @@ beforeEach(async () => {
   renderWithProviders(<ProfileSetupScreen />);
 });
 
-test('a name is required', async () => {
-  typeName('   ');
-  await press('Continue');
+test.each(['   ', '\u200b'])(
+  'a name is required, and %j is none',
+  async name => {
+    typeName(name);
+    await press('Continue');
 
-  expect(await screen.findByText(/Enter your name/)).toBeOnTheScreen();
-  expect(standInServer.callsTo(endpoints.changeProfile)).toEqual([]);
-});
+    expect(await screen.findByText(/Enter your name/)).toBeOnTheScreen();
+    expect(standInServer.callsTo(endpoints.changeProfile)).toEqual([]);
+  },
+);
 
-test('the photo and the trimmed name are saved', async () => {
+test('the photo and the trimmed name are saved in one call', async () => {
   typeName(' Test Customer ');
   await pickPhoto('cGhvdG8=');
   await press('Continue');
 
   await waitFor(() =>
-    expect(standInServer.callsTo(endpoints.changeProfile)).toMatchObject([
-      { body: { name: 'Test Customer', company: null } },
+    expect(standInServer.callsTo(endpoints.setPhoto)).toMatchObject([
+      { body: { name: 'Test Customer', base64: 'cGhvdG8=' } },
     ]),
   );
-  expect(standInServer.callsTo(endpoints.setPhoto)).toMatchObject([
-    { body: { base64: 'cGhvdG8=' } },
-  ]);
+  expect(standInServer.callsTo(endpoints.changeProfile)).toEqual([]);
+});
+
+test('a stored photo can be removed', async () => {
+  await signInAs({ photoUrl: '/photos/1' });
+  renderWithProviders(<ProfileSetupScreen />);
+  await press('Remove photo');
+  await press('Continue');
+  await waitFor(() =>
+    expect(standInServer.callsTo(endpoints.changeProfile)).toMatchObject([
+      { body: { photoUrl: null } },
+    ]),
+  );
 });
 
 test('a refused photo is dropped, and the rest can still be saved', async () => {

@@ -1,7 +1,16 @@
 import { maxLength } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormField, Row, Screen, Stack, Text } from '../../../../shared/ui';
+import {
+  Button,
+  FormField,
+  Notice,
+  Row,
+  Screen,
+  Stack,
+  Text,
+} from '../../../../shared/ui';
+import { LanguageChoice } from '../../../settings';
 import { AttemptButton } from '../../components/attempt-button.component';
 import { ServerPicker } from '../../components/server-picker.component';
 import { TownPicture } from '../../components/town-picture.component';
@@ -9,7 +18,8 @@ import { useWelcomeViewModel } from './welcome.view-model';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const { control, submit, sending, isDemo } = useWelcomeViewModel();
+  const { control, submit, sending, isDemo, farewell, openPrivacyPolicy } =
+    useWelcomeViewModel();
   return (
     <Screen
       background="card"
@@ -21,6 +31,7 @@ export function WelcomeScreen(): ReactElement {
         />
       }
     >
+      {farewell && <Notice text={t(`signIn.farewell.${farewell}`)} />}
       <TownPicture />
       <Stack gap={1}>
         <Row spread>
@@ -43,6 +54,14 @@ export function WelcomeScreen(): ReactElement {
         maxLength={maxLength.phone}
         onSubmitEditing={submit}
       />
+      <LanguageChoice />
+      {openPrivacyPolicy && (
+        <Button
+          variant="link"
+          label={t('settings.privacy')}
+          onPress={openPrivacyPolicy}
+        />
+      )}
     </Screen>
   );
 }

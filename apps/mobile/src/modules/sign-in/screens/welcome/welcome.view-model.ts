@@ -3,7 +3,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useForm, type Control } from 'react-hook-form';
+import { useSelector } from 'react-redux';
+import { openLink } from '../../../../core/device/links';
 import { serviceQuery } from '../../../../core/query/service.query';
+import { sessionSlice } from '../../../../core/session/session.slice';
+import type { Farewell } from '../../../../core/storage/stored-slice';
 import { useLanguage } from '../../../../shared/i18n';
 import { useAttempt, type AttemptStatus } from '../../hooks/use-attempt.hook';
 import { sendCode } from '../../repositories/sign-in.repository';
@@ -15,11 +19,14 @@ interface WelcomeViewModel {
   submit: () => void;
   sending: AttemptStatus;
   isDemo: boolean;
+  farewell?: Farewell;
+  openPrivacyPolicy?: () => void;
 }
 
 export function useWelcomeViewModel(): WelcomeViewModel {
   const navigation = useNavigation();
   const language = useLanguage();
+  const { demo, operator } = useQuery(serviceQuery()).data ?? {};
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { phone: '' },
@@ -32,6 +39,8 @@ export function useWelcomeViewModel(): WelcomeViewModel {
     control,
     submit: handleSubmit(({ phone }) => sending.run({ phone, language })),
     sending,
-    isDemo: !!useQuery(serviceQuery()).data?.demo,
+    isDemo: !!demo,
+    farewell: useSelector(sessionSlice.selectors.farewell),
+    openPrivacyPolicy: operator && (() => openLink(operator.privacyUrl)),
   };
 }

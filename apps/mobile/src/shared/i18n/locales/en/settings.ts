@@ -2,6 +2,8 @@ export const settings = {
   title: 'Settings',
   language: 'Language',
   savedPlaces: 'Saved places',
+  support: 'Call support',
+  privacy: 'Privacy policy',
   profile: {
     edit: 'Edit profile',
     name: 'Name',
@@ -12,6 +14,7 @@ export const settings = {
     label: 'Profile photo',
     add: 'Add a photo',
     change: 'Change photo',
+    remove: 'Remove photo',
     unreadable: 'That file is not a photo we can open. Choose another.',
     tooLarge: 'That photo is too large. Choose a smaller one.',
   },
@@ -33,6 +36,5 @@ export const settings = {
     question: 'Delete your profile?',
     consequence:
       'Your name, phone number, photo, addresses and payment methods are erased for good. Only the amounts and times of orders are kept, for accounting.',
-    done: 'Your profile has been deleted.',
   },
 };

@@ -16,6 +16,11 @@ export const signIn = {
   codeResent: 'A new code is on its way.',
   submit: 'Sign in',
   wait: 'Too many tries. Try again in {{time}}.',
+  busy: 'We cannot send more codes to numbers like yours just now. Try again in {{time}}.',
+  farewell: {
+    deleted: 'Your profile has been deleted.',
+    ended: 'Your sign-in has ended. Sign in again to carry on.',
+  },
   setupTitle: 'Set up your profile',
   finishSetup: 'Continue',
   server: {

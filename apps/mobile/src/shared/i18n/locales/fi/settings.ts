@@ -5,6 +5,8 @@ export const settings: Finnish<typeof en.settings> = {
   title: 'Asetukset',
   language: 'Kieli',
   savedPlaces: 'Tallennetut paikat',
+  support: 'Soita asiakaspalveluun',
+  privacy: 'Tietosuojaseloste',
   profile: {
     edit: 'Muokkaa profiilia',
     name: 'Nimi',
@@ -15,6 +17,7 @@ export const settings: Finnish<typeof en.settings> = {
     label: 'Profiilikuva',
     add: 'Lisää kuva',
     change: 'Vaihda kuva',
+    remove: 'Poista kuva',
     unreadable: 'Tiedostoa ei voi avata kuvana. Valitse toinen.',
     tooLarge: 'Kuva on liian suuri. Valitse pienempi.',
   },
@@ -35,6 +38,5 @@ export const settings: Finnish<typeof en.settings> = {
     question: 'Poistetaanko profiilisi?',
     consequence:
       'Nimesi, puhelinnumerosi, kuvasi, osoitteesi ja maksutapasi poistetaan pysyvästi. Vain tilausten summat ja ajat säilytetään kirjanpitoa varten.',
-    done: 'Profiilisi on poistettu.',
   },
 };

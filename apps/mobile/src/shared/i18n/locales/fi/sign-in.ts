@@ -21,6 +21,11 @@ export const signIn: Finnish<typeof en.signIn> = {
   codeResent: 'Uusi koodi on lähetetty.',
   submit: 'Kirjaudu sisään',
   wait: 'Liian monta yritystä. Odota vielä {{time}}.',
+  busy: 'Emme juuri nyt voi lähettää lisää koodeja tällaisiin numeroihin. Yritä uudelleen {{time}} kuluttua.',
+  farewell: {
+    deleted: 'Profiilisi on poistettu.',
+    ended: 'Kirjautumisesi on päättynyt. Jatka kirjautumalla uudelleen.',
+  },
   setupTitle: 'Luo profiilisi',
   finishSetup: 'Jatka',
   server: {

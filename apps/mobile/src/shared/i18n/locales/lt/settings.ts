@@ -5,6 +5,8 @@ export const settings: Lithuanian<typeof en.settings> = {
   title: 'Nustatymai',
   language: 'Kalba',
   savedPlaces: 'Išsaugotos vietos',
+  support: 'Skambinti pagalbai',
+  privacy: 'Privatumo politika',
   profile: {
     edit: 'Redaguoti profilį',
     name: 'Vardas',
@@ -15,6 +17,7 @@ export const settings: Lithuanian<typeof en.settings> = {
     label: 'Profilio nuotrauka',
     add: 'Pridėti nuotrauką',
     change: 'Keisti nuotrauką',
+    remove: 'Pašalinti nuotrauką',
     unreadable: 'Šio failo nepavyko atverti kaip nuotraukos. Pasirinkite kitą.',
     tooLarge: 'Nuotrauka per didelė. Pasirinkite mažesnę.',
   },
@@ -36,6 +39,5 @@ export const settings: Lithuanian<typeof en.settings> = {
     question: 'Ištrinti jūsų profilį?',
     consequence:
       'Jūsų vardas, telefono numeris, nuotrauka, adresai ir mokėjimo būdai bus ištrinti visam laikui. Apskaitai liks tik užsakymų sumos ir laikai.',
-    done: 'Jūsų profilis ištrintas.',
   },
 };

@@ -21,6 +21,11 @@ export const signIn: Lithuanian<typeof en.signIn> = {
   codeResent: 'Naujas kodas išsiųstas.',
   submit: 'Prisijungti',
   wait: 'Per daug bandymų. Bandykite vėl po {{time}}.',
+  busy: 'Šiuo metu nebegalime siųsti kodų tokiais numeriais. Bandykite po {{time}}.',
+  farewell: {
+    deleted: 'Jūsų profilis ištrintas.',
+    ended: 'Jūsų prisijungimas baigėsi. Norėdami tęsti, prisijunkite iš naujo.',
+  },
   setupTitle: 'Susikurkite profilį',
   finishSetup: 'Tęsti',
   server: {
