@@ -26,7 +26,7 @@ export interface Connection {
   send: (
     event: ClientEvent,
     payload: unknown,
-  ) => Promise<Acknowledgement | void>;
+  ) => Promise<Acknowledgement | undefined>;
   close: () => void;
 }
 
@@ -91,6 +91,7 @@ export function openConnection(session: ActiveSession): Connection {
         .emitWithAck(event, payload)
         .catch(() => {
           if (socket.id === linkId) replaceLink();
+          return undefined;
         });
     },
     close() {
