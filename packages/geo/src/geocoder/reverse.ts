@@ -1,11 +1,13 @@
 import type { Place, Point } from '@cargo-ride/contract';
 import { metresBetween } from '@cargo-ride/contract';
+import { compact } from 'es-toolkit';
 import type { Catalogue } from './catalogue/catalogue';
 import type { PlaceEntry } from './catalogue/entries';
 import { atHouseM, onStreetM } from './catalogue/locator';
 import { nearestTo } from './nearness';
 
 const inSettlementM = 3000;
+const atDoorM = 25;
 
 function settlementAt(
   { settlements }: Catalogue,
@@ -21,7 +23,14 @@ function settlementAt(
 export function reverse(catalogue: Catalogue, { lat, lng }: Point): Place {
   const point = { lat, lng };
   const municipality = catalogue.municipalityAt(point);
-  const house = catalogue.houseNear(point, onStreetM);
+  // A long building's door may be nearer to its neighbour's point than to its own.
+  const house = nearestTo(
+    point,
+    compact([
+      catalogue.houseNear(point, onStreetM),
+      catalogue.buildings.near(point, atDoorM),
+    ]),
+  );
   if (!house) {
     const settlement = settlementAt(catalogue, point);
     const town = municipality?.name ?? settlement?.town;

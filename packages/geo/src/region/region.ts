@@ -1,4 +1,4 @@
-import type { Country, Point } from '@cargo-ride/contract';
+import type { Country, PlacedEntrance, Point } from '@cargo-ride/contract';
 import type { BBox, MultiPolygon, Polygon } from 'geojson';
 
 export interface Names {
@@ -35,6 +35,8 @@ export interface HouseTable {
   postcode: Uint32Array;
   district: Uint32Array;
   texts: string[];
+  /** By row, for the few houses whose doors are mapped. */
+  entrances: Partial<Record<number, PlacedEntrance[]>>;
 }
 
 /** A shop, station or landmark, or an area: `town`, `village` or `district`. */

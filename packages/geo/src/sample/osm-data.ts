@@ -4,7 +4,10 @@ import type { Road } from './road-network';
 import { findHouse, type SampleMap } from './sample-map';
 import type { LngLat, Terrain } from './terrain';
 
-/** A map's roads and venues, as OpenStreetMap would hold them. */
+const halfWidthM = 15;
+const halfDepthM = 6;
+
+/** A map's roads, buildings and venues, as OpenStreetMap would hold them. */
 export function toOsmData({
   plan,
   terrain,
@@ -19,10 +22,9 @@ export function toOsmData({
     return node;
   };
 
-  const ways = roads
+  const roadWays = roads
     .flatMap(road => (road.separated ? road : splitAtBridges(road, terrain)))
-    .map(({ names, tags, line }, index) => ({
-      id: index + 1,
+    .map(({ names, tags, line }) => ({
       refs: line.map(vertex => nodeAt(vertex).id),
       tags: { ...tags, ...nameTags(names) },
     }));
@@ -37,7 +39,36 @@ export function toOsmData({
       'addr:city': town,
     };
   }
-  return { nodes: [...nodes.values()], ways };
+
+  const outlines = plan.buildings.map(({ street, number, doors }) => {
+    const { position } = findHouse(houses, street, number);
+    const cornerAt = (east: number, north: number): OsmNode =>
+      nodeAt(
+        terrain.ruler.offset(position, east * halfWidthM, north * halfDepthM),
+      );
+    const front = doors.map((tags, index) =>
+      Object.assign(cornerAt((2 * index + 1) / doors.length - 1, -1), { tags }),
+    );
+    const corners = [
+      cornerAt(-1, -1),
+      ...front,
+      cornerAt(1, -1),
+      cornerAt(1, 1),
+      cornerAt(-1, 1),
+    ];
+    return {
+      refs: [...corners, corners[0]!].map(({ id }) => id),
+      tags: { building: 'yes' },
+    };
+  });
+
+  return {
+    nodes: [...nodes.values()],
+    ways: [...roadWays, ...outlines].map((way, index) => ({
+      id: index + 1,
+      ...way,
+    })),
+  };
 }
 
 function nameTags(names: Names = ''): OsmTags {

@@ -51,6 +51,8 @@ export interface SamplePlan {
   irregularPlots: Record<string, Record<number, string[]>>;
   /** Houses away from any road. */
   farms: { street: Names; number: string; at: Spot }[];
+  /** Houses that have an outline, with the tags of each door along its front. */
+  buildings: { street: string; number: string; doors: OsmTags[] }[];
   venues: { names: Names; tags: OsmTags; street: string; number: string }[];
 }
 
@@ -100,3 +102,11 @@ export const venue = (
   street: string,
   number: string,
 ): SamplePlan['venues'][number] => ({ names, tags, street, number });
+
+export const staircase = (ref: string, flats: string): OsmTags => ({
+  entrance: 'staircase',
+  ref,
+  'addr:flats': flats,
+});
+
+export const loadingDock: OsmTags = { amenity: 'loading_dock' };

@@ -1,7 +1,7 @@
 import type { AddressMention } from '../findings';
 import type { NamedPlace } from '../region';
 import type { House } from './houses';
-import { PointIndex } from './point-index';
+import { indexPoints } from './point-index';
 import { unifySpellings } from './spellings';
 
 const districtReachM = 2000;
@@ -13,12 +13,12 @@ export function districtFinder(
   places: NamedPlace[],
 ): (house: House) => string | undefined {
   const spellings = unifySpellings(addresses.map(({ district }) => district));
-  const districts = new PointIndex(
+  const nearestDistricts = indexPoints(
     places.filter(({ kind }) => kind === 'district'),
   );
   return house =>
     spellings.get(house.district) ??
-    districts
-      .nearest(house, candidates, districtReachM)
-      .find(({ town }) => town === house.town)?.name;
+    nearestDistricts(house, candidates, districtReachM).find(
+      ({ town }) => town === house.town,
+    )?.name;
 }

@@ -1,11 +1,18 @@
+import {
+  metresBetween,
+  type PlacedEntrance,
+  type Point,
+} from '@cargo-ride/contract';
+import { sortBy, uniqBy } from 'es-toolkit';
 import { cluster, groupBy } from '../collections';
-import type { AddressMention } from '../findings';
+import type { AddressMention, EntranceLink } from '../findings';
 import { isWithin } from './point-index';
 import type { Towns } from './towns';
 
 /** One door, with the best that its mentions say of it. */
-export interface House extends AddressMention {
+export interface House extends Omit<AddressMention, 'entrances'> {
   town: string;
+  entrances?: PlacedEntrance[];
 }
 
 /** Sources put one address at its gate, its door or its waste bins. */
@@ -21,11 +28,36 @@ interface Located {
 const isSameHouse = (a: Located, b: Located): boolean =>
   isWithin(a.town === b.town ? sameAddressM : sameSpotM, a.mention, b.mention);
 
+/** Each door once, and of the doors that bear one sign only the best vouched for. The nearest come first. */
+function distinctEntrances(
+  links: EntranceLink[],
+  house: Point,
+): PlacedEntrance[] {
+  const doors = uniqBy(
+    sortBy(links, ['by']),
+    ({ entrance }) => `${entrance.lat},${entrance.lng}`,
+  );
+  const bySign = groupBy(doors, ({ entrance: { kind, ref, flats } }) =>
+    [kind, ref, flats].join(),
+  );
+  return sortBy(
+    [...bySign.values()].flatMap(twins =>
+      twins
+        .filter(({ by }) => by === twins[0]!.by)
+        .map(({ entrance }) => entrance),
+    ),
+    [entrance => metresBetween(entrance, house)],
+  );
+}
+
 function merge(twins: Located[]): House {
   const firstWith = (field: keyof AddressMention): Located =>
     twins.find(({ mention }) => mention[field]) ?? twins[0]!;
+  const best = twins[0]!.mention;
+  const links = twins.flatMap(({ mention }) => mention.entrances ?? []);
   return {
-    ...twins[0]!.mention,
+    ...best,
+    entrances: links.length > 0 ? distinctEntrances(links, best) : undefined,
     town: firstWith('town').town,
     streetAlt: firstWith('streetAlt').mention.streetAlt,
     postcode: firstWith('postcode').mention.postcode,

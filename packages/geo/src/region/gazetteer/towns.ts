@@ -1,9 +1,10 @@
 import type { Point } from '@cargo-ride/contract';
+import { once } from 'es-toolkit';
 import { AreaIndex } from '../area-index';
 import { commonest } from '../collections';
 import type { AddressMention, Border, Findings } from '../findings';
 import type { NamedPlace } from '../region';
-import { PointIndex } from './point-index';
+import { indexPoints, type NearestFinder } from './point-index';
 import { nameKey, unifySpellings } from './spellings';
 
 const votingNeighbours = 5;
@@ -46,8 +47,9 @@ export class Towns {
   readonly #borders: AreaIndex<Border>;
   readonly #municipalities: AreaIndex<Border>;
   readonly #bordered: Set<string | undefined>;
-  readonly #tagged: PointIndex<AddressMention>;
-  readonly #settlements: PointIndex<NamedPlace>;
+  /** Built only if some address names no town. */
+  readonly #tagged: () => NearestFinder<AddressMention>;
+  readonly #settlements: NearestFinder<NamedPlace>;
 
   constructor(findings: Findings) {
     const { addresses, places, borders } = findings;
@@ -58,8 +60,10 @@ export class Towns {
       ({ border }) => border,
     );
     this.#bordered = new Set(borders.map(({ name }) => this.mainName(name)));
-    this.#tagged = new PointIndex(addresses.filter(({ town }) => town));
-    this.#settlements = new PointIndex(
+    this.#tagged = once(() =>
+      indexPoints(addresses.filter(({ town }) => town)),
+    );
+    this.#settlements = indexPoints(
       places.filter(({ kind }) => kind === 'town' || kind === 'village'),
     );
   }
@@ -83,7 +87,7 @@ export class Towns {
       this.#byBorder(thing) ??
       this.#byNeighbours(thing, nextDoorM) ??
       this.#byNeighbours(thing, neighbourhoodM) ??
-      this.#settlements.nearest(thing, 1, countrysideM)[0]?.name ??
+      this.#settlements(thing, 1, countrysideM)[0]?.name ??
       this.#byNeighbours(thing, countrysideM)
     );
   }
@@ -111,7 +115,7 @@ export class Towns {
   }
 
   #byNeighbours(point: Point, withinM: number): string | undefined {
-    const neighbours = this.#tagged.nearest(point, votingNeighbours, withinM);
+    const neighbours = this.#tagged()(point, votingNeighbours, withinM);
     return commonest(neighbours.map(({ town }) => this.mainName(town)));
   }
 }

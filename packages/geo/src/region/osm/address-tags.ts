@@ -19,7 +19,6 @@ export const addressKeys = [
     'addr:city',
     'addr:postcode',
     'addr:suburb',
-    'entrance',
   ],
 ];
 

@@ -7,7 +7,7 @@ import {
   readBackwards,
   type Tags,
 } from './pbf-file';
-import { WayStore } from './way-store';
+import { asStored, WayStore } from './way-store';
 
 /** An element with its shape. A node is one line of one position. */
 export interface OsmFeature {
@@ -17,6 +17,8 @@ export interface OsmFeature {
   lines: Position[][];
   /** A relation's inner ways. */
   holes?: Position[][];
+  /** Of its lines and holes. */
+  nodeIds: number[];
 }
 
 interface FeatureVisitor {
@@ -53,7 +55,8 @@ class FeatureAssembler {
           type,
           id,
           tags,
-          lines: [[[element.lon, element.lat]]],
+          lines: [[[asStored(element.lon), asStored(element.lat)]]],
+          nodeIds: [id],
         });
     } else if (type === 'way') {
       this.#takeWay(id, element.refs, tags);
@@ -71,13 +74,19 @@ class FeatureAssembler {
         id,
         tags,
         lines: this.#store.linesOf(stored),
+        nodeIds: this.#store.nodeIdsOf(stored),
       });
     }
     for (const { members, ...relation } of this.#relations.reverse()) {
+      const outer = this.#waysOf(members, ['outer', '']);
+      const inner = this.#waysOf(members, ['inner']);
       this.visitor.visit({
         ...relation,
-        lines: this.#linesOf(members, ['outer', '']),
-        holes: this.#linesOf(members, ['inner']),
+        lines: outer.flatMap(way => this.#store.linesOf(way)),
+        holes: inner.flatMap(way => this.#store.linesOf(way)),
+        nodeIds: [...outer, ...inner].flatMap(way =>
+          this.#store.nodeIdsOf(way),
+        ),
       });
     }
   }
@@ -90,11 +99,10 @@ class FeatureAssembler {
     if (tags) this.#ways.push({ id, tags, stored });
   }
 
-  #linesOf(members: OsmRelation['members'], roles: string[]): Position[][] {
+  #waysOf(members: OsmRelation['members'], roles: string[]): number[] {
     return members
       .filter(({ role }) => roles.includes(role))
-      .flatMap(({ ref }) => this.#storedMembers.get(ref) ?? [])
-      .flatMap(stored => this.#store.linesOf(stored));
+      .flatMap(({ ref }) => this.#storedMembers.get(ref) ?? []);
   }
 }
 

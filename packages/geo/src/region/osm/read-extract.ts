@@ -7,6 +7,8 @@ import { addAddress } from '../source/add-address';
 import type { Reading } from '../source/reading';
 import { cleanText, readCount } from '../source/values';
 import { addressesOf, addressKeys, hasAddress } from './address-tags';
+import { entranceKeys, isEntrance } from './entrance-tags';
+import { EntranceLinker } from './entrances';
 import { type OsmFeature, visitFeatures } from './features';
 import type { OsmElement, Tags } from './pbf-file';
 import { namesOf, placeKeys, placeKindOf } from './place-tags';
@@ -15,6 +17,7 @@ import { areaOf, centreOf, joinLines, middleOf } from './shapes';
 
 const usedKeys = new Set([
   ...addressKeys,
+  ...entranceKeys,
   ...placeKeys,
   ...roadKeys,
   ...['natural', 'waterway', 'landuse', 'boundary', 'admin_level'],
@@ -35,8 +38,13 @@ const isCoastline = (tags: Tags): boolean => tags.natural === 'coastline';
 const isNamedPlace = (tags: Tags): boolean =>
   Boolean(tags.name && placeKindOf(tags));
 
+/** Even one with no address may have doors, and hold a register's point. */
+const isBuilding = (tags: Tags): boolean => 'building' in tags;
+
 const interests = [
+  isBuilding,
   hasAddress,
+  isEntrance,
   isRoad,
   isWater,
   isCoastline,
@@ -127,7 +135,11 @@ function addPlace(
   });
 }
 
-function addFeature(feature: OsmFeature, { findings, skipped }: Reading): void {
+function addFeature(
+  feature: OsmFeature,
+  { findings, skipped }: Reading,
+  entrances: EntranceLinker,
+): void {
   const { type, id, tags, lines } = feature;
   if (lines.length === 0) return;
   const centre = centreOf(feature);
@@ -139,22 +151,26 @@ function addFeature(feature: OsmFeature, { findings, skipped }: Reading): void {
     const fault = addAddress(findings, address);
     if (fault) skipped.add(fault, `${type} ${id}`);
   }
-  addPlace(subject, findings, findings.addresses[firstAddress]);
+  const addresses = findings.addresses.slice(firstAddress);
+  entrances.take(feature, centre, addresses);
+  addPlace(subject, findings, addresses[0]);
   if (type === 'way' && isRoad(tags)) addRoad(subject, findings);
   if (isBorder(tags)) addBorder(subject, findings);
   const water = isWater(tags) && areaOf(feature);
   if (water) findings.waters.addArea(water);
 }
 
-/** Reads the roads, addresses, places, borders and shores of an `.osm.pbf` file. */
+/** Reads the roads, addresses, entrances, places, borders and shores of an `.osm.pbf` file. */
 export async function readExtract(reading: Reading): Promise<void> {
   const coastlines: Position[][] = [];
+  const entrances = new EntranceLinker();
   function visit(feature: OsmFeature): void {
     const { type, tags, lines } = feature;
     if (type === 'way' && isCoastline(tags)) coastlines.push(...lines);
-    addFeature(feature, reading);
+    addFeature(feature, reading, entrances);
   }
   await visitFeatures(reading.file, { select, visit }, reading.onBytesRead);
+  entrances.finish(reading.findings.addresses);
   for (const line of joinLines(coastlines)) {
     reading.findings.waters.addCoastline(line);
   }

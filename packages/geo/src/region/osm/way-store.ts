@@ -6,6 +6,10 @@ import type { OsmNode } from './pbf-file';
 const unitsPerDegree = 1e7;
 const absent = 2 ** 31 - 1;
 
+/** Makes a node's position equal to that of the corner which it is in a way. */
+export const asStored = (degrees: number): number =>
+  Math.round(degrees * unitsPerDegree) / unitsPerDegree;
+
 /** The index of the first value in a sorted list that is at least `value`. */
 function lowerBound(sorted: Float64Array, value: number): number {
   let [low, high] = [0, sorted.length];
@@ -63,13 +67,16 @@ export class WayStore {
     this.#nodes.offer(node);
   }
 
+  nodeIdsOf(way: number): number[] {
+    return Array.from(
+      this.#refs.view(this.#firstRef[way], this.#firstRef[way + 1]),
+    );
+  }
+
   /** One line, or several where the extract's edge cut nodes out of the way. */
   linesOf(way: number): Position[][] {
     const lines: Position[][] = [[]];
-    for (const id of this.#refs.view(
-      this.#firstRef[way],
-      this.#firstRef[way + 1],
-    )) {
+    for (const id of this.nodeIdsOf(way)) {
       const position = this.#nodes?.positionOf(id);
       if (position) lines.at(-1)!.push(position);
       else lines.push([]);

@@ -59,12 +59,15 @@ export class OsmSketch {
     });
   }
 
+  /** The node that ways share at a spot. */
+  corner(spot: Spot, tags?: OsmTags) {
+    const id = this.#corners.get(String(spot)) ?? this.node(spot, tags);
+    this.#corners.set(String(spot), id);
+    return id;
+  }
+
   way(spots: Spot[], tags?: OsmTags) {
-    const refs = spots.map(spot => {
-      const id = this.#corners.get(String(spot)) ?? this.node(spot);
-      this.#corners.set(String(spot), id);
-      return id;
-    });
+    const refs = spots.map(spot => this.corner(spot));
     return this.data.ways.push({ id: this.data.ways.length + 1, refs, tags });
   }
 

@@ -1,4 +1,10 @@
-import { districtsOf, venue, type SamplePlan } from '../plan';
+import {
+  districtsOf,
+  loadingDock,
+  staircase,
+  venue,
+  type SamplePlan,
+} from '../plan';
 import { finnishRoads } from './finland-roads';
 
 const nameStems =
@@ -85,6 +91,31 @@ export const finnishPlan: SamplePlan = {
       street: 'Koivukoskentie / Björkforsvägen',
       number: '301',
       at: '5500,300',
+    },
+  ],
+  buildings: [
+    {
+      street: 'Bulevardi',
+      number: '20',
+      doors: [
+        staircase('A', '1-12'),
+        staircase('B', '13-24'),
+        staircase('C', '25-36'),
+      ],
+    },
+    {
+      street: 'Siilitie',
+      number: '4',
+      doors: [
+        staircase('A', '1-9'),
+        staircase('B', '10-18'),
+        { entrance: 'service' },
+      ],
+    },
+    {
+      street: 'Teollisuuskatu',
+      number: '14',
+      doors: [{ entrance: 'main' }, loadingDock],
     },
   ],
   venues: [

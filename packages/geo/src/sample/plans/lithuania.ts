@@ -3,6 +3,8 @@ import {
   districtsOf,
   mainStreet,
   street,
+  loadingDock,
+  staircase,
   venue,
   type SamplePlan,
 } from '../plan';
@@ -117,6 +119,18 @@ export const lithuanianPlan: SamplePlan = {
     'Žalgirio g.': { 90: ['90', '90A'] },
   },
   farms: [],
+  buildings: [
+    {
+      street: 'Ozo g.',
+      number: '18',
+      doors: [staircase('1', '1-20'), staircase('2', '21-40')],
+    },
+    {
+      street: 'Savanorių pr.',
+      number: '40',
+      doors: [{ entrance: 'main' }, loadingDock],
+    },
+  ],
   venues: [
     venue('Liepiškio stotis', { railway: 'station' }, 'Kauno g.', '60'),
     venue('Rotušė', { amenity: 'townhall' }, 'Pilies g.', '10'),
