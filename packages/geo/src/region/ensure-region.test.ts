@@ -28,7 +28,7 @@ test('a stored region loads as it was compiled', async () => {
   const { regionsDir, region } = await builtOnce();
   const { report, addresses, ...data } = await compile(register(1));
   expect(await loadRegions(regionsDir)).toEqual([
-    { ...data, graphDir: region.graphDir },
+    { ...data, graphDir: region.graphDir, graphFiles: region.graphFiles },
   ]);
   expect(await listRegions(regionsDir)).toMatchObject([
     { name: 'Test', report },
@@ -101,6 +101,12 @@ test('of several builds at once, one does the work', async () => {
 test.each([
   ['a short column', dir => truncate(path.join(dir, 'roads.lat.bin'), 8)],
   ['no graph', dir => rm(path.join(dir, 'graph'), { recursive: true })],
+  ['a deleted tile', (_, tile) => rm(tile)],
+  ['a short tile', (_, tile) => truncate(tile, 100)],
+  [
+    'an overwritten tile',
+    (_, tile) => writeFile(tile, 'damage', { flag: 'r+' }),
+  ],
   [
     'another format',
     dir => writeFile(path.join(dir, '../manifest.json'), '{"format": 0}'),
@@ -108,10 +114,13 @@ test.each([
 ])(
   'a build with %s is refused, and adding the region again mends it',
   async (_, damage) => {
-    const { add, regionsDir, buildDir } = await builtOnce();
-    await damage(buildDir);
+    const { add, regionsDir, region, buildDir } = await builtOnce();
+    await damage(
+      buildDir,
+      path.join(region.graphDir, Object.keys(region.graphFiles)[0]!),
+    );
     await expect(loadRegions(regionsDir)).rejects.toThrow(
-      'Add the region again.',
+      'Add the region again',
     );
     await add(register(1));
     expect(await loadRegions(regionsDir)).toHaveLength(1);

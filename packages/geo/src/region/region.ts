@@ -114,6 +114,8 @@ export interface Region extends Gazetteer {
   roads: RoadTable;
   /** The folder of Valhalla's graph. */
   graphDir: string;
+  /** The length of each file in it. */
+  graphFiles: Record<string, number>;
 }
 
-export type RegionData = Omit<Region, 'graphDir'>;
+export type RegionData = Omit<Region, 'graphDir' | 'graphFiles'>;

@@ -4,14 +4,14 @@ import type {
   PlacedEntrance,
   Point,
 } from '@cargo-ride/contract';
+import { entranceOfUnit } from '@cargo-ride/contract';
 import { pick } from 'es-toolkit';
 import { indexPoints } from '../../region/gazetteer/point-index';
 import type { Gazetteer, Street } from '../../region/region';
 import { type House, houseAt } from '../catalogue/houses';
 import { onStreetM } from '../catalogue/locator';
-import { chooseEntrance } from './choose-entrance';
 
-type Address = Point & Pick<Place, 'street' | 'houseNumber'>;
+export type Address = Point & Pick<Place, 'street' | 'houseNumber'>;
 
 /** A house at one of its points: its own, or a door's. */
 interface Foothold extends House {
@@ -63,7 +63,7 @@ export function indexBuildings(gazetteers: Gazetteer[]): Buildings {
     atOwnDoor(place) {
       if (place.precision !== 'house' || !place.unit) return place;
       // A pin that someone placed stays where they put it.
-      const door = chooseEntrance(entrancesWithin(0.1, place), place.unit);
+      const door = entranceOfUnit(entrancesWithin(0.1, place), place.unit);
       return door
         ? {
             ...place,

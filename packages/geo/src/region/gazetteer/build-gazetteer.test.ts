@@ -231,3 +231,59 @@ test('streets, places and municipalities keep the other names that they go by', 
     municipalities: [{ otherNames: ['Soły'] }],
   });
 });
+
+describe('Lithuanian villages that share a name', () => {
+  const osm = new OsmSketch(origins.LT);
+  osm.border([squareAround([-10_000, 0], 10_000)], {
+    name: 'Vakarų r. sav.',
+    admin_level: '5',
+  });
+  osm.border([squareAround([10_000, 0], 10_000)], {
+    name: 'Rytų r. sav.',
+    admin_level: '5',
+  });
+  osm.node([-1100, 0], { place: 'village', name: 'Salos' });
+  const streetsOf = async (...houses: [x: number, number: number][]) => {
+    const { streets, places } = await withRegister(
+      osm,
+      ...houses.map(([x, number]): [Spot, string] => [
+        [x, 0],
+        `${number},Sodų g.,Salos`,
+      ]),
+    );
+    return {
+      streets: streets
+        .map(
+          ({ houseCount, municipality }) => `${houseCount} in ${municipality}`,
+        )
+        .sort(),
+      villages: places.map(({ town }) => town),
+    };
+  };
+
+  test('stay apart across a border or a wide gap, and each becomes a place', async () => {
+    expect(
+      await streetsOf([-1000, 1], [-900, 2], [1000, 3], [9000, 1]),
+    ).toEqual({
+      streets: [
+        '1 in Rytų r. sav.',
+        '1 in Rytų r. sav.',
+        '2 in Vakarų r. sav.',
+      ],
+      villages: ['Vakarų r. sav.', 'Rytų r. sav.', 'Rytų r. sav.'],
+    });
+  });
+
+  test('are not made out of one by a roughly drawn border', async () => {
+    expect(await streetsOf([-1000, 1], [-900, 2], [40, 3])).toEqual({
+      streets: ['3 in Vakarų r. sav.'],
+      villages: ['Vakarų r. sav.'],
+    });
+  });
+
+  test('keep both houses of one number when they adjoin', async () => {
+    expect((await streetsOf([-1000, 1], [-700, 1])).streets).toEqual([
+      '2 in Vakarų r. sav.',
+    ]);
+  });
+});

@@ -5,7 +5,7 @@ import { HouseTableWriter } from '../tables/house-table';
 import { districtFinder } from './districts';
 import { spellOutInitials } from './initials';
 import { partJoinedNames } from './joined-names';
-import { distinctPlaces } from './places';
+import { distinctPlaces, unlistedVillages } from './places';
 import { groupByName } from './spellings';
 import { gatherStreets } from './streets';
 import { Towns } from './towns';
@@ -63,7 +63,7 @@ export function buildGazetteer(findings: Findings): Omit<Gazetteer, 'country'> {
   return {
     streets,
     houses: table.finish(),
-    places,
+    places: [...places, ...unlistedVillages(places, towns)],
     municipalities: municipalitiesOf(findings, towns),
   };
 }

@@ -19,6 +19,6 @@ export function districtFinder(
   return house =>
     spellings.get(house.district) ??
     nearestDistricts(house, candidates, districtReachM).find(
-      ({ town }) => town === house.town,
+      ({ town }) => town === house.settlement.town,
     )?.name;
 }

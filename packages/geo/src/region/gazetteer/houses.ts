@@ -5,13 +5,15 @@ import {
 } from '@cargo-ride/contract';
 import { sortBy, uniqBy } from 'es-toolkit';
 import { cluster, groupBy } from '../collections';
-import type { AddressMention, EntranceLink } from '../findings';
+import { countryAt } from '../countries';
+import { type AddressMention, doorRanks, type EntranceLink } from '../findings';
 import { isWithin } from './point-index';
+import type { Settlement } from './settlements';
 import type { Towns } from './towns';
 
 /** One door, with the best that its mentions say of it. */
-export interface House extends Omit<AddressMention, 'entrances'> {
-  town: string;
+export interface House extends Omit<AddressMention, 'entrances' | 'town'> {
+  settlement: Settlement;
   entrances?: PlacedEntrance[];
 }
 
@@ -22,11 +24,23 @@ const sameSpotM = 50;
 
 interface Located {
   mention: AddressMention;
-  town: string;
+  settlement: Settlement;
 }
 
-const isSameHouse = (a: Located, b: Located): boolean =>
-  isWithin(a.town === b.town ? sameAddressM : sameSpotM, a.mention, b.mention);
+/** Lithuania's register has one row for an address. Finland's has one for each of its buildings. */
+const isListedOnce = ({ mention }: Located): boolean =>
+  mention.doorRank === doorRanks.register && countryAt(mention) === 'LT';
+
+function isSameHouse(a: Located, b: Located): boolean {
+  const mayBeFarApart =
+    a.settlement.town === b.settlement.town &&
+    !(isListedOnce(a) && isListedOnce(b));
+  return isWithin(
+    mayBeFarApart ? sameAddressM : sameSpotM,
+    a.mention,
+    b.mention,
+  );
+}
 
 /** Each door once, and of the doors that bear one sign only the best vouched for. The nearest come first. */
 function distinctEntrances(
@@ -58,7 +72,7 @@ function merge(twins: Located[]): House {
   return {
     ...best,
     entrances: links.length > 0 ? distinctEntrances(links, best) : undefined,
-    town: firstWith('town').town,
+    settlement: firstWith('town').settlement,
     streetAlt: firstWith('streetAlt').mention.streetAlt,
     postcode: firstWith('postcode').mention.postcode,
     district: firstWith('district').mention.district,
@@ -78,7 +92,10 @@ export function distinctHouses(
 ): House[] {
   const located = mentions
     .toSorted((a, b) => a.doorRank - b.doorRank)
-    .map(mention => ({ mention, town: towns.of(mention) ?? '' }));
+    .map(mention => ({
+      mention,
+      settlement: towns.settlementAt(mention, towns.of(mention)),
+    }));
   return [...groupBy(located, ({ mention }) => mention.number).values()]
     .flatMap(group => cluster(group, (one, [best]) => isSameHouse(one, best!)))
     .map(merge)

@@ -7,6 +7,7 @@ import {
   groupByName,
   otherNamesOf,
 } from './spellings';
+import { middlemost } from './streets';
 import type { Towns } from './towns';
 
 /** How far apart two sources may put the middle of one area. */
@@ -61,3 +62,26 @@ export const distinctPlaces = (
       cluster(group, (place, [first]) => isSamePlace(place, first!)),
     )
     .map(twins => merge(twins, towns));
+
+/** The villages that addresses name, but that no list of places does. */
+export function unlistedVillages(
+  places: NamedPlace[],
+  towns: Towns,
+): NamedPlace[] {
+  const listed = new Set(
+    places
+      .filter(({ kind }) => kind === 'town' || kind === 'village')
+      .map(place =>
+        towns.settlementAt(place, towns.mainName(place.name) ?? place.name),
+      ),
+  );
+  return [...towns.villages.values()]
+    .flat()
+    .filter(village => !listed.has(village))
+    .map(({ town, municipality, patches }) => ({
+      ...middlemost(patches.flatMap(({ houses }) => houses)),
+      name: town,
+      kind: 'village',
+      town: municipality,
+    }));
+}

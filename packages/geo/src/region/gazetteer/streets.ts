@@ -11,6 +11,7 @@ import {
   nameKey,
   otherNamesOf,
 } from './spellings';
+import type { Settlement } from './settlements';
 import type { Towns } from './towns';
 
 interface StreetWithHouses extends Omit<Street, 'firstHouse' | 'houseCount'> {
@@ -22,7 +23,7 @@ const maxGapM = 15_000;
 /** A road this near a house of its own name is that house's street, whatever the borders say. */
 const frontageM = 500;
 
-function middlemost(points: Point[]): Point {
+export function middlemost(points: Point[]): Point {
   const mean = {
     lat: points.reduce((sum, { lat }) => sum + lat, 0) / points.length,
     lng: points.reduce((sum, { lng }) => sum + lng, 0) / points.length,
@@ -48,11 +49,14 @@ function* namesakes(
     [...addresses, ...roads].map(({ street }) => street),
   )!;
   const allHouses = distinctHouses(addresses, towns);
-  const housesByTown = groupBy(allHouses, ({ town }) => town);
-  const roadsByTown = groupBy(roads, road => towns.ofRoad(road));
+  const housesByTown = groupBy(allHouses, ({ settlement }) => settlement);
+  const roadsByTown = groupBy(roads, road =>
+    towns.settlementAt(road, towns.ofRoad(road)),
+  );
 
-  function street(town: string, houses: House[]): StreetWithHouses {
-    const ownRoads = roadsByTown.get(town) ?? [];
+  function street(settlement: Settlement, houses: House[]): StreetWithHouses {
+    const { town, municipality } = settlement;
+    const ownRoads = roadsByTown.get(settlement) ?? [];
     const altName = [houses, ownRoads]
       .map(mentions => bestSpelling(mentions.map(({ streetAlt }) => streetAlt)))
       .find(other => other && nameKey(other) !== nameKey(name));
@@ -60,7 +64,7 @@ function* namesakes(
     return {
       ...gatherNames(name, altName, otherNamesOf(ownRoads)),
       town,
-      municipality: towns.municipalityOf(centre),
+      municipality,
       centre,
       houses,
     };
@@ -69,12 +73,17 @@ function* namesakes(
   const hasFrontage = (road: Point): boolean =>
     allHouses.some(house => isWithin(frontageM, road, house));
 
-  for (const [town, houses] of housesByTown) {
-    for (const stretch of stretchesOf(houses)) yield street(town, stretch);
+  for (const [settlement, houses] of housesByTown) {
+    for (const stretch of stretchesOf(houses))
+      yield street(settlement, stretch);
   }
-  for (const [town, ownRoads] of roadsByTown) {
-    if (town && !housesByTown.has(town) && !ownRoads.every(hasFrontage)) {
-      yield street(town, []);
+  for (const [settlement, ownRoads] of roadsByTown) {
+    if (
+      settlement.town &&
+      !housesByTown.has(settlement) &&
+      !ownRoads.every(hasFrontage)
+    ) {
+      yield street(settlement, []);
     }
   }
 }

@@ -1,10 +1,17 @@
 import type { Point } from '@cargo-ride/contract';
-import { once } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 import { AreaIndex } from '../area-index';
-import { commonest } from '../collections';
+import { commonest, groupBy } from '../collections';
+import { countryAt } from '../countries';
 import type { AddressMention, Border, Findings } from '../findings';
 import type { NamedPlace } from '../region';
 import { indexPoints, type NearestFinder } from './point-index';
+import {
+  type Settlement,
+  type Village,
+  villageAt,
+  villagesOf,
+} from './settlements';
 import { nameKey, unifySpellings } from './spellings';
 
 const votingNeighbours = 5;
@@ -45,7 +52,13 @@ function mainNames({
 export class Towns {
   readonly #mainNames: Map<string | undefined, string>;
   readonly #borders: AreaIndex<Border>;
-  readonly #municipalities: AreaIndex<Border>;
+  readonly #municipalityAt: (point: Point) => string | undefined;
+  readonly #municipalities: Set<string | undefined>;
+  /** In Lithuania an address names its village, and many villages share a name. */
+  readonly villages: Map<string, Village[]>;
+  readonly #settlementsOfTown = memoize((town: string) =>
+    memoize((municipality?: string): Settlement => ({ town, municipality })),
+  );
   readonly #bordered: Set<string | undefined>;
   /** Built only if some address names no town. */
   readonly #tagged: () => NearestFinder<AddressMention>;
@@ -55,10 +68,14 @@ export class Towns {
     const { addresses, places, borders } = findings;
     this.#mainNames = mainNames(findings);
     this.#borders = new AreaIndex(borders, ({ border }) => border);
-    this.#municipalities = new AreaIndex(
-      borders.filter(({ isSettlement }) => !isSettlement),
-      ({ border }) => border,
+    const municipal = borders.filter(({ isSettlement }) => !isSettlement);
+    const municipalities = new AreaIndex(municipal, ({ border }) => border);
+    this.#municipalityAt = point =>
+      this.mainName(municipalities.at(point)?.name);
+    this.#municipalities = new Set(
+      municipal.map(({ name }) => this.mainName(name)),
     );
+    this.villages = this.#villagesAmong(addresses);
     this.#bordered = new Set(borders.map(({ name }) => this.mainName(name)));
     this.#tagged = once(() =>
       indexPoints(addresses.filter(({ town }) => town)),
@@ -76,8 +93,14 @@ export class Towns {
     return this.#borders.at(point);
   }
 
-  municipalityOf(point: Point): string | undefined {
-    return this.mainName(this.#municipalities.at(point)?.name);
+  /** The same object for all that lies in one town or village. */
+  settlementAt(point: Point, town = ''): Settlement {
+    if (this.#municipalities.has(town))
+      return this.#settlementsOfTown(town)(town);
+    return (
+      villageAt(point, this.villages.get(town) ?? [], this.#municipalityAt) ??
+      this.#settlementsOfTown(town)(this.#municipalityAt(point))
+    );
   }
 
   /** Its own tag, else the border around it, else its neighbours', else the nearest settlement. */
@@ -106,6 +129,21 @@ export class Towns {
     if (enclosing) return enclosing;
     const nextDoor = this.#byNeighbours(point, nextDoorM);
     return this.#bordered.has(nextDoor) ? undefined : nextDoor;
+  }
+
+  #villagesAmong(addresses: AddressMention[]): Map<string, Village[]> {
+    const villages = new Map<string, Village[]>();
+    for (const [town, houses] of groupBy(addresses, ({ town }) =>
+      this.mainName(town),
+    )) {
+      if (
+        town &&
+        !this.#municipalities.has(town) &&
+        countryAt(houses[0]!) === 'LT'
+      )
+        villages.set(town, villagesOf(town, houses, this.#municipalityAt));
+    }
+    return villages;
   }
 
   #byBorder(point: Point): string | undefined {

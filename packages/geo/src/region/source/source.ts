@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
-import { createReadStream, statSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { RegionError } from '../region-error';
+import { digestOf } from '../store/digest';
 
 const filePatterns = {
   settings: /^region\.json$/i,
@@ -77,12 +77,5 @@ export async function findSource(source: string): Promise<Source> {
 }
 
 /** Follows the files' content, so that a copy or a fresh checkout is no change. */
-export async function fingerprintOf({ files }: Source): Promise<string> {
-  const hash = createHash('sha256');
-  for (const file of files) {
-    hash.update(`${file.kind}:${file.bytes}:`);
-    const chunks = createReadStream(file.path, { highWaterMark: 2 ** 20 });
-    for await (const chunk of chunks) hash.update(chunk as Buffer);
-  }
-  return hash.digest('hex');
-}
+export const fingerprintOf = ({ files }: Source): Promise<string> =>
+  digestOf(files.map(file => [`${file.kind}:${file.bytes}:`, file.path]));

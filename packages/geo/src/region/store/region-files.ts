@@ -12,7 +12,6 @@ interface StoredColumn {
   /** Its path in the data, such as `houses.lat`. */
   key: string;
   type: keyof typeof columnTypes;
-  bytes: number;
 }
 
 const outlineFile = 'region.json';
@@ -37,7 +36,7 @@ export async function writeRegionFiles(
   for (const [key, column] of columnsIn(data)) {
     await writeFile(columnFile(dir, key), column, { flush: true });
     const type = column.constructor.name as StoredColumn['type'];
-    columns.push({ key, type, bytes: column.byteLength });
+    columns.push({ key, type });
   }
   const outline = JSON.stringify({ columns, data }, (_, value: unknown) =>
     ArrayBuffer.isView(value) ? null : value,
@@ -52,14 +51,13 @@ export async function readRegionFiles(dir: string): Promise<RegionData> {
     columns: StoredColumn[];
     data: RegionData;
   };
-  for (const { key, type, bytes } of columns) {
+  for (const { key, type } of columns) {
     const { buffer, byteOffset, length } = await readFile(columnFile(dir, key));
-    if (length !== bytes) throw new Error(`${key} has the wrong length`);
     const Column = columnTypes[type];
     set(
       data,
       key,
-      new Column(buffer, byteOffset, bytes / Column.BYTES_PER_ELEMENT),
+      new Column(buffer, byteOffset, length / Column.BYTES_PER_ELEMENT),
     );
   }
   return data;

@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import {
-  access,
   mkdir,
   readdir,
   readFile,
@@ -15,6 +14,7 @@ import type { CompiledRegion } from '../compile-region';
 import type { Region } from '../region';
 import { RegionError } from '../region-error';
 import type { BuildReport } from '../report';
+import { digestOfFolder, measureFiles } from './build-files';
 import { readRegionFiles, writeRegionFiles } from './region-files';
 
 /** Raise it when a build's files change in shape or meaning. */
@@ -29,7 +29,10 @@ export interface Manifest {
   name: string;
   country: Country;
   source: string;
+  /** Of the operator's files. */
   fingerprint: string;
+  /** Of the build's own. */
+  digest: string;
   report: BuildReport;
 }
 
@@ -43,19 +46,13 @@ const buildPrefix = 'build-';
 const removeFolder = (dir: string): Promise<void> =>
   rm(dir, { recursive: true, force: true, maxRetries: 5 });
 
-async function readStored<T>(
-  location: string,
-  read: (location: string) => Promise<T>,
-): Promise<T> {
-  try {
-    return await read(location);
-  } catch (cause) {
-    throw new RegionError(
-      `${location} cannot be read (${(cause as Error).message}). Add the region again.`,
-      { cause },
-    );
-  }
-}
+const needsBuilding = (
+  { name, source }: Manifest,
+  fault: string,
+): RegionError =>
+  new RegionError(
+    `Region "${name}" ${fault}. Add the region again: cargo-ride region add "${source}"`,
+  );
 
 /** Where one region's builds are stored. */
 export class RegionFolder {
@@ -79,24 +76,42 @@ export class RegionFolder {
     return existsSync(path.join(this.dir, manifestFile));
   }
 
-  readManifest(): Promise<Manifest> {
-    return readStored(
-      path.join(this.dir, manifestFile),
-      async file => JSON.parse(await readFile(file, 'utf8')) as Manifest,
+  async readManifest(): Promise<Manifest> {
+    const file = path.join(this.dir, manifestFile);
+    try {
+      return JSON.parse(await readFile(file, 'utf8')) as Manifest;
+    } catch (cause) {
+      throw new RegionError(
+        `${file} cannot be read (${(cause as Error).message}). Add the region again.`,
+        { cause },
+      );
+    }
+  }
+
+  /** Says why a build cannot be loaded, if it cannot. */
+  async faultOf(manifest: Manifest): Promise<RegionError | undefined> {
+    if (manifest.format !== formatVersion)
+      return needsBuilding(manifest, 'was built by another release');
+    return digestOfFolder(path.join(this.dir, manifest.build)).then(
+      digest =>
+        digest === manifest.digest
+          ? undefined
+          : needsBuilding(
+              manifest,
+              `has missing or damaged files in ${this.dir}`,
+            ),
+      ({ message }: Error) =>
+        needsBuilding(manifest, `cannot be read (${message})`),
     );
   }
 
-  async load({ format, build, name }: Manifest): Promise<Region> {
-    if (format !== formatVersion) {
-      throw new RegionError(
-        `Region "${name}" is stored in format ${format}, and this release reads format ${formatVersion}. Add the region again.`,
-      );
-    }
-    return readStored(path.join(this.dir, build), async buildDir => {
-      const graphDir = path.join(buildDir, graphFolder);
-      await access(graphDir);
-      return { ...(await readRegionFiles(buildDir)), graphDir };
-    });
+  async load(manifest: Manifest): Promise<Region> {
+    const fault = await this.faultOf(manifest);
+    if (fault) throw fault;
+    const buildDir = path.join(this.dir, manifest.build);
+    const graphDir = path.join(buildDir, graphFolder);
+    const graphFiles = await measureFiles(graphDir);
+    return { ...(await readRegionFiles(buildDir)), graphDir, graphFiles };
   }
 
   /** Writes a build beside the current one, then switches to it in one step. */
@@ -120,6 +135,7 @@ export class RegionFolder {
         name: data.name,
         country: data.country,
         ...origin,
+        digest: await digestOfFolder(buildDir),
         report,
       };
       await writeFile(draft, JSON.stringify(manifest, null, 2), {

@@ -1,5 +1,5 @@
-import type { PlacedEntrance } from '@cargo-ride/contract';
-import { isWithin } from '../../region/gazetteer/point-index';
+import { metresBetween } from './geometry';
+import type { PlacedEntrance } from './places';
 
 /** A staircase may open on both the street and the yard. Further apart, they are two staircases. */
 const buildingDepthM = 25;
@@ -30,7 +30,7 @@ function fitsOf(entrances: PlacedEntrance[], unit: string): PlacedEntrance[][] {
 }
 
 /** The door of a staircase and flat such as "B 7", unless the building's doors leave it open. */
-export function chooseEntrance(
+export function entranceOfUnit(
   entrances: PlacedEntrance[],
   unit: string,
 ): PlacedEntrance | undefined {
@@ -39,6 +39,6 @@ export function chooseEntrance(
   const isSameStaircase = (rival: PlacedEntrance): boolean =>
     rival.ref === door!.ref &&
     rival.flats === door!.flats &&
-    isWithin(buildingDepthM, rival, door!);
+    metresBetween(rival, door!) <= buildingDepthM;
   return rivals.every(isSameStaircase) ? door : undefined;
 }
