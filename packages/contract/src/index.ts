@@ -4,6 +4,7 @@ export * from './client';
 export * from './driver';
 export * from './endpoint';
 export * from './endpoints';
+export * from './entrances';
 export * from './geometry';
 export * from './limits';
 export * from './messages';

@@ -16,6 +16,9 @@ export const entranceSchema = z.object({
 });
 export type Entrance = z.infer<typeof entranceSchema>;
 
+export const placedEntranceSchema = pointSchema.extend(entranceSchema.shape);
+export type PlacedEntrance = z.infer<typeof placedEntranceSchema>;
+
 export const placeSchema = pointSchema.extend({
   /** Street and number, or a name, in the language typed. No unit or town. */
   label: addressPart.min(1),

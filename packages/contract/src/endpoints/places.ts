@@ -7,7 +7,7 @@ import {
   savedPlaceSchema,
 } from '../address-book';
 import { messageSchema, parsedMessageSchema } from '../messages';
-import { placedStopSchema, placeSchema } from '../places';
+import { placedStopSchema, placeSchema, placedEntranceSchema } from '../places';
 import { placeQuerySchema, searchResultSchema } from '../search';
 import { byIdSchema, doneSchema } from '../values';
 
@@ -25,6 +25,16 @@ export const placeEndpoints = {
     summary: 'Name a point, leaving it where it is',
     query: pointQuerySchema,
     reply: z.object({ place: placeSchema }),
+  },
+  listEntrances: {
+    method: 'get',
+    path: '/places/entrances',
+    summary:
+      'List the doors of the building at a point, or of an address near it',
+    query: pointQuerySchema.extend(
+      placeSchema.pick({ street: true, houseNumber: true }).shape,
+    ),
+    reply: z.object({ entrances: z.array(placedEntranceSchema) }),
   },
   parseMessage: {
     method: 'post',

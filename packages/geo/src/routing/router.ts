@@ -3,6 +3,8 @@ import type { VehicleProfile } from './vehicle-profile';
 
 export interface Door extends Point {
   street?: string;
+  /** Tells whose door the point is. Without `street`, it starts with the street. */
+  address?: string;
 }
 
 type TripRoutes =

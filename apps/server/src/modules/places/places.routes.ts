@@ -33,6 +33,11 @@ export const placesModule = (
       ({ query }) => ({ place: geocoder.reverse(query) }),
       { budget: 'keystrokesByUser' },
     ),
+    route(
+      endpoints.listEntrances,
+      ({ query }) => ({ entrances: geocoder.entrances(query) }),
+      { budget: 'keystrokesByUser' },
+    ),
     messageRoute(geocoder, settings),
     ...addressBookRoutes(db),
   ],

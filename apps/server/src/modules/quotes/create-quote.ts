@@ -7,10 +7,9 @@ import {
   type Quote,
   type QuoteRequest,
   type Route,
-  type Stop,
   type VehicleClass,
 } from '@cargo-ride/contract';
-import type { Door, Router } from '@cargo-ride/geo/routing';
+import type { Router } from '@cargo-ride/geo/routing';
 import { addSeconds } from '../../core/clock';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
@@ -44,19 +43,12 @@ async function cityServing(db: Db, pickup: Point): Promise<City> {
   });
 }
 
-/** A stop that names no street is on the one that its address starts with. */
-const doorOf = ({ lat, lng, street, address }: Stop): Door => ({
-  lat,
-  lng,
-  street: street || address.split(/\s\d|,/)[0],
-});
-
 async function routeClasses(
   router: Router,
   { pickup, dropoff }: QuoteRequest,
   { classes }: City,
 ): Promise<(Route | null)[]> {
-  const trip = await router.routeTrip(doorOf(pickup), doorOf(dropoff), classes);
+  const trip = await router.routeTrip(pickup, dropoff, classes);
   if (trip.reachable) return trip.routes;
   const { stop } = trip;
   throw new RefusalError('no_road_access', noRoadMessages[stop ?? 'between'], {
@@ -101,7 +93,7 @@ export async function createQuote(
     routeClasses(router, trip, city),
     estimatePickupTimes(core, router, {
       city,
-      pickup: doorOf(trip.pickup),
+      pickup: trip.pickup,
       customerId: userId,
     }),
   ]);

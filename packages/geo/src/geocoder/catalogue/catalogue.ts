@@ -1,5 +1,6 @@
 import type { Gazetteer } from '../../region/region';
 import { groupBy } from '../../region/collections';
+import { type Buildings, indexBuildings } from '../entrances/buildings';
 import type { PlaceEntry } from './entries';
 import { listEntries } from './entries';
 import type { Locator } from './locator';
@@ -9,6 +10,7 @@ import { indexNames } from './name-index';
 
 /** The loaded regions, arranged for finding things by name and by point. */
 export interface Catalogue extends Locator {
+  buildings: Buildings;
   /** One for each country. */
   indexes: NameIndex[];
   /** Towns and villages. */
@@ -22,6 +24,7 @@ export function createCatalogue(gazetteers: Gazetteer[]): Catalogue {
   );
   return {
     ...locator,
+    buildings: indexBuildings(gazetteers),
     indexes: [...groupBy(entries, ({ country }) => country)].map(
       ([country, own]) => indexNames(country, own),
     ),
