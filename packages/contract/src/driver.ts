@@ -1,15 +1,22 @@
 import { z } from 'zod';
 import { pointSchema } from './geometry';
-import { orderSchema, vehicleSchema } from './orders';
+import {
+  orderSchema,
+  problemKindSchema,
+  vehicleSchema,
+  waitingSchema,
+} from './orders';
 import { stopSchema } from './places';
 import { classCodeSchema, routeSchema } from './quotes';
 import { currencySchema, idSchema, instantSchema, moneySchema } from './values';
 
 // Notes, flats and contacts are shown only after acceptance.
-const offeredStopSchema = stopSchema.pick({
+export const offeredStopSchema = stopSchema.pick({
   lat: true,
   lng: true,
   address: true,
+  town: true,
+  precision: true,
 });
 
 export const offerSchema = z.object({
@@ -19,6 +26,7 @@ export const offerSchema = z.object({
   pickupDistanceM: z.int(),
   pickup: offeredStopSchema,
   dropoff: offeredStopSchema,
+  goodsNote: orderSchema.shape.goodsNote,
   ...routeSchema.shape,
   amount: moneySchema,
   currency: currencySchema,
@@ -31,29 +39,45 @@ export const jobSteps = [
   'picked_up',
   'delivered',
   'cash_received',
+  'goods_returned',
   'cancel',
 ] as const;
 export const jobStepSchema = z.enum(jobSteps);
 export type JobStep = z.infer<typeof jobStepSchema>;
 
-/** An order as its driver sees it. A delivered one stays until its cash is received. */
+/** A stop without a phone of its own has the customer's. */
+const jobStopSchema = stopSchema.extend({
+  /** When the customer last changed it, if they did after ordering. */
+  correctedAt: instantSchema.optional(),
+});
+export type JobStop = z.infer<typeof jobStopSchema>;
+
+/** An order as its driver sees it. An ended one stays while it has cash to collect or goods aboard. */
 export const jobSchema = orderSchema
   .pick({
     id: true,
+    number: true,
     version: true,
     status: true,
-    pickup: true,
-    dropoff: true,
+    tariff: true,
+    problem: true,
     goodsNote: true,
     currency: true,
     paymentType: true,
   })
   .extend({
     ...routeSchema.shape,
+    pickup: jobStopSchema,
+    dropoff: jobStopSchema,
     amount: moneySchema,
+    /** On a cash order: `amount`, and what the customer pays with it of earlier debts. */
+    cashToCollect: moneySchema.nullable(),
+    waiting: waitingSchema.nullable(),
     customerName: z.string(),
     /** What the driver may do now. */
     nextSteps: z.array(jobStepSchema),
+    /** What the driver may report now. */
+    reportable: z.array(problemKindSchema),
   });
 export type Job = z.infer<typeof jobSchema>;
 
@@ -70,7 +94,12 @@ export type DriverState = z.infer<typeof driverStateSchema>;
 
 export const earningSchema = z.object({
   orderId: idSchema,
+  number: orderSchema.shape.number,
+  /** The stops' streets, or else their towns, where the order names them. */
+  from: z.string().optional(),
+  to: z.string().optional(),
   kind: z.enum(['fare', 'cancel_fee']),
+  /** What has been paid, or is being charged. */
   amount: moneySchema,
   currency: currencySchema,
   paymentType: orderSchema.shape.paymentType,

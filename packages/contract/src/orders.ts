@@ -8,6 +8,7 @@ import {
   priceLineSchema,
   routeSchema,
   tariffSchema,
+  type Tariff,
 } from './quotes';
 import {
   currencySchema,
@@ -81,11 +82,27 @@ export const fixSchema = pointSchema.extend({
 });
 export type Fix = z.infer<typeof fixSchema>;
 
+/** The clock at the pickup. `since` is the arrival, moved on by the driver's silences. */
+export const waitingSchema = z.object({
+  since: instantSchema,
+  /** When it stops, unless another fix comes. */
+  until: instantSchema,
+});
+export type Waiting = z.infer<typeof waitingSchema>;
+
+/** For completed minutes at the pickup, past the free ones. */
+export const waitingCharge = (
+  { waitFreeSec, perMin }: Tariff,
+  waitedS: number,
+): number => Math.max(0, Math.floor((waitedS - waitFreeSec) / 60)) * perMin;
+
 export const driverPositionSchema = fixSchema.omit({ accuracyM: true }).extend({
   orderId: idSchema,
   at: instantSchema,
   /** Time to the job's next stop. */
   etaS: z.int().nullable(),
+  /** While the status is `arrived`. */
+  waiting: waitingSchema.nullable(),
 });
 export type DriverPosition = z.infer<typeof driverPositionSchema>;
 
@@ -170,6 +187,15 @@ export const newOrderSchema = z.object({
   goodsNote: userText(maxLength.goodsNote).optional(),
 });
 export type NewOrder = z.infer<typeof newOrderSchema>;
+
+/** What a customer may change of a stop after ordering. A part left out is removed. */
+export const stopCorrectionSchema = stopSchema.pick({
+  unit: true,
+  note: true,
+  contactName: true,
+  contactPhone: true,
+});
+export type StopCorrection = z.infer<typeof stopCorrectionSchema>;
 
 export const orderQuerySchema = z.object({
   /** The `nextCursor` of the page before. */

@@ -7,6 +7,7 @@ import {
 } from '../driver';
 import type { Endpoint } from '../endpoint';
 import { pointQuerySchema } from '../geometry';
+import { fixSchema, problemKindSchema } from '../orders';
 import { byIdSchema, idSchema } from '../values';
 
 export const driverEndpoints = {
@@ -29,14 +30,28 @@ export const driverEndpoints = {
     path: '/driver/jobs/{id}/steps',
     summary: 'Move a job on; repeating a step changes nothing',
     params: byIdSchema,
-    body: z.object({ step: jobStepSchema }),
+    body: z.object({
+      step: jobStepSchema,
+      /** Delivers even without a fix at the drop-off. The operator sees that. */
+      confirmed: z.boolean().optional(),
+    }),
     reply: driverStateSchema,
     refusals: [
       'not_a_driver',
       'not_found',
       'wrong_order_status',
       'too_far_from_pickup',
+      'too_far_from_dropoff',
     ],
+  },
+  reportProblem: {
+    method: 'post',
+    path: '/driver/jobs/{id}/problem',
+    summary: 'Report that nobody is there, or that nobody pays',
+    params: byIdSchema,
+    body: z.object({ kind: problemKindSchema }),
+    reply: driverStateSchema,
+    refusals: ['not_a_driver', 'not_found', 'wrong_order_status'],
   },
   listEarnings: {
     method: 'get',
@@ -47,3 +62,14 @@ export const driverEndpoints = {
     refusals: ['not_a_driver'],
   },
 } as const satisfies Record<string, Endpoint>;
+
+/** Served by the demo alone, as its stand-in for a driver's GPS. */
+export const simulateDriveEndpoint = {
+  method: 'get',
+  path: '/demo/drive',
+  summary: "Simulate the drive from a point to the job's next stop",
+  query: pointQuerySchema,
+  /** One fix a second. */
+  reply: z.object({ fixes: z.array(fixSchema) }),
+  refusals: ['not_a_driver'],
+} as const satisfies Endpoint;

@@ -7,8 +7,10 @@ import {
   orderQuerySchema,
   orderSchema,
   ratingSchema,
+  stopCorrectionSchema,
 } from '../orders';
 import { quoteRequestSchema, quoteSchema } from '../quotes';
+import { stopRoleSchema } from '../refusals';
 import { byIdSchema, moneySchema } from '../values';
 
 export const orderEndpoints = {
@@ -52,6 +54,15 @@ export const orderEndpoints = {
     params: byIdSchema,
     reply: orderSchema,
     refusals: ['not_found'],
+  },
+  correctStop: {
+    method: 'put',
+    path: '/orders/{id}/stops/{role}',
+    summary: "Replace the flat, note and contact of an active order's stop",
+    params: byIdSchema.extend({ role: stopRoleSchema }),
+    body: stopCorrectionSchema,
+    reply: orderSchema,
+    refusals: ['not_found', 'wrong_order_status'],
   },
   getCancelFee: {
     method: 'get',

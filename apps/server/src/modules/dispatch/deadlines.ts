@@ -1,8 +1,11 @@
-import { and, eq, inArray, lte, not, or } from 'drizzle-orm';
+import { silence, timing } from '@cargo-ride/contract';
+import { and, eq, inArray, lte, not, or, type SQL } from 'drizzle-orm';
+import { addSeconds, secondsBetween } from '../../core/clock';
 import type { Core } from '../../core/core';
-import { drivers, offers, orders } from '../../core/db/schema';
+import { driverLocations, drivers, offers, orders } from '../../core/db/schema';
 import type { OrderContext } from '../orders/context';
-import { applyEvent, isMatching } from '../orders/order-store';
+import type { OrderEvent } from '../orders/order-states';
+import { applyEvent, isActive, isMatching } from '../orders/order-store';
 import { followUp } from '../orders/settlement';
 
 const batchSize = 50;
@@ -37,17 +40,52 @@ export async function lapseOffers({
     realtime.emitTo(driverId, 'driver:changed');
 }
 
-export async function timeOutOrders(context: OrderContext): Promise<void> {
-  const now = context.clock.now();
+async function endOverdue(
+  context: OrderContext,
+  isOverdue: SQL | undefined,
+  event: OrderEvent,
+): Promise<void> {
   const ended = await context.db.transaction(async tx => {
     const overdue = await tx
       .select()
       .from(orders)
-      .where(and(isMatching, lte(orders.matchingEndsAt, now)))
+      .where(isOverdue)
       .limit(batchSize)
       .for('no key update', { skipLocked: true });
-    for (const order of overdue) await applyEvent(tx, order, 'time_out', now);
+    for (const order of overdue)
+      await applyEvent(tx, order, event, context.clock.now());
     return overdue;
   });
   await Promise.all(ended.map(({ id }) => followUp(context, id)));
+}
+
+export const timeOutOrders = (context: OrderContext): Promise<void> =>
+  endOverdue(
+    context,
+    and(isMatching, lte(orders.matchingEndsAt, context.clock.now())),
+    'time_out',
+  );
+
+/** Cancels the jobs whose driver has long been silent before pickup. */
+export async function timeOutSilentDrivers(
+  context: OrderContext,
+  serverStartedAt: Date,
+): Promise<void> {
+  const { db, clock } = context;
+  // After an outage the silence was the server's, so drivers get time to reconnect.
+  if (secondsBetween(serverStartedAt, clock.now()) < timing.fixLifetimeS)
+    return;
+  const silentDrivers = db
+    .select({ id: driverLocations.driverId })
+    .from(driverLocations)
+    .where(lte(driverLocations.at, addSeconds(clock.now(), -silence.fatalS)));
+  await endOverdue(
+    context,
+    and(
+      isActive,
+      inArray(orders.status, ['accepted', 'arrived']),
+      inArray(orders.driverId, silentDrivers),
+    ),
+    'time_out_driver',
+  );
 }

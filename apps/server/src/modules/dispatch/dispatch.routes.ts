@@ -5,16 +5,17 @@ import { readDriver, setOnline } from '../drivers/drivers';
 import { listNearbyPins } from '../drivers/nearby-pins';
 import type { OrderContext } from '../orders/context';
 import { eraseDriver } from '../orders/erasure';
-import { lapseOffers, timeOutOrders } from './deadlines';
+import { lapseOffers, timeOutOrders, timeOutSilentDrivers } from './deadlines';
 import { viewDriverState } from './driver-state';
 import { listEarnings } from './earnings';
 import { createFixReporter } from './fixes';
-import { takeJobStep } from './job-steps';
+import { reportProblem, takeJobStep } from './job-steps';
 import { makeOffers } from './matching';
 import { acceptOffer, declineOffer } from './offer-answers';
 
 export function dispatchModule(context: OrderContext): ServerModule {
   const { db, clock } = context;
+  const startedAt = clock.now();
   return {
     routes: [
       route(endpoints.listNearbyDrivers, async ({ query }) => ({
@@ -25,7 +26,12 @@ export function dispatchModule(context: OrderContext): ServerModule {
       ),
       route(endpoints.takeJobStep, async ({ userId, params, body }) => {
         const driver = await readDriver(db, userId);
-        await takeJobStep(context, userId, params.id, body.step);
+        await takeJobStep(context, userId, params.id, body);
+        return viewDriverState(context, driver);
+      }),
+      route(endpoints.reportProblem, async ({ userId, params, body }) => {
+        const driver = await readDriver(db, userId);
+        await reportProblem(context, userId, params.id, body.kind);
         return viewDriverState(context, driver);
       }),
       route(endpoints.listEarnings, async ({ userId, query }) => {
@@ -46,6 +52,11 @@ export function dispatchModule(context: OrderContext): ServerModule {
         name: 'time out orders',
         everyS: 0.5,
         run: () => timeOutOrders(context),
+      },
+      {
+        name: 'time out silent drivers',
+        everyS: 5,
+        run: () => timeOutSilentDrivers(context, startedAt),
       },
       {
         name: 'move offers on',

@@ -1,14 +1,18 @@
 import {
+  offeredStopSchema,
   vehicleSchema,
   type DriverState,
   type Job,
+  type JobStop,
   type Offer,
-  type Stop,
+  type StopRole,
 } from '@cargo-ride/contract';
 import { and, eq, sql } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 import type { Core } from '../../core/core';
 import { builtOnce } from '../../core/db/built-once';
 import {
+  driverLocations,
   isBinding,
   offers,
   orders,
@@ -17,56 +21,79 @@ import {
   type OrderRow,
 } from '../../core/db/schema';
 import { averageRating, type Driver } from '../drivers/drivers';
-import { nextSteps } from './job-steps';
+import { finalPrice } from '../orders/fees';
+import { waitingAt } from '../orders/last-fix';
+import { nextSteps, reportableProblems } from './job-steps';
 
-const withoutDetails = ({ lat, lng, address }: Stop): Stop => ({
-  lat,
-  lng,
-  address,
-});
-
-/** What a driver may see of an order before accepting it and after it ends. */
-const outlineOf = (order: OrderRow) => ({
+const termsOf = (order: OrderRow) => ({
   ...order.route,
-  pickup: withoutDetails(order.pickup),
-  dropoff: withoutDetails(order.dropoff),
-  amount: order.finalAmount ?? order.quoteAmount,
+  goodsNote: order.goodsNote,
+  amount: order.finalAmount ?? finalPrice(order).finalAmount,
   currency: order.currency,
   paymentType: order.paymentType,
 });
 
 export const presentOffer = (offer: OfferRow, order: OrderRow): Offer => ({
-  ...outlineOf(order),
+  ...termsOf(order),
   id: offer.id,
   orderId: order.id,
+  pickup: offeredStopSchema.parse(order.pickup),
+  dropoff: offeredStopSchema.parse(order.dropoff),
   expiresAt: offer.expiresAt.toISOString(),
   pickupDistanceM: offer.pickupDistanceM,
 });
 
-function presentJob(order: OrderRow, customerName: string): Job {
-  const { id, version, status, pickup, dropoff, goodsNote } = order;
-  return {
-    ...outlineOf(order),
-    ...(order.endedAt ? { goodsNote: null } : { pickup, dropoff, goodsNote }),
-    id,
-    version,
-    status,
-    customerName,
-    nextSteps: nextSteps(order),
-  };
-}
-
 const offerOrJob = builtOnce(db =>
   db
-    .select({ offer: offers, order: orders, customerName: users.name })
+    .select({
+      offer: offers,
+      order: orders,
+      customer: { name: users.name, phone: users.phone },
+      fix: driverLocations,
+    })
     .from(offers)
     .innerJoin(orders, eq(orders.id, offers.orderId))
     .innerJoin(users, eq(users.id, orders.customerId))
+    .leftJoin(driverLocations, eq(driverLocations.driverId, offers.driverId))
     .where(
       and(eq(offers.driverId, sql.placeholder('userId')), isBinding(offers)),
     )
     .prepare('offer_or_job'),
 );
+
+type Held = Awaited<
+  ReturnType<ReturnType<typeof offerOrJob>['execute']>
+>[number];
+
+function presentStop({ order, customer }: Held, role: StopRole): JobStop {
+  const stop = order[role];
+  return {
+    ...stop,
+    ...(!stop.contactPhone &&
+      customer.phone && {
+        contactName: stop.contactName || customer.name,
+        contactPhone: customer.phone,
+      }),
+    correctedAt: order[`${role}CorrectedAt`]?.toISOString(),
+  };
+}
+
+function presentJob(held: Held): Job {
+  const { order, customer, fix } = held;
+  const terms = termsOf(order);
+  return {
+    ...terms,
+    ...pick(order, ['id', 'version', 'status', 'tariff', 'problem']),
+    number: order.serial,
+    pickup: presentStop(held, 'pickup'),
+    dropoff: presentStop(held, 'dropoff'),
+    cashToCollect: order.paymentType === 'cash' ? terms.amount : null,
+    waiting: fix && waitingAt(order, fix),
+    customerName: customer.name,
+    nextSteps: nextSteps(order),
+    reportable: reportableProblems(order),
+  };
+}
 
 export async function viewDriverState(
   { db, clock }: Core,
@@ -86,6 +113,6 @@ export async function viewDriverState(
     vehicle: vehicleSchema.parse(driver.vehicle),
     ratingAvg: averageRating(driver),
     offer: isOffered ? presentOffer(held.offer, held.order) : null,
-    job: isOnJob ? presentJob(held.order, held.customerName) : null,
+    job: isOnJob ? presentJob(held) : null,
   };
 }

@@ -1,10 +1,17 @@
 import type { EarningPage } from '@cargo-ride/contract';
-import { and, desc, eq, gt, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../core/db/database';
-import { orders } from '../../core/db/schema';
+import { orders, payments } from '../../core/db/schema';
 import { drivenBy } from '../orders/order-store';
 import { pageOf, rowsForPage } from '../orders/paging';
 import { billOf } from '../payments/billing';
+
+/** What has been paid on an order, or is being charged. What is owed or waived is no earning. */
+export const earnedOnOrder = sql<number>`(
+  select coalesce(sum(paid.amount), 0)::int from ${payments} as paid
+  where paid.order_id = ${orders}.id
+    and (paid.state in ('captured', 'refunded') or paid.goal = 'captured')
+)`;
 
 /** Fares and cancellation fees, newest first. */
 export async function listEarnings(
@@ -19,12 +26,16 @@ export async function listEarnings(
       .from(orders)
       .where(and(eq(orders.id, id), drivenBy(driverId)))}`;
   const rows = await db
-    .select({ order: orders, endedAt: sql`${endedAt}`.mapWith(endedAt) })
+    .select({
+      order: orders,
+      amount: earnedOnOrder,
+      endedAt: sql`${endedAt}`.mapWith(endedAt),
+    })
     .from(orders)
     .where(
       and(
         drivenBy(driverId),
-        or(eq(orders.status, 'delivered'), gt(orders.cancelFee, 0)),
+        gt(earnedOnOrder, 0),
         cursor ? endedBefore(cursor) : undefined,
       ),
     )
@@ -32,8 +43,12 @@ export async function listEarnings(
     .limit(rowsForPage);
 
   const { items, nextCursor } = pageOf(rows, ({ order }) => order.id);
-  const earnings = items.map(({ order, endedAt }) => ({
+  const earnings = items.map(({ order, amount, endedAt }) => ({
     ...billOf(order),
+    amount,
+    number: order.serial,
+    from: order.pickup.street ?? order.pickup.town,
+    to: order.dropoff.street ?? order.dropoff.town,
     paymentType: order.paymentType,
     distanceM: order.route.distanceM,
     endedAt: endedAt.toISOString(),

@@ -45,9 +45,9 @@ const storeFixes = builtOnce(db => {
       })
       .returning(),
   );
-  const { id, status, customerId } = orders;
+  const { id, status, customerId, arrivedAt } = orders;
   const job = db
-    .select({ id, status, customerId })
+    .select({ id, status, customerId, arrivedAt })
     .from(orders)
     .where(and(eq(orders.driverId, stored.driverId), isActive))
     .limit(1)

@@ -1,5 +1,6 @@
-import { endpoints } from '@cargo-ride/contract';
+import { endpoints, type Order } from '@cargo-ride/contract';
 import { expect, test } from 'vitest';
+import { closeDebt } from '../orders/operator-actions';
 import { pageSize } from '../orders/paging';
 import {
   northOfPickup,
@@ -7,9 +8,10 @@ import {
   untilDelivered,
   useFleet,
 } from '../orders/testing/fleet';
-import { reviseOrder } from '../orders/order-store';
+import { lockOrder, reviseOrder } from '../orders/order-store';
 
 const fleet = useFleet();
+const rowOf = ({ id }: Order) => lockOrder(fleet.server.db, id);
 
 test('steps come in order, and a repeat changes nothing', async () => {
   const { customer, driver, order } = await fleet.job();
@@ -33,17 +35,57 @@ test('steps come in order, and a repeat changes nothing', async () => {
   expect(await customer.read(order)).toEqual(delivered);
 });
 
-test('arriving takes a fresh fix within 500 m', async () => {
+test("arriving takes a fresh fix within 150 m, plus the fix's error up to 100 m", async () => {
   const { driver, order } = await fleet.job();
+  const arrive = () => driver.tap(order, 'arrived');
   const tooFar = refusal('too_far_from_pickup');
   await fleet.wait(61);
-  await expect(driver.step(order, 'arrived')).rejects.toMatchObject(tooFar);
-  await driver.report(northOfPickup(600));
-  await expect(driver.step(order, 'arrived')).rejects.toMatchObject(tooFar);
+  await expect(arrive()).rejects.toMatchObject(tooFar);
+  await driver.report(northOfPickup(220));
+  await expect(arrive()).rejects.toMatchObject(tooFar);
+  await driver.report(northOfPickup(478), { accuracyM: 2000 });
+  await expect(arrive()).rejects.toMatchObject(tooFar);
 
-  await driver.report(northOfPickup(490));
-  expect((await driver.step(order, 'arrived')).job).toMatchObject({
-    status: 'arrived',
+  await driver.report(northOfPickup(220), { accuracyM: 80 });
+  expect((await arrive()).job).toMatchObject({ status: 'arrived' });
+});
+
+test('delivering from afar takes a confirmation, and marks the order', async () => {
+  const { customer, driver, order } = await fleet.job(['arrived', 'picked_up']);
+  await expect(driver.tap(order, 'delivered')).rejects.toMatchObject(
+    refusal('too_far_from_dropoff'),
+  );
+  expect((await customer.read(order)).payments).toMatchObject([
+    { state: 'authorized' },
+  ]);
+
+  await driver.tap(order, 'delivered', true);
+  expect(await rowOf(order)).toMatchObject({
+    status: 'delivered',
+    deliveredFromAfar: true,
+    drivenS: null,
+  });
+});
+
+test('an order records its driving time, without the approach or the carrying', async () => {
+  const { driver, order } = await fleet.job(['arrived', 'picked_up']);
+  const stretches = [
+    [100, 1],
+    [20, 9],
+    [200, 0],
+    [220, 14],
+    [5, 0],
+    [280, 1.4],
+  ] as const;
+  for (const [seconds, speed] of stretches) {
+    fleet.server.clock.advance(seconds);
+    await driver.report(order.dropoff, { speed });
+  }
+
+  await driver.tap(order, 'delivered', true);
+  expect(await rowOf(order)).toMatchObject({
+    drivenS: 420,
+    deliveredFromAfar: false,
   });
 });
 
@@ -89,7 +131,7 @@ test('earnings list fares and fees, newest first and in pages', async () => {
     { orderId: fare.id, kind: 'fare', amount: fare.quoteAmount },
   ];
   for (let count = 0; count <= pageSize; count++) {
-    const order = await customer.order({ paymentType: 'cash' });
+    const order = await customer.order();
     await driver.accept();
     if (count > 0) {
       await driver.step(order, 'arrived');
@@ -104,4 +146,19 @@ test('earnings list fares and fees, newest first and in pages', async () => {
   });
   expect([...first.earnings, ...second.earnings]).toMatchObject(expected);
   expect(second.nextCursor).toBeNull();
+});
+
+test('a fee is an earning only once it is paid', async () => {
+  const { customer, driver, order } = await fleet.job(['arrived'], {
+    paymentType: 'cash',
+  });
+  const earnings = async () =>
+    (await driver.call(endpoints.listEarnings)).earnings;
+  await customer.cancel(order, 800);
+  expect(await earnings()).toEqual([]);
+
+  await closeDebt(fleet.server.db, order.id, 'captured');
+  expect(await earnings()).toMatchObject([
+    { number: order.number, amount: 800 },
+  ]);
 });

@@ -1,92 +1,121 @@
 import {
   jobSteps,
-  metresBetween,
+  problemKinds,
   type JobStep,
-  type Point,
+  type ProblemKind,
 } from '@cargo-ride/contract';
-import polyline from '@mapbox/polyline';
-import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../core/db/database';
-import { driverLocations, type OrderRow } from '../../core/db/schema';
-import { RefusalError } from '../../core/refusal';
-import { isFreshFix } from '../drivers/free-drivers';
+import type { OrderRow } from '../../core/db/schema';
+import { announceOrder } from '../orders/announcements';
 import type { OrderContext } from '../orders/context';
-import { allows, type OrderEvent } from '../orders/order-states';
-import { applyEvent, lockOrder, wrongStatus } from '../orders/order-store';
+import { allows } from '../orders/order-states';
+import {
+  applyEvent,
+  endedWithGoodsAboard,
+  lockOrder,
+  releaseDriver,
+  reviseOrder,
+  wrongStatus,
+} from '../orders/order-store';
 import { closeOwedPayments } from '../orders/owed-payments';
 import { followUp } from '../orders/settlement';
+import { absenceFrom } from './presence';
 
-const arrivalRadiusM = 500;
-
-interface StatusStep {
-  event: OrderEvent;
-  isTaken: (order: OrderRow) => boolean;
+interface Step {
+  isOpen(order: OrderRow): boolean;
+  /** Left out where taking the step again changes nothing by itself. */
+  isTaken?(order: OrderRow): boolean;
+  take(
+    tx: Db,
+    order: OrderRow,
+    now: Date,
+    confirmed: boolean,
+  ): Promise<unknown>;
 }
 
-const statusSteps: Record<Exclude<JobStep, 'cash_received'>, StatusStep> = {
-  arrived: { event: 'arrive', isTaken: order => order.arrivedAt !== null },
-  picked_up: { event: 'pick_up', isTaken: order => order.pickedUpAt !== null },
-  delivered: { event: 'deliver', isTaken: order => order.deliveredAt !== null },
+const steps: Record<JobStep, Step> = {
+  arrived: {
+    isOpen: order => allows(order.status, 'arrive'),
+    isTaken: order => order.arrivedAt !== null,
+    async take(tx, order, now) {
+      const absence = await absenceFrom(tx, order, 'pickup', now);
+      if (absence) throw absence;
+      await applyEvent(tx, order, 'arrive', now);
+    },
+  },
+  picked_up: {
+    isOpen: order => allows(order.status, 'pick_up'),
+    isTaken: order => order.pickedUpAt !== null,
+    take: (tx, order, now) => applyEvent(tx, order, 'pick_up', now),
+  },
+  delivered: {
+    isOpen: order => allows(order.status, 'deliver'),
+    isTaken: order => order.deliveredAt !== null,
+    async take(tx, order, now, confirmed) {
+      const absence = await absenceFrom(tx, order, 'dropoff', now);
+      if (absence && !confirmed) throw absence;
+      await applyEvent(
+        tx,
+        order,
+        absence ? 'deliver_from_afar' : 'deliver',
+        now,
+      );
+    },
+  },
+  cash_received: {
+    isOpen: order =>
+      order.status === 'delivered' && order.paymentType === 'cash',
+    take: (tx, order) => closeOwedPayments(tx, order, 'captured'),
+  },
+  goods_returned: { isOpen: endedWithGoodsAboard, take: releaseDriver },
   cancel: {
-    event: 'driver_cancel',
+    isOpen: order => allows(order.status, 'driver_cancel'),
     isTaken: order => order.cancelledBy === 'driver',
+    take: (tx, order, now) => applyEvent(tx, order, 'driver_cancel', now),
   },
 };
 
-const canTake = (order: OrderRow, step: JobStep): boolean =>
-  step === 'cash_received'
-    ? order.status === 'delivered' && order.paymentType === 'cash'
-    : allows(order.status, statusSteps[step].event);
-
 export const nextSteps = (order: OrderRow): JobStep[] =>
-  jobSteps.filter(step => canTake(order, step));
-
-/** A door may lie far from its road, so the route's start counts as the pickup too. */
-function pickupPoints({ pickup, route }: OrderRow): Point[] {
-  const start = polyline.decode(route.polyline).slice(0, 1);
-  return [pickup, ...start.map(([lat, lng]) => ({ lat, lng }))];
-}
-
-async function requireAtPickup(
-  db: Db,
-  driverId: string,
-  order: OrderRow,
-  now: Date,
-): Promise<void> {
-  const [fix] = await db
-    .select()
-    .from(driverLocations)
-    .where(and(eq(driverLocations.driverId, driverId), isFreshFix(now)));
-  const isThere =
-    fix &&
-    pickupPoints(order).some(
-      point => metresBetween(fix, point) <= arrivalRadiusM,
-    );
-  if (!isThere) {
-    throw new RefusalError(
-      'too_far_from_pickup',
-      `Arriving takes a fresh position within ${arrivalRadiusM} m of the pickup.`,
-    );
-  }
-}
+  jobSteps.filter(step => steps[step].isOpen(order));
 
 /** A repeat of a step already taken changes nothing. */
 export async function takeJobStep(
   context: OrderContext,
   driverId: string,
   orderId: string,
-  step: JobStep,
+  { step, confirmed = false }: { step: JobStep; confirmed?: boolean },
 ): Promise<void> {
   await context.db.transaction(async tx => {
     const order = await lockOrder(tx, orderId, { driverId });
-    const statusStep = step === 'cash_received' ? null : statusSteps[step];
-    if (statusStep?.isTaken(order)) return;
-    if (!canTake(order, step)) throw wrongStatus(order);
-
-    const now = context.clock.now();
-    if (step === 'arrived') await requireAtPickup(tx, driverId, order, now);
-    if (statusStep) await applyEvent(tx, order, statusStep.event, now);
-    else await closeOwedPayments(tx, order, 'captured');
+    if (steps[step].isTaken?.(order)) return;
+    if (!steps[step].isOpen(order)) throw wrongStatus(order);
+    await steps[step].take(tx, order, context.clock.now(), confirmed);
   });
   await followUp(context, orderId);
+}
+
+export const reportableProblems = (order: OrderRow): ProblemKind[] =>
+  problemKinds.filter(kind =>
+    order.status === 'picked_up'
+      ? kind !== 'no_cash' || order.paymentType === 'cash'
+      : kind === 'no_cash' && steps.cash_received.isOpen(order),
+  );
+
+/** The order keeps its status. Once the goods are delivered, unpaid cash is left owed and the driver is free. */
+export async function reportProblem(
+  context: OrderContext,
+  driverId: string,
+  orderId: string,
+  problem: ProblemKind,
+): Promise<void> {
+  await context.db.transaction(async tx => {
+    const order = await lockOrder(tx, orderId, { driverId });
+    if (!reportableProblems(order).includes(problem)) throw wrongStatus(order);
+    if (order.endedAt && !(await releaseDriver(tx, order))) {
+      if (order.problem === problem) return;
+      throw wrongStatus(order);
+    }
+    await reviseOrder(tx, orderId, { problem, problemAt: context.clock.now() });
+  });
+  await announceOrder(context, orderId);
 }

@@ -7,6 +7,7 @@ import {
   type Placeholder,
   type SQL,
 } from 'drizzle-orm';
+import type { Core } from '../../core/core';
 import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
 import { driverErrorOf } from '../../core/db/errors';
@@ -71,6 +72,18 @@ export async function setOnline(
     .where(isApproved(userId))
     .returning({ userId: drivers.userId });
   if (!driver) throw notADriver();
+}
+
+/** For when a sign-in ends. Any offer then lapses, and a user who is no driver is left alone. */
+export async function takeOffline(
+  { db, realtime }: Core,
+  userId: string,
+): Promise<void> {
+  await db
+    .update(drivers)
+    .set({ online: false })
+    .where(eq(drivers.userId, userId));
+  realtime.emitTo(userId, 'driver:changed');
 }
 
 export const averageRating = ({

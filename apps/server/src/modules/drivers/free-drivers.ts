@@ -24,7 +24,7 @@ import {
   searchOutwards,
 } from './reach';
 
-export const isFreshFix = (now: Date | Placeholder): SQL =>
+const isFreshFix = (now: Date | Placeholder): SQL =>
   sql`${driverLocations.at} >= (
     select ${now}::timestamptz - make_interval(secs => ${timing.fixLifetimeS})
   )`;

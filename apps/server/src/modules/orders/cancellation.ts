@@ -1,21 +1,35 @@
 import type { Core } from '../../core/core';
+import type { Db } from '../../core/db/database';
 import type { OrderRow } from '../../core/db/schema';
 import { RefusalError } from '../../core/refusal';
 import { cancellationFee } from './fees';
-import { allows } from './order-states';
+import { isSilent, readLastFix } from './last-fix';
+import { allows, type OrderEvent } from './order-states';
 import { applyEvent, lockOrder, wrongStatus } from './order-store';
 
-function feeToCancel(order: OrderRow, now: Date): number {
+/** Giving up on a silent driver counts as the driver's cancellation. */
+async function termsOfCancelling(
+  db: Db,
+  order: OrderRow,
+  now: Date,
+): Promise<{ event: OrderEvent; fee: number }> {
   if (!allows(order.status, 'customer_cancel')) throw wrongStatus(order);
-  return cancellationFee(order, now);
+  return isSilent(await readLastFix(db, order), now)
+    ? { event: 'give_up_on_driver', fee: 0 }
+    : { event: 'customer_cancel', fee: cancellationFee(order, now) };
 }
 
-export const readCancelFee = async (
+const wasCancelledOnRequest = (order: OrderRow): boolean =>
+  order.cancelledBy === (order.driverFellSilent ? 'driver' : 'customer');
+
+export async function readCancelFee(
   { db, clock }: Core,
   customerId: string,
   orderId: string,
-): Promise<number> =>
-  feeToCancel(await lockOrder(db, orderId, { customerId }), clock.now());
+): Promise<number> {
+  const order = await lockOrder(db, orderId, { customerId });
+  return (await termsOfCancelling(db, order, clock.now())).fee;
+}
 
 /** Cancels for no more than the fee that the customer saw. A repeat changes nothing. */
 export const cancelOrder = (
@@ -26,9 +40,9 @@ export const cancelOrder = (
 ): Promise<void> =>
   db.transaction(async tx => {
     const order = await lockOrder(tx, orderId, { customerId });
-    if (order.cancelledBy === 'customer') return;
+    if (wasCancelledOnRequest(order)) return;
     const now = clock.now();
-    const fee = feeToCancel(order, now);
+    const { event, fee } = await termsOfCancelling(tx, order, now);
     if (fee > acceptedFee) {
       throw new RefusalError(
         'fee_changed',
@@ -36,5 +50,5 @@ export const cancelOrder = (
         { fee },
       );
     }
-    await applyEvent(tx, order, 'customer_cancel', now);
+    await applyEvent(tx, order, event, now);
   });

@@ -29,9 +29,12 @@ export async function eraseCustomer(tx: Db, userId: string): Promise<void> {
     .where(placedBy(userId));
 }
 
-/** The vehicle, the last fix and the offers go with the driver's row. */
+/** The last fix and the offers go with the driver's row. Receipts keep the vehicle, without its photo. */
 export async function eraseDriver(tx: Db, userId: string): Promise<void> {
   await refuseIfOnJob(tx, userId);
-  await tx.update(orders).set({ vehicle: null }).where(drivenBy(userId));
+  await tx
+    .update(orders)
+    .set({ vehicle: sql`${orders.vehicle} || '{"photoUrl": null}'` })
+    .where(drivenBy(userId));
   await tx.delete(drivers).where(eq(drivers.userId, userId));
 }

@@ -1,10 +1,8 @@
+import { waitingCharge } from '@cargo-ride/contract';
 import { secondsBetween } from '../../core/clock';
 import type { OrderRow } from '../../core/db/schema';
 
-type Timeline = Pick<
-  OrderRow,
-  'tariff' | 'acceptedAt' | 'arrivedAt' | 'pickedUpAt'
->;
+type Timeline = Pick<OrderRow, 'tariff' | 'acceptedAt' | 'arrivedAt'>;
 
 /** What the customer pays for cancelling at `now`. */
 export function cancellationFee(
@@ -17,21 +15,13 @@ export function cancellationFee(
   return isFree ? 0 : tariff.cancelFeeAccepted;
 }
 
-/** The charge for completed minutes at the pickup, past the free ones. */
-export function waitingCharge({
-  tariff,
-  arrivedAt,
-  pickedUpAt,
-}: Timeline): number {
-  if (!arrivedAt || !pickedUpAt) return 0;
-  const paidS = secondsBetween(arrivedAt, pickedUpAt) - tariff.waitFreeSec;
-  return Math.max(0, Math.floor(paidS / 60)) * tariff.perMin;
-}
-
 export function finalPrice(
   order: OrderRow,
-): Pick<OrderRow, 'finalAmount' | 'breakdown'> {
-  const amount = waitingCharge(order);
+): Pick<OrderRow, 'breakdown'> & { finalAmount: number } {
+  const { tariff, arrivedAt, pickedUpAt, silentS } = order;
+  const stoodS =
+    arrivedAt && pickedUpAt ? secondsBetween(arrivedAt, pickedUpAt) : 0;
+  const amount = waitingCharge(tariff, stoodS - silentS);
   return {
     finalAmount: order.quoteAmount + amount,
     breakdown:

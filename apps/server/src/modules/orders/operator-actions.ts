@@ -9,7 +9,14 @@ import {
   type OrderRow,
   type PaymentRow,
 } from '../../core/db/schema';
-import { applyEvent, isActive, lockOrder } from './order-store';
+import {
+  applyEvent,
+  endedWithGoodsAboard,
+  isActive,
+  lockOrder,
+  releaseDriver,
+  reviseOrder,
+} from './order-store';
 import { closeOwedPayments, isOwed, type Closing } from './owed-payments';
 
 export type Money = Pick<PaymentRow, 'amount' | 'currency'>;
@@ -63,15 +70,25 @@ export const listDebts = (
     .where(isOwed)
     .orderBy(payments.serial);
 
-/** A running server's sweeps then tell both parties and move the money. */
+/**
+ * A running server's sweeps then tell both parties and move the money. A driver
+ * with goods aboard keeps the job, until they return them or it is ended again.
+ */
 export const endOrder = (
   { db, clock }: Core,
   id: string,
   event: 'deliver' | 'system_cancel',
 ): Promise<OrderRow> =>
-  db.transaction(async tx =>
-    applyEvent(tx, await lockOrder(tx, id), event, clock.now()),
-  );
+  db.transaction(async tx => {
+    const order = await lockOrder(tx, id);
+    if (event === 'deliver')
+      return applyEvent(tx, order, 'system_deliver', clock.now());
+    if (!endedWithGoodsAboard(order))
+      return applyEvent(tx, order, event, clock.now());
+    await releaseDriver(tx, order);
+    await reviseOrder(tx, id);
+    return order;
+  });
 
 export const closeDebt = (
   db: Db,

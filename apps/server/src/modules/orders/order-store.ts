@@ -4,6 +4,7 @@ import type { Db } from '../../core/db/database';
 import { isBinding, offers, orders, type OrderRow } from '../../core/db/schema';
 import { RefusalError } from '../../core/refusal';
 import { billOrder } from '../payments/billing';
+import { readLastFix, restartCounts } from './last-fix';
 import { allows, changeOn, type OrderEvent } from './order-states';
 
 export const isActive = isNull(orders.endedAt);
@@ -60,19 +61,24 @@ export async function reviseOrder(
     .where(eq(orders.id, id));
 }
 
-/** Frees whichever driver has the order as an offer or a job. */
+/** Frees whichever driver has the order as an offer or a job. False if none had. */
 export async function releaseDriver(
   tx: Db,
   { id, driverId }: OrderRow,
-): Promise<void> {
-  await tx
+): Promise<boolean> {
+  const released = await tx
     .update(offers)
     .set({ state: driverId ? 'finished' : 'withdrawn' })
-    .where(and(eq(offers.orderId, id), isBinding(offers)));
+    .where(and(eq(offers.orderId, id), isBinding(offers)))
+    .returning({ id: offers.id });
+  return released.length > 0;
 }
 
 const awaitsCash = (order: OrderRow): boolean =>
   order.paymentType === 'cash' && Boolean(order.finalAmount);
+
+export const endedWithGoodsAboard = (order: OrderRow): boolean =>
+  order.status === 'cancelled' && order.pickedUpAt !== null;
 
 /** The only way that a status changes. The order must be locked. */
 export async function applyEvent(
@@ -83,12 +89,14 @@ export async function applyEvent(
   assignment?: Pick<OrderRow, 'driverId' | 'vehicle'>,
 ): Promise<OrderRow> {
   if (!allows(order.status, event)) throw wrongStatus(order);
-  const change = { ...changeOn(event, order, at), ...assignment };
+  const fix = await readLastFix(tx, order);
+  const change = { ...changeOn(event, order, at, fix), ...assignment };
   await reviseOrder(tx, order.id, change);
   const changed = { ...order, ...change, version: order.version + 1 };
   if (changed.endedAt) {
     await billOrder(tx, changed, at);
-    if (!awaitsCash(changed)) await releaseDriver(tx, changed);
-  }
+    if (!awaitsCash(changed) && !endedWithGoodsAboard(changed))
+      await releaseDriver(tx, changed);
+  } else if (fix) await restartCounts(tx, fix);
   return changed;
 }

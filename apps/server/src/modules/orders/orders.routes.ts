@@ -4,6 +4,7 @@ import type { ServerModule } from '../../core/module';
 import { announceMissedChanges, announceOrder } from './announcements';
 import { cancelOrder, readCancelFee } from './cancellation';
 import type { OrderContext } from './context';
+import { correctStop } from './corrections';
 import { eraseCustomer } from './erasure';
 import { listOrders, viewOrder } from './order-views';
 import { placeOrder } from './place-order';
@@ -33,6 +34,10 @@ export const ordersModule = (
     route(endpoints.getOrder, ({ userId, params }) =>
       viewOrder(context, params.id, { customerId: userId }),
     ),
+    route(endpoints.correctStop, async ({ userId, params, body }) => {
+      await correctStop(context, userId, params, body);
+      return announceOrder(context, params.id);
+    }),
     route(endpoints.getCancelFee, async ({ userId, params }) => ({
       fee: await readCancelFee(context, userId, params.id),
     })),

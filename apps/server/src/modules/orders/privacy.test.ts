@@ -51,7 +51,7 @@ test('replies hold nothing beyond the contract', async () => {
   expect(state).toEqual(driverStateSchema.parse(state));
 });
 
-test('the driver sees flat, note and contact only from acceptance until the order ends', async () => {
+test('the driver sees flat, note and contact only from acceptance until the job is closed', async () => {
   const { driver, order } = await fleet.job([], { stops, paymentType: 'cash' });
   const { lat, lng, address } = stops.dropoff;
   const [offer] = await driver.heard('offer');
@@ -59,7 +59,29 @@ test('the driver sees flat, note and contact only from acceptance until the orde
   expect((await driver.state()).job!.dropoff).toMatchObject(details);
 
   for (const step of untilDelivered) await driver.step(order, step);
-  expect((await driver.state()).job!.dropoff).toEqual({ lat, lng, address });
+  expect((await driver.state()).job!.dropoff).toMatchObject(details);
+  expect((await driver.step(order, 'cash_received')).job).toBeNull();
+});
+
+test('the offer shows the goods, and the job makes the customer the contact of a stop without one', async () => {
+  const driver = await fleet.driver();
+  const customer = await fleet.customer();
+  await customer.call(endpoints.updateProfile, { body: { name: 'Ona' } });
+  await customer.place({
+    ...(await customer.draft({ stops })),
+    goodsNote: '1 sofa',
+  });
+  const offer = await driver.offer();
+  expect(offer!.goodsNote).toBe('1 sofa');
+  expect(JSON.stringify(offer)).not.toContain(customer.phone);
+
+  await driver.accept();
+  const { job } = await driver.state();
+  expect(job!.pickup).toMatchObject({
+    contactName: 'Ona',
+    contactPhone: customer.phone,
+  });
+  expect(job!.dropoff).toEqual(stops.dropoff);
 });
 
 test("the customer gets the relay number until 24 h after the end, and never the driver's own", async () => {
@@ -90,6 +112,8 @@ test("deletion erases a customer's words and places, and keeps the amounts", asy
     ...northOfPickup(12.345),
     address: 'Private pickup',
     note: 'Private note',
+    contactName: 'Private name',
+    town: 'Private town',
   };
   const dropoff = { ...trip.dropoff, address: 'Private drop-off' };
   const driver = await fleet.driver();
@@ -121,9 +145,10 @@ test("deletion erases a customer's words and places, and keeps the amounts", asy
   });
 });
 
-test('a deleted driver leaves past orders without name or plate', async () => {
+test('a deleted driver leaves past orders with the vehicle, but without a name', async () => {
   const { customer, driver, order } = await fleet.job(untilDelivered);
   await driver.call(endpoints.deleteProfile);
 
   expect(await customer.read(order)).toEqual({ ...order, driver: null });
+  expect(order.vehicle).toMatchObject(vehicle);
 });

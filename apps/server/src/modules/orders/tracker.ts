@@ -1,20 +1,22 @@
 import type { DriverPosition, Point, Route } from '@cargo-ride/contract';
 import type { Router } from '@cargo-ride/geo/routing';
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { secondsBetween } from '../../core/clock';
 import type { Core } from '../../core/core';
 import { builtOnce } from '../../core/db/built-once';
 import { onlyRow } from '../../core/db/rows';
 import {
+  cities,
   orders,
   vehicleClasses,
   type LocationRow,
   type OrderRow,
 } from '../../core/db/schema';
+import { waitingAt } from './last-fix';
 import { progressOn } from './route-progress';
 
-type TrackedOrder = Pick<OrderRow, 'id' | 'status'>;
+type TrackedOrder = Pick<OrderRow, 'id' | 'status' | 'arrivedAt'>;
 
 export interface Tracker {
   /** A fix as the order's customer gets it, with the time to the next stop. */
@@ -32,9 +34,18 @@ const maxLegs = 20_000;
 const tripOfOrder = builtOnce(db => {
   const { pickup, dropoff, route } = orders;
   return db
-    .select({ pickup, dropoff, route, profile: vehicleClasses })
+    .select({
+      pickup,
+      dropoff,
+      route,
+      profile: {
+        ...getTableColumns(vehicleClasses),
+        timeFactor: cities.timeFactor,
+      },
+    })
     .from(orders)
     .innerJoin(vehicleClasses, eq(vehicleClasses.id, orders.classId))
+    .innerJoin(cities, eq(cities.id, orders.cityId))
     .where(eq(orders.id, sql.placeholder('id')))
     .prepare('trip_of_order');
 });
@@ -101,6 +112,7 @@ export function createTracker(
         speed,
         at: at.toISOString(),
         etaS,
+        waiting: waitingAt(order, fix),
       };
     },
   };

@@ -29,6 +29,7 @@ export const aPosition = (
   heading: 0,
   speed: 10,
   etaS: 300,
+  waiting: null,
   at: secondsFromNow(0),
   ...changes,
 });

@@ -1,11 +1,13 @@
 import {
   endpoints,
   type ClassCode,
+  type Fix,
   type JobStep,
   type NewOrder,
   type Order,
   type PaymentType,
   type Point,
+  type ProblemKind,
   type QuoteRequest,
   type ServerEvents,
 } from '@cargo-ride/contract';
@@ -115,6 +117,20 @@ async function newDriver(
     (event: 'offer:accept' | 'offer:decline') => async (offerId?: string) =>
       socket.emitWithAck(event, { offerId: offerId ?? (await offer())!.id });
 
+  const report = ({ lat, lng }: Point, rest?: Partial<Fix>) =>
+    socket.emitWithAck('driver:location', {
+      lat,
+      lng,
+      heading: 90,
+      speed: 8,
+      ...rest,
+    });
+  const tap = ({ id }: Order, step: JobStep, confirmed?: boolean) =>
+    user.call(endpoints.takeJobStep, {
+      params: { id },
+      body: { step, confirmed },
+    });
+
   const driver = {
     ...user,
     state,
@@ -123,15 +139,23 @@ async function newDriver(
     decline: answer('offer:decline'),
     setOnline: (online: boolean) =>
       socket.emitWithAck('driver:online', { online }),
-    report: ({ lat, lng }: Point) =>
-      socket.emitWithAck('driver:location', {
-        lat,
-        lng,
-        heading: 90,
-        speed: 8,
-      }),
-    step: ({ id }: Order, step: JobStep) =>
-      user.call(endpoints.takeJobStep, { params: { id }, body: { step } }),
+    report,
+    tap,
+    /** Goes to the step's stop first. */
+    async step(order: Order, step: JobStep) {
+      if (step === 'arrived') await report(trip.pickup);
+      if (step === 'delivered') await report(order.dropoff);
+      return tap(order, step);
+    },
+    /** Lets time pass at the pickup, without falling silent. */
+    async stay(seconds: number) {
+      for (let leftS = seconds; leftS > 0; leftS -= 240) {
+        server.clock.advance(Math.min(leftS, 240));
+        await report(trip.pickup);
+      }
+    },
+    reportProblem: ({ id }: Order, kind: ProblemKind) =>
+      user.call(endpoints.reportProblem, { params: { id }, body: { kind } }),
   };
   await driver.setOnline(true);
   await driver.report(northOfPickup(awayM));
