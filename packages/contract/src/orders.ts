@@ -157,6 +157,8 @@ export const orderSchema = z.object({
   paymentType: paymentTypeSchema,
   paymentMethodId: idSchema.nullable(),
   payments: z.array(paymentSchema),
+  /** Earlier debts that the driver collects in cash beside the fare. */
+  debtsWithFare: moneySchema,
   cancelFee: moneySchema,
   cancelledBy: z.enum(['customer', 'driver', 'system']).nullable(),
   /** Whether it was cancelled because its driver's positions stopped. */

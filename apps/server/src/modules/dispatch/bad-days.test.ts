@@ -120,7 +120,7 @@ describe('a reported problem', () => {
     expect(await customer.read(order)).toMatchObject({
       status: 'delivered',
       problem: 'no_cash',
-      payments: [{ state: 'pending', amount: order.finalAmount }],
+      payments: [{ state: 'pending', isOwed: true, amount: order.finalAmount }],
     });
     expect((await driver.call(endpoints.listEarnings)).earnings).toEqual([]);
   });

@@ -23,6 +23,7 @@ import {
 import { averageRating, type Driver } from '../drivers/drivers';
 import { finalPrice } from '../orders/fees';
 import { waitingAt } from '../orders/last-fix';
+import { debtsWithOrder } from '../payments/payment-views';
 import { nextSteps, reportableProblems } from './job-steps';
 
 const termsOf = (order: OrderRow) => ({
@@ -50,6 +51,7 @@ const offerOrJob = builtOnce(db =>
       order: orders,
       customer: { name: users.name, phone: users.phone },
       fix: driverLocations,
+      debts: debtsWithOrder,
     })
     .from(offers)
     .innerJoin(orders, eq(orders.id, offers.orderId))
@@ -79,7 +81,7 @@ function presentStop({ order, customer }: Held, role: StopRole): JobStop {
 }
 
 function presentJob(held: Held): Job {
-  const { order, customer, fix } = held;
+  const { order, customer, fix, debts } = held;
   const terms = termsOf(order);
   return {
     ...terms,
@@ -87,7 +89,7 @@ function presentJob(held: Held): Job {
     number: order.serial,
     pickup: presentStop(held, 'pickup'),
     dropoff: presentStop(held, 'dropoff'),
-    cashToCollect: order.paymentType === 'cash' ? terms.amount : null,
+    cashToCollect: order.paymentType === 'cash' ? terms.amount + debts : null,
     waiting: fix && waitingAt(order, fix),
     customerName: customer.name,
     nextSteps: nextSteps(order),

@@ -5,13 +5,15 @@ import { orders, payments } from '../../core/db/schema';
 import { drivenBy } from '../orders/order-store';
 import { pageOf, rowsForPage } from '../orders/paging';
 import { billOf } from '../payments/billing';
+import { isPaid } from '../payments/payment-views';
+
+const isBeingTaken = sql`${payments.goal} = 'captured' and ${payments.owedSince} is null`;
 
 /** What has been paid on an order, or is being charged. What is owed or waived is no earning. */
-export const earnedOnOrder = sql<number>`(
-  select coalesce(sum(paid.amount), 0)::int from ${payments} as paid
-  where paid.order_id = ${orders}.id
-    and (paid.state in ('captured', 'refunded') or paid.goal = 'captured')
-)`;
+export const earnedOnOrder = sql<number>`(${sql`
+  select coalesce(sum(${payments.amount}), 0)::int from ${payments}
+  where ${payments.orderId} = ${orders.id} and (${isPaid} or ${isBeingTaken})
+`})`;
 
 /** Fares and cancellation fees, newest first. */
 export async function listEarnings(

@@ -130,8 +130,13 @@ test('earnings list fares and fees, newest first and in pages', async () => {
   const expected = [
     { orderId: fare.id, kind: 'fare', amount: fare.quoteAmount },
   ];
+  const { paymentMethodId } = fare;
   for (let count = 0; count <= pageSize; count++) {
-    const order = await customer.order();
+    const order = await customer.place({
+      ...(await customer.draft({ paymentType: 'cash' })),
+      paymentType: 'card',
+      paymentMethodId,
+    });
     await driver.accept();
     if (count > 0) {
       await driver.step(order, 'arrived');

@@ -17,7 +17,7 @@ import {
   reviseOrder,
   wrongStatus,
 } from '../orders/order-store';
-import { closeOwedPayments } from '../orders/owed-payments';
+import { oweUnpaidCash, receiveCash } from '../orders/owed-payments';
 import { followUp } from '../orders/settlement';
 import { absenceFrom } from './presence';
 
@@ -65,7 +65,7 @@ const steps: Record<JobStep, Step> = {
   cash_received: {
     isOpen: order =>
       order.status === 'delivered' && order.paymentType === 'cash',
-    take: (tx, order) => closeOwedPayments(tx, order, 'captured'),
+    take: receiveCash,
   },
   goods_returned: { isOpen: endedWithGoodsAboard, take: releaseDriver },
   cancel: {
@@ -111,11 +111,14 @@ export async function reportProblem(
   await context.db.transaction(async tx => {
     const order = await lockOrder(tx, orderId, { driverId });
     if (!reportableProblems(order).includes(problem)) throw wrongStatus(order);
-    if (order.endedAt && !(await releaseDriver(tx, order))) {
-      if (order.problem === problem) return;
-      throw wrongStatus(order);
+    const now = context.clock.now();
+    if (order.endedAt) {
+      const wasOpen = await releaseDriver(tx, order);
+      if (!wasOpen && order.problem === problem) return;
+      if (!wasOpen) throw wrongStatus(order);
+      await oweUnpaidCash(tx, order, now);
     }
-    await reviseOrder(tx, orderId, { problem, problemAt: context.clock.now() });
+    await reviseOrder(tx, orderId, { problem, problemAt: now });
   });
   await announceOrder(context, orderId);
 }

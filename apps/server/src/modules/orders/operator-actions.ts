@@ -83,9 +83,9 @@ export const endOrder = (
     const order = await lockOrder(tx, id);
     if (event === 'deliver')
       return applyEvent(tx, order, 'system_deliver', clock.now());
-    if (!endedWithGoodsAboard(order))
-      return applyEvent(tx, order, event, clock.now());
-    await releaseDriver(tx, order);
+    const freesDriver =
+      endedWithGoodsAboard(order) && (await releaseDriver(tx, order));
+    if (!freesDriver) return applyEvent(tx, order, event, clock.now());
     await reviseOrder(tx, id);
     return order;
   });

@@ -3,7 +3,6 @@ import {
   type Order,
   type OrderDriver,
   type OrderPage,
-  type Payment,
   type Rating,
 } from '@cargo-ride/contract';
 import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
@@ -14,12 +13,12 @@ import {
   driverLocations,
   drivers,
   orders,
-  payments,
   ratings,
   users,
   type RatingRow,
 } from '../../core/db/schema';
 import { averageRating } from '../drivers/drivers';
+import { debtsWithOrder, paymentsOfOrder } from '../payments/payment-views';
 import type { OrderContext } from './context';
 import {
   belongsTo,
@@ -30,24 +29,13 @@ import {
 } from './order-store';
 import { pageOf, rowsForPage } from './paging';
 
-const paymentsOfOrder = sql<Payment[]>`(
-  select coalesce(json_agg(json_build_object(
-    'id', ${payments.id},
-    'orderId', ${payments.orderId},
-    'amount', ${payments.amount},
-    'kind', ${payments.kind},
-    'state', ${payments.state},
-    'error', ${payments.error}
-  ) order by ${payments.serial}), '[]')
-  from ${payments} where ${payments.orderId} = ${orders.id}
-)`;
-
 // One statement, so that everything in a view belongs to its version.
 const selectOrders = (db: Db, where: SQL | undefined) =>
   db
     .select({
       order: orders,
       payments: paymentsOfOrder,
+      debts: debtsWithOrder,
       rating: ratings,
       driver: drivers,
       person: { name: users.name, photoUrl: users.photoUrl },
@@ -111,6 +99,7 @@ async function presentOrder(
     ...route,
     number: serial,
     payments: full.payments,
+    debtsWithFare: full.debts,
     driver: presentDriver(full, clock.now()),
     driverPosition: full.fix && (await tracker.positionOn(order, full.fix)),
     rating: full.rating && presentRating(full.rating),

@@ -66,7 +66,7 @@ test('the driver sees flat, note and contact only from acceptance until the job 
 test('the offer shows the goods, and the job makes the customer the contact of a stop without one', async () => {
   const driver = await fleet.driver();
   const customer = await fleet.customer();
-  await customer.call(endpoints.updateProfile, { body: { name: 'Ona' } });
+  await customer.call(endpoints.changeProfile, { body: { name: 'Ona' } });
   await customer.place({
     ...(await customer.draft({ stops })),
     goodsNote: '1 sofa',

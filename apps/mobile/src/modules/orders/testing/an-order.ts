@@ -74,6 +74,7 @@ export const anOrder = (changes?: Partial<Order>): Order => ({
   paymentType: 'card',
   paymentMethodId: 'method-1',
   payments: [],
+  debtsWithFare: 0,
   cancelFee: 0,
   cancelledBy: null,
   driverFellSilent: false,

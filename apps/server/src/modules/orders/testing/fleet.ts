@@ -1,5 +1,6 @@
 import {
   endpoints,
+  silence,
   type ClassCode,
   type Fix,
   type JobStep,
@@ -162,7 +163,7 @@ async function newDriver(
   return driver;
 }
 
-/** A server with a bookkeeping processor, on which each test starts with no driver online and no order waiting. */
+/** A server with a bookkeeping processor, on which each test starts with no driver online and no order before pickup. */
 export function useFleet() {
   const ledger = ledgerProcessor();
   const server = useTestServer({ services: { processor: ledger.processor } });
@@ -185,7 +186,7 @@ export function useFleet() {
   afterEach(async () => {
     ledger.faults = {};
     await server.db.update(drivers).set({ online: false });
-    await wait(120);
+    await wait(silence.fatalS);
     ledger.holds.clear();
     expect(ledger.misuses.splice(0)).toEqual([]);
   });
