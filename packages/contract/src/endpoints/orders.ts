@@ -57,10 +57,10 @@ export const orderEndpoints = {
   },
   correctStop: {
     method: 'put',
-    path: '/orders/{id}/stops/{role}',
+    path: '/orders/{id}/stop',
     summary: "Replace the flat, note and contact of an active order's stop",
-    params: byIdSchema.extend({ role: stopRoleSchema }),
-    body: stopCorrectionSchema,
+    params: byIdSchema,
+    body: stopCorrectionSchema.extend({ role: stopRoleSchema }),
     reply: orderSchema,
     refusals: ['not_found', 'wrong_order_status'],
   },

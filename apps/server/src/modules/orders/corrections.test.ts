@@ -14,8 +14,8 @@ const stops = {
 };
 
 const correction = ({ id }: Order, body: StopCorrection) => ({
-  params: { id, role: 'dropoff' as const },
-  body,
+  params: { id },
+  body: { ...body, role: 'dropoff' as const },
 });
 
 test("a correction replaces a stop's details, and the driver is told", async () => {

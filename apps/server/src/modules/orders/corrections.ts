@@ -25,8 +25,8 @@ function corrected(stop: Stop, correction: StopCorrection): Stop {
 export const correctStop = (
   { db, clock }: Core,
   customerId: string,
-  { id, role }: { id: string; role: StopRole },
-  correction: StopCorrection,
+  id: string,
+  { role, ...correction }: StopCorrection & { role: StopRole },
 ): Promise<void> =>
   db.transaction(async tx => {
     const order = await lockOrder(tx, id, { customerId });

@@ -35,7 +35,7 @@ export const ordersModule = (
       viewOrder(context, params.id, { customerId: userId }),
     ),
     route(endpoints.correctStop, async ({ userId, params, body }) => {
-      await correctStop(context, userId, params, body);
+      await correctStop(context, userId, params.id, body);
       return announceOrder(context, params.id);
     }),
     route(endpoints.getCancelFee, async ({ userId, params }) => ({

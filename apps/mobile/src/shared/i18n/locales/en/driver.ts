@@ -25,12 +25,14 @@ export const driver = {
     picked_up: 'Load the goods',
     delivered: 'Drive to the drop-off',
     cash_received: 'Collect {{amount}} in cash',
+    goods_returned: 'The order was cancelled. Return the goods.',
   },
   steps: {
     arrived: 'Arrived',
     picked_up: 'Picked up',
     delivered: 'Delivered',
     cash_received: 'Cash received',
+    goods_returned: 'Goods returned',
     cancel: 'Cancel job',
   },
   job: {

@@ -27,12 +27,14 @@ export const driver: Finnish<typeof en.driver> = {
     picked_up: 'Lastaa tavarat',
     delivered: 'Aja toimituspaikalle',
     cash_received: 'Ota vastaan {{amount}} käteisenä',
+    goods_returned: 'Tilaus peruutettiin. Palauta tavarat.',
   },
   steps: {
     arrived: 'Saavuin',
     picked_up: 'Noudettu',
     delivered: 'Toimitettu',
     cash_received: 'Käteinen saatu',
+    goods_returned: 'Palautettu',
     cancel: 'Peruuta keikka',
   },
   job: {

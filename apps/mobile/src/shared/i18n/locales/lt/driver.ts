@@ -29,12 +29,14 @@ export const driver: Lithuanian<typeof en.driver> = {
     picked_up: 'Pakraukite krovinį',
     delivered: 'Vežkite į pristatymo vietą',
     cash_received: 'Paimkite {{amount}} grynaisiais',
+    goods_returned: 'Užsakymas atšauktas. Grąžinkite krovinį.',
   },
   steps: {
     arrived: 'Atvykau',
     picked_up: 'Paimta',
     delivered: 'Pristatyta',
     cash_received: 'Grynieji gauti',
+    goods_returned: 'Grąžinta',
     cancel: 'Atšaukti užsakymą',
   },
   job: {
