@@ -17,5 +17,4 @@ export * from './realtime';
 export * from './refusals';
 export * from './search';
 export * from './service';
-export * from './simulated-drive';
 export * from './values';

@@ -31,6 +31,7 @@ export const statusOfReason = {
   rating_locked: 409,
   offer_gone: 409,
   too_far_from_pickup: 409,
+  too_far_from_dropoff: 409,
   payload_too_large: 413,
   too_many_attempts: 429,
   rate_limited: 429,

@@ -2,6 +2,7 @@ import {
   endpoints,
   idempotencyHeader,
   serverTimeHeader,
+  simulateDriveEndpoint,
   statusOfReason,
   type Endpoint,
   type Reason,
@@ -90,7 +91,10 @@ export async function signInAs(changes?: Partial<User>) {
 }
 
 function findRoute({ method, url = '' }: InternalAxiosRequestConfig) {
-  for (const endpoint of Object.values<Endpoint>(endpoints)) {
+  for (const endpoint of [
+    ...Object.values<Endpoint>(endpoints),
+    simulateDriveEndpoint,
+  ]) {
     const pattern = `^${endpoint.path.replace('{id}', '([^/]+)')}$`;
     const match = url.match(pattern);
     if (match && endpoint.method === method) {

@@ -5,6 +5,8 @@ import { paymentEndpoints } from './payments';
 import { placeEndpoints } from './places';
 import { serviceEndpoints } from './service';
 
+export { simulateDriveEndpoint } from './driver';
+
 export const endpoints = {
   ...serviceEndpoints,
   ...accountEndpoints,

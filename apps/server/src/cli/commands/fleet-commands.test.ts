@@ -104,6 +104,7 @@ describe('order', () => {
       cancelFee: 0,
       payments: [{ state: 'released' }],
     });
+    await runCommand(orderCommand, 'end', order.id);
     expect(await driver.state()).toMatchObject({ job: null });
     await expect(runCommand(orderCommand, 'end', order.id)).rejects.toThrow(
       'status is cancelled',

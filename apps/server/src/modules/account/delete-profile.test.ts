@@ -144,7 +144,10 @@ test.each([
     const { order, ...people } = await startJob(server);
     const { call, send, session, socket } = people[role];
 
-    const traces = Object.values(personal);
+    // Customers' receipts keep the plate.
+    const traces = Object.values(personal).filter(
+      trace => trace !== ofDriver.plate,
+    );
     const tracesIn = (content: string | Buffer) =>
       traces.filter(trace => content.includes(trace));
     const findTraces = async () => ({
@@ -161,7 +164,7 @@ test.each([
     for (const step of ['arrived', 'picked_up', 'delivered']) {
       await people.driver.call(endpoints.takeJobStep, {
         params,
-        body: { step },
+        body: { step, confirmed: true },
       });
     }
     await people.customer.call(

@@ -22,6 +22,7 @@ import {
 import { sha256 } from '../../core/hash';
 import { RefusalError } from '../../core/refusal';
 import { lockUser, presentUser, readUser } from '../account/users';
+import { takeOffline } from '../drivers/drivers';
 
 const tokenLifetimeS = 3600;
 const refreshLifetimeS = 90 * 24 * 3600;
@@ -65,8 +66,12 @@ export const startSession = (
   });
 
 export async function endSession(core: Core, sessionId: string): Promise<void> {
-  await core.db.delete(sessions).where(eq(sessions.id, sessionId));
+  const [ended] = await core.db
+    .delete(sessions)
+    .where(eq(sessions.id, sessionId))
+    .returning();
   core.realtime.announceSessionsEnded([sessionId]);
+  if (ended) await takeOffline(core, ended.userId);
 }
 
 export async function revokeSession(

@@ -6,7 +6,7 @@ const fleet = useFleet();
 
 async function deliverAfterWaiting(seconds: number, faults = {}) {
   const { customer, driver, order } = await fleet.job(['arrived']);
-  await fleet.wait(seconds);
+  await driver.stay(seconds);
   await driver.step(order, 'picked_up');
   fleet.ledger.faults = faults;
   await driver.step(order, 'delivered');

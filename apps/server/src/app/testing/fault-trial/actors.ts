@@ -154,7 +154,7 @@ async function advanceJob(
     twice(() =>
       call(endpoints.takeJobStep, {
         params: { id: job.id },
-        body: { step },
+        body: { step, confirmed: true },
       }).catch(allowing('wrong_order_status', 'too_far_from_pickup')),
     );
   await (plot === 'cancel_at_pickup' && step === 'picked_up'

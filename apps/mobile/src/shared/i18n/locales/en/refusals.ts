@@ -41,6 +41,7 @@ export const refusals = {
   offer_gone: 'That offer is no longer open.',
   too_far_from_pickup:
     'You are not at the pickup yet. Drive closer and try again.',
+  too_far_from_dropoff: 'You do not seem to be at the drop-off.',
   payload_too_large: 'That is too large to send. Try something smaller.',
   too_many_attempts: 'Too many tries. Wait a while and try again.',
   rate_limited: 'Too many requests. Wait a moment and try again.',

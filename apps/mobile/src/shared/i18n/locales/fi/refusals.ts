@@ -48,6 +48,7 @@ export const refusals: Finnish<typeof en.refusals> = {
   offer_gone: 'Keikka ei ole enää tarjolla.',
   too_far_from_pickup:
     'Et ole vielä noutopaikalla. Aja lähemmäs ja yritä uudelleen.',
+  too_far_from_dropoff: 'Et näytä olevan toimituspaikalla.',
   payload_too_large:
     'Sisältö on liian suuri lähetettäväksi. Kokeile pienempää.',
   too_many_attempts: 'Liian monta yritystä. Odota hetki ja yritä uudelleen.',

@@ -47,6 +47,7 @@ export const refusals: Lithuanian<typeof en.refusals> = {
   offer_gone: 'Šis pasiūlymas nebegalioja.',
   too_far_from_pickup:
     'Dar nesate paėmimo vietoje. Privažiuokite arčiau ir bandykite dar kartą.',
+  too_far_from_dropoff: 'Panašu, kad nesate pristatymo vietoje.',
   payload_too_large: 'Turinys per didelis. Pabandykite siųsti mažesnį.',
   too_many_attempts: 'Per daug bandymų. Palaukite ir bandykite dar kartą.',
   rate_limited: 'Per daug užklausų. Palaukite ir bandykite dar kartą.',
