@@ -4,6 +4,7 @@ const commandTests = 'apps/server/src/cli/**/*.test.ts';
 
 export default defineConfig({
   test: {
+    globalSetup: './packages/geo/src/testing/report-missing-data.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,
     slowTestThreshold: 5000,
