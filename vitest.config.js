@@ -4,7 +4,6 @@ const commandTests = 'apps/server/src/cli/**/*.test.ts';
 
 export default defineConfig({
   test: {
-    globalSetup: './packages/geo/src/testing/report-missing-data.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,
     slowTestThreshold: 5000,
@@ -18,6 +17,7 @@ export default defineConfig({
           include: ['{packages/*,apps/server}/src/**/*.test.ts'],
           exclude: [commandTests],
           isolate: false,
+          globalSetup: './packages/geo/src/testing/report-missing-data.ts',
         },
       },
       // These mock modules.

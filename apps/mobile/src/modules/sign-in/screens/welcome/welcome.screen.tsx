@@ -31,8 +31,8 @@ export function WelcomeScreen(): ReactElement {
         />
       }
     >
-      {farewell && <Notice text={t(`signIn.farewell.${farewell}`)} />}
       <TownPicture />
+      {farewell && <Notice text={t(`signIn.farewell.${farewell}`)} />}
       <Stack gap={1}>
         <Row spread>
           <Text role="heading" variant="title">

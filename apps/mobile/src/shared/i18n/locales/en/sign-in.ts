@@ -4,7 +4,8 @@ export const signIn = {
   phone: 'Phone number',
   phoneExample: '+358 40 123 4567',
   phoneHint: 'We will text you a code to sign in with.',
-  demoPhoneHint: 'In this demo any mobile number will do. No text is sent.',
+  demoPhoneHint:
+    'In this demo any Finnish or Lithuanian mobile number will do. No text is sent.',
   phoneInvalid: 'Enter a number such as 040 123 4567 or +370 612 34567.',
   sendCode: 'Send code',
   codeTitle: 'Enter the code',

@@ -8,7 +8,7 @@ export const signIn: Finnish<typeof en.signIn> = {
   phoneExample: '040 123 4567',
   phoneHint: 'Lähetämme kirjautumiskoodin tekstiviestillä.',
   demoPhoneHint:
-    'Demossa käy mikä tahansa matkapuhelinnumero. Viestiä ei lähetetä.',
+    'Demossa käy mikä tahansa suomalainen tai liettualainen matkapuhelinnumero. Viestiä ei lähetetä.',
   phoneInvalid:
     'Anna numero esimerkiksi muodossa 040 123 4567 tai +370 612 34567.',
   sendCode: 'Lähetä koodi',

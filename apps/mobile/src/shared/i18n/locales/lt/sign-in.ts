@@ -8,7 +8,7 @@ export const signIn: Lithuanian<typeof en.signIn> = {
   phoneExample: '+370 612 34567',
   phoneHint: 'Prisijungimo kodą atsiųsime SMS žinute.',
   demoPhoneHint:
-    'Demonstracijai tinka bet koks mobiliojo numeris. Žinutė nesiunčiama.',
+    'Demonstracijai tinka bet koks Lietuvos ar Suomijos mobiliojo numeris. Žinutė nesiunčiama.',
   phoneInvalid:
     'Įveskite numerį, pavyzdžiui, 0 612 34567 arba +358 40 123 4567.',
   sendCode: 'Siųsti kodą',
