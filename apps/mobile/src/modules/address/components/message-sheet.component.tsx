@@ -1,9 +1,19 @@
-import { maxLength } from '@cargo-ride/contract';
+import { maxLength, stopRoleSchema } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorText } from '../../../shared/i18n';
-import { Button, Field, Notice, Sheet } from '../../../shared/ui';
+import {
+  Button,
+  Field,
+  ListRow,
+  Notice,
+  Sheet,
+  Stack,
+  Text,
+} from '../../../shared/ui';
 import type { MessageReading } from '../hooks/use-message-reading.hook';
+import { joinParts, writeAddress } from '../rules/address-text';
+import { fromMessage } from '../rules/choice';
 import { StopSummary } from './stop-summary.component';
 
 export function MessageSheet({
@@ -12,7 +22,10 @@ export function MessageSheet({
   reading: MessageReading;
 }): ReactElement {
   const { t } = useTranslation();
-  const { stops, notice, error, isCurrent } = reading;
+  const { cast, notice, error, isCurrent } = reading;
+  const stops = stopRoleSchema.options.flatMap(role =>
+    cast[role] ? { role, stop: fromMessage(cast[role]) } : [],
+  );
   return (
     <Sheet {...reading.sheet} title={t('address.message.title')}>
       <Field
@@ -38,17 +51,49 @@ export function MessageSheet({
       )}
       {notice && <Notice tone="warning" text={t('address.shortLink')} />}
       {isCurrent && !notice && stops.length === 0 && (
-        <Notice tone="neutral" text={t('address.message.nothingFound')} />
+        <Notice
+          tone="neutral"
+          text={t(
+            cast.others.length > 0
+              ? 'address.message.noStop'
+              : 'address.message.nothingFound',
+          )}
+        />
       )}
-      {stops.map(stop => (
-        <StopSummary key={stop.role} role={stop.role} stop={stop} />
+      {stops.map(({ role, stop }) => (
+        <StopSummary key={role} role={role} stop={stop} />
       ))}
+      {cast.others.length > 0 && (
+        <Stack>
+          <Text role="heading" variant="detail" weight="medium">
+            {t('address.message.others')}
+          </Text>
+          {cast.others.map((other, index) => (
+            <ListRow
+              key={index}
+              icon="swap-horizontal"
+              iconColor="link"
+              title={joinParts(
+                [writeAddress(other.place), other.place.town],
+                ', ',
+              )}
+              subtitle={joinParts([
+                t(`address.message.why.${other.why}`),
+                t(`address.message.useAs.${reading.roleFor(other)}`),
+              ])}
+              disabled={!isCurrent}
+              onPress={() => reading.take(other)}
+            />
+          ))}
+        </Stack>
+      )}
       {stops.length > 0 && (
         <>
           <Button
             variant="link"
             icon="swap-vertical"
             label={t('address.search.swap')}
+            disabled={!isCurrent}
             onPress={reading.swap}
           />
           <Button

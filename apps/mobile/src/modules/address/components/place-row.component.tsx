@@ -1,21 +1,16 @@
 import {
   metresBetween,
-  type Place,
   type Point,
   type Precision,
 } from '@cargo-ride/contract';
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { ListRow, type IconName } from '../../../shared/ui';
-import {
-  joinParts,
-  localityOf,
-  splitUnit,
-  writeAddress,
-} from '../rules/address-text';
+import { joinParts, localityOf, writeAddress } from '../rules/address-text';
 import type { PlaceOption } from '../rules/place-options';
+import { caveatOf, spellUnit } from '../rules/wording';
 import { MatchedText } from './matched-text.component';
 
 const icons: Record<Precision | 'saved' | 'recent', IconName> = {
@@ -29,19 +24,6 @@ const icons: Record<Precision | 'saved' | 'recent', IconName> = {
   pin: 'pin',
 };
 
-function spellUnit(t: TFunction, unit = ''): string {
-  const { stair, flat } = splitUnit(unit);
-  return (
-    joinParts(
-      [
-        stair && t('address.row.stair', { stair }),
-        flat && t('address.row.flat', { flat }),
-      ],
-      ', ',
-    ) || unit
-  );
-}
-
 /** A saved place goes by its name, and a known place's note stands in its second line. */
 const doorOf = (t: TFunction, { origin, stop }: PlaceOption): string =>
   joinParts(
@@ -52,30 +34,21 @@ const doorOf = (t: TFunction, { origin, stop }: PlaceOption): string =>
     ', ',
   );
 
-function caveatOf(
-  t: TFunction,
-  { precision, houseNumber, typedAddress }: Place,
-): string | false {
-  if (typedAddress) return t('address.row.needsPin', { address: typedAddress });
-  if (precision === 'interpolated') return t('address.row.estimated');
-  return (
-    precision === 'street' && !!houseNumber && t('address.row.unknownNumber')
-  );
-}
-
-function subtitleOf(
-  t: TFunction,
-  { origin, ignored, stop: { place, note } }: PlaceOption,
-): string {
+function subtitleOf(t: TFunction, { origin, stop }: PlaceOption): string {
+  const { place, note, doubt } = stop;
+  const caveat = caveatOf(t, place, doubt);
   switch (origin) {
     case 'saved':
-      return joinParts([writeAddress(place), note ?? place.town]);
+      return joinParts([caveat, writeAddress(place), note ?? place.town]);
     case 'recent':
-      return joinParts([t('address.row.recent'), place.town, note]);
+      return joinParts([
+        t('address.row.recent'),
+        caveat,
+        place.town,
+        note,
+        stop.contactName,
+      ]);
     case 'search': {
-      const caveat = ignored
-        ? t('address.row.ignored', { words: ignored })
-        : caveatOf(t, place);
       // The postcode gives way, so that most rows keep to two lines.
       const hasRoom = !caveat && place.precision !== 'place';
       const postcode = hasRoom ? place.postcode : undefined;
@@ -92,12 +65,14 @@ interface PlaceRowProps {
   /** Adds the distance from here. */
   origin?: Point;
   onPress?: () => void;
+  actions?: ReactNode;
 }
 
 export function PlaceRow({
   option,
   origin,
   onPress,
+  actions,
 }: PlaceRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -120,6 +95,7 @@ export function PlaceRow({
       subtitle={subtitleOf(t, option)}
       trailing={origin && format.distance(metresBetween(origin, place))}
       onPress={onPress}
+      actions={actions}
     />
   );
 }

@@ -1,96 +1,64 @@
-import {
-  maxLength,
-  newSavedPlaceSchema,
-  type NewSavedPlace,
-} from '@cargo-ride/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import type { PlacedStop, SavedPlace } from '@cargo-ride/contract';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../shared/format';
 import { errorText } from '../../../shared/i18n';
-import { Button, FormField, Notice, Sheet, Text } from '../../../shared/ui';
-import {
-  addSavedPlace,
-  removeSavedPlace,
-  replaceSavedPlace,
-} from '../repositories/address-book.repository';
-import { joinParts, writeAddress } from '../rules/address-text';
+import { Button, Notice, Sheet, Text } from '../../../shared/ui';
+import { usePlaceSaving } from '../hooks/use-place-saving.hook';
+import { detailsOf, joinParts, writeAddress } from '../rules/address-text';
+import { PlaceNameField } from './place-name-field.component';
 
-/** Without an id, it is not saved yet. */
-export type PlaceToSave = NewSavedPlace & { id?: string };
-
-interface SavedPlaceSheetProps {
-  entry?: PlaceToSave;
+export interface SavedPlaceSheetProps {
+  /** Opens the sheet. */
+  stop?: PlacedStop;
+  /** The place at that door, which saving replaces. */
+  saved?: SavedPlace;
   onClose: () => void;
 }
 
+/** Names a stop in the middle of a booking. */
 export function SavedPlaceSheet({
-  entry,
-  onClose,
+  stop,
+  ...props
 }: SavedPlaceSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet
-      open={!!entry}
-      onClose={onClose}
-      title={t(entry?.id ? 'address.saved.edit' : 'address.saved.add')}
+      open={!!stop}
+      onClose={props.onClose}
+      title={t(props.saved ? 'address.saved.edit' : 'address.saved.add')}
     >
-      {entry && <SavedPlaceForm entry={entry} onClose={onClose} />}
+      {stop && <NamingForm {...props} stop={stop} />}
     </Sheet>
   );
 }
 
-const nameSchema = newSavedPlaceSchema.pick({ name: true });
-
-function SavedPlaceForm({
-  entry: { id, ...entry },
+function NamingForm({
+  stop,
+  saved,
   onClose,
-}: Required<SavedPlaceSheetProps>): ReactElement {
+}: SavedPlaceSheetProps & { stop: PlacedStop }): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(nameSchema),
-    defaultValues: { name: entry.name },
-  });
-  const saving = useMutation({
-    mutationFn: (named: NewSavedPlace) =>
-      id ? replaceSavedPlace({ ...named, id }) : addSavedPlace(named),
-    onSuccess: onClose,
-  });
-  const removal = useMutation({
-    mutationFn: removeSavedPlace,
-    onSuccess: onClose,
-  });
-  const save = handleSubmit(({ name }) => saving.mutate({ ...entry, name }));
-  const error = saving.error ?? removal.error;
+  const details = detailsOf(stop, useFormat());
+  const { control, isSaving, isSaved, error, save } = usePlaceSaving(saved);
+  const close = useEffectEvent(onClose);
+
+  useEffect(() => {
+    if (isSaved) close();
+  }, [isSaved]);
 
   return (
     <>
       <Text color="textSecondary">
-        {joinParts([writeAddress(entry.place), entry.place.town, entry.note])}
+        {joinParts([writeAddress(stop.place), stop.place.town, details])}
       </Text>
-      <FormField
-        control={control}
-        name="name"
-        label={t('address.saved.name')}
-        placeholder={t('address.saved.namePlaceholder')}
-        invalidText={t('address.saved.nameMissing')}
-        maxLength={maxLength.name}
-      />
+      <PlaceNameField control={control} />
       {error && <Notice tone="danger" text={errorText(error)} />}
       <Button
         label={t('common.save')}
-        loading={saving.isPending}
-        onPress={save}
+        loading={isSaving}
+        onPress={() => save(stop)}
       />
-      {id && (
-        <Button
-          variant="dangerLink"
-          label={t('common.remove')}
-          loading={removal.isPending}
-          onPress={() => removal.mutate(id)}
-        />
-      )}
     </>
   );
 }

@@ -33,8 +33,9 @@ export function StopField({
   const { t } = useTranslation();
   const input = useRef<TextInput>(null);
   const text = textOf(stop);
-  const details = detailsOf(stop, useFormat());
-  const followsDevice = stop.source === 'device';
+  const format = useFormat();
+  const { chosen, followsDevice } = stop;
+  const details = chosen && detailsOf(chosen, format);
 
   useFocusEffect(
     useCallback(() => {
@@ -80,7 +81,7 @@ export function StopField({
             />
           )}
           <IconButton
-            icon={stop.place ? 'create-outline' : 'map-outline'}
+            icon={chosen ? 'create-outline' : 'map-outline'}
             color={details ? 'link' : 'textSecondary'}
             label={t(`address.details.open.${role}`)}
             onPress={onOpenDetails}

@@ -16,6 +16,8 @@ interface BookingFlow {
   leave: (inHand: StopRole) => void;
   /** Opens the search with the cursor in this stop's field. */
   edit: (field: StopRole) => void;
+  /** Opens this stop's pin, flat, note and contact. */
+  openDetails: (role: StopRole) => void;
   /** Resolves to nothing if the customer changed that stop or left meanwhile. */
   unlessOvertaken: <Result>(
     role: StopRole,
@@ -46,11 +48,12 @@ export function useBookingFlow(): BookingFlow {
     },
     edit: field =>
       navigation.navigate('AddressSearch', { field }, { pop: true }),
+    openDetails: role => navigation.navigate('StopDetails', { role }),
     async unlessOvertaken(role, work) {
       const before = readDraft()[role];
       const result = await work;
       const after = readDraft()[role];
-      const isUntouched = after === before || after.source === 'device';
+      const isUntouched = after === before || after.followsDevice;
       return isUntouched && navigation.isFocused() ? result : undefined;
     },
   };

@@ -1,17 +1,24 @@
 import {
   maxLength,
+  stopRoleSchema,
+  type OtherAddress,
   type ParsedMessage,
   type StopRole,
 } from '@cargo-ride/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import type { SheetControl } from '../../../shared/ui';
 import { messageQuery } from '../repositories/places.repository';
-import { writeAddress } from '../rules/address-text';
-import { doubtAbout } from '../rules/draft';
-import { castStops, type CastStop } from '../rules/message-roles';
-import { placeChosen } from '../store/draft.slice';
+import { fromMessage } from '../rules/choice';
+import {
+  castOf,
+  roleFor,
+  swapped,
+  withOther,
+  type Cast,
+} from '../rules/message';
+import { placeChosen, selectDraft, textTyped } from '../store/draft.slice';
 import { useBookingFlow } from './use-booking-flow.hook';
 import { useOrigin } from './use-origin.hook';
 
@@ -23,57 +30,67 @@ export interface MessageReading {
   isTooLong: boolean;
   /** What is shown answers the text as it is now. */
   isCurrent: boolean;
-  stops: CastStop[];
+  cast: Cast;
   notice: ParsedMessage['notice'];
   error: Error | null;
   retry: () => void;
   swap: () => void;
+  roleFor: (other: OtherAddress) => StopRole;
+  take: (other: OtherAddress) => void;
   confirm: () => void;
+}
+
+interface Message {
+  text: string;
+  open: boolean;
+  /** The reading, once the customer has changed it. */
+  recast?: Cast;
 }
 
 /** Nothing from a pasted message enters the draft until the customer confirms it. */
 export function useMessageReading(inHand: StopRole): MessageReading {
   const dispatch = useDispatch();
   const flow = useBookingFlow();
-  const [message, setMessage] = useState({
-    text: '',
-    open: false,
-    swapped: false,
-  });
-  const { text, open, swapped } = message;
+  const field = useSelector(selectDraft)[inHand];
+  const [message, setMessage] = useState<Message>({ text: '', open: false });
+  const { text, open } = message;
 
   const isTooLong = text.length > maxLength.message;
-  const isReadable = !!text.trim() && !isTooLong;
+  const isReadable = open && !!text.trim() && !isTooLong;
   const query = useQuery({
     ...messageQuery(text, useOrigin(inHand).assumed),
-    enabled: open && isReadable,
-    placeholderData: open && isReadable ? keepPreviousData : undefined,
+    enabled: isReadable,
+    placeholderData: isReadable ? keepPreviousData : undefined,
     networkMode: 'always',
     refetchOnReconnect: true,
   });
-  const stops = castStops(query.data?.stops ?? [], inHand, swapped);
+  const cast =
+    message.recast ?? castOf(query.data ?? { stops: [], others: [] }, inHand);
   const close = (): void => setMessage({ ...message, open: false });
 
   return {
     sheet: { open, onClose: close },
     text,
-    read: next => setMessage({ text: next, open: true, swapped: false }),
+    read: next => setMessage({ text: next, open: true }),
     isTooLong,
     isCurrent: query.isSuccess && !query.isPlaceholderData,
-    stops,
+    cast,
     notice: query.data?.notice,
     error: query.error,
     retry: query.refetch,
-    swap: () => setMessage({ ...message, swapped: !swapped }),
+    swap: () => setMessage({ ...message, recast: swapped(cast) }),
+    roleFor: other => roleFor(other, cast, inHand),
+    take: other =>
+      setMessage({ ...message, recast: withOther(cast, other, inHand) }),
     confirm() {
-      for (const { tied, ignored, ...stop } of stops) {
-        const doubt = doubtAbout(stop.place, { tied, ignored });
-        dispatch(
-          placeChosen({ ...stop, doubt, text: writeAddress(stop.place) }),
-        );
+      // Pasted into one field, the message may name only the other's stop.
+      if (field.text === text) dispatch(textTyped({ role: inHand, text: '' }));
+      for (const role of stopRoleSchema.options) {
+        const stop = cast[role];
+        if (stop) dispatch(placeChosen({ role, ...fromMessage(stop) }));
       }
       close();
-      flow.advance(stops[0]?.role ?? inHand);
+      flow.advance(cast.pickup ? 'pickup' : 'dropoff');
     },
   };
 }

@@ -17,6 +17,8 @@ export function useOrigin(role: StopRole): Origin {
   const device = useQuery(deviceQuery).data?.place;
   const city = useLikelyCity();
   const known =
-    role === 'dropoff' ? (pickup.place ?? device) : (device ?? dropoff.place);
+    role === 'dropoff'
+      ? (pickup.chosen?.place ?? device)
+      : (device ?? dropoff.chosen?.place);
   return { known, assumed: known ?? city?.centre };
 }

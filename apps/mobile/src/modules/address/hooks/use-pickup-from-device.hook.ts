@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { addressBookQuery } from '../repositories/address-book.repository';
 import { deviceQuery } from '../repositories/device.repository';
+import { stopAtDevice } from '../rules/device-stop';
 import { deviceLocated, selectDraft } from '../store/draft.slice';
 
 /** Once the customer has moved on from this screen, a fix only fills an empty pickup. */
@@ -10,6 +12,7 @@ export function usePickupFromDevice(): void {
   const dispatch = useDispatch();
   const { pickup } = useSelector(selectDraft);
   const isFocused = useIsFocused();
+  const saved = useQuery(addressBookQuery).data?.saved;
   const { data, isFetching } = useQuery({
     ...deviceQuery,
     // Coming back renews an old fix, but does not ask again for a refused one.
@@ -17,12 +20,16 @@ export function usePickupFromDevice(): void {
   });
   // A fix that is being renewed may be yesterday's, so it is no pickup.
   const { place, doubt } = (!isFetching && data) || {};
+  const stop = useMemo(
+    () => place && stopAtDevice({ place, doubt }, saved),
+    [place, doubt, saved],
+  );
   const isDue =
-    pickup.source === 'device' &&
-    pickup.place !== place &&
-    (isFocused || !pickup.place);
+    pickup.followsDevice &&
+    pickup.chosen !== stop &&
+    (isFocused || !pickup.chosen);
 
   useEffect(() => {
-    if (isDue) dispatch(deviceLocated({ place, doubt }));
-  }, [isDue, place, doubt, dispatch]);
+    if (isDue) dispatch(deviceLocated(stop));
+  }, [isDue, stop, dispatch]);
 }

@@ -8,9 +8,9 @@ import {
   searchQuery,
   type SearchAnswer,
 } from '../repositories/places.repository';
+import type { Choice } from '../rules/choice';
 import { rankOptions, type PlaceOption } from '../rules/place-options';
 import type { SearchTerms } from '../rules/search-terms';
-import { useKnownOptions } from './use-known-options.hook';
 
 export interface PlaceSearch {
   /** The text that `options` answer, which may be a keystroke behind. */
@@ -25,9 +25,12 @@ export interface PlaceSearch {
 }
 
 /** The list changes once for each answer, and the old one stays until then. */
-export function usePlaceSearch(terms: SearchTerms): PlaceSearch {
+export function usePlaceSearch(
+  terms: SearchTerms,
+  known: PlaceOption[],
+  held?: Choice,
+): PlaceSearch {
   const client = useQueryClient();
-  const known = useKnownOptions();
   const query = searchQuery(terms);
   const { data, error, isPaused, refetch } = useQuery({
     ...query,
@@ -36,8 +39,8 @@ export function usePlaceSearch(terms: SearchTerms): PlaceSearch {
 
   const unanswered: SearchAnswer = { text: terms.text, places: [] };
   const answer = data && !isPaused ? data : unanswered;
-  const optionsOf = ({ text, places }: SearchAnswer): PlaceOption[] =>
-    rankOptions(text, known, places);
+  const optionsOf = (found: SearchAnswer): PlaceOption[] =>
+    rankOptions(found, known, held);
 
   return {
     text: answer.text,

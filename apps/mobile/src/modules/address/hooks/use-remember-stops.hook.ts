@@ -12,7 +12,7 @@ export function useRememberStops(enabled: boolean): void {
   useEffect(() => {
     if (!enabled) return;
     const chosen = [pickup, dropoff]
-      .filter(stop => stop.source !== 'device')
+      .filter(stop => !stop.followsDevice)
       .flatMap(stop => settledStopOf(stop) ?? []);
     // A missed recent place is not worth interrupting a booking for.
     addRecentPlaces(chosen).catch(noop);

@@ -1,17 +1,16 @@
 import type { Order } from '@cargo-ride/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
-import { orderRepeated } from '../store/draft.slice';
+import { useStore } from 'react-redux';
+import { nextStep, type Draft } from '../rules/draft';
+import { orderRepeated, selectDraft } from '../store/draft.slice';
 
-/** Opens a new quote for an order's stops, class and goods. */
+/** Starts a new booking from an order's stops, class and goods. */
 export function useSendAgain(): (order: Order) => void {
-  const dispatch = useDispatch();
+  const store = useStore<{ draft: Draft }>();
   const navigation = useNavigation();
   return order => {
-    dispatch(orderRepeated(order));
-    navigation.reset({
-      index: 1,
-      routes: [{ name: 'Tabs' }, { name: 'Quote' }],
-    });
+    store.dispatch(orderRepeated(order));
+    const step = nextStep(selectDraft(store.getState()), 'pickup');
+    navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, step] });
   };
 }

@@ -1,18 +1,15 @@
-import { timing, type Place } from '@cargo-ride/contract';
+import { timing } from '@cargo-ride/contract';
 import { queryOptions } from '@tanstack/react-query';
 import {
   locateDevice,
   type LocationFailure,
 } from '../../../core/device/location';
-import { doubtAboutFix, type Doubt } from '../rules/draft';
+import type { Choice } from '../rules/choice';
+import { doubtAboutFix } from '../rules/device-stop';
 import { pointNameQuery } from './places.repository';
 
 /** Either a `place` or a `failure`. */
-interface DeviceWhereabouts {
-  place?: Place;
-  doubt?: Doubt;
-  failure?: LocationFailure;
-}
+type DeviceWhereabouts = Partial<Choice> & { failure?: LocationFailure };
 
 const fixLifetimeMs = timing.fixLifetimeS * 1000;
 

@@ -9,24 +9,23 @@ import {
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { request } from '../../../core/api/request';
 import { unnamedPin } from '../rules/address-text';
-import type { SearchTerms } from '../rules/search-terms';
+import { searchFrom, type SearchTerms } from '../rules/search-terms';
 
 /** A search result, with the text that it answers. */
 export type SearchAnswer = SearchResult & { text: string };
 
 const answerLifetimeMs = 5 * 60_000;
 
-export function searchQuery({
-  text,
-  query: q,
-  near,
-}: SearchTerms): UseQueryOptions<SearchAnswer> {
-  const query = { q, near: near && formatNear(near) };
+export function searchQuery(terms: SearchTerms): UseQueryOptions<SearchAnswer> {
+  const { text, town } = terms;
+  const near = terms.near && formatNear(terms.near);
   return {
-    queryKey: ['places', text, query],
+    queryKey: ['places', text, town, near],
     queryFn: async ({ signal }) => ({
       text,
-      ...(await request(endpoints.searchPlaces, { query }, { signal })),
+      ...(await searchFrom({ text, town }, q =>
+        request(endpoints.searchPlaces, { query: { q, near } }, { signal }),
+      )),
     }),
     ...(text.trim()
       ? { staleTime: answerLifetimeMs }

@@ -1,29 +1,18 @@
-import {
-  placeSchema,
-  type Place,
-  type PlacedStop,
-  type Precision,
-  type StopRole,
-  type Suggestion,
-} from '@cargo-ride/contract';
+import type { Place, PlacedStop, StopRole } from '@cargo-ride/contract';
 import { z } from 'zod';
-import { writeAddress } from './address-text';
-
-/** Why the customer must look at the pin before it is priced. */
-const doubtSchema = z.enum(['inexact', 'coarseFix', 'tie', 'partMatch']);
-export type Doubt = z.infer<typeof doubtSchema>;
+import { nameOf, writeAddress } from './address-text';
+import { choiceSchema, stopOf } from './choice';
+import { isSameAddress } from './same-door';
 
 const draftStopSchema = z.object({
-  /** What is searched for, until a place is settled. */
+  /** What the list of places answers. */
   text: z.string(),
-  place: placeSchema.optional(),
-  /** The last street or door picked, where the map has it. Nudges and edits start from it. */
-  anchor: placeSchema.optional(),
-  doubt: doubtSchema.optional(),
-  /** A `device` stop moves with the phone. An `addressBook` one brought its own note and contact. */
-  source: z.enum(['device', 'addressBook', 'customer']),
-  note: z.string().optional(),
-  contactPhone: z.string().optional(),
+  /** The stop in the field. It is only ever replaced whole. */
+  chosen: choiceSchema.optional(),
+  /** The stop or street whose text is being edited. It is never priced. */
+  former: choiceSchema.optional(),
+  /** The pickup moves with the phone until the customer takes it over. */
+  followsDevice: z.boolean().optional(),
 });
 export type DraftStop = z.infer<typeof draftStopSchema>;
 
@@ -36,37 +25,41 @@ export type Draft = z.infer<typeof draftSchema>;
 export const otherRole = (role: StopRole): StopRole =>
   role === 'pickup' ? 'dropoff' : 'pickup';
 
-export const textOf = ({ place, text }: DraftStop): string =>
-  place ? writeAddress(place) : text;
+export const textOf = ({ chosen, text }: DraftStop): string =>
+  chosen ? writeAddress(chosen.place) : text;
 
 /** The stop, once it is sure enough to be priced. */
-export const settledStopOf = ({
-  place,
-  doubt,
-  note,
-  contactPhone,
-}: DraftStop): PlacedStop | undefined =>
-  place && !doubt ? { place, note, contactPhone } : undefined;
+export const settledStopOf = ({ chosen }: DraftStop): PlacedStop | undefined =>
+  chosen && !chosen.doubt ? stopOf(chosen) : undefined;
 
-const inexact: Precision[] = ['interpolated', 'street', 'area'];
-
-/** What may be wrong with a match that nobody picked from the list. */
-export type Guesswork = Pick<Suggestion, 'tied' | 'ignored'>;
-
-export function doubtAbout(
-  place: Place,
-  { tied, ignored }: Guesswork = {},
-): Doubt | undefined {
-  if (ignored) return 'partMatch';
-  if (inexact.includes(place.precision)) return 'inexact';
-  return tied ? 'tie' : undefined;
+/** The field after a keystroke. Its stop is let go once the text no longer begins as the stop does. */
+export function afterTyping(field: DraftStop, text: string): DraftStop {
+  const held = field.chosen ?? field.former;
+  const [firstWord = ''] = held ? nameOf(held.place).split(' ') : [];
+  return { text, former: text.startsWith(firstWord) ? held : undefined };
 }
 
-/** A fix any wider could be the next building. */
-const preciseFixM = 50;
+export const isBareStreet = (place: Place): boolean =>
+  place.precision === 'street' && !place.houseNumber;
 
-export const doubtAboutFix = (accuracyM: number): Doubt | undefined =>
-  accuracyM > preciseFixM ? 'coarseFix' : undefined;
+/** The street that was just picked, while the cursor waits for its number. */
+export const awaitedStreet = ({
+  chosen,
+  former,
+  text,
+}: DraftStop): Place | undefined =>
+  !chosen &&
+  former &&
+  isBareStreet(former.place) &&
+  text === `${former.place.label} `
+    ? former.place
+    : undefined;
+
+/** A picked street waits for its number, unless it is picked a second time. */
+export function awaitsNumber(field: DraftStop, picked: Place): boolean {
+  const street = awaitedStreet(field);
+  return isBareStreet(picked) && !(street && isSameAddress(street, picked));
+}
 
 export type Step =
   | { name: 'AddressSearch'; params: { field: StopRole } }
@@ -76,9 +69,9 @@ export type Step =
 /** What still stands between a draft and its quote, beginning with the stop in hand. */
 export function nextStep(draft: Draft, inHand: StopRole): Step {
   for (const role of [inHand, otherRole(inHand)]) {
-    if (!draft[role].place)
-      return { name: 'AddressSearch', params: { field: role } };
-    if (draft[role].doubt) return { name: 'StopDetails', params: { role } };
+    const { chosen } = draft[role];
+    if (!chosen) return { name: 'AddressSearch', params: { field: role } };
+    if (chosen.doubt) return { name: 'StopDetails', params: { role } };
   }
   return { name: 'Quote' };
 }

@@ -1,40 +1,34 @@
-import type { Order, Place, PlacedStop, StopRole } from '@cargo-ride/contract';
+import type { Order, StopRole } from '@cargo-ride/contract';
 import {
   createAction,
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import { storedReducer } from '../../../core/storage/stored-slice';
-import { fromStop } from '../rules/address-text';
+import { writeAddress } from '../rules/address-text';
+import { fromMemory, type Choice } from '../rules/choice';
 import {
+  afterTyping,
+  awaitsNumber,
   draftSchema,
-  type Doubt,
   type Draft,
   type DraftStop,
 } from '../rules/draft';
+import { fromStop } from '../rules/order-stop';
+import type { PlaceOption } from '../rules/place-options';
+import { draftMigrations } from './draft.migrations';
 
 type StopAction<Payload> = PayloadAction<Payload & { role: StopRole }>;
-type Details = Pick<DraftStop, 'note' | 'contactPhone'>;
 
 const initialState: Draft = {
-  pickup: { text: '', source: 'device' },
-  dropoff: { text: '', source: 'customer' },
+  pickup: { text: '', followsDevice: true },
+  dropoff: { text: '' },
 };
 
-// What the customer typed outlives a change of address. A saved place's door code does not.
-const typedDetails = ({ source, note, contactPhone }: DraftStop): Details =>
-  source === 'addressBook' ? {} : { note, contactPhone };
-
-const heldStill = (stop: DraftStop): DraftStop =>
-  stop.source === 'device' ? { ...stop, source: 'customer' } : stop;
-
-const knownStop = ({ place, note, contactPhone }: PlacedStop): DraftStop => ({
-  text: '',
-  source: 'addressBook',
-  place,
-  anchor: place,
-  note,
-  contactPhone,
+/** A doubtful stop keeps a list of the places that it could be instead. */
+const holding = (chosen: Choice): DraftStop => ({
+  text: chosen.doubt ? writeAddress(chosen.place) : '',
+  chosen,
 });
 
 /** The draft became this order, and a new one begins. */
@@ -46,96 +40,50 @@ export const draftSlice = createSlice({
   reducers: {
     textTyped(
       draft,
-      {
-        payload: { role, ...typed },
-      }: StopAction<{ text: string; anchor?: Place }>,
+      { payload: { role, text } }: StopAction<{ text: string }>,
     ) {
-      const stop = draft[role];
-      draft[role] = {
-        ...typedDetails(stop),
-        source: 'customer',
-        anchor: stop.anchor,
-        ...typed,
-      };
+      draft[role] = afterTyping(draft[role], text);
     },
-    placeChosen(
+    optionPicked(
       draft,
-      { payload }: StopAction<PlacedStop & { doubt?: Doubt; text?: string }>,
+      { payload: { role, option } }: StopAction<{ option: PlaceOption }>,
     ) {
-      const { role, place, doubt, text = '' } = payload;
-      const kept = typedDetails(draft[role]);
-      draft[role] = {
-        // Back from a doubtful choice returns to the list that it came from.
-        text: doubt ? text : '',
-        source: 'customer',
-        place,
-        anchor: place,
-        doubt,
-        note: payload.note ?? kept.note,
-        contactPhone: payload.contactPhone ?? kept.contactPhone,
-      };
+      const field = draft[role];
+      const { stop } = option;
+      if (option.origin === 'search' && awaitsNumber(field, stop.place))
+        draft[role] = { text: `${stop.place.label} `, former: stop };
+      // Back from the question returns to the list that the row was in.
+      else if (stop.doubt)
+        draft[role] = { text: field.text, former: field.former, chosen: stop };
+      else draft[role] = holding(stop);
     },
-    knownStopChosen(draft, { payload }: StopAction<PlacedStop>) {
-      draft[payload.role] = knownStop(payload);
+    placeChosen(draft, { payload: { role, ...chosen } }: StopAction<Choice>) {
+      draft[role] = holding(chosen);
     },
     deviceFollowed(draft) {
-      draft.pickup = { ...typedDetails(draft.pickup), ...initialState.pickup };
+      draft.pickup = initialState.pickup;
     },
-    deviceLocated(
-      { pickup },
-      { payload }: PayloadAction<Pick<DraftStop, 'place' | 'doubt'>>,
-    ) {
-      if (pickup.source !== 'device') return;
-      pickup.place = pickup.anchor = payload.place;
-      pickup.doubt = payload.doubt;
+    deviceLocated({ pickup }, { payload }: PayloadAction<Choice | undefined>) {
+      if (pickup.followsDevice) pickup.chosen = payload;
     },
-    detailsTyped(
-      draft,
-      {
-        payload: { role, unit, ...details },
-      }: StopAction<Details & { unit?: string }>,
-    ) {
-      const stop = draft[role];
-      draft[role] = {
-        ...stop,
-        ...details,
-        source: 'customer',
-        place: stop.place && { ...stop.place, unit },
-      };
-    },
-    pinConfirmed(
-      draft,
-      {
-        payload: { role, ...pin },
-      }: StopAction<{ place: Place; anchor: Place }>,
-    ) {
-      draft[role] = {
-        ...heldStill(draft[role]),
-        ...pin,
-        text: '',
-        doubt: undefined,
-      };
-    },
-    stopsSwapped: ({ pickup, dropoff }) => ({
+    stopsSwapped: ({ pickup: { followsDevice, ...pickup }, dropoff }) => ({
       pickup: dropoff,
-      dropoff: heldStill(pickup),
+      dropoff: pickup,
     }),
-    orderRepeated(draft, { payload }: PayloadAction<Order>) {
-      draft.pickup = knownStop(fromStop(payload.pickup));
-      draft.dropoff = knownStop(fromStop(payload.dropoff));
-    },
+    orderRepeated: (_, { payload }: PayloadAction<Order>) => ({
+      pickup: holding(fromMemory(fromStop(payload.pickup))),
+      dropoff: holding(fromMemory(fromStop(payload.dropoff))),
+    }),
   },
   extraReducers: builder => builder.addCase(draftOrdered, () => initialState),
 });
 
 export const {
   textTyped,
+  optionPicked,
   placeChosen,
-  knownStopChosen,
   deviceFollowed,
   deviceLocated,
-  detailsTyped,
-  pinConfirmed,
   stopsSwapped,
   orderRepeated,
 } = draftSlice.actions;
@@ -143,6 +91,7 @@ export const {
 export const selectDraft = draftSlice.selectSlice;
 
 export const draftReducer = storedReducer(draftSlice, {
-  version: 1,
+  version: 2,
   schema: draftSchema,
+  migrations: draftMigrations,
 });

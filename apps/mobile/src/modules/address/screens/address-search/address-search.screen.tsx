@@ -26,9 +26,7 @@ export function AddressSearchScreen(
 ): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { entry, inHand, myLocation, ...model } =
-    useAddressSearchViewModel(props);
-  const { search } = entry;
+  const { search, inHand, ...model } = useAddressSearchViewModel(props);
   const isBlank = !search.text.trim();
 
   return (
@@ -41,7 +39,7 @@ export function AddressSearchScreen(
         model.isComplete && (
           <Button
             label={t('address.search.seePrices')}
-            onPress={entry.pickTop}
+            onPress={model.submit}
           />
         )
       }
@@ -53,11 +51,11 @@ export function AddressSearchScreen(
               key={role}
               role={role}
               stop={model.draft[role]}
-              isLocating={myLocation.isLocating}
+              isLocating={model.isLocating}
               turn={role === inHand ? props.route.params : undefined}
               onFocus={() => model.takeInHand(role)}
-              onChangeText={entry.type}
-              onSubmit={entry.pickTop}
+              onChangeText={model.type}
+              onSubmit={model.submit}
               onOpenDetails={() => model.openDetails(role)}
             />
           ))}
@@ -83,8 +81,8 @@ export function AddressSearchScreen(
         <Chip
           icon="locate"
           label={t('common.myLocation')}
-          disabled={myLocation.isLocating}
-          onPress={myLocation.pick}
+          disabled={model.isLocating}
+          onPress={model.pickMyLocation}
         />
       </Row>
       <Divider />
@@ -95,9 +93,9 @@ export function AddressSearchScreen(
         <PlaceList
           options={search.options}
           origin={model.origin}
-          onPick={entry.pick}
+          onPick={model.pick}
         />
-        {entry.awaitsNumber && (
+        {model.awaitsNumber && (
           <Notice tone="neutral" text={t('address.search.addNumber')} />
         )}
         <SearchStatus search={search} />
@@ -108,7 +106,7 @@ export function AddressSearchScreen(
             onPress={model.openSavedPlaces}
           />
         )}
-        {search.options.length === 0 && <SampleHints onPick={entry.type} />}
+        {search.options.length === 0 && <SampleHints onPick={model.type} />}
       </ScrollView>
       <MessageSheet reading={model.message} />
     </Screen>

@@ -9,14 +9,13 @@ import {
   Text,
 } from '../../../../shared/ui';
 import { PlaceList } from '../../components/place-list.component';
-import { SavedPlaceSheet } from '../../components/saved-place-sheet.component';
 import { useSavedPlacesViewModel } from './saved-places.view-model';
 
 export function SavedPlacesScreen({
   navigation,
 }: StackScreenProps<'SavedPlaces'>): ReactElement {
   const { t } = useTranslation();
-  const { query, lists, edit, editing, clearRecent } =
+  const { query, lists, edit, removeRecent, clearRecent } =
     useSavedPlacesViewModel();
 
   return (
@@ -42,7 +41,11 @@ export function SavedPlacesScreen({
           <Text role="heading" variant="heading">
             {t('address.saved.recent')}
           </Text>
-          <PlaceList options={lists.recent} onPick={edit} />
+          <PlaceList
+            options={lists.recent}
+            onPick={edit}
+            onRemove={removeRecent}
+          />
           <Button
             variant="dangerLink"
             label={t('address.saved.clearRecent')}
@@ -50,7 +53,6 @@ export function SavedPlacesScreen({
           />
         </>
       )}
-      <SavedPlaceSheet {...editing} />
     </Screen>
   );
 }

@@ -1,25 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import { showError, type PendingQuery } from '../../../../shared/ui';
-import type { PlaceToSave } from '../../components/saved-place-sheet.component';
 import {
   addressBookQuery,
   clearRecentPlaces,
+  removeRecentPlace,
 } from '../../repositories/address-book.repository';
 import { knownOptions, type PlaceOption } from '../../rules/place-options';
+import { isSameFlat } from '../../rules/same-door';
 
 interface SavedPlacesViewModel {
   query: PendingQuery;
   lists?: { saved: PlaceOption[]; recent: PlaceOption[] };
   edit: (option: PlaceOption) => void;
-  editing: { entry?: PlaceToSave; onClose: () => void };
+  removeRecent: (option: PlaceOption) => void;
   clearRecent: () => void;
 }
 
 export function useSavedPlacesViewModel(): SavedPlacesViewModel {
+  const navigation = useNavigation();
   const query = useQuery(addressBookQuery);
   const book = query.data;
-  const [entry, setEntry] = useState<PlaceToSave>();
+  const removal = useMutation({
+    mutationFn: removeRecentPlace,
+    onError: showError,
+  });
   const clearing = useMutation({
     mutationFn: clearRecentPlaces,
     onError: showError,
@@ -31,11 +36,14 @@ export function useSavedPlacesViewModel(): SavedPlacesViewModel {
       saved: knownOptions({ ...book, recent: [] }),
       recent: knownOptions({ ...book, saved: [] }),
     },
-    edit: ({ key, stop }) =>
-      setEntry(
-        book?.saved.find(({ id }) => id === key) ?? { ...stop, name: '' },
-      ),
-    editing: { entry, onClose: () => setEntry(undefined) },
+    edit({ key, origin, stop }) {
+      const savedAlready =
+        origin === 'recent'
+          ? book?.saved.find(({ place }) => isSameFlat(place, stop.place))
+          : undefined;
+      navigation.navigate('SavedPlace', { id: savedAlready?.id ?? key });
+    },
+    removeRecent: ({ key }) => removal.mutate(key),
     clearRecent: clearing.mutate,
   };
 }

@@ -29,9 +29,17 @@ export const address = {
     flat: 'flat {{flat}}',
     recent: 'Recent',
     ignored: 'No match for “{{words}}”',
+    tie: 'One of several that fit',
+    check: 'Check this address',
     estimated: 'Estimated position',
     unknownNumber: 'Number not on our map',
     needsPin: 'Show us {{address}} on the map',
+  },
+  entrance: {
+    staircase: 'Door',
+    main: 'Main door',
+    service: 'Service door',
+    dock: 'Loading dock',
   },
   location: {
     pending: 'Finding your location…',
@@ -47,6 +55,19 @@ export const address = {
     tooLong:
       'That is over {{limit}} characters. Keep the part with the address.',
     nothingFound: 'We found no address in this text.',
+    noStop: 'We found no pickup or drop-off in this text.',
+    unsure: 'Not certain. We will ask you to check it on the map.',
+    others: 'Also in the message',
+    useAs: { pickup: 'Use as pickup', dropoff: 'Use as drop-off' },
+    why: {
+      refused: 'The writer rules it out',
+      former: 'A former address',
+      corrected: 'Corrected later',
+      not_a_stop: 'Only mentioned',
+      extra_stop: 'A third stop, and an order has two',
+      alternative: 'An alternative',
+      unexplained: 'Also named',
+    },
     useOne: 'Use this address',
     useBoth: 'Use these addresses',
   },
@@ -63,6 +84,12 @@ export const address = {
     tie: 'More than one door fits what you typed. Check that this is the right one.',
     partMatch:
       'This does not match all that you typed. Check that this is the right address.',
+    guess:
+      'We found no “{{words}}”, and this is our best guess. Check that it is the right address.',
+    other_address:
+      'The message names another address too. Check that this is the right one.',
+    unclear:
+      'The message leaves this address in doubt. Check it with the writer.',
     seeOthers: 'See the others',
   },
   details: {
@@ -74,6 +101,8 @@ export const address = {
     relabelled: 'The pin has left {{address}}, so the address has changed.',
     keep: 'Keep {{address}}',
     unit: 'Stair, flat',
+    name: 'Contact name',
+    approximate: 'The pin is approximate',
     phone: 'Contact phone',
     phoneInvalid: 'Check the phone number.',
     note: 'Note for the driver',
@@ -92,6 +121,9 @@ export const address = {
     namePlaceholder: 'Home, warehouse, shop',
     nameMissing: 'Give the place a name.',
     recent: 'Recent places',
+    address: 'Address',
+    changeAddress: 'Change the address',
+    removeRecent: 'Remove {{address}}',
     clearRecent: 'Clear recent places',
     none: {
       title: 'No saved places yet',

@@ -32,9 +32,17 @@ export const address: Finnish<typeof en.address> = {
     flat: 'asunto {{flat}}',
     recent: 'Viimeksi käytetty',
     ignored: 'Ei osumaa: ”{{words}}”',
+    tie: 'Yksi useasta sopivasta',
+    check: 'Tarkista osoite',
     estimated: 'Arvioitu sijainti',
     unknownNumber: 'Numeroa ei ole kartallamme',
     needsPin: 'Näytä {{address}} kartalta',
+  },
+  entrance: {
+    staircase: 'Ovi',
+    main: 'Pääovi',
+    service: 'Huolto-ovi',
+    dock: 'Lastauslaituri',
   },
   location: {
     pending: 'Haetaan sijaintiasi…',
@@ -50,6 +58,19 @@ export const address: Finnish<typeof en.address> = {
     tooLong:
       'Viestissä on yli {{limit}} merkkiä. Jätä vain osa, jossa osoite on.',
     nothingFound: 'Tekstistä ei löytynyt osoitetta.',
+    noStop: 'Tekstistä ei löytynyt nouto- eikä toimitusosoitetta.',
+    unsure: 'Epävarma. Pyydämme tarkistamaan sen kartalta.',
+    others: 'Viestissä myös',
+    useAs: { pickup: 'Valitse noudoksi', dropoff: 'Valitse toimitukseksi' },
+    why: {
+      refused: 'Kirjoittaja kieltää tämän',
+      former: 'Entinen osoite',
+      corrected: 'Korjattu myöhemmin',
+      not_a_stop: 'Vain mainittu',
+      extra_stop: 'Kolmas pysähdys, tilauksessa on kaksi',
+      alternative: 'Vaihtoehto',
+      unexplained: 'Myös mainittu',
+    },
     useOne: 'Käytä tätä osoitetta',
     useBoth: 'Käytä näitä osoitteita',
   },
@@ -66,6 +87,11 @@ export const address: Finnish<typeof en.address> = {
     tie: 'Hakuusi sopii useampi ovi. Tarkista, että tämä on oikea.',
     partMatch:
       'Tämä ei täysin vastaa kirjoittamaasi. Tarkista, että osoite on oikea.',
+    guess:
+      'Haulla ”{{words}}” ei löytynyt osumaa, ja tämä on paras arvauksemme. Tarkista, että osoite on oikea.',
+    other_address:
+      'Viestissä mainitaan toinenkin osoite. Tarkista, että tämä on oikea.',
+    unclear: 'Osoite jää viestissä epävarmaksi. Varmista se kirjoittajalta.',
     seeOthers: 'Näytä muut',
   },
   details: {
@@ -78,6 +104,8 @@ export const address: Finnish<typeof en.address> = {
       'Merkki ei ole enää osoitteessa {{address}}, joten osoite vaihtui.',
     keep: 'Säilytä {{address}}',
     unit: 'Rappu, asunto',
+    name: 'Yhteyshenkilö',
+    approximate: 'Sijainti on likimääräinen',
     phone: 'Yhteyspuhelin',
     phoneInvalid: 'Tarkista puhelinnumero.',
     note: 'Viesti kuljettajalle',
@@ -96,6 +124,9 @@ export const address: Finnish<typeof en.address> = {
     namePlaceholder: 'Koti, varasto, myymälä',
     nameMissing: 'Anna paikalle nimi.',
     recent: 'Viimeisimmät paikat',
+    address: 'Osoite',
+    changeAddress: 'Vaihda osoite',
+    removeRecent: 'Poista {{address}}',
     clearRecent: 'Tyhjennä viimeisimmät paikat',
     none: {
       title: 'Ei vielä tallennettuja paikkoja',

@@ -32,9 +32,17 @@ export const address: Lithuanian<typeof en.address> = {
     flat: '{{flat}} butas',
     recent: 'Neseniai',
     ignored: 'Nerasta: „{{words}}“',
+    tie: 'Vienas iš kelių tinkamų',
+    check: 'Patikrinkite adresą',
     estimated: 'Apytikslė vieta',
     unknownNumber: 'Numerio nėra mūsų žemėlapyje',
     needsPin: 'Pažymėkite žemėlapyje: {{address}}',
+  },
+  entrance: {
+    staircase: 'Įėjimas',
+    main: 'Pagrindinis įėjimas',
+    service: 'Tarnybinis įėjimas',
+    dock: 'Krovos rampa',
   },
   location: {
     pending: 'Nustatoma jūsų vieta…',
@@ -50,6 +58,19 @@ export const address: Lithuanian<typeof en.address> = {
     tooLong:
       'Žinutėje daugiau nei {{limit}} simbolių. Palikite tik dalį su adresu.',
     nothingFound: 'Šiame tekste adreso neradome.',
+    noStop: 'Šiame tekste neradome nei paėmimo, nei pristatymo adreso.',
+    unsure: 'Nesame tikri. Paprašysime patikrinti žemėlapyje.',
+    others: 'Žinutėje taip pat',
+    useAs: { pickup: 'Paimti iš čia', dropoff: 'Pristatyti čia' },
+    why: {
+      refused: 'Siuntėjas jį atmeta',
+      former: 'Buvęs adresas',
+      corrected: 'Vėliau pataisytas',
+      not_a_stop: 'Tik paminėtas',
+      extra_stop: 'Trečias sustojimas, o užsakyme jų du',
+      alternative: 'Kitas variantas',
+      unexplained: 'Taip pat minimas',
+    },
     useOne: 'Naudoti šį adresą',
     useBoth: 'Naudoti šiuos adresus',
   },
@@ -65,6 +86,12 @@ export const address: Lithuanian<typeof en.address> = {
     tie: 'Jūsų įrašą atitinka kelios durys. Patikrinkite, ar šios tinkamos.',
     partMatch:
       'Ši vieta ne visai atitinka įvestą tekstą. Patikrinkite, ar adresas teisingas.',
+    guess:
+      'Neradome „{{words}}“, tad tai tik mūsų spėjimas. Patikrinkite, ar adresas teisingas.',
+    other_address:
+      'Žinutėje minimas ir kitas adresas. Patikrinkite, ar šis teisingas.',
+    unclear:
+      'Iš žinutės neaišku, ar adresas teisingas. Pasitikslinkite su siuntėju.',
     seeOthers: 'Rodyti kitus',
   },
   details: {
@@ -76,6 +103,8 @@ export const address: Lithuanian<typeof en.address> = {
     relabelled: 'Žymeklis nebėra adresu {{address}}, todėl adresas pasikeitė.',
     keep: 'Palikti {{address}}',
     unit: 'Laiptinė, butas',
+    name: 'Kontakto vardas',
+    approximate: 'Vieta apytikslė',
     phone: 'Kontaktinis telefonas',
     phoneInvalid: 'Patikrinkite telefono numerį.',
     note: 'Pastaba vairuotojui',
@@ -94,6 +123,9 @@ export const address: Lithuanian<typeof en.address> = {
     namePlaceholder: 'Namai, sandėlis, parduotuvė',
     nameMissing: 'Įrašykite vietos pavadinimą.',
     recent: 'Neseniai naudotos vietos',
+    address: 'Adresas',
+    changeAddress: 'Keisti adresą',
+    removeRecent: 'Pašalinti {{address}}',
     clearRecent: 'Išvalyti neseniai naudotas vietas',
     none: {
       title: 'Išsaugotų vietų dar nėra',

@@ -1,0 +1,47 @@
+import {
+  newSavedPlaceSchema,
+  type NewSavedPlace,
+  type PlacedStop,
+  type SavedPlace,
+} from '@cargo-ride/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { newId } from '../../../core/ids';
+import { savePlace } from '../repositories/address-book.repository';
+
+const nameSchema = newSavedPlaceSchema.pick({ name: true });
+
+export interface PlaceSaving {
+  control: Control<Pick<NewSavedPlace, 'name'>>;
+  isRenamed: boolean;
+  isSaving: boolean;
+  isSaved: boolean;
+  error: Error | null;
+  /** Does nothing until the place has a name. */
+  save: (stop: PlacedStop) => void;
+}
+
+/** Names a stop and saves it once, however often Save is tapped. */
+export function usePlaceSaving(saved?: SavedPlace): PlaceSaving {
+  const [idempotencyKey] = useState(newId);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(nameSchema),
+    defaultValues: { name: saved?.name ?? '' },
+  });
+  const saving = useMutation({
+    mutationFn: (named: NewSavedPlace) =>
+      savePlace(named, { id: saved?.id, idempotencyKey }),
+  });
+
+  return {
+    control,
+    isRenamed: formState.isDirty,
+    isSaving: saving.isPending,
+    isSaved: saving.isSuccess,
+    error: saving.error,
+    save: stop =>
+      void handleSubmit(({ name }) => saving.mutate({ ...stop, name }))(),
+  };
+}

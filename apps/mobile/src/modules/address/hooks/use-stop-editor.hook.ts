@@ -1,0 +1,99 @@
+import type { Place, PlacedStop, Point } from '@cargo-ride/contract';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { Camera } from '../../../shared/map';
+import { pointNameQuery } from '../repositories/places.repository';
+import { unnamedPin } from '../rules/address-text';
+import type { Choice, Doubt } from '../rules/choice';
+import { openingView } from '../rules/overview';
+import {
+  addressAfterMove,
+  hasLeftDoor,
+  isNudge,
+  movedTo,
+  pinnedAt,
+} from '../rules/pin';
+import { overHeld } from '../rules/same-door';
+import { useDetailsForm, type DetailsForm } from './use-details-form.hook';
+
+export interface StopEditor {
+  camera: Camera;
+  /** The address, at the pin. */
+  place: Place;
+  /** What is still to be asked. Moving the pin answers it. */
+  doubt?: Doubt;
+  /** The address that a long move took away. */
+  left?: Place;
+  form: DetailsForm;
+  isChanged: boolean;
+  /** The middle of a town is no door, and a pin needs its name. */
+  isReady: boolean;
+  movePin: (point: Point) => void;
+  keepAddress: () => void;
+  replaceAddress: (found: Choice) => void;
+  /** Makes a handler that is given the whole edited stop, once it is valid. */
+  submitTo: (use: (stop: PlacedStop) => void) => () => void;
+}
+
+interface Edit {
+  original?: Choice;
+  /** What a nudge is measured from, and keeps. */
+  address?: Place;
+  pin?: Point;
+}
+
+/** A stop's pin and details as one edit, which changes nothing until it is submitted. */
+export function useStopEditor(stop?: Choice, near?: Point): StopEditor {
+  // Read once: a late fix must not move the map under a finger.
+  const [first] = useState({ stop, near });
+  const [edit, setEdit] = useState<Edit>({
+    original: stop,
+    address: stop?.place,
+  });
+  const { original, address } = edit;
+  const camera = openingView(original?.place, first.near);
+  const point = edit.pin ?? address ?? camera.centre;
+
+  const needsName = !address || !!(edit.pin && !isNudge(address, point));
+  const found = useQuery({
+    ...pointNameQuery(point),
+    enabled: needsName,
+    placeholderData: keepPreviousData,
+  });
+  const named =
+    needsName && found.data
+      ? addressAfterMove(address ?? found.data, found.data)
+      : (address ?? unnamedPin(point));
+  const place = edit.pin ? pinnedAt(named, point) : named;
+
+  const isMoved = !!edit.pin || address !== original?.place;
+  const isNaming = needsName && (found.isPending || found.isPlaceholderData);
+  const form = useDetailsForm(original ? movedTo(original, place) : { place });
+
+  return {
+    camera,
+    place,
+    doubt: isMoved ? undefined : original?.doubt,
+    left:
+      original && hasLeftDoor(original.place, place)
+        ? original.place
+        : undefined,
+    form,
+    isChanged: isMoved || original !== first.stop || form.isDirty,
+    isReady: !isNaming && place.precision !== 'area',
+    movePin: to => setEdit({ ...edit, pin: to }),
+    keepAddress: () =>
+      setEdit({
+        original,
+        address: original && pinnedAt(original.place, point),
+      }),
+    replaceAddress(picked) {
+      const next = overHeld(picked, original);
+      setEdit({ original: next, address: next.place });
+    },
+    submitTo: handler =>
+      form.submitTo(({ unit, ...details }) =>
+        handler({ place: { ...place, unit }, ...details }),
+      ),
+  };
+}

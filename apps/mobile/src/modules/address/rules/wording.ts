@@ -1,0 +1,73 @@
+import { isApproximate, type Entrance, type Place } from '@cargo-ride/contract';
+import type { TFunction } from 'i18next';
+import { joinParts, splitUnit } from './address-text';
+import type { Doubt } from './choice';
+
+export function spellUnit(t: TFunction, unit = ''): string {
+  const { stair, flat } = splitUnit(unit);
+  return (
+    joinParts(
+      [
+        stair && t('address.row.stair', { stair }),
+        flat && t('address.row.flat', { flat }),
+      ],
+      ', ',
+    ) || unit
+  );
+}
+
+/** "Door B", or "Loading dock 2". */
+export const describeEntrance = (
+  t: TFunction,
+  { kind, ref }: Entrance,
+): string => joinParts([t(`address.entrance.${kind}`), ref], ' ');
+
+/** A few words on what is uncertain of a row or a stop. */
+export function caveatOf(
+  t: TFunction,
+  place: Place,
+  doubt?: Doubt,
+): string | false {
+  if (doubt && doubt.reason !== 'inexact') {
+    const { reason, words } = doubt;
+    return words
+      ? t('address.row.ignored', { words })
+      : t(reason === 'tie' ? 'address.row.tie' : 'address.row.check');
+  }
+  if (!isApproximate(place)) return false;
+  if (place.typedAddress)
+    return t('address.row.needsPin', { address: place.typedAddress });
+  if (place.precision === 'interpolated') return t('address.row.estimated');
+  return !!place.houseNumber && t('address.row.unknownNumber');
+}
+
+function whereThePinIs(t: TFunction, place: Place): string {
+  const {
+    label,
+    houseNumber: number,
+    between,
+    nearestNumber: nearest,
+    typedAddress: address,
+  } = place;
+  if (between) {
+    const [low, high] = between;
+    return t('address.doubt.between', { number, low, high });
+  }
+  if (nearest) return t('address.doubt.nearest', { number, nearest });
+  if (address) return t('address.doubt.unmapped', { address, label });
+  return t('address.doubt.wide', { label });
+}
+
+/** Asks first whether it is the right address, and then where its door is. */
+export const questionOf = (
+  t: TFunction,
+  place: Place,
+  { reason, words }: Doubt,
+): string =>
+  joinParts(
+    [
+      reason !== 'inexact' && t(`address.doubt.${reason}`, { words }),
+      isApproximate(place) && whereThePinIs(t, place),
+    ],
+    ' ',
+  );
