@@ -25,6 +25,8 @@ interface StopSummaryProps {
   stop: Choice;
   /** Puts the town beside the address, in place of a line of its own. */
   compact?: boolean;
+  /** Ends the line of details. */
+  remark?: string;
   onPress?: () => void;
 }
 
@@ -33,6 +35,7 @@ export function StopSummary({
   role,
   stop,
   compact,
+  remark,
   onPress,
 }: StopSummaryProps): ReactElement {
   const { t } = useTranslation();
@@ -43,6 +46,7 @@ export function StopSummary({
   const details = joinParts([
     place.entrance && describeEntrance(t, place.entrance),
     detailsOf(stop, useFormat()),
+    remark,
   ]);
   const warning = doubt
     ? t('address.message.unsure')

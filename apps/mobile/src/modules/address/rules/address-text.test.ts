@@ -1,11 +1,5 @@
 import { aHouse } from '../testing/a-place';
-import {
-  fromStop,
-  localityOf,
-  splitUnit,
-  toStop,
-  writeAddress,
-} from './address-text';
+import { localityOf, splitUnit, writeAddress } from './address-text';
 
 it.each([
   ['Siilitie 9 B 7', aHouse('Siilitie', '9', { unit: 'B 7' })],
@@ -31,25 +25,12 @@ it('gives a shop its street address', () => {
     postcode: '00100',
   });
   expect(localityOf(place)).toBe('Kauppakatu 8 · 00100 Lokkilahti');
-  expect(toStop({ place }).address).toBe(
-    'Lokkimarket, Kauppakatu 8, Lokkilahti',
-  );
 });
 
-it.each([
-  'Siilitie 9, Lokkilahti',
-  'Lokkimarket, Kauppakatu 8, Lokkilahti',
-  '60.40000, 25.95000',
-  'Dropped pin',
-])('sends "%s" again unchanged', address => {
-  const stop = {
-    lat: 60.4,
-    lng: 25.95,
-    address,
-    street: 'Siilitie',
-    unit: 'B 7',
-    note: 'Gate',
-    contactPhone: '+358401234567',
-  };
-  expect(toStop(fromStop(stop))).toEqual(stop);
+it("names a village's municipality", () => {
+  const place = aHouse('Liepų g.', '3', {
+    town: 'Darius',
+    municipality: 'Varėnos r. sav.',
+  });
+  expect(localityOf(place)).toBe('Darius · Varėnos r. sav.');
 });

@@ -1,4 +1,4 @@
-import type { Place, Point, Suggestion } from '@cargo-ride/contract';
+import type { Place, Point, Suggestion, Verdict } from '@cargo-ride/contract';
 
 const metresPerDegree = 111_200;
 
@@ -23,9 +23,29 @@ export const aHouse = (
   ...changes,
 });
 
-export const suggested = (place: Place): Suggestion => ({
-  ...place,
-  key: `${place.label}/${place.town}`,
-  matched: [],
-  sure: ['house', 'place', 'pin'].includes(place.precision),
+/** What search gives for an address in a town whose streets the map lacks. */
+export const anUnmappedAddress = (typedAddress: string): Place => ({
+  lat: 60.9,
+  lng: 26,
+  label: 'Haukivaara',
+  town: 'Haukivaara',
+  country: 'FI',
+  precision: 'area',
+  typedAddress,
 });
+
+export const suggested = (
+  place: Place,
+  verdict: Verdict = { sure: true },
+): Suggestion => ({
+  ...place,
+  key: `${place.label}/${place.unit}/${place.town}`,
+  matched: [],
+  ...verdict,
+});
+
+export const details = {
+  note: 'ovikoodi 1379',
+  contactName: 'Virtanen',
+  contactPhone: '+358451234567',
+};
