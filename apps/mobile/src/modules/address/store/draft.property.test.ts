@@ -107,6 +107,8 @@ class Customer {
     saved: [{ id: 'shop', name: 'Shop', ...stopAt(3) }],
     recent: [0, 4].map(at => ({ id: `recent ${at}`, ...stopAt(at) })),
   };
+  /** A flat that stands in the text goes with whichever row is picked for it. */
+  typedFlats = new Set<string>();
   isOwed = { pickup: false, dropoff: false };
   /** The door that was last confirmed, for as long as its field holds it. */
   confirmed: Partial<Record<StopRole, number>> = {};
@@ -135,6 +137,8 @@ class Customer {
     if (row === undefined) expect(option.origin).not.toBe('recent');
 
     const { place } = option.stop;
+    if (text.includes(` ${place.unit}`))
+      this.typedFlats.add(`${doorOf(place)} ${place.unit}`);
     this.dispatch(optionPicked({ role, option }));
     this.isOwed[role] =
       places.some(({ guessed }) => guessed) ||
@@ -223,10 +227,14 @@ class Customer {
   }
 }
 
-function expectOnlyItsOwn({ place, ...given }: PlacedStop) {
+function expectOnlyItsOwn(
+  { place, ...given }: PlacedStop,
+  typedFlats: Set<string>,
+) {
   const at = doorOf(place);
   expect([detailsFor(at), {}]).toContainEqual(given);
-  expect([undefined, 'B 4', 'C 5', `C 5${at}`]).toContain(place.unit);
+  if (!typedFlats.has(`${at} ${place.unit}`))
+    expect([undefined, `C 5${at}`]).toContain(place.unit);
   // An address that the map lacks may be pinned anywhere along its street.
   if (!isApproximate(doors[at]!))
     expect(metresBetween(place, doors[at]!)).toBeLessThan(200);
@@ -243,7 +251,7 @@ it('no detail ever reaches another door, and no unsure stop is priced unasked', 
           const priced = settledStopOf(customer.draft[end]);
           if (!priced) continue;
           expect(customer.isOwed[end]).toBe(false);
-          expectOnlyItsOwn(priced);
+          expectOnlyItsOwn(priced, customer.typedFlats);
           if (priced.note) pricedWithDetails++;
         }
       }
