@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { AddressSearchScreen } from '../modules/address/screens/address-search/address-search.screen';
+import { SavedPlaceScreen } from '../modules/address/screens/saved-place/saved-place.screen';
 import { SavedPlacesScreen } from '../modules/address/screens/saved-places/saved-places.screen';
 import { StopDetailsScreen } from '../modules/address/screens/stop-details/stop-details.screen';
 import { EarningsScreen } from '../modules/driver/screens/earnings/earnings.screen';
@@ -34,6 +35,7 @@ export function MainStack(): ReactElement {
           getId={({ params }) => params.role}
         />
         <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
+        <Stack.Screen name="SavedPlace" component={SavedPlaceScreen} />
         <Stack.Screen name="Quote" component={QuoteScreen} />
         <Stack.Screen name="Trip" component={TripScreen} />
         <Stack.Screen name="TripComplete" component={TripCompleteScreen} />

@@ -20,6 +20,8 @@ export type StackRoutes = {
   AddressSearch: { field: StopRole };
   StopDetails: { role: StopRole };
   SavedPlaces: undefined;
+  /** A saved place to edit, or a recent one to save. */
+  SavedPlace: { id: string };
   Quote: undefined;
   Trip: { orderId: string };
   TripComplete: { orderId: string };

@@ -9,7 +9,6 @@ import {
   bothCountries,
   deviceFollowed,
   deviceQuery,
-  knownStopChosen,
   placeChosen,
   pointNameQuery,
   selectDraft,
@@ -58,7 +57,7 @@ export function useHomeViewModel(): HomeViewModel {
   const likelyCity = useLikelyCity();
   const [cameraKey, setCameraKey] = useState(0);
 
-  const here = pickup.place ?? device.data?.place;
+  const here = pickup.chosen?.place ?? device.data?.place;
   const service = useQuery(serviceQuery(here)).data;
   const isOffDemoMap = !!service?.demo && !service.cityIdHere;
   const centre = (!isOffDemoMap && here) || likelyCity?.centre;
@@ -69,8 +68,8 @@ export function useHomeViewModel(): HomeViewModel {
     device: device.data?.place,
     vehicles: useNearbyDrivers(centre),
     locationFailure: device.data?.failure,
-    pickup: pickup.place,
-    pickupMark: pickup.source === 'device' ? undefined : pickup.place,
+    pickup: pickup.chosen?.place,
+    pickupMark: pickup.followsDevice ? undefined : pickup.chosen?.place,
     draftText: textOf(dropoff),
     shortcuts: useKnownOptions().filter(
       ({ origin }, index) => origin === 'saved' || index < shortcutCount,
@@ -84,7 +83,7 @@ export function useHomeViewModel(): HomeViewModel {
     },
     search: () => flow.edit('dropoff'),
     sendTo({ stop }) {
-      dispatch(knownStopChosen({ role: 'dropoff', ...stop }));
+      dispatch(placeChosen({ role: 'dropoff', ...stop }));
       flow.advance('dropoff');
     },
     async startIn(city) {
