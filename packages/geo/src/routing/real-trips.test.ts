@@ -7,6 +7,9 @@ import { tripOn } from './testing/trips';
 
 const helsinki = { lat: 60.1699, lng: 24.9384 };
 const tampere = { lat: 61.4978, lng: 23.761 };
+const oulu = { lat: 65.0121, lng: 25.4651 };
+const bulevardi = { lat: 60.165, lng: 24.94 };
+const katajanokka = { lat: 60.166, lng: 24.968 };
 const tallinn = { lat: 59.437, lng: 24.7536 };
 const vilnius = { lat: 54.6872, lng: 25.2797 };
 const kaunas = { lat: 54.8985, lng: 23.9036 };
@@ -46,6 +49,17 @@ describe.skipIf(!hasSharedData)('on the maps of Finland and Lithuania', () => {
       expect(van.durationS).toBeLessThan(truck.durationS);
     },
   );
+
+  test.each([
+    ['Helsinki to Tampere', helsinki, tampere, 110, 130],
+    ['Helsinki to Oulu', helsinki, oulu, 425, 455],
+    ['Bulevardi to Katajanokka', bulevardi, katajanokka, 5, 10],
+  ])('%s takes as long as by day', async (_, from, to, least, most) => {
+    const minutes = (await trip(from, to)).van.durationS / 60;
+
+    expect(minutes).toBeGreaterThan(least);
+    expect(minutes).toBeLessThan(most);
+  });
 
   test('Tallinn and Vilnius are refused from Helsinki', async () => {
     expect(await trip(helsinki, tallinn)).toEqual({ refused: 'dropoff' });

@@ -1,5 +1,5 @@
 import type { RoadTable } from '../region/region';
-import { rulerAt, type LngLat } from './lng-lat';
+import { midpoint, rulerAt, type LngLat } from './lng-lat';
 import { isRestricted } from './road-rules';
 import { indexSegments } from './segment-index';
 
@@ -7,6 +7,7 @@ import { indexSegments } from './segment-index';
 export interface Restriction {
   road: number;
   metres: number;
+  middle: LngLat;
 }
 
 const sameRoadM = 0.5;
@@ -25,7 +26,11 @@ export function indexRestrictions(
           ruler.pointToSegmentDistance(end, from, to) <= sameRoadM,
       );
       return driven
-        ? { road: driven.line, metres: ruler.distance(start, end) }
+        ? {
+            road: driven.line,
+            metres: ruler.distance(start, end),
+            middle: midpoint(start, end),
+          }
         : [];
     });
   };

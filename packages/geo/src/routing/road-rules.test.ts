@@ -24,6 +24,18 @@ test.each([
   [{ maxheight: '2.6' }, [1000, 1000, 2000]],
   [{ maxheight: '3.4' }, [1000, 1000, 1000]],
   [{ maxlength: '6' }, [1000, 1000, 2000]],
+  [{ maxlength: '5' }, [1000, 2000, 2000]],
+  [{ maxwidth: '2' }, [1000, 2000, 2000]],
+  [{ maxwidth: '1.8' }, [2000, 2000, 2000]],
+  [{ maxweightrating: '3' }, [1000, 2000, 2000]],
+  [{ 'maxweightrating:hgv': '3.5' }, [1000, 1000, 2000]],
+  [{ goods: 'no' }, [2000, 2000, 2000]],
+  [{ goods: 'destination' }, [2000, 2000, 2000]],
+  [{ 'motor_vehicle:conditional': 'no @ (07:00-09:00)' }, [1000, 1000, 1000]],
+  [
+    { motor_vehicle: 'no', 'motor_vehicle:conditional': 'yes @ (05:00-11:00)' },
+    [2000, 2000, 2000],
+  ],
   [{ hgv: 'no' }, [1000, 1000, 2000]],
   [{ hgv: 'destination' }, [1000, 1000, 2000]],
   [{ motor_vehicle: 'no' }, [2000, 2000, 2000]],
@@ -38,6 +50,36 @@ test.each([
   expect(Object.values(await trip('800,90', '1800,90'))).toMatchObject(
     lengths.map(metres),
   );
+});
+
+test.each([
+  [{ goods: 'destination' }, { van: metres(2000), truck: metres(2000) }],
+  [{ maxweightrating: '3.5' }, { van: metres(2000), truck: null }],
+  [{ goods: 'no' }, { refused: 'between' }],
+])('the only road there has %j', async (sign, outcome) => {
+  const { trip } = await sketchedRegion({
+    ...town,
+    '1000,100 1200,100': { ...street, ...sign },
+    '1200,100 2500,100': street,
+  });
+
+  expect(await trip('0,90', '2000,90')).toMatchObject(outcome);
+});
+
+test('one barred road after another is driven round', async () => {
+  const barred = { ...street, goods: 'no' };
+  const { trip } = await sketchedRegion({
+    '-500,0 0,0': street,
+    '0,0 0,100 0,200 0,500': street,
+    '0,0 500,0': barred,
+    '0,100 500,100': barred,
+    '0,200 500,200': barred,
+    '0,500 500,500': street,
+    '500,0 500,100 500,200 500,500': street,
+    '500,0 1000,0': street,
+  });
+
+  expect((await trip('-250,-10', '750,-10')).van).toMatchObject(metres(2000));
 });
 
 describe('a vehicle stops', () => {

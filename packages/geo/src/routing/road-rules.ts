@@ -26,14 +26,26 @@ export const isPrivateTunnel = (roads: RoadTable, road: number): boolean =>
   isFlagged(roads, road, roadFlags.tunnel) &&
   isFlagged(roads, road, roadFlags.private);
 
+export const hasUnreadSign = (roads: RoadTable, road: number): boolean =>
+  isFlagged(roads, road, roadFlags.unreadSign);
+
+const limits = [
+  ['heightM', 'maxHeightM'],
+  ['widthM', 'maxWidthM'],
+  ['lengthM', 'maxLengthM'],
+  ['weightT', 'maxWeightT'],
+] as const;
+
+const { closedToVans, closedToTrucks, noThroughVans, noThroughTrucks } =
+  roadFlags;
+
 /** Whether any vehicle could be kept from driving through. */
 export const isRestricted = (roads: RoadTable, road: number): boolean =>
-  roads.maxHeightM[road] !== 0 ||
-  roads.maxWeightT[road] !== 0 ||
+  limits.some(([, limit]) => roads[limit][road] !== 0) ||
   isFlagged(
     roads,
     road,
-    roadFlags.closedToTrucks | roadFlags.noThroughTrucks,
+    closedToVans | closedToTrucks | noThroughVans | noThroughTrucks,
   ) ||
   isPrivateTunnel(roads, road);
 
@@ -45,9 +57,10 @@ export const admits = (
   road: number,
   profile: VehicleProfile,
 ): boolean =>
-  isWithin(profile.heightM, roads.maxHeightM[road]!) &&
-  isWithin(profile.weightT, roads.maxWeightT[road]!) &&
-  !(isTruck(profile) && isFlagged(roads, road, roadFlags.closedToTrucks));
+  limits.every(([size, limit]) =>
+    isWithin(profile[size], roads[limit][road]!),
+  ) &&
+  !isFlagged(roads, road, isTruck(profile) ? closedToTrucks : closedToVans);
 
 export const letsThrough = (
   roads: RoadTable,
@@ -55,4 +68,4 @@ export const letsThrough = (
   profile: VehicleProfile,
 ): boolean =>
   admits(roads, road, profile) &&
-  !(isTruck(profile) && isFlagged(roads, road, roadFlags.noThroughTrucks));
+  !isFlagged(roads, road, isTruck(profile) ? noThroughTrucks : noThroughVans);

@@ -1,9 +1,9 @@
 import type { Route } from '@cargo-ride/contract';
 import polyline from '@mapbox/polyline';
-import type { Drive } from './drive';
 import { gapRules } from './gap';
 import { lngLatOf, pointOf, rulerAt, type LngLat } from './lng-lat';
 import type { Door } from './router';
+import { secondsOf, type DaytimeDrive } from './traffic';
 import type { VehicleProfile } from './vehicle-profile';
 
 const metresOf = ([from, to]: [LngLat, LngLat]): number =>
@@ -12,9 +12,9 @@ const metresOf = ([from, to]: [LngLat, LngLat]): number =>
 /** A drive, with an estimate for each end that lies beyond reach of its road. */
 export function routeOf(
   from: Door,
-  drive: Drive,
+  drive: DaytimeDrive,
   to: Door,
-  { timeFactor = 1 }: VehicleProfile,
+  { topSpeedKmh, timeFactor = 1 }: VehicleProfile,
 ): Route {
   const ends: [LngLat, LngLat][] = [
     [lngLatOf(from), drive.line[0]!],
@@ -26,7 +26,9 @@ export function routeOf(
   const offRoadS = (offRoadM * 3.6) / gapRules.speedKmh;
   return {
     distanceM: Math.round(drive.distanceM + offRoadM),
-    durationS: Math.round((drive.durationS + offRoadS) * timeFactor),
+    durationS: Math.round(
+      (secondsOf(drive, topSpeedKmh) + offRoadS) * timeFactor,
+    ),
     routeKind: gaps.length > 0 ? 'estimated' : 'road',
     polyline: polyline.encode(drive.line.map(([lng, lat]) => [lat, lng])),
     gaps: gaps.map(([start, end]) => [pointOf(start), pointOf(end)]),

@@ -1,5 +1,4 @@
 import type { Point } from '@cargo-ride/contract';
-import { slowedTo, type Drive } from './drive';
 import { gapRules } from './gap';
 import type { Kerb } from './kerbs';
 import { lngLatOf } from './lng-lat';
@@ -64,7 +63,7 @@ export async function driveFromFix(
   fix: Point,
   dropoff: Kerb,
   profile: VehicleProfile,
-): Promise<Drive | null> {
+): Promise<CheckedDrive | null> {
   const start = { position: lngLatOf(fix), underWay: true } as const;
   const drive = await driveToKerb(network, start, dropoff, profile);
   if (drive) return drive;
@@ -76,7 +75,7 @@ export async function driveFromFix(
 export async function driveEach(
   trip: JoinedTrip,
   profiles: VehicleProfile[],
-): Promise<(Drive | null)[]> {
+): Promise<(CheckedDrive | null)[]> {
   const scout = profiles.find(one =>
     profiles.every(other => isAtLeastAsNimble(one, other)),
   );
@@ -90,7 +89,7 @@ export async function driveEach(
         scouted.restrictions.every(({ road }) =>
           letsThrough(roads, road, profile),
         ))
-        ? slowedTo(scouted, profile.topSpeedKmh)
+        ? scouted
         : driveAlone(trip, profile),
     ),
   );

@@ -26,13 +26,15 @@ const throughValues = new Set(['yes', 'designated', 'permissive']);
 
 const limitKeysOf = (key: string): string[] =>
   ['', ':physical', ':forward', ':backward'].map(suffix => key + suffix);
+const ratingKeys = ['', ':hgv', ':goods'].flatMap(vehicle =>
+  limitKeysOf(`maxweightrating${vehicle}`),
+);
 const limitKeys = {
   height: limitKeysOf('maxheight'),
-  weight: limitKeysOf('maxweight'),
+  weight: [...limitKeysOf('maxweight'), ...ratingKeys],
   length: limitKeysOf('maxlength'),
   width: limitKeysOf('maxwidth'),
 };
-const truckSizeM = { length: 7.5, width: 2.3 };
 
 export const roadKeys = [
   ...['highway', 'area', 'tunnel', 'bridge'],
@@ -42,6 +44,9 @@ export const roadKeys = [
 
 export const isRoad = (tags: Tags): boolean =>
   roadKinds.has(tags.highway ?? '');
+
+export const isTrafficLight = (tags: Tags): boolean =>
+  tags.highway === 'traffic_signals';
 
 function accessOf(tags: Tags, vehicleKey: 'goods' | 'hgv'): string {
   const key = [vehicleKey, ...motorAccessKeys].find(
@@ -54,20 +59,25 @@ function accessOf(tags: Tags, vehicleKey: 'goods' | 'hgv'): string {
 
 const isSet = (value = 'no'): boolean => value !== 'no';
 
-const hindersTrucks = (tags: Tags): boolean =>
-  !throughValues.has(tags.hgv ?? 'yes') ||
-  (limitOf(tags, 'length') || Infinity) < truckSizeM.length ||
-  (limitOf(tags, 'width') || Infinity) < truckSizeM.width;
+const hinders = (access = 'yes'): boolean => !throughValues.has(access);
 
 function flagsOf(tags: Tags): number {
+  const hindersVans = hinders(tags.goods);
+  // The sign that bars vans bars trucks too.
+  const truckTags = hindersVans ? { hgv: tags.goods, ...tags } : tags;
   const vanAccess = accessOf(tags, 'goods');
+  const isRated = ratingKeys.some(key => key in tags);
   return (
     (isSet(tags.tunnel) ? roadFlags.tunnel : 0) |
     (isSet(tags.bridge) ? roadFlags.bridge : 0) |
     (closedValues.has(vanAccess) ? roadFlags.closedToVans : 0) |
-    (closedValues.has(accessOf(tags, 'hgv')) ? roadFlags.closedToTrucks : 0) |
+    (closedValues.has(accessOf(truckTags, 'hgv'))
+      ? roadFlags.closedToTrucks
+      : 0) |
     (privateValues.has(vanAccess) ? roadFlags.private : 0) |
-    (hindersTrucks(tags) ? roadFlags.noThroughTrucks : 0)
+    (hindersVans ? roadFlags.noThroughVans : 0) |
+    (hinders(truckTags.hgv) ? roadFlags.noThroughTrucks : 0) |
+    (hindersVans || isRated ? roadFlags.unreadSign : 0)
   );
 }
 
@@ -83,9 +93,11 @@ function limitOf(tags: Tags, measure: keyof typeof limitKeys): number {
 
 export const roadRulesOf = (
   tags: Tags,
-): Pick<Road, 'highway' | 'flags' | 'maxHeightM' | 'maxWeightT'> => ({
+): Omit<Road, 'wayId' | 'name' | 'altName' | 'line'> => ({
   highway: tags.highway!,
   flags: flagsOf(tags),
   maxHeightM: limitOf(tags, 'height'),
+  maxWidthM: limitOf(tags, 'width'),
+  maxLengthM: limitOf(tags, 'length'),
   maxWeightT: limitOf(tags, 'weight'),
 });

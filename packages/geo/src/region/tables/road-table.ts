@@ -1,3 +1,5 @@
+import type { Point } from '@cargo-ride/contract';
+import { mapValues } from 'es-toolkit';
 import type { Position } from 'geojson';
 import type { RoadTable } from '../region';
 import { Column } from './column';
@@ -11,6 +13,8 @@ export interface Road {
   highway: string;
   flags: number;
   maxHeightM: number;
+  maxWidthM: number;
+  maxLengthM: number;
   maxWeightT: number;
   line: Position[];
 }
@@ -24,7 +28,15 @@ export class RoadTableWriter {
   readonly #highway = new Column();
   readonly #flags = new Column();
   readonly #maxHeightM = new Column();
+  readonly #maxWidthM = new Column();
+  readonly #maxLengthM = new Column();
   readonly #maxWeightT = new Column();
+  readonly #lights = { lat: new Column(), lng: new Column() };
+
+  addLight({ lat, lng }: Point): void {
+    this.#lights.lat.push(lat);
+    this.#lights.lng.push(lng);
+  }
 
   add(road: Road): void {
     this.#lines.add(road.line);
@@ -34,6 +46,8 @@ export class RoadTableWriter {
     this.#highway.push(this.#pool.idOf(road.highway));
     this.#flags.push(road.flags);
     this.#maxHeightM.push(road.maxHeightM);
+    this.#maxWidthM.push(road.maxWidthM);
+    this.#maxLengthM.push(road.maxLengthM);
     this.#maxWeightT.push(road.maxWeightT);
   }
 
@@ -46,7 +60,10 @@ export class RoadTableWriter {
       highway: new Uint32Array(this.#highway.view()),
       flags: new Uint16Array(this.#flags.view()),
       maxHeightM: new Float32Array(this.#maxHeightM.view()),
+      maxWidthM: new Float32Array(this.#maxWidthM.view()),
+      maxLengthM: new Float32Array(this.#maxLengthM.view()),
       maxWeightT: new Float32Array(this.#maxWeightT.view()),
+      lights: mapValues(this.#lights, column => column.view()),
       texts: this.#pool.texts,
     };
   }

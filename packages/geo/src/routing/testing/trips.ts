@@ -48,11 +48,13 @@ export async function tripOn(router: Router, pickup: Door, dropoff: Door) {
 
 const spotOf = (text: string) => text.split(',').map(Number) as Spot;
 
-/** A region of ways written as `'x,y x,y': tags`, in metres east and north. */
+/** A region of ways and nodes written as `'x,y x,y': tags`, in metres east and north. */
 export async function sketchedRegion(ways: Record<string, OsmTags>) {
   const sketch = new OsmSketch();
   for (const [line, tags] of Object.entries(ways)) {
-    sketch.way(line.split(' ').map(spotOf), tags);
+    const spots = line.split(' ').map(spotOf);
+    if (spots.length > 1) sketch.way(spots, tags);
+    else sketch.node(spots[0]!, tags);
   }
   const { region } = await ensureRegion({
     source: await sourceWith({ 'roads.osm.pbf': sketch.encode() }),

@@ -31,7 +31,6 @@ const unusedServiceLimits = {
   },
   skadi: { max_shape: 0, min_resample: 0 },
   max_alternates: 0,
-  max_exclude_locations: 0,
   max_exclude_polygons_length: 0,
   max_exclude_polygons_vertices: 0,
 };
@@ -63,6 +62,7 @@ export const engineConfig = (graphDir: string): Record<string, unknown> => ({
     auto: routeLimits,
     truck: routeLimits,
     max_radius: 200,
+    max_exclude_locations: 10_000,
     max_reachability: fullReach,
     allow_hard_exclusions: true,
     ...unusedServiceLimits,

@@ -1,5 +1,6 @@
 import polyline from '@mapbox/polyline';
 import type { Actor } from '@valhallajs/valhallajs';
+import { sum } from 'es-toolkit';
 import type { Drive } from '../drive';
 import type { LngLat } from '../lng-lat';
 import type { VehicleProfile } from '../vehicle-profile';
@@ -19,6 +20,8 @@ export interface Engine {
     from: Waypoint,
     to: Waypoint,
     profile: VehicleProfile,
+    /** A point on each piece of road to keep off. */
+    avoided: LngLat[],
   ): Promise<Drive | null>;
   /** How many junctions a van can both come from and leave for, up to `fullReach`. */
   reach(position: LngLat, wayId: number): Promise<number>;
@@ -44,10 +47,11 @@ interface LocatedEdge {
 // Unconnected regions, no road near a location, and no path.
 const noRouteCodes: unknown[] = [170, 171, 442];
 
+const onRoad = { search_cutoff: 10, minimum_reachability: 0 };
+
 // Keeps a stop on its own road where another passes over or under it.
 const atKerb = {
-  search_cutoff: 10,
-  minimum_reachability: 0,
+  ...onRoad,
   search_filter: { exclude_tunnel: true, exclude_ferry: true },
 };
 
@@ -77,7 +81,8 @@ function driveOf({ routes: [route] }: RouteReply): Drive {
   const { distance, duration } = route.legs[0].annotation;
   return {
     distanceM: route.distance,
-    durationS: route.duration,
+    // Each segment's time is rounded, which alone makes no turn.
+    turnsS: Math.max(0, Math.round(route.duration - sum(duration))),
     line: polyline.decode(route.geometry, 6).map(([lat, lng]) => [lng, lat]),
     stretches: distance.map((metres, index) => ({
       metres,
@@ -89,10 +94,15 @@ function driveOf({ routes: [route] }: RouteReply): Drive {
 export async function openEngine(graphDir: string): Promise<Engine> {
   const actor = await actorOf(graphDir);
   return {
-    async drive(from, to, profile) {
+    async drive(from, to, profile, avoided) {
       try {
         const reply = await actor.route({
           locations: [locationOf(from), locationOf(to)],
+          exclude_locations: avoided.map(([lon, lat]) => ({
+            lon,
+            lat,
+            ...onRoad,
+          })),
           ...costingOf(profile),
           directions_type: 'none',
           format: 'osrm',
