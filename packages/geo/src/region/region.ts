@@ -89,7 +89,11 @@ export interface RoadTable extends LineTable {
   flags: Uint16Array;
   /** Zero where there is no limit. */
   maxHeightM: Float32Array;
+  maxWidthM: Float32Array;
+  maxLengthM: Float32Array;
   maxWeightT: Float32Array;
+  /** Traffic lights, each on a vertex of a road. */
+  lights: Record<keyof Point, Float64Array>;
   texts: string[];
 }
 
@@ -99,8 +103,11 @@ export const roadFlags = {
   closedToVans: 8,
   closedToTrucks: 16,
   private: 32,
-  /** A truck may only deliver here, or may not fit. */
+  /** These may only deliver here. */
   noThroughTrucks: 64,
+  noThroughVans: 128,
+  /** Limited by `goods` or `maxweightrating`, which Valhalla does not read. */
+  unreadSign: 256,
 } as const;
 
 /** A built region, ready to search, route and draw. */

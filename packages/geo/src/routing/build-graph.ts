@@ -1,8 +1,9 @@
 import { execFile } from 'node:child_process';
-import { mkdir } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { daytimeSpeeds } from './valhalla/daytime-speeds';
 import { assertSupportedPlatform } from './valhalla/platform';
 
 const run = promisify(execFile);
@@ -13,10 +14,13 @@ const tileBuilder = path.join(
   `../${process.platform}/${process.arch}/valhalla_build_tiles`,
 );
 
+const speedsFile = 'speeds.json';
+
 const buildConfig = {
   logging: { type: '' },
   mjolnir: {
     tile_dir: '.',
+    default_speeds_config: speedsFile,
     include_bicycle: false,
     include_pedestrian: false,
     // Left on with no database of borders, this makes traffic keep left.
@@ -39,6 +43,10 @@ export async function buildGraph({
 }: GraphBuild): Promise<void> {
   assertSupportedPlatform();
   await mkdir(graphDir, { recursive: true });
+  await writeFile(
+    path.join(graphDir, speedsFile),
+    JSON.stringify(daytimeSpeeds),
+  );
   const args = ['--inline-config', JSON.stringify(buildConfig)];
   try {
     await run(tileBuilder, [...args, path.resolve(osmFile)], {

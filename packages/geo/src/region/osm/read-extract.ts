@@ -12,7 +12,7 @@ import { EntranceLinker } from './entrances';
 import { type OsmFeature, visitFeatures } from './features';
 import type { OsmElement, Tags } from './pbf-file';
 import { namesOf, placeKeys, placeKindOf } from './place-tags';
-import { isRoad, roadKeys, roadRulesOf } from './road-tags';
+import { isRoad, isTrafficLight, roadKeys, roadRulesOf } from './road-tags';
 import { areaOf, centreOf, joinLines, middleOf } from './shapes';
 
 const usedKeys = new Set([
@@ -46,6 +46,7 @@ const interests = [
   hasAddress,
   isEntrance,
   isRoad,
+  isTrafficLight,
   isWater,
   isCoastline,
   isBorder,
@@ -155,6 +156,7 @@ function addFeature(
   entrances.take(feature, centre, addresses);
   addPlace(subject, findings, addresses[0]);
   if (type === 'way' && isRoad(tags)) addRoad(subject, findings);
+  if (isTrafficLight(tags)) findings.roads.addLight(centre);
   if (isBorder(tags)) addBorder(subject, findings);
   const water = isWater(tags) && areaOf(feature);
   if (water) findings.waters.addArea(water);
