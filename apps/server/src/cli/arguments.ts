@@ -1,11 +1,12 @@
 import {
   idSchema,
   maxLength,
+  nameText,
   phoneSchema,
-  userText,
 } from '@cargo-ride/contract';
 import { Argument, InvalidArgumentError } from 'commander';
 import { z } from 'zod';
+import type { Day } from '../modules/back-office/city-days';
 
 /** A parser for Commander that says what it expected. */
 export const parserOf =
@@ -20,8 +21,23 @@ export const parserOf =
 export const parseId = parserOf(idSchema, 'a whole id');
 export const parsePhone = parserOf(phoneSchema, 'a phone number');
 export const parseName = parserOf(
-  userText(maxLength.name).min(1),
-  `1 to ${maxLength.name} characters`,
+  nameText.refine(name => name !== ''),
+  `1 to ${maxLength.name} characters on one line`,
+);
+
+const finnishDate = /^(\d\d?)\.(\d\d?)\.(\d{4})$/;
+const toIsoDate = (typed: string): string =>
+  typed.replace(finnishDate, (_, day: string, month: string, year: string) =>
+    [year, month.padStart(2, '0'), day.padStart(2, '0')].join('-'),
+  );
+
+export const parseDay = parserOf<Day>(
+  z.union([
+    z.literal('today').transform(() => 0),
+    z.literal('yesterday').transform(() => -1),
+    z.string().transform(toIsoDate).pipe(z.iso.date().regex(/^2/)),
+  ]),
+  'a date such as 2027-01-31, today or yesterday',
 );
 
 const orderNumberSchema = z

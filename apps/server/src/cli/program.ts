@@ -1,12 +1,14 @@
 import { Command } from 'commander';
 import { version } from '../../../../package.json';
 import { cityCommand } from './commands/city';
+import { customerCommand } from './commands/customer';
 import { demoCommand } from './commands/demo';
 import { driverCommand } from './commands/driver';
 import { operatorCommand } from './commands/operator';
 import { orderCommand } from './commands/order';
 import { paymentCommand } from './commands/payment';
 import { regionCommand } from './commands/region';
+import { reportCommand } from './commands/report';
 import { serveCommand } from './commands/serve';
 
 const settingsHelp = `
@@ -16,7 +18,8 @@ Settings, from the environment:
   DATABASE_URL       a PostgreSQL database, in place of the embedded one
   SMS_WEBHOOK_URL    where serve POSTs {phone, text} to send a sign-in code
   SMS_COUNTRIES      where codes may go, such as FI,LT,EE (the EEA)
-  TRUSTED_PROXIES    how many proxies of yours add to X-Forwarded-For (0)
+  SMS_COUNTRIES      the countries that codes may go to, such as FI,LT (the EEA)
+  TRUSTED_PROXIES    how many proxies add to X-Forwarded-For (those on private addresses)
   RATE_LIMIT_FACTOR  multiplies the limits for each user and address (1)
   LOG_LEVEL          debug, info, warn, error or silent`;
 
@@ -37,7 +40,9 @@ export const createProgram = (): Command =>
       .addCommand(regionCommand())
       .addCommand(cityCommand())
       .addCommand(driverCommand())
+      .addCommand(customerCommand())
       .addCommand(orderCommand())
       .addCommand(paymentCommand())
+      .addCommand(reportCommand())
       .addHelpText('after', settingsHelp),
   );

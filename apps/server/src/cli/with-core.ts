@@ -2,12 +2,15 @@ import { openCore, type Core } from '../core/core';
 import { settleMode, type Mode } from '../core/db/mode';
 import { readSettings } from '../core/settings';
 
+// A year's report takes longer than a server would wait.
+const queryTimeoutMs = 600_000;
+
 /** Runs an operator's command on the database. A new PostgreSQL one becomes `serve`'s. */
 export async function withCore(
   command: (core: Core, mode: Mode) => Promise<unknown>,
 ): Promise<void> {
   const settings = readSettings();
-  const core = await openCore({ settings });
+  const core = await openCore({ settings, queryTimeoutMs });
   if (!settings.databaseUrl) {
     console.error(
       `DATABASE_URL is not set: using the demo's database in ${settings.dataDir}.`,

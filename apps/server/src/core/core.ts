@@ -21,17 +21,21 @@ export interface CoreOptions {
   clock?: Clock;
   log?: Log;
   database?: Database;
+  queryTimeoutMs?: number;
 }
 
-const openDatabase = (settings: Settings, log: Log): Promise<Database> =>
+const openDatabase = (
+  { settings, queryTimeoutMs }: CoreOptions,
+  log: Log,
+): Promise<Database> =>
   settings.databaseUrl
-    ? openPostgres(settings.databaseUrl, log)
+    ? openPostgres(settings.databaseUrl, log, queryTimeoutMs)
     : openEmbedded(settings.dataDir, log);
 
 export async function openCore(options: CoreOptions): Promise<Core> {
   const { settings, clock = systemClock } = options;
   const log = options.log ?? createLog(settings.logLevel);
-  const database = options.database ?? (await openDatabase(settings, log));
+  const database = options.database ?? (await openDatabase(options, log));
   const realtime = await openRealtime(settings.databaseUrl, log);
   const background = createBackground(log);
   return {

@@ -24,7 +24,16 @@ function describeError(thrown: unknown): object {
   };
 }
 
+const maxUnwrittenBytes = 8 * 2 ** 20;
+
+/** Drops lines that nobody reads. Pino's own stream would wait forever on a full disk. */
+const standardOutput: DestinationStream = {
+  write: line =>
+    process.stdout.writableLength < maxUnwrittenBytes &&
+    process.stdout.write(line),
+};
+
 export const createLog = (
   level: Settings['logLevel'],
-  destination?: DestinationStream,
+  destination = standardOutput,
 ): Log => pino({ level, serializers: { err: describeError } }, destination);

@@ -32,7 +32,7 @@ export function refusalFor(error: unknown, log: Log): Refusal {
   return isDatabaseAway(error)
     ? {
         reason: 'database_unavailable',
-        message: 'The database cannot be reached. Try again shortly.',
+        message: 'The database is away or full. Try again shortly.',
       }
     : { reason: 'internal_error', message: 'The server failed. Try again.' };
 }

@@ -23,7 +23,7 @@ const environmentSchema = z.object({
   SMS_COUNTRIES: z
     .string()
     .default(eeaCountries)
-    .transform(list => list.toUpperCase().match(/\w+/g))
+    .transform(list => [...(list.toUpperCase().match(/\w+/g) ?? [list])])
     .pipe(
       z.array(z.enum(getCountries(), 'Expected country codes such as FI,LT')),
     ),
@@ -32,7 +32,7 @@ const environmentSchema = z.object({
     .number('Expected the number of proxies in front of the server')
     .int()
     .min(0)
-    .default(0),
+    .optional(),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),

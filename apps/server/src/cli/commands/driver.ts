@@ -3,10 +3,10 @@ import { classCodes, type ClassCode, type Vehicle } from '@cargo-ride/contract';
 import { Command, Option } from 'commander';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
+import { listDrivers } from '../../modules/back-office/driver-list';
 import { isSameName } from '../../modules/cities/city-area';
 import { listServedCities } from '../../modules/cities/city-directory';
 import { approveDriver, suspendDriver } from '../../modules/drivers/approval';
-import { listDrivers } from '../../modules/drivers/drivers';
 import { parseName, parsePhone } from '../arguments';
 import { printTable } from '../print-table';
 import { withCore } from '../with-core';
@@ -57,8 +57,8 @@ async function approve(
 }
 
 async function suspend({ db }: Core, phone: string): Promise<void> {
-  const { name } = await suspendDriver(db, phone);
-  console.log(`${name} is suspended.`);
+  await suspendDriver(db, phone);
+  console.log(`${phone} is suspended.`);
 }
 
 export function driverCommand(): Command {
@@ -101,7 +101,7 @@ export function driverCommand(): Command {
     .action((phone: string) => withCore(core => suspend(core, phone)));
   driver
     .command('list')
-    .description('list the drivers')
+    .description('list the drivers, with their ratings')
     .action(() =>
       withCore(async ({ db }) =>
         printTable(await listDrivers(db), 'There are no drivers.'),

@@ -8,16 +8,19 @@ import { Command } from 'commander';
 import { kebabCase } from 'es-toolkit';
 import { z } from 'zod';
 import type { Core } from '../../core/core';
+import { daysInCities, type Day } from '../../modules/back-office/city-days';
 import {
   findOperator,
   saveOperator,
   withVatRate,
 } from '../../modules/service/operator';
-import { parseName, parsePhone, parserOf } from '../arguments';
+import { parseDay, parseName, parsePhone, parserOf } from '../arguments';
+import { printFacts } from '../print-table';
 import { withCore } from '../with-core';
 
 interface SetOptions extends Partial<Omit<Operator, 'vatRates'>> {
   vat?: number;
+  vatFrom?: Day;
 }
 
 const parsePercent = parserOf(
@@ -27,18 +30,48 @@ const parsePercent = parserOf(
     .transform(typed => parseFloat(typed.replace(',', '.'))),
   'a percentage, such as 25.5',
 );
-const parseUrl = parserOf(z.httpUrl(), 'a link that starts with https://');
+const parseUrl = parserOf(
+  z.httpUrl(),
+  'a link such as https://example.com/privacy',
+);
 const parseAddress = parserOf(
   userText(maxLength.address).min(1),
   `1 to ${maxLength.address} characters`,
 );
 
+function printOperator(operator?: Operator): void {
+  if (!operator) throw new Error('Run `cargo-ride operator set` first.');
+  printFacts({
+    Name: operator.name,
+    'Business ID': operator.businessId,
+    Address: operator.address,
+    VAT: operator.vatRates
+      .map(
+        ({ percent, since }, at) => `${percent}%${at ? ` from ${since}` : ''}`,
+      )
+      .join(', then '),
+    'Support phone': operator.supportPhone,
+    'Privacy policy': operator.privacyUrl,
+  });
+}
+
+async function startOf(core: Core, day?: Day): Promise<Date> {
+  if (day === undefined) return core.clock.now();
+  const [days] = await daysInCities(core, day);
+  if (!days)
+    throw new Error("--vat-from goes by a city's clock. Set a city first.");
+  return days.start;
+}
+
 async function set(
-  { db, clock }: Core,
-  { vat, ...changes }: SetOptions,
+  core: Core,
+  { vat, vatFrom, ...changes }: SetOptions,
 ): Promise<void> {
+  if (vat === undefined && vatFrom !== undefined)
+    throw new Error('--vat-from needs --vat.');
+  const { db } = core;
   const old = await findOperator(db);
-  const since = clock.now().toISOString();
+  const since = (await startOf(core, vatFrom)).toISOString();
   const vatRates =
     vat === undefined
       ? old?.vatRates
@@ -56,7 +89,7 @@ async function set(
     throw new Error(`The first time, also give ${flags.join(', ')}.`);
   }
   await saveOperator(db, data);
-  console.log(`${data.name} is saved.`);
+  printOperator(data);
 }
 
 export function operatorCommand(): Command {
@@ -70,8 +103,17 @@ export function operatorCommand(): Command {
     .option('--business-id <id>', 'business ID or VAT number', parseName)
     .option('--address <text>', 'your address on receipts', parseAddress)
     .option('--vat <percent>', 'the VAT within prices', parsePercent)
+    .option(
+      '--vat-from <date>',
+      'the day that rate begins, if not now',
+      parseDay,
+    )
     .option('--support-phone <phone>', 'the number to call', parsePhone)
     .option('--privacy-url <url>', 'your privacy policy', parseUrl)
     .action((options: SetOptions) => withCore(core => set(core, options)));
+  operator
+    .command('show')
+    .description('print your details')
+    .action(() => withCore(({ db }) => findOperator(db).then(printOperator)));
   return operator;
 }

@@ -1,39 +1,66 @@
-import { Command } from 'commander';
+import { orderStatusSchema } from '@cargo-ride/contract';
+import { Command, Option } from 'commander';
 import {
-  endOrder,
-  listActiveOrders,
-} from '../../modules/orders/operator-actions';
-import { parseId } from '../arguments';
-import { printTable } from '../print-table';
+  listOrders,
+  type OrderFilter,
+} from '../../modules/back-office/order-list';
+import { readOrderRecord } from '../../modules/back-office/order-record';
+import { endOrder } from '../../modules/orders/operator-actions';
+import { findOrder, type OrderRef } from '../../modules/service/find-order';
+import { orderArgument, parseDay, parsePhone } from '../arguments';
+import { printOrder, printOrderList } from '../print-orders';
 import { withCore } from '../with-core';
 
 export function orderCommand(): Command {
   const order = new Command('order').description(
-    'list active orders, and end a stuck one',
+    'find and read orders, and end a stuck one',
   );
   order
     .command('list')
-    .description('list the active orders, oldest first')
-    .action(() =>
-      withCore(async ({ db }) =>
-        printTable(await listActiveOrders(db), 'No order is active.'),
+    .description(
+      "list orders, with problems and deliveries from afar first; by default the past week's of those, the active ones and today's",
+    )
+    .option('--day <date>', 'those requested or ended that day', parseDay)
+    .option('--phone <phone>', "a customer's or a driver's", parsePhone)
+    .addOption(
+      new Option('--status <status>').choices([
+        'active',
+        ...orderStatusSchema.options,
+      ]),
+    )
+    .action((filter: OrderFilter) =>
+      withCore(async core =>
+        printOrderList(
+          await listOrders(core, filter),
+          'There are no such orders.',
+        ),
       ),
+    );
+  order
+    .command('show')
+    .description(
+      "print an order's stops, parties, timeline, payments and rating",
+    )
+    .addArgument(orderArgument())
+    .action((ref: OrderRef) =>
+      withCore(async ({ db }) => {
+        const { id } = await findOrder(db, ref);
+        printOrder(await readOrderRecord(db, id));
+      }),
     );
   order
     .command('end')
     .description('cancel an order free of charge, and free its driver')
-    .argument('<order-id>', 'as `order list` shows it', parseId)
+    .addArgument(orderArgument())
     .option(
       '--delivered',
       'instead, mark a picked-up order delivered and charge its fare',
     )
-    .action((id: string, { delivered }: { delivered?: true }) =>
+    .action((ref: OrderRef, { delivered }: { delivered?: true }) =>
       withCore(async core => {
-        const { status } = await endOrder(
-          core,
-          id,
-          delivered ? 'deliver' : 'system_cancel',
-        );
+        const { id } = await findOrder(core.db, ref);
+        const event = delivered ? 'deliver' : 'system_cancel';
+        const { status } = await endOrder(core, id, event);
         console.log(`The order is ${status}.`);
       }),
     );

@@ -12,9 +12,9 @@ export function driverErrorOf(thrown: unknown): DriverError {
   return error instanceof Error ? error : new Error(String(error));
 }
 
-// SQLSTATEs for a lost connection, a shutdown and a demoted primary; then the network's codes.
+// SQLSTATEs for a lost connection, a shutdown, a demoted primary and a full disk; then the network's codes.
 const awayCode =
-  /^(08...|57P0.|25006|ECONN.+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/;
+  /^(08...|57P0.|25006|53100|ECONN.+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/;
 // pg gives these no code of their own.
 const awayMessage =
   /^(connect |Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client .+ not queryable)/;

@@ -22,8 +22,13 @@ const ignoreErrorEvents = <Client extends pg.ClientBase>(client: Client) =>
 export const createClient = (url: string): pg.Client =>
   ignoreErrorEvents(new pg.Client(connectionConfig(url)));
 
-export const createPool = (url: string, max: number, log: Log): pg.Pool =>
-  new pg.Pool({ ...connectionConfig(url), max, query_timeout: 10_000 })
+export const createPool = (
+  url: string,
+  max: number,
+  log: Log,
+  queryTimeoutMs = 10_000,
+): pg.Pool =>
+  new pg.Pool({ ...connectionConfig(url), max, query_timeout: queryTimeoutMs })
     .on('connect', ignoreErrorEvents)
     .on('error', err => log.warn({ err }, 'Lost a database connection'));
 
@@ -62,9 +67,13 @@ function transactionsOn(pool: pg.Pool): Db['transaction'] {
   };
 }
 
-export async function openPostgres(url: string, log: Log): Promise<Database> {
+export async function openPostgres(
+  url: string,
+  log: Log,
+  queryTimeoutMs?: number,
+): Promise<Database> {
   await migrateInTurn(url);
-  const pool = createPool(url, 16, log);
+  const pool = createPool(url, 16, log, queryTimeoutMs);
   const db: Db = drizzle(pool, drizzleConfig);
   db.transaction = transactionsOn(pool);
   return { db, close: () => pool.end() };

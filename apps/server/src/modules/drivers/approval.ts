@@ -6,6 +6,7 @@ import {
   driverLocations,
   drivers,
   offers,
+  photos,
   users,
   vehicles,
   type UserRow,
@@ -39,7 +40,15 @@ export async function approveDriver(
       phone,
       createdAt: clock.now(),
     });
-    const driver = { userId: id, approved: true, relayPhone };
+    const photoUrl = await savePhoto(tx, {
+      ownerId: id,
+      kind: 'portrait',
+      jpeg: portrait,
+    });
+    await tx
+      .delete(photos)
+      .where(and(eq(photos.ownerId, id), eq(photos.kind, 'profile')));
+    const driver = { userId: id, approved: true, relayPhone, name, photoUrl };
     await tx
       .insert(drivers)
       .values(driver)
@@ -65,11 +74,7 @@ export async function approveDriver(
     return changeUser(tx, id, {
       name,
       roles: ['customer', 'driver'],
-      photoUrl: await savePhoto(tx, {
-        ownerId: id,
-        kind: 'profile',
-        jpeg: portrait,
-      }),
+      photoUrl,
     });
   });
 }

@@ -8,6 +8,7 @@ import type { ServerModule } from '../../core/module';
 import type { PaymentProcessor } from '../../core/payment-processor';
 import { cityAt, listServedCities } from '../cities/city-directory';
 import { browserAppFiles } from './browser-app';
+import { createHealthCheck } from './health';
 import { findOperator } from './operator';
 
 interface Offering {
@@ -42,18 +43,15 @@ async function describeService(
   };
 }
 
-export const serviceModule = (
-  { db }: Core,
-  offering: Offering,
-): ServerModule => ({
-  routes: [
-    route(endpoints.checkHealth, async () => {
-      await db.execute('select 1');
-      return done;
-    }),
-    route(endpoints.getService, ({ query }) =>
-      describeService(db, offering, query.near),
-    ),
-  ],
-  files: browserAppFiles(offering.webDir),
-});
+export function serviceModule(core: Core, offering: Offering): ServerModule {
+  const checkHealth = createHealthCheck(core);
+  return {
+    routes: [
+      route(endpoints.checkHealth, () => checkHealth().then(() => done)),
+      route(endpoints.getService, ({ query }) =>
+        describeService(core.db, offering, query.near),
+      ),
+    ],
+    files: browserAppFiles(offering.webDir),
+  };
+}

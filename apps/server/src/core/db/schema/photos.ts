@@ -7,7 +7,7 @@ export const photos = pgTable(
   {
     id: id(),
     ownerId: userRef(),
-    kind: text({ enum: ['profile', 'vehicle'] }).notNull(),
+    kind: text({ enum: ['profile', 'portrait', 'vehicle'] }).notNull(),
     jpeg: bytes().notNull(),
   },
   table => [unique('photos_one_of_a_kind').on(table.ownerId, table.kind)],

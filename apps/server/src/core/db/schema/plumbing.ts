@@ -25,6 +25,12 @@ export const operators = pgTable('operators', {
   details: jsonb().$type<Operator>().notNull(),
 });
 
+/** Numbers that may not order. Kept apart from profiles, so that deleting one lifts no block. */
+export const blockedPhones = pgTable('blocked_phones', {
+  phoneHash: bytes().primaryKey(),
+  blockedAt: instant().notNull(),
+});
+
 export const idempotencyKeys = pgTable(
   'idempotency_keys',
   {

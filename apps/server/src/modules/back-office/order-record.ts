@@ -1,0 +1,76 @@
+import { eq, inArray } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Db } from '../../core/db/database';
+import { onlyRow } from '../../core/db/rows';
+import {
+  cities,
+  drivers,
+  offers,
+  orders,
+  payments,
+  ratings,
+  repayments,
+  users,
+  type DriverRow,
+  type OfferRow,
+  type OrderRow,
+  type PaymentRow,
+  type RatingRow,
+  type RepaymentRow,
+  type UserRow,
+} from '../../core/db/schema';
+import { isOwed } from '../payments/payment-views';
+
+/** All that is known of an order. */
+export interface OrderRecord {
+  order: OrderRow;
+  city: { name: string; timeZone: string };
+  customer: UserRow;
+  driver: DriverRow | null;
+  driverPhone: string | null;
+  rating: RatingRow | null;
+  offers: OfferRow[];
+  payments: { payment: PaymentRow; isOwed: boolean }[];
+  repayments: RepaymentRow[];
+}
+
+const driverUser = alias(users, 'driver_user');
+
+export async function readOrderRecord(
+  db: Db,
+  id: string,
+): Promise<OrderRecord> {
+  const parties = await db
+    .select({
+      order: orders,
+      city: { name: cities.name, timeZone: cities.timeZone },
+      customer: users,
+      driver: drivers,
+      driverPhone: driverUser.phone,
+      rating: ratings,
+    })
+    .from(orders)
+    .innerJoin(cities, eq(cities.id, orders.cityId))
+    .innerJoin(users, eq(users.id, orders.customerId))
+    .leftJoin(drivers, eq(drivers.userId, orders.driverId))
+    .leftJoin(driverUser, eq(driverUser.id, orders.driverId))
+    .leftJoin(ratings, eq(ratings.orderId, orders.id))
+    .where(eq(orders.id, id))
+    .then(onlyRow);
+  const billed = await db
+    .select({ payment: payments, isOwed })
+    .from(payments)
+    .where(eq(payments.orderId, id))
+    .orderBy(payments.serial);
+  const paymentIds = billed.map(({ payment }) => payment.id);
+  return {
+    ...parties,
+    offers: await db.select().from(offers).where(eq(offers.orderId, id)),
+    payments: billed,
+    repayments: await db
+      .select()
+      .from(repayments)
+      .where(inArray(repayments.paymentId, paymentIds))
+      .orderBy(repayments.createdAt),
+  };
+}
