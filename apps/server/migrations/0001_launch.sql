@@ -36,6 +36,11 @@ CREATE TABLE "repayments" (
 	"due_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "blocked_phones" (
+	"phone_hash" "bytea" PRIMARY KEY NOT NULL,
+	"blocked_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "operators" (
 	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"details" jsonb NOT NULL
@@ -51,6 +56,8 @@ ALTER TABLE "driver_locations" ADD COLUMN "accuracy_m" double precision DEFAULT 
 ALTER TABLE "driver_locations" ADD COLUMN "silent_s" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "driver_locations" ADD COLUMN "first_driving_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "driver_locations" ADD COLUMN "last_driving_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "drivers" ADD COLUMN "name" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "drivers" ADD COLUMN "photo_url" text;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "driver_fell_silent" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "silent_s" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "driven_s" integer;--> statement-breakpoint
@@ -81,6 +88,10 @@ CREATE INDEX "due_repayments" ON "repayments" USING btree ("due_at") WHERE "repa
 ALTER TABLE "payments" ADD CONSTRAINT "payments_collected_with_orders_id_fk" FOREIGN KEY ("collected_with") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_cash_holder_id_users_id_fk" FOREIGN KEY ("cash_holder_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "orders_by_number" ON "orders" USING btree ("serial");--> statement-breakpoint
+CREATE INDEX "orders_by_request" ON "orders" USING btree ("requested_at");--> statement-breakpoint
+CREATE INDEX "orders_by_end" ON "orders" USING btree ("ended_at");--> statement-breakpoint
+CREATE INDEX "orders_by_status" ON "orders" USING btree ("status");--> statement-breakpoint
+CREATE INDEX "orders_for_the_operator" ON "orders" USING btree ("ended_at") WHERE ("orders"."problem" is not null or "orders"."delivered_from_afar");--> statement-breakpoint
 CREATE INDEX "payments_by_settling" ON "payments" USING btree ("settled_at");--> statement-breakpoint
 CREATE INDEX "payments_by_hold" ON "payments" USING btree ("hold_ref");--> statement-breakpoint
 CREATE INDEX "payments_by_capture" ON "payments" USING btree ("capture_ref");--> statement-breakpoint
@@ -90,3 +101,7 @@ CREATE UNIQUE INDEX "one_hold_for_a_request" ON "payments" USING btree ("held_fo
 UPDATE "vehicle_classes" SET "width_m" = 1.85, "length_m" = 4.5 WHERE "code" = 'small_van';
 --> statement-breakpoint
 UPDATE "vehicle_classes" SET "width_m" = 2.05, "length_m" = 5.9 WHERE "code" = 'van';
+--> statement-breakpoint
+UPDATE "drivers" d SET "name" = u."name", "photo_url" = u."photo_url" FROM "users" u WHERE u."id" = d."user_id";
+--> statement-breakpoint
+UPDATE "photos" SET "kind" = 'portrait' WHERE "kind" = 'profile' AND "owner_id" IN (SELECT "user_id" FROM "drivers");

@@ -9,6 +9,7 @@ export const statusOfReason = {
   wrong_code: 401,
   payment_declined: 402,
   not_a_driver: 403,
+  account_blocked: 403,
   not_found: 404,
   phone_not_mobile: 409,
   phone_country_not_served: 409,

@@ -20,7 +20,12 @@ export const orderEndpoints = {
     summary: 'Price a trip for each vehicle class',
     body: quoteRequestSchema,
     reply: quoteSchema,
-    refusals: ['outside_service_area', 'same_place', 'no_road_access'],
+    refusals: [
+      'account_blocked',
+      'outside_service_area',
+      'same_place',
+      'no_road_access',
+    ],
   },
   createOrder: {
     method: 'post',
@@ -30,6 +35,7 @@ export const orderEndpoints = {
     body: newOrderSchema,
     reply: orderSchema,
     refusals: [
+      'account_blocked',
       'not_found',
       'payment_declined',
       'quote_expired',

@@ -12,9 +12,7 @@ import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
 import { driverErrorOf } from '../../core/db/errors';
 import {
-  cities,
   drivers,
-  users,
   vehicleClasses,
   vehicles,
   type DriverRow,
@@ -91,22 +89,3 @@ export const averageRating = ({
   ratingCount,
 }: DriverRow): number | null =>
   ratingCount === 0 ? null : ratingSum / ratingCount;
-
-export const listDrivers = (db: Db): Promise<Record<string, unknown>[]> =>
-  db
-    .select({
-      name: users.name,
-      phone: users.phone,
-      relay: drivers.relayPhone,
-      city: cities.name,
-      class: vehicleClasses.code,
-      plate: vehicles.plate,
-      approved: drivers.approved,
-      online: drivers.online,
-    })
-    .from(drivers)
-    .innerJoin(users, eq(users.id, drivers.userId))
-    .innerJoin(vehicles, eq(vehicles.driverId, drivers.userId))
-    .innerJoin(vehicleClasses, eq(vehicleClasses.id, vehicles.classId))
-    .innerJoin(cities, eq(cities.id, vehicleClasses.cityId))
-    .orderBy(cities.name, users.name);

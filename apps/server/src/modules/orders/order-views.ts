@@ -14,7 +14,6 @@ import {
   drivers,
   orders,
   ratings,
-  users,
   type RatingRow,
 } from '../../core/db/schema';
 import { averageRating } from '../drivers/drivers';
@@ -38,13 +37,11 @@ const selectOrders = (db: Db, where: SQL | undefined) =>
       debts: debtsWithOrder,
       rating: ratings,
       driver: drivers,
-      person: { name: users.name, photoUrl: users.photoUrl },
       fix: driverLocations,
     })
     .from(orders)
     .leftJoin(ratings, eq(ratings.orderId, orders.id))
     .leftJoin(drivers, eq(drivers.userId, orders.driverId))
-    .leftJoin(users, eq(users.id, orders.driverId))
     .leftJoin(
       driverLocations,
       and(eq(driverLocations.driverId, orders.driverId), isActive),
@@ -62,15 +59,16 @@ export const presentRating = (rating: RatingRow): Rating => ({
 });
 
 function presentDriver(
-  { order, driver, person }: FullOrder,
+  { order, driver }: FullOrder,
   now: Date,
 ): OrderDriver | null {
   const { vehicle, endedAt } = order;
-  if (!driver || !person || !vehicle) return null;
+  if (!driver || !vehicle) return null;
   const isReachable =
     !endedAt || now < addSeconds(endedAt, timing.relayAfterEndS);
   return {
-    ...person,
+    name: driver.name,
+    photoUrl: driver.photoUrl,
     ratingAvg: averageRating(driver),
     ratingCount: driver.ratingCount,
     ...(isReachable && { relayPhone: driver.relayPhone }),

@@ -1,6 +1,7 @@
 import { endpoints } from '@cargo-ride/contract';
 import { route } from '../../core/http/route';
 import type { ServerModule } from '../../core/module';
+import { refuseIfBlocked } from '../service/blocks';
 import { announceMissedChanges, announceOrder } from './announcements';
 import { cancelOrder, readCancelFee } from './cancellation';
 import type { OrderContext } from './context';
@@ -16,6 +17,7 @@ export const ordersModule = (
 ): ServerModule => ({
   routes: [
     route(endpoints.createOrder, async ({ userId, creationId, body }) => {
+      await refuseIfBlocked(context.db, userId);
       await placeOrder(context, {
         ...body,
         id: creationId,

@@ -2,6 +2,7 @@ import { endpoints } from '@cargo-ride/contract';
 import type { Core } from '../../core/core';
 import { route } from '../../core/http/route';
 import type { ServerModule } from '../../core/module';
+import { refuseIfBlocked } from '../service/blocks';
 import { createQuote, type QuoteServices } from './create-quote';
 import { deleteExpiredQuotes, deleteQuotesOf } from './stored-quotes';
 
@@ -10,9 +11,10 @@ export const quotesModule = (
   services: QuoteServices,
 ): ServerModule => ({
   routes: [
-    route(endpoints.createQuote, ({ userId, body }) =>
-      createQuote(core, services, userId, body),
-    ),
+    route(endpoints.createQuote, async ({ userId, body }) => {
+      await refuseIfBlocked(core.db, userId);
+      return createQuote(core, services, userId, body);
+    }),
   ],
   jobs: [
     {

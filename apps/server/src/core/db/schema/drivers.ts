@@ -13,6 +13,9 @@ import { userRef } from './users';
 export const drivers = pgTable('drivers', {
   userId: userRef().primaryKey(),
   approved: boolean().notNull(),
+  /** As the operator approved them. Customers never see the profile's own. */
+  name: text().notNull().default(''),
+  photoUrl: text(),
   online: boolean().notNull().default(false),
   relayPhone: text().notNull(),
   ratingSum: integer().notNull().default(0),

@@ -10,7 +10,7 @@ import type {
   Tariff,
   Vehicle,
 } from '@cargo-ride/contract';
-import { isNull, lt } from 'drizzle-orm';
+import { isNull, lt, sql, type SQL } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -21,10 +21,15 @@ import {
   pgTable,
   text,
   uuid,
+  type PgColumn,
 } from 'drizzle-orm/pg-core';
 import { cities, vehicleClasses } from './cities';
 import { id, instant } from './columns';
 import { userRef, users } from './users';
+
+export const needsAttention = (
+  order: Record<'problem' | 'deliveredFromAfar', PgColumn>,
+): SQL => sql`(${order.problem} is not null or ${order.deliveredFromAfar})`;
 
 export const orders = pgTable(
   'orders',
@@ -87,6 +92,12 @@ export const orders = pgTable(
   },
   table => [
     index('orders_by_number').on(table.serial),
+    index('orders_by_request').on(table.requestedAt),
+    index('orders_by_end').on(table.endedAt),
+    index('orders_by_status').on(table.status),
+    index('orders_for_the_operator')
+      .on(table.endedAt)
+      .where(needsAttention(table)),
     index('orders_by_customer').on(table.customerId, table.serial),
     index('orders_by_driver').on(table.driverId, table.endedAt, table.serial),
     index('active_orders_by_customer')

@@ -13,6 +13,8 @@ export const refusals = {
   sms_allowance_spent:
     'We cannot send more codes to numbers like yours just now. Try again later.',
   payment_declined: 'The payment was declined. Choose another method.',
+  account_blocked:
+    'This number is blocked from ordering. To ask why, call support from Settings.',
   not_a_driver: 'Driver mode is for approved drivers only.',
   not_found: 'We could not find that. It may have been removed.',
   outside_service_area: 'Not available here yet',

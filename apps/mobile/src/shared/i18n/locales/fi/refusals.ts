@@ -16,6 +16,8 @@ export const refusals: Finnish<typeof en.refusals> = {
   sms_allowance_spent:
     'Emme juuri nyt voi lähettää lisää koodeja tällaisiin numeroihin. Yritä myöhemmin uudelleen.',
   payment_declined: 'Maksu hylättiin. Valitse toinen maksutapa.',
+  account_blocked:
+    'Tilaaminen on estetty tältä numerolta. Voit kysyä syytä asiakaspalvelusta, jonka numero on asetuksissa.',
   not_a_driver: 'Kuljettajatila on vain hyväksytyille kuljettajille.',
   not_found: 'Tietoa ei löytynyt. Se on ehkä poistettu.',
   outside_service_area: 'Ei vielä saatavilla täällä',

@@ -16,6 +16,8 @@ export const refusals: Lithuanian<typeof en.refusals> = {
   sms_allowance_spent:
     'Šiuo metu nebegalime siųsti kodų tokiais numeriais. Bandykite vėliau.',
   payment_declined: 'Mokėjimas atmestas. Pasirinkite kitą mokėjimo būdą.',
+  account_blocked:
+    'Šiam numeriui užsakymai užblokuoti. Dėl priežasties kreipkitės į klientų aptarnavimą: numerį rasite nustatymuose.',
   not_a_driver: 'Vairuotojo režimas skirtas tik patvirtintiems vairuotojams.',
   not_found: 'Įrašo rasti nepavyko. Galbūt jis pašalintas.',
   outside_service_area: 'Čia paslauga dar neteikiama',
