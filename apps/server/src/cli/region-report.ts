@@ -39,4 +39,5 @@ export const describeOmissions = (
     : []),
   ...report.skipped.map(skipped => describeSkipped(skipped, maxLocations)),
   ...describeIgnoredFiles(report),
+  ...(report.notes ?? []),
 ];

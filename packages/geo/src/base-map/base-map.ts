@@ -3,8 +3,8 @@ import { geoJSONToTile } from '@maplibre/geojson-vt';
 import { type Feature as TileFeature, fromGeojsonVt } from '@maplibre/vt-pbf';
 import type { Feature } from 'geojson';
 import { LRUCache } from 'lru-cache';
-import { type Drawable, type Layer, layersOf } from './layers';
-import { indexShapes, type ShapeFinder } from './shape-index';
+import { type Drawable, layersOf } from './layers';
+import { indexShapes } from './shape-index';
 import { isTile, maxTileZoom, type Tile, tileAt } from './tile';
 
 export interface BaseMap {
@@ -18,7 +18,7 @@ export interface BaseMap {
 
 const cacheBytes = 32 * 2 ** 20;
 const cacheEntryBytes = 512;
-const featuresPerTurn = 500;
+const featuresPerTurn = 50;
 const extent = 4096;
 
 function* batches<T>(items: Iterable<T>, size: number): Generator<T[]> {
@@ -54,15 +54,15 @@ async function cutToTile(
 
 /** Draws tiles when they are first asked for, in short turns that let other requests through. */
 export function createBaseMap(regions: Drawable[]): BaseMap {
-  const layers: (Layer & { finder?: Promise<ShapeFinder> })[] =
-    regions.flatMap(layersOf);
+  const layers = regions
+    .flatMap(layersOf)
+    .map(layer => ({ ...layer, findShapes: indexShapes(layer) }));
 
   async function render(tile: Tile): Promise<Uint8Array<ArrayBuffer>> {
     const drawn: Record<string, { features: TileFeature[] }> = {};
     for (const layer of layers) {
-      const findShapes = await (layer.finder ??= indexShapes(layer));
       for (const feature of await cutToTile(
-        layer.draw(findShapes(tile), tile),
+        layer.draw(layer.findShapes(tile), tile),
         tile,
       )) {
         (drawn[layer.name] ??= { features: [] }).features.push(feature);

@@ -1,3 +1,4 @@
+import { inRange, range } from 'es-toolkit';
 import type { Feature, GeoJsonProperties, Geometry, Position } from 'geojson';
 import {
   type Bounds,
@@ -8,8 +9,10 @@ import {
   type NamedPlace,
   type Region,
   type RoadTable,
+  type Street,
   type Waters,
 } from '../region';
+import { boundsOf } from '../region/tables/bounds';
 import type { Shapes } from './shape-index';
 import { maxTileZoom, type Tile, zoomToSpan } from './tile';
 import { traceLine } from './trace-line';
@@ -100,20 +103,38 @@ function roadLayer(roads: RoadTable): Layer {
   };
 }
 
-const houseLayer = ({ lat, lng, number, texts }: HouseTable): Layer => ({
-  name: 'houses',
-  count: lat.length,
-  boundsOf: house => pointBounds(lng[house]!, lat[house]!),
-  minZoomOf: () => maxTileZoom,
-  *draw(houses) {
-    for (const house of houses) {
-      yield feature(
-        { type: 'Point', coordinates: [lng[house]!, lat[house]!] },
-        { number: texts[number[house]!] },
-      );
-    }
-  },
-});
+/** Its shapes are streets, which are ten times fewer to index than houses. */
+function houseLayer(
+  streets: Street[],
+  { lat, lng, number, texts }: HouseTable,
+): Layer {
+  const housed = streets.filter(({ houseCount }) => houseCount > 0);
+  const rowsOf = (street: number): [first: number, end: number] => {
+    const { firstHouse, houseCount } = housed[street]!;
+    return [firstHouse, firstHouse + houseCount];
+  };
+  return {
+    name: 'houses',
+    count: housed.length,
+    boundsOf: street => boundsOf({ lat, lng }, ...rowsOf(street)),
+    minZoomOf: () => maxTileZoom,
+    *draw(shownStreets, { bounds: [west, south, east, north] }) {
+      for (const house of shownStreets.flatMap(street =>
+        range(...rowsOf(street)),
+      )) {
+        if (
+          !inRange(lng[house]!, west, east) ||
+          !inRange(lat[house]!, south, north)
+        )
+          continue;
+        yield feature(
+          { type: 'Point', coordinates: [lng[house]!, lat[house]!] },
+          { number: texts[number[house]!] },
+        );
+      }
+    },
+  };
+}
 
 const areaZooms = new Map([
   ['town', 8],
@@ -142,17 +163,21 @@ const areaLayer = (places: NamedPlace[]): Layer => ({
       ),
 });
 
-export type Drawable = Pick<Region, 'waters' | 'roads' | 'houses' | 'places'>;
+export type Drawable = Pick<
+  Region,
+  'waters' | 'roads' | 'streets' | 'houses' | 'places'
+>;
 
 export const layersOf = ({
   waters,
   roads,
+  streets,
   houses,
   places,
 }: Drawable): Layer[] => [
   waterLayer(waters),
   coastLayer(waters),
   roadLayer(roads),
-  houseLayer(houses),
+  houseLayer(streets, houses),
   areaLayer(places),
 ];

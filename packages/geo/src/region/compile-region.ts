@@ -7,6 +7,7 @@ import { readSource } from './read-source';
 import type { Municipality, RegionData, RoadTable } from './region';
 import { RegionError } from './region-error';
 import type { BuildProgress, BuildReport } from './report';
+import { shortfallsOf } from './shortfalls';
 import type { RegionSettings } from './source/settings';
 import type { Source } from './source/source';
 import { boundsOf, joinBounds } from './tables/bounds';
@@ -55,8 +56,10 @@ export async function compileRegion(
   settings: RegionSettings,
   onProgress?: (progress: BuildProgress) => void,
 ): Promise<CompiledRegion> {
-  const { findings, skipped } = await readSource(source, ({ step, fraction }) =>
-    onProgress?.({ step, fraction: fraction * stageStarts.reconciling }),
+  const { findings, skipped, notes } = await readSource(
+    source,
+    ({ step, fraction }) =>
+      onProgress?.({ step, fraction: fraction * stageStarts.reconciling }),
   );
   const roads = findings.roads.finish();
   if (lineCount(roads) === 0)
@@ -70,18 +73,19 @@ export async function compileRegion(
   });
   const gazetteer = buildGazetteer(findings);
   const { streets, houses, places, municipalities } = gazetteer;
+  const data = {
+    ...settings,
+    ...gazetteer,
+    country: settings.country ?? countryOf(roads, source),
+    demoCities: settings.demoCities.map(name =>
+      demoCityNamed(name, municipalities),
+    ),
+    bounds: joinBounds(boundsOf(roads), boundsOf(houses)),
+    waters: findings.waters.finish(),
+    roads,
+  };
   return {
-    data: {
-      ...settings,
-      ...gazetteer,
-      country: settings.country ?? countryOf(roads, source),
-      demoCities: settings.demoCities.map(name =>
-        demoCityNamed(name, municipalities),
-      ),
-      bounds: joinBounds(boundsOf(roads), boundsOf(houses)),
-      waters: findings.waters.finish(),
-      roads,
-    },
+    data,
     report: {
       addresses: houses.lat.length,
       duplicates: findings.addresses.length - houses.lat.length,
@@ -90,6 +94,7 @@ export async function compileRegion(
       municipalities: municipalities.length,
       roads: lineCount(roads),
       skipped,
+      notes: [...notes, ...shortfallsOf(data)],
       ignoredFiles: source.ignoredFiles,
     },
   };

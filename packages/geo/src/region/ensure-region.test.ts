@@ -2,7 +2,14 @@ import { existsSync } from 'node:fs';
 import { readdir, rm, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { ensureRegion, listRegions, loadRegions, removeRegion } from '.';
+import {
+  ensureRegion,
+  isGraphWhole,
+  listRegions,
+  loadRegions,
+  removeRegion,
+} from '.';
+import { RegionFolder } from './store/region-folder';
 import {
   compile,
   folderWith,
@@ -153,4 +160,27 @@ test.each([
       regionsDir: await folderWith(),
     }),
   ).rejects.toThrow(cause);
+});
+
+test('a full disk is named, and the half-written build is cleared away', async () => {
+  const { regionsDir, buildDir } = await builtOnce();
+  const before = await readdir(path.dirname(buildDir));
+  const noSpace = Object.assign(new Error('write failed'), { code: 'ENOSPC' });
+  await expect(
+    RegionFolder.named(regionsDir, 'Test').publish(
+      { source: '', fingerprint: '' },
+      () => Promise.reject(noSpace),
+    ),
+  ).rejects.toThrow(/The disk that holds .* is full/);
+  expect(await readdir(path.dirname(buildDir))).toEqual(before);
+});
+
+test('a loaded region tells when its tiles have gone', async () => {
+  const { region } = await builtOnce();
+  expect(await isGraphWhole(region)).toBe(true);
+  await truncate(
+    path.join(region.graphDir, Object.keys(region.graphFiles)[0]!),
+    100,
+  );
+  expect(await isGraphWhole(region)).toBe(false);
 });

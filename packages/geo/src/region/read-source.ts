@@ -5,6 +5,7 @@ import { type BuildProgress, SkipLog, type Skipped } from './report';
 import { readAddressCsv, readPlaceCsv } from './source/csv-readers';
 import { readMunicipalities, readWater } from './source/geojson-readers';
 import type { Reading } from './source/reading';
+import { readRyhti } from './source/ryhti-reader';
 import type { FileKind, Source } from './source/source';
 
 const readers: Partial<Record<FileKind, (reading: Reading) => Promise<void>>> =
@@ -13,6 +14,7 @@ const readers: Partial<Record<FileKind, (reading: Reading) => Promise<void>>> =
     water: readWater,
     places: readPlaceCsv,
     addresses: readAddressCsv,
+    ryhti: readRyhti,
     osm: readExtract,
   };
 
@@ -20,9 +22,10 @@ const readers: Partial<Record<FileKind, (reading: Reading) => Promise<void>>> =
 export async function readSource(
   { files }: Source,
   onProgress: (progress: BuildProgress) => void,
-): Promise<{ findings: Findings; skipped: Skipped[] }> {
+): Promise<{ findings: Findings; skipped: Skipped[]; notes: string[] }> {
   const findings = new Findings();
   const skipped: Skipped[] = [];
+  const notes: string[] = [];
   const totalBytes = files.reduce((sum, { bytes }) => sum + bytes, 0);
   let bytesRead = 0;
 
@@ -33,6 +36,7 @@ export async function readSource(
       file: file.path,
       findings,
       skipped: log,
+      note: remark => notes.push(`${name}: ${remark}`),
       onBytesRead(bytes) {
         bytesRead += bytes;
         onProgress({
@@ -43,5 +47,5 @@ export async function readSource(
     });
     skipped.push(...log.list());
   }
-  return { findings, skipped };
+  return { findings, skipped, notes };
 }

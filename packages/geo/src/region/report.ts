@@ -16,7 +16,9 @@ export interface BuildReport {
   municipalities: number;
   roads: number;
   skipped: Skipped[];
-  /** Data files in the folder whose names the builder does not know. */
+  /** Unused columns, and what the region lacks. Builds of 0.1.0 have none. */
+  notes?: string[];
+  /** Files in the folder whose names the builder does not know. */
   ignoredFiles: string[];
 }
 

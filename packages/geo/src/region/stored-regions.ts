@@ -3,9 +3,17 @@ import type { Region } from './region';
 import { RegionError } from './region-error';
 import { type Manifest, RegionFolder } from './store/region-folder';
 
-export async function listRegions(regionsDir: string): Promise<Manifest[]> {
+/** `fault` says why a region cannot be served. */
+export async function listRegions(
+  regionsDir: string,
+): Promise<(Manifest & { fault?: string })[]> {
   const folders = await RegionFolder.allIn(regionsDir);
-  return Promise.all(folders.map(folder => folder.readManifest()));
+  return Promise.all(
+    folders.map(async folder => {
+      const manifest = await folder.readManifest();
+      return { ...manifest, fault: (await folder.faultOf(manifest))?.message };
+    }),
+  );
 }
 
 export async function loadRegions(regionsDir: string): Promise<Region[]> {

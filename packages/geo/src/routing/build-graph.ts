@@ -1,12 +1,13 @@
-import { execFile } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { promisify } from 'node:util';
+import { addAbortSignal } from 'node:stream';
+import { text } from 'node:stream/consumers';
+import { noop } from 'es-toolkit';
 import { daytimeSpeeds } from './valhalla/daytime-speeds';
 import { assertSupportedPlatform } from './valhalla/platform';
-
-const run = promisify(execFile);
 
 // Run directly, since the package's launcher reports a crash as success.
 const tileBuilder = path.join(
@@ -28,6 +29,13 @@ const buildConfig = {
   },
 };
 
+/**
+ * Runs a program until its input closes. That is the one sign which reaches
+ * a child when its parent is killed outright.
+ */
+const tethered =
+  'exec 3<&0; { read -r _ <&3; kill -s KILL 0; } 2>&- & exec "$@"';
+
 interface GraphBuild {
   /** An `.osm.pbf` or `.osm` file, sorted by id. */
   osmFile: string;
@@ -48,16 +56,21 @@ export async function buildGraph({
     JSON.stringify(daytimeSpeeds),
   );
   const args = ['--inline-config', JSON.stringify(buildConfig)];
-  try {
-    await run(tileBuilder, [...args, path.resolve(osmFile)], {
-      cwd: graphDir,
-      signal,
-    });
-  } catch (cause) {
-    const { stderr, message } = cause as Error & { stderr: string };
+  const builder = spawn(
+    '/bin/sh',
+    ['-c', tethered, 'sh', tileBuilder, ...args, path.resolve(osmFile)],
+    // Detached, so that the process group which the tether kills is its own.
+    { cwd: graphDir, detached: true, stdio: ['pipe', 'ignore', 'pipe'] },
+  );
+  if (signal) addAbortSignal(signal, builder.stdin).on('error', noop);
+
+  const [stderr] = await Promise.all([
+    text(builder.stderr),
+    once(builder, 'close'),
+  ]);
+  if (builder.exitCode !== 0) {
     throw new Error(
-      `Could not build roads from ${osmFile}: ${stderr.trim() || message}`,
-      { cause },
+      `Could not build roads from ${osmFile}: ${stderr.trim() || `the builder ended with ${builder.signalCode ?? builder.exitCode}`}`,
     );
   }
 }

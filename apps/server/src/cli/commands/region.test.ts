@@ -54,6 +54,12 @@ test('what a build left out is told by file and line, and in full by the list', 
   expect(await region('list')).toContain('line 14, line 15).');
 });
 
+test('a region with few addresses or no border says so', async () => {
+  expect(await region('add', await sourceWith())).toMatch(
+    /hardly any addresses.*no border for any city/s,
+  );
+});
+
 test('a misnamed file is pointed out even when the region is up to date', async () => {
   await region('add', await sourceWith());
   const added = await region('add', await sourceWith({ 'osoitteet.csv': '' }));

@@ -6,7 +6,8 @@ import { describeContents, describeOmissions } from '../region-report';
 
 const filesHelp = `
 A folder holds one .osm.pbf file and any of these, in UTF-8 and WGS84:
-  addresses*.csv          lon, lat, number, street, street_alt, city, district, postcode
+  open_address.csv.gz     Finland's register (Ryhti), as it is published
+  addresses*.csv(.gz)     lon, lat, number, letter, street, street_alt, city, district, postcode
   places.csv              lon, lat, name, name_alt, kind, city, population
   municipalities.geojson  polygons with name and name_alt
   water.geojson           polygons
@@ -27,11 +28,12 @@ async function list(): Promise<void> {
       `${regionsDir} holds no region. Add one with "cargo-ride region add".`,
     );
   }
-  for (const { name, country, builtAt, source, report } of regions) {
+  for (const { name, country, builtAt, source, report, fault } of regions) {
     console.log(
       [
         `${name} (${country}): ${describeContents(report)}.`,
         `Built at ${builtAt} from ${source}`,
+        ...(fault ? [fault] : []),
         ...describeOmissions(report),
       ].join('\n  '),
     );

@@ -5,6 +5,7 @@ import { HouseTableWriter } from '../tables/house-table';
 import { districtFinder } from './districts';
 import { spellOutInitials } from './initials';
 import { partJoinedNames } from './joined-names';
+import { nameMunicipalityCodes } from './municipality-codes';
 import { distinctPlaces, unlistedVillages } from './places';
 import { groupByName } from './spellings';
 import { gatherStreets } from './streets';
@@ -43,6 +44,7 @@ function municipalitiesOf(
 
 /** Reconciles the findings into streets, houses and places, each listed once. */
 export function buildGazetteer(findings: Findings): Omit<Gazetteer, 'country'> {
+  nameMunicipalityCodes(findings);
   const towns = new Towns(findings);
   const mentions = findings.namedRoads.concat(findings.addresses);
   partJoinedNames(mentions);

@@ -27,10 +27,12 @@ export function addAddress(
       lng: raw.lng,
       street: street + ending,
       streetAlt: streetAlt && streetAlt + ending,
-      town: cleanText(raw.town),
+      // A municipality's number is no name.
+      town: /\p{L}/u.test(raw.town ?? '') ? cleanText(raw.town) : undefined,
       number,
       postcode: readPostcode(raw.postcode),
       district: cleanText(raw.district),
+      municipalityCode: raw.municipalityCode,
       doorRank: raw.doorRank,
     });
   }

@@ -8,6 +8,8 @@ export interface Reading {
   file: string;
   findings: Findings;
   skipped: SkipLog;
+  /** Tells the operator something about the file as a whole. */
+  note: (remark: string) => void;
   onBytesRead: (bytes: number) => void;
 }
 

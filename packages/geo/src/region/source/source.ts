@@ -8,8 +8,9 @@ const filePatterns = {
   settings: /^region\.json$/i,
   municipalities: /^municipalities\.geojson$/i,
   water: /^water\.geojson$/i,
-  places: /^places\.csv$/i,
+  places: /^places\.csv(\.gz)?$/i,
   addresses: /^addresses.*\.csv(\.gz)?$/i,
+  ryhti: /^open_address.*\.csv(\.gz)?$/i,
   osm: /^[^.].*\.pbf$/i,
 };
 export type FileKind = keyof typeof filePatterns;
@@ -29,7 +30,7 @@ export interface Source {
   /** In reading order: where two files name one thing, the earlier wins. */
   files: SourceFile[];
   osmFile: string;
-  /** Data files in the folder whose names match no kind. */
+  /** Whatever else the folder holds. */
   ignoredFiles: string[];
 }
 
@@ -71,7 +72,7 @@ export async function findSource(source: string): Promise<Source> {
     ),
     ignoredFiles: paths
       .map(file => path.basename(file))
-      .filter(name => /^[^.].*\.(csv|tsv|xlsx?|(geo)?json)$/i.test(name))
+      .filter(name => !name.startsWith('.'))
       .filter(name => !fileKinds.some(kind => isOfKind(name, kind))),
   };
 }

@@ -1,6 +1,7 @@
 import { createReadStream, statSync } from 'node:fs';
 import { pipeline } from 'node:stream';
 import { text } from 'node:stream/consumers';
+import { TextDecoder } from 'node:util';
 import { createGunzip } from 'node:zlib';
 import { attempt, noop } from 'es-toolkit';
 import { RegionError } from '../region-error';
@@ -39,18 +40,26 @@ async function* readBytes(
   }
 }
 
-/** A UTF-8 file's text, piece by piece, without its byte order mark. */
+const encodingsByMark: Partial<Record<string, string>> = {
+  fffe: 'utf-16le',
+  feff: 'utf-16be',
+};
+
+/** A file's text, piece by piece: UTF-8, unless its byte order mark says UTF-16. */
 export async function* readText(
   file: string,
   onBytesRead?: (bytes: number) => void,
 ): AsyncGenerator<string> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
+  let decoder: TextDecoder | undefined;
   for await (const chunk of readBytes(file, onBytesRead)) {
-    const [, piece] = attempt(() => decoder.decode(chunk, { stream: true }));
+    decoder ??= new TextDecoder(encodingsByMark[chunk.toString('hex', 0, 2)], {
+      fatal: true,
+    });
+    const [, piece] = attempt(() => decoder!.decode(chunk, { stream: true }));
     if (piece === null || piece.includes('\0')) throw notUtf8(file);
     yield piece;
   }
-  const [unfinished] = attempt(() => decoder.decode());
+  const [unfinished] = attempt(() => decoder?.decode());
   if (unfinished) throw cutShort(file, 'it ends in the middle of a letter');
 }
 

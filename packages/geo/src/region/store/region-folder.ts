@@ -5,6 +5,7 @@ import {
   readFile,
   rename,
   rm,
+  statfs,
   writeFile,
 } from 'node:fs/promises';
 import { randomUUID } from 'node:crypto';
@@ -45,6 +46,14 @@ const buildPrefix = 'build-';
 
 const removeFolder = (dir: string): Promise<void> =>
   rm(dir, { recursive: true, force: true, maxRetries: 5 });
+
+/** Valhalla only crashes on a full disk, so the disk itself is asked. */
+async function isDiskFull(dir: string, error: unknown): Promise<boolean> {
+  if (error instanceof RegionError) return false;
+  const { code = '' } = error as NodeJS.ErrnoException;
+  const { bavail, bsize } = await statfs(dir);
+  return ['ENOSPC', 'EDQUOT'].includes(code) || bavail * bsize < 2 ** 20;
+}
 
 const needsBuilding = (
   { name, source }: Manifest,
@@ -143,8 +152,13 @@ export class RegionFolder {
       });
       await rename(draft, path.join(this.dir, manifestFile));
     } catch (error) {
+      const wasFull = await isDiskFull(this.dir, error);
       await removeFolder(buildDir);
-      throw error;
+      if (!wasFull) throw error;
+      throw new RegionError(
+        `The disk that holds ${this.dir} is full. Free some space, or set DATA_DIR to another disk.`,
+        { cause: error },
+      );
     }
     // A running server goes on reading the previous build's graph until it restarts.
     await this.#removeBuildsExcept([build, previous?.build]);

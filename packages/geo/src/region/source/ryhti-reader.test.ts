@@ -1,0 +1,71 @@
+import { gzipSync } from 'node:zlib';
+import { metresBetween } from '@cargo-ride/contract';
+import { expect, test } from 'vitest';
+import { compile, housesOf, OsmSketch, squareAround } from '../testing';
+
+const header = [
+  'address_number,address_name_fin,address_name_swe',
+  'number_part_of_address_number,number_part_of_address_number2',
+  'subdivision_letter_of_address_number,subdivision_letter_of_address_number2',
+  'municipality_number,postal_code,postal_office_fin,postal_office_swe,location_geometry_data',
+].join();
+
+/** On the grid's central meridian, 27° east, at 61° north. */
+const origin = { lat: 61, lng: 27 };
+const point = 'POINT (500000.000 6762786.2)';
+
+const read = (rows: string[], osm = new OsmSketch(origin)) =>
+  compile({
+    'roads.osm.pbf': osm.encode(),
+    'open_address.csv.gz': gzipSync(
+      [header, ...rows.map(row => `${row},${point}`), ''].join('\r\n'),
+    ),
+  });
+
+const rows = [
+  '"2",Tie,Vägen,"1",,,,"091","00100",KOTILA,HEMBY',
+  '"1",Tie,Vägen,"1",,,,"091","00100",KOTILA,HEMBY',
+  '"1",Tie,Vägen,"3",,a,,"091","00100",KOTILA,HEMBY',
+  '"1",Tie,Vägen,"5","7",,b,"091","00200",YLI-KYLÄ,',
+  '"1",,Ågatan,"2",,,,"478","22100",,MARIEHAMN',
+  '"1",Tie,Vägen,,,,,"091","00100",KOTILA,HEMBY',
+  ',,,,,,,"091",,,',
+];
+
+test("Finland's register is read as it is published", async () => {
+  const region = await read(rows);
+  const houses = housesOf(region);
+  expect(
+    houses.map(
+      ({ address, postcode, district }) => `${address}|${postcode}|${district}`,
+    ),
+  ).toEqual([
+    'Tie 1, Kotila|00100|',
+    'Tie 3a, Kotila|00100|',
+    'Tie 5-7b, Kotila|00200|Yli-Kylä',
+    'Ågatan 2, Mariehamn|22100|',
+  ]);
+  expect(metresBetween(houses[0]!, origin)).toBeLessThan(1);
+  expect(region.streets.map(({ altName }) => altName)).toEqual([
+    'Vägen',
+    undefined,
+  ]);
+  expect(region.report).toMatchObject({
+    duplicates: 1,
+    skipped: [
+      { reason: 'the house number is missing', locations: ['line 7'] },
+      { reason: 'the street is missing', locations: ['line 8'] },
+    ],
+  });
+  expect(region.report.notes).toContain(
+    'open_address.csv.gz: columns not used: address_number.',
+  );
+});
+
+test('the town is the municipality, not the post office, where a border names it', async () => {
+  const osm = new OsmSketch(origin);
+  osm.border([squareAround([0, 0], 900)], { name: 'Suurkunta' });
+  expect(housesOf(await read(rows.slice(0, 1), osm))).toMatchObject([
+    { address: 'Tie 1, Suurkunta', district: 'Kotila' },
+  ]);
+});
