@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
-import { readdir, rm, truncate, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import {
   ensureRegion,
-  isGraphWhole,
+  assertGraphsWhole,
   listRegions,
   loadRegions,
   removeRegion,
@@ -116,7 +116,11 @@ test.each([
   ],
   [
     'another format',
-    dir => writeFile(path.join(dir, '../manifest.json'), '{"format": 0}'),
+    async dir => {
+      const file = path.join(dir, '../manifest.json');
+      const manifest = JSON.parse(await readFile(file, 'utf8'));
+      await writeFile(file, JSON.stringify({ ...manifest, format: 1 }));
+    },
   ],
 ])(
   'a build with %s is refused, and adding the region again mends it',
@@ -177,10 +181,12 @@ test('a full disk is named, and the half-written build is cleared away', async (
 
 test('a loaded region tells when its tiles have gone', async () => {
   const { region } = await builtOnce();
-  expect(await isGraphWhole(region)).toBe(true);
+  await assertGraphsWhole([region]);
   await truncate(
     path.join(region.graphDir, Object.keys(region.graphFiles)[0]!),
     100,
   );
-  expect(await isGraphWhole(region)).toBe(false);
+  await expect(assertGraphsWhole([region])).rejects.toThrow(
+    'has lost road tiles',
+  );
 });

@@ -1,6 +1,7 @@
 import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import type { Region } from '../region';
+import { RegionError } from '../region-error';
 import { digestOf } from './digest';
 
 /** The length of each file under a folder, by its path there. */
@@ -23,13 +24,17 @@ export async function digestOfFolder(dir: string): Promise<string> {
 }
 
 /** Valhalla reads its tiles as it needs them, so they must stay while a server runs. */
-export async function isGraphWhole({
-  graphDir,
-  graphFiles,
-}: Region): Promise<boolean> {
-  for (const [name, bytes] of Object.entries(graphFiles)) {
-    const stats = await stat(path.join(graphDir, name)).catch(() => undefined);
-    if (stats?.size !== bytes) return false;
+export async function assertGraphsWhole(regions: Region[]): Promise<void> {
+  for (const { name, graphDir, graphFiles } of regions) {
+    for (const [file, bytes] of Object.entries(graphFiles)) {
+      const stats = await stat(path.join(graphDir, file)).catch(
+        () => undefined,
+      );
+      if (stats?.size !== bytes) {
+        throw new RegionError(
+          `Region "${name}" has lost road tiles from ${graphDir}. Add the region again, and restart the server.`,
+        );
+      }
+    }
   }
-  return true;
 }
