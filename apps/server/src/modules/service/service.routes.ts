@@ -1,6 +1,6 @@
 import { endpoints, type Point, type Service } from '@cargo-ride/contract';
 import type { Geocoder } from '@cargo-ride/geo/geocoder';
-import type { Region } from '@cargo-ride/geo/region';
+import { assertGraphsWhole, type Region } from '@cargo-ride/geo/region';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
 import { done, route } from '../../core/http/route';
@@ -47,7 +47,11 @@ export function serviceModule(core: Core, offering: Offering): ServerModule {
   const checkHealth = createHealthCheck(core);
   return {
     routes: [
-      route(endpoints.checkHealth, () => checkHealth().then(() => done)),
+      route(endpoints.checkHealth, async () => {
+ await checkHealth();
+ await assertGraphsWhole(offering.regions);
+ return done;
+ }),
       route(endpoints.getService, ({ query }) =>
         describeService(core.db, offering, query.near),
       ),
