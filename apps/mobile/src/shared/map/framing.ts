@@ -30,6 +30,7 @@ export function viewpointFitting(
   points: Point[],
   { width, height }: Size,
   padding: number,
+  maxZoom = closestFitZoom,
 ): Viewpoint {
   const room = Math.min(padding, width / 5, height / 6);
   const { latitude, longitude, zoom } = fitBounds({
@@ -42,7 +43,7 @@ export function viewpointFitting(
       right: room,
       bottom: room + Math.min(creditHeight, height / 4),
     },
-    maxZoom: closestFitZoom,
+    maxZoom,
   });
   return { centre: { lat: latitude, lng: longitude }, zoom };
 }

@@ -1,2 +1,2 @@
 export { MapView } from './map-view.component';
-export type { Camera, VehiclePin } from './map.types';
+export type { Camera, DoorPin, VehiclePin } from './map.types';

@@ -2,8 +2,8 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStyles, useTheme } from '../theme';
 import { Text } from '../ui';
+import { Credit } from './credit.component';
 import type { MapCanvasProps } from './map.types';
-import { Credit } from './maplibre/credit.component.web';
 import { mapLibreStyle } from './maplibre/map-style.web';
 import {
   MapLibreContext,
@@ -57,8 +57,11 @@ export function MapCanvas({
 
   useEffect(
     () =>
-      map?.on('click', ({ lngLat }) => onPress?.({ ...lngLat.wrap() }))
-        .unsubscribe,
+      map?.on('click', ({ lngLat, originalEvent }) => {
+        // A tap on a marker reaches the map too.
+        if (originalEvent.target === map.getCanvas())
+          onPress?.({ ...lngLat.wrap() });
+      }).unsubscribe,
     [map, onPress],
   );
 
@@ -77,7 +80,7 @@ export function MapCanvas({
           {t('common.mapUnavailable')}
         </Text>
       ) : (
-        <Credit bottom={bottom} />
+        <Credit side="left" bottom={bottom} />
       )}
     </>
   );

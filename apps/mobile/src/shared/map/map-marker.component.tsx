@@ -23,6 +23,7 @@ export function MapMarker({
   label,
   anchor = 'center',
   onDragEnd,
+  onPress,
   children,
 }: MapMarkerProps): ReactElement {
   return (
@@ -30,6 +31,8 @@ export function MapMarker({
       accessibilityLabel={label}
       coordinate={toLatLng(point)}
       anchor={anchors[anchor]}
+      zIndex={onDragEnd && 2}
+      onPress={onPress}
       draggable={!!onDragEnd}
       onDragEnd={event => onDragEnd?.(toPoint(event.nativeEvent.coordinate))}
     >

@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { createPortal } from 'react-dom';
 import { Animated, View } from 'react-native';
+import { Touchable } from '../ui';
 import { useGlide } from './glide';
 import type { MapMarkerProps, VehicleMarkerProps } from './map.types';
 import { MapLibreContext } from './maplibre/use-map-libre.hook.web';
@@ -16,12 +17,12 @@ import { MapLibreContext } from './maplibre/use-map-libre.hook.web';
 function useMarker({ lat, lng }: Point, options: MarkerOptions): Marker {
   const mapLibre = use(MapLibreContext);
   if (!mapLibre) throw new Error('A marker must be inside a map');
-  const [marker] = useState(() =>
-    new mapLibre.Marker({
-      ...options,
-      element: document.createElement('div'),
-    }).setLngLat({ lat, lng }),
-  );
+  const [marker] = useState(() => {
+    const element = document.createElement('div');
+    // What can be dragged stays above the markers that come after it.
+    if (options.draggable) element.style.zIndex = '1';
+    return new mapLibre.Marker({ ...options, element }).setLngLat({ lat, lng });
+  });
   useEffect(() => {
     marker.addTo(mapLibre.map);
     return () => void marker.remove();
@@ -42,6 +43,7 @@ export function MapMarker({
   label,
   anchor = 'center',
   onDragEnd,
+  onPress,
   children,
 }: MapMarkerProps): ReactElement {
   const marker = useMarker(point, { anchor, draggable: !!onDragEnd });
@@ -58,7 +60,13 @@ export function MapMarker({
     [marker, onDragEnd],
   );
 
-  return drawIn(marker, label, children);
+  if (!onPress) return drawIn(marker, label, children);
+  return createPortal(
+    <Touchable label={label} onPress={onPress}>
+      {children}
+    </Touchable>,
+    marker.getElement(),
+  );
 }
 
 const toXY = ({ lat, lng }: Point) => ({ x: lng, y: lat });

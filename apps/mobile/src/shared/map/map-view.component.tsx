@@ -7,8 +7,8 @@ import { CoveredEdges, Icon, StopMark } from '../ui';
 import { linesOf, viewpointFitting, type Size } from './framing';
 import { MapCanvas } from './map-canvas.component';
 import { MapMarker, VehicleMarker } from './map-marker.component';
-import type { Camera, DrawnRoute, VehiclePin } from './map.types';
-import { DeviceMark, VanMark } from './marks.component';
+import type { Camera, DoorPin, DrawnRoute, VehiclePin } from './map.types';
+import { DeviceMark, DoorMark, VanMark } from './marks.component';
 
 interface Marks {
   device?: Point;
@@ -16,6 +16,7 @@ interface Marks {
   dropoff?: Point;
   /** Moved by dragging it or by tapping the map. */
   pin?: { point: Point; onMove: (point: Point) => void };
+  doors?: DoorPin[];
   vehicles?: VehiclePin[];
 }
 
@@ -63,7 +64,12 @@ export function MapView({
         <MapCanvas
           viewpoint={
             'fit' in camera
-              ? viewpointFitting([...camera.fit, ...lines.road], size, padding)
+              ? viewpointFitting(
+                  [...camera.fit, ...lines.road],
+                  size,
+                  padding,
+                  camera.maxZoom,
+                )
               : camera
           }
           cameraKey={cameraKey}
@@ -79,7 +85,13 @@ export function MapView({
   );
 }
 
-function Markers({ device, pin, vehicles, ...stops }: Marks): ReactElement {
+function Markers({
+  device,
+  pin,
+  doors,
+  vehicles,
+  ...stops
+}: Marks): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -100,6 +112,16 @@ function Markers({ device, pin, vehicles, ...stops }: Marks): ReactElement {
             </MapMarker>
           ),
       )}
+      {doors?.map(door => (
+        <MapMarker
+          key={`${door.lat},${door.lng},${door.label}`}
+          point={door}
+          label={door.label}
+          onPress={door.onPress}
+        >
+          <DoorMark {...door} />
+        </MapMarker>
+      ))}
       {vehicles?.map(vehicle => (
         <VehicleMarker
           key={vehicle.id}

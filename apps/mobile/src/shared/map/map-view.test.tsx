@@ -1,5 +1,8 @@
+import { endpoints, type Service } from '@cargo-ride/contract';
 import { encode } from '@mapbox/polyline';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderWithProviders as render } from '../../testing/render';
+import { standInServer } from '../../testing/stand-in-server';
 import { animateCamera, layOutMap } from '../../testing/stand-in-maps';
 import { MapView, type VehiclePin } from '.';
 
@@ -136,4 +139,18 @@ it('moves the pin by a drag or a tap', () => {
     [{ lat: 60.1, lng: 25 }],
     [{ lat: 60.2, lng: 25 }],
   ]);
+});
+
+it('credits the data that addresses and routes come from', async () => {
+  const attribution =
+    '© OpenStreetMap contributors · National address register';
+  standInServer.on(endpoints.getService, () => ({ attribution }) as Service);
+  render(<MapView camera={camera} />);
+  layOutMap();
+
+  await screen.findByText('© OpenStreetMap contributors');
+  fireEvent.press(screen.getByRole('button', { name: 'Map data' }));
+  expect(
+    await screen.findByText('National address register'),
+  ).toBeOnTheScreen();
 });

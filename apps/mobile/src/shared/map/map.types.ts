@@ -1,5 +1,6 @@
 import type { Point, Route } from '@cargo-ride/contract';
 import type { ReactNode } from 'react';
+import type { IconName } from '../ui';
 
 export interface Viewpoint {
   centre: Point;
@@ -8,7 +9,7 @@ export interface Viewpoint {
 }
 
 /** A viewpoint, or whichever one shows these points and the whole route. */
-export type Camera = Viewpoint | { fit: [Point, ...Point[]] };
+export type Camera = Viewpoint | { fit: [Point, ...Point[]]; maxZoom?: number };
 
 export type DrawnRoute = Pick<Route, 'polyline' | 'gaps'>;
 
@@ -22,6 +23,16 @@ export interface VehiclePin extends Point {
   heading: number;
   /** When the fix was taken, in milliseconds since 1970. */
   at: number;
+}
+
+export interface DoorPin extends Point {
+  /** What a screen reader says. */
+  label: string;
+  /** What is written over the door. Without it, the door is drawn as `icon`. */
+  sign?: string;
+  icon: IconName;
+  isChosen: boolean;
+  onPress: () => void;
 }
 
 // The rest is what the phones' and the browser's map each implement.
@@ -42,6 +53,7 @@ export interface MapMarkerProps {
   anchor?: 'center' | 'bottom';
   /** Makes the marker draggable. */
   onDragEnd?: (point: Point) => void;
+  onPress?: () => void;
   children: ReactNode;
 }
 

@@ -16,7 +16,7 @@ interface PinNoticeProps {
 
 /** Says why the pin needs a look, or what moving it did. */
 export function PinNotice({
-  editor: { place, doubt, left, keepAddress },
+  editor: { place, doubt, left, doors, keepAddress },
   onSeeOthers,
 }: PinNoticeProps): ReactElement {
   const { t } = useTranslation();
@@ -45,6 +45,14 @@ export function PinNotice({
       action={ofSearch.includes(doubt.reason) ? seeOthers : undefined}
     />
   ) : (
-    <Notice tone="neutral" icon="move" text={t('address.details.howToMove')} />
+    <Notice
+      tone="neutral"
+      icon="move"
+      text={t(
+        doors.length > 0
+          ? 'address.details.pickDoor'
+          : 'address.details.howToMove',
+      )}
+    />
   );
 }

@@ -1,12 +1,23 @@
+import type { Entrance } from '@cargo-ride/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import { MapView } from '../../../shared/map';
+import { useTranslation } from 'react-i18next';
+import { MapView, type DoorPin } from '../../../shared/map';
 import { createStyles } from '../../../shared/theme';
-import { MapFrame, Row, Stack, Text } from '../../../shared/ui';
+import { MapFrame, Row, Stack, Text, type IconName } from '../../../shared/ui';
 import type { StopEditor } from '../hooks/use-stop-editor.hook';
-import { localityOf, nameOf } from '../rules/address-text';
+import { joinParts, localityOf, nameOf } from '../rules/address-text';
+import { isAtDoor } from '../rules/doors';
+import { describeEntrance } from '../rules/wording';
 import { DetailsFields } from './details-fields.component';
 import { PinNotice } from './pin-notice.component';
+
+const doorIcons: Record<Entrance['kind'], IconName> = {
+  staircase: 'enter-outline',
+  main: 'enter-outline',
+  service: 'construct-outline',
+  dock: 'cube-outline',
+};
 
 interface StopEditorFrameProps {
   editor: StopEditor;
@@ -29,14 +40,24 @@ export function StopEditorFrame({
   onSeeOthers,
   children,
 }: StopEditorFrameProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { place } = editor;
+  const doors = editor.doors.map((door): DoorPin => ({
+    ...door,
+    label: describeEntrance(t, door),
+    sign: door.kind === 'staircase' ? (door.ref ?? door.flats) : undefined,
+    icon: doorIcons[door.kind],
+    isChosen: isAtDoor(place, door),
+    onPress: () => editor.pickDoor(door),
+  }));
   return (
     <MapFrame
       map={
         <MapView
           camera={editor.camera}
+          doors={doors}
           pin={{ point: place, onMove: editor.movePin }}
         />
       }
@@ -52,7 +73,10 @@ export function StopEditorFrame({
             {nameOf(place)}
           </Text>
           <Text variant="detail" color="textSecondary">
-            {localityOf(place)}
+            {joinParts([
+              place.entrance && describeEntrance(t, place.entrance),
+              localityOf(place),
+            ])}
           </Text>
         </Stack>
         {action}

@@ -23,7 +23,7 @@ export type Details = Pick<Stop, keyof Typed>;
 
 export interface DetailsForm extends Pick<
   UseFormReturn<Typed>,
-  'control' | 'getValues' | 'setValue'
+  'control' | 'subscribe' | 'setValue'
 > {
   isDirty: boolean;
   /** Makes a handler that runs only when every field is valid. */
@@ -33,7 +33,7 @@ export interface DetailsForm extends Pick<
 /** A stop's flat, note and contact. Given another stop, the fields that nobody typed in follow it. */
 export function useDetailsForm(stop: PlacedStop): DetailsForm {
   const format = useFormat();
-  const { control, getValues, setValue, handleSubmit, formState } =
+  const { control, subscribe, setValue, handleSubmit, formState } =
     useForm<Typed>({
       resolver: zodResolver(schema),
       values: {
@@ -47,7 +47,7 @@ export function useDetailsForm(stop: PlacedStop): DetailsForm {
 
   return {
     control,
-    getValues,
+    subscribe,
     setValue,
     isDirty: Object.keys(formState.dirtyFields).length > 0,
     submitTo: handler =>

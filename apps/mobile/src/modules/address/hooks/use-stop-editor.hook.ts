@@ -1,11 +1,18 @@
-import type { Place, PlacedStop, Point } from '@cargo-ride/contract';
+import type {
+  Place,
+  PlacedEntrance,
+  PlacedStop,
+  Point,
+} from '@cargo-ride/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import type { Camera } from '../../../shared/map';
-import { pointNameQuery } from '../repositories/places.repository';
+import { doorsQuery, pointNameQuery } from '../repositories/places.repository';
 import { unnamedPin } from '../rules/address-text';
-import type { Choice, Doubt } from '../rules/choice';
-import { openingView } from '../rules/overview';
+import { isAboutPin, type Choice, type Doubt } from '../rules/choice';
+import { atDoor, followingUnit, unitAtDoor } from '../rules/doors';
+import { bothCountries, cameraOn } from '../rules/overview';
 import {
   addressAfterMove,
   hasLeftDoor,
@@ -20,15 +27,20 @@ export interface StopEditor {
   camera: Camera;
   /** The address, at the pin. */
   place: Place;
-  /** What is still to be asked. Moving the pin answers it. */
+  /** What is still to be asked. Moving the pin answers where the door is, but not which. */
   doubt?: Doubt;
   /** The address that a long move took away. */
   left?: Place;
+  /** Those of the building that the pin is at. */
+  doors: PlacedEntrance[];
   form: DetailsForm;
+  /** The staircase and flat, as they are typed. */
+  unit: string;
   isChanged: boolean;
   /** The middle of a town is no door, and a pin needs its name. */
   isReady: boolean;
   movePin: (point: Point) => void;
+  pickDoor: (door: PlacedEntrance) => void;
   keepAddress: () => void;
   replaceAddress: (found: Choice) => void;
   /** Makes a handler that is given the whole edited stop, once it is valid. */
@@ -51,8 +63,7 @@ export function useStopEditor(stop?: Choice, near?: Point): StopEditor {
     address: stop?.place,
   });
   const { original, address } = edit;
-  const camera = openingView(original?.place, first.near);
-  const point = edit.pin ?? address ?? camera.centre;
+  const point = edit.pin ?? address ?? first.near ?? bothCountries.centre;
 
   const needsName = !address || !!(edit.pin && !isNudge(address, point));
   const found = useQuery({
@@ -70,10 +81,31 @@ export function useStopEditor(stop?: Choice, near?: Point): StopEditor {
   const isNaming = needsName && (found.isPending || found.isPlaceholderData);
   const form = useDetailsForm(original ? movedTo(original, place) : { place });
 
+  const firstDoors = useQuery(doorsQuery(original?.place)).data ?? [];
+  const doors = useQuery(doorsQuery(named)).data ?? [];
+  const unit = useWatch({ control: form.control, name: 'unit' });
+  const followUnit = useEffectEvent((typed: string) => {
+    const next = followingUnit(place, doors, { before: unit, after: typed });
+    if (next && !isNaming) setEdit({ original, address: next });
+  });
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        name: 'unit',
+        formState: { values: true },
+        callback: ({ type, values }) =>
+          type === 'change' && followUnit(values.unit),
+      }),
+    [subscribe],
+  );
+
   return {
-    camera,
+    camera: cameraOn(original?.place, firstDoors, first.near),
     place,
-    doubt: isMoved ? undefined : original?.doubt,
+    doors,
+    unit,
+    doubt: isMoved && isAboutPin(original?.doubt) ? undefined : original?.doubt,
     left:
       original && hasLeftDoor(original.place, place)
         ? original.place
@@ -82,6 +114,10 @@ export function useStopEditor(stop?: Choice, near?: Point): StopEditor {
     isChanged: isMoved || original !== first.stop || form.isDirty,
     isReady: !isNaming && place.precision !== 'area',
     movePin: to => setEdit({ ...edit, pin: to }),
+    pickDoor(door) {
+      setEdit({ original, address: atDoor(place, door) });
+      form.setValue('unit', unitAtDoor(unit, door), { shouldDirty: true });
+    },
     keepAddress: () =>
       setEdit({
         original,
@@ -92,8 +128,8 @@ export function useStopEditor(stop?: Choice, near?: Point): StopEditor {
       setEdit({ original: next, address: next.place });
     },
     submitTo: handler =>
-      form.submitTo(({ unit, ...details }) =>
-        handler({ place: { ...place, unit }, ...details }),
+      form.submitTo(({ unit: typed, ...details }) =>
+        handler({ place: { ...place, unit: typed }, ...details }),
       ),
   };
 }

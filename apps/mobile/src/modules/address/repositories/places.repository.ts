@@ -1,8 +1,10 @@
 import {
   endpoints,
   formatNear,
+  isApproximate,
   type ParsedMessage,
   type Place,
+  type PlacedEntrance,
   type Point,
   type SearchResult,
 } from '@cargo-ride/contract';
@@ -42,6 +44,19 @@ export function messageQuery(
     queryKey: ['message', body],
     queryFn: ({ signal }) =>
       request(endpoints.parseMessage, { body }, { signal }),
+    staleTime: answerLifetimeMs,
+  };
+}
+
+/** The doors of a numbered house, wherever about it the pin is. */
+export function doorsQuery(place?: Place): UseQueryOptions<PlacedEntrance[]> {
+  const { lat, lng, street, houseNumber, postcode, town } = place ?? {};
+  const query = { lat: String(lat), lng: String(lng), street, houseNumber };
+  return {
+    queryKey: ['doors', street, houseNumber, postcode, town],
+    queryFn: async ({ signal }) =>
+      (await request(endpoints.listEntrances, { query }, { signal })).entrances,
+    enabled: !!place?.houseNumber && !isApproximate(place),
     staleTime: answerLifetimeMs,
   };
 }

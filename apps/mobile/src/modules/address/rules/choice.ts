@@ -24,6 +24,9 @@ const doubtSchema = z.object({
 });
 export type Doubt = z.infer<typeof doubtSchema>;
 
+export const isAboutPin = (doubt?: Doubt): boolean =>
+  doubt?.reason === 'inexact' || doubt?.reason === 'coarseFix';
+
 /** A door with all that belongs to it, and the question still to be asked of it. */
 export const choiceSchema = placedStopSchema.extend({
   doubt: doubtSchema.optional(),

@@ -19,8 +19,12 @@ export function spellUnit(t: TFunction, unit = ''): string {
 /** "Door B", or "Loading dock 2". */
 export const describeEntrance = (
   t: TFunction,
-  { kind, ref }: Entrance,
-): string => joinParts([t(`address.entrance.${kind}`), ref], ' ');
+  { kind, ref, flats }: Entrance,
+): string =>
+  joinParts(
+    [t(`address.entrance.${kind}`), ref?.replaceAll(';', ', ') ?? flats],
+    ' ',
+  );
 
 /** A few words on what is uncertain of a row or a stop. */
 export function caveatOf(

@@ -1,7 +1,6 @@
 import type { PlacedStop, StopRole } from '@cargo-ride/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import type { SavedPlaceSheetProps } from '../../components/saved-place-sheet.component';
 import { useBookingFlow } from '../../hooks/use-booking-flow.hook';
@@ -32,7 +31,7 @@ export function useStopDetailsViewModel(role: StopRole): StopDetailsViewModel {
   const editor = useStopEditor(field.chosen, near);
 
   const [toSave, setToSave] = useState<PlacedStop>();
-  const unit = useWatch({ control: editor.form.control, name: 'unit' }).trim();
+  const unit = editor.unit.trim();
   const saved = useQuery(addressBookQuery).data?.saved.find(({ place }) =>
     isSameFlat(place, { ...editor.place, unit }),
   );

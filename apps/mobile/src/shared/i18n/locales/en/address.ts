@@ -98,6 +98,7 @@ export const address = {
       dropoff: 'Drop-off pin and details',
     },
     howToMove: 'Tap the door on the map, or hold and drag the pin.',
+    pickDoor: 'Tap a marked door, or any other spot on the map.',
     relabelled: 'The pin has left {{address}}, so the address has changed.',
     keep: 'Keep {{address}}',
     unit: 'Stair, flat',

@@ -100,6 +100,7 @@ export const address: Finnish<typeof en.address> = {
       dropoff: 'Toimituksen sijainti ja lisätiedot',
     },
     howToMove: 'Merkitse ovi vetämällä merkkiä tai napauttamalla karttaa.',
+    pickDoor: 'Napauta merkittyä ovea tai muuta kohtaa kartalla.',
     relabelled:
       'Merkki ei ole enää osoitteessa {{address}}, joten osoite vaihtui.',
     keep: 'Säilytä {{address}}',

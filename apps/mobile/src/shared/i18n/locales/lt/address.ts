@@ -100,6 +100,7 @@ export const address: Lithuanian<typeof en.address> = {
       dropoff: 'Pristatymo vieta ir informacija',
     },
     howToMove: 'Pažymėkite duris vilkdami žymeklį arba paliesdami žemėlapį.',
+    pickDoor: 'Palieskite pažymėtas duris arba kitą žemėlapio vietą.',
     relabelled: 'Žymeklis nebėra adresu {{address}}, todėl adresas pasikeitė.',
     keep: 'Palikti {{address}}',
     unit: 'Laiptinė, butas',

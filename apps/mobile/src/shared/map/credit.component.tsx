@@ -1,12 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { serviceQuery } from '../../../core/query/service.query';
-import { createStyles } from '../../theme';
-import { Icon, Row, Sheet, Text, Touchable } from '../../ui';
+import { serviceQuery } from '../../core/query/service.query';
+import { createStyles } from '../theme';
+import { Icon, Row, Sheet, Text, Touchable } from '../ui';
 
-/** Names the map's first source in a corner, and all of them on a tap. */
-export function Credit({ bottom }: { bottom: number }): ReactNode {
+interface CreditProps {
+  bottom: number;
+  side: 'left' | 'right';
+}
+
+/** Names the first source of addresses and routes in a corner, and all of them on a tap. */
+export function Credit({ bottom, side }: CreditProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [open, setOpen] = useState(false);
@@ -17,6 +22,7 @@ export function Credit({ bottom }: { bottom: number }): ReactNode {
   if (!attribution) return null;
 
   const [first, ...others] = attribution.split(/, | · /);
+  const corner = [styles.corner, styles[side], { bottom }];
   const line = (
     <Row gap={1} style={styles.line}>
       <Text numberOfLines={1} color="mapLabel" style={styles.text}>
@@ -28,7 +34,7 @@ export function Credit({ bottom }: { bottom: number }): ReactNode {
     </Row>
   );
   if (others.length === 0)
-    return <Row style={[styles.corner, styles.still, { bottom }]}>{line}</Row>;
+    return <Row style={[corner, styles.still]}>{line}</Row>;
 
   const title = t('common.mapSources');
   return (
@@ -36,7 +42,7 @@ export function Credit({ bottom }: { bottom: number }): ReactNode {
       <Touchable
         label={title}
         onPress={() => setOpen(true)}
-        style={[styles.corner, styles.target, { bottom }]}
+        style={[corner, styles.target]}
       >
         {line}
       </Touchable>
@@ -52,7 +58,9 @@ export function Credit({ bottom }: { bottom: number }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors, radius, space }) => ({
-  corner: { position: 'absolute', left: space(2), maxWidth: '70%' },
+  corner: { position: 'absolute', maxWidth: '70%' },
+  left: { left: space(2) },
+  right: { right: space(2) },
   still: { pointerEvents: 'none' },
   target: { justifyContent: 'flex-end', pointerEvents: 'auto' },
   line: {

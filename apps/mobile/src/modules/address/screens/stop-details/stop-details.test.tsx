@@ -1,0 +1,148 @@
+import {
+  endpoints,
+  type AddressBook,
+  type PlacedEntrance,
+  type Point,
+} from '@cargo-ride/contract';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { layOutMap } from '../../../../testing/stand-in-maps';
+import { noAnswer, standInServer } from '../../../../testing/stand-in-server';
+import type { Choice } from '../../rules/choice';
+import { placeChosen } from '../../store/draft.slice';
+import { aHouse, details, north } from '../../testing/a-place';
+import {
+  button,
+  openHome,
+  press,
+  serverNamesPoints,
+  type,
+} from '../../testing/open-booking';
+
+const house = north(aHouse('Siilitie', '9', { unit: 'A 4' }), 2000);
+const stop = { place: house, ...details };
+const pointAt = (metres: number): Point =>
+  north({ lat: house.lat, lng: house.lng }, metres);
+const at = ({ lat, lng }: Point, action?: string) => ({
+  nativeEvent: { action, coordinate: { latitude: lat, longitude: lng } },
+});
+const dragPin = (metres: number) =>
+  fireEvent(screen.getByLabelText('Pin'), 'dragEnd', at(pointAt(metres)));
+const field = (label: string) => screen.getByLabelText(label);
+
+async function openDetails(chosen: Choice = stop, book?: AddressBook) {
+  const store = await openHome(book);
+  await button(/^Pickup: /);
+  act(() => void store.dispatch(placeChosen({ role: 'dropoff', ...chosen })));
+  await press('Where to?');
+  await press('Drop-off pin and details');
+  await button('Confirm drop-off');
+  layOutMap();
+  return () => store.getState().draft.dropoff.chosen;
+}
+
+it('a held and dragged pin keeps its address nearby, and its details only at that address', async () => {
+  const dropoff = await openDetails();
+  serverNamesPoints(aHouse('Torikatu', '2'));
+  expect(field('Pin').props.draggable).toBe(true);
+  dragPin(30);
+  expect(screen.getByRole('heading', { name: 'Siilitie 9' })).toBeOnTheScreen();
+
+  await type('Contact name', 'Korhonen');
+  dragPin(200);
+  await screen.findByRole('heading', { name: 'Torikatu 2' });
+  for (const label of ['Stair, flat', 'Note for the driver', 'Contact phone'])
+    expect(field(label)).toHaveDisplayValue('');
+
+  await press('Keep Siilitie 9');
+  await press('Confirm drop-off');
+  await waitFor(() =>
+    expect(dropoff()).toEqual({
+      ...details,
+      contactName: 'Korhonen',
+      place: { ...house, ...pointAt(200), precision: 'pin' },
+    }),
+  );
+});
+
+it('an edit is taken whole or not at all, and half a phone number erases nothing', async () => {
+  const dropoff = await openDetails();
+  dragPin(30);
+  await type('Note for the driver', 'Back gate');
+  await type('Contact phone', '040 12');
+  await press('Confirm drop-off');
+  await screen.findByText('Check the phone number.');
+  expect(dropoff()).toEqual(stop);
+
+  await press('Back');
+  await press('Discard');
+  await button('See prices');
+  expect(dropoff()).toEqual(stop);
+});
+
+it('a missing number that is confirmed where it was guessed stays approximate', async () => {
+  const place = { ...house, precision: 'street' as const, nearestNumber: '5' };
+  await openDetails({ place, doubt: { reason: 'inexact' } });
+  await screen.findByText(/The pin is at number 5/);
+  await press('Confirm drop-off');
+  await waitFor(() =>
+    expect(standInServer.callsTo(endpoints.createQuote)[0]).toMatchObject({
+      body: { dropoff: { precision: 'street' } },
+    }),
+  );
+});
+
+it('a tapped door sets pin and staircase, and a typed staircase moves the pin', async () => {
+  const entrances = ['B', 'C'].map((ref, index): PlacedEntrance => ({
+    ...pointAt(40 + 40 * index),
+    kind: 'staircase',
+    ref,
+  }));
+  standInServer.on(endpoints.listEntrances, () => ({ entrances }));
+  const dropoff = await openDetails();
+
+  fireEvent.press(await screen.findByLabelText('Door C'));
+  fireEvent.press(
+    screen.getByTestId('google-map'),
+    at(pointAt(78), 'marker-press'),
+  );
+  expect(field('Stair, flat')).toHaveDisplayValue('C 4');
+  expect(field('Pin').props.coordinate.latitude).toBe(pointAt(80).lat);
+
+  await type('Stair, flat', 'B 7');
+  await press('Confirm drop-off');
+  await waitFor(() =>
+    expect(dropoff()).toEqual({
+      ...details,
+      place: {
+        ...house,
+        ...pointAt(40),
+        unit: 'B 7',
+        entrance: { kind: 'staircase', ref: 'B' },
+      },
+    }),
+  );
+});
+
+it('a place is saved once, through a double tap, a lost reply and a new name', async () => {
+  const book: AddressBook = { saved: [], recent: [] };
+  standInServer.on(endpoints.savePlace, ({ body, idempotencyKey: id = '' }) => {
+    if (!book.saved.some(entry => entry.id === id))
+      book.saved.push({ ...body, id });
+    throw noAnswer();
+  });
+  standInServer.on(endpoints.replaceSavedPlace, ({ body, params }) =>
+    Object.assign(book.saved[0]!, body, params),
+  );
+  await openDetails(stop, book);
+  await press('Save this place');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Shop');
+  const save = await button('Save');
+  await act(async () => [fireEvent.press(save), fireEvent.press(save)]);
+  await screen.findByText(/could not reach the server/);
+
+  await type('Name', 'Workshop');
+  await press('Save');
+  await waitFor(() =>
+    expect(book.saved).toMatchObject([{ name: 'Workshop', ...stop }]),
+  );
+});
