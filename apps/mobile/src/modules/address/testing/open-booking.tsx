@@ -35,7 +35,10 @@ export async function openHome(book: AddressBook = { saved: [], recent: [] }) {
     .mockImplementation(found => found({ coords } as GeoPosition));
   await signInAs();
   serverNamesPoints(here);
-  standInServer.on(endpoints.getAddressBook, () => book);
+  standInServer.on(endpoints.getAddressBook, () => ({
+    ...book,
+    saved: [...book.saved],
+  }));
   standInServer.on(endpoints.searchPlaces, () => ({ places: [] }));
   return renderWithProviders(<MainStack />).store;
 }
