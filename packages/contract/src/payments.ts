@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { maxLength } from './limits';
-import { idSchema, moneySchema, userText } from './values';
+import {
+  currencySchema,
+  idSchema,
+  instantSchema,
+  moneySchema,
+  userText,
+} from './values';
 
 export const paymentTypeSchema = z.enum([
   'card',
@@ -12,6 +18,13 @@ export type PaymentType = z.infer<typeof paymentTypeSchema>;
 
 export const methodTypeSchema = paymentTypeSchema.exclude(['cash']);
 export type MethodType = z.infer<typeof methodTypeSchema>;
+
+export const methodSetupSchema = z.object({
+  token: z.string(),
+  /** Where the payer approves. A path is on this server. */
+  url: z.string(),
+});
+export type MethodSetup = z.infer<typeof methodSetupSchema>;
 
 export const newPaymentMethodSchema = z.object({
   type: methodTypeSchema,
@@ -50,3 +63,49 @@ export const paymentSchema = z.object({
   refunded: moneySchema.optional(),
 });
 export type Payment = z.infer<typeof paymentSchema>;
+
+export const debtSchema = paymentSchema
+  .pick({ id: true, kind: true, amount: true })
+  .extend({
+    currency: currencySchema,
+    owedSince: instantSchema,
+    /** The driver of a cash trip under way collects it. */
+    isWithTrip: z.boolean(),
+  });
+export type Debt = z.infer<typeof debtSchema>;
+
+export const debtsSchema = z.object({
+  debts: z.array(debtSchema),
+  /** A new order would be refused with `payment_owed`. */
+  blocksOrders: z.boolean(),
+});
+export type Debts = z.infer<typeof debtsSchema>;
+
+export const debtPaymentSchema = z.object({
+  /** Those that the customer saw. Any that are no longer owed are passed over. */
+  debtIds: z.array(idSchema).min(1).max(100),
+  paymentType: methodTypeSchema,
+  paymentMethodId: idSchema.nullish(),
+});
+export type DebtPayment = z.infer<typeof debtPaymentSchema>;
+
+/** The browser app's page for payers, and the link from it back to a phone's app. */
+export const payerPagePath = '/pay.html';
+export const payerReturnLink = 'cargoride://payment';
+
+/** The page's query. PayPal adds fields of its own when it sends a payer back. */
+export type PayerPageQuery = { lang: string } & (
+  | { step: 'card'; token: string }
+  | { step: 'apple_pay'; order: string; total: string; currency: string }
+  | { step: 'done' | 'cancelled' }
+);
+
+/** What the page needs to load PayPal's script. */
+export const payerScriptPath = '/paypal/script';
+export interface PayerScript {
+  clientId: string;
+  sdkBaseUrl: string;
+}
+
+export const payerPage = (query: PayerPageQuery): string =>
+  `${payerPagePath}?${new URLSearchParams(query)}`;

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import type { Endpoint } from '../endpoint';
-import { newPaymentMethodSchema, paymentMethodSchema } from '../payments';
+import {
+  debtPaymentSchema,
+  debtsSchema,
+  methodSetupSchema,
+  methodTypeSchema,
+  newPaymentMethodSchema,
+  paymentMethodSchema,
+} from '../payments';
 import { byIdSchema, doneSchema } from '../values';
 
 export const paymentEndpoints = {
@@ -10,14 +17,29 @@ export const paymentEndpoints = {
     summary: 'List saved cards and wallets',
     reply: z.object({ paymentMethods: z.array(paymentMethodSchema) }),
   },
+  beginMethodSetup: {
+    method: 'post',
+    path: '/payment-methods/setup',
+    summary:
+      'Begin to save a card or wallet, which its payer approves at `url`',
+    body: z.object({ type: methodTypeSchema }),
+    reply: methodSetupSchema,
+    refusals: [
+      'payment_type_unavailable',
+      'too_many_payment_methods',
+      'payment_unavailable',
+    ],
+  },
   addPaymentMethod: {
     method: 'post',
     path: '/payment-methods',
-    summary: 'Save a card or wallet from its processor token',
+    summary: 'Save a card or wallet from the token of its set-up',
     creates: true,
     body: newPaymentMethodSchema,
     reply: paymentMethodSchema,
     refusals: [
+      'not_found',
+      'payer_action_required',
       'payment_declined',
       'payment_type_unavailable',
       'too_many_payment_methods',
@@ -39,5 +61,25 @@ export const paymentEndpoints = {
     params: byIdSchema,
     reply: doneSchema,
     refusals: ['not_found', 'payment_method_in_use'],
+  },
+  listDebts: {
+    method: 'get',
+    path: '/debts',
+    summary: 'List what is owed',
+    reply: debtsSchema,
+  },
+  payDebts: {
+    method: 'post',
+    path: '/debts/payment',
+    summary: 'Pay what is owed by card or wallet, and list what is left',
+    body: debtPaymentSchema,
+    reply: debtsSchema,
+    refusals: [
+      'not_found',
+      'payer_action_required',
+      'payment_declined',
+      'payment_type_unavailable',
+      'payment_unavailable',
+    ],
   },
 } as const satisfies Record<string, Endpoint>;

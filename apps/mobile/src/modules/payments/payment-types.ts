@@ -1,12 +1,14 @@
 import type { PaymentType } from '@cargo-ride/contract';
-import { Platform } from 'react-native';
+import { mayHaveApplePay } from '../../core/device/payer-page';
 import type { IconName } from '../../shared/ui';
 
 export interface PaymentChoice {
   type: PaymentType;
-  /** Cash has none. */
+  /** Cash and Apple Pay have none. */
   methodId?: string;
 }
+
+export const savableTypes = ['card', 'paypal'] as const;
 
 export const paymentIcons: Record<PaymentType, IconName> = {
   card: 'card',
@@ -16,4 +18,4 @@ export const paymentIcons: Record<PaymentType, IconName> = {
 };
 
 export const worksOnThisDevice = (type: PaymentType): boolean =>
-  type !== 'apple_pay' || Platform.OS === 'ios';
+  type !== 'apple_pay' || mayHaveApplePay();

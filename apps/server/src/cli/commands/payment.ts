@@ -1,19 +1,30 @@
 import { Command } from 'commander';
+import { z } from 'zod';
 import type { Core } from '../../core/core';
+import type { Mode } from '../../core/db/mode';
+import type { RepaymentRow } from '../../core/db/schema';
+import { createStandInProcessor } from '../../demo/stand-in-processor';
+import { closeDebt } from '../../modules/orders/owed-payments';
+import { listDebts } from '../../modules/orders/operator-actions';
+import { createPayPal } from '../../modules/payments/paypal/paypal';
 import {
-  closeDebt,
-  listDebts,
-  type Money,
-} from '../../modules/orders/operator-actions';
-import { parseId } from '../arguments';
+  orderIdOfPayment,
+  refundOrder,
+} from '../../modules/payments/refund-order';
+import { findOrder, type OrderRef } from '../../modules/service/find-order';
+import { orderArgument, parserOf } from '../arguments';
+import { formatMoney } from '../format-money';
 import { printTable } from '../print-table';
 import { withCore } from '../with-core';
 
-function formatMoney({ amount, currency }: Money): string {
-  const format = new Intl.NumberFormat('en', { style: 'currency', currency });
-  const { maximumFractionDigits = 0 } = format.resolvedOptions();
-  return format.format(amount / 10 ** maximumFractionDigits);
-}
+// Digits only, so that "5.00" is refused and not read as 5 cents.
+const parseCents = parserOf(
+  z
+    .string()
+    .regex(/^[1-9]\d{0,8}$/)
+    .transform(Number),
+  'whole cents, such as 550 for 5.50',
+);
 
 async function list({ db }: Core): Promise<void> {
   const debts = await listDebts(db);
@@ -26,6 +37,37 @@ async function list({ db }: Core): Promise<void> {
   );
 }
 
+function outcomeOf({ state, error }: RepaymentRow, isByHand: boolean): string {
+  if (isByHand) return 'is recorded as paid back. Hand it over yourself';
+  if (state === 'done') return 'is refunded';
+  return state === 'pending'
+    ? 'is on its way. The server sees it through, so do not ask again'
+    : `was refused by the processor: ${error}`;
+}
+
+async function refund(
+  core: Core,
+  mode: Mode,
+  ref: OrderRef,
+  amount?: number,
+): Promise<void> {
+  const processor =
+    mode === 'demo' ? createStandInProcessor() : createPayPal(core.settings);
+  const orderId =
+    typeof ref === 'string' ? await orderIdOfPayment(core.db, ref) : undefined;
+  const { id, currency } = await findOrder(core.db, orderId ?? ref);
+  const refunds = await refundOrder(
+    { ...core, processor },
+    { orderId: id, paymentId: orderId && String(ref), amount },
+  );
+  for (const { isByHand, ...made } of refunds) {
+    const sum = formatMoney({ amount: made.amount, currency });
+    const line = `${sum} ${outcomeOf(made, isByHand)}.`;
+    if (made.state === 'failed') process.exitCode = 1;
+    console.log(line);
+  }
+}
+
 const closings = [
   { name: 'settle', state: 'captured', outcome: 'paid' },
   { name: 'waive', state: 'released', outcome: 'waived' },
@@ -33,7 +75,7 @@ const closings = [
 
 export function paymentCommand(): Command {
   const payment = new Command('payment').description(
-    'list, settle and waive what is owed',
+    'refund an order, and list, settle and waive what is owed',
   );
   payment
     .command('list')
@@ -43,13 +85,24 @@ export function paymentCommand(): Command {
     payment
       .command(name)
       .description(`mark what an order owes as ${outcome}`)
-      .argument('<order-id>', 'as `payment list` shows it', parseId)
-      .action((id: string) =>
-        withCore(async ({ db }) => {
-          const debt = await closeDebt(db, id, state);
+      .addArgument(orderArgument())
+      .action((ref: OrderRef) =>
+        withCore(async core => {
+          const { id } = await findOrder(core.db, ref);
+          const debt = await closeDebt(core, id, state);
           console.log(`${formatMoney(debt)} is marked as ${outcome}.`);
         }),
       );
   }
+  payment
+    .command('refund')
+    .description(
+      'pay back an order, or one payment by its id; for cash, record that you did',
+    )
+    .addArgument(orderArgument())
+    .option('--amount <cents>', 'a part of it, in place of all', parseCents)
+    .action((ref: OrderRef, { amount }: { amount?: number }) =>
+      withCore((core, mode) => refund(core, mode, ref, amount)),
+    );
   return payment;
 }

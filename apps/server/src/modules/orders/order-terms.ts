@@ -5,9 +5,11 @@ import {
 } from '@cargo-ride/contract';
 import { and, eq, or } from 'drizzle-orm';
 import type { Db } from '../../core/db/database';
-import { orders, type PaymentMethodRow } from '../../core/db/schema';
+import { orders } from '../../core/db/schema';
 import { RefusalError } from '../../core/refusal';
-import { listMethods, readMethod } from '../payments/payment-methods';
+import { blocksOrders, debtsOf, type DebtRow } from '../payments/debts';
+import { isHoldWaiting } from '../payments/holds';
+import { chooseMethod, type PayingMethod } from '../payments/payment-methods';
 import { readQuote, type StoredQuote } from '../quotes/stored-quotes';
 import { isActive, placedBy } from './order-store';
 
@@ -21,16 +23,19 @@ export interface Terms {
   quote: StoredQuote;
   option: QuoteOption;
   /** Null for cash. */
-  method: PaymentMethodRow | null;
+  method: PayingMethod | null;
+  debts: DebtRow[];
 }
 
+/** So that a new account cannot tie up every van in town for free. */
+export const maxActiveOrdersAtFirst = 3;
+
+export const holdNameOf = (
+  { quoteId, classId }: OrderRequest,
+  { id, type }: PayingMethod,
+): string => `${quoteId} ${classId} ${id ?? type}`.toLowerCase();
+
 function chooseOption(quote: StoredQuote, request: OrderRequest): QuoteOption {
-  if (request.receivedAt >= quote.expiresAt) {
-    throw new RefusalError(
-      'quote_expired',
-      'The quote has expired. Ask for a new one.',
-    );
-  }
   if (!quote.paymentTypes.includes(request.paymentType)) {
     throw new RefusalError(
       'payment_type_unavailable',
@@ -48,24 +53,36 @@ function chooseOption(quote: StoredQuote, request: OrderRequest): QuoteOption {
   return option;
 }
 
-/** The method named, or else the default or newest one of the type. */
-async function chooseMethod(
+/** A request that came in time keeps its price while the bank or the payer answers. */
+async function refuseIfExpired(
   db: Db,
-  { customerId, paymentType, paymentMethodId }: OrderRequest,
-): Promise<PaymentMethodRow | null> {
-  if (paymentType === 'cash') return null;
-  const candidates = paymentMethodId
-    ? [await readMethod(db, customerId, paymentMethodId)]
-    : await listMethods(db, customerId);
-  const ofType = candidates.filter(({ type }) => type === paymentType);
-  const method = ofType.find(({ isDefault }) => isDefault) ?? ofType.at(-1);
-  if (!method) {
-    throw new RefusalError(
-      'invalid_request',
-      `paymentMethodId: Expected a saved method of type ${paymentType}`,
-    );
-  }
-  return method;
+  request: OrderRequest,
+  { quote, method }: Terms,
+): Promise<void> {
+  if (request.receivedAt < quote.expiresAt) return;
+  if (method && (await isHoldWaiting(db, holdNameOf(request, method)))) return;
+  throw new RefusalError(
+    'quote_expired',
+    'The quote has expired. Ask for a new one.',
+  );
+}
+
+async function refuseIfTooMany(
+  db: Db,
+  customerId: string,
+  active: number,
+): Promise<void> {
+  if (active < maxActiveOrdersAtFirst) return;
+  const [delivery] = await db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(and(placedBy(customerId), eq(orders.status, 'delivered')))
+    .limit(1);
+  if (delivery && active < maxActiveOrders) return;
+  throw new RefusalError(
+    'too_many_active_orders',
+    `At most ${maxActiveOrdersAtFirst} orders can be active until the first delivery, and ${maxActiveOrders} after it.`,
+  );
 }
 
 /** The terms on which the order can be placed, or null if an earlier try placed it. */
@@ -73,7 +90,7 @@ export async function reviewRequest(
   db: Db,
   request: OrderRequest,
 ): Promise<Terms | null> {
-  const { customerId, quoteId } = request;
+  const { customerId, quoteId, paymentType, paymentMethodId } = request;
   // In one statement, so that a twin of this request is never counted as another order.
   const rivals = await db
     .select({ id: orders.id, quoteId: orders.quoteId })
@@ -90,13 +107,22 @@ export async function reviewRequest(
     );
 
   const quote = await readQuote(db, customerId, quoteId);
-  const option = chooseOption(quote, request);
-  const method = await chooseMethod(db, request);
-  if (rivals.length >= maxActiveOrders) {
+  const terms = {
+    quote,
+    option: chooseOption(quote, request),
+    method:
+      paymentType === 'cash'
+        ? null
+        : await chooseMethod(db, customerId, paymentType, paymentMethodId),
+    debts: await debtsOf(db, customerId),
+  };
+  await refuseIfExpired(db, request, terms);
+  await refuseIfTooMany(db, customerId, rivals.length);
+  if (blocksOrders(terms.debts)) {
     throw new RefusalError(
-      'too_many_active_orders',
-      `At most ${maxActiveOrders} orders can be active at once.`,
+      'payment_owed',
+      'Earlier orders are unpaid. Pay what is owed first.',
     );
   }
-  return { quote, option, method };
+  return terms;
 }

@@ -1,42 +1,25 @@
-import { and, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
+import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
-import { payments, type OrderRow } from '../../core/db/schema';
+import { payments, type OrderRow, type PaymentRow } from '../../core/db/schema';
+import type { Money } from '../../core/payment-processor';
 import { leaveUncollected } from '../payments/debts';
-import * as views from '../payments/payment-views';
-import { releaseDriver, reviseOrder } from './order-store';
+import { isOwed } from '../payments/payment-views';
+import { lockOrder, releaseDriver, reviseOrder } from './order-store';
 
 /** Cash not yet received, or a charge that was declined: nothing the processor will collect. */
-export const isOwed = and(
+export const isUnpaid = and(
   inArray(payments.state, ['pending', 'failed']),
   isNull(payments.goal),
 );
 
-/** Paid or waived. */
-export type Closing = 'captured' | 'released';
-
-/** Closes what a locked order owes, and returns the sum. */
-export async function closeOwedPayments(
-  tx: Db,
-  order: OrderRow,
-  state: Closing,
-): Promise<number> {
-  const closed = await tx
-    .update(payments)
-    .set({ state, error: null })
-    .where(and(eq(payments.orderId, order.id), isOwed))
-    .returning({ amount: payments.amount });
-  const sum = closed.reduce((total, { amount }) => total + amount, 0);
-  if (sum === 0) return sum;
-
-  const isFeeWaived = state === 'released' && order.cancelFee > 0;
-  await reviseOrder(
-    tx,
-    order.id,
-    isFeeWaived ? { cancelFee: order.cancelFee - sum } : {},
-  );
-  await releaseDriver(tx, order);
-  return sum;
-}
+const settled = (settledAt: Date): Partial<PaymentRow> => ({
+  settledAt,
+  error: null,
+  methodLabel: null,
+  debtorHash: null,
+});
 
 /** Records the fare of a locked order, and the debts collected with it, as cash that its driver holds. */
 export async function receiveCash(
@@ -44,7 +27,7 @@ export async function receiveCash(
   order: OrderRow,
   now: Date,
 ): Promise<void> {
-  const isCollected = and(views.isOwed, eq(payments.collectedWith, order.id));
+  const isCollected = and(isOwed, eq(payments.collectedWith, order.id));
   const debts = await tx
     .selectDistinct({ orderId: payments.orderId })
     .from(payments)
@@ -54,11 +37,8 @@ export async function receiveCash(
   const received = await tx
     .update(payments)
     .set({
+      ...settled(now),
       state: 'captured',
-      error: null,
-      methodLabel: null,
-      debtorHash: null,
-      settledAt: now,
       paidTo: 'driver',
       cashHolderId: order.driverId,
     })
@@ -69,7 +49,7 @@ export async function receiveCash(
 }
 
 const isCashDueOn = ({ id }: OrderRow): SQL | undefined =>
-  and(eq(payments.orderId, id), isOwed, isNull(payments.owedSince));
+  and(eq(payments.orderId, id), isUnpaid, isNull(payments.owedSince));
 
 /** Makes the cash that a locked order's driver did not get a debt, and frees the driver. */
 export async function oweUnpaidCash(
@@ -82,3 +62,34 @@ export async function oweUnpaidCash(
   await reviseOrder(tx, order.id);
   await releaseDriver(tx, order);
 }
+
+/** Marks what an order has unpaid as paid to the operator, or as waived. */
+export const closeDebt = (
+  { db, clock }: Core,
+  orderId: string,
+  state: 'captured' | 'released',
+): Promise<Money> =>
+  db.transaction(async tx => {
+    const order = await lockOrder(tx, orderId);
+    const now = clock.now();
+    const closed = await tx
+      .update(payments)
+      .set({
+        ...settled(now),
+        state,
+        paidTo: state === 'captured' ? 'operator' : null,
+        owedSince: sql`coalesce(${payments.owedSince}, ${now.toISOString()})`,
+        collectedWith: null,
+      })
+      .where(and(eq(payments.orderId, orderId), isUnpaid))
+      .returning({ amount: payments.amount });
+    const amount = sumBy(closed, payment => payment.amount);
+    if (amount === 0) throw new Error('Nothing is owed on this order.');
+
+    const isFeeWaived = state === 'released' && order.cancelFee > 0;
+    const change = isFeeWaived ? { cancelFee: order.cancelFee - amount } : {};
+    await reviseOrder(tx, orderId, change);
+    await leaveUncollected(tx, orderId);
+    await releaseDriver(tx, order);
+    return { amount, currency: order.currency };
+  });

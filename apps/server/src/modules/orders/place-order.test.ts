@@ -4,8 +4,9 @@ import { sampleFacts } from '@cargo-ride/geo/sample/testing';
 import { expect, test, vi } from 'vitest';
 import { idempotencyKeys } from '../../core/db/schema';
 import { unclaimedHoldLifetimeS } from '../payments/holds';
+import { maxActiveOrdersAtFirst } from './order-terms';
 import { pageSize } from './paging';
-import { refusal, useFleet } from './testing/fleet';
+import { refusal, untilDelivered, useFleet } from './testing/fleet';
 
 const fleet = useFleet();
 
@@ -52,7 +53,7 @@ test('a decline creates no order and does not use the quote up', async () => {
   );
 });
 
-test('a hold whose answer was lost is released, and the retry makes one order', async () => {
+test('a hold whose answer was lost backs the one order that the retry makes', async () => {
   const customer = await fleet.customer();
   const draft = await customer.draft();
   fleet.ledger.faults = { authorize: 'unanswered' };
@@ -65,10 +66,7 @@ test('a hold whose answer was lost is released, and the retry makes one order', 
   await fleet.wait(0);
 
   expect(await customer.orders()).toHaveLength(1);
-  expect(fleet.holds()).toMatchObject([
-    { state: 'released' },
-    { state: 'held' },
-  ]);
+  expect(fleet.holds()).toMatchObject([{ state: 'held' }]);
 });
 
 test('no order is made on a hold that the sweeper has released', async () => {
@@ -170,7 +168,9 @@ test('with no method named, the default one pays', async () => {
 test('the order names the method that holds the money, though the default changed meanwhile', async () => {
   const customer = await fleet.customer();
   const { paymentMethodId, ...draft } = await customer.draft();
-  const params = { id: (await customer.draft()).paymentMethodId! };
+  const params = {
+    id: (await customer.draft({ token: 'another' })).paymentMethodId!,
+  };
   duringAuthorisation(() =>
     customer.call(endpoints.setDefaultPaymentMethod, { params }),
   );
@@ -178,22 +178,28 @@ test('the order names the method that holds the money, though the default change
   expect(await customer.place(draft)).toMatchObject({ paymentMethodId });
 });
 
-test('requests sent at once cannot pass the limit on active orders', async () => {
-  const customer = await fleet.customer();
-  const replies = await Promise.all(
-    Array.from({ length: maxActiveOrders + 2 }, () =>
-      customer.order().catch(error => error),
-    ),
-  );
-  await fleet.wait(0);
+test.each([
+  [maxActiveOrdersAtFirst, () => fleet.customer()],
+  [maxActiveOrders, async () => (await fleet.job(untilDelivered)).customer],
+])(
+  'requests sent at once cannot pass the limit of %i active orders',
+  async (limit, newCustomer) => {
+    const customer = await newCustomer();
+    const replies = await Promise.all(
+      Array.from({ length: limit + 2 }, () =>
+        customer.order().catch(error => error),
+      ),
+    );
+    await fleet.wait(0);
 
-  expect(
-    replies.filter(reply => reply.reason === 'too_many_active_orders'),
-  ).toHaveLength(2);
-  expect(fleet.holds().filter(hold => hold.state === 'held')).toHaveLength(
-    maxActiveOrders,
-  );
-});
+    expect(
+      replies.filter(reply => reply.reason === 'too_many_active_orders'),
+    ).toHaveLength(2);
+    expect(fleet.holds().filter(hold => hold.state === 'held')).toHaveLength(
+      limit,
+    );
+  },
+);
 
 test('orders are listed newest first, in pages', async () => {
   const customer = await fleet.customer();

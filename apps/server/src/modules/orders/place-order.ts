@@ -4,20 +4,21 @@ import type { Db } from '../../core/db/database';
 import { onlyRow } from '../../core/db/rows';
 import { orders } from '../../core/db/schema';
 import { lockUser } from '../account/users';
-import { releaseIfUnclaimed, claimHold, recordHold } from '../payments/holds';
-import {
-  authorize,
-  processorFor,
-  refusePayment,
-  type PaymentContext,
-} from '../payments/processor-calls';
+import { collectWith } from '../payments/debts';
+import { withHold } from '../payments/holds';
+import { processorFor, type PaymentContext } from '../payments/processor-calls';
 import { applyEvent } from './order-store';
-import { reviewRequest, type OrderRequest, type Terms } from './order-terms';
+import {
+  holdNameOf,
+  reviewRequest,
+  type OrderRequest,
+  type Terms,
+} from './order-terms';
 
 async function insertOrder(
   tx: Db,
   request: OrderRequest,
-  { quote, option, method }: Terms,
+  { quote, option, method, debts }: Terms,
   now: Date,
 ): Promise<void> {
   const order = await tx
@@ -45,6 +46,7 @@ async function insertOrder(
     })
     .returning()
     .then(onlyRow);
+  if (!method) await collectWith(tx, order, debts);
   await applyEvent(tx, order, 'start_matching', now);
 }
 
@@ -67,32 +69,23 @@ async function placeWithHold(
   type: MethodType,
 ): Promise<void> {
   const { db, clock } = context;
-  const processor = processorFor(context, type);
+  processorFor(context, type);
   const terms = await reviewRequest(db, request);
   if (!terms?.method) return;
 
   const { quote, option, method } = terms;
   const onSameMethod = { ...request, paymentMethodId: method.id };
-  const hold = await recordHold(
-    db,
-    {
-      amount: option.holdAmount,
-      currency: quote.currency,
-      methodRef: method.methodRef,
-    },
-    clock.now(),
-  );
-  try {
-    const holdRef = await authorize(processor, hold).catch(error =>
-      refusePayment(context, error),
-    );
-    await db.transaction(async tx => {
-      if (await placeOnce(tx, onSameMethod, clock.now()))
-        await claimHold(tx, hold.id, { orderId: request.id, holdRef });
-    });
-  } finally {
-    await releaseIfUnclaimed(db, hold.id, clock.now());
-  }
+  const hold = {
+    userId: request.customerId,
+    method,
+    amount: option.holdAmount,
+    currency: quote.currency,
+    heldFor: holdNameOf(request, method),
+  };
+  await withHold(context, hold, async (tx, claim) => {
+    if (await placeOnce(tx, onSameMethod, clock.now()))
+      await claim({ orderId: request.id });
+  });
 }
 
 /** Creates the order, or leaves no trace of it. A repeat with the same id changes nothing. */

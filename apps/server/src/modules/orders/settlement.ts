@@ -1,8 +1,11 @@
 import pTimeout from 'p-timeout';
 import type { PaymentRow } from '../../core/db/schema';
 import type { PaymentProcessor } from '../../core/payment-processor';
-import { recordOutcome, takeDuePayments } from '../payments/due-payments';
-import { reachGoal } from '../payments/processor-calls';
+import {
+  reachGoal,
+  recordOutcome,
+  takeDuePayments,
+} from '../payments/due-payments';
 import { announceOrder } from './announcements';
 import type { OrderContext } from './context';
 import { reviseOrder } from './order-store';
@@ -12,11 +15,13 @@ async function settle(
   processor: PaymentProcessor,
   payment: PaymentRow,
 ): Promise<void> {
+  const { db, clock } = context;
   const { orderId } = payment;
-  const outcome = await reachGoal(processor, payment);
-  await context.db.transaction(async tx => {
+  const outcome = await reachGoal(db, processor, payment, clock.now());
+  if (!outcome) return;
+  await db.transaction(async tx => {
     if (orderId) await reviseOrder(tx, orderId);
-    await recordOutcome(tx, payment, outcome);
+    await recordOutcome(tx, payment, outcome, clock.now());
   });
   if (orderId) await announceOrder(context, orderId);
 }

@@ -1,11 +1,19 @@
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
-import { addSeconds } from '../../core/clock';
+import { secondsBetween } from '../../core/clock';
 import type { Db } from '../../core/db/database';
 import { payments, type PaymentRow } from '../../core/db/schema';
-import type { Outcome } from './processor-calls';
+import {
+  PaymentDeclined,
+  type PaymentProcessor,
+} from '../../core/payment-processor';
+import { authorize, codeOfDecline } from './processor-calls';
 
+/** The first wait. Each further one is longer by as much. */
 export const retryAfterS = 30;
-const batchSize = 50;
+const longestRetryS = 3600;
+/** PayPal knows a repeated request for 6 hours. After that, a repeat would make a second hold. */
+export const safeRepeatS = 5 * 3600;
+export const batchSize = 50;
 
 /** Records an attempt on each due payment, which keeps other instances off it until its retry is due. */
 export function takeDuePayments(
@@ -25,24 +33,86 @@ export function takeDuePayments(
     .orderBy(payments.dueAt)
     .limit(batchSize)
     .for('update', { skipLocked: true });
+  const at = sql`${now.toISOString()}::timestamptz`;
+  const attempts = sql`(${payments.attempts} + 1)`;
   return db
     .update(payments)
     .set({
-      attempts: sql`${payments.attempts} + 1`,
-      dueAt: addSeconds(now, retryAfterS),
+      attempts,
+      heldFor: null,
+      askedAt: sql`coalesce(${payments.askedAt}, ${at})`,
+      dueAt: sql`${at} + least(${attempts} * ${retryAfterS}, ${longestRetryS}) * interval '1 second'`,
     })
     .where(inArray(payments.id, due))
     .returning();
 }
 
-/** A late twin of an attempt that has already finished changes nothing. */
+type Outcome =
+  | { state: 'captured'; captureRef: string }
+  | { state: 'released' }
+  | { state: 'failed'; error: string };
+
+/** Takes the payment as far as the processor lets it go. Null while that is pending. */
+export async function reachGoal(
+  db: Db,
+  processor: PaymentProcessor,
+  payment: PaymentRow,
+  now: Date,
+): Promise<Outcome | null> {
+  const { amount, currency, goal, askedAt } = payment;
+  let { holdRef } = payment;
+  let outcome: Outcome = { state: 'released' };
+  try {
+    if (!holdRef && askedAt && secondsBetween(askedAt, now) > safeRepeatS)
+      throw new PaymentDeclined('unanswered');
+    if (!holdRef || (goal === 'captured' && payment.state === 'pending')) {
+      const hold = await authorize(db, processor, payment);
+      holdRef = hold.holdRef;
+      if (hold.state === 'pending') return null;
+      if (hold.state === 'needs_payer')
+        throw new PaymentDeclined('payer_action_required');
+    }
+    if (goal === 'captured') {
+      const charge = { holdRef, amount, currency };
+      const { state, captureRef } = await processor.capture(charge);
+      return state === 'done' ? { state: 'captured', captureRef } : null;
+    }
+  } catch (thrown) {
+    outcome = { state: 'failed', error: codeOfDecline(thrown) };
+  }
+  if (holdRef === null) return outcome;
+  const { state } = await processor.release({ holdRef });
+  return state === 'done' ? outcome : null;
+}
+
+function traceOf(
+  { orderId, owedSince }: PaymentRow,
+  { state }: Outcome,
+  now: Date,
+): Partial<PaymentRow> {
+  if (!orderId) return { methodLabel: null };
+  if (state === 'failed') return { owedSince: owedSince ?? now };
+  if (state === 'released') return { debtorHash: null };
+  return { debtorHash: null, settledAt: now, paidTo: 'processor' };
+}
+
+/** Only the latest attempt counts, so a late twin changes nothing. */
 export async function recordOutcome(
   tx: Db,
   payment: PaymentRow,
   outcome: Outcome,
+  now: Date,
 ): Promise<void> {
   await tx
     .update(payments)
-    .set({ ...outcome, goal: null, dueAt: null, methodRef: null })
-    .where(and(eq(payments.id, payment.id), eq(payments.state, payment.state)));
+    .set({
+      ...outcome,
+      ...traceOf(payment, outcome, now),
+      goal: null,
+      dueAt: null,
+      methodRef: null,
+    })
+    .where(
+      and(eq(payments.id, payment.id), eq(payments.attempts, payment.attempts)),
+    );
 }

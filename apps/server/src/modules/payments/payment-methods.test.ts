@@ -1,7 +1,7 @@
 import { endpoints, type MethodType } from '@cargo-ride/contract';
 import { expect, test } from 'vitest';
 import { refusal, useFleet } from '../orders/testing/fleet';
-import { maxPaymentMethods } from './payment-methods';
+import { maxPaymentMethods } from './method-setups';
 
 const fleet = useFleet();
 
@@ -9,12 +9,8 @@ async function newWallet() {
   const customer = await fleet.customer();
   return {
     customer,
-    add: (type: MethodType = 'card', idempotencyKey?: string) =>
-      customer.call(
-        endpoints.addPaymentMethod,
-        { body: { type, token: 'any_token' } },
-        { idempotencyKey },
-      ),
+    add: (type: MethodType = 'card', token = 'any_token') =>
+      customer.call(endpoints.addPaymentMethod, { body: { type, token } }),
     list: async () =>
       (await customer.call(endpoints.listPaymentMethods)).paymentMethods,
     prefer: (id: string) =>
@@ -39,12 +35,9 @@ test('there is always one default: the first, the chosen, or else the newest', a
   expect(await defaults()).toEqual(['apple_pay']);
 });
 
-test("a repeated key saves one method, and the processor's reference stays on the server", async () => {
+test("a double tap saves one method, and the processor's reference stays on the server", async () => {
   const wallet = await newWallet();
-  const [{ id }] = await Promise.all([
-    wallet.add('card', 'key'),
-    wallet.add('card', 'key'),
-  ]);
+  const [{ id }] = await Promise.all([wallet.add(), wallet.add()]);
 
   expect(await wallet.list()).toEqual([
     { id, type: 'card', label: 'Visa 4242', isDefault: true },
@@ -74,7 +67,9 @@ test("another user's method does not exist", async () => {
 test('the number of methods is limited', async () => {
   const wallet = await newWallet();
   await Promise.all(
-    Array.from({ length: maxPaymentMethods }, () => wallet.add()),
+    Array.from({ length: maxPaymentMethods }, (_, n) =>
+      wallet.add('card', `card_${n}`),
+    ),
   );
 
   await expect(wallet.add()).rejects.toMatchObject(

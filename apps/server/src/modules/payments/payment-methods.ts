@@ -1,22 +1,16 @@
-import type { NewPaymentMethod } from '@cargo-ride/contract';
+import type { MethodType } from '@cargo-ride/contract';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Db } from '../../core/db/database';
-import { onlyRow } from '../../core/db/rows';
 import {
   orders,
   paymentMethods,
+  paymentSetups,
   type PaymentMethodRow,
 } from '../../core/db/schema';
+import { applePayRef } from '../../core/payment-processor';
 import { RefusalError } from '../../core/refusal';
 import { lockUser } from '../account/users';
-import {
-  inTime,
-  processorFor,
-  refusePayment,
-  type PaymentContext,
-} from './processor-calls';
-
-export const maxPaymentMethods = 20;
+import { discardMethods } from './discarded-methods';
 
 export const listMethods = (
   db: Db,
@@ -42,37 +36,35 @@ export async function readMethod(
   return method;
 }
 
-export async function addMethod(
-  context: PaymentContext,
-  {
-    id,
-    userId,
-    type,
-    token,
-  }: NewPaymentMethod & { id: string; userId: string },
-): Promise<PaymentMethodRow> {
-  const processor = processorFor(context, type);
-  const saved = await inTime(processor.saveMethod({ type, token })).catch(
-    error => refusePayment(context, error),
-  );
+export type PayingMethod = Pick<
+  PaymentMethodRow,
+  'type' | 'methodRef' | 'label'
+> & { id?: string };
 
-  return context.db.transaction(async tx => {
-    await lockUser(tx, userId);
-    const methods = await listMethods(tx, userId);
-    const addedBefore = methods.find(method => method.id === id);
-    if (addedBefore) return addedBefore;
-    if (methods.length >= maxPaymentMethods) {
-      throw new RefusalError(
-        'too_many_payment_methods',
-        `At most ${maxPaymentMethods} payment methods can be saved. Remove one first.`,
-      );
-    }
-    return tx
-      .insert(paymentMethods)
-      .values({ ...saved, id, userId, type, isDefault: methods.length === 0 })
-      .returning()
-      .then(onlyRow);
-  });
+const applePay: PayingMethod = {
+  type: 'apple_pay',
+  methodRef: applePayRef,
+  label: 'Apple Pay',
+};
+
+/** The method named, or else the default or newest one of the type. */
+export async function chooseMethod(
+  db: Db,
+  userId: string,
+  type: MethodType,
+  id?: string | null,
+): Promise<PayingMethod> {
+  const candidates = id
+    ? [await readMethod(db, userId, id)]
+    : await listMethods(db, userId);
+  const ofType = candidates.filter(method => method.type === type);
+  const method = ofType.find(({ isDefault }) => isDefault) ?? ofType.at(-1);
+  if (method) return method;
+  if (type === 'apple_pay' && !id) return applePay;
+  throw new RefusalError(
+    'invalid_request',
+    `paymentMethodId: Expected a saved method of type ${type}`,
+  );
 }
 
 async function makeDefault(
@@ -123,6 +115,18 @@ export const removeMethod = (
       );
     }
     await tx.delete(paymentMethods).where(eq(paymentMethods.id, id));
+    await discardMethods(tx, [method]);
     const newest = (await listMethods(tx, userId)).at(-1);
     if (method.isDefault && newest) await makeDefault(tx, newest);
   });
+
+export async function eraseMethods(tx: Db, userId: string): Promise<void> {
+  await tx.delete(paymentSetups).where(eq(paymentSetups.userId, userId));
+  await discardMethods(
+    tx,
+    await tx
+      .delete(paymentMethods)
+      .where(eq(paymentMethods.userId, userId))
+      .returning(),
+  );
+}

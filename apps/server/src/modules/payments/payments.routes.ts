@@ -1,15 +1,29 @@
-import { endpoints, type PaymentMethod } from '@cargo-ride/contract';
-import { eq } from 'drizzle-orm';
-import { paymentMethods, type PaymentMethodRow } from '../../core/db/schema';
+import {
+  endpoints,
+  type Debts,
+  type PaymentMethod,
+} from '@cargo-ride/contract';
+import { Hono } from 'hono';
+import type { PaymentMethodRow } from '../../core/db/schema';
+import { limitBody } from '../../core/http/request';
 import { done, route } from '../../core/http/route';
 import type { ServerModule } from '../../core/module';
+import type { OrderContext } from '../orders/context';
+import { debtsOf, erasePayer, presentDebts } from './debts';
+import { forgetDiscardedMethods } from './discarded-methods';
+import { addMethod, beginSetup, deleteOldSetups } from './method-setups';
+import { payDebts } from './pay-debts';
 import {
-  addMethod,
+  eraseMethods,
   listMethods,
   removeMethod,
   setDefaultMethod,
 } from './payment-methods';
-import type { PaymentContext } from './processor-calls';
+import { applyProcessorEvent } from './processor-events';
+import { sendDueRefunds } from './refunds';
+
+export const webhookPath = '/webhooks/paypal';
+const maxEventKb = 256;
 
 const presentMethod = ({
   id,
@@ -18,17 +32,38 @@ const presentMethod = ({
   isDefault,
 }: PaymentMethodRow): PaymentMethod => ({ id, type, label, isDefault });
 
-export function paymentsModule(context: PaymentContext): ServerModule {
+/** Outside the contract, since a signature covers the body exactly as it came. */
+function processorRoutes(context: OrderContext): Hono {
+  const { pages = new Hono(), readEvent } = context.processor ?? {};
+  const routes = new Hono().route('/', pages);
+  if (!readEvent) return routes;
+  return routes.post(
+    webhookPath,
+    limitBody(maxEventKb),
+    async ({ req, json }) => {
+      const event = await readEvent(await req.text(), req.raw.headers);
+      if (event) await applyProcessorEvent(context, event);
+      return json(done);
+    },
+  );
+}
+
+export function paymentsModule(context: OrderContext): ServerModule {
   const { db } = context;
+  const viewDebts = (userId: string): Promise<Debts> =>
+    debtsOf(db, userId).then(presentDebts);
   return {
     routes: [
       route(endpoints.listPaymentMethods, async ({ userId }) => ({
         paymentMethods: (await listMethods(db, userId)).map(presentMethod),
       })),
-      route(endpoints.addPaymentMethod, ({ userId, creationId, body }) =>
-        addMethod(context, { ...body, id: creationId, userId }).then(
-          presentMethod,
-        ),
+      route(
+        endpoints.beginMethodSetup,
+        ({ userId, body }) => beginSetup(context, userId, body.type),
+        { budget: 'setupsByUser' },
+      ),
+      route(endpoints.addPaymentMethod, ({ userId, body }) =>
+        addMethod(context, userId, body).then(presentMethod),
       ),
       route(endpoints.setDefaultPaymentMethod, async ({ userId, params }) => {
         await setDefaultMethod(db, userId, params.id);
@@ -38,8 +73,25 @@ export function paymentsModule(context: PaymentContext): ServerModule {
         await removeMethod(db, userId, params.id);
         return done;
       }),
+      route(endpoints.listDebts, ({ userId }) => viewDebts(userId)),
+      route(endpoints.payDebts, async ({ userId, body }) => {
+        await payDebts(context, userId, body);
+        return viewDebts(userId);
+      }),
     ],
-    eraseUser: (tx, userId) =>
-      tx.delete(paymentMethods).where(eq(paymentMethods.userId, userId)),
+    files: processorRoutes(context),
+    jobs: [
+      { name: 'send refunds', everyS: 5, run: () => sendDueRefunds(context) },
+      {
+        name: 'forget removed methods',
+        everyS: 2,
+        run: () => forgetDiscardedMethods(context),
+      },
+      { name: 'old set-ups', everyS: 60, run: () => deleteOldSetups(context) },
+    ],
+    async eraseUser(tx, userId) {
+      await eraseMethods(tx, userId);
+      await erasePayer(tx, userId);
+    },
   };
 }

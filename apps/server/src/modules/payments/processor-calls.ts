@@ -1,9 +1,12 @@
 import type { MethodType } from '@cargo-ride/contract';
+import { and, eq, isNull } from 'drizzle-orm';
 import pTimeout from 'p-timeout';
 import type { Core } from '../../core/core';
-import type { PaymentRow } from '../../core/db/schema';
+import type { Db } from '../../core/db/database';
+import { payments, type PaymentRow } from '../../core/db/schema';
 import {
   PaymentDeclined,
+  type Hold,
   type PaymentProcessor,
 } from '../../core/payment-processor';
 import { RefusalError } from '../../core/refusal';
@@ -12,10 +15,8 @@ export interface PaymentContext extends Core {
   processor: PaymentProcessor | null;
 }
 
-const processorTimeoutS = 5;
-
-export const inTime = <Answer>(call: Promise<Answer>): Promise<Answer> =>
-  pTimeout(call, { milliseconds: processorTimeoutS * 1000 });
+/** Just under the app's own patience, so that the customer hears the cause. */
+const customerWaitS = 18;
 
 export function processorFor(
   { processor }: PaymentContext,
@@ -28,69 +29,69 @@ export function processorFor(
   );
 }
 
-/** Turns the failure of a call that a customer waits for into its refusal. */
-export function refusePayment({ log }: PaymentContext, error: unknown): never {
-  if (error instanceof PaymentDeclined) {
-    throw new RefusalError(
-      'payment_declined',
-      'The payment method was declined. Choose another.',
-    );
-  }
-  log.warn({ err: error }, 'The payment processor failed');
-  throw new RefusalError(
+export const declined = (): RefusalError =>
+  new RefusalError(
+    'payment_declined',
+    'The payment method was declined. Choose another.',
+  );
+
+export const unavailable = (): RefusalError =>
+  new RefusalError(
     'payment_unavailable',
-    'The payment could not be made just now. Try again.',
+    'Cards and wallets cannot be used just now. Try again.',
   );
-}
 
-/** Asks for the payment's hold, or learns what came of asking before. */
-export async function authorize(
-  processor: PaymentProcessor,
-  { id, methodRef, amount, currency }: PaymentRow,
-): Promise<string> {
-  if (methodRef === null) throw new Error(`Payment ${id} has no method`);
-  const { holdRef } = await inTime(
-    processor.authorize({
-      key: `${id}:authorize`,
-      methodRef,
-      amount,
-      currency,
-    }),
+export const payerNeeded = (url: string): RefusalError =>
+  new RefusalError(
+    'payer_action_required',
+    'The payer must approve at `url`. Then send the same request again.',
+    { url },
   );
-  return holdRef;
-}
 
-export type Outcome = Pick<PaymentRow, 'state' | 'error' | 'holdRef'>;
+/** Awaits a call that a customer waits for, and turns its failure into a refusal. */
+export const forCustomer = <Answer>(
+  { log }: PaymentContext,
+  call: Promise<Answer>,
+): Promise<Answer> =>
+  pTimeout(call, { milliseconds: customerWaitS * 1000 }).catch(err => {
+    log.warn({ err }, 'The payment processor failed or declined');
+    throw err instanceof PaymentDeclined ? declined() : unavailable();
+  });
 
-function codeOfDecline(error: unknown): string {
+export function codeOfDecline(error: unknown): string {
   if (error instanceof PaymentDeclined) return error.message;
   throw error;
 }
 
-/** Safe to repeat from the start after any failure, since every call is keyed. */
-export async function reachGoal(
+export async function noteHoldRef(
+  db: Db,
+  paymentId: string,
+  holdRef: string,
+): Promise<void> {
+  await db
+    .update(payments)
+    .set({ holdRef })
+    .where(and(eq(payments.id, paymentId), isNull(payments.holdRef)));
+}
+
+/**
+ * Asks for the payment's hold, or learns what came of asking before. Its
+ * reference is stored before any capture, so that a retry can look it up.
+ */
+export async function authorize(
+  db: Db,
   processor: PaymentProcessor,
-  payment: PaymentRow,
-): Promise<Outcome> {
-  const { id, amount, goal } = payment;
-  let { holdRef } = payment;
-  let error: string | null = null;
-  try {
-    holdRef ??= await authorize(processor, payment);
-    if (goal === 'captured') {
-      await inTime(
-        processor.capture({ key: `${id}:capture`, holdRef, amount }),
-      );
-      return { state: 'captured', holdRef, error };
-    }
-  } catch (thrown) {
-    error = codeOfDecline(thrown);
-  }
-  if (holdRef !== null) {
-    // A decline is final: the hold has run out, and asking again would never end.
-    await inTime(processor.release({ key: `${id}:release`, holdRef })).catch(
-      codeOfDecline,
-    );
-  }
-  return { state: error === null ? 'released' : 'failed', holdRef, error };
+  { id, methodRef, amount, currency, payerLanguage, holdRef }: PaymentRow,
+): Promise<Hold> {
+  if (methodRef === null) throw new Error(`Payment ${id} has no method`);
+  const hold = await processor.authorize({
+    paymentId: id,
+    methodRef,
+    amount,
+    currency,
+    payerLanguage,
+    holdRef,
+  });
+  await noteHoldRef(db, id, hold.holdRef);
+  return hold;
 }

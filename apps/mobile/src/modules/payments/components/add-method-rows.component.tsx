@@ -1,22 +1,25 @@
-import type { MethodType, PaymentType } from '@cargo-ride/contract';
+import type { PaymentMethod, PaymentType } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { ListRow } from '../../../shared/ui';
-import { useStandInMethods } from '../hooks/use-stand-in-methods.hook';
+import { usePaymentChange } from '../hooks/use-payment-methods.hook';
+import { savableTypes } from '../payment-types';
+import { addPaymentMethod } from '../repositories/payment.repository';
 
 interface AddMethodRowsProps {
-  allowedTypes?: readonly PaymentType[];
-  onPick: (type: MethodType) => void;
+  allowedTypes: readonly PaymentType[];
+  onAdded?: (method: PaymentMethod) => void;
 }
 
 export function AddMethodRows({
   allowedTypes,
-  onPick,
+  onAdded,
 }: AddMethodRowsProps): ReactElement[] {
   const { t } = useTranslation();
-  const types = new Set(useStandInMethods().map(({ type }) => type));
-  return [...types]
-    .filter(type => allowedTypes?.includes(type) ?? true)
+  const adding = usePaymentChange(addPaymentMethod);
+  return savableTypes
+    .filter(type => allowedTypes.includes(type))
     .map(type => (
       <ListRow
         key={type}
@@ -24,7 +27,9 @@ export function AddMethodRows({
         iconColor="link"
         title={t(`payments.add.${type}`)}
         titleColor="link"
-        onPress={() => onPick(type)}
+        trailing={adding.pending === type && <ActivityIndicator aria-hidden />}
+        disabled={!!adding.pending}
+        onPress={() => adding.start(type, onAdded)}
       />
     ));
 }

@@ -2,11 +2,11 @@ import type { PaymentMethod } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Sheet } from '../../../shared/ui';
-import { usePaymentMethodChange } from '../hooks/use-payment-methods.hook';
+import { usePaymentChange } from '../hooks/use-payment-methods.hook';
 import {
   removePaymentMethod,
   setDefaultPaymentMethod,
-} from '../repositories/payment-method.repository';
+} from '../repositories/payment.repository';
 
 interface MethodSheetProps {
   /** The sheet is open while there is one. */
@@ -19,16 +19,15 @@ export function MethodSheet({
   onClose,
 }: MethodSheetProps): ReactElement {
   const { t } = useTranslation();
-  const setDefault = usePaymentMethodChange(setDefaultPaymentMethod);
-  const remove = usePaymentMethodChange(removePaymentMethod);
-  const thenClose = { onSuccess: onClose };
+  const setDefault = usePaymentChange(setDefaultPaymentMethod);
+  const remove = usePaymentChange(removePaymentMethod);
   return (
     <Sheet open={!!method} onClose={onClose} title={method?.label ?? ''}>
       {method && !method.isDefault && (
         <Button
           label={t('payments.makeDefault')}
-          loading={setDefault.isPending}
-          onPress={() => setDefault.mutate(method.id, thenClose)}
+          loading={!!setDefault.pending}
+          onPress={() => setDefault.start(method.id, onClose)}
         />
       )}
       {method && (
@@ -36,8 +35,8 @@ export function MethodSheet({
           variant="secondary"
           icon="trash-outline"
           label={t('common.remove')}
-          loading={remove.isPending}
-          onPress={() => remove.mutate(method.id, thenClose)}
+          loading={!!remove.pending}
+          onPress={() => remove.start(method.id, onClose)}
         />
       )}
     </Sheet>

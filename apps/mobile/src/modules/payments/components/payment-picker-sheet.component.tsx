@@ -1,9 +1,5 @@
-import type {
-  MethodType,
-  PaymentMethod,
-  PaymentType,
-} from '@cargo-ride/contract';
-import { useState, type ReactElement } from 'react';
+import type { PaymentMethod, PaymentType } from '@cargo-ride/contract';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ListRow,
@@ -13,11 +9,17 @@ import {
   type SheetControl,
 } from '../../../shared/ui';
 import { usePaymentMethods } from '../hooks/use-payment-methods.hook';
-import { paymentIcons, type PaymentChoice } from '../payment-types';
+import {
+  paymentIcons,
+  worksOnThisDevice,
+  type PaymentChoice,
+} from '../payment-types';
 import { AddMethodRows } from './add-method-rows.component';
-import { StandInForm } from './stand-in-form.component';
+
+const unsavedTypes = ['apple_pay', 'cash'] as const;
 
 interface PaymentPickerSheetProps extends SheetControl {
+  title?: string;
   allowedTypes: readonly PaymentType[];
   selected?: PaymentChoice | null;
   onSelect: (choice: PaymentChoice) => void;
@@ -26,60 +28,53 @@ interface PaymentPickerSheetProps extends SheetControl {
 export function PaymentPickerSheet({
   open,
   onClose,
+  title,
   allowedTypes,
   selected,
   onSelect,
 }: PaymentPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const methods = usePaymentMethods();
-  const [adding, setAdding] = useState<MethodType>();
-
-  function close(): void {
-    setAdding(undefined);
-    onClose();
-  }
+  const saved = methods.data?.filter(({ type }) => allowedTypes.includes(type));
+  const unsaved = unsavedTypes.filter(
+    type =>
+      allowedTypes.includes(type) &&
+      worksOnThisDevice(type) &&
+      !saved?.some(method => method.type === type),
+  );
 
   function choose(choice: PaymentChoice): void {
     onSelect(choice);
-    close();
+    onClose();
   }
 
   const chooseMethod = ({ type, id }: PaymentMethod): void =>
     choose({ type, methodId: id });
 
   return (
-    <Sheet
-      open={open}
-      onClose={close}
-      title={t(adding ? `payments.add.${adding}` : 'payments.payWith')}
-    >
-      {adding ? (
-        <StandInForm type={adding} onAdded={chooseMethod} />
-      ) : (
-        <Stack>
-          {!methods.data && <QueryPlaceholder query={methods} />}
-          {methods.data
-            ?.filter(({ type }) => allowedTypes.includes(type))
-            .map(method => (
-              <ListRow
-                key={method.id}
-                icon={paymentIcons[method.type]}
-                title={method.label}
-                checked={method.id === selected?.methodId}
-                onPress={() => chooseMethod(method)}
-              />
-            ))}
-          {allowedTypes.includes('cash') && (
-            <ListRow
-              icon={paymentIcons.cash}
-              title={t('payments.types.cash')}
-              checked={selected?.type === 'cash'}
-              onPress={() => choose({ type: 'cash' })}
-            />
-          )}
-          <AddMethodRows allowedTypes={allowedTypes} onPick={setAdding} />
-        </Stack>
-      )}
+    <Sheet open={open} onClose={onClose} title={title ?? t('payments.payWith')}>
+      <Stack>
+        {!saved && <QueryPlaceholder query={methods} />}
+        {saved?.map(method => (
+          <ListRow
+            key={method.id}
+            icon={paymentIcons[method.type]}
+            title={method.label}
+            checked={method.id === selected?.methodId}
+            onPress={() => chooseMethod(method)}
+          />
+        ))}
+        {unsaved.map(type => (
+          <ListRow
+            key={type}
+            icon={paymentIcons[type]}
+            title={t(`payments.types.${type}`)}
+            checked={selected?.type === type}
+            onPress={() => choose({ type })}
+          />
+        ))}
+        <AddMethodRows allowedTypes={allowedTypes} onAdded={chooseMethod} />
+      </Stack>
     </Sheet>
   );
 }

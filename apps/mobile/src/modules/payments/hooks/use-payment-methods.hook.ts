@@ -2,31 +2,51 @@ import type { PaymentMethod } from '@cargo-ride/contract';
 import {
   useMutation,
   useQuery,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { keptOffline, queryClient } from '../../../core/query/query-client';
+import { reasonOf } from '../../../core/api/api-error';
+import { queryClient } from '../../../core/query/query-client';
 import { showError } from '../../../shared/ui';
 import { worksOnThisDevice } from '../payment-types';
-import { listPaymentMethods } from '../repositories/payment-method.repository';
-
-const queryKey = ['payment-methods'];
+import { debtsQuery, methodsQuery } from '../repositories/payment.repository';
 
 /** The saved methods that can pay from this device. */
 export const usePaymentMethods = (): UseQueryResult<PaymentMethod[]> =>
   useQuery({
-    ...keptOffline,
-    queryKey,
-    queryFn: ({ signal }) => listPaymentMethods(signal),
+    ...methodsQuery,
     select: methods => methods.filter(({ type }) => worksOnThisDevice(type)),
   });
 
-/** A change that counts as done only once the list shows it. */
-export const usePaymentMethodChange = <Input, Reply>(
+interface PaymentChange<Input, Reply> {
+  /** Does nothing while another change is under way, as after a double tap. */
+  start: (input: Input, onDone?: (reply: Reply) => void) => void;
+  pending?: Input;
+}
+
+const mutationKey = ['payment-change'];
+
+/** The lists are read again even after a failure, whose reply may only have been lost. */
+export function usePaymentChange<Input, Reply>(
   change: (input: Input) => Promise<Reply>,
-): UseMutationResult<Reply, unknown, Input> =>
-  useMutation({
+): PaymentChange<Input, Reply> {
+  const { mutate, isPending, variables } = useMutation({
+    mutationKey,
     mutationFn: change,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey }),
-    onError: showError,
+    onSettled: () =>
+      Promise.all(
+        [methodsQuery, debtsQuery].map(({ queryKey }) =>
+          queryClient.invalidateQueries({ queryKey }),
+        ),
+      ),
+    onError(error) {
+      if (reasonOf(error) !== 'payer_action_required') showError(error);
+    },
   });
+  return {
+    start(input, onSuccess) {
+      if (!queryClient.isMutating({ mutationKey }))
+        mutate(input, { onSuccess });
+    },
+    pending: isPending ? variables : undefined,
+  };
+}

@@ -15,20 +15,6 @@ export const aDemoService = (changes?: Partial<Service>): Service => ({
   demo: {
     signInCode: '123456',
     sampleAddresses: [],
-    standInMethods: [
-      {
-        type: 'card',
-        token: 'test_card_ok',
-        label: 'Visa 4242',
-        declines: false,
-      },
-      {
-        type: 'apple_pay',
-        token: 'test_apple_pay',
-        label: 'Apple Pay',
-        declines: false,
-      },
-    ],
   },
   ...changes,
 });

@@ -1,4 +1,4 @@
-import type { MethodType, Payment } from '@cargo-ride/contract';
+import type { Language, MethodType, Payment } from '@cargo-ride/contract';
 import { isNotNull, sql } from 'drizzle-orm';
 import {
   bigint,
@@ -74,6 +74,8 @@ export const payments = pgTable(
     captureRef: text(),
     /** Names the request that may still claim this hold. */
     heldFor: text(),
+    /** Null when the payer is not there to be asked. */
+    payerLanguage: text().$type<Language>(),
     /** When the hold was first asked for. */
     askedAt: instant(),
     /** What remains to be done at the processor, from `dueAt` on. */

@@ -7,11 +7,10 @@ import {
   ListRow,
   QueryPlaceholder,
   Screen,
-  Sheet,
 } from '../../../../shared/ui';
 import { AddMethodRows } from '../../components/add-method-rows.component';
+import { DebtNotice } from '../../components/debt-notice.component';
 import { MethodSheet } from '../../components/method-sheet.component';
-import { StandInForm } from '../../components/stand-in-form.component';
 import { paymentIcons } from '../../payment-types';
 import { useStyles } from './payment-methods.style';
 import { usePaymentMethodsViewModel } from './payment-methods.view-model';
@@ -19,7 +18,7 @@ import { usePaymentMethodsViewModel } from './payment-methods.view-model';
 export function PaymentMethodsScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { methods, cashCity, canAdd, adding, setAdding, opened, setOpened } =
+  const { methods, cashCity, methodTypes, opened, setOpened } =
     usePaymentMethodsViewModel();
   if (!methods.data) {
     return (
@@ -28,9 +27,11 @@ export function PaymentMethodsScreen(): ReactElement {
       </Screen>
     );
   }
+  const canAdd = methodTypes.length > 0;
   const hasWayToPay = methods.data.length > 0 || !!cashCity;
   return (
     <Screen title={t('payments.title')}>
+      <DebtNotice />
       {!hasWayToPay && (
         <EmptyState
           icon="card-outline"
@@ -63,16 +64,9 @@ export function PaymentMethodsScreen(): ReactElement {
       )}
       {canAdd && (
         <Card gap={0} style={styles.list}>
-          <AddMethodRows onPick={setAdding} />
+          <AddMethodRows allowedTypes={methodTypes} />
         </Card>
       )}
-      <Sheet
-        open={!!adding}
-        onClose={() => setAdding()}
-        title={adding ? t(`payments.add.${adding}`) : ''}
-      >
-        {adding && <StandInForm type={adding} onAdded={() => setAdding()} />}
-      </Sheet>
       <MethodSheet method={opened} onClose={() => setOpened()} />
     </Screen>
   );

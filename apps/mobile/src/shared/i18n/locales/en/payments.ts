@@ -13,7 +13,6 @@ export const payments = {
   },
   add: {
     card: 'Add a card',
-    apple_pay: 'Add Apple Pay',
     paypal: 'Link PayPal',
   },
   empty: {
@@ -21,14 +20,41 @@ export const payments = {
     add: 'Add one now, and ordering takes a single tap.',
     cashOnly: 'For now, you pay the driver in cash.',
   },
-  standIn: {
-    card: 'Demo stand-in for a card form. Pick a test card. No money moves.',
-    apple_pay:
-      'Demo stand-in for Apple Pay. No wallet is opened and no money moves.',
-    paypal:
-      'Demo stand-in for PayPal. No account is linked and no money moves.',
-    accepted: 'Always accepted',
-    declined: 'Always declined',
-    approve: 'Approve',
+  payer: {
+    title: 'Approve in your browser',
+    text: 'Finish on the payment page, and we carry on from here.',
+    open: 'Open the page',
+    check: 'I have approved',
+  },
+  owed: {
+    open: 'You owe {{sum}} for an earlier order.',
+    withThisTrip:
+      'You owe {{sum}} for an earlier order. The driver collects it on top of this fare.',
+    underWay: 'You owe {{sum}}. The driver of your current trip collects it.',
+    blocks: 'You owe {{sum}} for earlier orders. Pay it to order again.',
+    blocksUnpayable:
+      'You owe {{sum}} for earlier orders. To order again, settle it with support, under Settings.',
+    stays:
+      'You owe {{sum}}. The debt stays, with a hash of your phone number, until it is paid or waived.',
+    pay: 'Pay now',
+    paying: 'Paying…',
+    payWith: 'Pay {{sum}} with',
+  },
+  page: {
+    number: 'Card number',
+    expiry: 'Expiry date',
+    cvv: 'Security code',
+    terms:
+      'PayPal keeps the card. We charge it for the trips that you order, with any waiting charge or cancellation fee.',
+    save: 'Save the card',
+    hold: 'We hold {{sum}}, and charge only the final price.',
+    cancel: 'Cancel',
+    done: 'Thank you',
+    cancelled: 'Cancelled',
+    back: 'Back to the app',
+    checkCard: 'Check the card’s number, expiry date and security code.',
+    failed: 'That did not go through. Try again, or choose another way to pay.',
+    unavailable:
+      'This way to pay cannot be used here just now. Choose another in the app.',
   },
 };

@@ -16,7 +16,6 @@ export const payments: Finnish<typeof en.payments> = {
   },
   add: {
     card: 'Lisää kortti',
-    apple_pay: 'Lisää Apple Pay',
     paypal: 'Yhdistä PayPal',
   },
   empty: {
@@ -24,14 +23,43 @@ export const payments: Finnish<typeof en.payments> = {
     add: 'Lisää maksutapa nyt, niin tilaat yhdellä napautuksella.',
     cashOnly: 'Toistaiseksi maksat kuljettajalle käteisellä.',
   },
-  standIn: {
-    card: 'Tämä on korttilomakkeen demoversio. Valitse testikortti. Rahaa ei liiku.',
-    apple_pay:
-      'Tämä demo jäljittelee Apple Payta. Lompakkoa ei avata, eikä rahaa liiku.',
-    paypal:
-      'Tämä demo jäljittelee PayPalia. Tiliä ei yhdistetä, eikä rahaa liiku.',
-    accepted: 'Hyväksytään aina',
-    declined: 'Hylätään aina',
-    approve: 'Hyväksy',
+  payer: {
+    title: 'Hyväksy selaimessa',
+    text: 'Viimeistele maksusivulla, niin jatkamme tästä.',
+    open: 'Avaa sivu',
+    check: 'Olen hyväksynyt',
+  },
+  owed: {
+    open: 'Aiemmasta tilauksesta on maksamatta {{sum}}.',
+    withThisTrip:
+      'Aiemmasta tilauksesta on maksamatta {{sum}}. Kuljettaja perii sen tämän kuljetuksen hinnan lisäksi.',
+    underWay:
+      'Maksamatta on {{sum}}. Nykyisen kuljetuksesi kuljettaja perii sen.',
+    blocks:
+      'Aiemmista tilauksista on maksamatta {{sum}}. Maksa se, niin voit taas tilata.',
+    blocksUnpayable:
+      'Aiemmista tilauksista on maksamatta {{sum}}. Sovi maksusta asiakaspalvelun kanssa, niin voit taas tilata. Numero on asetuksissa.',
+    stays:
+      'Maksamatta on {{sum}}. Velka ja puhelinnumerosi tiiviste säilyvät, kunnes velka maksetaan tai mitätöidään.',
+    pay: 'Maksa nyt',
+    paying: 'Maksetaan…',
+    payWith: 'Maksa {{sum}}',
+  },
+  page: {
+    number: 'Kortin numero',
+    expiry: 'Voimassaoloaika',
+    cvv: 'Turvakoodi',
+    terms:
+      'PayPal säilyttää kortin tiedot. Veloitamme kortilta tilaamasi kuljetukset sekä mahdolliset odotus- ja peruutusmaksut.',
+    save: 'Tallenna kortti',
+    hold: 'Teemme katevarauksen ({{sum}}) ja veloitamme vain lopullisen hinnan.',
+    cancel: 'Peruuta',
+    done: 'Kiitos',
+    cancelled: 'Peruutettu',
+    back: 'Takaisin sovellukseen',
+    checkCard: 'Tarkista kortin numero, voimassaoloaika ja turvakoodi.',
+    failed: 'Se ei onnistunut. Yritä uudelleen tai valitse toinen maksutapa.',
+    unavailable:
+      'Tätä maksutapaa ei voi nyt käyttää täällä. Valitse sovelluksessa toinen.',
   },
 };

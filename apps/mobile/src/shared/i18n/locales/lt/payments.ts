@@ -16,7 +16,6 @@ export const payments: Lithuanian<typeof en.payments> = {
   },
   add: {
     card: 'Pridėti kortelę',
-    apple_pay: 'Pridėti „Apple Pay“',
     paypal: 'Susieti „PayPal“',
   },
   empty: {
@@ -24,14 +23,44 @@ export const payments: Lithuanian<typeof en.payments> = {
     add: 'Pridėkite dabar ir užsisakysite vienu palietimu.',
     cashOnly: 'Kol kas vairuotojui mokama grynaisiais.',
   },
-  standIn: {
-    card: 'Tai demonstracinis kortelės formos pakaitalas. Pasirinkite bandomąją kortelę. Pinigai nenuskaitomi.',
-    apple_pay:
-      'Tai demonstracinis „Apple Pay“ pakaitalas. Piniginė neatidaroma, pinigai nenuskaitomi.',
-    paypal:
-      'Tai demonstracinis „PayPal“ pakaitalas. Paskyra nesusiejama, pinigai nenuskaitomi.',
-    accepted: 'Visada priimama',
-    declined: 'Visada atmetama',
-    approve: 'Patvirtinti',
+  payer: {
+    title: 'Patvirtinkite naršyklėje',
+    text: 'Užbaikite mokėjimo puslapyje, ir tęsime nuo čia.',
+    open: 'Atidaryti puslapį',
+    check: 'Jau patvirtinau',
+  },
+  owed: {
+    open: 'Už ankstesnį užsakymą nesumokėta {{sum}}.',
+    withThisTrip:
+      'Už ankstesnį užsakymą nesumokėta {{sum}}. Vairuotojas šią sumą paims kartu su šios kelionės kaina.',
+    underWay:
+      'Nesumokėta {{sum}}. Šią sumą paims dabartinės kelionės vairuotojas.',
+    blocks:
+      'Už ankstesnius užsakymus nesumokėta {{sum}}. Sumokėkite, kad vėl galėtumėte užsakyti.',
+    blocksUnpayable:
+      'Už ankstesnius užsakymus nesumokėta {{sum}}. Kad vėl galėtumėte užsakyti, susisiekite su pagalba. Numerį rasite nustatymuose.',
+    stays:
+      'Nesumokėta {{sum}}. Skola ir jūsų telefono numerio maišos kodas liks, kol skola bus sumokėta arba nurašyta.',
+    pay: 'Mokėti dabar',
+    paying: 'Mokama…',
+    payWith: 'Sumokėti {{sum}}',
+  },
+  page: {
+    number: 'Kortelės numeris',
+    expiry: 'Galiojimo data',
+    cvv: 'Saugos kodas',
+    terms:
+      'Kortelės duomenis saugo „PayPal“. Iš jos nuskaitysime už jūsų užsakytas keliones, taip pat laukimo ar atšaukimo mokesčius.',
+    save: 'Išsaugoti kortelę',
+    hold: 'Rezervuosime {{sum}}, o nuskaitysime tik galutinę kainą.',
+    cancel: 'Atšaukti',
+    done: 'Ačiū',
+    cancelled: 'Atšaukta',
+    back: 'Grįžti į programėlę',
+    checkCard: 'Patikrinkite kortelės numerį, galiojimo datą ir saugos kodą.',
+    failed:
+      'Nepavyko. Bandykite dar kartą arba pasirinkite kitą mokėjimo būdą.',
+    unavailable:
+      'Šio mokėjimo būdo čia dabar naudoti negalima. Programėlėje pasirinkite kitą.',
   },
 };

@@ -1,0 +1,182 @@
+import { endpoints, timing } from '@cargo-ride/contract';
+import { describe, expect, test } from 'vitest';
+import { readPayPalSettings } from '../../../core/paypal-settings';
+import { refusal } from '../../orders/testing/fleet';
+import { forgetAgainAfterS } from '../discarded-methods';
+import { safeRepeatS } from '../due-payments';
+import { payerPatienceS, unclaimedHoldLifetimeS } from '../holds';
+import { checkPayPal } from './paypal';
+import { departuresOf, hasOpenApi } from './testing/open-api';
+import { publicUrl, usePayPalFleet } from './testing/paypal-fleet';
+
+const fleet = usePayPalFleet();
+const holdStates = () => fleet.atPayPal().map(({ hold }) => hold?.status);
+
+test.runIf(hasOpenApi)('the mock notices what the OpenAPI files forbid', () => {
+  const request = { amount: { value: '1.00' }, is_final: true };
+  const path = '/v2/payments/authorizations/1/capture';
+
+  expect(
+    departuresOf({
+      method: 'POST',
+      path,
+      request,
+      status: 200,
+      reply: { status: 'OK' },
+    }).join(),
+  ).toMatch(/currency_code.*is_final.*status/);
+});
+
+test('the check proves the credentials and the webhook', async () => {
+  const settings = readPayPalSettings(fleet.mock.settingsFor(publicUrl))!;
+  const check = (change = {}) => checkPayPal({ ...settings, ...change });
+  await expect(check({ clientSecret: 'no' })).rejects.toThrow(
+    /Signing in.*401/,
+  );
+  await expect(check({ webhookId: 'NO' })).rejects.toThrow('no webhook');
+  await expect(check()).rejects.toThrow(`not at ${publicUrl}/webhooks/paypal`);
+  fleet.mock.webhook.url = `${publicUrl}/webhooks/paypal`;
+  await check();
+  fleet.mock.webhook.event_types = [{ name: 'PAYMENT.CAPTURE.COMPLETED' }];
+  await expect(check()).rejects.toThrow('PAYMENT.CAPTURE.REVERSED');
+});
+
+test('the settings come all together or not at all', () => {
+  expect(readPayPalSettings({ PUBLIC_URL: 'for something else' })).toBeNull();
+  expect(() => readPayPalSettings({ PAYPAL_CLIENT_ID: 'id' })).toThrow(
+    'PUBLIC_URL',
+  );
+});
+
+describe.each([
+  ['card', 'Visa 1111'],
+  ['paypal', 'PayPal'],
+] as const)('a %s', (type, label) => {
+  test('is saved once its payer approves, once, and for them alone', async () => {
+    const customer = await fleet.payer(type);
+    const { token, url } = await customer.begin();
+    await expect(customer.save(token)).rejects.toMatchObject({
+      reason: 'payer_action_required',
+      url,
+    });
+
+    fleet.mock.approve(token);
+    const stranger = await fleet.payer(type);
+    await expect(stranger.save(token)).rejects.toMatchObject({ status: 404 });
+    await expect(customer.save('test_card_ok')).rejects.toMatchObject({
+      status: 404,
+    });
+    const vaulted = fleet.mock.vault.size;
+    fleet.mock.faults = { save: 'unanswered' };
+    await expect(customer.save(token)).rejects.toMatchObject({ status: 503 });
+    fleet.mock.faults = {};
+    await Promise.all([customer.save(token), customer.save(token)]);
+    await fleet.wait(0);
+
+    expect(await customer.call(endpoints.listPaymentMethods)).toEqual({
+      paymentMethods: [{ ...customer.method, label }],
+    });
+    expect(fleet.mock.vault.size).toBe(vaulted);
+  });
+
+  test('is held, and released on a free cancellation', async () => {
+    const customer = await fleet.payer(type);
+    fleet.mock.accessTokens.clear();
+    const order = await customer.order();
+    await customer.cancel(order);
+    await fleet.server.core.background.settled();
+
+    expect(fleet.atPayPal()).toMatchObject([
+      {
+        cents: Math.ceil((order.quoteAmount * 6) / 5),
+        hold: { status: 'VOIDED' },
+      },
+    ]);
+  });
+});
+
+test('removing a method or a profile empties the vault, after an outage too', async () => {
+  const vaulted = fleet.mock.vault.size;
+  const [one, other] = [await fleet.payer(), await fleet.payer('paypal')];
+  fleet.mock.faults = { forget: 'down' };
+  await one.call(endpoints.removePaymentMethod, { params: one.method });
+  await other.call(endpoints.deleteProfile);
+  await expect(fleet.wait(0)).rejects.toThrow('500');
+
+  fleet.mock.faults = {};
+  await fleet.wait(forgetAgainAfterS);
+  expect(fleet.mock.vault.size).toBe(vaulted);
+});
+
+test('a decline is 402 and an outage 503. Neither makes an order, and cash still does', async () => {
+  const customer = await fleet.payer('card', '0002');
+  await expect(customer.order()).rejects.toMatchObject(
+    refusal('payment_declined', 402),
+  );
+  fleet.mock.faults = { authorize: 'down' };
+  await expect(customer.order()).rejects.toMatchObject(
+    refusal('payment_unavailable', 503),
+  );
+  expect(await customer.orders()).toEqual([]);
+
+  await customer.place({ ...(await customer.draft()), paymentType: 'cash' });
+});
+
+test.each(['card', 'apple_pay'] as const)(
+  'an order by %s waits for its payer, at the price shown',
+  async paymentType => {
+    const customer = await fleet.payer();
+    const draft = { ...(await customer.draft()), paymentType };
+    fleet.mock.faults = { authorize: 'challenged' };
+    const asked = await customer.place(draft, 'key').catch(error => error);
+    const [{ id }] = fleet.atPayPal();
+    expect(asked).toMatchObject(refusal('payer_action_required'));
+    expect(asked.url).toContain(id);
+
+    await fleet.wait(timing.quoteLifetimeS + 60);
+    await expect(customer.place(draft, 'key')).rejects.toEqual(asked);
+    expect(await customer.orders()).toEqual([]);
+    fleet.mock.approve(id);
+
+    expect(await customer.place(draft, 'key')).toMatchObject({
+      status: 'matching',
+      payments: [{ state: 'authorized' }],
+    });
+    expect(holdStates()).toEqual(['CREATED']);
+  },
+);
+
+test('a payer who approves but never comes back has nothing held', async () => {
+  const customer = await fleet.payer();
+  const draft = await customer.draft();
+  fleet.mock.faults = { authorize: 'challenged' };
+  await customer.place(draft).catch(() => {});
+  fleet.mock.approve(fleet.atPayPal()[0].id);
+  await fleet.wait(payerPatienceS);
+
+  await expect(customer.place(draft)).rejects.toMatchObject({ status: 409 });
+  expect(holdStates()).toEqual([undefined]);
+});
+
+test('a pending hold makes no order, and is released once PayPal decides', async () => {
+  const customer = await fleet.payer();
+  fleet.mock.faults = { authorize: 'pending' };
+  await expect(customer.order()).rejects.toMatchObject({ status: 503 });
+  await fleet.wait(unclaimedHoldLifetimeS);
+  fleet.mock.decide();
+  await fleet.wait(3600);
+
+  expect(holdStates()).toEqual(['VOIDED']);
+});
+
+test('a hold whose reply was lost is not asked for with a forgotten key, and its webhook frees it', async () => {
+  const customer = await fleet.payer();
+  fleet.mock.faults = { authorize: 'unanswered' };
+  await expect(customer.order()).rejects.toMatchObject({ status: 503 });
+  fleet.mock.faults = {};
+  await fleet.wait(2 * safeRepeatS);
+  expect(holdStates()).toEqual(['CREATED']);
+
+  await fleet.deliverEvents();
+  expect(holdStates()).toEqual(['VOIDED']);
+});

@@ -1,0 +1,111 @@
+import { and, desc, eq, inArray, ne } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
+import { addSeconds } from '../../core/clock';
+import type { Db } from '../../core/db/database';
+import { onlyRow } from '../../core/db/rows';
+import {
+  payments,
+  repayments,
+  type PaymentRow,
+  type RepaymentRow,
+} from '../../core/db/schema';
+import { lockOrder } from '../orders/order-store';
+import { isPaid } from './payment-views';
+import type { PaymentContext } from './processor-calls';
+import { changeRepayments, refundRetryS, sendRefund } from './refunds';
+
+interface RefundRequest {
+  orderId: string;
+  /** Left out, any of the order's payments. */
+  paymentId?: string;
+  /** Left out, all that is left. */
+  amount?: number;
+}
+
+type Refund = RepaymentRow & { isByHand: boolean };
+
+export async function orderIdOfPayment(
+  db: Db,
+  id: string,
+): Promise<string | undefined> {
+  const [payment] = await db.select().from(payments).where(eq(payments.id, id));
+  return payment?.orderId ?? undefined;
+}
+
+/** The newest first, each with what is neither paid back nor in dispute. */
+async function listRefundable(
+  db: Db,
+  { orderId, paymentId }: RefundRequest,
+): Promise<(PaymentRow & { left: number })[]> {
+  const isNamed = paymentId ? eq(payments.id, paymentId) : undefined;
+  const paid = await db
+    .select()
+    .from(payments)
+    .where(and(eq(payments.orderId, orderId), isNamed, isPaid))
+    .orderBy(desc(payments.serial));
+  const ids = paid.map(({ id }) => id);
+  const repaid = await db
+    .select()
+    .from(repayments)
+    .where(
+      and(inArray(repayments.paymentId, ids), ne(repayments.state, 'failed')),
+    );
+  return paid
+    .map(payment => {
+      const own = repaid.filter(it => it.paymentId === payment.id);
+      return { ...payment, left: payment.amount - sumBy(own, it => it.amount) };
+    })
+    .filter(({ left }) => left > 0);
+}
+
+async function recordRefunds(
+  tx: Db,
+  { clock, processor }: PaymentContext,
+  request: RefundRequest,
+): Promise<Refund[]> {
+  await lockOrder(tx, request.orderId);
+  const refundable = await listRefundable(tx, request);
+  const most = sumBy(refundable, ({ left }) => left);
+  let rest = request.amount ?? most;
+  if (most === 0) throw new Error('Nothing paid is left to refund.');
+  if (rest > most) throw new Error(`At most ${most} cents are left to refund.`);
+
+  const refunds: Refund[] = [];
+  for (const payment of refundable) {
+    const amount = Math.min(rest, payment.left);
+    if (amount === 0) break;
+    const isByHand = payment.paidTo !== 'processor';
+    if (!isByHand && !processor)
+      throw new Error(
+        'This was paid through PayPal, whose settings are unset.',
+      );
+    const insertion = tx.insert(repayments).values({
+      paymentId: payment.id,
+      kind: 'refund',
+      amount,
+      createdAt: clock.now(),
+      state: isByHand ? 'done' : 'pending',
+      dueAt: isByHand ? null : addSeconds(clock.now(), refundRetryS),
+    });
+    const rows = await changeRepayments(tx, payment, insertion.returning());
+    refunds.push({ ...onlyRow(rows), isByHand });
+    rest -= amount;
+  }
+  return refunds;
+}
+
+/** Each refund is stored before it is sent, so the server finishes one that is cut short. */
+export async function refundOrder(
+  context: PaymentContext,
+  request: RefundRequest,
+): Promise<Refund[]> {
+  const refunds = await context.db.transaction(tx =>
+    recordRefunds(tx, context, request),
+  );
+  return Promise.all(
+    refunds.map(async refund => ({
+      ...refund,
+      ...(await sendRefund(context, refund)),
+    })),
+  );
+}

@@ -1,0 +1,82 @@
+import { and, eq, inArray, lte, ne } from 'drizzle-orm';
+import { addSeconds } from '../../core/clock';
+import type { Db } from '../../core/db/database';
+import { onlyRow } from '../../core/db/rows';
+import {
+  payments,
+  repayments,
+  type PaymentRow,
+  type RepaymentRow,
+} from '../../core/db/schema';
+import { reviseOrder } from '../orders/order-store';
+import { batchSize } from './due-payments';
+import { refundedOfPayment } from './payment-views';
+import { codeOfDecline, type PaymentContext } from './processor-calls';
+
+export const refundRetryS = 120;
+
+/** Writes a refund or chargeback, and shows it on its order. */
+export async function changeRepayments<Result>(
+  tx: Db,
+  { id, orderId }: PaymentRow,
+  write: PromiseLike<Result>,
+): Promise<Result> {
+  if (orderId) await reviseOrder(tx, orderId);
+  const result = await write;
+  await tx
+    .update(payments)
+    .set({ state: 'refunded' })
+    .where(and(eq(payments.id, id), lte(payments.amount, refundedOfPayment)));
+  return result;
+}
+
+/** Returns the refund as it then stands. One that is still pending falls due again. */
+export async function sendRefund(
+  { db, log, processor }: PaymentContext,
+  refund: RepaymentRow,
+): Promise<RepaymentRow> {
+  const { id: refundId, amount } = refund;
+  const payment = await db
+    .select()
+    .from(payments)
+    .where(eq(payments.id, refund.paymentId))
+    .then(onlyRow);
+  const { holdRef, currency } = payment;
+  if (refund.state !== 'pending' || !processor || !holdRef) return refund;
+
+  const outcome = await processor
+    .refund({ refundId, holdRef, amount, currency })
+    .catch(thrown => ({
+      state: 'failed' as const,
+      error: codeOfDecline(thrown),
+    }))
+    .catch(err => log.warn({ err, refundId }, 'A refund will be tried again'));
+  if (!outcome || outcome.state === 'pending') return refund;
+  await db.transaction(tx =>
+    changeRepayments(
+      tx,
+      payment,
+      tx
+        .update(repayments)
+        .set({ ...outcome, dueAt: null })
+        .where(and(eq(repayments.id, refundId), ne(repayments.state, 'done'))),
+    ),
+  );
+  return { ...refund, ...outcome };
+}
+
+export async function sendDueRefunds(context: PaymentContext): Promise<void> {
+  const { db, clock } = context;
+  const due = db
+    .select({ id: repayments.id })
+    .from(repayments)
+    .where(lte(repayments.dueAt, clock.now()))
+    .limit(batchSize)
+    .for('update', { skipLocked: true });
+  const taken = await db
+    .update(repayments)
+    .set({ dueAt: addSeconds(clock.now(), refundRetryS) })
+    .where(inArray(repayments.id, due))
+    .returning();
+  await Promise.all(taken.map(refund => sendRefund(context, refund)));
+}
