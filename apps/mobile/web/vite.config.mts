@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
@@ -12,7 +13,7 @@ const extensions = [
 // React Native's libraries ship JSX in plain .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
 
-const everyPathButVites = '^/(?!$|[?@]|main.ts|page.css|node_modules)';
+const everyPathButVites = '^/(?!$|[?@]|main.ts|page.css|pay[./]|node_modules)';
 
 /** Reanimated learns what an animation depends on from this Babel plugin. */
 const worklets: Plugin = {
@@ -52,7 +53,12 @@ export default defineConfig(({ mode }) => ({
     outDir: '../dist',
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
-    rolldownOptions: { moduleTypes },
+    rolldownOptions: {
+      moduleTypes,
+      input: ['index.html', 'pay.html'].map(page =>
+        join(import.meta.dirname, page),
+      ),
+    },
   },
   server: {
     proxy: {

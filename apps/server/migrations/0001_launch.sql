@@ -70,6 +70,7 @@ ALTER TABLE "payment_methods" ADD COLUMN "fingerprint" text;--> statement-breakp
 ALTER TABLE "payments" ADD COLUMN "method_label" text;--> statement-breakpoint
 ALTER TABLE "payments" ADD COLUMN "capture_ref" text;--> statement-breakpoint
 ALTER TABLE "payments" ADD COLUMN "held_for" text;--> statement-breakpoint
+ALTER TABLE "payments" ADD COLUMN "payer_language" text;--> statement-breakpoint
 ALTER TABLE "payments" ADD COLUMN "asked_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "payments" ADD COLUMN "owed_since" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "payments" ADD COLUMN "debtor_hash" text;--> statement-breakpoint
@@ -98,10 +99,30 @@ CREATE INDEX "payments_by_capture" ON "payments" USING btree ("capture_ref");-->
 CREATE INDEX "payments_by_collection" ON "payments" USING btree ("collected_with") WHERE "payments"."collected_with" is not null;--> statement-breakpoint
 CREATE INDEX "open_debts" ON "payments" USING btree ("order_id") WHERE "payments"."owed_since" is not null and "payments"."settled_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_hold_for_a_request" ON "payments" USING btree ("held_for") WHERE "payments"."held_for" is not null;--> statement-breakpoint
+UPDATE "drivers" d SET "name" = u."name", "photo_url" = u."photo_url" FROM "users" u WHERE u."id" = d."user_id";
+--> statement-breakpoint
+UPDATE "photos" SET "kind" = 'portrait' WHERE "kind" = 'profile' AND "owner_id" IN (SELECT "user_id" FROM "drivers");
+--> statement-breakpoint
 UPDATE "vehicle_classes" SET "width_m" = 1.85, "length_m" = 4.5 WHERE "code" = 'small_van';
 --> statement-breakpoint
 UPDATE "vehicle_classes" SET "width_m" = 2.05, "length_m" = 5.9 WHERE "code" = 'van';
 --> statement-breakpoint
-UPDATE "drivers" d SET "name" = u."name", "photo_url" = u."photo_url" FROM "users" u WHERE u."id" = d."user_id";
---> statement-breakpoint
-UPDATE "photos" SET "kind" = 'portrait' WHERE "kind" = 'profile' AND "owner_id" IN (SELECT "user_id" FROM "drivers");
+UPDATE "payments" p SET
+  "method_label" = (SELECT m."label" FROM "payment_methods" m WHERE m."id" = o."payment_method_id"),
+  "owed_since" = CASE
+    WHEN p."state" = 'failed' THEN o."ended_at"
+    WHEN o."payment_type" = 'cash' AND (p."kind" = 'cancel_fee' OR p."state" = 'released') THEN o."ended_at"
+  END,
+  "settled_at" = CASE
+    WHEN p."state" = 'captured' OR (p."state" = 'released' AND o."payment_type" = 'cash') THEN o."ended_at"
+  END,
+  "paid_to" = CASE
+    WHEN p."state" <> 'captured' THEN NULL
+    WHEN p."hold_ref" IS NOT NULL THEN 'processor'
+    WHEN o."payment_type" = 'cash' AND p."kind" = 'fare' THEN 'driver'
+    ELSE 'operator'
+  END,
+  "cash_holder_id" = CASE
+    WHEN p."state" = 'captured' AND o."payment_type" = 'cash' AND p."kind" = 'fare' THEN o."driver_id"
+  END
+FROM "orders" o WHERE o."id" = p."order_id";

@@ -9,6 +9,7 @@ export * from './geometry';
 export * from './limits';
 export * from './messages';
 export * from './orders';
+export * from './payer-page';
 export * from './payments';
 export * from './phone';
 export * from './places';

@@ -21,6 +21,8 @@ export const statusOfReason = {
   class_unavailable: 409,
   payment_type_unavailable: 409,
   payment_method_in_use: 409,
+  payment_owed: 409,
+  payer_action_required: 409,
   idempotency_key_reused: 409,
   too_many_active_orders: 409,
   too_many_saved_places: 409,
@@ -54,6 +56,8 @@ export const refusalSchema = z.object({
   retryAfterS: z.int().optional(),
   /** With `fee_changed`: the fee now due. */
   fee: moneySchema.optional(),
+  /** With `payer_action_required`: where the payer approves. A path is on this server. */
+  url: z.string().optional(),
   /** With `no_road_access`: the stop at fault, when it is one of them. */
   stop: stopRoleSchema.optional(),
   /** With `outside_service_area`: the cities served. */

@@ -1,16 +1,12 @@
 import { z } from 'zod';
 import { pointSchema } from './geometry';
-import { methodTypeSchema, newPaymentMethodSchema } from './payments';
+import { methodTypeSchema } from './payments';
 import { countrySchema, idSchema, instantSchema } from './values';
 
 const demoSchema = z.object({
   signInCode: z.string(),
   /** Addresses to try. Empty unless the map is the bundled sample. */
   sampleAddresses: z.array(z.string()),
-  /** What the stand-in processor takes. */
-  standInMethods: z.array(
-    newPaymentMethodSchema.extend({ label: z.string(), declines: z.boolean() }),
-  ),
 });
 
 export const servedCitySchema = z.object({

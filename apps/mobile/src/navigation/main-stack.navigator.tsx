@@ -6,6 +6,7 @@ import { SavedPlacesScreen } from '../modules/address/screens/saved-places/saved
 import { StopDetailsScreen } from '../modules/address/screens/stop-details/stop-details.screen';
 import { EarningsScreen } from '../modules/driver/screens/earnings/earnings.screen';
 import { TripDetailsScreen } from '../modules/orders/screens/trip-details/trip-details.screen';
+import { PayerSheet } from '../modules/payments';
 import { QuoteScreen } from '../modules/quote/screens/quote/quote.screen';
 import { EditProfileScreen } from '../modules/settings/screens/edit-profile/edit-profile.screen';
 import { TripCompleteScreen } from '../modules/trip/screens/trip-complete/trip-complete.screen';
@@ -44,6 +45,7 @@ export function MainStack(): ReactElement {
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       </Stack.Navigator>
       <SessionTasks />
+      <PayerSheet />
     </>
   );
 }

@@ -25,7 +25,6 @@ const commonFields = {
   contactPhone: '040 123 4567',
   code: '123456',
   near: '55.4,24.5',
-  token: 'test_card_ok',
 };
 
 /** A user who owns one of everything. */
@@ -35,20 +34,24 @@ async function createOwner() {
   const place = await customer.call(endpoints.savePlace, {
     body: exampleOf(endpoints.savePlace.body, commonFields),
   });
-  return { customer, driver, order, draft, place };
+  const { token } = await customer.call(endpoints.beginMethodSetup, {
+    body: { type: 'card' },
+  });
+  return { customer, driver, order, draft, place, token };
 }
 const sharedOwner = once(createOwner);
 
 /** A valid request of the owner's to the endpoint. */
 async function prepare(endpoint: Endpoint) {
-  const { customer, driver, order, place, ...owned } = await sharedOwner();
+  const { customer, driver, order, place, token, ...owned } =
+    await sharedOwner();
   const needsFreshQuote = endpoint === endpoints.createOrder;
   const draft = needsFreshQuote ? await customer.draft() : owned.draft;
   const [, area] = endpoint.path.split('/');
   const id =
     { me: place.id, 'payment-methods': draft.paymentMethodId }[area] ??
     order.id;
-  const fields = { ...commonFields, ...draft, id, cursor: id };
+  const fields = { ...commonFields, ...draft, token, id, cursor: id };
   const { params, query, body } = endpoint;
   return {
     owner: area === 'driver' ? driver : customer,

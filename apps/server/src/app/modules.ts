@@ -27,11 +27,12 @@ export interface Services extends Geography {
 export function createModules(core: Core, services: Services): ServerModule[] {
   const orderContext = createOrderContext(core, services);
   const features: ServerModule[] = [
+    // First, since it sets the headers of a page that the next one serves.
+    paymentsModule(orderContext),
     serviceModule(core, services),
     authModule(core, services.codeSender),
     placesModule(core, services),
     quotesModule(core, services),
-    paymentsModule(orderContext),
     ordersModule(orderContext, orderId => makeOffers(core, orderId)),
     dispatchModule(orderContext),
     ratingsModule(orderContext),

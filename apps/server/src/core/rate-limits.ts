@@ -9,6 +9,8 @@ const perMinute = {
   eventsByUser: 600,
   connectionsByUser: 60,
   photosByUser: 20,
+  // Each lets a card be tried at PayPal.
+  setupsByUser: 10,
   // Reading a message holds up every other request, for longer the longer it is.
   messageCharactersByUser: 300_000,
   // A mobile network puts many phones behind one address.

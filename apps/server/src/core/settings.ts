@@ -1,6 +1,7 @@
 import { join, resolve } from 'node:path';
 import { getCountries } from 'libphonenumber-js/max';
 import { z } from 'zod';
+import { readPayPalSettings, type PayPalSettings } from './paypal-settings';
 
 const eeaCountries =
   'AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IS IT LI LT LU LV MT NL NO PL PT RO SE SI SK';
@@ -49,7 +50,9 @@ const settingsSchema = environmentSchema.transform(env => ({
   trustedProxies: env.TRUSTED_PROXIES,
   logLevel: env.LOG_LEVEL,
 }));
-export type Settings = z.output<typeof settingsSchema>;
+export type Settings = z.output<typeof settingsSchema> & {
+  paypal: PayPalSettings | null;
+};
 
 /** An empty variable counts as unset. */
 export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
@@ -59,5 +62,5 @@ export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
   ]);
   const { data, error } = settingsSchema.safeParse(Object.fromEntries(given));
   if (error) throw new Error(`Invalid settings:\n${z.prettifyError(error)}`);
-  return data;
+  return { ...data, paypal: readPayPalSettings(Object.fromEntries(given)) };
 }

@@ -38,6 +38,8 @@ export const orderEndpoints = {
       'account_blocked',
       'not_found',
       'payment_declined',
+      'payer_action_required',
+      'payment_owed',
       'quote_expired',
       'quote_used',
       'class_unavailable',

@@ -66,9 +66,9 @@ const set = (
   }: SetFlags,
 ): Promise<void> =>
   withCore(async ({ db, settings }, mode) => {
-    if (cash === false && mode === 'serve') {
+    if (cash === false && mode === 'serve' && !settings.paypal) {
       throw new Error(
-        '`cargo-ride serve` has no payment processor, so a city must take cash.',
+        'Without the PayPal settings there is no payment processor, so a city must take cash.',
       );
     }
     const polygon = file === undefined ? undefined : await readBorder(file);

@@ -8,6 +8,7 @@ import { requireMode } from '../../core/db/mode';
 import { readSettings, type Settings } from '../../core/settings';
 import { webhookCodeSender } from '../../modules/auth/code-sender';
 import { listServedCities } from '../../modules/cities/city-directory';
+import { createPayPal } from '../../modules/payments/paypal/paypal';
 import { hostOption, runServer } from '../run-server';
 
 function readServeSettings(): Settings & { smsWebhookUrl: string } {
@@ -50,7 +51,7 @@ async function serve({ host }: { host: string }): Promise<void> {
     const modules = createModules(core, {
       ...(await createGeography(await loadServedRegions(core))),
       codeSender: webhookCodeSender(settings.smsWebhookUrl),
-      processor: null,
+      processor: createPayPal(settings),
       demo: null,
     });
     const server = await startServer(core, modules, host);

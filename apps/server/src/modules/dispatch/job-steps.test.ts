@@ -1,6 +1,6 @@
 import { endpoints, type Order } from '@cargo-ride/contract';
 import { expect, test } from 'vitest';
-import { closeDebt } from '../orders/operator-actions';
+import { closeDebt } from '../orders/owed-payments';
 import { pageSize } from '../orders/paging';
 import {
   northOfPickup,
@@ -162,7 +162,7 @@ test('a fee is an earning only once it is paid', async () => {
   await customer.cancel(order, 800);
   expect(await earnings()).toEqual([]);
 
-  await closeDebt(fleet.server.db, order.id, 'captured');
+  await closeDebt(fleet.server.core, order.id, 'captured');
   expect(await earnings()).toMatchObject([
     { number: order.number, amount: 800 },
   ]);

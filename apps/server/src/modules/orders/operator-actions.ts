@@ -9,6 +9,7 @@ import {
   type OrderRow,
   type PaymentRow,
 } from '../../core/db/schema';
+import type { Money } from '../../core/payment-processor';
 import {
   applyEvent,
   endedWithGoodsAboard,
@@ -17,9 +18,7 @@ import {
   releaseDriver,
   reviseOrder,
 } from './order-store';
-import { closeOwedPayments, isOwed, type Closing } from './owed-payments';
-
-export type Money = Pick<PaymentRow, 'amount' | 'currency'>;
+import { isUnpaid } from './owed-payments';
 
 interface Parties {
   order: string;
@@ -67,7 +66,7 @@ export const listDebts = (
     })
     .from(payments)
     .innerJoin(orders, eq(orders.id, payments.orderId))
-    .where(isOwed)
+    .where(isUnpaid)
     .orderBy(payments.serial);
 
 /**
@@ -88,16 +87,4 @@ export const endOrder = (
     if (!freesDriver) return applyEvent(tx, order, event, clock.now());
     await reviseOrder(tx, id);
     return order;
-  });
-
-export const closeDebt = (
-  db: Db,
-  orderId: string,
-  state: Closing,
-): Promise<Money> =>
-  db.transaction(async tx => {
-    const order = await lockOrder(tx, orderId);
-    const amount = await closeOwedPayments(tx, order, state);
-    if (amount === 0) throw new Error('Nothing is owed on this order.');
-    return { amount, currency: order.currency };
   });

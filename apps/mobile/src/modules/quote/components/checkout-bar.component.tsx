@@ -15,7 +15,11 @@ import {
   Text,
   Touchable,
 } from '../../../shared/ui';
-import { PaymentPickerSheet, usePaymentLabel } from '../../payments';
+import {
+  DebtNotice,
+  PaymentPickerSheet,
+  usePaymentLabel,
+} from '../../payments';
 import { useCheckout, type Purchase } from '../hooks/use-checkout.hook';
 import { MoneyTerms } from './money-terms.component';
 
@@ -60,6 +64,9 @@ export function CheckoutBar({
           }
         />
       )}
+      <DebtNotice
+        cashIn={payment?.type === 'cash' ? quote.currency : undefined}
+      />
       <Stack style={styles.terms}>
         <Row spread wrap gap={0} style={styles.links}>
           <Touchable

@@ -8,6 +8,7 @@ import {
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { request } from '../../../core/api/request';
 import { serverNow } from '../../../core/api/server-clock';
+import { withPayer } from '../../payments';
 
 export interface LiveQuote {
   quote: Quote;
@@ -37,7 +38,7 @@ export const createOrder = (
   body: NewOrder,
   idempotencyKey: string,
 ): Promise<Order> =>
-  request(endpoints.createOrder, { body }, { idempotencyKey });
+  withPayer(() => request(endpoints.createOrder, { body }, { idempotencyKey }));
 
 export async function findActiveOrderOf(
   quoteId: string,

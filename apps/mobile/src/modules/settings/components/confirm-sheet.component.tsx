@@ -8,6 +8,7 @@ import {
   Text,
   type SheetControl,
 } from '../../../shared/ui';
+import { DebtStaysNotice } from '../../payments';
 
 export interface Confirmation extends SheetControl {
   onConfirm: () => void;
@@ -35,6 +36,7 @@ export function ConfirmSheet({
       title={t(`settings.${topic}.question`)}
     >
       <Text color="textSecondary">{t(`settings.${topic}.consequence`)}</Text>
+      {topic === 'deletion' && <DebtStaysNotice />}
       {error && <Notice tone="danger" text={errorText(error)} />}
       <Button
         variant="danger"

@@ -25,6 +25,10 @@ export const refusals = {
   class_unavailable: 'That vehicle cannot make this trip. Choose another.',
   payment_type_unavailable:
     'That way to pay is not available here. Choose another.',
+  payment_owed:
+    'You have unpaid orders. Pay what you owe first, under Payment.',
+  payer_action_required:
+    'The payment was not approved. Try again, or choose another method.',
   payment_method_in_use:
     'An active order uses this method. Remove it once the order ends.',
   idempotency_key_reused:
@@ -50,6 +54,6 @@ export const refusals = {
   internal_error: 'Something went wrong on our side. Try again.',
   database_unavailable: 'The service is down for a moment. Try again shortly.',
   payment_unavailable:
-    'Payments are not going through right now. Try again shortly.',
+    'Cards and wallets are not working right now. Try again shortly, or pay in cash where it is offered.',
   sms_unavailable: 'We could not send the code. Try again shortly.',
 };

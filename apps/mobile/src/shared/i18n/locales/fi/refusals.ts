@@ -29,6 +29,10 @@ export const refusals: Finnish<typeof en.refusals> = {
   class_unavailable: 'Tämä ajoneuvo ei sovi reitille. Valitse toinen.',
   payment_type_unavailable:
     'Tämä maksutapa ei ole käytössä täällä. Valitse toinen.',
+  payment_owed:
+    'Sinulla on maksamattomia tilauksia. Maksa ne ensin Maksu-välilehdellä.',
+  payer_action_required:
+    'Maksua ei vahvistettu. Yritä uudelleen tai valitse toinen maksutapa.',
   payment_method_in_use:
     'Maksutapa on käytössä keskeneräisessä tilauksessa. Poista se tilauksen päätyttyä.',
   idempotency_key_reused:
@@ -58,6 +62,7 @@ export const refusals: Finnish<typeof en.refusals> = {
   internal_error: 'Palvelussa tapahtui virhe. Yritä uudelleen.',
   database_unavailable:
     'Palvelu on hetken poissa käytöstä. Yritä pian uudelleen.',
-  payment_unavailable: 'Maksut eivät juuri nyt toimi. Yritä pian uudelleen.',
+  payment_unavailable:
+    'Kortit ja lompakot eivät juuri nyt toimi. Yritä pian uudelleen tai maksa käteisellä, jos se on tarjolla.',
   sms_unavailable: 'Koodia ei voitu lähettää. Yritä pian uudelleen.',
 };

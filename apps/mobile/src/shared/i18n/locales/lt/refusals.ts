@@ -29,6 +29,10 @@ export const refusals: Lithuanian<typeof en.refusals> = {
   class_unavailable: 'Šis automobilis maršrutui netinka. Pasirinkite kitą.',
   payment_type_unavailable:
     'Šis mokėjimo būdas čia negalimas. Pasirinkite kitą.',
+  payment_owed:
+    'Turite neapmokėtų užsakymų. Pirmiausia sumokėkite skiltyje „Mokėjimas“.',
+  payer_action_required:
+    'Mokėjimas nepatvirtintas. Bandykite dar kartą arba pasirinkite kitą būdą.',
   payment_method_in_use:
     'Šis būdas naudojamas vykdomam užsakymui. Pašalinkite jį užsakymui pasibaigus.',
   idempotency_key_reused:
@@ -57,6 +61,6 @@ export const refusals: Lithuanian<typeof en.refusals> = {
   database_unavailable:
     'Paslauga laikinai neveikia. Netrukus bandykite dar kartą.',
   payment_unavailable:
-    'Mokėjimai šiuo metu neveikia. Netrukus bandykite dar kartą.',
+    'Kortelės ir piniginės šiuo metu neveikia. Netrukus bandykite dar kartą arba mokėkite grynaisiais, jei galima.',
   sms_unavailable: 'Nepavyko išsiųsti kodo. Netrukus bandykite dar kartą.',
 };
