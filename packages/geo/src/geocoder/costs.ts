@@ -38,9 +38,12 @@ export const costs = {
   filler: 0.02,
   aside: 0.5,
   looselyInArea: 0.15,
+  hinterland: 0.3,
   otherPostcode: 0.35,
-  distantPostcode: 1.3,
+  /** Dearer than the postcode's own town, though the map lacks the street there. */
+  distantPostcode: 2.2,
   otherDistrict: 1,
+  otherHamlet: 1.7,
   unknownWord: 1.7,
   furtherUnknownWord: 0.4,
   /** Half a name, or a village's, among unknown words is likely a coincidence. */

@@ -8,6 +8,7 @@ export interface Token {
   start: number;
   end: number;
   isNumber: boolean;
+  isCyrillic?: boolean;
   /** Counts the commas, brackets and line breaks before it. */
   phrase: number;
 }
@@ -73,12 +74,10 @@ export const fold = (text: string): string =>
   text.replace(nonAscii, letter => foldLetter(letter)).toLowerCase();
 
 /** Cyrillic is spelt in full, as it would be typed on a Latin keyboard. */
-const wordOf = (written: string, folded: string): string =>
-  cyrillic.test(written)
-    ? anyAscii(written)
-        .toLowerCase()
-        .replace(/[^a-z]/g, '') || folded
-    : folded.replace(':', '');
+const inLatin = (word: string): string =>
+  anyAscii(word)
+    .toLowerCase()
+    .replace(/[^a-z]/g, '');
 
 /** As `matchAll`, which spends most of its time copying the pattern. */
 export function allMatches(text: string, pattern: RegExp): RegExpExecArray[] {
@@ -94,22 +93,34 @@ export function allMatches(text: string, pattern: RegExp): RegExpExecArray[] {
 export function tokenise(written: string): Text {
   const plain = fold(written);
   const tokens: Token[] = [];
+  const hasCyrillic = cyrillic.test(written);
   let phrase = 0;
   for (const match of allMatches(plain, tokenPattern)) {
     const [word, digits, separator] = match;
-    const end = match.index + word.length;
-    if (separator) phrase++;
-    else
-      tokens.push({
-        word: wordOf(written.slice(match.index, end), word),
-        start: match.index,
-        end,
-        isNumber: digits !== undefined,
-        phrase,
-      });
+    if (separator) {
+      phrase++;
+      continue;
+    }
+    const [start, end] = [match.index, match.index + word.length];
+    const isCyrillic = hasCyrillic && cyrillic.test(written.slice(start, end));
+    tokens.push({
+      word:
+        (isCyrillic && inLatin(written.slice(start, end))) ||
+        word.replace(':', ''),
+      start,
+      end,
+      isNumber: digits !== undefined,
+      isCyrillic,
+      phrase,
+    });
   }
   return { written, plain, tokens };
 }
+
+export const spanOfMatch = (match: RegExpExecArray): Span => [
+  match.index,
+  match.index + match[0].length,
+];
 
 export const isInside = (token: Token, [start, end]: Span): boolean =>
   token.start >= start && token.start < end;

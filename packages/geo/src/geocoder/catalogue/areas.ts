@@ -56,23 +56,22 @@ function areasOfHouses(
 }
 
 const townsOfStreets = ({ streets, municipalities }: Gazetteer): NamedPlace[] =>
-  [...groupBy(streets, ({ town }) => town)]
-    .filter(([name]) => name)
-    .map(([name, members]) => ({
-      ...middleOf(members.map(({ centre }) => centre)),
-      name,
-      altName: municipalities.find(municipality => municipality.name === name)
-        ?.altName,
-      kind: 'town',
-    }));
+  [
+    ...groupBy(
+      streets.filter(({ town }) => town),
+      ({ town, municipality }) => `${town}\n${municipality}`,
+    ).values(),
+  ].map(members => {
+    const name = members[0]!.town;
+    const { altName, otherNames } =
+      municipalities.find(municipality => municipality.name === name) ?? {};
+    const { lat, lng } = middleOf(members.map(({ centre }) => centre));
+    return { name, altName, otherNames, kind: 'town', lat, lng };
+  });
 
-function areaOfMunicipality({
-  name,
-  altName,
-  border,
-}: Municipality): NamedPlace {
+function areaOfMunicipality({ border, ...names }: Municipality): NamedPlace {
   const [lng = 0, lat = 0] = pointOnFeature(border).geometry.coordinates;
-  return { name, altName, kind: 'municipality', lat, lng };
+  return { ...names, kind: 'municipality', lat, lng };
 }
 
 /** The areas that addresses and borders name, but that the list of places lacks. */

@@ -37,6 +37,10 @@ const tokenCache = new LRUCache<string, Token[]>({
 
 export const tokensOf = ({ name }: Key): Token[] => tokenCache.memo(name);
 
+/** The driver must find it on a sign, so a foreign name or a nickname is not shown. */
+export const labelOf = ({ name, entry }: Key): string =>
+  name === entry.altName ? name : entry.name;
+
 /** What people call a place of this kind: "hotel", "mall". */
 export const kindWordsOf = (entry: Entry): string[] =>
   entry.type === 'place'
@@ -45,7 +49,11 @@ export const kindWordsOf = (entry: Entry): string[] =>
 
 export function costOfLeavingOut(word: string, entry: Entry): number {
   if (word.length <= 2) return costs.initial;
-  if (kindWordsOf(entry).includes(word)) return costs.typeLeftOut;
+  if (
+    kindWordsOf(entry).includes(word) ||
+    grammars[entry.country].streetTypes.has(word)
+  )
+    return costs.typeLeftOut;
   return entry.type === 'area' ? costs.qualifierLeftOut : costs.wordLeftOut;
 }
 
@@ -157,6 +165,10 @@ function keysOfName(name: string, entry: Entry, grammar: Grammar): Key[] {
 }
 
 export const keysOf = (entry: Entry, grammar: Grammar): Key[] =>
-  [...new Set([entry.name, entry.altName ?? entry.name])].flatMap(name =>
-    keysOfName(name, entry, grammar),
-  );
+  [
+    ...new Set([
+      entry.name,
+      entry.altName ?? entry.name,
+      ...(entry.otherNames ?? []),
+    ]),
+  ].flatMap(name => keysOfName(name, entry, grammar));

@@ -13,6 +13,7 @@ import {
   loneLetter,
   numberedPremises,
   pattern,
+  respellings,
   unitTail,
   wordTable,
   words,
@@ -37,8 +38,17 @@ const fullWords = wordTable(`
   jns:joensuu sjk:seinajoki kpo:kuopio kvl:kouvola jpaa:jarvenpaa uki:uusikaupunki knummi:kirkkonummi
   munkka:munkkiniemi larde|laru:lauttasaari kruna:kruununhaka stokka:stockmann
   mansku:mannerheimintie freda:fredrikinkatu aleksi:aleksanterinkatu roba:roobertinkatu
+  hesari:helsinginkatu flemari:fleminginkatu itis:itakeskus sorkka:sornainen hakis:hakaniemi
   espa|esplanadi:pohjoisesplanadi|etelaesplanadi
 `);
+
+const fromCyrillic = (word: string): string =>
+  word
+    .replaceAll('kh', 'h')
+    .replace(/(?<=^|[aeiou])y(?=[aeou])/g, 'j')
+    .replace(/(?<=[aeou])y/g, 'i')
+    .replaceAll('yu', 'y')
+    .replaceAll('ya', 'a');
 
 const mistakenEndings = endingTable(`
   katu:tie|kuja tie:katu|kuja|polku kuja:tie|katu|polku polku:tie|kuja
@@ -54,12 +64,17 @@ const kindWords = wordTable(`
   supermarket|convenience|furniture|doityourself|hardware:kauppa|myymala
 `);
 
+const streetTypes = new Set(
+  words(`katu tie kuja polku kaari aukio raitti tori rinne
+    gatan gata vagen vag granden grand stigen stig platsen plats torg`),
+);
+const streetEnding = new RegExp(`(?:${[...streetTypes].join('|')})$`);
 const areaTypes = new Set(words('kaupunki kunta keskusta stad kommun centrum'));
 
 const stairWord =
   '(?:rappu|rapussa|rapun|rp|porras|prs|trappa|trappan|uppgang|staircase|stair|talo|rakennus|rak|ovi)';
 const flatWord =
-  '(?:asunto|asunnossa|asu|as|huoneisto|huone|toimisto|liiketila|lh|bostad|bst|lagenhet|lgh|apartment|apt|flat)';
+  '(?:asunto|asunnossa|asu|as|huoneisto|huone|toimisto|liiketila|lh|bostad|bst|lagenhet|lgh|apartment|apt|flat|kvartira|kv)';
 const floorWord = '(?:krs|kerros|kerroksessa|van|vaning|vaningen|floor)';
 const namedStair = String.raw`\b${stairWord}[. ]+`;
 /** The B of "15aB12". */
@@ -124,11 +139,9 @@ function readDoor(parts: DoorParts): Door {
 
 /** Finland, in Finnish and Swedish. */
 export const finland: Grammar = {
-  formsOf(word, { previous, next = '' }) {
+  formsOf(word, { previous, next = '', isCyrillic }) {
     // The genitive in "Turun tie" is part of the street's name.
-    const nominatives = this.streetTypes.has(next)
-      ? []
-      : finnishNominatives(word);
+    const nominatives = streetTypes.has(next) ? [] : finnishNominatives(word);
     return [
       ...formsAt(costs.shortForm, [
         ...fullEndings(word),
@@ -141,17 +154,19 @@ export const finland: Grammar = {
         [...nominatives, ...nominatives.flatMap(fullWords)],
         true,
       ),
+      ...respellings(isCyrillic ? [fromCyrillic(word)] : []),
       ...formsAt(costs.otherStreetType, mistakenEndings(word)),
       ...(previous && areaTypes.has(word) ? [areaTypeLeftOut] : []),
       // The ordinal's ending in "5:e linjen".
       ...formsAt(0, next === 'linjen' && word.length === 1 ? [''] : []),
     ];
   },
-  streetTypes: new Set(
-    words(`katu tie kuja polku kaari aukio raitti tori rinne
-      gatan gata vagen vag granden grand stigen stig platsen plats torg`),
-  ),
+  streetTypes,
+  endsInStreetType: word => streetEnding.test(word),
   areaTypes,
+  villageTypes: new Set(),
+  wideTypes: new Set(),
+  isLetterOwnBuilding: false,
   kindWords,
   postTowns: finnishPostTowns,
   fillers: new Set(

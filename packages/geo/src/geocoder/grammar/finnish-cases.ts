@@ -29,12 +29,16 @@ const withPlainAdjective = (word: string): string =>
     stem.startsWith('uu') ? 'uusi' : stem,
   );
 
+/** A foreign name takes an i before its ending: "Lidlistä". */
+const withoutLoanVowel = (stem: string): string[] =>
+  /^.{3,}[^aeiouy]i$/.test(stem) ? [stem.slice(0, -1)] : [];
+
 /** The names that a word could be a case of. Most are not words: the data decides. */
 export function finnishNominatives(word: string): string[] {
   const stems = [caseEnding, illativeEnding]
     .map(ending => word.replace(ending, ''))
     .filter(stem => stem !== word && stem.length > 1);
   return [...new Set([...stems, ...stems.map(withPlainAdjective)])].flatMap(
-    stem => [stem, ...nominativesOfStem(stem)],
+    stem => [stem, ...nominativesOfStem(stem), ...withoutLoanVowel(stem)],
   );
 }

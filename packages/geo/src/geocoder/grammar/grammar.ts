@@ -1,4 +1,5 @@
 import { groupBy } from '../../region/collections';
+import { costs } from '../costs';
 import type { PostTowns } from './post-towns';
 
 /** Another spelling that a typed word may have in a name. */
@@ -10,11 +11,14 @@ export interface WordForm {
   needsWholeName?: boolean;
   /** A word such as "village" follows only an area's name. */
   needsArea?: boolean;
+  /** The same word in other letters, so it may hold a typo anywhere. */
+  isRespelling?: boolean;
 }
 
-export interface Neighbours {
+export interface Context {
   previous?: string;
   next?: string;
+  isCyrillic?: boolean;
 }
 
 /** The named groups of a grammar's door patterns, as they were written. */
@@ -41,13 +45,21 @@ export interface Door {
   readings: [DoorReading, ...DoorReading[]];
 }
 
-/** How one country writes addresses. Words are in lower case, without accents. */
+/** One country's profile: how it writes addresses. Words are in lower case, without accents. */
 export interface Grammar {
-  formsOf(word: string, neighbours: Neighbours): WordForm[];
+  formsOf(word: string, context: Context): WordForm[];
   /** "Street" and "road", as words of their own. */
   streetTypes: ReadonlySet<string>;
+  /** Whether a word ends a street's name, alone or as the end of a compound. */
+  endsInStreetType(word: string): boolean;
   /** "Town" and "village", which may follow an area's name. */
   areaTypes: ReadonlySet<string>;
+  /** Those of `areaTypes` that mean a village, and not the town of its name. */
+  villageTypes: ReadonlySet<string>;
+  /** Those that mean the countryside around it too. */
+  wideTypes: ReadonlySet<string>;
+  /** Whether 62A is another building than 62, rather than a part of it. */
+  isLetterOwnBuilding: boolean;
   /** What people call a kind of place, whether or not its name says so. */
   kindWords(kind: string): string[];
   postTowns: PostTowns;
@@ -101,6 +113,9 @@ export const formsAt = (
   texts: string[],
   needsWholeName = false,
 ): WordForm[] => texts.map(text => ({ text, cost, needsWholeName }));
+
+export const respellings = (texts: string[]): WordForm[] =>
+  texts.map(text => ({ text, cost: costs.shortForm, isRespelling: true }));
 
 export const areaTypeLeftOut: WordForm = {
   text: '',

@@ -1,3 +1,4 @@
+import { range, uniq } from 'es-toolkit';
 import { costs } from '../costs';
 import { fold } from '../text';
 import type { Door, DoorParts, Grammar, WordForm } from './grammar';
@@ -13,37 +14,43 @@ import {
   loneLetter,
   numberedPremises,
   pattern,
+  respellings,
   unitTail,
   wordTable,
   words,
 } from './grammar';
+import { lithuanianSpellings } from './lithuanian-spellings';
 import { lithuanianPostTowns } from './post-towns';
 
-// In each row the first two are the spellings that names use.
+// In each row the first two are the spellings that names use. Russian, Ukrainian and Polish come last.
 const streetTypeRows = [
-  'g gatve gatves gatveje gatvej gve gat str street',
-  'pr prospektas prospekto prospekte prospekta prosp avenue',
-  'al aleja alejos alejoje',
-  'pl plentas plento plente plenta',
-  'a aikste aikstes aiksteje',
-  'skg skersgatvis skersgatvio skersgatvyje skersgatvi',
+  'g gatve gatves gatveje gatvej gve gat str street ul ulitsa ulitse ulitsu ulitsy vul vulitsya vulitsi vulitsyu ulica ulicy ulice',
+  'pr prospektas prospekto prospekte prospekta prosp avenue prospekt prospektu prospekti',
+  'al aleja alejos alejoje alleya allee aleya alei',
+  'pl plentas plento plente plenta shosse shose szosa',
+  'a aikste aikstes aiksteje ploshchad ploshchadi ploshcha plac placu',
+  'skg skersgatvis skersgatvio skersgatvyje skersgatvi pereulok provulok zaulek',
   'aklg akligatvis akligatvio akligatvyje akligatvi',
   'kel kelias kelio kelyje kelia',
   'tak takas tako take taka',
   'skv skveras skvero skvere skvera sk',
-  'bul bulvaras bulvaro bulvare bulvara',
-  'krant krantine krantines krantineje',
+  'bul bulvaras bulvaro bulvare bulvara bulvar bulwar',
+  'krant krantine krantines krantineje naberezhnaya',
   'aplinkl aplinkkelis aplinkkelio aplinkkelyje aplinkkeli',
 ].map(words);
 
-const areaTypeRows = [
-  'm miesto miestas mieste miesta',
-  'mstl miestelis miestelio miestelyje miesteli',
+const villageRows = [
   'k kaimas kaimo kaime kaima km',
   'vs viensedis viensedzio vienk vienkiemis',
-  'sen seniunija seniunijos seniunijoje',
-  'sav savivaldybe savivaldybes savivaldybeje',
 ].map(words);
+const eldership = words('sen seniunija seniunijos seniunijoje');
+const areaTypeRows = [
+  words('m miesto miestas mieste miesta'),
+  words('mstl miestelis miestelio miestelyje miesteli'),
+  ...villageRows,
+  eldership,
+  words('sav savivaldybe savivaldybes savivaldybeje'),
+];
 
 // "Vilniaus r." is not Vilnius, so this word is never left out of a name.
 const ruralDistrict = words('r rajono rajonas rajone rajona raj');
@@ -53,20 +60,24 @@ const streetTypes = new Set(streetTypeRows.flat());
 const areaTypes = new Set(areaTypeRows.flat());
 
 /** The spellings of the type that a word is, or is the start of. */
-const typeSpellings = (word: string): string[] =>
+const typeSpellings = wordTable(
   typeRows
-    .filter(row =>
-      row.some(type =>
-        word.length > 1 && !streetTypes.has(word)
-          ? type.startsWith(word)
-          : type === word,
-      ),
-    )
-    .flatMap(row => row.slice(0, 2));
+    .map(row => {
+      const starts = row.flatMap(type =>
+        range(2, type.length).map(length => type.slice(0, length)),
+      );
+      const typed = [
+        ...row,
+        ...starts.filter(start => !streetTypes.has(start)),
+      ];
+      return `${uniq(typed).join('|')}:${row[0]}|${row[1]}`;
+    })
+    .join(' '),
+);
 
 /** From the genitive, accusative and locative. */
 const nominatives = endingTable(`
-  o:as io:is|ys cio:tis|tys dzio:dis|dys jo:jis aus:us os:a es:e|is ies:is ens:uo
+  o:as io:is|ys cio:tis|tys dzio:dis|dys jo:jis|jys aus:us os:a es:e|is ies:is ens:uo
   u:ai|os|us iu:es|ys ciu:tes dziu:des
   a:as i:is|ys us:ai as:os
   e:as yje|yj:is|ys uje|uj:us oje|oj:a eje|ej:e uose:ai ose:os ese:es enyje:uo
@@ -82,7 +93,7 @@ const withOrdinalEndings = (word: string): string[] =>
   /^\d+$/.test(word) ? ordinalEndings.map(ending => word + ending) : [word];
 
 const fullWords = wordTable(`
-  vln|vno|wilno|vilna:vilnius kns:kaunas klp:klaipeda pnv:panevezys
+  vln|vno|wilno|wilna|wilnie|vilna|vilno:vilnius kns|kowno|kownie:kaunas klp|klajpeda:klaipeda pnv:panevezys
   svento|sventos|sventojo|sventosios:sv sv:svento|sventos n:naujoji|naujosios s|so|sod:sodu
   pirmoji:1 antroji:2 trecioji:3 ketvirtoji:4 penktoji:5 sestoji:6 septintoji:7
   astuntoji:8 devintoji:9 desimtoji:10 vienuoliktosios:11 tryliktosios:13 sesioliktosios:16
@@ -103,11 +114,13 @@ function omissions(word: string, previous = ''): WordForm[] {
 }
 
 const flatWord =
-  '(?:butas|bute|buto|buta|but|bt|kabinetas|kab|patalpa|apartment|apt|flat)';
-const namedFlat = String.raw`(?<![a-z])(?:${flatWord}|b\.)[.: ]*(?:nr[. ]*)?`;
-/** The N of "5 N. Vilnia". */
-const initial = String.raw` [a-z]\. ?[a-z]{5}`;
-const blockWord = '(?:korpusas|korp|k)';
+  '(?:butas|bute|buto|buta|but|bt|kabinetas|kab|patalpa|apartment|apt|flat|kvartir[aeiu]|kv|mieszkanie|mieszk|lokal|lok)';
+/** The Polish "m." is a flat only after a number: "Vilniaus m." is a town. */
+const namedFlat = String.raw`(?<![a-z])(?:${flatWord}|b\.|(?<=\d[a-z]?,? )m)[.: ]*(?:nr[. ]*)?`;
+/** The N of "5 N. Vilnia", and the "in" of "5 w Wilnie". */
+const initial = String.raw` (?:[a-z]\. ?|[uvw] )[a-z]{5}`;
+const slavicFloorOrStair = fold('этаж|поверх|piętro|подъезд|klatka');
+const blockWord = '(?:korpusas|korpus|korp|k)';
 
 /** Houses are seldom lettered this far, and "9 V" may be on its way to "9 Vilnius". */
 const doubtfulLetter = / [i-z]/i;
@@ -127,7 +140,7 @@ function readDoor({ number, letter = '', block, flat }: DoorParts): Door {
 }
 
 export const lithuania: Grammar = {
-  formsOf(word, { previous, next = '' }) {
+  formsOf(word, { previous, next = '', isCyrillic }) {
     // The genitives in "Kauno g." and "Kauno r." do not mean Kaunas.
     const isPartOfName = streetTypes.has(next) || ruralDistrict.includes(next);
     const isGenitive = /[osu]$/.test(word) && !word.endsWith('osios');
@@ -149,11 +162,8 @@ export const lithuania: Grammar = {
         costs.shortForm,
         previous === 'ir' && next ? [word.charAt(0), ''] : [],
       ),
-      ...formsAt(costs.shortForm, [
-        ...fullWords(word).flatMap(withOrdinalEndings),
-        // Foreign keyboards: "Zhalgirio".
-        word.replace(/([csz])h/g, '$1'),
-      ]),
+      ...formsAt(costs.shortForm, fullWords(word).flatMap(withOrdinalEndings)),
+      ...respellings(lithuanianSpellings(word, isCyrillic)),
       ...formsAt(
         costs.inflection,
         isPartOfName && isGenitive ? [] : nominatives(word),
@@ -162,19 +172,23 @@ export const lithuania: Grammar = {
     ];
   },
   streetTypes,
+  endsInStreetType: word => streetTypes.has(word),
   areaTypes,
+  villageTypes: new Set(villageRows.flat()),
+  wideTypes: new Set(eldership),
+  isLetterOwnBuilding: true,
   kindWords,
   postTowns: lithuanianPostTowns,
   fillers: new Set(
-    words(
-      'lietuva lithuania lt adresas adresu nr namas namo namai i is butas bt korpusas aukstas centras centre',
-    ),
+    words(`lietuva lithuania lt adresas adresu nr namas namo namai i is butas bt korpusas aukstas centras centre
+      litva litwa adres dom d bud budinok kv gorod misto v w na`),
   ),
   remarks: pattern(
     'g',
-    String.raw`\b(?:(?:duru )?kodas|tel)[.: ]*${codeDigits}`,
-    String.raw`|(?<!-)\b(?:\d{1,2}|[ivx]{1,4})(?:-?[a-z]{1,4})? ?(?:aukst(?:as|e|a)|laiptine(?:je)?)\b`,
-    String.raw`|\b(?:aukstas|laiptine) \d{1,2}\b|(?<=\d[a-z]?,? )(?:\d{1,2}|[ivx]{1,4}) ?a\.`,
+    String.raw`\b(?:(?:duru )?kodas|kod|domofon|tel)[.: ]*${codeDigits}`,
+    // Not the house in "Taikos 5 laiptinė 2".
+    String.raw`|(?<!-)(?!(?<=[a-z_]\.? )\d+ [a-z]+ \d{1,2}\b)\b(?:\d{1,2}|[ivx]{1,4})(?:-?[a-z]{1,4})? ?(?:aukst(?:as|e|a)|laiptine(?:je)?|${slavicFloorOrStair})\b`,
+    String.raw`|\b(?:aukstas|laiptine|${slavicFloorOrStair}) \d{1,2}\b|(?<=\d[a-z]?,? )(?:\d{1,2}|[ivx]{1,4}) ?a\.`,
   ),
   asides: pattern(
     'g',
@@ -185,7 +199,7 @@ export const lithuania: Grammar = {
   door: pattern(
     'gd',
     `(?<!${namedFlat})(?<number>${houseDigits})(?!-? ?i?(?:oj|osios))`,
-    `(?:(?! ${namedFlat}\\d| ?k\\.? ?\\d\\b|${initial})(?<letter> ?(?:${loneLetter}|[a-z](?=k\\d))))?`,
+    `(?:(?! ${namedFlat}\\d| ?k\\.? ?\\d{1,2}\\b|${initial})(?<letter> ?(?:${loneLetter}|[a-z](?=k\\d))))?`,
     // A corner house's number on the other street: "22/1-5".
     String.raw`(?:/\d+[a-z]?(?= ?- ?\d))?`,
     `(?:[-, ]*${blockWord}\\.? ?(?<block>\\d{1,2})\\b)?`,

@@ -1,5 +1,6 @@
 import type { Place } from '@cargo-ride/contract';
 import { difference, partition, sumBy } from 'es-toolkit';
+import { labelOf } from '../catalogue/keys';
 import type { Locator } from '../catalogue/locator';
 import { costs } from '../costs';
 import type { Token } from '../text';
@@ -8,7 +9,7 @@ import { fillerCost, isFiller } from './fillers';
 import { letterCount, shortestName } from './match-names';
 import { isMentioned } from './mentions';
 import { fitOwnWords } from './own-words';
-import { postcodeCost } from './postcodes';
+import { placedByPostcode, postcodeCost } from './postcodes';
 import type { Reading } from './reading';
 import { resolveDoor } from './resolve-door';
 import type { Lead } from './shortlist';
@@ -19,14 +20,12 @@ import type { Whereabouts } from './whereabouts';
 import { fitWhereabouts } from './whereabouts';
 
 /** A place that the text may mean, and how well the text fits it. */
-export interface Candidate {
+export interface Candidate extends Omit<Whereabouts, 'cost'> {
   id: string;
   place: Place;
   textCost: number;
-  /** The typed words that have nothing to do with it. */
-  unexplained: Token[];
-  /** The typed words that name an area where it is not. */
-  contradicted: Token[];
+  /** The map lacks the typed number, and this one is its neighbour with a letter. */
+  isOtherBuilding: boolean;
   lead: Lead;
   reading: Reading;
 }
@@ -52,6 +51,7 @@ function fitWords(
       sumBy(fillers, fillerCost),
     unexplained,
     contradicted: where.contradicted,
+    placedBy: where.placedBy,
   };
 }
 
@@ -60,6 +60,7 @@ function fitArea(
   area: Place,
   lead: Lead,
   reading: Reading,
+  locator: Locator,
 ): [Place, Whereabouts] {
   const { beforeDoor } = reading;
   const fit = fitWords(
@@ -75,7 +76,7 @@ function fitArea(
           ({ phrase }) => phrase === fit.unexplained[0]!.phrase,
         );
   const unexplained = difference(fit.unexplained, street);
-  const { place, cost } = standIn(area, street, reading);
+  const { place, cost } = standIn(area, street, reading, locator);
   return [place, { ...fit, cost: fit.cost + cost, unexplained }];
 }
 
@@ -120,14 +121,20 @@ export function candidatesFor(
   reading: Reading,
   locator: Locator,
 ): Candidate[] {
-  const { entry, name } = lead.key;
+  const { entry } = lead.key;
+  const name = labelOf(lead.key);
   const { door, rest, asides } = reading;
 
   const weigh = (
     id: string,
     doorCost: number,
     place: Place,
-    { cost, unexplained, contradicted } = fitWords(place, rest, lead, reading),
+    { cost, unexplained, contradicted, placedBy } = fitWords(
+      place,
+      rest,
+      lead,
+      reading,
+    ),
   ): Candidate => {
     const textCost =
       cost +
@@ -135,22 +142,35 @@ export function candidatesFor(
       (asides.length > 0 ? costs.aside : 0) +
       postcodeCost(place, reading, locator) +
       unknownWordsCost(unexplained, lead, reading);
-    return { id, place, textCost, unexplained, contradicted, lead, reading };
+    return {
+      id,
+      place,
+      textCost,
+      unexplained,
+      contradicted,
+      placedBy: placedByPostcode(place, reading) ?? placedBy,
+      isOtherBuilding: false,
+      lead,
+      reading,
+    };
   };
 
   if (entry.type === 'street')
     return door
-      ? resolveDoor(entry, door).map(spot =>
-          weigh(
+      ? resolveDoor(entry, door).map(spot => ({
+          ...weigh(
             entry.id + spot.id,
             door.cost + spot.cost,
             describeSpot(entry, name, spot),
           ),
-        )
+          isOtherBuilding:
+            spot.isLettered === true &&
+            reading.name.index.grammar.isLetterOwnBuilding,
+        }))
       : [weigh(entry.id, 0, describeStreet(entry, name))];
 
   const place = describePlace(entry, name, locator);
   return canStandIn(lead, reading)
-    ? [weigh(entry.id, 0, ...fitArea(place, lead, reading))]
+    ? [weigh(entry.id, 0, ...fitArea(place, lead, reading, locator))]
     : [weigh(entry.id, door ? costs.numberIgnored : 0, place)];
 }

@@ -12,6 +12,8 @@ import type { Site } from './site';
 const lettersToTellArea = { exact: 0, unfinished: 4, misspelt: 5 };
 /** Many surnames are one letter from some smaller town. */
 const wellKnownPopulation = 15_000;
+/** A smaller village's name, with no word for village, may as well be a person's: "Darius". */
+const knownVillagePopulation = 300;
 const suburbM = 25_000;
 
 /** Beside an unknown word, as in "Matti Salo" or "prie vartų", it may be no place at all. */
@@ -65,6 +67,8 @@ export function conflictCost(
   const areas = areasMeant(site, mention, isTownTyped);
   if (areas.length === 0 || isFiller(first, reading.text)) return Infinity;
 
+  if (isTownTyped && mention.reach === 'wide') return costs.otherDistrict;
+
   const isAlone = standsAlone(mention, reading);
   const followsName = first.start > reading.name.tokens[0]!.start;
   if (areas.some(isTown) && (isAlone || followsName)) return costs.otherTown;
@@ -73,5 +77,13 @@ export function conflictCost(
     ({ place, municipality }) =>
       place.kind === 'district' && municipality === site.municipality,
   );
-  return isDistrict ? costs.otherDistrict : costs.otherTown;
+  if (isDistrict) return costs.otherDistrict;
+  const isHamlet =
+    mention.tokens.length === 1 &&
+    areas.every(
+      ({ place }) =>
+        place.kind === 'village' &&
+        (place.population ?? 0) < knownVillagePopulation,
+    );
+  return isHamlet ? costs.otherHamlet : costs.otherTown;
 }

@@ -1,10 +1,21 @@
 import type { Place } from '@cargo-ride/contract';
 import { metresBetween } from '@cargo-ride/contract';
-import type { PlaceEntry, StreetEntry } from '../catalogue/entries';
+import type { Entry, PlaceEntry, StreetEntry } from '../catalogue/entries';
 import { centralHouse } from '../catalogue/houses';
 import type { Locator } from '../catalogue/locator';
 import { atHouseM, onStreetM } from '../catalogue/locator';
+import { grammars } from '../grammar';
 import type { Spot } from './resolve-door';
+
+/** Many villages share a name. A town that everybody knows needs no more. */
+const municipalityOf = ({
+  town,
+  municipality,
+  country,
+}: Entry): string | undefined =>
+  town === municipality || grammars[country].postTowns.names.has(town ?? '')
+    ? undefined
+    : municipality;
 
 export function describeStreet(entry: StreetEntry, label: string): Place {
   const { lat, lng, town, country, name: street } = entry;
@@ -16,6 +27,7 @@ export function describeStreet(entry: StreetEntry, label: string): Place {
     lng,
     street,
     town,
+    municipality: municipalityOf(entry),
     postcode,
     district,
     country,
@@ -33,6 +45,7 @@ export const describeSpot = (
   lng: house.lng,
   street: entry.name,
   town: entry.town,
+  municipality: municipalityOf(entry),
   postcode: house.postcode,
   district: house.district,
   country: entry.country,
@@ -60,6 +73,7 @@ export function describePlace(
     lng,
     street: place.street ?? house?.street.name,
     town: town ?? (house?.street.town || undefined),
+    municipality: municipalityOf(entry),
     postcode: place.kind === 'postcode' ? place.name : house?.postcode,
     district: house?.district,
     country,

@@ -3,7 +3,7 @@ import { compact, inRange, minBy } from 'es-toolkit';
 import { costs } from '../costs';
 import type { Door, DoorParts, Grammar } from '../grammar';
 import type { Span, Text } from '../text';
-import { allMatches, blank, fold, isInside } from '../text';
+import { allMatches, blank, fold, isInside, spanOfMatch } from '../text';
 
 /** The house number and unit that go with a name. */
 export interface TypedDoor extends Door {
@@ -23,11 +23,6 @@ export interface Numbers {
 
 /** Stands for the name, so that no pattern reads into it or across it. */
 const nameMask = '_';
-
-const spanOfMatch = (match: RegExpExecArray): Span => [
-  match.index,
-  match.index + match[0].length,
-];
 
 function partsOf({ indices }: RegExpExecArray, { written }: Text): DoorParts {
   const parts: Record<string, string> = {};

@@ -1,4 +1,4 @@
-import { tokensOf } from '../catalogue/keys';
+import { labelOf, tokensOf } from '../catalogue/keys';
 import type { Span, Token } from '../text';
 import type { Candidate } from './candidates';
 import { letterCount } from './match-names';
@@ -19,6 +19,7 @@ export function matchedSpans({
   lead: { key, hit },
   reading: { name, door },
 }: Candidate): Span[] {
+  if (labelOf(key) !== key.name) return [[0, place.label.length]];
   const words = tokensOf(key).slice(key.skipped);
   const isReworded = !words
     .map(({ word }) => word)

@@ -1,29 +1,56 @@
+import { compact, uniq } from 'es-toolkit';
+import { tokensOf } from '../catalogue/keys';
 import type { Locator } from '../catalogue/locator';
 import { costs } from '../costs';
 import type { Token } from '../text';
+import { isInside } from '../text';
 import type { Candidate } from './candidates';
 import { shortestName } from './match-names';
+import { isSameType } from './own-words';
 import { isPostedElsewhere } from './postcodes';
 import { isNamedAfter } from './site';
 
-/** "Laisvės al." may be a slip for "Laisvės pr.", or a street of a town that the map lacks. */
-function nameOfOtherType({
-  lead: { key, hit },
-  reading: { name, text, rest },
-}: Candidate): Token[] {
-  if (hit.typos === 0 && hit.cost >= costs.otherStreetType) return name.tokens;
-  const next = text.tokens[text.tokens.indexOf(name.tokens.at(-1)!) + 1];
-  const isOtherType =
-    key.lacksType &&
-    next &&
-    rest.includes(next) &&
-    name.index.grammar.streetTypes.has(next.word);
-  return isOtherType ? [...name.tokens, next] : [];
+/** The words on each side of the name, in its phrase. */
+function besideName({ reading: { name, text } }: Candidate): Token[] {
+  const first = text.tokens.indexOf(name.tokens[0]!);
+  return compact([
+    text.tokens[first - 1],
+    text.tokens[first + name.tokens.length],
+  ]).filter(({ phrase }) => phrase === name.tokens[0]!.phrase);
 }
 
-/** The map lacks many shops, so a name one letter from another may be no slip. */
-const nameOfOtherShop = ({ place, lead, reading }: Candidate): Token[] =>
-  place.precision === 'place' && lead.hit.typos > 0 ? reading.name.tokens : [];
+/** "Laisvės al." may be a slip for "Laisvės pr.", or a street that the map lacks. */
+function nameOfOtherType(candidate: Candidate): Token[] {
+  const { key, hit } = candidate.lead;
+  const { name, rest } = candidate.reading;
+  if (hit.typos === 0 && hit.cost >= costs.otherStreetType) return name.tokens;
+  if (key.entry.type !== 'street') return [];
+  const { grammar } = name.index;
+  const typed = key.lacksType
+    ? besideName(candidate).filter(token => rest.includes(token))
+    : name.tokens.slice(1).slice(-1);
+  const own = tokensOf(key).at(-1)!.word;
+  const types = typed.filter(({ word }) => grammar.streetTypes.has(word));
+  const isOther =
+    (key.lacksType || (hit.typos > 0 && grammar.streetTypes.has(own))) &&
+    types.length > 0 &&
+    !types.some(({ word }) => isSameType(word, own, grammar));
+  return isOther ? [...name.tokens, ...types] : [];
+}
+
+/** The map lacks many shops, so a name one letter from another may be no slip. Nor is its number any shop's. */
+function signsOfOtherShop({ place, lead, reading }: Candidate): Token[] {
+  if (place.precision !== 'place') return [];
+  const { name, door, text } = reading;
+  const isOtherNumber =
+    door && parseInt(place.houseNumber ?? '') !== door.number;
+  return [
+    ...(lead.hit.typos > 0 ? name.tokens : []),
+    ...(isOtherNumber
+      ? text.tokens.filter(token => isInside(token, door.spans[0]))
+      : []),
+  ];
+}
 
 /** A large district reaches far from its point on the map. */
 const nameOfOtherArea = ({ place, contradicted }: Candidate): Token[] =>
@@ -31,36 +58,51 @@ const nameOfOtherArea = ({ place, contradicted }: Candidate): Token[] =>
     ? []
     : contradicted;
 
-/** With its town typed, a street is certain. A shop's name may still be only half right. */
-const isCertain = ({
-  place,
-  reading: { postcode, mentions },
-}: Candidate): boolean =>
-  place.precision !== 'place' &&
-  (place.precision === 'area' ||
-    (postcode !== undefined && postcode === place.postcode) ||
-    mentions.some(({ areas }) =>
-      areas.some(({ name }) => name === place.town),
-    ));
+/**
+ * With its town typed, other words are names and remarks, unless they may be
+ * part of the street's name, or name another street or a village.
+ */
+function unknownWords(candidate: Candidate): Token[] {
+  const { place, unexplained, placedBy, reading } = candidate;
+  const { text, name, mentions, beforeDoor } = reading;
+  const words = unexplained.filter(
+    ({ word, isNumber }) => isNumber || word.length >= shortestName,
+  );
+  if (placedBy !== 'town' || place.precision === 'place') return words;
+  const { villageTypes } = name.index.grammar;
+  return words.filter(token => {
+    const next = text.tokens[text.tokens.indexOf(token) + 1];
+    return (
+      beforeDoor.includes(token) ||
+      (next?.phrase === token.phrase &&
+        (next === name.tokens[0] || villageTypes.has(next.word))) ||
+      mentions.some(
+        ({ tokens, streets }) =>
+          tokens.includes(token) &&
+          streets.length > 0 &&
+          name.index.grammar.endsInStreetType(tokens.at(-1)!.word),
+      )
+    );
+  });
+}
 
 /** The typed words and postcode that may mean a place which the map does not know. */
 export function ignoredText(
   candidate: Candidate,
   locator: Locator,
 ): string | undefined {
-  if (isCertain(candidate)) return undefined;
-  const { place, unexplained, reading } = candidate;
-  const { text, postcode } = reading;
+  const { place, reading } = candidate;
+  if (place.precision === 'area') return undefined;
 
-  const parts = [
+  const parts = uniq([
     ...nameOfOtherType(candidate),
-    ...nameOfOtherShop(candidate),
+    ...signsOfOtherShop(candidate),
     ...nameOfOtherArea(candidate),
-    ...unexplained.filter(
-      ({ word, isNumber }) => isNumber || word.length >= shortestName,
-    ),
-  ].map(({ start, end }) => text.written.slice(start, end));
-  if (postcode && isPostedElsewhere(place, reading, locator))
-    parts.unshift(postcode);
+    ...unknownWords(candidate),
+  ])
+    .sort((a, b) => a.start - b.start)
+    .map(({ start, end }) => reading.text.written.slice(start, end));
+  if (isPostedElsewhere(place, reading, locator))
+    parts.unshift(reading.postcode!);
   return parts.join(' ') || undefined;
 }

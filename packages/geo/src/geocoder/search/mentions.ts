@@ -2,6 +2,7 @@ import { partition, range } from 'es-toolkit';
 import { sortedIndex } from 'es-toolkit/compat';
 import type { PlaceEntry, StreetEntry } from '../catalogue/entries';
 import { costs } from '../costs';
+import type { Grammar } from '../grammar';
 import type { Token } from '../text';
 import type { Hit, NameMatch } from './match-names';
 import { isExact, reaches } from './match-names';
@@ -13,6 +14,8 @@ export interface Mention {
   streets: StreetEntry[];
   spelling: 'exact' | 'unfinished' | 'misspelt';
   cost: number;
+  /** What its last word calls the area: a village, or one with the countryside around it. */
+  reach?: 'village' | 'wide';
 }
 
 function spellingOf(
@@ -26,12 +29,17 @@ function spellingOf(
   return hit.typos === 1 ? 'misspelt' : undefined;
 }
 
+function reachOf({ word }: Token, grammar: Grammar): Mention['reach'] {
+  if (grammar.villageTypes.has(word)) return 'village';
+  return grammar.wideTypes.has(word) ? 'wide' : undefined;
+}
+
 function mentionOf(
   { index, tokens }: NameMatch,
   hit: Hit,
   spelling: Mention['spelling'],
 ): Mention {
-  const { keys, localityKeys } = index;
+  const { keys, localityKeys, grammar } = index;
   const positions =
     spelling === 'exact'
       ? range(hit.firstKey, hit.endKey)
@@ -62,6 +70,7 @@ function mentionOf(
     streets,
     spelling,
     cost,
+    reach: reachOf(tokens.at(-1)!, grammar),
   };
 }
 

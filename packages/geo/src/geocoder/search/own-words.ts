@@ -1,5 +1,6 @@
 import { costOfLeavingOut, kindWordsOf, tokensOf } from '../catalogue/keys';
 import { costs } from '../costs';
+import type { Grammar } from '../grammar';
 import type { Token } from '../text';
 import { letterCount, shortestName } from './match-names';
 import type { Reading } from './reading';
@@ -14,6 +15,17 @@ const shortens = (typed: Token, own: Token): boolean =>
 /** "Jono" for "J.", or a misspelt "gatvė" for "g." */
 const spellsOut = (typed: Token, own: Token): boolean =>
   !own.isNumber && own.word.length <= 2 && typed.word.startsWith(own.word);
+
+/** Whether a typed word is a name's type, as "ul." is "g." */
+export const isSameType = (
+  typed: string,
+  own: string,
+  grammar: Grammar,
+): boolean =>
+  typed === own ||
+  grammar
+    .formsOf(typed, { previous: own })
+    .some(({ text, cost }) => text === own && cost < costs.typo);
 
 /** Gives the cost of taking a stray word as one of the name's own, if it can be. */
 function ownWordCosts(
@@ -62,8 +74,14 @@ function ownWordCosts(
     )
       return costs.wordOutOfPlace;
     if (!key.lacksType || key.entry.type !== 'street') return undefined;
+    const { grammar } = name.index;
+    if (
+      grammar.streetTypes.has(token.word) &&
+      isSameType(token.word, ownWords.at(-1)!.word, grammar)
+    )
+      return costs.filler;
     const isType =
-      name.index.grammar.streetTypes.has(token.word) ||
+      grammar.streetTypes.has(token.word) ||
       (token === justAfter && spellsOut(token, ownWords.at(-1)!));
     return isType ? costs.otherStreetType - costs.numberApart : undefined;
   };

@@ -2,7 +2,10 @@ import type { Place } from '@cargo-ride/contract';
 import { metresBetween } from '@cargo-ride/contract';
 import type { Locator } from '../catalogue/locator';
 import { costs } from '../costs';
-import type { Reading } from './reading';
+import type { NameIndex } from '../catalogue/name-index';
+import { fold, type Token } from '../text';
+import { matchNames, type NameMatch } from './match-names';
+import { postcodeLength, type Reading } from './reading';
 
 /** Postcodes that share this many digits belong to one town or its surroundings. */
 const postalRegionDigits = 2;
@@ -30,6 +33,41 @@ export function isPostedElsewhere(
   const around = locator.houseNear(place, postalZoneM)?.postcode;
   return around !== undefined && around[0] !== typed[0];
 }
+
+/** A whole postcode says as much as its town's name. */
+export const placedByPostcode = (
+  { postcode: own, town }: Place,
+  { postcode: typed, name: { index } }: Reading,
+): 'town' | undefined =>
+  typed?.length === postcodeLength &&
+  (typed === own || (town && index.grammar.postTowns.townOf(typed) === town))
+    ? 'town'
+    : undefined;
+
+/** Each postcode in the text as a name of its town, which may stand in for an address there. */
+export const matchPostcodes = (
+  index: NameIndex,
+  tokens: Token[],
+): NameMatch[] =>
+  tokens
+    .filter(({ isNumber, word }) => isNumber && word.length === postcodeLength)
+    .slice(0, 1)
+    .flatMap(token => {
+      const word = fold(index.grammar.postTowns.townOf(token.word) ?? '');
+      return matchNames(index, [{ ...token, word }], 0).map(({ hits }) => ({
+        index,
+        tokens: [token],
+        hits: hits
+          .filter(({ isComplete, cost }) => isComplete && cost === 0)
+          .map(hit => ({
+            ...hit,
+            needsArea: true,
+            needsWholeName: true,
+            cost: costs.shortForm,
+          })),
+      }));
+    })
+    .filter(({ hits }) => hits.length > 0);
 
 export function postcodeCost(
   place: Place,

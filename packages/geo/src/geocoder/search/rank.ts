@@ -7,6 +7,8 @@ import { normalise, tokenise } from '../text';
 import type { Candidate } from './candidates';
 import { candidatesFor, leastTextCost } from './candidates';
 import { estimateCost } from './estimate';
+import { isWorthShowing } from './guesses';
+import { matchPostcodes } from './postcodes';
 import { matchNames } from './match-names';
 import { findMentions } from './mentions';
 import { priorCost } from './prior';
@@ -33,7 +35,10 @@ function rankWithTypos(
     catalogue.indexes.flatMap(index => matchNames(index, text.tokens, typos)),
   );
   const mentions = findMentions(matches, text.tokens.at(-1));
-  const hopefuls = matches
+  const hopefuls = [
+    ...matches,
+    ...catalogue.indexes.flatMap(index => matchPostcodes(index, text.tokens)),
+  ]
     .map(match => ({ match, estimate: estimateCost(match, text, mentions) }))
     .sort(
       (a, b) =>
@@ -50,7 +55,8 @@ function rankWithTypos(
       const prior = priorCost(lead, reading, near);
       if (prior + leastTextCost(lead, reading) >= standings.ceiling) continue;
       for (const candidate of candidatesFor(lead, reading, catalogue))
-        standings.add(candidate, prior + candidate.textCost);
+        if (isWorthShowing(candidate, near))
+          standings.add(candidate, prior + candidate.textCost);
     }
   }
   return standings;
@@ -64,16 +70,21 @@ function isWorthCorrecting(typos: number, { best }: Standings): boolean {
   return (isFound ? textCost : best.cost) > typos * costs.typo;
 }
 
-/** The places that a query may mean, best first. Typos are tried only while they could matter. */
-export function rank(
-  catalogue: Catalogue,
-  query: string,
-  near?: Point,
-): Candidate[] {
+/** As much of a query as is read. */
+export function textOf(query: string): Text {
   const whole = tokenise(
     normalise(query).replace(/ +/g, ' ').trim().slice(0, maxLength.query),
   );
-  const text = tokenise(whole.written.slice(0, whole.tokens[maxTokens]?.start));
+  const cut = whole.tokens[maxTokens];
+  return cut ? tokenise(whole.written.slice(0, cut.start)) : whole;
+}
+
+/** The places that a text may mean, best first. Typos are tried only while they could matter. */
+export function rank(
+  catalogue: Catalogue,
+  text: Text,
+  near?: Point,
+): Candidate[] {
   const maxTypos = text.tokens.length <= maxTokensForTwoTypos ? 2 : 1;
   // A slip may spell another real address, so its neighbours in spelling are always listed.
   let typos = text.tokens.some(({ isNumber }) => isNumber) ? 1 : 0;

@@ -16,6 +16,8 @@ export interface Spot extends Pick<
   id: string;
   house: House;
   unit: string;
+  /** The map lacks the typed number, and this is the same with a letter. */
+  isLettered?: boolean;
   cost: number;
 }
 
@@ -152,14 +154,12 @@ export function resolveDoor(entry: StreetEntry, door: Door): Spot[] {
     : numbered.length === 0;
   if (isMissing) return [estimateSpot(entry, plots, door)];
 
-  // "12" may mean 12a or 12b, and surely does where there is no plain 12.
-  const letterLeftOut =
-    isLetterTyped || numbered.some(({ numbering }) => numbering.suffix === '')
-      ? costs.unlikelyDoor
-      : costs.lessLikelyDoor;
+  // "12" may mean 12a or 12b, and likely does where there is no plain 12.
+  const hasPlain = numbered.some(({ numbering }) => numbering.suffix === '');
+  const letterLeftOut = hasPlain ? costs.unlikelyDoor : costs.lessLikelyDoor;
   return numbered.flatMap(({ row, numbering }): Spot[] => {
     const exact = readingFor(numbering.suffix);
-    const reading = exact ?? readingFor('');
+    const reading = exact ?? (isLetterTyped ? undefined : readingFor(''));
     if (!reading) return [];
     const cost = reading.cost + (exact ? 0 : letterLeftOut);
     return [
@@ -168,6 +168,7 @@ export function resolveDoor(entry: StreetEntry, door: Door): Spot[] {
         house: houseAt(entry.houses, row),
         unit: reading.unit,
         precision: 'house',
+        isLettered: !exact && !hasPlain,
         cost,
       },
     ];

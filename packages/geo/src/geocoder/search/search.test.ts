@@ -160,8 +160,8 @@ describe('a name that is only partly right', () => {
     expect(places(query)[0]).toMatchObject({ label, ignored });
   });
 
-  it('is taken for a slip when the town is typed too', () => {
-    expect(places('Hämeenkatu 3, Lokkilahti')[0].ignored).toBeUndefined();
+  it('is reported when the town is typed too', () => {
+    expect(places('Hämeenkatu 3, Lokkilahti')[0].ignored).toBe('Hämeenkatu');
   });
 });
 

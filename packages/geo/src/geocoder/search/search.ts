@@ -1,12 +1,17 @@
 import type { Place, Point, Suggestion } from '@cargo-ride/contract';
-import { maxLength, metresBetween } from '@cargo-ride/contract';
+import { formatNear, maxLength, metresBetween } from '@cargo-ride/contract';
 import type { Catalogue } from '../catalogue/catalogue';
-import { spanOf } from '../text';
+import { costs } from '../costs';
+import { spanOf, type Span, type Text } from '../text';
 import { verdictOn, type Doubts } from '../verdict';
+import type { Candidate } from './candidates';
+import { findCorners } from './corners';
+import { guessedText } from './guesses';
 import { matchedSpans } from './highlight';
 import { ignoredText } from './ignored';
-import { rank } from './rank';
+import { rank, textOf } from './rank';
 import type { Reading } from './reading';
+import { maxResults } from './standings';
 import { withStrayNumber } from './stray-number';
 import { isTie } from './ties';
 
@@ -33,38 +38,90 @@ const noteOf = ({ text, remarks }: Reading): string | undefined =>
     .join(', ')
     .slice(0, maxLength.note) || undefined;
 
+function findingOf(
+  candidate: Candidate,
+  row: Pick<Suggestion, 'key' | 'matched'>,
+  place: Place,
+  doubts: Doubts,
+  near?: Point,
+): Finding {
+  const { lead, reading, unexplained, textCost } = candidate;
+  return {
+    suggestion: {
+      ...row,
+      distanceM: near && Math.round(metresBetween(near, place)),
+      note: noteOf(reading),
+      ...place,
+      ...verdictOn(place, doubts),
+    },
+    place,
+    doubts,
+    typedName: reading.text.written.slice(...spanOf(reading.name.tokens)),
+    typos: lead.hit.typos,
+    isComplete: lead.hit.isComplete,
+    unexplained: unexplained.map(({ word }) => word),
+    textCost,
+  };
+}
+
+function searchCorners(
+  catalogue: Catalogue,
+  text: Text,
+  near?: Point,
+): Finding[] {
+  const corners = findCorners(catalogue, text, near).slice(0, maxResults);
+  return corners.map(({ place, streets }) => {
+    const doubts = {
+      tied: corners.length > 1 || undefined,
+      ignored: streets
+        .map(street => ignoredText(street, catalogue))
+        .find(Boolean),
+      guessed: streets
+        .map(street => guessedText(street, catalogue, near))
+        .find(Boolean),
+    };
+    const matched: Span[] = [[0, place.label.length]];
+    return findingOf(
+      streets[0],
+      { key: formatNear(place), matched },
+      place,
+      doubts,
+      near,
+    );
+  });
+}
+
 export function search(
   catalogue: Catalogue,
   query: string,
   near?: Point,
 ): Finding[] {
-  const candidates = rank(catalogue, query, near);
+  const text = textOf(query);
+  const candidates = rank(catalogue, text, near);
+  const [best] = candidates;
+  const isExplained =
+    best &&
+    best.textCost < costs.typo &&
+    (best.lead.hit.isComplete || best.reading.rest.length === 0);
+  const corners = isExplained ? [] : searchCorners(catalogue, text, near);
+  if (corners.length > 0) return corners;
+
   const tied = candidates.filter(
-    (other, i) => i === 0 || isTie(candidates[0]!, other, near),
+    other => other === best || isTie(best!, other, near),
   );
-  return candidates.map(candidate => {
-    const { id, lead, reading, unexplained, textCost } = candidate;
-    const place = withStrayNumber(candidate);
-    const doubts: Doubts = {
-      tied: (tied.length > 1 && tied.includes(candidate)) || undefined,
-      ignored: ignoredText(candidate, catalogue),
-    };
-    return {
-      suggestion: {
-        key: id,
-        matched: matchedSpans(candidate),
-        distanceM: near && Math.round(metresBetween(near, place)),
-        note: noteOf(reading),
-        ...place,
-        ...verdictOn(place, doubts),
+  return candidates.map(candidate =>
+    findingOf(
+      candidate,
+      { key: candidate.id, matched: matchedSpans(candidate) },
+      withStrayNumber(candidate),
+      {
+        tied: (tied.length > 1 && tied.includes(candidate)) || undefined,
+        ignored: ignoredText(candidate, catalogue),
+        // A street's name is only on its way to an address.
+        guessed:
+          candidate.reading.door && guessedText(candidate, catalogue, near),
       },
-      place,
-      doubts,
-      typedName: reading.text.written.slice(...spanOf(reading.name.tokens)),
-      typos: lead.hit.typos,
-      isComplete: lead.hit.isComplete,
-      unexplained: unexplained.map(({ word }) => word),
-      textCost,
-    };
-  });
+      near,
+    ),
+  );
 }

@@ -1,6 +1,6 @@
 import type { Point } from '@cargo-ride/contract';
 import { metresBetween } from '@cargo-ride/contract';
-import { uniqBy } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 import type { Entry } from '../catalogue/entries';
 import type { Key } from '../catalogue/keys';
 import type { NameIndex } from '../catalogue/name-index';
@@ -26,6 +26,7 @@ function bestLeads(
   hits: Hit[],
   count: number,
   focus?: Point,
+  isWanted?: (entry: Entry) => boolean,
 ): Lead[] {
   const { keys, lat, lng, weight } = index;
   const squaredKm = focus && squaredKmFrom(focus);
@@ -38,7 +39,12 @@ function bestLeads(
         hitWeight *
         weight[i]! *
         (squaredKm ? 1 + squaredKm(lat[i]!, lng[i]!) : 1);
-      if (score >= worst || !reaches(hit, keys[i]!)) continue;
+      if (
+        score >= worst ||
+        !reaches(hit, keys[i]!) ||
+        isWanted?.(keys[i]!.entry) === false
+      )
+        continue;
       const rank = best.findLastIndex(lead => lead.score <= score) + 1;
       best.splice(rank, 0, { key: keys[i]!, hit, score });
       if (best.length > count) worst = best.pop()!.score;
@@ -53,15 +59,36 @@ const fociOf = ({ spelling, areas, streets }: Mention): Entry[] => [
   ...(streets.length <= maxFoci ? streets : []),
 ];
 
-/** The likeliest few of a reading's names: near the user, and near each place that the text names. */
+/** Every village has a Miško g., so nearness alone would miss the one in the village named. */
+function leadsInNamedTowns(
+  { name, mentions }: Reading,
+  hits: Hit[],
+  near?: Point,
+): Lead[] {
+  const areas = mentions
+    .filter(({ spelling }) => spelling !== 'unfinished')
+    .flatMap(mention => mention.areas);
+  const names = new Set<string | undefined>(areas.map(area => area.name));
+  return names.size === 0
+    ? []
+    : bestLeads(name.index, hits, leadsKept.withMore, near, ({ town }) =>
+        names.has(town),
+      );
+}
+
+/** The likeliest few of a reading's names: in and near each place that the text names, and near the user. */
 export function shortlist(
-  { name, text, mentions }: Reading,
+  reading: Reading,
   ceiling: number,
   near?: Point,
 ): Lead[] {
+  const { name, text, mentions, postcode = '' } = reading;
+  const { towns, grammar } = name.index;
   const hits = name.hits.filter(({ cost }) => cost < ceiling);
-  const named = mentions
-    .flatMap(fociOf)
+  const named = compact([
+    ...mentions.flatMap(fociOf),
+    towns.get(grammar.postTowns.townOf(postcode)),
+  ])
     .sort((a, b) => a.obscurity - b.obscurity)
     .slice(0, maxFoci)
     .filter(focus => !near || metresBetween(near, focus) > sameFocusM);
@@ -70,9 +97,12 @@ export function shortlist(
       ? leadsKept.nameAlone
       : leadsKept.withMore;
   return uniqBy(
-    [near, ...new Set(named)].flatMap(focus =>
-      bestLeads(name.index, hits, count, focus),
-    ),
+    [
+      ...leadsInNamedTowns(reading, hits, near),
+      ...[near, ...new Set(named)].flatMap(focus =>
+        bestLeads(name.index, hits, count, focus),
+      ),
+    ],
     ({ key }) => key,
   );
 }

@@ -1,4 +1,5 @@
 import type { Place } from '@cargo-ride/contract';
+import { minBy } from 'es-toolkit';
 import type { PlaceEntry, StreetEntry } from '../catalogue/entries';
 import { rowsOf } from '../catalogue/houses';
 import { costs } from '../costs';
@@ -14,19 +15,62 @@ export interface Site {
 }
 
 /** Areas are points on our map, and people are vague about their edges. */
-const radiusKm = { town: 8, other: 2.5 };
+const radiusKm = { town: 8, other: 2.5, wide: 20, hinterland: 40 };
+/** Whoever names a town this large means it, and not a village of the same name. */
+const knownPopulation = 2000;
 const besideStreetKm = 0.15;
 const shortestStem = 5;
 const longestEnding = 3;
 
-function costInArea({ place, municipality }: Site, area: PlaceEntry): number {
+const isWithin = ({ place }: Site, area: PlaceEntry, km: number): boolean =>
+  squaredKmFrom(area)(place.lat, place.lng) <= km ** 2;
+
+/** Many villages share a name, so the name alone does not tell. */
+export const isOwnTown = (site: Site, area: PlaceEntry): boolean =>
+  area.name === site.place.town &&
+  area.country === site.place.country &&
+  (area.municipality === site.municipality ||
+    isWithin(site, area, radiusKm.hinterland));
+
+const isKnownTown = (area: PlaceEntry): boolean =>
+  isTown(area) && (area.place.population ?? 0) >= knownPopulation;
+
+/** "Biržai" is the town, and "Biržų k." the village beside it. */
+function namesakeCost({ place }: Site, { areas, reach }: Mention): number {
+  const namesakes = areas.filter(({ name }) => name === place.town);
+  if (namesakes.length < 2 || !namesakes.some(isKnownTown)) return 0;
+  const squaredKm = squaredKmFrom(place);
+  // A town reaches further from its point than a village does.
+  const own = minBy(
+    namesakes,
+    area => squaredKm(area.lat, area.lng) / (isKnownTown(area) ? 25 : 1),
+  )!;
+  return isKnownTown(own) === (reach === 'village') ? costs.looselyInArea : 0;
+}
+
+function costInArea(
+  site: Site,
+  area: PlaceEntry,
+  mention: Mention,
+  ownTown?: PlaceEntry,
+): number {
+  const { place, municipality } = site;
   if (area.country !== place.country) return Infinity;
-  if (area.name === place.town || area.name === place.district) return 0;
+  if (isOwnTown(site, area)) return namesakeCost(site, mention);
+  if (area.name === place.district) return 0;
   if (area.name === municipality) return costs.looselyInArea;
+  // A village is written with the town that it lies by: "Avižieniai, Vilnius".
+  if (ownTown && isTown(area) && area.obscurity < ownTown.obscurity)
+    return isWithin(site, area, radiusKm.hinterland)
+      ? costs.hinterland
+      : Infinity;
   // A town is not within its own districts.
   if (area.municipality !== municipality || place.kind === 'town')
     return Infinity;
-  const radius = isTown(area) ? radiusKm.town : radiusKm.other;
+  const radius =
+    radiusKm[
+      mention.reach === 'wide' ? 'wide' : isTown(area) ? 'town' : 'other'
+    ];
   const share = squaredKmFrom(area)(place.lat, place.lng) / radius ** 2;
   return share <= 1
     ? Math.max(costs.looselyInArea, share * costs.otherDistrict)
@@ -57,9 +101,15 @@ function costOnStreet({ place }: Site, entry: StreetEntry): number {
 }
 
 /** Infinite when the site is in none of the areas and on none of the streets. */
-export function agreementCost(site: Site, { areas, streets }: Mention): number {
+export function agreementCost(
+  site: Site,
+  mention: Mention,
+  ownTown?: PlaceEntry,
+): number {
+  const { areas, streets } = mention;
   let least = Infinity;
-  for (const area of areas) least = Math.min(least, costInArea(site, area));
+  for (const area of areas)
+    least = Math.min(least, costInArea(site, area, mention, ownTown));
   for (const street of streets)
     least = Math.min(least, costOnStreet(site, street));
   return least;

@@ -7,7 +7,7 @@ import type { Reading } from './reading';
 import type { Lead } from './shortlist';
 
 const accentsOf = (text: string): string =>
-  text.toLowerCase().replace(/[\n -~]/g, '');
+  text.toLowerCase().replace(/[\n -~\p{Script=Cyrillic}]/gu, '');
 
 /** The areas, or the streets or places of the same town, that the typed name matches just as well. */
 const twinsOf = ({ key: { entry }, hit }: Lead, { name }: Reading): Key[] =>
@@ -21,6 +21,16 @@ const twinsOf = ({ key: { entry }, hit }: Lead, { name }: Reading): Key[] =>
         )
     : [];
 
+/** Whether the first word was typed with accents that the name lacks. */
+export const hasOtherAccents = (
+  { key, hit }: Lead,
+  { name, text }: Reading,
+): boolean =>
+  !hit.needsWholeName &&
+  !accentsOf(key.name).includes(
+    accentsOf(text.written.slice(...spanOf(name.tokens.slice(0, 1)))),
+  );
+
 /**
  * Typed accents count against a name that lacks them. Missing ones count only
  * when another name is spelt just as typed, since many people never type any.
@@ -29,11 +39,8 @@ function accentCost(lead: Lead, reading: Reading): number {
   const { key, hit } = lead;
   const { name, text } = reading;
   if (hit.needsWholeName) return 0;
+  if (hasOtherAccents(lead, reading)) return costs.otherAccents;
   const own = accentsOf(key.name);
-  const inFirstWord = accentsOf(
-    text.written.slice(...spanOf(name.tokens.slice(0, 1))),
-  );
-  if (!own.includes(inFirstWord)) return costs.otherAccents;
   const typed = accentsOf(text.written.slice(...spanOf(name.tokens)));
   const hasExactTwin =
     hit.typos === 0 &&
@@ -60,7 +67,7 @@ export function givenNameCost(
 }
 
 /** A given name that the data elsewhere cuts to an initial is as easily left out. */
-function keyCost(lead: Lead, reading: Reading): number {
+export function keyCost(lead: Lead, reading: Reading): number {
   const { cost, name, skipped } = lead.key;
   if (skipped !== 1) return cost;
   const { rest, name: typed } = reading;

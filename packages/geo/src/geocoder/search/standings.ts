@@ -8,7 +8,7 @@ interface Ranked {
   cost: number;
 }
 
-const maxResults = 8;
+export const maxResults = 8;
 /** Just enough for a house in the same city, one typo from the best. */
 const shownMargin = costs.typo + costs.strayLetter + costs.initial;
 /** Sources list one shop or station several times, a few steps apart. */

@@ -8,6 +8,9 @@ import type { Candidate } from './candidates';
 const clearlyFurther = 2;
 const anotherProvinceM = 100_000;
 
+/** A station or a park may be listed at several points this far apart. */
+const sameSiteM = 500;
+
 const isDoor = ({ place, reading }: Candidate): boolean =>
   reading.door !== undefined &&
   ['house', 'interpolated'].includes(place.precision);
@@ -36,24 +39,56 @@ const isNearerNamesake = (
   metresBetween(near, best.place) - metresBetween(near, other.place) >
     anotherProvinceM;
 
-/** Whether the user must choose between the first door and another. */
+/** A slip may spell a real address far away: "Kanankuja" in Oulu, for Kansankuja next door. */
+const isNearerSlip = (
+  best: Candidate,
+  other: Candidate,
+  near: Point,
+): boolean =>
+  other.place.precision === 'house' &&
+  !best.placedBy &&
+  metresBetween(near, best.place) - metresBetween(near, other.place) >
+    anotherProvinceM;
+
+/** Half a name is no likelier than a whole one with a slip. */
+const marginOf = ({ lead: { hit } }: Candidate): number =>
+  hit.isComplete ? tieMargin : costs.typo;
+
+const isOtherBranch = (
+  { place: best }: Candidate,
+  { place }: Candidate,
+): boolean =>
+  best.precision === 'place' &&
+  place.label === best.label &&
+  place.kind === best.kind &&
+  metresBetween(best, place) > sameSiteM;
+
+/** Whether the user must choose between the first door or shop and another. */
 export function isTie(
   best: Candidate,
   other: Candidate,
   near?: Point,
 ): boolean {
-  if (!isDoor(best)) return false;
-  if (near && isNearerNamesake(best, other, near)) return true;
+  const isNearer = (): boolean =>
+    near !== undefined &&
+    metresBetween(near, other.place) >=
+      clearlyFurther * metresBetween(near, best.place);
+  const extraCost = other.textCost - best.textCost;
+  if (!isDoor(best))
+    return isOtherBranch(best, other) && extraCost < tieMargin && !isNearer();
   if (
-    !isDoor(other) ||
-    other.textCost - best.textCost >= tieMargin ||
-    isSameDoor(best, other)
+    near &&
+    (isNearerNamesake(best, other, near) || isNearerSlip(best, other, near))
   )
-    return false;
+    return true;
+  const isOtherStreet = best.lead.key.entry !== other.lead.key.entry;
   return (
-    !near ||
-    best.place.town === other.place.town ||
-    metresBetween(near, other.place) <
-      clearlyFurther * metresBetween(near, best.place)
+    isDoor(other) &&
+    extraCost < (isOtherStreet ? marginOf(best) : tieMargin) &&
+    !isSameDoor(best, other) &&
+    // Nearness does not tell which of two places of one name was typed.
+    (best.place.town === other.place.town ||
+      other.placedBy !== undefined ||
+      !isNearer())
   );
 }

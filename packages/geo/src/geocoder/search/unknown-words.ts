@@ -43,11 +43,21 @@ export function unknownWordsCost(
   reading: Reading,
 ): number {
   if (unknown.length === 0) return 0;
+  // The "13" of "Flemari 13" is not Sodų 13-oji g.
+  if (
+    reading.name.tokens.every(
+      ({ isNumber, word }) => isNumber || word.length < 2,
+    ) &&
+    lead.key.entry.type === 'street'
+  )
+    return Infinity;
   const beforeNumber = reading.beforeDoor.at(-1);
   const isNumberTaken = unknown.some(token => token === beforeNumber);
+  const isWeak = isWeakName(unknown, lead, reading);
+  if (isNumberTaken && (isWeak || lead.hit.typos > 0)) return Infinity;
   return (
     slipsCost(unknown) +
-    (isWeakName(unknown, lead, reading) ? costs.weakName : 0) +
+    (isWeak ? costs.weakName : 0) +
     (isNumberTaken ? costs.numberOfOtherWords : 0)
   );
 }

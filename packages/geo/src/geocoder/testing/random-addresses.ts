@@ -1,12 +1,17 @@
 import type { Place, Point } from '@cargo-ride/contract';
-import type { Gazetteer } from '../../region/region';
+import { metresBetween } from '@cargo-ride/contract';
+import type { Gazetteer, Street } from '../../region/region';
 import { randomLcg } from 'd3-random';
-import { deburr, maxBy, meanBy, memoize, range, sumBy } from 'es-toolkit';
+import { deburr, groupBy, maxBy, meanBy, range, sumBy } from 'es-toolkit';
 
 export interface Address {
   street: string;
   number: string;
   town: string;
+  municipality?: string;
+  /** Rather than in a village. */
+  isInTown: boolean;
+  point: Point;
   /** The centre of its town. */
   near: Point;
 }
@@ -18,21 +23,26 @@ export const randomIndex = (length: number): number =>
 export const pick = <T>(items: ArrayLike<T>): T =>
   items[randomIndex(items.length)]!;
 
-function townCentres({ places, streets }: Gazetteer): (town: string) => Point {
-  return memoize((town: string) => {
-    const own = streets.filter(street => street.town === town);
+/** A town's mark on the map, or else the middle of its streets. Villages of one name are told apart. */
+function townCentres({ places, streets }: Gazetteer) {
+  const idOf = ({ town, municipality }: Street) => `${town}/${municipality}`;
+  const streetsOf = groupBy(streets, idOf);
+  const towns = places.filter(({ kind }) => kind === 'town');
+  return (street: Street) => {
+    const own = streetsOf[idOf(street)]!;
     const mean = {
       lat: meanBy(own, ({ centre }) => centre.lat),
       lng: meanBy(own, ({ centre }) => centre.lng),
     };
-    const marked = places.filter(
-      ({ name, kind, lat }) =>
-        name === town && kind === 'town' && Math.abs(lat - mean.lat) < 0.2,
+    const marked = maxBy(
+      towns.filter(
+        town => town.name === street.town && metresBetween(town, mean) < 20_000,
+      ),
+      ({ population = 0 }) => population,
     );
-    const { lat, lng } =
-      maxBy(marked, ({ population = 0 }) => population) ?? mean;
-    return { lat, lng };
-  });
+    const { lat, lng } = marked ?? mean;
+    return { near: { lat, lng }, isInTown: marked !== undefined };
+  };
 }
 
 /** Every house of every region is as likely as any other. */
@@ -46,12 +56,14 @@ export function randomAddresses(
     const centreOf = townCentres(region);
     return range(Math.round((count * houses.lat.length) / total)).map(() => {
       const row = randomIndex(houses.lat.length);
-      const { name, town } = streets[houses.street[row]!]!;
+      const street = streets[houses.street[row]!]!;
       return {
-        street: name,
+        street: street.name,
         number: houses.texts[houses.number[row]!]!,
-        town,
-        near: centreOf(town),
+        town: street.town,
+        municipality: street.municipality,
+        point: { lat: houses.lat[row]!, lng: houses.lng[row]! },
+        ...centreOf(street),
       };
     });
   });

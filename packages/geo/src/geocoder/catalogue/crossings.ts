@@ -1,0 +1,69 @@
+import type { Point } from '@cargo-ride/contract';
+import { metresBetween } from '@cargo-ride/contract';
+import { meanBy, range } from 'es-toolkit';
+import { groupBy } from '../../region/collections';
+import { nameKey } from '../../region/gazetteer/spellings';
+import type { RoadTable } from '../../region/region';
+import { squaredKmFrom } from '../nearness';
+import type { StreetEntry } from './entries';
+
+/** Where two streets meet. A crescent meets its road twice. */
+export type FindCrossings = (a: StreetEntry, b: StreetEntry) => Point[];
+
+/** Further from a street's middle, a road of its name is another town's. */
+const streetRadiusKm = 10;
+/** Two dual carriageways cross at four points. */
+const sameCrossingM = 100;
+
+function indexRoads({
+  name,
+  texts,
+  firstVertex,
+  lat,
+  lng,
+}: RoadTable): (street: StreetEntry) => Point[] {
+  const named = [...name.keys()].filter(road => name[road] !== 0);
+  const byName = groupBy(
+    groupBy(named, road => name[road]!),
+    ([text]) => nameKey(texts[text]!),
+  );
+  return street => {
+    const squaredKm = squaredKmFrom(street);
+    return (byName.get(nameKey(street.name)) ?? [])
+      .flatMap(([, roads]) => roads)
+      .filter(road => {
+        const first = firstVertex[road]!;
+        return squaredKm(lat[first]!, lng[first]!) <= streetRadiusKm ** 2;
+      })
+      .flatMap(road => range(firstVertex[road]!, firstVertex[road + 1]!))
+      .map(vertex => ({ lat: lat[vertex]!, lng: lng[vertex]! }));
+  };
+}
+
+function middlesOf(points: Point[]): Point[] {
+  const groups: Point[][] = [];
+  for (const point of points) {
+    const group = groups.find(
+      ([first]) => metresBetween(first!, point) <= sameCrossingM,
+    );
+    if (group) group.push(point);
+    else groups.push([point]);
+  }
+  return groups.map(group => ({
+    lat: meanBy(group, ({ lat }) => lat),
+    lng: meanBy(group, ({ lng }) => lng),
+  }));
+}
+
+/** Roads that meet share a vertex, and a bridge shares none with the road below. */
+export function indexCrossings(tables: RoadTable[]): FindCrossings {
+  const finders = tables.map(indexRoads);
+  const verticesOf = (street: StreetEntry): Point[] =>
+    finders.flatMap(find => find(street));
+  return (a, b) => {
+    const lngAt = new Map(verticesOf(a).map(({ lat, lng }) => [lat, lng]));
+    return middlesOf(
+      verticesOf(b).filter(({ lat, lng }) => lngAt.get(lat) === lng),
+    );
+  };
+}

@@ -1,0 +1,122 @@
+import type { Point } from '@cargo-ride/contract';
+import { metresBetween } from '@cargo-ride/contract';
+import { tokensOf } from '../catalogue/keys';
+import type { Locator } from '../catalogue/locator';
+import { costs } from '../costs';
+import { spanOf } from '../text';
+import type { Candidate } from './candidates';
+import { letterCount } from './match-names';
+import { isTown } from './mentions';
+import { fitOwnWords } from './own-words';
+import { typedNumber } from './resolve-door';
+import { hasOtherAccents, keyCost } from './spelling';
+
+const nearByM = 8000;
+const farOffM = 50_000;
+/** Fewer letters than this start too many names that the map may lack. */
+const lettersOfHalfName = 5;
+
+/** "Kekkosen katu" lacks only a given name, but "Sahatie" and "Vanha Sahatie" are two roads. */
+const omitsWord = ({ lead, reading }: Candidate): boolean =>
+  lead.key.skipped > 0 &&
+  keyCost(lead, reading) + fitOwnWords(lead, reading.rest, reading).cost >=
+    costs.wordLeftOut;
+
+/** Each way in which the typed name differs from the row's, and whether people often differ so. */
+function slipsOf(candidate: Candidate): { isPlain: boolean }[] {
+  const { lead, reading } = candidate;
+  const { key, hit } = lead;
+  const { tokens, index } = reading.name;
+  const { streetTypes, endsInStreetType } = index.grammar;
+  const ownLast = tokensOf(key).at(-1)!.word;
+  const typedLast = tokens.at(-1)!.word;
+  const slips = [];
+  // The letter of "Suomenlinna E" is all that tells it from the next street.
+  if (hit.typos > 0)
+    slips.push({
+      isPlain:
+        hit.cost < 2 * costs.typo &&
+        (ownLast.length > 2 ||
+          streetTypes.has(ownLast) ||
+          ownLast === typedLast),
+    });
+  if (!hit.isComplete)
+    slips.push({
+      isPlain:
+        letterCount(tokens) >= lettersOfHalfName &&
+        !endsInStreetType(typedLast),
+    });
+  if (hasOtherAccents(lead, reading)) slips.push({ isPlain: true });
+  if (omitsWord(candidate))
+    slips.push({ isPlain: tokensOf(key).length - key.skipped > 1 });
+  return slips;
+}
+
+/** A name that some street has, letter for letter, is likely meant, though the map lacks it here. */
+const isOtherStreetsName = ({ lead, reading: { name } }: Candidate): boolean =>
+  name.hits.some(
+    ({ cost, isComplete, firstKey, endKey }) =>
+      cost === 0 &&
+      isComplete &&
+      name.index.keys
+        .slice(firstKey, endKey)
+        .some(
+          ({ entry, skipped, text }) =>
+            entry.type === 'street' &&
+            skipped === 0 &&
+            (text !== lead.key.text || lead.key.skipped > 0),
+        ),
+  );
+
+/** In the town that was typed, or else in the user's own or close to them. */
+function isAtHand(
+  { place, placedBy }: Candidate,
+  locator: Locator,
+  near?: Point,
+): boolean {
+  if (placedBy) return true;
+  return (
+    near !== undefined &&
+    (metresBetween(near, place) <= nearByM ||
+      locator.houseNear(near, nearByM)?.street.town === place.town)
+  );
+}
+
+/** The typed name or number, if the row is only a guess at it. One plain slip at hand is no guess. */
+export function guessedText(
+  candidate: Candidate,
+  locator: Locator,
+  near?: Point,
+): string | undefined {
+  const { lead, reading } = candidate;
+  const { door, name, text } = reading;
+  if (lead.key.entry.type !== 'street') return undefined;
+
+  const [slip, ...more] = slipsOf(candidate);
+  const isNameGuessed =
+    slip &&
+    (!slip.isPlain ||
+      more.length > 0 ||
+      isOtherStreetsName(candidate) ||
+      !isAtHand(candidate, locator, near));
+  if (isNameGuessed) return text.written.slice(...spanOf(name.tokens));
+  return door && candidate.isOtherBuilding ? typedNumber(door) : undefined;
+}
+
+/** Among all the names of a country, some always resemble the text. Far off, that is chance. */
+export function isWorthShowing(
+  { lead: { key, hit }, place, placedBy, unexplained }: Candidate,
+  near?: Point,
+): boolean {
+  if (placedBy || !near || metresBetween(near, place) < farOffM) return true;
+  const { entry } = key;
+  if (entry.type === 'area' && isTown(entry))
+    return hit.typos < 2 || hit.isComplete;
+  if (hit.typos === 0) return hit.isComplete || unexplained.length === 0;
+  return (
+    hit.typos === 1 &&
+    hit.isComplete &&
+    unexplained.length === 0 &&
+    entry.type === 'street'
+  );
+}
