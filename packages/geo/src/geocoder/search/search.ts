@@ -99,10 +99,9 @@ export function search(
   const text = textOf(query);
   const candidates = rank(catalogue, text, near);
   const [best] = candidates;
+  // "Pylimo / Trakų g." also fits a shop called Pylimo on Trakų g.
   const isExplained =
-    best &&
-    best.textCost < costs.typo &&
-    (best.lead.hit.isComplete || best.reading.rest.length === 0);
+    best && best.textCost < costs.typo && best.place.precision !== 'place';
   const corners = isExplained ? [] : searchCorners(catalogue, text, near);
   if (corners.length > 0) return corners;
 
