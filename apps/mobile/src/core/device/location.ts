@@ -1,4 +1,6 @@
 import { timing, type Fix } from '@cargo-ride/contract';
+import { debounce } from 'es-toolkit';
+import { Platform } from 'react-native';
 import Geolocation, {
   type GeoError,
   type GeoPosition,
@@ -13,11 +15,14 @@ type LocationResult =
 const permissionDeniedCode = 1;
 /** Twice as often as a driver reports, so that each report has a new fix. */
 const trackingIntervalMs = (timing.jobFixIntervalS * 1000) / 2;
+const stalledAfterMs = 30_000;
 
 const precise = {
   enableHighAccuracy: true,
   accuracy: { android: 'high', ios: 'best' },
   distanceFilter: 0,
+  // Android then uses plain GPS for a user who declines Google's accuracy dialog.
+  forceRequestLocation: true,
 } as const;
 
 // An unknown heading or speed is -1 on iOS, and null or NaN in a browser.
@@ -49,21 +54,45 @@ export async function locateDevice(): Promise<LocationResult> {
 
 /**
  * Reports positions until stopped, in the background too, so it is for
- * drivers only. It needs the permission that `locateDevice` asks for.
+ * drivers only. A receiver that stalls is a failure. It needs the permission that `locateDevice` asks for.
  */
 export function trackDevice(
   onFix: (fix: DeviceFix) => void,
-  onFailure?: (failure: LocationFailure) => void,
+  onFailure: (failure: LocationFailure) => void,
 ): () => void {
-  const watchId = Geolocation.watchPosition(
-    position => onFix(toFix(position)),
-    error => onFailure?.(toFailure(error)),
-    {
-      ...precise,
-      interval: trackingIntervalMs,
-      fastestInterval: trackingIntervalMs,
-      showsBackgroundLocationIndicator: true,
-    },
-  );
-  return () => Geolocation.clearWatch(watchId);
+  let watchId: number;
+  const expectFix = debounce(() => onFailure('unavailable'), stalledAfterMs);
+  // A browser tells only of moves, so a parked one is asked anew.
+  const askAgain = debounce(() => {
+    Geolocation.clearWatch(watchId);
+    watch();
+  }, trackingIntervalMs);
+
+  function watch(): void {
+    watchId = Geolocation.watchPosition(
+      position => {
+        expectFix();
+        if (Platform.OS === 'web') askAgain();
+        onFix(toFix(position));
+      },
+      error => {
+        expectFix.cancel();
+        onFailure(toFailure(error));
+      },
+      {
+        ...precise,
+        interval: trackingIntervalMs,
+        fastestInterval: trackingIntervalMs,
+        showsBackgroundLocationIndicator: true,
+      },
+    );
+  }
+
+  expectFix();
+  watch();
+  return () => {
+    expectFix.cancel();
+    askAgain.cancel();
+    Geolocation.clearWatch(watchId);
+  };
 }

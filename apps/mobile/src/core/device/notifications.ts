@@ -20,7 +20,7 @@ export const askForNotifications = (): Promise<boolean> =>
 
 /** `channelName` is what Android's settings call these notifications. */
 export async function showNotification(
-  { id, ...text }: Notice,
+  { id, urgentForS, ...text }: Notice,
   channelName: string,
 ): Promise<void> {
   const channelId = await notifee.createChannel({
@@ -33,8 +33,15 @@ export async function showNotification(
     ...text,
     // notifee refuses an `id` that is present but undefined.
     ...(id && { id }),
-    android: { ...androidAppearance, channelId },
-    ios: { sound: 'default' },
+    android: {
+      ...androidAppearance,
+      channelId,
+      ...(urgentForS && { timeoutAfter: urgentForS * 1000 }),
+    },
+    ios: {
+      sound: 'default',
+      interruptionLevel: urgentForS ? 'timeSensitive' : 'active',
+    },
   });
 }
 

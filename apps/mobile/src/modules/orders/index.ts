@@ -1,14 +1,21 @@
 export { ActiveOrders } from './components/active-orders.component';
 export { ContactButtons } from './components/contact-buttons.component';
+export { CorrectableStop } from './components/correctable-stop.component';
 export { DriverSummary } from './components/driver-summary.component';
 export { PaymentResult } from './components/payment-result.component';
 export { StarPicker } from './components/stars.component';
 export { BothStops, StopLine } from './components/stop-line.component';
+export {
+  ReportedProblem,
+  SupportButton,
+  SupportNotice,
+} from './components/support.component';
+export { WaitingClock } from './components/waiting-clock.component';
 export { WithOrder } from './components/with-order.component';
 export { useCancellation } from './hooks/use-cancellation.hook';
-export { useContact } from './hooks/use-contact.hook';
-export { useActiveOrders } from './hooks/use-orders.hook';
-export { useRating } from './hooks/use-rating.hook';
+export { useContact, useSupport } from './hooks/use-contact.hook';
+export { useActiveOrders, useEndingSeen } from './hooks/use-orders.hook';
+export { useHasWaitingRatings, useRating } from './hooks/use-rating.hook';
 export { cacheOrder } from './order-cache';
-export { stageOf } from './order-stage';
-export { tripScene } from './trip-scene';
+export { stageOf } from './rules/order-stage';
+export { tripScene } from './rules/trip-scene';

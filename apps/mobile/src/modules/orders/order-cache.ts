@@ -1,5 +1,4 @@
 import {
-  isActiveStatus,
   type DriverPosition,
   type Order,
   type OrderPage,
@@ -7,6 +6,7 @@ import {
 } from '@cargo-ride/contract';
 import type { InfiniteData } from '@tanstack/react-query';
 import { queryClient } from '../../core/query/query-client';
+import { followOrders, isActive } from './rules/followed-orders';
 
 export const orderKeys = {
   all: ['orders'],
@@ -16,6 +16,16 @@ export const orderKeys = {
   one: (id: string): string[] => ['orders', id],
 };
 
+export const followedOrders = (): Order[] =>
+  queryClient.getQueryData(orderKeys.active) ?? [];
+
+/** Takes an order off Home, once its ending has been seen. */
+export function unfollowOrder(id: string): void {
+  queryClient.setQueryData<Order[]>(orderKeys.active, followed =>
+    followed?.filter(order => order.id !== id),
+  );
+}
+
 /** The newest copy of an order on this phone. */
 export function cachedOrder(id: string): Order | undefined {
   const recent = queryClient.getQueryData<InfiniteData<OrderPage>>(
@@ -23,7 +33,7 @@ export function cachedOrder(id: string): Order | undefined {
   );
   return [
     queryClient.getQueryData<Order>(orderKeys.one(id)) ?? [],
-    queryClient.getQueryData<Order[]>(orderKeys.active) ?? [],
+    followedOrders(),
     recent?.pages.flatMap(page => page.orders) ?? [],
   ]
     .flat()
@@ -52,10 +62,9 @@ export function cacheOrder(incoming: Order): void {
   const statusBefore = cachedOrder(incoming.id)?.status;
   const order = reconciled(incoming);
   queryClient.setQueryData(orderKeys.one(order.id), order);
-  queryClient.setQueryData<Order[]>(orderKeys.active, (active = []) =>
-    [order, ...active.filter(({ id }) => id !== order.id)]
-      .filter(({ status }) => isActiveStatus(status))
-      .sort((a, b) => Date.parse(b.requestedAt) - Date.parse(a.requestedAt)),
+  queryClient.setQueryData(
+    orderKeys.active,
+    followOrders(followedOrders(), [order]),
   );
   if (order.status !== statusBefore) {
     void queryClient.invalidateQueries({ queryKey: orderKeys.lists });
@@ -64,7 +73,7 @@ export function cacheOrder(incoming: Order): void {
 
 export function cacheDriverPosition(position: DriverPosition): void {
   const order = cachedOrder(position.orderId);
-  if (!order || !isActiveStatus(order.status)) return;
+  if (!order || !isActive(order)) return;
   cacheOrder({ ...order, driverPosition: position });
 }
 

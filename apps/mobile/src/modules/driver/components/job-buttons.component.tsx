@@ -1,23 +1,22 @@
-import type { Job, JobStep, StopRole } from '@cargo-ride/contract';
+import type { Job, StopRole } from '@cargo-ride/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { reasonOf } from '../../../core/api/api-error';
 import { openDirections } from '../../../core/device/links';
-import { Button, Row, showToast } from '../../../shared/ui';
-import { useIsArmed } from '../hooks/use-is-armed.hook';
-import { forwardStepOf, useJobStep } from '../hooks/use-job-step.hook';
-
-const destinations: Partial<Record<JobStep, StopRole>> = {
-  arrived: 'pickup',
-  delivered: 'dropoff',
-};
+import { Button, Row, Sheet, showToast, Text } from '../../../shared/ui';
+import { useJobStep } from '../hooks/use-job-step.hook';
+import { destinations, forwardStepOf } from '../rules/job';
 
 export function JobButtons({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation();
-  const { mutate, isPending } = useJobStep(job);
+  const { mutate, isPending, error, variables, reset } = useJobStep(job);
   const step = forwardStepOf(job);
-  const isArmed = useIsArmed(step);
   if (!step) return null;
   const destination = destinations[step];
+  const isAsking =
+    step === 'delivered' &&
+    (reasonOf(error) === 'too_far_from_dropoff' ||
+      (isPending && !!variables.confirmed));
 
   async function navigateTo(role: StopRole): Promise<void> {
     const opened = await openDirections(job[role]);
@@ -39,9 +38,24 @@ export function JobButtons({ job }: { job: Job }): ReactNode {
         fill
         label={t(`driver.steps.${step}`)}
         loading={isPending}
-        disabled={!isArmed}
-        onPress={() => mutate(step)}
+        guarded
+        onPress={() => mutate({ step })}
       />
+      <Sheet open={isAsking} onClose={reset} title={t('driver.afar.title')}>
+        <Text color="textSecondary">{t('driver.afar.text')}</Text>
+        <Button
+          guarded
+          variant="danger"
+          label={t('driver.afar.confirm')}
+          loading={isPending}
+          onPress={() => mutate({ step, confirmed: true })}
+        />
+        <Button
+          variant="secondary"
+          label={t('driver.afar.notYet')}
+          onPress={reset}
+        />
+      </Sheet>
     </Row>
   );
 }

@@ -1,41 +1,61 @@
 import type { Job, StopRole } from '@cargo-ride/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
+import { IconButton, Notice, Stack, Text } from '../../../shared/ui';
+import { joinParts } from '../../address';
 import {
-  Button,
-  IconButton,
-  Notice,
-  Sheet,
-  Stack,
-  Text,
-} from '../../../shared/ui';
-import { StopLine, useContact } from '../../orders';
-import { forwardStepOf, useJobStep } from '../hooks/use-job-step.hook';
+  StopLine,
+  SupportNotice,
+  useContact,
+  WaitingClock,
+} from '../../orders';
+import { forwardStepOf } from '../rules/job';
+import { JobWaysOut } from './job-ways-out.component';
 
 export function JobPanel({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
-  const amount = useFormat().money(job.amount, job.currency);
+  const format = useFormat();
+  const money = (amount: number): string => format.money(amount, job.currency);
+  const isCancelled = job.status === 'cancelled';
+  const due = job.cashToCollect ?? job.amount;
   const step = forwardStepOf(job);
   return (
     <>
       <Stack>
         {step && (
           <Text role="heading" variant="heading">
-            {t(`driver.tasks.${step}`, { amount })}
+            {t(`driver.tasks.${step}`, { amount: money(due) })}
           </Text>
         )}
         <Text variant="detail" color="textSecondary">
-          {job.customerName} · {amount} ·{' '}
-          {t(`payments.types.${job.paymentType}`)}
+          {joinParts([
+            t('orders.number', { number: job.number }),
+            job.customerName,
+            !isCancelled && money(due),
+            !isCancelled && t(`payments.types.${job.paymentType}`),
+          ])}
         </Text>
+        {due > job.amount && !isCancelled && (
+          <Text variant="detail" color="textSecondary">
+            {t('driver.job.withDebts', {
+              fare: money(job.amount),
+              debts: money(due - job.amount),
+            })}
+          </Text>
+        )}
       </Stack>
+      {job.waiting && <WaitingClock {...job} waiting={job.waiting} />}
+      {isCancelled && <SupportNotice text={t('driver.job.askWhereTo')} />}
+      {job.problem && job.status === 'picked_up' && (
+        <SupportNotice text={t('driver.problem.reported')} />
+      )}
       <JobStop job={job} role="pickup" />
       <JobStop job={job} role="dropoff" />
       {!!job.goodsNote && (
         <Notice tone="neutral" icon="cube-outline" text={job.goodsNote} />
       )}
-      {job.nextSteps.includes('cancel') && <CancelJob job={job} />}
+      <JobWaysOut key={job.status} job={job} />
     </>
   );
 }
@@ -43,54 +63,34 @@ export function JobPanel({ job }: { job: Job }): ReactElement {
 function JobStop({ job, role }: { job: Job; role: StopRole }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const phone = job[role].contactPhone;
+  const { contactPhone: phone, correctedAt } = job[role];
   const { call } = useContact(phone);
-  return (
-    <StopLine
-      detailed={role === 'dropoff' || job.status !== 'picked_up'}
-      role={role}
-      stop={job[role]}
-      action={
-        phone && (
-          <IconButton
-            icon="call-outline"
-            color="link"
-            label={t('driver.job.call', { phone: format.phone(phone) })}
-            onPress={call}
-          />
-        )
-      }
-    />
-  );
-}
-
-function CancelJob({ job }: { job: Job }): ReactElement {
-  const { t } = useTranslation();
-  const { mutate, isPending } = useJobStep(job);
-  const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
-  const label = t('driver.steps.cancel');
+  const isLeftBehind =
+    role === 'pickup' &&
+    (job.status === 'picked_up' || job.status === 'delivered');
   return (
     <>
-      <Button
-        variant="dangerLink"
-        label={label}
-        onPress={() => setOpen(true)}
+      <StopLine
+        detailed={!isLeftBehind}
+        role={role}
+        stop={job[role]}
+        action={
+          phone && (
+            <IconButton
+              icon="call-outline"
+              color="link"
+              label={t('driver.job.call', { phone: format.phone(phone) })}
+              onPress={call}
+            />
+          )
+        }
       />
-      <Sheet open={open} onClose={close} title={t('driver.job.cancelTitle')}>
-        <Text color="textSecondary">{t('driver.job.cancelText')}</Text>
-        <Button
-          variant="danger"
-          label={label}
-          loading={isPending}
-          onPress={() => mutate('cancel')}
+      {correctedAt && !isLeftBehind && (
+        <Notice
+          icon="create"
+          text={`${t(`driver.job.corrected.${role}`)} · ${format.time(correctedAt)}`}
         />
-        <Button
-          variant="secondary"
-          label={t('driver.job.keep')}
-          onPress={close}
-        />
-      </Sheet>
+      )}
     </>
   );
 }

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LocationFailure } from '../../../core/device/location';
 import { openSystemSettings } from '../../../core/device/system-settings';
 import { Button, Notice, Row, Stack } from '../../../shared/ui';
 import { askToTrackAgain } from '../hooks/use-device-position.hook';
+import type { LocationTrouble } from '../store/position.slice';
 
 export function LocationNotice({
-  failure,
+  trouble,
 }: {
-  failure: LocationFailure;
+  trouble: LocationTrouble;
 }): ReactElement {
   const { t } = useTranslation();
   return (
     <Stack>
-      <Notice tone="danger" text={t(`driver.location.${failure}`)} />
+      <Notice tone="danger" text={t(`driver.location.${trouble}`)} />
       <Row wrap>
         {openSystemSettings && (
           <Button

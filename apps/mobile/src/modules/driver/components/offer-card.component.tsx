@@ -2,7 +2,14 @@ import { timing, type Offer } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
-import { Button, Countdown, Row, Stack, Text } from '../../../shared/ui';
+import {
+  Button,
+  Countdown,
+  Notice,
+  Row,
+  Stack,
+  Text,
+} from '../../../shared/ui';
 import { BothStops } from '../../orders';
 import { useDriverAction } from '../hooks/use-driver-state.hook';
 import {
@@ -38,6 +45,9 @@ export function OfferCard({ offer }: { offer: Offer }): ReactElement {
           {` · ${t(`payments.types.${offer.paymentType}`)}`}
         </Text>
       </Stack>
+      {!!offer.goodsNote && (
+        <Notice tone="neutral" icon="cube-outline" text={offer.goodsNote} />
+      )}
       <BothStops trip={offer} />
     </>
   );
@@ -50,6 +60,7 @@ export function OfferButtons({ offer }: { offer: Offer }): ReactElement {
   );
   const control = (answer: OfferAnswer) => ({
     label: t(`driver.offer.${answer}`),
+    guarded: true,
     disabled: isPending,
     loading: isPending && variables === answer,
     onPress: () => mutate(answer),

@@ -1,4 +1,8 @@
 import { timing } from '@cargo-ride/contract';
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -33,6 +37,12 @@ export function useDriverDuty(): void {
     onDuty,
     driver?.job ? timing.jobFixIntervalS : timing.idleFixIntervalS,
   );
+
+  useEffect(() => {
+    if (!onDuty) return;
+    activateKeepAwake();
+    return deactivateKeepAwake;
+  }, [onDuty]);
 
   // A fix left over from the last shift or source must not be reported as new.
   useEffect(

@@ -1,7 +1,8 @@
-import type { Job } from '@cargo-ride/contract';
+import { timing, type Job } from '@cargo-ride/contract';
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Vibration } from 'react-native';
 import { queryClient } from '../../../core/query/query-client';
 import {
   useOnSocketConnect,
@@ -9,9 +10,12 @@ import {
 } from '../../../core/realtime/socket';
 import { showToast } from '../../../shared/ui';
 import { useNotify } from '../../settings';
+import { newsOf } from '../rules/job';
 import { driverStateQuery, refreshDriverState } from './use-driver-state.hook';
 
-/** Tells the driver of offers and cancellations, wherever in the app they are. */
+const offerBuzzMs = [0, 400, 200, 400];
+
+/** Tells the driver of offers, cancellations and corrections, wherever in the app they are. */
 export function useDriverNews(job?: Job | null): void {
   const { t } = useTranslation();
   const notify = useNotify();
@@ -29,7 +33,13 @@ export function useDriverNews(job?: Job | null): void {
     // A read that began before the offer would wipe it out.
     void refreshDriverState();
     const title = t('driver.offer.title');
-    notify({ id: 'offer', title, body: offer.pickup.address });
+    Vibration.vibrate(offerBuzzMs);
+    notify({
+      id: 'offer',
+      title,
+      body: offer.pickup.address,
+      urgentForS: timing.offerS,
+    });
     if (navigator?.getCurrentRoute()?.name === 'Driver') return;
     showToast(title, 'info', {
       label: t('common.open'),
@@ -40,14 +50,13 @@ export function useDriverNews(job?: Job | null): void {
   const onJobChange = useEffectEvent((before?: Job | null) => {
     // The app was started in the middle of a job.
     if (job && before === undefined) openDriverTab();
-    // A job that ends while it could still be cancelled was not delivered.
-    if (job === null && before?.nextSteps.includes('cancel')) {
-      const title = t('driver.job.cancelled');
-      notify({ title, body: before.pickup.address });
-      showToast(title, 'warning');
-    }
+    const news = before && newsOf(before, job ?? null);
+    if (!news) return;
+    const title = t(`driver.job.${news}`);
+    notify({ title, body: t('orders.number', { number: before.number }) });
+    showToast(title, 'warning');
   });
-  const previous = useRef(job);
+  const previous = useRef<Job | null>(undefined);
   useEffect(() => {
     onJobChange(previous.current);
     previous.current = job;

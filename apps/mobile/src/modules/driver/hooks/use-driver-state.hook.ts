@@ -7,13 +7,16 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { profileQuery } from '../../../core/query/profile.query';
-import { queryClient } from '../../../core/query/query-client';
+import { keptOffline, queryClient } from '../../../core/query/query-client';
 import { showError } from '../../../shared/ui';
 import { getDriverState } from '../repositories/driver.repository';
 
 export const driverStateQuery = queryOptions({
+  ...keptOffline,
   queryKey: ['driver'],
   queryFn: ({ signal }) => getDriverState(signal),
+  // The waiting clock runs only as far as the server has heard from this phone.
+  refetchInterval: ({ state }) => (state.data?.job?.waiting ? 30_000 : false),
 });
 
 export const refreshDriverState = (): Promise<void> =>
@@ -25,15 +28,18 @@ export function useDriverState(): UseQueryResult<DriverState> {
   return useQuery({ ...driverStateQuery, enabled: roles.includes('driver') });
 }
 
+export const useHasJob = (): boolean => !!useDriverState().data?.job;
+
 /** Something the driver does. It counts as done only once the screen shows its result. */
 export const useDriverAction = <Input>(
   act: (input: Input) => Promise<unknown>,
+  tell: (error: Error) => void = showError,
 ): UseMutationResult<unknown, Error, Input> =>
   useMutation({
     mutationFn: act,
     onSuccess: refreshDriverState,
     onError(error) {
-      showError(error);
+      tell(error);
       void refreshDriverState();
     },
   });

@@ -3,11 +3,11 @@ import { useSelector, useStore } from 'react-redux';
 import { useIsLive } from '../../../shared/hooks/use-is-live.hook';
 import type { RootState } from '../../../store/root-reducer';
 import { reportFix } from '../repositories/driver.repository';
-import { positionSlice } from '../store/position.slice';
+import { positionSlice, type TimedFix } from '../store/position.slice';
 
 const { selectors } = positionSlice;
 
-/** Sends the latest fix at a steady beat, since a parked phone gives no new ones. */
+/** Sends the latest fix at a steady beat, and none twice, so that a stalled receiver does not look alive. */
 export function usePositionReports(active: boolean, intervalS: number): void {
   const store = useStore<RootState>();
   const hasFix = useSelector(selectors.hasFix);
@@ -15,9 +15,11 @@ export function usePositionReports(active: boolean, intervalS: number): void {
 
   useEffect(() => {
     if (!active || !hasFix || !isLive) return;
+    let reported: TimedFix | null = null;
     function report(): void {
       const fix = selectors.fix(store.getState());
-      if (fix) void reportFix(fix);
+      if (fix && fix !== reported) void reportFix(fix);
+      reported = fix;
     }
     report();
     const timer = setInterval(report, intervalS * 1000);

@@ -4,7 +4,12 @@ import { z } from 'zod';
 import type { LocationFailure } from '../../../core/device/location';
 import { storedReducer } from '../../../core/storage/stored-slice';
 
-type TimedFix = Fix & { at: number };
+export type TimedFix = Fix & { at: number };
+
+export type LocationTrouble = LocationFailure | 'approximate';
+
+/** The server allows for no greater error than this. */
+const maxErrorM = 100;
 
 interface PositionState {
   fix: TimedFix | null;
@@ -40,7 +45,8 @@ export const positionSlice = createSlice({
   selectors: {
     fix: state => state.fix,
     hasFix: state => state.fix !== null,
-    failure: state => state.failure,
+    trouble: ({ failure, fix }): LocationTrouble | null =>
+      (fix?.accuracyM ?? 0) > maxErrorM ? 'approximate' : failure,
     prefersSimulation: state => state.prefersSimulation,
   },
 });

@@ -2,16 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStyles } from '../../../shared/theme';
-import { Icon, ListRow, Stack } from '../../../shared/ui';
-import { useActiveOrders } from '../hooks/use-orders.hook';
-import { stageOf } from '../order-stage';
+import { Icon, IconButton, ListRow, Stack } from '../../../shared/ui';
+import { useFollowedOrders } from '../hooks/use-orders.hook';
+import { unfollowOrder } from '../order-cache';
+import { stageOf } from '../rules/order-stage';
 
-/** Draws nothing when no order is under way. */
+/** The orders under way, and the endings not yet seen. */
 export function ActiveOrders(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const orders = useActiveOrders().data ?? [];
+  const orders = useFollowedOrders().data ?? [];
   if (orders.length === 0) return null;
   return (
     <Stack style={styles.list}>
@@ -23,7 +24,19 @@ export function ActiveOrders(): ReactNode {
           title={t(`orders.stages.${stageOf(order)}`)}
           titleColor="link"
           subtitle={order.dropoff.address}
-          trailing={<Icon name="chevron-forward" color="link" />}
+          trailing={
+            !order.endedAt && <Icon name="chevron-forward" color="link" />
+          }
+          actions={
+            order.endedAt && (
+              <IconButton
+                icon="close"
+                color="textSecondary"
+                label={t('orders.dismiss')}
+                onPress={() => unfollowOrder(order.id)}
+              />
+            )
+          }
           onPress={() => navigation.navigate('Trip', { orderId: order.id })}
         />
       ))}

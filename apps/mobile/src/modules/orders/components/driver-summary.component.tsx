@@ -1,4 +1,4 @@
-import type { OrderDriver } from '@cargo-ride/contract';
+import type { OrderDriver, Vehicle } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { serverUrlOf } from '../../../core/api/server-url';
@@ -14,9 +14,7 @@ export function DriverSummary({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
   const { name, photoUrl, ratingAvg, ratingCount, vehicle } = driver;
-  const colour = useVocabulary('orders.colours')(vehicle.colour);
 
   return (
     <Stack gap={3}>
@@ -37,15 +35,23 @@ export function DriverSummary({
           </Row>
         </Stack>
       </Row>
-      <Row gap={3}>
-        <Stack fill>
-          <Text variant="detail">{`${vehicle.make} ${vehicle.model} · ${colour}`}</Text>
-        </Stack>
-        <Text weight="bold" style={styles.plate}>
-          {vehicle.plate}
-        </Text>
-      </Row>
+      <VehicleLine vehicle={vehicle} />
     </Stack>
+  );
+}
+
+export function VehicleLine({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  const styles = useStyles();
+  const colour = useVocabulary('orders.colours')(vehicle.colour);
+  return (
+    <Row gap={3}>
+      <Stack fill>
+        <Text variant="detail">{`${vehicle.make} ${vehicle.model} · ${colour}`}</Text>
+      </Stack>
+      <Text weight="bold" style={styles.plate}>
+        {vehicle.plate}
+      </Text>
+    </Row>
   );
 }
 

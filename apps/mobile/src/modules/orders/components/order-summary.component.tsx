@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { Badge, Card, Row, Text } from '../../../shared/ui';
-import { costOf, stageOf, stageTones } from '../order-stage';
+import { joinParts } from '../../address';
+import { costOf, stageOf, stageTones } from '../rules/order-stage';
+import { CorrectableStop } from './correctable-stop.component';
 import { BothStops } from './stop-line.component';
 
 interface OrderSummaryProps {
@@ -26,15 +28,25 @@ export function OrderSummary({
           {format.money(costOf(order), order.currency)}
         </Text>
       </Row>
-      <BothStops trip={order} detailed={detailed} />
+      {detailed ? (
+        <>
+          <CorrectableStop order={order} role="pickup" />
+          <CorrectableStop order={order} role="dropoff" />
+        </>
+      ) : (
+        <BothStops trip={order} />
+      )}
       {detailed && !!order.goodsNote && (
         <Text variant="detail">
           {t('orders.goods', { goods: order.goodsNote })}
         </Text>
       )}
       <Text variant="detail" color="textSecondary">
-        {format.dateTime(order.requestedAt)} ·{' '}
-        {t(`common.classes.${order.classCode}`)}
+        {joinParts([
+          format.dateTime(order.requestedAt),
+          t(`common.classes.${order.classCode}`),
+          !!order.number && t('orders.number', { number: order.number }),
+        ])}
       </Text>
     </Card>
   );

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { Stack, ValueRow } from '../../../shared/ui';
-import { endedUndelivered } from '../order-stage';
-import { paymentLines } from '../payment-lines';
+import { endedUndelivered } from '../rules/order-stage';
+import { paymentLines } from '../rules/payment-lines';
+import { paymentRow } from '../rules/receipt';
 
 /** What was held, charged, released or is still owed. */
 export function PaymentResult({ order }: { order: Order }): ReactElement {
@@ -18,22 +19,21 @@ export function PaymentResult({ order }: { order: Order }): ReactElement {
       {endedUndelivered(order) && order.cancelFee === 0 && (
         <ValueRow strong name={t('orders.nothingCharged')} value={money(0)} />
       )}
-      {paymentLines(order).map(({ id, kind, outcome, amount }) => (
+      {paymentLines(order).map((line, index) => (
         <ValueRow
-          key={id}
-          strong={kind === 'cancel_fee'}
-          name={t(
-            kind === 'fare'
-              ? `payments.types.${order.paymentType}`
-              : 'orders.cancelFee',
-          )}
-          detail={t(`orders.payment.${outcome}`, {
-            amount: money(amount),
-          })}
-          detailColor={outcome === 'failed' ? 'dangerText' : undefined}
-          value={outcome === 'released' ? '' : money(amount)}
+          key={index}
+          {...paymentRow(line, order, t, format)}
+          strong={line.kind === 'cancel_fee'}
+          detailColor={line.outcome === 'failed' ? 'dangerText' : undefined}
         />
       ))}
+      {order.debtsWithFare > 0 && (
+        <ValueRow
+          name={t('orders.debts.name')}
+          detail={t('orders.debts.detail')}
+          value={money(order.debtsWithFare)}
+        />
+      )}
     </Stack>
   );
 }

@@ -1,14 +1,15 @@
-import type { Stop, StopRole } from '@cargo-ride/contract';
+import { isApproximate, type Stop, type StopRole } from '@cargo-ride/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { createStyles } from '../../../shared/theme';
 import { Row, Stack, StopMark, Text } from '../../../shared/ui';
+import { describeEntrance, joinParts } from '../../address';
 
 interface StopLineProps {
   role: StopRole;
   stop: Stop;
-  /** Adds the unit, note and contact. */
+  /** Adds the door, unit, note and contact, and what is unsure. */
   detailed?: boolean;
   action?: ReactNode;
 }
@@ -22,11 +23,16 @@ export function StopLine({
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const { address, unit, note, contactPhone } = stop;
+  const { town, entrance, unit, note, contactName, contactPhone } = stop;
+  const address = joinParts(
+    [stop.address, town && !stop.address.includes(town) && town],
+    ', ',
+  );
   const details = [
+    entrance && describeEntrance(t, entrance),
     unit && t('orders.unit', { unit }),
     note,
-    contactPhone && format.phone(contactPhone),
+    joinParts([contactName, contactPhone && format.phone(contactPhone)]),
   ].filter(Boolean);
   return (
     <Row gap={3} style={styles.stop}>
@@ -42,22 +48,26 @@ export function StopLine({
             {details.join('\n')}
           </Text>
         )}
+        {detailed && isApproximate(stop) && (
+          <Text variant="detail" weight="medium" color="warningText">
+            {t('orders.approximate')}
+          </Text>
+        )}
       </Stack>
       {action}
     </Row>
   );
 }
 
-interface BothStopsProps {
+export function BothStops({
+  trip,
+}: {
   trip: Record<StopRole, Stop>;
-  detailed?: boolean;
-}
-
-export function BothStops({ trip, detailed }: BothStopsProps): ReactElement {
+}): ReactElement {
   return (
     <Stack gap={2}>
-      <StopLine role="pickup" stop={trip.pickup} detailed={detailed} />
-      <StopLine role="dropoff" stop={trip.dropoff} detailed={detailed} />
+      <StopLine role="pickup" stop={trip.pickup} />
+      <StopLine role="dropoff" stop={trip.dropoff} />
     </Stack>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { Card, Text, ValueRow } from '../../../shared/ui';
-import { stageOf } from '../order-stage';
+import { stageOf } from '../rules/order-stage';
 
 const moments = [
   'requestedAt',
@@ -15,6 +15,10 @@ const moments = [
 export function Timeline({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const when = (instant: string): string =>
+    format.date(instant) === format.date(order.requestedAt)
+      ? format.time(instant)
+      : format.dateTime(instant);
   return (
     <Card gap={2}>
       <Text role="heading" variant="heading">
@@ -26,14 +30,14 @@ export function Timeline({ order }: { order: Order }): ReactElement {
             <ValueRow
               key={moment}
               name={t(`orders.timeline.${moment}`)}
-              value={format.time(order[moment])}
+              value={when(order[moment])}
             />
           ),
       )}
       {order.endedAt && (
         <ValueRow
           name={t(`orders.stages.${stageOf(order)}`)}
-          value={format.time(order.endedAt)}
+          value={when(order.endedAt)}
         />
       )}
     </Card>

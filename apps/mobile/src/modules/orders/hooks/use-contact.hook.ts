@@ -1,7 +1,9 @@
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { openDialer, openSms } from '../../../core/device/links';
+import { serviceQuery } from '../../../core/query/service.query';
 import { useFormat } from '../../../shared/format';
-import { showToast } from '../../../shared/ui';
+import { showToast, type ControlProps } from '../../../shared/ui';
 
 type Contact = Record<'call' | 'text', () => Promise<void>>;
 
@@ -18,4 +20,18 @@ export function useContact(phone?: string | null): Contact {
     );
   };
   return { call: by(openDialer), text: by(openSms) };
+}
+
+/** Calls the operator, once they have set a number. */
+export function useSupport(): ControlProps | undefined {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const phone = useQuery(serviceQuery()).data?.operator?.supportPhone;
+  const { call } = useContact(phone);
+  return phone
+    ? {
+        label: t('orders.callSupport', { phone: format.phone(phone) }),
+        onPress: call,
+      }
+    : undefined;
 }

@@ -1,13 +1,23 @@
-import { isActiveStatus, type Order } from '@cargo-ride/contract';
+import type { Order } from '@cargo-ride/contract';
 import {
+  queryOptions,
   useInfiniteQuery,
   useQuery,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { differenceBy } from 'es-toolkit';
+import { useEffect } from 'react';
 import { keptOffline } from '../../../core/query/query-client';
-import { cachedOrder, orderKeys, reconciled } from '../order-cache';
+import {
+  cachedOrder,
+  followedOrders,
+  orderKeys,
+  reconciled,
+  unfollowOrder,
+} from '../order-cache';
 import { getOrder, listOrders } from '../repositories/order.repository';
+import { followOrders, isActive } from '../rules/followed-orders';
 
 export const useOrder = (id: string): UseQueryResult<Order> =>
   useQuery({
@@ -16,20 +26,42 @@ export const useOrder = (id: string): UseQueryResult<Order> =>
     initialData: () => cachedOrder(id),
   });
 
+const followedQuery = queryOptions({
+  ...keptOffline,
+  queryKey: orderKeys.active,
+  async queryFn({ signal }) {
+    const { orders } = await listOrders({ status: 'active' }, signal);
+    const missing = differenceBy(
+      followedOrders().filter(isActive),
+      orders,
+      order => order.id,
+    );
+    const ended = await Promise.all(
+      missing.map(({ id }) => getOrder(id, signal)),
+    );
+    return followOrders(
+      followedOrders(),
+      [...orders, ...ended].map(reconciled),
+    );
+  },
+});
+
+export const useFollowedOrders = (): UseQueryResult<Order[]> =>
+  useQuery(followedQuery);
+
 export const useActiveOrders = (): UseQueryResult<Order[]> =>
-  useQuery({
-    ...keptOffline,
-    queryKey: orderKeys.active,
-    async queryFn({ signal }) {
-      const { orders } = await listOrders({ status: 'active' }, signal);
-      return orders
-        .map(reconciled)
-        .filter(({ status }) => isActiveStatus(status));
-    },
-  });
+  useQuery({ ...followedQuery, select: orders => orders.filter(isActive) });
+
+/** For a screen that shows how an order ended. It counts as seen when the screen is left. */
+export function useEndingSeen(orderId: string, isShown: boolean): void {
+  useEffect(() => {
+    if (isShown) return () => unfollowOrder(orderId);
+  }, [orderId, isShown]);
+}
 
 export const useRecentOrders = (): UseInfiniteQueryResult<Order[]> =>
   useInfiniteQuery({
+    ...keptOffline,
     queryKey: orderKeys.recent,
     queryFn: ({ pageParam, signal }) =>
       listOrders({ cursor: pageParam }, signal),

@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { isTransient } from '../../../core/api/api-error';
 import { useIsOnline } from '../../../core/network';
 import { useIsSocketConnected } from '../../../core/realtime/socket';
-import { showError } from '../../../shared/ui';
+import { showError, showToast } from '../../../shared/ui';
 import { cacheRating } from '../order-cache';
 import { sendRating } from '../repositories/rating.repository';
 import { ratingQueueSlice } from '../store/rating-queue.slice';
@@ -14,6 +15,8 @@ const { actions, selectors } = ratingQueueSlice;
 
 /** Sends queued ratings one at a time, until the server takes or refuses each. */
 export function useRatingDelivery(): void {
+  const { t } = useTranslation();
+  const toldOf = useRef<string>(undefined);
   const dispatch = useDispatch();
   const next = useSelector(selectors.next);
   const online = useIsOnline();
@@ -24,12 +27,17 @@ export function useRatingDelivery(): void {
     mutationFn: sendRating,
     onSuccess(rating, queued) {
       cacheRating(rating);
+      showToast(t('rating.thanks'));
       dispatch(actions.settled(queued));
     },
     onError(error, queued) {
-      if (isTransient(error)) return;
-      showError(error);
-      dispatch(actions.settled(queued));
+      if (!isTransient(error)) {
+        showError(error);
+        dispatch(actions.refused(queued));
+      } else if (toldOf.current !== queued.idempotencyKey) {
+        toldOf.current = queued.idempotencyKey;
+        showToast(t('rating.queued'), 'info');
+      }
     },
   });
 

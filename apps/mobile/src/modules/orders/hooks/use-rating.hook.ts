@@ -1,4 +1,5 @@
 import { timing, type NewRating, type Order } from '@cargo-ride/contract';
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { newId } from '../../../core/ids';
 import { flushStoredState } from '../../../core/storage/stored-slice';
@@ -17,6 +18,9 @@ interface OrderRating {
 
 const { actions, selectors } = ratingQueueSlice;
 
+export const useHasWaitingRatings = (): boolean =>
+  !!useSelector(selectors.next);
+
 export function useRating({ id: orderId, rating: sent }: Order): OrderRating {
   const dispatch = useDispatch();
   const queued = useSelector((state: RootState) =>
@@ -30,6 +34,8 @@ export function useRating({ id: orderId, rating: sent }: Order): OrderRating {
       tags: sent.tags,
       comment: sent.comment ?? '',
     });
+  // One that comes from another phone meanwhile is not what the customer is editing.
+  const [wasRated] = useState(!!current);
 
   return {
     rating: current,
@@ -41,7 +47,7 @@ export function useRating({ id: orderId, rating: sent }: Order): OrderRating {
           orderId,
           rating,
           idempotencyKey: newId(),
-          isEdit: !!current,
+          isEdit: wasRated || !!queued,
         }),
       );
       return flushStoredState(dispatch);

@@ -3,6 +3,8 @@ import {
   type Order,
   type OrderPage,
   type RequestOf,
+  type StopCorrection,
+  type StopRole,
 } from '@cargo-ride/contract';
 import { request } from '../../../core/api/request';
 
@@ -13,6 +15,16 @@ export const listOrders = (
 
 export const getOrder = (id: string, signal: AbortSignal): Promise<Order> =>
   request(endpoints.getOrder, { params: { id } }, { signal });
+
+export const correctStop = (
+  id: string,
+  role: StopRole,
+  details: StopCorrection,
+): Promise<Order> =>
+  request(endpoints.correctStop, {
+    params: { id },
+    body: { ...details, role },
+  });
 
 export async function getCancelFee(
   id: string,

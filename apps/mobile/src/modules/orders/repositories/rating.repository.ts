@@ -14,7 +14,7 @@ export async function sendRating({
   if (!isEdit) return create();
 
   return request(endpoints.editRating, input).catch(error => {
-    // The rating being edited never left the phone.
+    // Version 0.1.0 queued an edit in place of a rating that had not left the phone.
     if (reasonOf(error) === 'not_found') return create();
     throw error;
   });

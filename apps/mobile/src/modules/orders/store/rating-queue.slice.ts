@@ -19,11 +19,17 @@ export const ratingQueueSlice = createSlice({
   name: 'ratingQueue',
   initialState,
   reducers: {
+    /** A first rating stays ahead of its edit: only its own key tells it from one made on another phone. */
     queued(state, { payload }: PayloadAction<QueuedRating>) {
       const others = state.waiting.filter(
-        ({ orderId }) => orderId !== payload.orderId,
+        ({ orderId, isEdit }) => orderId !== payload.orderId || !isEdit,
       );
       state.waiting = [...others, payload];
+    },
+    refused(state, { payload }: PayloadAction<QueuedRating>) {
+      state.waiting = state.waiting.filter(
+        ({ orderId }) => orderId !== payload.orderId,
+      );
     },
     settled(state, { payload }: PayloadAction<QueuedRating>) {
       state.waiting = state.waiting.filter(
@@ -34,7 +40,7 @@ export const ratingQueueSlice = createSlice({
   selectors: {
     next: state => state.waiting[0],
     ofOrder: (state, orderId: string) =>
-      state.waiting.find(queued => queued.orderId === orderId),
+      state.waiting.filter(queued => queued.orderId === orderId).at(-1),
   },
 });
 

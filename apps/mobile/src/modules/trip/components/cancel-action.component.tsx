@@ -41,7 +41,8 @@ interface CancelTermsProps {
 function CancelTerms({ order, onKeep }: CancelTermsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { fee, confirm, isConfirming, error } = useCancellation(order.id);
+  const { fee, hasChanged, confirm, isConfirming, error } =
+    useCancellation(order);
   if (fee.data === undefined) return <QueryPlaceholder query={fee} />;
 
   const isFree = fee.data === 0;
@@ -49,6 +50,7 @@ function CancelTerms({ order, onKeep }: CancelTermsProps): ReactElement {
   const collection = order.paymentType === 'cash' ? 'owed' : 'charged';
   return (
     <>
+      {hasChanged && <Notice tone="warning" text={t('refusals.fee_changed')} />}
       {error && <Notice tone="warning" text={errorText(error)} />}
       <Stack gap={1}>
         <Text variant="detail" weight="medium">
@@ -60,6 +62,7 @@ function CancelTerms({ order, onKeep }: CancelTermsProps): ReactElement {
         </Text>
       </Stack>
       <Button
+        guarded
         variant="danger"
         label={
           isFree

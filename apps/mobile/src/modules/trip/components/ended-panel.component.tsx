@@ -2,15 +2,17 @@ import type { Order } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider, Text } from '../../../shared/ui';
-import { BothStops, PaymentResult } from '../../orders';
+import { BothStops, PaymentResult, SupportNotice } from '../../orders';
+import { canRetry } from '../rules/phase';
 
 export function EndedPanel({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      {order.cancelledBy !== 'customer' && (
+      {order.pickedUpAt && <SupportNotice text={t('trip.goodsAboard')} />}
+      {canRetry(order) && (
         <Text variant="detail" color="textSecondary">
-          {t('trip.retryHint')}
+          {t(order.driverFellSilent ? 'trip.silentHint' : 'trip.retryHint')}
         </Text>
       )}
       <BothStops trip={order} />

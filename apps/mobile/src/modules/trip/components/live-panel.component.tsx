@@ -1,27 +1,24 @@
 import type { Order } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../shared/format';
-import { Notice } from '../../../shared/ui';
-import { ContactButtons, DriverSummary } from '../../orders';
+import {
+  ContactButtons,
+  CorrectableStop,
+  DriverSummary,
+  ReportedProblem,
+  WaitingClock,
+} from '../../orders';
 
 export function LivePanel({ order }: { order: Order }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { status, tariff, currency, driver } = order;
+  const { status, driver, driverPosition, pickedUpAt } = order;
+  const waiting = status === 'arrived' && driverPosition?.waiting;
+  const nextStop = pickedUpAt ? 'dropoff' : 'pickup';
   return (
     <>
-      {status === 'arrived' && (
-        <Notice
-          icon="time"
-          text={t('trip.waiting', {
-            free: format.exactDuration(tariff.waitFreeSec),
-            rate: format.money(tariff.perMin, currency),
-          })}
-        />
-      )}
+      <ReportedProblem order={order} />
+      {waiting && <WaitingClock {...order} waiting={waiting} />}
       {driver && <DriverSummary driver={driver} />}
       <ContactButtons order={order} />
+      <CorrectableStop key={nextStop} order={order} role={nextStop} />
     </>
   );
 }

@@ -1,4 +1,9 @@
-import { isActiveStatus, timing, type Order } from '@cargo-ride/contract';
+import {
+  isActiveStatus,
+  silence,
+  timing,
+  type Order,
+} from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
@@ -14,7 +19,13 @@ export function TripStatus({ order }: { order: Order }): ReactElement {
   const { status, driverPosition } = order;
   // Either phone may be the one that has lost its link.
   const fixIsFresh = useIsWithin(timing.fixLifetimeS, driverPosition?.at);
-  const isCurrent = useIsLive() && fixIsFresh;
+  const isLive = useIsLive();
+  const isCurrent = isLive && fixIsFresh;
+  const isHeard = useIsWithin(silence.allowedS, driverPosition?.at);
+  const staleText =
+    isLive && !isHeard && !order.pickedUpAt
+      ? 'trip.silent'
+      : 'trip.lastKnownPosition';
   const isDriving = status === 'accepted' || status === 'picked_up';
   const etaS = driverPosition?.etaS;
 
@@ -34,9 +45,7 @@ export function TripStatus({ order }: { order: Order }): ReactElement {
         <Notice
           tone="warning"
           icon="sync"
-          text={t(
-            driverPosition ? 'trip.lastKnownPosition' : 'trip.reconnecting',
-          )}
+          text={t(driverPosition ? staleText : 'trip.reconnecting')}
         />
       )}
     </>

@@ -16,8 +16,7 @@ import { useDriverViewModel } from './driver.view-model';
 
 export function DriverScreen(): ReactElement {
   const { t } = useTranslation();
-  const { query, driver, offer, isLive, locationFailure } =
-    useDriverViewModel();
+  const { query, driver, offer, isLive, trouble } = useDriverViewModel();
   if (!driver) {
     return (
       <Screen title={t('driver.title')}>
@@ -32,13 +31,17 @@ export function DriverScreen(): ReactElement {
       map={<DriverMap driver={driver} />}
       panelKey={job?.status ?? offer?.id}
       footer={
-        job ? <JobButtons job={job} /> : offer && <OfferButtons offer={offer} />
+        job ? (
+          <JobButtons job={job} />
+        ) : (
+          offer && <OfferButtons key={offer.id} offer={offer} />
+        )
       }
     >
       {!isLive && (
         <Notice tone="warning" icon="sync" text={t('driver.reconnecting')} />
       )}
-      {locationFailure && <LocationNotice failure={locationFailure} />}
+      {trouble && <LocationNotice trouble={trouble} />}
       {job && <JobPanel job={job} />}
       {offer && <OfferCard offer={offer} />}
       {!job && !offer && <DutyPanel driver={driver} />}

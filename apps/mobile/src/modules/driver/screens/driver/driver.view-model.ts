@@ -1,12 +1,14 @@
 import type { DriverState, Offer } from '@cargo-ride/contract';
 import { useSelector } from 'react-redux';
 import { reasonOf } from '../../../../core/api/api-error';
-import type { LocationFailure } from '../../../../core/device/location';
 import { useIsWithin } from '../../../../shared/hooks/use-countdown.hook';
 import { useIsLive } from '../../../../shared/hooks/use-is-live.hook';
 import type { PendingQuery } from '../../../../shared/ui';
 import { useDriverState } from '../../hooks/use-driver-state.hook';
-import { positionSlice } from '../../store/position.slice';
+import {
+  positionSlice,
+  type LocationTrouble,
+} from '../../store/position.slice';
 
 interface DriverViewModel {
   query: PendingQuery;
@@ -14,7 +16,7 @@ interface DriverViewModel {
   /** Gone at its deadline, even if the server cannot say so. */
   offer?: Offer | null;
   isLive: boolean;
-  locationFailure: LocationFailure | null;
+  trouble: LocationTrouble | null;
 }
 
 export function useDriverViewModel(): DriverViewModel {
@@ -27,6 +29,6 @@ export function useDriverViewModel(): DriverViewModel {
     driver,
     offer: offerIsOpen && !driver?.job ? driver?.offer : null,
     isLive: useIsLive(),
-    locationFailure: useSelector(positionSlice.selectors.failure),
+    trouble: useSelector(positionSlice.selectors.trouble),
   };
 }

@@ -1,15 +1,17 @@
-import type { Earning } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StackScreenProps } from '../../../../navigation/routes';
 import { useFormat } from '../../../../shared/format';
 import {
   Card,
+  Divider,
   EmptyState,
   PagedList,
   Screen,
   ValueRow,
 } from '../../../../shared/ui';
+import { joinParts } from '../../../address';
+import type { EarningDay } from '../../rules/earning-days';
 import { useEarningsViewModel } from './earnings.view-model';
 
 export function EarningsScreen({
@@ -25,8 +27,8 @@ export function EarningsScreen({
     >
       <PagedList
         query={earnings}
-        keyOf={earning => earning.orderId}
-        renderItem={earning => <EarningCard {...earning} />}
+        keyOf={day => day.key}
+        renderItem={day => <DayCard day={day} />}
         empty={
           <EmptyState
             icon="wallet-outline"
@@ -39,30 +41,38 @@ export function EarningsScreen({
   );
 }
 
-function EarningCard({
-  kind,
-  amount,
-  currency,
-  paymentType,
-  distanceM,
-  endedAt,
-}: Earning): ReactElement {
+function DayCard({ day }: { day: EarningDay }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <Card>
       <ValueRow
         strong
-        name={
-          kind === 'fare'
-            ? t('driver.earnings.trip', {
-                distance: format.distance(distanceM),
-              })
-            : t('orders.cancelFee')
-        }
-        detail={`${format.dateTime(endedAt)} · ${t(`payments.types.${paymentType}`)}`}
-        value={format.money(amount, currency)}
+        name={format.date(day.endedAt)}
+        value={format.money(day.total, day.currency)}
       />
+      <Divider />
+      {day.earnings.map(earning => (
+        <ValueRow
+          key={earning.orderId}
+          name={
+            earning.kind === 'fare'
+              ? joinParts([earning.from, earning.to], ' → ') ||
+                t('driver.earnings.trip', {
+                  distance: format.distance(earning.distanceM),
+                })
+              : t('orders.cancelFee')
+          }
+          detail={joinParts([
+            format.time(earning.endedAt),
+            t('orders.number', { number: earning.number }),
+            // A fee is never handed to its driver, whatever the order was to be paid with.
+            earning.kind === 'fare' &&
+              t(`payments.types.${earning.paymentType}`),
+          ])}
+          value={format.money(earning.amount, earning.currency)}
+        />
+      ))}
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../../shared/format';
 import { useRecentOrders } from '../../hooks/use-orders.hook';
-import { costOf, stageOf } from '../../order-stage';
+import { costOf, stageOf } from '../../rules/order-stage';
 
 interface RecentOrdersViewModel {
   orders: UseInfiniteQueryResult<Order[]>;

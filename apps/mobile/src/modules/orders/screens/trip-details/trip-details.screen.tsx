@@ -4,15 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { StackScreenProps } from '../../../../navigation/routes';
 import { MapView } from '../../../../shared/map';
-import { Button, Card, Screen } from '../../../../shared/ui';
+import { Button, Card, Row, Screen } from '../../../../shared/ui';
 import { ContactButtons } from '../../components/contact-buttons.component';
-import { DriverSummary } from '../../components/driver-summary.component';
+import {
+  DriverSummary,
+  VehicleLine,
+} from '../../components/driver-summary.component';
 import { OrderSummary } from '../../components/order-summary.component';
 import { RatingSummary } from '../../components/rating-summary.component';
 import { Receipt } from '../../components/receipt.component';
+import {
+  ReportedProblem,
+  SupportButton,
+} from '../../components/support.component';
 import { Timeline } from '../../components/timeline.component';
 import { WithOrder } from '../../components/with-order.component';
-import { tripScene } from '../../trip-scene';
+import { tripScene } from '../../rules/trip-scene';
 import { useStyles } from './trip-details.style';
 import { useTripDetailsViewModel } from './trip-details.view-model';
 
@@ -39,6 +46,7 @@ function TripDetails({ order }: { order: Order }): ReactElement {
       <View style={styles.snapshot}>
         <MapView {...tripScene(order)} interactive={false} />
       </View>
+      <ReportedProblem order={order} />
       <OrderSummary detailed order={order} />
       {order.driver && (
         <Card>
@@ -46,11 +54,19 @@ function TripDetails({ order }: { order: Order }): ReactElement {
           <ContactButtons order={order} />
         </Card>
       )}
+      {!order.driver && order.vehicle && (
+        <Card>
+          <VehicleLine vehicle={order.vehicle} />
+        </Card>
+      )}
       <Receipt order={order} />
       {order.status === 'delivered' && (
         <RatingSummary order={order} onRate={rate} />
       )}
       <Timeline order={order} />
+      <Row>
+        <SupportButton />
+      </Row>
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import {
   Stack,
   Text,
 } from '../../../../shared/ui';
-import { PaymentResult, WithOrder } from '../../../orders';
+import { PaymentResult, ReportedProblem, WithOrder } from '../../../orders';
 import { RatingFields } from '../../components/rating-fields.component';
 import { useTripCompleteViewModel } from './trip-complete.view-model';
 
@@ -49,6 +49,7 @@ function TripComplete({ order }: { order: Order }): ReactElement {
         )
       }
     >
+      <ReportedProblem order={order} />
       <Card>
         <PaymentResult order={order} />
       </Card>

@@ -8,9 +8,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { isOnline } from '../../../../core/network';
+import { useIsLive } from '../../../../shared/hooks/use-is-live.hook';
 import { showToast } from '../../../../shared/ui';
-import { useRating } from '../../../orders';
+import { useEndingSeen, useRating } from '../../../orders';
 
 interface TripCompleteViewModel {
   control: Control<NewRating>;
@@ -24,6 +24,8 @@ interface TripCompleteViewModel {
 export function useTripCompleteViewModel(order: Order): TripCompleteViewModel {
   const { t } = useTranslation();
   const { goBack } = useNavigation();
+  const isLive = useIsLive();
+  useEndingSeen(order.id, true);
   const { rating, rate } = useRating(order);
   const { control, handleSubmit, formState } = useForm<NewRating>({
     resolver: zodResolver(newRatingSchema),
@@ -43,7 +45,8 @@ export function useTripCompleteViewModel(order: Order): TripCompleteViewModel {
     isSaving: isSubmitting || isSubmitSuccessful,
     submit: handleSubmit(async values => {
       await rate(values);
-      showToast(t(isOnline() ? 'rating.thanks' : 'rating.queued'));
+      // The thanks come once the server has it.
+      if (!isLive) showToast(t('rating.queued'), 'info');
     }),
     leave: goBack,
   };

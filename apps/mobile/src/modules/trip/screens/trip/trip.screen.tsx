@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StackScreenProps } from '../../../../navigation/routes';
 import { Button, MapFrame, Row } from '../../../../shared/ui';
-import { WithOrder } from '../../../orders';
+import { SupportButton, WithOrder } from '../../../orders';
 import { CancelAction } from '../../components/cancel-action.component';
 import { EndedPanel } from '../../components/ended-panel.component';
 import { LivePanel } from '../../components/live-panel.component';
@@ -41,6 +41,7 @@ function Trip({ order }: { order: Order }): ReactElement {
               label={t('orders.details')}
               onPress={trip.openDetails}
             />
+            <SupportButton />
             {trip.canCancel && <CancelAction order={order} />}
           </Row>
         </>

@@ -1,4 +1,4 @@
-import type { Order, OrderStatus } from '@cargo-ride/contract';
+import type { Order } from '@cargo-ride/contract';
 import {
   StackActions,
   useIsFocused,
@@ -8,20 +8,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ControlProps } from '../../../../shared/ui';
 import { useSendAgain } from '../../../address';
-
-type Phase = 'matching' | 'live' | 'ended';
-
-const phases: Record<OrderStatus, Phase> = {
-  requested: 'matching',
-  matching: 'matching',
-  accepted: 'live',
-  arrived: 'live',
-  picked_up: 'live',
-  // For the moment it takes Trip complete to open.
-  delivered: 'live',
-  cancelled: 'ended',
-  no_driver_found: 'ended',
-};
+import { useEndingSeen } from '../../../orders';
+import { canRetry, phases, type Phase } from '../../rules/phase';
 
 interface TripViewModel {
   phase: Phase;
@@ -39,6 +27,7 @@ export function useTripViewModel(order: Order): TripViewModel {
   const isFocused = useIsFocused();
   const { id: orderId, status } = order;
   const phase = phases[status];
+  useEndingSeen(orderId, phase === 'ended');
 
   useEffect(() => {
     if (isFocused && status === 'delivered') {
@@ -49,10 +38,9 @@ export function useTripViewModel(order: Order): TripViewModel {
   return {
     phase,
     canCancel: phase !== 'ended' && !order.pickedUpAt,
-    nextAction:
-      order.cancelledBy === 'customer'
-        ? { label: t('common.done'), onPress: navigation.goBack }
-        : { label: t('trip.retry'), onPress: () => sendAgain(order) },
+    nextAction: canRetry(order)
+      ? { label: t('trip.retry'), onPress: () => sendAgain(order) }
+      : { label: t('common.done'), onPress: navigation.goBack },
     openDetails: () =>
       navigation.navigate('TripDetails', { orderId }, { pop: true }),
     goBack: navigation.goBack,

@@ -7,8 +7,10 @@ export const driver = {
     'Reconnecting… Offers and your position are not getting through.',
   location: {
     sharing: 'Your position is shared while you are online or on a job.',
-    denied: 'Offers need your position. Allow location access.',
+    denied: 'Offers and arrivals need your position. Allow location access.',
     unavailable: 'We cannot find your position. Check that location is on.',
+    approximate:
+      'Your position is only approximate. Allow precise location, and go where the sky is open.',
     openSettings: 'Open settings',
     simulated: 'Simulated position',
     simulatedHint: 'Demo only: the van drives itself',
@@ -39,11 +41,38 @@ export const driver = {
     navigate: 'Navigate',
     noNavigationApp: 'No navigation app was found.',
     call: 'Call {{phone}}',
+    unanswered:
+      'No answer came. If that went through, the job moves on once you are connected.',
+    withDebts: 'Fare {{fare}}, and {{debts}} owed from earlier',
+    askWhereTo:
+      'Take the goods back to the pickup, unless support tells you otherwise.',
+    corrected: {
+      pickup: 'The customer changed the pickup details',
+      dropoff: 'The customer changed the drop-off details',
+    },
     cancelTitle: 'Cancel this job?',
     cancelText: 'The order ends, and the customer pays nothing.',
     keep: 'Keep the job',
     cancelled: 'The job was cancelled',
     done: 'Job done. It is in your earnings.',
+  },
+  afar: {
+    title: 'Not at the drop-off?',
+    text: 'We cannot see you there. Confirming ends the trip and charges the customer, and support will see that it was done from elsewhere.',
+    confirm: 'The goods are handed over',
+    notYet: 'Not yet',
+  },
+  problem: {
+    title: 'Report a problem',
+    aboardText:
+      'The customer and support are told. Keep the goods until you have agreed what to do.',
+    unpaidText:
+      'The customer will owe the sum, and you are free for the next job.',
+    nobody_there: 'Nobody is there',
+    no_cash: 'Nobody pays',
+    reported:
+      'Your report was sent. Keep the goods until you have agreed what to do.',
+    leftOwed: 'Reported. It joins your earnings once the customer pays.',
   },
   earnings: {
     title: 'Earnings',

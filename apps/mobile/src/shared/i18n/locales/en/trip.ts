@@ -1,11 +1,16 @@
 export const trip = {
   matching: 'Asking nearby drivers. Cancelling is free.',
   eta: { accepted: '{{time}} away', picked_up: '{{time}} to go' },
-  waiting: 'Waiting is free for {{free}}, then {{rate}} a minute.',
   reconnecting: 'Reconnecting…',
   lastKnownPosition: 'Reconnecting… The map shows the last known position.',
   retry: 'Retry',
   retryHint: 'Sorry about that. Retry to get a new price for the same trip.',
+  silent:
+    'We have not heard from the driver for 5 minutes. You can cancel for free.',
+  silentHint:
+    'We lost touch with the driver. Retry to get a new price for the same trip.',
+  goodsAboard:
+    'The driver had your goods when the order was cancelled. Agree with support on their return.',
   complete: 'Trip complete',
   cancel: {
     title: 'Cancel this order?',

@@ -9,8 +9,11 @@ export const driver: Finnish<typeof en.driver> = {
   reconnecting: 'Yhdistetään uudelleen… Keikat ja sijaintisi eivät nyt välity.',
   location: {
     sharing: 'Sijaintisi jaetaan, kun olet ajossa tai keikalla.',
-    denied: 'Salli sijainnin käyttö, jotta voit saada keikkoja.',
+    denied:
+      'Salli sijainnin käyttö, jotta voit saada keikkoja ja kuitata saapumisen.',
     unavailable: 'Sijaintiasi ei löydy. Tarkista, että paikannus on päällä.',
+    approximate:
+      'Sijaintisi on vain likimääräinen. Salli tarkka sijainti ja siirry avoimelle paikalle.',
     openSettings: 'Avaa asetukset',
     simulated: 'Simuloitu sijainti',
     simulatedHint: 'Vain demossa: auto ajaa itse',
@@ -41,11 +44,36 @@ export const driver: Finnish<typeof en.driver> = {
     navigate: 'Navigoi',
     noNavigationApp: 'Navigointisovellusta ei löytynyt.',
     call: 'Soita numeroon {{phone}}',
+    unanswered:
+      'Vastausta ei tullut. Jos kuittaus meni perille, keikka etenee yhteyden palattua.',
+    withDebts: 'Kuljetus {{fare}} ja aiemmin maksamatta {{debts}}',
+    askWhereTo: 'Vie tavarat takaisin noutopaikalle, ellei tuki neuvo muuta.',
+    corrected: {
+      pickup: 'Asiakas muutti noudon tietoja',
+      dropoff: 'Asiakas muutti toimituksen tietoja',
+    },
     cancelTitle: 'Peruutetaanko keikka?',
     cancelText: 'Tilaus päättyy, eikä asiakas maksa mitään.',
     keep: 'Jatka keikkaa',
     cancelled: 'Keikka peruutettiin',
     done: 'Keikka on valmis ja näkyy ansioissasi.',
+  },
+  afar: {
+    title: 'Etkö ole toimituspaikalla?',
+    text: 'Emme näe sinua perillä. Vahvistus päättää kuljetuksen ja veloittaa asiakasta, ja tuki näkee, että se tehtiin muualta.',
+    confirm: 'Tavarat on luovutettu',
+    notYet: 'Ei vielä',
+  },
+  problem: {
+    title: 'Ilmoita ongelmasta',
+    aboardText:
+      'Asiakas ja tuki saavat tiedon. Pidä tavarat kyydissä, kunnes jatkosta on sovittu.',
+    unpaidText: 'Summa jää asiakkaan velaksi, ja voit ottaa seuraavan keikan.',
+    nobody_there: 'Paikalla ei ole ketään',
+    no_cash: 'Kukaan ei maksa',
+    reported:
+      'Ilmoitus on lähetetty. Pidä tavarat kyydissä, kunnes jatkosta on sovittu.',
+    leftOwed: 'Ilmoitettu. Summa näkyy ansioissasi, kun asiakas maksaa.',
   },
   earnings: {
     title: 'Ansiot',

@@ -5,13 +5,18 @@ export const trip: Finnish<typeof en.trip> = {
   matching:
     'Tarjoamme kuljetusta lähimmille kuljettajille. Peruuttaminen on maksutonta.',
   eta: { accepted: '{{time}} päässä', picked_up: 'Vielä {{time}}' },
-  waiting: 'Odotus on maksutonta {{free}}, sen jälkeen {{rate}} minuutilta.',
   reconnecting: 'Yhdistetään uudelleen…',
   lastKnownPosition:
     'Yhdistetään uudelleen… Kartalla näkyy viimeisin tunnettu sijainti.',
   retry: 'Yritä uudelleen',
   retryHint:
     'Pahoittelemme. Yritä uudelleen, niin saat samalle reitille uuden hinnan.',
+  silent:
+    'Kuljettajaan ei ole saatu yhteyttä 5 minuuttiin. Voit peruuttaa maksutta.',
+  silentHint:
+    'Yhteys kuljettajaan katkesi. Yritä uudelleen, niin saat samalle reitille uuden hinnan.',
+  goodsAboard:
+    'Tavarasi olivat kyydissä, kun tilaus peruutettiin. Sovi palautuksesta asiakaspalvelun kanssa.',
   complete: 'Kuljetus on perillä',
   cancel: {
     title: 'Peruutetaanko tilaus?',

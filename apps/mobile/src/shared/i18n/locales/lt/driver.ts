@@ -10,9 +10,12 @@ export const driver: Lithuanian<typeof en.driver> = {
     'Jungiamasi iš naujo… Pasiūlymai ir jūsų vieta kol kas neperduodami.',
   location: {
     sharing: 'Jūsų vieta bendrinama, kol priimate ar vykdote užsakymus.',
-    denied: 'Kad gautumėte pasiūlymų, leiskite nustatyti jūsų vietą.',
+    denied:
+      'Kad gautumėte pasiūlymų ir pažymėtumėte atvykimą, leiskite nustatyti jūsų vietą.',
     unavailable:
       'Nepavyksta nustatyti jūsų vietos. Patikrinkite, ar įjungtas vietos nustatymas.',
+    approximate:
+      'Jūsų vieta tik apytikslė. Leiskite nustatyti tikslią vietą ir išvažiuokite į atvirą erdvę.',
     openSettings: 'Atidaryti nustatymus',
     simulated: 'Imituojama vieta',
     simulatedHint: 'Tik demonstracijai: furgonas važiuoja pats',
@@ -43,11 +46,37 @@ export const driver: Lithuanian<typeof en.driver> = {
     navigate: 'Navigacija',
     noNavigationApp: 'Navigacijos programėlės nerasta.',
     call: 'Skambinti {{phone}}',
+    unanswered:
+      'Atsakymo negauta. Jei veiksmas pavyko, užsakymas atsinaujins atsiradus ryšiui.',
+    withDebts: 'Pervežimas {{fare}} ir ankstesnė skola {{debts}}',
+    askWhereTo:
+      'Grąžinkite krovinį į paėmimo vietą, nebent pagalbos tarnyba nurodys kitaip.',
+    corrected: {
+      pickup: 'Klientas pakeitė paėmimo duomenis',
+      dropoff: 'Klientas pakeitė pristatymo duomenis',
+    },
     cancelTitle: 'Atšaukti šį užsakymą?',
     cancelText: 'Užsakymas bus nutrauktas, o klientas nieko nemokės.',
     keep: 'Tęsti užsakymą',
     cancelled: 'Užsakymas atšauktas',
     done: 'Užsakymas įvykdytas ir įtrauktas į uždarbį.',
+  },
+  afar: {
+    title: 'Nesate pristatymo vietoje?',
+    text: 'Ten jūsų nematome. Patvirtinus pervežimas bus baigtas ir apmokestintas, o pagalbos tarnyba matys, kad tai padaryta iš kitur.',
+    confirm: 'Krovinys perduotas',
+    notYet: 'Dar ne',
+  },
+  problem: {
+    title: 'Pranešti apie problemą',
+    aboardText:
+      'Pranešime klientui ir pagalbos tarnybai. Saugokite krovinį, kol susitarsite, ką daryti.',
+    unpaidText: 'Klientas liks skolingas, o jūs galėsite imtis kito užsakymo.',
+    nobody_there: 'Nieko nėra',
+    no_cash: 'Niekas nemoka',
+    reported:
+      'Pranešimas išsiųstas. Saugokite krovinį, kol susitarsite, ką daryti.',
+    leftOwed: 'Pranešta. Suma bus įtraukta į uždarbį, kai klientas sumokės.',
   },
   earnings: {
     title: 'Uždarbis',

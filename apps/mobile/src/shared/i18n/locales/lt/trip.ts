@@ -5,12 +5,16 @@ export const trip: Lithuanian<typeof en.trip> = {
   matching:
     'Siūlome užsakymą artimiausiems vairuotojams. Atšaukti galite nemokamai.',
   eta: { accepted: 'Atvyks po {{time}}', picked_up: 'Liko {{time}}' },
-  waiting: '{{free}} laukiama nemokamai, vėliau – {{rate}} už minutę.',
   reconnecting: 'Jungiamasi iš naujo…',
   lastKnownPosition: 'Jungiamasi iš naujo… Rodoma paskutinė žinoma vieta.',
   retry: 'Bandyti dar kartą',
   retryHint:
     'Atsiprašome. Bandykite dar kartą ir gausite naują to paties maršruto kainą.',
+  silent: 'Jau 5 minutes nėra ryšio su vairuotoju. Galite atšaukti nemokamai.',
+  silentHint:
+    'Nutrūko ryšys su vairuotoju. Bandykite dar kartą ir gausite naują to paties maršruto kainą.',
+  goodsAboard:
+    'Užsakymas atšauktas jau paėmus krovinį. Dėl jo grąžinimo susitarkite su pagalbos tarnyba.',
   complete: 'Pervežimas baigtas',
   cancel: {
     title: 'Atšaukti užsakymą?',

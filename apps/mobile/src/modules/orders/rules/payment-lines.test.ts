@@ -1,6 +1,6 @@
 import type { Payment, PaymentType } from '@cargo-ride/contract';
 import { paymentLines } from './payment-lines';
-import { anOrder, orderId } from './testing/an-order';
+import { anOrder, orderId } from '../testing/an-order';
 
 const linesFor = (
   paymentType: PaymentType,

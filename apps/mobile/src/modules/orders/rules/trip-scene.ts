@@ -1,5 +1,5 @@
 import type { OrderStatus, Point, Route } from '@cargo-ride/contract';
-import type { Camera } from '../../shared/map';
+import type { Camera } from '../../../shared/map';
 
 type Trip = Route & { pickup: Point; dropoff: Point; status?: OrderStatus };
 

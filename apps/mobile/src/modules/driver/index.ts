@@ -1,0 +1,1 @@
+export { useHasJob } from './hooks/use-driver-state.hook';

@@ -1,0 +1,99 @@
+import {
+  vatWithin,
+  type Operator,
+  type Order,
+  type User,
+} from '@cargo-ride/contract';
+import type { TFunction } from 'i18next';
+import type { Format } from '../../../shared/format';
+import { costOf, endedUndelivered } from './order-stage';
+import { paymentLines, type PaymentLine } from './payment-lines';
+
+export interface ReceiptRow {
+  name: string;
+  detail?: string;
+  value: string;
+}
+
+export function paymentRow(
+  { kind, outcome, amount, methodLabel }: PaymentLine,
+  order: Order,
+  t: TFunction,
+  format: Format,
+): ReceiptRow {
+  const sum = format.money(amount, order.currency);
+  const state = t(`orders.payment.${outcome}`, { amount: sum });
+  const method = methodLabel ?? t(`payments.types.${order.paymentType}`);
+  const isFare = kind === 'fare';
+  return {
+    name: isFare ? method : t('orders.cancelFee'),
+    detail: isFare || !methodLabel ? state : `${state} · ${methodLabel}`,
+    value: outcome === 'released' ? '' : sum,
+  };
+}
+
+interface Receipt {
+  title: string;
+  /** Who sold to whom. */
+  parties: string[];
+  vat: ReceiptRow[];
+  /** All of it, for a bookkeeper. */
+  text: string;
+}
+
+/** Null until the order has ended at a cost. The VAT is that of what was not paid back or waived. */
+export function receiptOf(
+  order: Order,
+  seller: Operator,
+  buyer: Pick<User, 'name' | 'company'>,
+  t: TFunction,
+  format: Format,
+): Receipt | null {
+  const { endedAt, number } = order;
+  if (!endedAt || costOf(order) === 0) return null;
+  const money = (amount: number): string =>
+    format.money(amount, order.currency);
+  const lines = paymentLines(order);
+  const kept = lines
+    .filter(({ outcome }) => outcome === 'refunded' || outcome === 'waived')
+    .reduce((sum, { amount }) => sum - Math.abs(amount), costOf(order));
+  const { percent, amount } = vatWithin(kept, seller, endedAt);
+
+  const title = t('orders.receipt.title', { number });
+  const parties = [
+    t('orders.receipt.seller', { name: seller.name }),
+    t('orders.receipt.businessId', { id: seller.businessId }),
+    seller.address ?? [],
+    t('orders.receipt.buyer', { name: buyer.company ?? buyer.name }),
+  ].flat();
+  const vat = [
+    { name: t('orders.receipt.net'), value: money(kept - amount) },
+    {
+      name: t('orders.receipt.vat', { percent: format.number(percent) }),
+      value: money(amount),
+    },
+  ];
+  const sold = {
+    name: t(
+      endedUndelivered(order) ? 'orders.cancelFee' : 'orders.receipt.transport',
+    ),
+    detail: `${order.pickup.address} → ${order.dropoff.address}`,
+    value: money(costOf(order)),
+  };
+  const written = (rows: ReceiptRow[]): string[] =>
+    rows.map(
+      ({ name, detail, value }) =>
+        `${name}${detail ? ` (${detail})` : ''}: ${value}`,
+    );
+
+  const text = [
+    [title, format.dateTime(endedAt)],
+    parties,
+    written([sold]),
+    written(lines.map(line => paymentRow(line, order, t, format))),
+    written([...vat, { name: t('price.total'), value: money(kept) }]),
+  ]
+    .map(block => block.join('\n'))
+    .join('\n\n');
+  return { title, parties, vat, text };
+}
