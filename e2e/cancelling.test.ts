@@ -82,7 +82,7 @@ test('check 7, no driver: after 120 s the order ends and the hold is released', 
   await expect(heading(page, 'Finding a driver')).toBeVisible();
 });
 
-test('a fee that rises behind the open sheet needs a second tap', async ({
+test('the open sheet follows a fee that rises', async ({
   customer,
   driver,
 }) => {
@@ -92,7 +92,6 @@ test('a fee that rises behind the open sheet needs a second tap', async ({
   await expect(button(page, 'Cancel for free')).toBeVisible();
 
   await takeSteps(driver, 'Arrived');
-  await button(page, 'Cancel for free').click();
   await expect(sheet(page)).toContainText('The cancellation fee has changed');
   expect(await readOrder(customer, order)).toMatchObject({
     status: 'arrived',

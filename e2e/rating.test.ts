@@ -26,8 +26,18 @@ test('check 10, rating: 4 stars update the average, and a second submission is r
 }) => {
   const { page } = customer;
   const { id } = await deliveredTrip(customer, driver);
-  await rate(customer, '4 stars');
+  await radio(page, '4 stars').click();
+  // The second tap of a double tap must not reach what Home has in that spot.
+  const { x, y, width, height } = (await button(
+    page,
+    'Submit rating',
+  ).boundingBox())!;
+  await page.mouse.click(x + width / 2, y + height / 2, {
+    clickCount: 2,
+    delay: 100,
+  });
   await expectAverage(driver, 4);
+  await expect(button(page, 'Where to?')).toBeVisible();
 
   await expect(
     customer.call(endpoints.rateOrder, { params: { id }, body: { stars: 1 } }),

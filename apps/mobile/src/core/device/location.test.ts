@@ -55,6 +55,13 @@ test('a timeout is not taken for a refusal', async () => {
   expect(requestMultiple).not.toHaveBeenCalled();
 });
 
+test("declining Google's accuracy dialog does not end the search", () => {
+  trackDevice(jest.fn(), jest.fn())();
+  expect(jest.mocked(Geolocation.watchPosition).mock.lastCall[2]).toMatchObject(
+    { forceRequestLocation: true },
+  );
+});
+
 test('tracking reports fixes until it is stopped', () => {
   const onFix = jest.fn();
   jest.mocked(Geolocation.watchPosition).mockImplementation(found => {
@@ -62,7 +69,7 @@ test('tracking reports fixes until it is stopped', () => {
     return 7;
   });
 
-  trackDevice(onFix)();
+  trackDevice(onFix, jest.fn())();
 
   expect(onFix).toHaveBeenCalledWith(fix);
   expect(Geolocation.clearWatch).toHaveBeenCalledWith(7);

@@ -22,13 +22,14 @@ const stored = ({ stars }: NewRating, ageS = 0) => ({
   createdAt: secondsFromNow(-ageS),
 });
 const posts = () => standInServer.callsTo(endpoints.rateOrder);
+const edits = () => standInServer.callsTo(endpoints.editRating);
 const setOnline = (online: boolean) =>
   act(() => onlineManager.setOnline(online));
 
 async function startApp(order = aDeliveredOrder()) {
   const store = createStore();
   await restoreStore(store);
-  const { result, unmount } = renderHookWithProviders(() => {
+  const { result, unmount, rerender } = renderHookWithProviders(() => {
     useRatingDelivery();
     return useRating(order);
   }, store);
@@ -36,6 +37,7 @@ async function startApp(order = aDeliveredOrder()) {
   return {
     result,
     quit: unmount,
+    redraw: () => rerender(undefined),
     rate: (stars: number) => act(() => result.current.rate({ stars })),
     queueEmptied: () =>
       waitFor(() => expect(result.current.isQueued).toBe(false)),
@@ -65,11 +67,12 @@ it('keeps a rating made offline across a restart, and sends it on return', async
   expect(posts()).toMatchObject([{ body: { stars: 4 } }]);
 });
 
-it('resends an unanswered rating with the same key', async () => {
+it('says that an unanswered rating is waiting, and resends it with the same key', async () => {
   standInServer.fail(endpoints.rateOrder, noAnswer());
   const app = await startApp();
   await app.rate(4);
   await waitFor(() => expect(posts()).toHaveLength(3));
+  await screen.findByText(/send it when the connection is back/);
 
   setOnline(false);
   standInServer.on(endpoints.rateOrder, ({ body }) => stored(body));
@@ -79,16 +82,32 @@ it('resends an unanswered rating with the same key', async () => {
   expect(new Set(posts().map(post => post.idempotencyKey)).size).toBe(1);
 });
 
-it('sends only the last version of a rating edited offline', async () => {
-  standInServer.fail(endpoints.editRating, refusal('not_found'));
+it('sends a rating edited offline, and then its last version', async () => {
+  standInServer.on(endpoints.editRating, ({ body }) => stored(body));
   setOnline(false);
   const app = await startApp();
-  await app.rate(2);
+  for (const stars of [2, 3, 5]) await app.rate(stars);
+
+  setOnline(true);
+  await app.queueEmptied();
+  expect([...posts(), ...edits()].map(({ body }) => body.stars)).toEqual([
+    2, 5,
+  ]);
+});
+
+it('never replaces a rating that was made on another phone', async () => {
+  standInServer.fail(endpoints.rateOrder, refusal('already_rated'));
+  setOnline(false);
+  const order = aDeliveredOrder();
+  const app = await startApp(order);
+  order.rating = stored({ stars: 1 });
+  app.redraw();
+  await app.rate(4);
   await app.rate(5);
 
   setOnline(true);
   await app.queueEmptied();
-  expect(posts()).toMatchObject([{ body: { stars: 5 } }]);
+  expect(edits()).toEqual([]);
 });
 
 it('drops a refused rating and says why', async () => {

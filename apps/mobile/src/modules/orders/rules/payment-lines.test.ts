@@ -16,6 +16,7 @@ const linesFor = (
         state,
         amount,
         error: null,
+        isOwed: state === 'pending',
       })),
     }),
   ).map(({ outcome, amount }) => `${outcome} ${amount}`);

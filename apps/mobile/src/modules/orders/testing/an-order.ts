@@ -1,4 +1,9 @@
-import type { DriverPosition, Order, OrderDriver } from '@cargo-ride/contract';
+import type {
+  DriverPosition,
+  Operator,
+  Order,
+  OrderDriver,
+} from '@cargo-ride/contract';
 
 export const orderId = 'order-1';
 
@@ -18,6 +23,15 @@ export const aDriver: OrderDriver = {
     plate: 'TST-123',
     photoUrl: null,
   },
+};
+
+export const anOperator: Operator = {
+  name: 'Test Seller Oy',
+  businessId: '1234567-1',
+  address: 'Satamakatu 1, Helsinki',
+  supportPhone: '+35891234567',
+  privacyUrl: 'https://example.com/privacy',
+  vatRates: [{ since: '2024-09-01T00:00:00.000Z', percent: 25.5 }],
 };
 
 export const aPosition = (

@@ -46,8 +46,8 @@ async function openTrip(order: Order) {
   layOutMap();
 }
 
-const press = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name: string, disabled = false) =>
+  fireEvent.press(await screen.findByRole('button', { name, disabled }));
 const vanLatitude = () =>
   screen.getByLabelText('Vehicle').props.coordinate.latitude;
 
@@ -176,6 +176,56 @@ it('asks again when the fee has risen since it was shown', async () => {
   await waitFor(() =>
     expect(screen.getByText('Cancelled by you')).toBeOnTheScreen(),
   );
+});
+
+it('follows the order behind the open sheet, and takes no tap meant for the old fee', async () => {
+  standInServer.on(endpoints.getCancelFee, () => ({ fee: 0 }));
+  await openTrip(anAcceptedOrder());
+  await press('Cancel');
+  await screen.findByRole('button', {
+    name: 'Cancel for free',
+    disabled: false,
+  });
+
+  standInServer.on(endpoints.getCancelFee, () => ({ fee: 800 }));
+  standInSocket.receive(
+    'order:update',
+    anAcceptedOrder({ version: 3, status: 'arrived' }),
+  );
+  await press('Cancel and pay €8.00', true);
+
+  expect(screen.getByText(/fee has changed/)).toBeOnTheScreen();
+  expect(standInServer.callsTo(endpoints.cancelOrder)).toEqual([]);
+});
+
+it('counts the wait until the driver falls silent, and then says that cancelling is free', async () => {
+  const waiting = {
+    since: secondsFromNow(-14 * 60),
+    until: secondsFromNow(300),
+  };
+  await openTrip(
+    anAcceptedOrder({
+      status: 'arrived',
+      driverPosition: aPosition({ waiting }),
+    }),
+  );
+  expect(screen.getByText('€0.80')).toBeOnTheScreen();
+
+  act(() => jest.advanceTimersByTime(400_000));
+  for (const text of ['Waiting 19:00', '€1.80', /cancel for free/])
+    expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+it('offers no Retry while the goods are in the van', async () => {
+  await openTrip(
+    anOrder({
+      status: 'cancelled',
+      cancelledBy: 'system',
+      pickedUpAt: secondsFromNow(-60),
+    }),
+  );
+  expect(screen.getByText(/driver had your goods/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
 it('offers Retry when the driver cancels', async () => {
