@@ -32,7 +32,8 @@ export function StopLine({
     entrance && describeEntrance(t, entrance),
     unit && t('orders.unit', { unit }),
     note,
-    joinParts([contactName, contactPhone && format.phone(contactPhone)]),
+    contactName,
+    contactPhone && format.phone(contactPhone),
   ].filter(Boolean);
   return (
     <Row gap={3} style={styles.stop}>
