@@ -26,9 +26,12 @@ export async function goOnline({ page }: Person, { simulated = false } = {}) {
   await expect(online).toBeChecked();
 }
 
+/** The driver stays at the pickup, so a delivery is confirmed from afar. */
 export async function takeSteps({ page }: Person, ...labels: string[]) {
   for (const label of labels) {
     await button(page, label).click();
+    if (label === 'Delivered')
+      await button(page, 'The goods are handed over').click();
     await expect(button(page, label)).toBeHidden();
   }
 }

@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { queryClient } from '../core/query/query-client';
 import { useNavigationTheme } from '../navigation/use-navigation-theme.hook';
-import { ToastHost } from '../shared/ui';
+import { TapShield, ToastHost } from '../shared/ui';
 import type { AppStore } from '../store/store';
 
 interface ProvidersProps {
@@ -32,6 +32,7 @@ export function Providers({ store, children }: ProvidersProps): ReactElement {
           </QueryClientProvider>
         </StoreProvider>
         <ToastHost />
+        <TapShield />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -31,6 +31,11 @@ jest.mock('react-native-geolocation-service', () => ({
   clearWatch: jest.fn(),
 }));
 
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+
 jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
 }));

@@ -3,4 +3,6 @@ export interface Notice {
   id?: string;
   title: string;
   body: string;
+  /** It waits for an answer: it sounds with the app open and through Focus, and goes after this long. */
+  urgentForS?: number;
 }

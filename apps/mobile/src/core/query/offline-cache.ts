@@ -24,6 +24,14 @@ const options: PersistQueryClientOptions = {
     // By data and not by status, so that a failed refetch loses nothing.
     shouldDehydrateQuery: ({ meta, state }) =>
       meta?.keptOffline === true && state.data !== undefined,
+    // Of a paged list only the first page is kept, so that the copy stays small.
+    serializeData: data =>
+      data?.pageParams
+        ? {
+            pages: data.pages.slice(0, 1),
+            pageParams: data.pageParams.slice(0, 1),
+          }
+        : data,
     shouldDehydrateMutation: () => false,
   },
   hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },

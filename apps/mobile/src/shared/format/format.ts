@@ -15,21 +15,43 @@ export interface Format {
   /** "1:05" */
   countdown: (seconds: number) => string;
   time: (instant: string) => string;
+  date: (instant: string) => string;
   dateTime: (instant: string) => string;
   phone: (e164: string) => string;
 }
 
 const conventions = {
-  en: { date: 'D MMM YYYY,', time: 'HH:mm', h: 'h', min: 'min', s: 's' },
-  fi: { date: 'D.M.YYYY [klo]', time: 'H.mm', h: 't', min: 'min', s: 's' },
-  lt: { date: 'YYYY-MM-DD', time: 'HH:mm', h: 'val.', min: 'min.', s: 'sek.' },
+  en: {
+    date: 'D MMM YYYY',
+    at: ',',
+    time: 'HH:mm',
+    h: 'h',
+    min: 'min',
+    s: 's',
+  },
+  fi: {
+    date: 'D.M.YYYY',
+    at: ' [klo]',
+    time: 'H.mm',
+    h: 't',
+    min: 'min',
+    s: 's',
+  },
+  lt: {
+    date: 'YYYY-MM-DD',
+    at: '',
+    time: 'HH:mm',
+    h: 'val.',
+    min: 'min.',
+    s: 'sek.',
+  },
 } satisfies Record<Language, unknown>;
 
 const withUnit = (amount: number | string, unit: string): string =>
   `${amount}\u00a0${unit}`;
 
 export function createFormat(language: Language): Format {
-  const { date, time, h, min, s } = conventions[language];
+  const { date, at, time, h, min, s } = conventions[language];
 
   const number: Format['number'] = (value, maximumFractionDigits = 2) =>
     value.toLocaleString(language, { maximumFractionDigits });
@@ -76,7 +98,8 @@ export function createFormat(language: Language): Format {
     countdown: seconds =>
       `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`,
     time: instant => dayjs(instant).format(time),
-    dateTime: instant => dayjs(instant).format(`${date} ${time}`),
+    date: instant => dayjs(instant).format(date),
+    dateTime: instant => dayjs(instant).format(`${date}${at} ${time}`),
     phone: e164 =>
       parsePhoneNumberFromString(e164)?.formatInternational() ?? e164,
   };

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { createStyles, useTheme, type ColorRole } from '../theme';
 import { Icon, type IconName } from './icon.component';
+import { useIsResting } from './tap-guard.component';
 import { Text } from './text.component';
 import { Touchable, type ControlProps } from './touchable.component';
 
@@ -19,6 +20,8 @@ interface ButtonProps extends ControlProps {
   loading?: boolean;
   /** Shares the width of its row. */
   fill?: boolean;
+  /** It costs money or cannot be undone, so it rests when it appears or its label changes. */
+  guarded?: boolean;
 }
 
 export function Button({
@@ -26,6 +29,7 @@ export function Button({
   icon,
   loading,
   fill,
+  guarded,
   disabled,
   ...control
 }: ButtonProps): ReactElement {
@@ -33,11 +37,13 @@ export function Button({
   const styles = useStyles();
   const ink = inkOfVariant[variant];
   const isLink = variant === 'link' || variant === 'dangerLink';
+  const isResting = useIsResting(guarded ? control.label : undefined);
   return (
     <Touchable
+      once
       {...control}
       aria-busy={loading}
-      disabled={disabled || loading}
+      disabled={disabled || loading || isResting}
       style={[
         styles.button,
         !isLink && [styles.box, styles[variant]],

@@ -24,6 +24,7 @@ export { Sheet, type SheetControl } from './sheet.component';
 export { Skeleton } from './skeleton.component';
 export { StopMark } from './stop-mark.component';
 export { Switch } from './switch.component';
+export { TapShield } from './tap-guard.component';
 export { Text } from './text.component';
 export { showError, showToast, ToastHost } from './toast.component';
 export { Touchable, type ControlProps } from './touchable.component';

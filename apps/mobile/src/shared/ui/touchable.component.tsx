@@ -6,6 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { createStyles } from '../theme';
+import { coverTappedSpot } from './tap-guard.component';
 
 export interface ControlProps {
   /** What a screen reader says. */
@@ -18,6 +19,8 @@ export interface ControlProps {
 type TouchableProps = ControlProps &
   Omit<PressableProps, keyof ControlProps | 'style'> & {
     style?: StyleProp<ViewStyle>;
+    /** For a control that nobody means to tap twice in a row. */
+    once?: boolean;
   };
 
 /** The base of every control: labelled, large enough for a thumb, and dimmed while pressed. */
@@ -26,6 +29,7 @@ export function Touchable({
   onPress,
   disabled,
   style,
+  once,
   ...props
 }: TouchableProps): ReactElement {
   const styles = useStyles();
@@ -35,7 +39,10 @@ export function Touchable({
       {...props}
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={event => {
+        if (once) coverTappedSpot(event);
+        onPress();
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -16,7 +16,8 @@ export function useNotify(): (notice: Notice) => void {
 
   return useCallback(
     notice => {
-      if (!isWanted || AppState.currentState === 'active') return;
+      const isSeen = AppState.currentState === 'active' && !notice.urgentForS;
+      if (!isWanted || isSeen) return;
       areNotificationsAllowed()
         .then(async isAllowed => {
           if (isAllowed)
