@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorText } from '../../../shared/i18n';
 import {
@@ -8,7 +8,6 @@ import {
   Text,
   type SheetControl,
 } from '../../../shared/ui';
-import { DebtStaysNotice } from '../../payments';
 
 export interface Confirmation extends SheetControl {
   onConfirm: () => void;
@@ -18,6 +17,8 @@ export interface Confirmation extends SheetControl {
 
 interface ConfirmSheetProps extends Confirmation {
   topic: 'signOut' | 'deletion';
+  /** Warnings of what else it would cost. */
+  children: ReactNode;
 }
 
 export function ConfirmSheet({
@@ -27,6 +28,7 @@ export function ConfirmSheet({
   onConfirm,
   isBusy,
   error,
+  children,
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -36,9 +38,10 @@ export function ConfirmSheet({
       title={t(`settings.${topic}.question`)}
     >
       <Text color="textSecondary">{t(`settings.${topic}.consequence`)}</Text>
-      {topic === 'deletion' && <DebtStaysNotice />}
+      {children}
       {error && <Notice tone="danger" text={errorText(error)} />}
       <Button
+        guarded
         variant="danger"
         label={t(`settings.${topic}.action`)}
         loading={isBusy}

@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, Icon, ListRow, Screen } from '../../../../shared/ui';
+import {
+  Card,
+  Divider,
+  Icon,
+  ListRow,
+  Notice,
+  Screen,
+} from '../../../../shared/ui';
+import { DebtStaysNotice } from '../../../payments';
 import { ConfirmSheet } from '../../components/confirm-sheet.component';
 import { LanguageChoice } from '../../components/language-choice.component';
 import { NotificationSwitch } from '../../components/notification-switch.component';
@@ -12,8 +20,15 @@ import { useSettingsViewModel } from './settings.view-model';
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { profile, editProfile, openSavedPlaces, signOut, deletion } =
-    useSettingsViewModel();
+  const {
+    profile,
+    editProfile,
+    openSavedPlaces,
+    hasJob,
+    hasWaitingRatings,
+    signOut,
+    deletion,
+  } = useSettingsViewModel();
   return (
     <Screen title={t('settings.title')}>
       {profile && <ProfileCard profile={profile} onPress={editProfile} />}
@@ -46,8 +61,17 @@ export function SettingsScreen(): ReactElement {
           onPress={deletion.ask}
         />
       </Card>
-      <ConfirmSheet topic="signOut" {...signOut.confirmation} />
-      <ConfirmSheet topic="deletion" {...deletion.confirmation} />
+      <ConfirmSheet topic="signOut" {...signOut.confirmation}>
+        {hasJob && (
+          <Notice tone="warning" text={t('settings.signOut.jobInHand')} />
+        )}
+        {hasWaitingRatings && (
+          <Notice tone="warning" text={t('settings.signOut.ratingWaiting')} />
+        )}
+      </ConfirmSheet>
+      <ConfirmSheet topic="deletion" {...deletion.confirmation}>
+        <DebtStaysNotice />
+      </ConfirmSheet>
     </Screen>
   );
 }

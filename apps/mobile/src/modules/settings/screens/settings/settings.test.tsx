@@ -20,13 +20,17 @@ import {
   standInServer,
   standInTokens,
 } from '../../../../testing/stand-in-server';
+import { job, serve } from '../../../driver/testing/driver-app';
+import { ratingQueueSlice } from '../../../orders/store/rating-queue.slice';
 import { SettingsScreen } from './settings.screen';
 
 async function confirm(action: string, question: string) {
   const { store } = renderWithProviders(<SettingsScreen />);
   fireEvent.press(screen.getByRole('button', { name: action }));
   const sheet = within(await screen.findByLabelText(question));
-  fireEvent.press(sheet.getByRole('button', { name: action }));
+  fireEvent.press(
+    await sheet.findByRole('button', { name: action, disabled: false }),
+  );
   return store;
 }
 
@@ -49,6 +53,22 @@ test('a sign-out made offline reaches the server when the connection returns', a
     refreshToken: standInTokens.refreshToken,
   });
   stopSending();
+});
+
+test('sign-out warns of a job in hand, and of a rating that is still waiting', async () => {
+  await signInAs({ roles: ['customer', 'driver'] });
+  serve({ job });
+  const { store } = renderWithProviders(<SettingsScreen />);
+  const rating = {
+    orderId: '1',
+    rating: { stars: 4 },
+    idempotencyKey: 'key',
+    isEdit: false,
+  };
+  act(() => store.dispatch(ratingQueueSlice.actions.queued(rating)));
+  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  expect(await screen.findByText(/You are on a job/)).toBeOnTheScreen();
+  expect(screen.getByText(/rating has not been sent/)).toBeOnTheScreen();
 });
 
 test.each([

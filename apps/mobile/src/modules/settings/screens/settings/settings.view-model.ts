@@ -4,6 +4,8 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { profileQuery } from '../../../../core/query/profile.query';
 import { signOut } from '../../../../core/session/sign-out';
+import { useHasJob } from '../../../driver';
+import { useHasWaitingRatings } from '../../../orders';
 import type { Confirmation } from '../../components/confirm-sheet.component';
 import { deleteProfile } from '../../repositories/account.repository';
 
@@ -16,6 +18,8 @@ interface SettingsViewModel {
   profile?: User;
   editProfile: () => void;
   openSavedPlaces: () => void;
+  hasJob: boolean;
+  hasWaitingRatings: boolean;
   signOut: ConfirmedAction;
   deletion: ConfirmedAction;
 }
@@ -44,6 +48,8 @@ export function useSettingsViewModel(): SettingsViewModel {
     profile: useQuery(profileQuery).data,
     editProfile: () => navigation.navigate('EditProfile'),
     openSavedPlaces: () => navigation.navigate('SavedPlaces'),
+    hasJob: useHasJob(),
+    hasWaitingRatings: useHasWaitingRatings(),
     signOut: useConfirmedAction(signOut),
     deletion: useConfirmedAction(deleteProfile),
   };

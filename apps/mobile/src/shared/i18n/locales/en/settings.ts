@@ -30,6 +30,10 @@ export const settings = {
     question: 'Sign out?',
     consequence:
       'Your details are removed from this phone. Your orders and saved places come back when you sign in.',
+    jobInHand:
+      'You are on a job. Signed out, you cannot see or finish it, and the customer loses sight of you.',
+    ratingWaiting:
+      'Your rating has not been sent yet. If you sign out now, it is lost.',
   },
   deletion: {
     action: 'Delete profile',

@@ -32,6 +32,10 @@ export const settings: Finnish<typeof en.settings> = {
     question: 'Kirjaudutaanko ulos?',
     consequence:
       'Tietosi poistetaan tästä puhelimesta. Tilaukset ja tallennetut paikat palaavat, kun kirjaudut sisään.',
+    jobInHand:
+      'Sinulla on keikka kesken. Jos kirjaudut ulos, et näe sitä etkä voi viedä sitä loppuun, eikä asiakas näe sijaintiasi.',
+    ratingWaiting:
+      'Arviotasi ei ole vielä lähetetty. Jos kirjaudut nyt ulos, se katoaa.',
   },
   deletion: {
     action: 'Poista profiili',

@@ -33,6 +33,10 @@ export const settings: Lithuanian<typeof en.settings> = {
     question: 'Atsijungti?',
     consequence:
       'Jūsų duomenys bus pašalinti iš šio telefono. Vėl prisijungę rasite savo užsakymus ir išsaugotas vietas.',
+    jobInHand:
+      'Vykdote užsakymą. Atsijungę jo nematysite ir negalėsite užbaigti, o klientas nebematys, kur esate.',
+    ratingWaiting:
+      'Jūsų įvertinimas dar neišsiųstas. Jei atsijungsite dabar, jis dings.',
   },
   deletion: {
     action: 'Ištrinti profilį',
