@@ -1,6 +1,6 @@
 import { endpoints } from '@cargo-ride/contract';
 import { sampleFacts } from '@cargo-ride/geo/sample/testing';
-import { addCard, quoteTo, routePill, shown } from './testing/booking';
+import { addCard, quoteTo, shown } from './testing/booking';
 import { button, field, heading, radio, sheet } from './testing/controls';
 import { expect, test } from './testing/fixtures';
 
@@ -37,7 +37,7 @@ test('the load picks the class and describes itself, and outlives a change of st
     'Too short for a sofa (170 cm)',
   );
 
-  await routePill(page).click();
+  await button(page, 'Change pickup').click();
   await field(page, 'Pickup').fill('Torikatu 2');
   await page.keyboard.press('Enter');
   await expect(radio(page, /^Van/)).toBeChecked();
@@ -54,6 +54,34 @@ test('the load picks the class and describes itself, and outlives a change of st
       pickup: { address: 'Torikatu 2, Lokkilahti' },
     },
   ]);
+});
+
+test('a small phone shows both stops, the route, two classes and Request', async ({
+  customer,
+}) => {
+  const { page } = customer;
+  await page.setViewportSize({ width: 360, height: 640 });
+  await addCard(customer);
+  await quoteTo(page, 'Siilitie 9 B 4');
+  const request = button(page, /^Request/);
+
+  for (const part of [
+    button(page, 'Pickup: Bulevardi 12, Lokkilahti, You are the contact'),
+    button(page, /^Drop-off: Siilitie 9 B 4, Lokkilahti/),
+    page.getByTestId('map').filter({ visible: true }),
+    radio(page, /^Small van/),
+    radio(page, /^Van/),
+    request,
+  ]) {
+    await expect(part).toBeInViewport({ ratio: 1 });
+  }
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(request).toBeInViewport({ ratio: 1 });
+
+  await button(page, /^Drop-off: /).click();
+  await field(page, 'Note for the driver').fill('Code 1379');
+  await button(page, 'Confirm drop-off').click();
+  await expect(button(page, /^Drop-off: .*Code 1379/)).toBeVisible();
 });
 
 test('a class that cannot get there says so, and cannot be chosen', async ({

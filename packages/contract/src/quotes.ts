@@ -79,3 +79,8 @@ export const quoteSchema = z.object({
   unreachable: z.array(vehicleClassSchema),
 });
 export type Quote = z.infer<typeof quoteSchema>;
+
+export const quoteEtasSchema = z.object({
+  etas: z.array(quoteOptionSchema.pick({ classId: true, etaS: true })),
+});
+export type QuoteEtas = z.infer<typeof quoteEtasSchema>;

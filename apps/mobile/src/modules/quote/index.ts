@@ -1,1 +1,1 @@
-export { useSettleUnansweredOrder } from './hooks/use-settle-unanswered-order.hook';
+export { useLeftBooking } from './hooks/use-left-booking.hook';

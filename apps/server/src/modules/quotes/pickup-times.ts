@@ -1,7 +1,9 @@
+import type { QuoteEtas } from '@cargo-ride/contract';
 import type { Door, Router } from '@cargo-ride/geo/routing';
 import type { Core } from '../../core/core';
-import type { City } from '../cities/city-directory';
+import { listServedCities, type City } from '../cities/city-directory';
 import { findNearestFreeDrivers } from '../drivers/free-drivers';
+import { readQuote } from './stored-quotes';
 
 interface Hail {
   city: City;
@@ -29,4 +31,29 @@ export async function estimatePickupTimes(
       return route?.durationS;
     }),
   );
+}
+
+/** Drivers come and go while a price holds, so the times are read apart from it. */
+export async function currentEtasOf(
+  core: Core,
+  router: Router,
+  customerId: string,
+  quoteId: string,
+): Promise<QuoteEtas> {
+  const { cityId, pickup } = await readQuote(core.db, customerId, quoteId);
+  const city = (await listServedCities(core.db)).find(
+    ({ id }) => id === cityId,
+  );
+  if (!city) return { etas: [] };
+  const times = await estimatePickupTimes(core, router, {
+    city,
+    pickup,
+    customerId,
+  });
+  return {
+    etas: city.classes.map(({ id }, at) => ({
+      classId: id,
+      etaS: times[at] ?? null,
+    })),
+  };
 }

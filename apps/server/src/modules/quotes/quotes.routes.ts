@@ -4,6 +4,7 @@ import { route } from '../../core/http/route';
 import type { ServerModule } from '../../core/module';
 import { refuseIfBlocked } from '../service/blocks';
 import { createQuote, type QuoteServices } from './create-quote';
+import { currentEtasOf } from './pickup-times';
 import { deleteExpiredQuotes, deleteQuotesOf } from './stored-quotes';
 
 export const quotesModule = (
@@ -15,6 +16,9 @@ export const quotesModule = (
       await refuseIfBlocked(core.db, userId);
       return createQuote(core, services, userId, body);
     }),
+    route(endpoints.getQuoteEtas, ({ userId, params }) =>
+      currentEtasOf(core, services.router, userId, params.id),
+    ),
   ],
   jobs: [
     {

@@ -133,6 +133,28 @@ test("the time to pickup is the drive of the class's nearest free driver", async
   await changeNamedCity(fleet.server.db, 'Liepiškis', { timeFactor: 1 });
 });
 
+test("a quote's times follow the drivers, for its owner alone", async () => {
+  const [owner, other] = [
+    await fleet.server.signIn(),
+    await fleet.server.signIn(),
+  ];
+  const { id, options } = await owner.call(endpoints.createQuote, {
+    body: trips.lithuanian,
+  });
+  await fleet.driver({ classCode: 'box_truck', awayM: 300 });
+
+  expect(options[2].etaS).toBeNull();
+  expect(
+    (await owner.call(endpoints.getQuoteEtas, { params: { id } })).etas,
+  ).toContainEqual({
+    classId: options[2].classId,
+    etaS: expect.any(Number),
+  });
+  await expect(
+    other.call(endpoints.getQuoteEtas, { params: { id } }),
+  ).rejects.toMatchObject({ status: 404 });
+});
+
 describe('a stored quote', () => {
   test('holds what was shown, and is deleted some time after it expires', async () => {
     const { db, clock, runJobs, signIn } = fleet.server;

@@ -11,7 +11,6 @@ import {
   Row,
   Sheet,
   Skeleton,
-  Stack,
   Text,
   Touchable,
 } from '../../../shared/ui';
@@ -21,15 +20,17 @@ import {
   usePaymentLabel,
 } from '../../payments';
 import { useCheckout, type Purchase } from '../hooks/use-checkout.hook';
+import { EarlierOrderSheet, MisfitSheet } from './checkout-sheets.component';
+import { GoodsSheet } from './goods-sheet.component';
 import { MoneyTerms } from './money-terms.component';
 
-const termsHeight = 96;
+const methodHeight = 32;
 const buttonHeight = 52;
 
 export function CheckoutSkeleton(): ReactElement {
   return (
     <>
-      <Skeleton height={termsHeight} />
+      <Skeleton height={methodHeight} />
       <Skeleton height={buttonHeight} />
     </>
   );
@@ -44,53 +45,60 @@ export function CheckoutBar({
   const format = useFormat();
   const styles = useStyles();
   const { quote, option } = purchase;
-  const { payment, sheet, setSheet, error, ...checkout } =
+  const { payment, sheet, setSheet, trouble, earlier, ...checkout } =
     useCheckout(purchase);
   const method = usePaymentLabel(payment);
   const openPicker = (): void => setSheet('payment');
   const closeSheet = (): void => setSheet(undefined);
   const price = format.money(option.amount, quote.currency);
 
+  const remedies = {
+    methodsUnknown: {
+      label: t('common.retry'),
+      onPress: checkout.reloadMethods,
+    },
+    methodRemoved: {
+      label: t('quote.chooseAnotherMethod'),
+      onPress: openPicker,
+    },
+    declined: { label: t('quote.chooseAnotherMethod'), onPress: openPicker },
+    refused: undefined,
+  };
+
   return (
     <>
-      {error && (
+      {trouble && (
         <Notice
           tone="danger"
-          text={errorText(error)}
-          action={
-            checkout.isDeclined
-              ? { label: t('quote.chooseAnotherMethod'), onPress: openPicker }
-              : undefined
+          text={
+            'error' in trouble
+              ? errorText(trouble.error)
+              : t(`quote.${trouble.kind}`)
           }
+          action={remedies[trouble.kind]}
         />
       )}
       <DebtNotice
         cashIn={payment?.type === 'cash' ? quote.currency : undefined}
       />
-      <Stack style={styles.terms}>
-        <Row spread wrap gap={0} style={styles.links}>
-          <Touchable
-            label={t('quote.paymentMethod', { method: method.label })}
-            onPress={openPicker}
-            style={styles.method}
-          >
-            <Icon name={method.icon} />
-            <Text>{method.label}</Text>
-            <Icon name="chevron-down" size={16} color="textSecondary" />
-          </Touchable>
-          <Button
-            variant="link"
-            label={t('quote.priceDetails')}
-            onPress={() => setSheet('price')}
-          />
-        </Row>
-        <MoneyTerms
-          quote={quote}
-          option={option}
-          inCash={payment?.type === 'cash'}
+      <Row spread wrap gap={0} style={styles.links}>
+        <Touchable
+          label={t('quote.paymentMethod', { method: method.label })}
+          onPress={openPicker}
+          style={styles.method}
+        >
+          <Icon name={method.icon} />
+          <Text>{method.label}</Text>
+          <Icon name="chevron-down" size={16} color="textSecondary" />
+        </Touchable>
+        <Button
+          variant="link"
+          label={t('quote.priceDetails')}
+          onPress={() => setSheet('price')}
         />
-      </Stack>
+      </Row>
       <Button
+        guarded
         label={
           checkout.needsMethod
             ? t('quote.addMethodFirst')
@@ -117,13 +125,27 @@ export function CheckoutBar({
           tariff={quote.tariff}
           currency={quote.currency}
         />
+        <MoneyTerms quote={quote} option={option} />
       </Sheet>
+      <GoodsSheet open={sheet === 'goods'} onClose={closeSheet} />
+      <MisfitSheet
+        open={sheet === 'misfit'}
+        onClose={closeSheet}
+        onChangeLoad={() => setSheet('goods')}
+        onRequest={checkout.submitAnyway}
+      />
+      {earlier && (
+        <EarlierOrderSheet
+          order={earlier}
+          open={sheet === 'earlier'}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }
 
 const useStyles = createStyles(({ space }) => ({
-  terms: { minHeight: termsHeight },
   links: { columnGap: space(2), marginTop: -space(2), marginBottom: -space(1) },
   method: {
     flexShrink: 1,

@@ -1,31 +1,15 @@
-import type {
-  ClassCode,
-  QuoteOption,
-  VehicleClass,
-} from '@cargo-ride/contract';
+import type { QuoteOption, VehicleClass } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { createStyles } from '../../../shared/theme';
-import {
-  Icon,
-  Row,
-  Stack,
-  Text,
-  Touchable,
-  type IconName,
-} from '../../../shared/ui';
+import { Row, Stack, Text, Touchable } from '../../../shared/ui';
 import { joinParts } from '../../address';
 import { misfitOf } from '../rules/fit';
 import type { LoadItem } from '../rules/load';
+import { VehiclePicture } from './vehicle-picture.component';
 
-export const classCardHeight = 73;
-
-const icons: Record<ClassCode, IconName> = {
-  small_van: 'car',
-  van: 'bus',
-  box_truck: 'cube',
-};
+export const classCardHeight = 56;
 
 interface ClassCardProps {
   /** A class without a price cannot reach the stops. */
@@ -84,11 +68,7 @@ export function ClassCard({
       onPress={onPress}
       style={[styles.card, selected && styles.selected]}
     >
-      <Icon
-        name={icons[vehicle.classCode]}
-        size={26}
-        color={selected ? 'link' : 'textSecondary'}
-      />
+      <VehiclePicture classCode={vehicle.classCode} selected={selected} />
       <Stack fill>
         <Row spread wrap gap={0} style={styles.line}>
           <Text weight="semibold">{name}</Text>
@@ -102,11 +82,17 @@ export function ClassCard({
             {eta}
           </Text>
         </Row>
-        <Text variant="caption" color="textSecondary">
-          {loadSpace}
-        </Text>
+        {selected && (
+          <Text variant="caption" color="textSecondary">
+            {loadSpace}
+          </Text>
+        )}
         {warning && (
-          <Text variant="detail" color={option ? 'warningText' : 'text'}>
+          <Text
+            variant="caption"
+            weight="medium"
+            color={option ? 'warningText' : 'text'}
+          >
             {warning}
           </Text>
         )}
@@ -119,9 +105,9 @@ const useStyles = createStyles(({ colors, radius, space }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space(3),
+    gap: space(2.5),
     minHeight: classCardHeight,
-    paddingHorizontal: space(3),
+    paddingHorizontal: space(2.5),
     paddingVertical: space(1.5),
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,19 +1,24 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { createStyles } from '../../../shared/theme';
 import { Chip } from '../../../shared/ui';
-import type { Goods } from '../hooks/use-goods.hook';
 import { presetCodes, type PresetCode } from '../rules/load';
+import { presetCounted, selectBooking } from '../store/booking.slice';
 import { GoodsSheet } from './goods-sheet.component';
 
-export function GoodsPicker({ goods }: { goods: Goods }): ReactElement {
+export function GoodsPicker(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const dispatch = useDispatch();
+  const { load, goodsNote } = useSelector(selectBooking);
   const [open, setOpen] = useState(false);
+  const isDescribed =
+    !!goodsNote?.trim() || Object.values(load.typed).some(Boolean);
 
   function chipOf(code: PresetCode): ReactElement {
-    const count = goods.load.counts[code] ?? 0;
+    const count = load.counts[code] ?? 0;
     return (
       <Chip
         key={code}
@@ -23,7 +28,9 @@ export function GoodsPicker({ goods }: { goods: Goods }): ReactElement {
             : t(`quote.goods.presets.${code}`)
         }
         selected={count > 0}
-        onPress={() => goods.setCount(code, count > 0 ? 0 : 1)}
+        onPress={() =>
+          dispatch(presetCounted({ code, count: count > 0 ? 0 : 1 }))
+        }
       />
     );
   }
@@ -37,13 +44,13 @@ export function GoodsPicker({ goods }: { goods: Goods }): ReactElement {
         contentContainerStyle={styles.chips}
       >
         <Chip
-          icon={goods.note ? 'create' : 'create-outline'}
+          icon={isDescribed ? 'create' : 'create-outline'}
           label={t('quote.goods.describe')}
           onPress={() => setOpen(true)}
         />
         {presetCodes.map(chipOf)}
       </ScrollView>
-      <GoodsSheet goods={goods} open={open} onClose={() => setOpen(false)} />
+      <GoodsSheet open={open} onClose={() => setOpen(false)} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { maxLength } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
 import { createStyles } from '../../../shared/theme';
 import {
   Button,
@@ -11,19 +12,26 @@ import {
   Text,
   type SheetControl,
 } from '../../../shared/ui';
-import type { Goods } from '../hooks/use-goods.hook';
 import { measures, presetCodes, readMeasure } from '../rules/load';
+import {
+  goodsNoteOf,
+  goodsNoteTyped,
+  measureTyped,
+  presetCounted,
+  selectBooking,
+} from '../store/booking.slice';
 import { CountStepper } from './count-stepper.component';
 
 const maxMeasureChars = 8;
 
-export function GoodsSheet({
-  goods,
-  ...sheet
-}: SheetControl & { goods: Goods }): ReactElement {
+export function GoodsSheet(sheet: SheetControl): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { counts, typed } = goods.load;
+  const dispatch = useDispatch();
+  const booking = useSelector(selectBooking);
+  const { counts, typed } = booking.load;
+  const note = goodsNoteOf(t, booking);
+  const excess = note.length - maxLength.goodsNote;
   return (
     <Sheet {...sheet} title={t('quote.goods.title')}>
       <Stack gap={0.5}>
@@ -32,7 +40,7 @@ export function GoodsSheet({
             key={code}
             name={t(`quote.goods.presets.${code}`)}
             count={counts[code] ?? 0}
-            onChange={count => goods.setCount(code, count)}
+            onChange={count => dispatch(presetCounted({ code, count }))}
           />
         ))}
       </Stack>
@@ -50,7 +58,7 @@ export function GoodsSheet({
                   ? t('quote.goods.notANumber')
                   : undefined
               }
-              onChangeText={text => goods.setMeasure(measure, text)}
+              onChangeText={text => dispatch(measureTyped({ measure, text }))}
             />
           </Stack>
         ))}
@@ -59,10 +67,11 @@ export function GoodsSheet({
         multiline
         label={t('quote.goods.note')}
         placeholder={t('common.optional')}
-        hint={`${goods.note.length}/${maxLength.goodsNote}`}
+        hint={note ? t('quote.goods.driverReads', { note }) : undefined}
+        error={excess > 0 ? t('quote.goods.tooLong', { excess }) : undefined}
         maxLength={maxLength.goodsNote}
-        value={goods.note}
-        onChangeText={goods.setNote}
+        value={booking.goodsNote ?? ''}
+        onChangeText={text => dispatch(goodsNoteTyped(text))}
       />
       <Button label={t('common.done')} onPress={sheet.onClose} />
     </Sheet>

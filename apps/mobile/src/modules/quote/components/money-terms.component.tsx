@@ -3,22 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { Text } from '../../../shared/ui';
+import { usePayment } from '../hooks/use-payment.hook';
 
 interface MoneyTermsProps {
   quote: Quote;
   option: QuoteOption;
-  inCash: boolean;
 }
 
 /** Every way in which the customer can come to pay more than the price. */
 export function MoneyTerms({
-  quote: { tariff, currency },
+  quote: { tariff, currency, paymentTypes },
   option,
-  inCash,
 }: MoneyTermsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const money = (amount: number): string => format.money(amount, currency);
+  const inCash = usePayment(paymentTypes)?.type === 'cash';
   const terms = [
     inCash
       ? t('quote.terms.cash')

@@ -1,15 +1,15 @@
 import {
   stopRoleSchema,
+  type PlacedStop,
   type Refusal,
   type StopRole,
 } from '@cargo-ride/contract';
-import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refusalOf } from '../../../core/api/api-error';
 import { Button, EmptyState, ErrorState } from '../../../shared/ui';
-import { useBookingFlow } from '../../address';
+import { StopSummary, useBookingFlow } from '../../address';
 
 interface Advice {
   title: string;
@@ -50,17 +50,18 @@ function adviceFor(t: TFunction, refusal?: Refusal): Advice | undefined {
 }
 
 interface QuoteRefusalProps {
+  stops: Record<StopRole, PlacedStop>;
   error: Error;
   onRetry: () => void;
 }
 
 /** Why there is no price, and the step that mends it. */
 export function QuoteRefusal({
+  stops,
   error,
   onRetry,
 }: QuoteRefusalProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const flow = useBookingFlow();
   const refusal = refusalOf(error);
   const advice = adviceFor(t, refusal);
@@ -69,11 +70,14 @@ export function QuoteRefusal({
   const offRoad = refusal?.stop;
   return (
     <>
+      {stopRoleSchema.options.map(role => (
+        <StopSummary key={role} compact role={role} stop={stops[role]} />
+      ))}
       <EmptyState icon="map-outline" title={advice.title} text={advice.text} />
       {advice.roles.map(field => (
         <Button
           key={field}
-          label={t(`quote.refused.change.${field}`)}
+          label={t(`quote.change.${field}`)}
           onPress={() => flow.edit(field)}
         />
       ))}
@@ -81,7 +85,7 @@ export function QuoteRefusal({
         <Button
           variant="secondary"
           label={t('quote.refused.movePin')}
-          onPress={() => navigation.navigate('StopDetails', { role: offRoad })}
+          onPress={() => flow.openDetails(offRoad)}
         />
       )}
     </>

@@ -3,9 +3,10 @@ import {
   type NewOrder,
   type Order,
   type Quote,
+  type QuoteEtas,
   type QuoteRequest,
 } from '@cargo-ride/contract';
-import type { UseQueryOptions } from '@tanstack/react-query';
+import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
 import { request } from '../../../core/api/request';
 import { serverNow } from '../../../core/api/server-clock';
 import { withPayer } from '../../payments';
@@ -31,6 +32,25 @@ export const quoteQuery = (body: QuoteRequest): UseQueryOptions<LiveQuote> => ({
   refetchInterval: ({ state }) =>
     !!state.data && Math.max(msUntilRenewal(state.data), renewalLeadMs),
   // A quote makes one order, so none is kept for the next visit.
+  gcTime: 0,
+});
+
+const etaRefreshMs = 8_000;
+
+/** Starts from the quote's own times. */
+export const etasQuery = (quote?: Quote): UseQueryOptions<QuoteEtas> => ({
+  queryKey: ['quote-etas', quote?.id],
+  queryFn: quote
+    ? ({ signal }) =>
+        request(
+          endpoints.getQuoteEtas,
+          { params: { id: quote.id } },
+          { signal },
+        )
+    : skipToken,
+  initialData: quote && { etas: quote.options },
+  staleTime: etaRefreshMs,
+  refetchInterval: etaRefreshMs,
   gcTime: 0,
 });
 

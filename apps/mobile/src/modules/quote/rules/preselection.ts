@@ -10,41 +10,74 @@ import type { LoadItem } from './load';
 
 interface ClassHistory {
   tappedClass?: ClassCode;
+  /** The load has changed since the tap. */
+  isTapOutdated?: boolean;
   lastClass?: ClassCode;
 }
 
-/** The class tapped; else the cheapest that takes the load, or the largest; else last time's. */
+/**
+ * The class tapped, unless the load has since outgrown it. Else, of those that
+ * take the load and if possible have a driver, last time's or the cheapest.
+ */
 export function selectOption(
   options: QuoteOption[],
   items: LoadItem[],
-  { tappedClass, lastClass }: ClassHistory,
+  { tappedClass, isTapOutdated, lastClass }: ClassHistory,
 ): QuoteOption | undefined {
-  const byCode = (code?: ClassCode) =>
-    options.find(option => option.classCode === code);
-  const [cheapest] = options
-    .filter(option => !misfitOf(items, option))
-    .sort((one, other) => one.amount - other.amount);
-  const habit = items.length === 0 ? byCode(lastClass) : undefined;
-  return byCode(tappedClass) ?? habit ?? cheapest ?? options.at(-1);
+  const fitting = options.filter(option => !misfitOf(items, option));
+  const manned = fitting.filter(({ etaS }) => etaS !== null);
+  const suitable = [...(manned.length > 0 ? manned : fitting)].sort(
+    (one, other) => one.amount - other.amount,
+  );
+  const tapped = (isTapOutdated ? fitting : options).find(
+    ({ classCode }) => classCode === tappedClass,
+  );
+  const habit = suitable.find(
+    ({ classCode }) => items.length === 0 && classCode === lastClass,
+  );
+  return tapped ?? habit ?? suitable[0] ?? options.at(-1);
 }
 
-/** The last choice if this city takes it, else the default method, any method, or cash. */
+export interface ChosenPayment extends PaymentChoice {
+  /** The default method when this was chosen. Absent from a choice of release 0.1.0. */
+  defaultId?: string | null;
+}
+
+export const defaultIdOf = (methods: PaymentMethod[]): string | null =>
+  methods.find(({ isDefault }) => isDefault)?.id ?? null;
+
+/** Making another method the default is a later choice, which takes its place. */
+const isOverruled = (
+  { type, defaultId }: ChosenPayment,
+  methods: PaymentMethod[],
+): boolean =>
+  defaultId === undefined
+    ? type !== 'cash'
+    : defaultId !== defaultIdOf(methods);
+
+/**
+ * The last choice if it still stands and this city takes it, else the default
+ * method, any method, or cash. Until the methods are known, nothing is chosen
+ * on the customer's behalf that one of them might have come before.
+ */
 export function selectPayment(
   allowed: PaymentType[],
-  methods: PaymentMethod[],
-  last?: PaymentChoice,
+  methods: PaymentMethod[] | undefined,
+  last?: ChosenPayment,
 ): PaymentChoice | undefined {
-  const defaultFirst = [...methods].sort(
-    (one, other) => Number(other.isDefault) - Number(one.isDefault),
-  );
+  const saved = [...(methods ?? [])]
+    .sort((one, other) => Number(other.isDefault) - Number(one.isDefault))
+    .map(({ type, id }) => ({ type, methodId: id }));
+  const stands =
+    last &&
+    !(methods && isOverruled(last, methods)) &&
+    (!last.methodId ||
+      saved.some(({ methodId }) => methodId === last.methodId));
+  const mayAssumeCash = methods || allowed.every(type => type === 'cash');
   const choices: PaymentChoice[] = [
-    ...defaultFirst.map(({ type, id }) => ({ type, methodId: id })),
-    { type: 'cash' },
+    ...(stands ? [{ type: last.type, methodId: last.methodId }] : []),
+    ...saved,
+    ...(mayAssumeCash ? [{ type: 'cash' } as const] : []),
   ];
-  const usable = choices.filter(({ type }) => allowed.includes(type));
-  return (
-    usable.find(
-      ({ type, methodId }) => type === last?.type && methodId === last.methodId,
-    ) ?? usable[0]
-  );
+  return choices.find(({ type }) => allowed.includes(type));
 }

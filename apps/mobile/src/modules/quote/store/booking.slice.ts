@@ -5,11 +5,18 @@ import {
   type ClassCode,
 } from '@cargo-ride/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import { storedReducer } from '../../../core/storage/stored-slice';
 import { draftOrdered, orderRepeated } from '../../address';
-import type { PaymentChoice } from '../../payments';
-import { loadSchema, type Measure, type PresetCode } from '../rules/load';
+import { readGoodsNote, writeGoodsNote } from '../rules/goods-note';
+import {
+  itemsOf,
+  loadSchema,
+  type Measure,
+  type PresetCode,
+} from '../rules/load';
+import type { ChosenPayment } from '../rules/preselection';
 
 const sentOrderSchema = z.object({
   idempotencyKey: z.string(),
@@ -19,12 +26,19 @@ export type SentOrder = z.infer<typeof sentOrderSchema>;
 
 const schema = z.object({
   load: loadSchema,
-  /** Set once the customer edits it. Until then it describes the load. */
+  /** The customer's own words, which follow the list of the load. */
   goodsNote: z.string().optional(),
   tappedClass: classCodeSchema.optional(),
+  isTapOutdated: z.boolean().optional(),
+  /** The drop-off's address when the customer went back to Home. */
+  leftAt: z.string().optional(),
   lastClass: classCodeSchema.optional(),
   payment: z
-    .object({ type: paymentTypeSchema, methodId: z.string().optional() })
+    .object({
+      type: paymentTypeSchema,
+      methodId: z.string().optional(),
+      defaultId: z.string().nullish(),
+    })
     .optional(),
   /** Sent with no answer yet, so it may or may not be an order by now. */
   unanswered: sentOrderSchema.optional(),
@@ -32,6 +46,20 @@ const schema = z.object({
 export type Booking = z.infer<typeof schema>;
 
 const initialState: Booking = { load: { counts: {}, typed: {} } };
+
+/** Without what belongs to one trip. */
+const afresh = ({ lastClass, payment, unanswered }: Booking): Booking => ({
+  ...initialState,
+  lastClass,
+  payment,
+  unanswered,
+});
+
+function outdateTap(booking: Booking): void {
+  booking.isTapOutdated = true;
+  if (itemsOf(booking.load).length === 0 && !booking.goodsNote)
+    booking.tappedClass = undefined;
+}
 
 export const bookingSlice = createSlice({
   name: 'booking',
@@ -42,28 +70,37 @@ export const bookingSlice = createSlice({
       { payload }: PayloadAction<{ code: PresetCode; count: number }>,
     ) {
       booking.load.counts[payload.code] = payload.count;
-      booking.tappedClass = undefined;
+      outdateTap(booking);
     },
     measureTyped(
       booking,
       { payload }: PayloadAction<{ measure: Measure; text: string }>,
     ) {
       booking.load.typed[payload.measure] = payload.text;
-      booking.tappedClass = undefined;
+      outdateTap(booking);
     },
     goodsNoteTyped(booking, { payload }: PayloadAction<string>) {
       booking.goodsNote = payload;
     },
     classTapped(booking, { payload }: PayloadAction<ClassCode>) {
       booking.tappedClass = payload;
+      booking.isTapOutdated = false;
     },
-    paymentChosen(booking, { payload }: PayloadAction<PaymentChoice>) {
+    paymentChosen(booking, { payload }: PayloadAction<ChosenPayment>) {
       booking.payment = payload;
     },
+    bookingLeft(booking, { payload: dropoff }: PayloadAction<string>) {
+      booking.leftAt ??= dropoff;
+    },
+    /** A booking that was left goes on if it still goes to the same address. */
+    quoteOpened: (booking, { payload: dropoff }: PayloadAction<string>) =>
+      (booking.leftAt ?? dropoff) === dropoff
+        ? { ...booking, leftAt: undefined }
+        : afresh(booking),
     orderSent(booking, { payload }: PayloadAction<SentOrder>) {
       booking.unanswered = payload;
     },
-    orderRefused(booking) {
+    orderAnswered(booking) {
       booking.unanswered = undefined;
     },
   },
@@ -74,12 +111,15 @@ export const bookingSlice = createSlice({
         payment,
         lastClass: payload.classCode,
       }))
-      .addCase(orderRepeated, (booking, { payload }) => ({
-        ...booking,
-        ...initialState,
-        tappedClass: payload.classCode,
-        goodsNote: payload.goodsNote ?? undefined,
-      })),
+      .addCase(orderRepeated, (booking, { payload }) => {
+        const { load, ownWords } = readGoodsNote(payload.goodsNote ?? '');
+        return {
+          ...afresh(booking),
+          load,
+          goodsNote: ownWords,
+          tappedClass: payload.classCode,
+        };
+      }),
 });
 
 export const {
@@ -88,11 +128,18 @@ export const {
   goodsNoteTyped,
   classTapped,
   paymentChosen,
+  bookingLeft,
+  quoteOpened,
   orderSent,
-  orderRefused,
+  orderAnswered,
 } = bookingSlice.actions;
 
 export const selectBooking = bookingSlice.selectSlice;
+
+export const goodsNoteOf = (
+  t: TFunction,
+  { load, goodsNote }: Booking,
+): string => writeGoodsNote(t, { load, ownWords: goodsNote });
 
 export const bookingReducer = storedReducer(bookingSlice, {
   version: 1,

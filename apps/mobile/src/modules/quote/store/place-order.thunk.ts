@@ -9,7 +9,7 @@ import {
   findActiveOrderOf,
 } from '../repositories/quote.repository';
 import {
-  orderRefused,
+  orderAnswered,
   orderSent,
   selectBooking,
   type Booking,
@@ -18,14 +18,14 @@ import {
 /**
  * Makes at most one order, however often a reply is lost. The key is on disk
  * before the request leaves, and an unanswered request is repeated or looked
- * up before any other is sent.
+ * up before any other is sent. If it did become an order, that is the result.
  */
 export const placeOrder =
   (body: NewOrder) =>
   async (
     dispatch: Dispatch,
     getState: () => { booking: Booking },
-  ): Promise<Order> => {
+  ): Promise<{ order: Order; isEarlier?: true }> => {
     const { unanswered } = selectBooking(getState());
     const isRepeat =
       unanswered && hashKey([unanswered.body]) === hashKey([body]);
@@ -34,15 +34,18 @@ export const placeOrder =
       unanswered &&
       !isRepeat &&
       (await findActiveOrderOf(unanswered.body.quoteId));
-    if (landed) return landed;
+    if (landed) {
+      dispatch(orderAnswered());
+      return { order: landed, isEarlier: true };
+    }
 
     const sent = isRepeat ? unanswered : { idempotencyKey: newId(), body };
     dispatch(orderSent(sent));
     await flushStoredState(dispatch);
     try {
-      return await createOrder(sent.body, sent.idempotencyKey);
+      return { order: await createOrder(sent.body, sent.idempotencyKey) };
     } catch (error) {
-      if (!isTransient(error)) dispatch(orderRefused());
+      if (!isTransient(error)) dispatch(orderAnswered());
       throw error;
     }
   };

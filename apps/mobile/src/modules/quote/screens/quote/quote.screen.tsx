@@ -1,27 +1,35 @@
+import { classCodes } from '@cargo-ride/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import type { StackScreenProps } from '../../../../navigation/routes';
 import { useFormat } from '../../../../shared/format';
 import { MapView } from '../../../../shared/map';
-import { MapFrame, Notice, Row, Text } from '../../../../shared/ui';
-import { RoutePill } from '../../../address';
+import {
+  MapFrame,
+  Notice,
+  Row,
+  Skeleton,
+  Stack,
+  Text,
+} from '../../../../shared/ui';
 import {
   CheckoutBar,
   CheckoutSkeleton,
 } from '../../components/checkout-bar.component';
-import { ClassList } from '../../components/class-list.component';
+import {
+  ClassCard,
+  classCardHeight,
+} from '../../components/class-card.component';
 import { GoodsPicker } from '../../components/goods-picker.component';
+import { MoneyTerms } from '../../components/money-terms.component';
 import { PriceChange } from '../../components/price-change.component';
 import { QuoteRefusal } from '../../components/quote-refusal.component';
+import { TripStops } from '../../components/trip-stops.component';
 import {
   useQuotedStops,
+  useQuoteViewModel,
   type QuotedStops,
-} from '../../hooks/use-quoted-stops.hook';
-import { useQuoteViewModel } from './quote.view-model';
-
-/** In less, the pinned money terms would leave the classes no room. */
-const shortestWindowForPinning = 600;
+} from './quote.view-model';
 
 export function QuoteScreen({
   navigation,
@@ -38,10 +46,8 @@ interface PricedTripProps {
 function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { purchase, failure, goods, ...model } = useQuoteViewModel(stops);
-  const { height, fontScale } = useWindowDimensions();
-  const isCheckoutPinned = height / fontScale >= shortestWindowForPinning;
-  const option = purchase?.option;
+  const { purchase, failure, ...model } = useQuoteViewModel(stops);
+  const { quote, option } = purchase ?? {};
   const pickup = stops.pickup.place;
   const dropoff = stops.dropoff.place;
 
@@ -73,15 +79,15 @@ function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
         )
       }
       onBack={onBack}
-      header={<RoutePill pickup={pickup} dropoff={dropoff} />}
-      footer={!failure && isCheckoutPinned && checkout}
+      footer={!failure && checkout}
     >
       {failure ? (
-        <QuoteRefusal error={failure} onRetry={model.retry} />
+        <QuoteRefusal stops={stops} error={failure} onRetry={model.retry} />
       ) : (
         <>
+          <TripStops stops={stops} />
           <Row spread wrap gap={1}>
-            <Text role="heading" variant="heading">
+            <Text role="heading" weight="semibold">
               {t('quote.title')}
             </Text>
             <Text variant="detail" color="textSecondary">
@@ -89,20 +95,32 @@ function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
                 `${format.distance(option.distanceM)} · ${format.duration(option.durationS)}`}
             </Text>
           </Row>
-          <GoodsPicker goods={goods} />
+          <GoodsPicker />
           {model.awaitsConnection && (
             <Notice tone="neutral" text={t('quote.offline')} />
           )}
-          <ClassList
-            quote={purchase?.quote}
-            items={goods.items}
-            selected={option?.classCode}
-            onSelect={model.selectClass}
-          />
+          {quote ? (
+            <Stack role="radiogroup" gap={1.5}>
+              {[...quote.options, ...quote.unreachable].map(vehicle => (
+                <ClassCard
+                  key={vehicle.classId}
+                  vehicle={vehicle}
+                  currency={quote.currency}
+                  items={model.items}
+                  selected={vehicle.classId === option?.classId}
+                  onPress={() => model.selectClass(vehicle.classCode)}
+                />
+              ))}
+            </Stack>
+          ) : (
+            <Skeleton height={classCardHeight} count={classCodes.length} />
+          )}
           {option?.routeKind === 'estimated' && (
             <Notice tone="neutral" text={t('quote.estimatedRoute')} />
           )}
-          {!isCheckoutPinned && checkout}
+          {purchase && (
+            <MoneyTerms quote={purchase.quote} option={purchase.option} />
+          )}
         </>
       )}
     </MapFrame>

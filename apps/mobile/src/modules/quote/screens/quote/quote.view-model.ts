@@ -1,16 +1,51 @@
-import type { ClassCode, Quote } from '@cargo-ride/contract';
-import { useIsFocused } from '@react-navigation/native';
+import type {
+  ClassCode,
+  PlacedStop,
+  Quote,
+  StopRole,
+} from '@cargo-ride/contract';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { isTransient } from '../../../../core/api/api-error';
-import { toStop, useRememberStops } from '../../../address';
+import {
+  selectDraft,
+  settledStopOf,
+  toStop,
+  useRememberStops,
+} from '../../../address';
 import { usePaymentMethods } from '../../../payments';
 import type { Purchase } from '../../hooks/use-checkout.hook';
-import { useGoods, type Goods } from '../../hooks/use-goods.hook';
-import type { QuotedStops } from '../../hooks/use-quoted-stops.hook';
-import { quoteQuery } from '../../repositories/quote.repository';
+import { etasQuery, quoteQuery } from '../../repositories/quote.repository';
+import { misfitOf } from '../../rules/fit';
+import { itemsOf, type LoadItem } from '../../rules/load';
 import { selectOption } from '../../rules/preselection';
-import { classTapped, selectBooking } from '../../store/booking.slice';
+import { withEtas } from '../../rules/terms';
+import {
+  classTapped,
+  goodsNoteOf,
+  quoteOpened,
+  selectBooking,
+} from '../../store/booking.slice';
+
+export type QuotedStops = Record<StopRole, PlacedStop>;
+
+/** Both stops. Coming back with one half edited closes the screen, as its quote is gone. */
+export function useQuotedStops(): QuotedStops | undefined {
+  const navigation = useNavigation();
+  const draft = useSelector(selectDraft);
+  const pickup = settledStopOf(draft.pickup);
+  const dropoff = settledStopOf(draft.dropoff);
+  const isStranded = useIsFocused() && !(pickup && dropoff);
+
+  useEffect(() => {
+    if (isStranded && navigation.isFocused()) navigation.goBack();
+  }, [isStranded, navigation]);
+
+  return pickup && dropoff && { pickup, dropoff };
+}
 
 interface QuoteViewModel {
   /** Absent while loading, and after a failure. */
@@ -19,7 +54,7 @@ interface QuoteViewModel {
   failure: Error | null;
   isLoading: boolean;
   awaitsConnection: boolean;
-  goods: Goods;
+  items: LoadItem[];
   selectClass: (code: ClassCode) => void;
   retry: () => void;
 }
@@ -28,32 +63,46 @@ export function useQuoteViewModel({
   pickup,
   dropoff,
 }: QuotedStops): QuoteViewModel {
+  const { t } = useTranslation();
   const dispatch = useDispatch();
   const booking = useSelector(selectBooking);
-  const goods = useGoods();
-  const isFocused = useIsFocused();
+  const enabled = useIsFocused();
+  const stops = { pickup: toStop(pickup), dropoff: toStop(dropoff) };
   const { data, error, isLoading, isPaused, refetch } = useQuery({
-    ...quoteQuery({ pickup: toStop(pickup), dropoff: toStop(dropoff) }),
-    enabled: isFocused,
+    ...quoteQuery(stops),
+    enabled,
   });
+  const etas = useQuery({ ...etasQuery(data?.quote), enabled }).data;
   // Loaded beside the quote, so that Request is ready when the prices are.
   usePaymentMethods();
-  useRememberStops(isFocused && !!data);
+  useRememberStops(enabled && !!data);
+
+  const { address } = stops.dropoff;
+  useLayoutEffect(() => {
+    if (enabled) dispatch(quoteOpened(address));
+  }, [enabled, address, dispatch]);
 
   // A renewal that did not get through leaves the prices up: Request renews them again.
   const failure = data && isTransient(error) ? null : error;
-  const quote = failure ? undefined : data?.quote;
-  const option = quote && selectOption(quote.options, goods.items, booking);
-  const renew = async () => (await refetch({ throwOnError: true })).data?.quote;
+  const quote = failure ? undefined : data && withEtas(data.quote, etas);
+  const items = itemsOf(booking.load);
+  const option = quote && selectOption(quote.options, items, booking);
 
   return {
     purchase: quote &&
-      option && { quote, option, goodsNote: goods.note, renew },
+      option && {
+        stops,
+        quote,
+        option,
+        goodsNote: goodsNoteOf(t, booking),
+        fitsNoClass: quote.options.every(each => misfitOf(items, each)),
+        renew: async () => (await refetch({ throwOnError: true })).data?.quote,
+      },
     previous: data?.previous,
     failure,
     isLoading,
     awaitsConnection: isPaused && !data,
-    goods,
+    items,
     selectClass: code => dispatch(classTapped(code)),
     retry: refetch,
   };

@@ -1,14 +1,35 @@
 export const quote = {
   title: 'What are you sending?',
+  youAreContact: 'You are the contact',
+  change: {
+    pickup: 'Change pickup',
+    dropoff: 'Change drop-off',
+  },
   estimatedRoute:
     'Our map has no road for the dashed part, so its length is estimated. The price is still fixed.',
   offline: 'The prices appear when the connection returns.',
   priceDetails: 'Price details',
   priceChanged: 'The price changed from {{before}} to {{now}}.',
-  termsChanged: 'The fees below have changed. Check them before you request.',
+  termsChanged:
+    'The fees have changed. Check them in Price details before you request.',
   paymentMethod: 'Payment method: {{method}}',
   addMethodFirst: 'Add a way to pay',
   chooseAnotherMethod: 'Choose another method',
+  methodsUnknown: 'Your payment methods could not be loaded.',
+  methodRemoved:
+    'That payment method has been removed, and nothing was ordered.',
+  tooLarge: {
+    title: 'This may not fit',
+    text: 'None of the vehicles takes the whole load. If the driver has come and cannot take it, the cancellation fee applies. You can also send it in two trips.',
+    change: 'Change the load',
+    request: 'Request anyway',
+  },
+  earlier: {
+    title: 'Your earlier request went through',
+    text: 'Your changes are kept, but have not been ordered. If you no longer need the earlier order, open it and cancel it.',
+    open: 'Open the earlier order',
+    keep: 'Go on with this booking',
+  },
   request: {
     small_van: 'Request small van · {{price}}',
     van: 'Request van · {{price}}',
@@ -88,6 +109,8 @@ export const quote = {
     },
     notANumber: 'Type a number, such as 1200 or 7.5.',
     note: 'Goods description',
+    driverReads: 'The driver reads: {{note}}',
+    tooLong: 'Shorten the description. Characters too many: {{excess}}.',
   },
   refused: {
     servedCities: 'We pick up in {{cities}}. The drop-off can be further away.',
@@ -100,10 +123,6 @@ export const quote = {
     },
     noFerries:
       'Our vans keep to roads and take no ferries. Choose a place that they can drive to.',
-    change: {
-      pickup: 'Change pickup',
-      dropoff: 'Change drop-off',
-    },
     movePin: 'Move the pin',
   },
 };

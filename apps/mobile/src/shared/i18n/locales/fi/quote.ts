@@ -3,16 +3,35 @@ import type * as en from '../en';
 
 export const quote: Finnish<typeof en.quote> = {
   title: 'Mitä lähetät?',
+  youAreContact: 'Olet itse yhteyshenkilö',
+  change: {
+    pickup: 'Vaihda noutopaikka',
+    dropoff: 'Vaihda toimituspaikka',
+  },
   estimatedRoute:
     'Katkoviivan kohdalla ei ole tietä kartallamme, joten sen pituus on arvio. Hinta on silti kiinteä.',
   offline: 'Hinnat tulevat näkyviin, kun yhteys palaa.',
   priceDetails: 'Hinnan erittely',
   priceChanged: 'Hinta muuttui: se oli {{before}}, nyt {{now}}.',
   termsChanged:
-    'Alla olevat maksut ovat muuttuneet. Tarkista ne ennen tilaamista.',
+    'Maksut ovat muuttuneet. Tarkista ne hinnan erittelystä ennen tilaamista.',
   paymentMethod: 'Maksutapa: {{method}}',
   addMethodFirst: 'Lisää maksutapa',
   chooseAnotherMethod: 'Valitse toinen maksutapa',
+  methodsUnknown: 'Maksutapojasi ei saatu ladattua.',
+  methodRemoved: 'Tämä maksutapa on poistettu, eikä tilausta tehty.',
+  tooLarge: {
+    title: 'Kuorma ei ehkä mahdu',
+    text: 'Koko kuorma ei mahdu yhteenkään autoon. Jos kuljettaja on jo saapunut eikä voi ottaa sitä kyytiin, peruutuksesta veloitetaan. Voit myös lähettää sen kahdessa erässä.',
+    change: 'Muuta kuormaa',
+    request: 'Tilaa silti',
+  },
+  earlier: {
+    title: 'Aiempi tilauksesi meni läpi',
+    text: 'Muutoksesi ovat tallessa, mutta niitä ei ole tilattu. Jos et enää tarvitse aiempaa tilausta, avaa se ja peruuta.',
+    open: 'Avaa aiempi tilaus',
+    keep: 'Jatka uutta tilausta',
+  },
   request: {
     small_van: 'Tilaa pieni pakettiauto · {{price}}',
     van: 'Tilaa pakettiauto · {{price}}',
@@ -92,6 +111,8 @@ export const quote: Finnish<typeof en.quote> = {
     },
     notANumber: 'Kirjoita luku, esim. 1200 tai 7,5.',
     note: 'Tavaran kuvaus',
+    driverReads: 'Kuljettaja näkee: {{note}}',
+    tooLong: 'Lyhennä kuvausta. Merkkejä on {{excess}} liikaa.',
   },
   refused: {
     servedCities: 'Noutoalueemme: {{cities}}. Toimitus voi olla kauempanakin.',
@@ -104,10 +125,6 @@ export const quote: Finnish<typeof en.quote> = {
     },
     noFerries:
       'Automme kulkevat vain teitä pitkin, eivät lautoilla. Valitse paikka, johon pääsee ajamalla.',
-    change: {
-      pickup: 'Vaihda noutopaikka',
-      dropoff: 'Vaihda toimituspaikka',
-    },
     movePin: 'Siirrä merkkiä',
   },
 };

@@ -3,16 +3,35 @@ import type * as en from '../en';
 
 export const quote: Lithuanian<typeof en.quote> = {
   title: 'Ką siunčiate?',
+  youAreContact: 'Kontaktinis asmuo – jūs',
+  change: {
+    pickup: 'Keisti paėmimo vietą',
+    dropoff: 'Keisti pristatymo vietą',
+  },
   estimatedRoute:
     'Punktyrinėje atkarpoje mūsų žemėlapyje kelio nėra, todėl jos ilgis apytikslis. Kaina dėl to nesikeis.',
   offline: 'Kainos bus parodytos, kai atsiras ryšys.',
   priceDetails: 'Kainos sudėtis',
   priceChanged: 'Kaina pasikeitė: buvo {{before}}, dabar {{now}}.',
   termsChanged:
-    'Toliau nurodyti mokesčiai pasikeitė. Peržiūrėkite juos prieš užsakydami.',
+    'Mokesčiai pasikeitė. Prieš užsakydami peržiūrėkite kainos sudėtį.',
   paymentMethod: 'Mokėjimo būdas: {{method}}',
   addMethodFirst: 'Pridėti mokėjimo būdą',
   chooseAnotherMethod: 'Pasirinkti kitą būdą',
+  methodsUnknown: 'Nepavyko įkelti jūsų mokėjimo būdų.',
+  methodRemoved: 'Šis mokėjimo būdas pašalintas, todėl užsakymas nepateiktas.',
+  tooLarge: {
+    title: 'Krovinys gali netilpti',
+    text: 'Visas krovinys netelpa nė į vieną automobilį. Jei atvykęs vairuotojas negalės jo paimti, bus taikomas atšaukimo mokestis. Taip pat galite siųsti jį dviem reisais.',
+    change: 'Keisti krovinį',
+    request: 'Vis tiek užsakyti',
+  },
+  earlier: {
+    title: 'Ankstesnis užsakymas buvo priimtas',
+    text: 'Jūsų pakeitimai išsaugoti, bet dar neužsakyti. Jei ankstesnio užsakymo nebereikia, atidarykite jį ir atšaukite.',
+    open: 'Atidaryti ankstesnį užsakymą',
+    keep: 'Tęsti naują užsakymą',
+  },
   request: {
     small_van: 'Užsakyti mažą furgoną · {{price}}',
     van: 'Užsakyti furgoną · {{price}}',
@@ -100,6 +119,8 @@ export const quote: Lithuanian<typeof en.quote> = {
     },
     notANumber: 'Įrašykite skaičių, pvz., 1200 arba 7,5.',
     note: 'Krovinio aprašymas',
+    driverReads: 'Vairuotojas matys: {{note}}',
+    tooLong: 'Sutrumpinkite aprašymą. Simbolių per daug: {{excess}}.',
   },
   refused: {
     servedCities:
@@ -113,10 +134,6 @@ export const quote: Lithuanian<typeof en.quote> = {
     },
     noFerries:
       'Mūsų automobiliai važiuoja tik keliais ir nesinaudoja keltais. Pasirinkite privažiuojamą vietą.',
-    change: {
-      pickup: 'Keisti paėmimo vietą',
-      dropoff: 'Keisti pristatymo vietą',
-    },
     movePin: 'Perkelti žymeklį',
   },
 };
