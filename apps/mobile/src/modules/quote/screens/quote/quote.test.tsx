@@ -24,8 +24,10 @@ import { QuoteScreen } from './quote.screen';
 const Stack = createNativeStackNavigator();
 const button = (name: string | RegExp) =>
   screen.findByRole('button', { name, disabled: false });
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await button(name));
+async function press(name: string | RegExp) {
+  const control = await button(name);
+  await act(async () => fireEvent.press(control));
+}
 const dropoffAt = (street: string) =>
   placeChosen({ role: 'dropoff', place: aHouse(street, '9') });
 const ordersSent = () =>
@@ -99,7 +101,7 @@ it('renews an expiring quote by itself, and says that the price changed', async 
 });
 
 it("stores an order's key before sending it, and repeats it until answered", async () => {
-  const request = await openQuote();
+  await openQuote();
   const wasStored: boolean[] = [];
   standInServer.on(endpoints.createOrder, async ({ idempotencyKey }) => {
     wasStored.push(
@@ -114,16 +116,16 @@ it("stores an order's key before sending it, and repeats it until answered", asy
         .map(call => call.idempotencyKey),
     );
 
-  fireEvent.press(request);
+  await press(/^Request/);
   await screen.findByText(/could not reach the server/);
   expect(new Set(wasStored)).toEqual(new Set([true]));
 
   standInServer.fail(endpoints.createOrder, refusal('payment_declined'));
-  fireEvent.press(request);
+  await press(/^Request/);
   await screen.findByText('Choose another method');
   expect(keys().size).toBe(1);
 
-  fireEvent.press(request);
+  await press(/^Request/);
   await waitFor(() => expect(keys().size).toBe(2));
 });
 
@@ -186,14 +188,14 @@ describe('the payment', () => {
 
   it('gives way to the next method when it was removed elsewhere, for the next tap', async () => {
     haveMethods(visa);
-    const request = await openQuote();
+    await openQuote();
     haveMethods({ ...visa, id: 'amex', label: 'Amex' });
     standInServer.on(endpoints.createOrder, ({ body }) => {
       if (body.paymentMethodId === 'visa') throw refusal('not_found');
       return anOrder();
     });
 
-    fireEvent.press(request);
+    await press(/^Request/);
     await screen.findByText(/method has been removed/);
     await button('Payment method: Amex');
     expect(screen.queryByText('Trip')).toBeNull();
