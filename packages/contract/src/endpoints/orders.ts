@@ -9,7 +9,7 @@ import {
   ratingSchema,
   stopCorrectionSchema,
 } from '../orders';
-import { quoteRequestSchema, quoteSchema } from '../quotes';
+import { quoteEtasSchema, quoteRequestSchema, quoteSchema } from '../quotes';
 import { stopRoleSchema } from '../refusals';
 import { byIdSchema, moneySchema } from '../values';
 
@@ -26,6 +26,14 @@ export const orderEndpoints = {
       'same_place',
       'no_road_access',
     ],
+  },
+  getQuoteEtas: {
+    method: 'get',
+    path: '/quotes/{id}/etas',
+    summary:
+      "Read how soon a driver of each class could now be at a quote's pickup",
+    params: byIdSchema,
+    reply: quoteEtasSchema,
   },
   createOrder: {
     method: 'post',

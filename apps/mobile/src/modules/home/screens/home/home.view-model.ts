@@ -19,7 +19,7 @@ import {
   usePickupFromDevice,
   type PlaceOption,
 } from '../../../address';
-import { useSettleUnansweredOrder } from '../../../quote';
+import { useLeftBooking } from '../../../quote';
 import { useNearbyDrivers } from '../../../trip';
 
 const shortcutCount = 3;
@@ -47,7 +47,7 @@ interface HomeViewModel {
 
 export function useHomeViewModel(): HomeViewModel {
   usePickupFromDevice();
-  useSettleUnansweredOrder();
+  useLeftBooking();
 
   const dispatch = useDispatch();
   const client = useQueryClient();
