@@ -1,9 +1,5 @@
 import { memoize } from 'es-toolkit';
-
-export interface Money {
-  amount: number;
-  currency: string;
-}
+import type { Money } from '../core/payment-processor';
 
 const formatOf = memoize(
   (currency: string) =>

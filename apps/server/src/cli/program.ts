@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { version } from '../../../../package.json';
+import { checkCommand } from './commands/check';
 import { cityCommand } from './commands/city';
 import { customerCommand } from './commands/customer';
 import { demoCommand } from './commands/demo';
@@ -44,5 +45,6 @@ export const createProgram = (): Command =>
       .addCommand(orderCommand())
       .addCommand(paymentCommand())
       .addCommand(reportCommand())
+      .addCommand(checkCommand())
       .addHelpText('after', settingsHelp),
   );

@@ -1,3 +1,4 @@
+import type { Agent } from 'node:https';
 import {
   callApi,
   endpoints,
@@ -21,9 +22,10 @@ type Parts = Pick<ApiCall, 'params' | 'query' | 'body'>;
 type CallOptions = Pick<ApiCall, 'idempotencyKey' | 'headers'>;
 
 /** Calls the server at `url` as any outside program would. */
-export function apiClient(url: string, token?: string) {
+export function apiClient(url: string, token?: string, agent?: Agent) {
   const http = axios.create({
     baseURL: url,
+    httpsAgent: agent,
     proxy: false,
     maxRedirects: 0,
     headers: { 'Content-Type': 'application/json' },
@@ -67,6 +69,7 @@ export function apiClient(url: string, token?: string) {
     new Promise<TestSocket>((resolve, reject) => {
       const socket: TestSocket = io(url, {
         auth: { token },
+        transportOptions: { websocket: { agent } },
         transports: ['websocket'],
         reconnection: false,
         forceNew: true,
@@ -84,8 +87,9 @@ export async function signInByCode(
   url: string,
   phone: string,
   readCode = () => demoSignInCode,
+  agent?: Agent,
 ) {
-  const { call } = apiClient(url);
+  const { call } = apiClient(url, undefined, agent);
   await call(endpoints.requestCode, { body: { phone } });
   return call(endpoints.verifyCode, { body: { phone, code: readCode() } });
 }

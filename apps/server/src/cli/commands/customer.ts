@@ -1,16 +1,16 @@
 import { codeCheckSchema } from '@cargo-ride/contract';
 import { Command } from 'commander';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Core } from '../../core/core';
-import { orders, payments, users } from '../../core/db/schema';
+import { users } from '../../core/db/schema';
 import {
   maxReviewDays,
   removeReviewCode,
   setReviewCode,
 } from '../../modules/auth/review-code';
 import { listOrders } from '../../modules/back-office/order-list';
-import { isOwed } from '../../modules/payments/payment-views';
+import { debtsOf } from '../../modules/payments/debts';
 import {
   blockedSince,
   blockPhone,
@@ -32,13 +32,7 @@ async function show(core: Core, phone: string): Promise<void> {
   const blockedAt = await blockedSince(db, phone);
   if (!user && !blockedAt)
     throw new Error(`No customer has the number ${phone}.`);
-  const debts = user
-    ? await db
-        .select({ amount: payments.amount, currency: payments.currency })
-        .from(payments)
-        .innerJoin(orders, eq(orders.id, payments.orderId))
-        .where(and(eq(orders.customerId, user.id), isOwed))
-    : [];
+  const debts = user ? await debtsOf(db, user.id) : [];
   const listed = await listOrders(core, { phone });
   printFacts({
     Phone: phone,

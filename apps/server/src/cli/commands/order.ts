@@ -6,6 +6,7 @@ import {
 } from '../../modules/back-office/order-list';
 import { readOrderRecord } from '../../modules/back-office/order-record';
 import { endOrder } from '../../modules/orders/operator-actions';
+import { endedWithGoodsAboard } from '../../modules/orders/order-store';
 import { findOrder, type OrderRef } from '../../modules/service/find-order';
 import { orderArgument, parseDay, parsePhone } from '../arguments';
 import { printOrder, printOrderList } from '../print-orders';
@@ -58,10 +59,15 @@ export function orderCommand(): Command {
     )
     .action((ref: OrderRef, { delivered }: { delivered?: true }) =>
       withCore(async core => {
-        const { id } = await findOrder(core.db, ref);
+        const { id, endedAt } = await findOrder(core.db, ref);
         const event = delivered ? 'deliver' : 'system_cancel';
-        const { status } = await endOrder(core, id, event);
-        console.log(`The order is ${status}.`);
+        const ended = await endOrder(core, id, event);
+        console.log(`The order is ${ended.status}.`);
+        if (!endedAt && endedWithGoodsAboard(ended)) {
+          console.log(
+            'Its driver keeps the job until the goods are handed back, or you end it again.',
+          );
+        }
       }),
     );
   return order;
