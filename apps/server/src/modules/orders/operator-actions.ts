@@ -2,7 +2,6 @@ import { eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
 import {
-  driverLocations,
   orders,
   payments,
   users,
@@ -13,7 +12,6 @@ import type { Money } from '../../core/payment-processor';
 import {
   applyEvent,
   endedWithGoodsAboard,
-  isActive,
   lockOrder,
   releaseDriver,
   reviseOrder,
@@ -21,38 +19,21 @@ import {
 import { isUnpaid } from './owed-payments';
 
 interface Parties {
+  number: number;
   order: string;
   customer: string | null;
   driver: string | null;
-}
-
-interface ActiveOrder extends Parties, Pick<OrderRow, 'status'> {
-  requested: Date;
-  /** An old one tells of a driver who has gone silent. */
-  lastFix: Date | null;
 }
 
 const phoneOf = (userId: Column): SQL<string | null> =>
   sql`(select ${users.phone} from ${users} where ${users.id} = ${userId})`;
 
 const parties = {
+  number: orders.serial,
   order: orders.id,
   customer: phoneOf(orders.customerId),
   driver: phoneOf(orders.driverId),
 };
-
-export const listActiveOrders = (db: Db): Promise<ActiveOrder[]> =>
-  db
-    .select({
-      ...parties,
-      status: orders.status,
-      requested: orders.requestedAt,
-      lastFix: driverLocations.at,
-    })
-    .from(orders)
-    .leftJoin(driverLocations, eq(driverLocations.driverId, orders.driverId))
-    .where(isActive)
-    .orderBy(orders.serial);
 
 export const listDebts = (
   db: Db,
