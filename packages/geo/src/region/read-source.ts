@@ -6,17 +6,18 @@ import { readAddressCsv, readPlaceCsv } from './source/csv-readers';
 import { readMunicipalities, readWater } from './source/geojson-readers';
 import type { Reading } from './source/reading';
 import { readRyhti } from './source/ryhti-reader';
+import { noteUnusedSettings } from './source/settings';
 import type { FileKind, Source } from './source/source';
 
-const readers: Partial<Record<FileKind, (reading: Reading) => Promise<void>>> =
-  {
-    municipalities: readMunicipalities,
-    water: readWater,
-    places: readPlaceCsv,
-    addresses: readAddressCsv,
-    ryhti: readRyhti,
-    osm: readExtract,
-  };
+const readers: Record<FileKind, (reading: Reading) => Promise<void>> = {
+  settings: noteUnusedSettings,
+  municipalities: readMunicipalities,
+  water: readWater,
+  places: readPlaceCsv,
+  addresses: readAddressCsv,
+  ryhti: readRyhti,
+  osm: readExtract,
+};
 
 /** Reads every data file. Progress runs from 0 to 1 over their bytes. */
 export async function readSource(
@@ -32,7 +33,7 @@ export async function readSource(
   for (const file of files) {
     const name = path.basename(file.path);
     const log = new SkipLog(name);
-    await readers[file.kind]?.({
+    await readers[file.kind]({
       file: file.path,
       findings,
       skipped: log,

@@ -1,8 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { metresBetween } from '@cargo-ride/contract';
 import { describe, expect, test } from 'vitest';
 import { compile, origins, OsmSketch, type Spot } from '../../region/testing';
 import { indexHouseDoors } from '../../routing/house-doors';
 import type { OsmTags } from '../../sample';
+import { capitalRegion, hasSharedData, sharedPath } from '../../testing';
 import { createGeocoder } from '..';
 
 const stair = (ref: string, tags?: OsmTags) => ({
@@ -205,3 +207,20 @@ describe('beside a neighbour', () => {
     ).toMatchObject(osm.pointAt([15, -10]));
   });
 });
+
+test.skipIf(!hasSharedData)(
+  "the capital region's staircases are found within 3 m",
+  async () => {
+    const geocoder = createGeocoder([await capitalRegion()]);
+    const cases = readFileSync(sharedPath('cases/staircases.jsonl'), 'utf8')
+      .trim()
+      .split('\n')
+      .map(line => JSON.parse(line));
+    const found = cases.filter(
+      door =>
+        metresBetween(geocoder.search(door.query, door).places[0]!, door) <= 3,
+    );
+    expect(found.length / cases.length).toBeGreaterThanOrEqual(0.95);
+  },
+  300_000,
+);

@@ -58,7 +58,8 @@ export function buildGazetteer(findings: Findings): Omit<Gazetteer, 'country'> {
   for (const { houses, ...street } of gatherStreets(findings, towns)) {
     const firstHouse = table.count;
     for (const house of houses) {
-      table.add(streets.length, { ...house, district: districtOf(house) });
+      house.district = districtOf(house);
+      table.add(streets.length, house);
     }
     streets.push({ ...street, firstHouse, houseCount: houses.length });
   }

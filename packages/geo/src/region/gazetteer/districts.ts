@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import type { AddressMention } from '../findings';
 import type { NamedPlace } from '../region';
 import type { House } from './houses';
@@ -5,7 +6,6 @@ import { indexPoints } from './point-index';
 import { unifySpellings } from './spellings';
 
 const districtReachM = 2000;
-const candidates = 3;
 
 /** A house's district is its own, else the nearest one of its town. */
 export function districtFinder(
@@ -13,12 +13,15 @@ export function districtFinder(
   places: NamedPlace[],
 ): (house: House) => string | undefined {
   const spellings = unifySpellings(addresses.map(({ district }) => district));
-  const nearestDistricts = indexPoints(
-    places.filter(({ kind }) => kind === 'district'),
+  const districts = places.filter(({ kind }) => kind === 'district');
+  const nearestByTown = new Map(
+    [...groupBy(districts, ({ town }) => town)].map(([town, own]) => [
+      town,
+      indexPoints(own),
+    ]),
   );
   return house =>
     spellings.get(house.district) ??
-    nearestDistricts(house, candidates, districtReachM).find(
-      ({ town }) => town === house.settlement.town,
-    )?.name;
+    nearestByTown.get(house.settlement.town)?.(house, 1, districtReachM)[0]
+      ?.name;
 }

@@ -12,7 +12,10 @@ import type { Settlement } from './settlements';
 import type { Towns } from './towns';
 
 /** One door, with the best that its mentions say of it. */
-export interface House extends Omit<AddressMention, 'entrances' | 'town'> {
+export interface House extends Pick<
+  AddressMention,
+  'lat' | 'lng' | 'number' | 'streetAlt' | 'postcode' | 'district'
+> {
   settlement: Settlement;
   entrances?: PlacedEntrance[];
 }
@@ -70,7 +73,9 @@ function merge(twins: Located[]): House {
   const best = twins[0]!.mention;
   const links = twins.flatMap(({ mention }) => mention.entrances ?? []);
   return {
-    ...best,
+    lat: best.lat,
+    lng: best.lng,
+    number: best.number,
     entrances: links.length > 0 ? distinctEntrances(links, best) : undefined,
     settlement: firstWith('town').settlement,
     streetAlt: firstWith('streetAlt').mention.streetAlt,

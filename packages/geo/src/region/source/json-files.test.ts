@@ -143,3 +143,16 @@ test.each([
     new RegExp(`${file}.*${cause}`, 's'),
   );
 });
+
+test('a misspelt setting and a file with no entries are pointed out', async () => {
+  const { report } = await compile({
+    'region.json': '{"name": "Test", "demo_cities": []}',
+    'water.geojson': '{"features": []}',
+  });
+  expect(report.notes).toEqual(
+    expect.arrayContaining([
+      'region.json: settings not used: demo_cities.',
+      'water.geojson: holds no entries.',
+    ]),
+  );
+});

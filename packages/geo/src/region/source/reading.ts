@@ -14,8 +14,12 @@ export interface Reading {
 }
 
 /** A few bad entries are reported, but a file that is wrong as a whole is refused. */
-export function assertUsable({ file, skipped }: Reading, taken: number): void {
+export function assertUsable(
+  { file, skipped, note }: Reading,
+  taken: number,
+): void {
   const [commonest] = skipped.list();
+  if (!commonest && taken === 0) note('holds no entries.');
   if (!commonest) return;
   const { reason, count, locations } = commonest;
   const isSystematic = [pointFaults.swapped, pointFaults.projected].includes(

@@ -1,6 +1,9 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { metresBetween } from '@cargo-ride/contract';
 import { expect, test } from 'vitest';
+import { hasSharedData, sharedPath } from '../../testing';
 import { compile, housesOf, OsmSketch, squareAround } from '../testing';
 
 const header = [
@@ -69,3 +72,30 @@ test('the town is the municipality, not the post office, where a border names it
     { address: 'Tie 1, Suurkunta', district: 'Kotila' },
   ]);
 });
+
+test.skipIf(!hasSharedData)(
+  "a file in the register's layout gives the houses of Helsinki's own",
+  async () => {
+    const housesIn = async (file: string) =>
+      housesOf(
+        await compile({
+          [path.basename(file)]: await readFile(sharedPath('geodata', file)),
+        }),
+      );
+    const known = new Map(
+      (await housesIn('finland/addresses-helsinki.csv')).map(house => [
+        house.address,
+        house,
+      ]),
+    );
+    const houses = await housesIn('ryhti-layout/open_address.csv.gz');
+    const same = houses.filter(house => {
+      const twin = known.get(house.address);
+      return (
+        twin?.postcode === house.postcode && metresBetween(twin, house) < 1
+      );
+    });
+    expect(houses.length).toBeGreaterThan(3000);
+    expect(same.length / houses.length).toBeGreaterThan(0.99);
+  },
+);

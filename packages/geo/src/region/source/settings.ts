@@ -2,6 +2,7 @@ import { countrySchema } from '@cargo-ride/contract';
 import { omitBy } from 'es-toolkit';
 import { z } from 'zod';
 import { RegionError } from '../region-error';
+import type { Reading } from './reading';
 import type { Source } from './source';
 import { readJson } from './text-file';
 import { tidyText } from './values';
@@ -32,4 +33,13 @@ export async function readSettings(source: Source): Promise<RegionSettings> {
     );
   }
   return parsed.data;
+}
+
+export async function noteUnusedSettings({
+  file,
+  note,
+}: Reading): Promise<void> {
+  const given = Object.keys((await readJson(file)) as object);
+  const unused = given.filter(key => !(key in settingsSchema.shape));
+  if (unused.length > 0) note(`settings not used: ${unused.join(', ')}.`);
 }
