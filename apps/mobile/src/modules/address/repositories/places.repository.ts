@@ -62,20 +62,23 @@ export function doorsQuery(place?: Place): UseQueryOptions<PlacedEntrance[]> {
 }
 
 /** Never fails: with no server to name it, a point is still a place, called by its coordinates. */
-export const pointNameQuery = ({
-  lat,
-  lng,
-}: Point): UseQueryOptions<Place> => ({
-  queryKey: ['point-name', lat, lng],
-  queryFn: ({ signal }) =>
-    request(
-      endpoints.namePoint,
-      { query: { lat: String(lat), lng: String(lng) } },
-      { signal },
-    ).then(
-      ({ place }) => place,
-      () => unnamedPin({ lat, lng }),
-    ),
-  networkMode: 'always',
-  refetchOnReconnect: true,
-});
+export function pointNameQuery({ lat, lng }: Point): UseQueryOptions<Place> {
+  const query = { lat: String(lat), lng: String(lng) };
+  return {
+    queryKey: ['point-name', query],
+    // The read is a query of its own, so that it is retried before it is given up.
+    queryFn: ({ client }) =>
+      client
+        .fetchQuery({
+          queryKey: ['reverse', query],
+          queryFn: () => request(endpoints.namePoint, { query }),
+          networkMode: 'always',
+        })
+        .then(
+          ({ place }) => place,
+          () => unnamedPin({ lat, lng }),
+        ),
+    networkMode: 'always',
+    refetchOnReconnect: true,
+  };
+}
