@@ -1,51 +1,29 @@
-import type { ParsedMessage, ParsedStop, Point } from '@cargo-ride/contract';
+import type { ParsedMessage, Point } from '@cargo-ride/contract';
+import { groupBy, partition, sortBy } from 'es-toolkit';
 import type { Catalogue } from '../catalogue/catalogue';
-import { grammars } from '../grammar';
 import { reverse } from '../reverse';
-import { search } from '../search/search';
-import type { Span } from '../text';
-import { verdictOn } from '../verdict';
-import { findAddresses, placeOf, type Stop } from './addresses';
-import { chooseStops } from './choose-stops';
-import type { FoundPlace } from './doubts';
-import { findInstructions, joinNote } from './driver-notes';
+import { fold } from '../text';
+import { describe } from './details/describe';
+import { findDetails } from './details/details';
+import { createOwnerFinder } from './details/ownership';
 import { spellOutLinks } from './links';
-import { readMessage } from './message';
-import { createOwnerFinder } from './ownership';
+import { readAddresses, type Address } from './meaning/addresses';
+import { chooseStops } from './meaning/choose';
+import { findMentions } from './mentions/find-mentions';
+import { Searcher } from './mentions/mention';
 import { spellOutPlusCodes } from './plus-codes';
-import { findRoleWords } from './roles';
-import { spansOf, strikeOut } from './spans';
-import { tidy } from './tidy';
+import { findFigures } from './text/figures';
+import { turnBreak } from './text/message';
+import { splitTurns } from './text/turns';
+import { has } from './text/words';
 
-const looseUnits = Object.values(grammars).flatMap(
-  grammar => grammar.looseUnits,
-);
+const maxOthers = 8;
 
-/** Staircases and flats that are called so, since a bare "A 4" in a sentence may be anything. */
-const findNamedUnits = (rest: string): Span[] =>
-  looseUnits
-    .flatMap(unit => spansOf(rest, unit))
-    .filter(span => /[a-z]{2}/.test(rest.slice(...span)));
+/** "Entrance from Annankatu 14" is a remark about a stop. */
+const isWayIn = ({ why, context }: Address): boolean =>
+  why === 'not_a_stop' && has(context.lead, 'access');
 
-function withUnits(
-  catalogue: Catalogue,
-  { place, query }: Stop,
-  units: string[],
-  near?: Point,
-): FoundPlace {
-  if (!query || units.length === 0) return place;
-  const [finding] = search(
-    catalogue,
-    [query, ...new Set(units)].join(', '),
-    near,
-  );
-  const fuller = finding && placeOf(finding.suggestion);
-  return fuller?.label === place.label
-    ? { ...place, unit: fuller.unit }
-    : place;
-}
-
-/** Finds the one or two stops in a pasted message, each with what its driver needs. */
+/** Finds the one or two stops in a pasted message, each with what its driver needs, and the addresses that are not stops. */
 export function parseMessage(
   catalogue: Catalogue,
   pasted: string,
@@ -54,49 +32,67 @@ export function parseMessage(
   const { text, notice } = spellOutLinks(
     spellOutPlusCodes(catalogue, pasted, near),
   );
-  const message = readMessage(
-    tidy(text),
-    near && reverse(catalogue, near).country,
+  const home = (near && reverse(catalogue, near).country) ?? 'FI';
+  const turns = splitTurns(text);
+  const written = turns.map(turn => turn.text).join(turnBreak);
+  const plain = fold(written);
+  const searcher = new Searcher(catalogue, near);
+  const { message, mentions } = findMentions(
+    catalogue,
+    { turns, written, plain, ...findFigures(plain, home) },
+    searcher,
+    home,
   );
-  const roleWords = findRoleWords(message);
-  const addresses = findAddresses(catalogue, message, roleWords, near);
-  const stops = chooseStops(message, addresses, roleWords);
 
-  const ownerOf = createOwnerFinder(message, stops, addresses, roleWords);
-  const prose = strikeOut(
-    message.rest,
-    addresses.map(({ span }) => span),
-  );
-  const units = findNamedUnits(prose);
-  const remarks = [
-    ...message.remarks,
-    ...findInstructions(strikeOut(prose, units)),
-  ];
+  const addresses = readAddresses(message, mentions, searcher);
+  const { stops, doubtOf } = chooseStops(addresses);
+  const isUnread = searcher.isSpent;
 
-  const describe = (stop: Stop): ParsedStop => {
-    const own = (spans: Span[]) =>
-      spans
-        .filter(span => ownerOf(span) === stop)
-        .map(span => message.written.slice(...span).replaceAll('\n', ' '));
-    const { tied, ignored, guessed, ...place } = withUnits(
-      catalogue,
-      stop,
-      own(units),
-      near,
+  const spansOf = (some: Address[]) =>
+    some.flatMap(address =>
+      address.mentions.map(({ mention }) => mention.span),
     );
-    return {
-      place,
-      ...verdictOn(place, { tied, ignored, guessed }),
-      role: stop.role,
-      note: joinNote(own(remarks)) || undefined,
-      contactPhone: message.phones.find(({ span }) => ownerOf(span) === stop)
-        ?.number,
-    };
+  const [waysIn, doors] = partition(addresses, isWayIn);
+  const ownerOf = createOwnerFinder(message, doors, stops);
+  const details = groupBy(
+    findDetails(message, spansOf(addresses), spansOf(waysIn)),
+    detail => addresses.indexOf(ownerOf(detail)!),
+  );
+  const detailsOf = (address: Address) =>
+    details[addresses.indexOf(address)] ?? [];
+
+  const asPasted = sortBy(addresses, [
+    address =>
+      Math.min(
+        ...address.mentions.map(({ first }) => turns[first.turn]!.position),
+      ),
+    address =>
+      (
+        address.mentions.find(({ mention }) => mention.kind !== 'street') ??
+        address.context
+      ).mention.span[0],
+  ]);
+  return {
+    stops: asPasted
+      .filter(address => stops.includes(address))
+      .flatMap(stop =>
+        describe(
+          stop,
+          detailsOf(stop),
+          doubtOf(stop) ?? (isUnread ? 'unclear' : undefined),
+          searcher,
+        ),
+      ),
+    others: asPasted
+      .flatMap(address => {
+        const { why } = address;
+        return why
+          ? [describe(address, detailsOf(address), undefined, searcher)]
+              .flat()
+              .map(other => ({ ...other, why }))
+          : [];
+      })
+      .slice(0, maxOthers),
+    notice,
   };
-  const others = addresses
-    .filter(
-      ({ place }) => !stops.some(stop => stop.place.label === place.label),
-    )
-    .map(address => ({ ...describe(address), why: 'unexplained' as const }));
-  return { stops: stops.map(describe), others, notice };
 }

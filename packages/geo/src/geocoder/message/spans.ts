@@ -1,5 +1,4 @@
 import type { Point } from '@cargo-ride/contract';
-import { words } from '../grammar/grammar';
 import type { Span } from '../text';
 import { allMatches, blank } from '../text';
 
@@ -12,10 +11,6 @@ export interface Located {
 export interface Pin extends Located {
   point: Point;
 }
-
-/** A pattern for any of some whole words. `*` is any ending, and `_` a space. */
-export const anyOf = (list: string): string =>
-  `(?<![a-z])(?:${words(list).join('|').replaceAll('*', '[a-z]*').replaceAll('_', ' ')})(?![a-z])`;
 
 export const spansOf = (text: string, pattern: RegExp): Span[] =>
   allMatches(text, pattern).map(({ index, 0: found }) => [
@@ -47,8 +42,6 @@ export function withoutOverlaps<T extends Located>(items: T[]): T[] {
 export const strikeOut = (text: string, spans: Span[]): string =>
   spans.reduce((rest, span) => blank(rest, span, '|'), text);
 
-const contextChars = 60;
-
 /** Enough of what precedes an offset to test with a pattern that ends in `$`. */
-export const textBefore = (text: string, offset: number): string =>
-  text.slice(Math.max(0, offset - contextChars), offset);
+export const textBefore = (text: string, offset: number, chars = 60): string =>
+  text.slice(Math.max(0, offset - chars), offset);

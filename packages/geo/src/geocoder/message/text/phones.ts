@@ -1,15 +1,8 @@
 import { toE164, type Country } from '@cargo-ride/contract';
-import { pattern } from '../grammar/grammar';
-import { allMatches } from '../text';
-import {
-  anyOf,
-  spansOf,
-  textBefore,
-  withoutOverlaps,
-  type Located,
-} from './spans';
+import { allMatches } from '../../text';
+import { spansOf, withoutOverlaps, type Located } from '../spans';
 
-export interface Phone extends Located {
+interface Phone extends Located {
   number: string;
 }
 
@@ -19,14 +12,6 @@ const digitRun =
 const maxTries = 24;
 /** Finnish numbers vary in length, so one could swallow a number that follows it. */
 const usualLength = '+358401234567'.length;
-
-const helpDesk = pattern(
-  '',
-  anyOf(
-    'asiakaspalvelu* vaihde kundtjanst* kundservice customer_(?:service|care) support klientu_aptarnavim*',
-  ),
-  String.raw`[^\d\n]*$`,
-);
 
 /** Finland has valid numbers as short as a price. Only Lithuania dials with an 8, and always nine digits. */
 const hasPhoneLength = (typed: string): boolean =>
@@ -58,7 +43,3 @@ export const findPhones = (plain: string, home?: Country): Phone[] =>
       .slice(0, maxTries)
       .flatMap(run => readPhone(run, home)),
   );
-
-/** A shop's help desk is not who opens the door. */
-export const isContact = ({ span }: Phone, plain: string): boolean =>
-  !helpDesk.test(textBefore(plain, span[0]));
