@@ -1,14 +1,5 @@
-/** Named signs of something, each with its weight. A negative weight speaks against it. */
-export type Evidence<Subject> = Record<
-  string,
-  [weight: number, holds: (subject: Subject) => unknown]
->;
+/** Named signs of something. Each is its weight where it holds, and a negative weight speaks against. */
+type Evidence = Record<string, number | false | undefined>;
 
-export const weigh = <Subject>(
-  evidence: Evidence<Subject>,
-  subject: Subject,
-): number =>
-  Object.values(evidence).reduce(
-    (sum, [weight, holds]) => (holds(subject) ? sum + weight : sum),
-    0,
-  );
+export const weigh = (evidence: Evidence): number =>
+  Object.values(evidence).reduce<number>((sum, each) => sum + (each || 0), 0);

@@ -1,5 +1,5 @@
 import type { ParsedMessage, Point } from '@cargo-ride/contract';
-import { groupBy, partition, sortBy } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 import type { Catalogue } from '../catalogue/catalogue';
 import { reverse } from '../reverse';
 import { fold } from '../text';
@@ -15,13 +15,16 @@ import { spellOutPlusCodes } from './plus-codes';
 import { findFigures } from './text/figures';
 import { turnBreak } from './text/message';
 import { splitTurns } from './text/turns';
-import { has } from './text/words';
 
 const maxOthers = 8;
+const unaccounted: Address['why'][] = [
+  'extra_stop',
+  'alternative',
+  'unexplained',
+];
 
-/** "Entrance from Annankatu 14" is a remark about a stop. */
-const isWayIn = ({ why, context }: Address): boolean =>
-  why === 'not_a_stop' && has(context.lead, 'access');
+const mentionsOf = (addresses: Address[]) =>
+  addresses.flatMap(({ mentions }) => mentions.map(({ mention }) => mention));
 
 /** Finds the one or two stops in a pasted message, each with what its driver needs, and the addresses that are not stops. */
 export function parseMessage(
@@ -29,70 +32,70 @@ export function parseMessage(
   pasted: string,
   near?: Point,
 ): ParsedMessage {
-  const { text, notice } = spellOutLinks(
-    spellOutPlusCodes(catalogue, pasted, near),
-  );
+  const linked = spellOutLinks(spellOutPlusCodes(catalogue, pasted, near));
   const home = (near && reverse(catalogue, near).country) ?? 'FI';
-  const turns = splitTurns(text);
-  const written = turns.map(turn => turn.text).join(turnBreak);
+  const turns = splitTurns(linked.text);
+  const written = turns.map(({ text }) => text).join(turnBreak);
   const plain = fold(written);
+  const text = { turns, written, plain, ...findFigures(plain, home) };
+
   const searcher = new Searcher(catalogue, near);
-  const { message, mentions } = findMentions(
+  const { message, mentions, areas } = findMentions(
     catalogue,
-    { turns, written, plain, ...findFigures(plain, home) },
+    text,
     searcher,
     home,
   );
-
   const addresses = readAddresses(message, mentions, searcher);
-  const { stops, doubtOf } = chooseStops(addresses);
+  const stops = chooseStops(addresses);
+  // A stop is sure only when every other address is accounted for.
+  const hasRival = addresses.some(({ why }) => unaccounted.includes(why));
   const isUnread = searcher.isSpent;
 
-  const spansOf = (some: Address[]) =>
-    some.flatMap(address =>
-      address.mentions.map(({ mention }) => mention.span),
-    );
-  const [waysIn, doors] = partition(addresses, isWayIn);
-  const ownerOf = createOwnerFinder(message, doors, stops);
-  const details = groupBy(
-    findDetails(message, spansOf(addresses), spansOf(waysIn)),
-    detail => addresses.indexOf(ownerOf(detail)!),
+  const [waysIn, doors] = partition(
+    addresses,
+    ({ why, context }) => why === 'not_a_stop' && context.lead.has('access'),
   );
-  const detailsOf = (address: Address) =>
-    details[addresses.indexOf(address)] ?? [];
+  const details = stops[0]
+    ? findDetails(message, mentionsOf(doors), mentionsOf(waysIn), areas)
+    : [];
+  const owners = details.map(createOwnerFinder(message, doors));
 
-  const asPasted = sortBy(addresses, [
-    address =>
-      Math.min(
-        ...address.mentions.map(({ first }) => turns[first.turn]!.position),
-      ),
-    address =>
-      (
-        address.mentions.find(({ mention }) => mention.kind !== 'street') ??
-        address.context
-      ).mention.span[0],
-  ]);
-  return {
-    stops: asPasted
-      .filter(address => stops.includes(address))
-      .flatMap(stop =>
-        describe(
-          stop,
-          detailsOf(stop),
-          doubtOf(stop) ?? (isUnread ? 'unclear' : undefined),
-          searcher,
-        ),
-      ),
-    others: asPasted
-      .flatMap(address => {
-        const { why } = address;
-        return why
-          ? [describe(address, detailsOf(address), undefined, searcher)]
-              .flat()
-              .map(other => ({ ...other, why }))
-          : [];
-      })
-      .slice(0, maxOthers),
-    notice,
+  const parsed: ParsedMessage = {
+    stops: [],
+    others: [],
+    notice: linked.notice,
   };
+  for (const address of inPastedOrder(addresses)) {
+    const { why, isUnclear } = address;
+    const own = details.filter((_, at) => owners[at] === address);
+    const unclear = isUnclear || isUnread ? 'unclear' : undefined;
+    if (!why)
+      parsed.stops.push(
+        ...describe(
+          address,
+          own,
+          searcher,
+          hasRival ? 'other_address' : unclear,
+        ),
+      );
+    else if (parsed.others.length < maxOthers)
+      parsed.others.push(
+        ...describe(address, own, searcher).map(other => ({ ...other, why })),
+      );
+  }
+  return parsed;
+}
+
+function inPastedOrder(addresses: Address[]): Address[] {
+  const positionOf = ({ mentions }: Address) =>
+    Math.min(
+      ...mentions.map(
+        ({ message, first }) => message.text.turns[first.of.turn]!.position,
+      ),
+    );
+  const startOf = ({ mentions, context }: Address) =>
+    (mentions.find(each => each.mention.kind !== 'street') ?? context).mention
+      .span[0];
+  return sortBy(addresses, [positionOf, startOf]);
 }

@@ -35,7 +35,7 @@ export const profiles: Record<Country, Profile> = {
   FI: {
     languages: ['fi', 'sv', 'en'],
     streetEnding:
-      /(?:(?<=..)(?:katu|kadu|tie|kuja|polku|polu|kaar[ie]|aukio|raitt?i|tori|rinne|rintee|ranta|ranna|vayla|linja)|bulevardi|esplanadi)(?:ll[ae]|lta|s[st]a|h?[aeiou]?n)?$|(?:gatan?|vag(?:en)?|grand(?:en)?|stigen|platsen|torget|svangen|brinken|n[kt]\.)$/,
+      /(?:(?<=..)(?:katu|kadu|tie|kuja|polku|polu|kaar[ie]|aukio|raitt?i|tori|rinne|rintee|ranta|ranna|vayla|linja)|bulevardi|esplanadi)(?:ll[ae]|lta|s[st]a|h?[aeiou]?n)?\.?$|(?:gatan?|vag(?:en)?|grand(?:en)?|stigen|platsen|torget|svangen|brinken|n[kt]\.)\.?$/,
     streetShape: /[a-z]$/,
     shortestName: 5,
     omitsStreetWord: false,

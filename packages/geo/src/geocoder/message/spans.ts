@@ -1,6 +1,5 @@
 import type { Point } from '@cargo-ride/contract';
-import type { Span } from '../text';
-import { allMatches, blank } from '../text';
+import { allMatches, blank, type Span } from '../text';
 
 /** Something found in a message. */
 export interface Located {
@@ -12,18 +11,17 @@ export interface Pin extends Located {
   point: Point;
 }
 
-export const spansOf = (text: string, pattern: RegExp): Span[] =>
-  allMatches(text, pattern).map(({ index, 0: found }) => [
-    index,
-    index + found.length,
-  ]);
+export const findAll = (text: string, pattern: RegExp): Located[] =>
+  allMatches(text, pattern).map(({ index, 0: found }) => ({
+    span: [index, index + found.length],
+  }));
 
-export const overlap = (a: Span, b: Span): boolean =>
-  a[0] < b[1] && b[0] < a[1];
+export const overlap = (a: Located, b: Located): boolean =>
+  a.span[0] < b.span[1] && b.span[0] < a.span[1];
 
-export const around = (spans: Span[]): Span => [
-  Math.min(...spans.flat()),
-  Math.max(...spans.flat()),
+export const around = (items: Located[]): Span => [
+  Math.min(...items.map(({ span }) => span[0])),
+  Math.max(...items.map(({ span }) => span[1])),
 ];
 
 export const inTextOrder = <T extends Located>(items: T[]): T[] =>
@@ -32,15 +30,14 @@ export const inTextOrder = <T extends Located>(items: T[]): T[] =>
 /** Keeps each item that overlaps none kept before it. */
 export function withoutOverlaps<T extends Located>(items: T[]): T[] {
   const kept: T[] = [];
-  for (const item of items) {
-    if (!kept.some(({ span }) => overlap(span, item.span))) kept.push(item);
-  }
+  for (const item of items)
+    if (!kept.some(other => overlap(other, item))) kept.push(item);
   return kept;
 }
 
 /** Strikes out what has been read with bars, which end a phrase as a comma does. */
-export const strikeOut = (text: string, spans: Span[]): string =>
-  spans.reduce((rest, span) => blank(rest, span, '|'), text);
+export const strikeOut = (text: string, items: Located[]): string =>
+  items.reduce((rest, { span }) => blank(rest, span, '|'), text);
 
 /** Enough of what precedes an offset to test with a pattern that ends in `$`. */
 export const textBefore = (text: string, offset: number, chars = 60): string =>

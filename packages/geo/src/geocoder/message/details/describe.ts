@@ -1,13 +1,12 @@
 import { maxLength, type ParsedStop } from '@cargo-ride/contract';
-import { uniqBy } from 'es-toolkit';
-import { joinUnit, pattern } from '../../grammar/grammar';
+import { remove, uniqBy } from 'es-toolkit';
+import { joinUnit } from '../../grammar/grammar';
 import { fold } from '../../text';
 import { verdictOn } from '../../verdict';
 import type { Address } from '../meaning/addresses';
 import type { Searcher } from '../mentions/mention';
-import { codeValue, codeWord } from '../text/figures';
-import { wordAfter, wordAt, wordsBefore, type Message } from '../text/message';
-import { governs, has, is } from '../text/words';
+import { codeWord } from '../text/figures';
+import type { Message } from '../text/message';
 import type { Detail } from './details';
 
 interface Said extends Detail {
@@ -16,68 +15,44 @@ interface Said extends Detail {
   label?: string;
 }
 
-const lastCode = pattern('', `${codeValue}$`);
+const correctable: Detail['kind'][] = ['code', 'floor', 'phone', 'time'];
 
 /** Drops the details that are denied or outdated, and lets a corrected one replace the last of its kind. */
 function settle(message: Message, details: Detail[]): Said[] {
-  const settled: Said[] = [];
-  let lastLabel: string | undefined;
+  const said: Said[] = [];
+  let label: string | undefined;
   for (const detail of details) {
-    const { span, kind } = detail;
-    const [written, plain] = [
-      message.written.slice(...span).replaceAll('\n', ' '),
-      message.plain.slice(...span),
-    ];
-    const word = codeWord.exec(plain);
-    const label =
-      kind === 'code' && word
-        ? written.slice(word.index, word.index + word[0].length)
-        : undefined;
-    lastLabel = label ?? lastLabel;
-    const before = wordsBefore(message, span[0], 'turn')
-      .slice(-6)
-      .filter(each => !is(each, 'number', 'other'));
-    const lead = before.filter(
-      ({ clause }) => clause === wordAt(message, span[0]).clause,
-    );
-    const isPlain = kind === 'instruction' || kind === 'name';
-    if (
-      !isPlain &&
-      (governs(lead, 'not', 'old') ||
-        is(wordAfter(message, span[1]), 'wrong')) &&
-      kind !== 'time'
-    )
-      continue;
+    const { kind } = detail;
+    const [written, word] = [message.quote(detail), message.firstOf(detail)];
+    const own = kind === 'code' ? codeWord.exec(fold(written)) : null;
+    if (own) label = written.slice(own.index, own.index + own[0].length);
+    const before = message
+      .before(detail, 'turn')
+      .where(each => !each.is('number', 'other'));
+    const lead = before.in('clause', word);
+    const isOutdated =
+      lead.governs('not', 'old') || message.after(detail)?.is('wrong');
+    if (isOutdated && !['time', 'name', 'instruction'].includes(kind)) continue;
 
-    const rivals = settled.filter(each => each.kind === kind);
-    const namesake =
-      label === undefined
-        ? undefined
-        : rivals.find(each => fold(each.label ?? '') === fold(label));
+    const rivals = said.filter(
+      each => each.kind === kind && correctable.includes(kind),
+    );
+    const namesake = own
+      ? rivals.find(each => fold(each.label ?? '') === own[0])
+      : undefined;
     const isCorrection =
-      !isPlain &&
-      (governs(before, 'correction', 'apology', 'rather', 'fresh', 'not') ||
-        has(lead, 'correction'));
-    const isRestated =
-      namesake &&
-      wordAt(message, namesake.span[0]).turn < wordAt(message, span[0]).turn;
-    const replaced =
-      kind !== 'unit' && (isCorrection || isRestated)
-        ? (namesake ?? rivals.at(-1))
-        : undefined;
-    if (replaced) settled.splice(settled.indexOf(replaced), 1);
-    const isBareCode =
-      kind === 'code' &&
-      !label &&
-      lastLabel &&
-      lastCode.exec(plain)?.index === 0;
-    settled.push({
-      ...detail,
-      label: lastLabel,
-      text: isBareCode ? `${lastLabel} ${written}` : written,
-    });
+      before.governs('correction', 'apology', 'rather', 'fresh', 'not') ||
+      lead.has('correction');
+    if (
+      isCorrection ||
+      (namesake && !word.shares('turn', message.firstOf(namesake)))
+    )
+      remove(said, each => each === (namesake ?? rivals.at(-1)));
+    const text =
+      kind === 'code' && !own && label ? `${label} ${written}` : written;
+    said.push({ ...detail, label, text });
   }
-  return settled;
+  return said;
 }
 
 /** A staircase or a flat that is named apart from the house joins its unit, or replaces that part of it. */
@@ -86,20 +61,19 @@ function withUnits(
   units: Said[],
   searcher: Searcher,
 ): Address['found'] {
-  if (!found?.place.houseNumber || !query || units.length === 0) return found;
-  const texts = [found.place.unit ?? '', ...units.map(({ text }) => text)];
+  if (!found?.place.houseNumber || !query || !units[0]) return found;
+  const { houseNumber, label, unit = '' } = found.place;
   const lastOf = (part: RegExp) =>
-    texts.map(text => part.exec(text)?.[0]).findLast(Boolean);
-  const unit = joinUnit(
-    lastOf(/(?<![\p{L}\d])[a-z](?![\p{L}.])/iu)?.toUpperCase(),
-    lastOf(/\d+[a-z]?/),
-  );
+    [unit, ...units.map(({ text }) => text)]
+      .map(text => part.exec(text)?.[0])
+      .findLast(Boolean);
+  const stair = lastOf(/(?<![\p{L}\d])[a-z](?![\p{L}.])/iu)?.toUpperCase();
   const fuller = searcher.find({
     ...query,
-    door: `${found.place.houseNumber} ${unit}`,
+    door: joinUnit(houseNumber, stair, lastOf(/\d+[a-z]?/)),
   });
-  return fuller?.place.label === found.place.label
-    ? { place: fuller.place, doubts: found.doubts }
+  return fuller?.place.label === label
+    ? { ...found, place: fuller.place }
     : found;
 }
 
@@ -110,26 +84,25 @@ const remarkKinds: Detail['kind'][] = ['floor', 'code', 'instruction', 'time'];
 export function describe(
   address: Address,
   details: Detail[],
-  doubt: ParsedStop['doubt'],
   searcher: Searcher,
-): ParsedStop | [] {
+  doubt?: ParsedStop['doubt'],
+): ParsedStop[] {
   const said = settle(address.context.message, details);
   const all = (kind: Detail['kind']) => said.filter(each => each.kind === kind);
   const found = withUnits(address, all('unit'), searcher);
   if (!found) return [];
-  const note = uniqBy(
-    remarkKinds.flatMap(all).map(({ text }) => text),
-    fold,
-  ).reduce((joined, remark) => {
-    const longer = joined ? `${joined}, ${remark}` : remark;
+  const note = uniqBy(remarkKinds.flatMap(all), ({ text }) =>
+    fold(text),
+  ).reduce((joined, { text }) => {
+    const longer = joined ? `${joined}, ${text}` : text;
     return longer.length <= maxLength.note ? longer : joined;
   }, '');
-  return {
+  const stop = {
     place: found.place,
     role: address.role,
     note: note || undefined,
     contactName: all('name')[0]?.text.slice(0, maxLength.name),
     contactPhone: all('phone')[0]?.number,
-    ...verdictOn(found.place, { ...found.doubts, doubt }),
   };
+  return [{ ...stop, ...verdictOn(found.place, { ...found.doubts, doubt }) }];
 }

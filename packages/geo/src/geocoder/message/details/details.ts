@@ -1,119 +1,123 @@
 import { dropRightWhile, dropWhile, groupBy } from 'es-toolkit';
 import { grammars } from '../../grammar';
 import { pattern } from '../../grammar/grammar';
-import type { Span } from '../../text';
 import { anyOf } from '../lexicon';
 import {
   around,
+  findAll,
   inTextOrder,
-  overlap,
-  spansOf,
   strikeOut,
   withoutOverlaps,
   type Located,
 } from '../spans';
 import type { Figure } from '../text/figures';
-import { wordsBefore, type Message } from '../text/message';
-import { governs, has, is, isLight, type Word } from '../text/words';
+import type { Message } from '../text/message';
+import { Passage } from '../text/words';
 import { findContactNames } from './contacts';
 
 /** Something that the driver needs at one of the stops. */
-export interface Detail extends Located, Pick<Figure, 'number'> {
+export interface Detail extends Omit<Figure, 'kind'> {
   kind: Figure['kind'] | 'unit' | 'instruction' | 'name';
 }
 
-const looseUnits = Object.values(grammars).flatMap(
-  grammar => grammar.looseUnits,
-);
+/** Of each kind, far more than fit in a note. */
+const maxDetails = 24;
+const looseUnits = Object.values(grammars).flatMap(each => each.looseUnits);
 /** "Rappu on C" */
 const copula = pattern(
   'g',
-  String.raw`(?<=[a-z] )${anyOf('be')}(?= (?:[a-z]|\d{1,3})\b)`,
+  `(?<=[a-z] )${anyOf('be')}(?= (?:[a-z]|\\d{1,3})\\b)`,
 );
 
-/** Staircases and flats that are called so or corrected, since a bare "A 4" in a sentence may be anything. */
-function findUnits(message: Message, prose: string): Span[] {
-  const bare = prose.replace(copula, word => ' '.repeat(word.length));
+/** Staircases and flats that are called so or stand alone, since an "A 4" within a sentence may be anything. */
+function findUnits(message: Message, places: Located[]): Located[] {
+  const prose = strikeOut(message.text.rest, places).replace(copula, word =>
+    ' '.repeat(word.length),
+  );
+  const standsAlone = (unit: Located) =>
+    !message.after(unit) &&
+    message
+      .before(unit, 'clause')
+      .words.every(word =>
+        word.is('correction', 'apology', 'rather', 'filler', 'be'),
+      );
   return looseUnits
-    .flatMap(unit => spansOf(bare, unit))
+    .flatMap(unit => findAll(prose, unit).slice(0, maxDetails))
     .filter(
-      span =>
-        /[a-z]{2}/.test(bare.slice(...span)) ||
-        governs(
-          wordsBefore(message, span[0], 'turn'),
-          'correction',
-          'apology',
-          'rather',
-        ),
+      unit => /[a-z]{2}/.test(prose.slice(...unit.span)) || standsAlone(unit),
     );
 }
 
 /** A longer clause is a story that happens to have a gate in it. */
 const longestInstruction = 80;
-const isLoose = (word: Word): boolean =>
-  !is(word, 'access', 'call') &&
-  (isLight(word) || is(word, 'and', 'but', 'rather', 'other', 'apology'));
 
 /** The clauses that say how to get in: lifts, gates, buzzers and docks. A question says nothing, nor does the goods' past. */
-function findInstructions(message: Message, taken: Span[]): Span[] {
+function findInstructions(message: Message, taken: Located[]): Located[] {
+  const { plain } = message.text;
+  const prose = strikeOut(plain, taken);
   let cuts = 0;
-  const runs = groupBy(
-    message.words.flatMap(word => {
-      const isTaken = taken.some(span => overlap(span, word.span));
-      if (isTaken || message.plain[word.span[0] - 1] === '(') cuts++;
-      return isTaken ? [] : { ...word, run: `${word.clause} ${cuts}` };
-    }),
-    ({ run }) => run,
-  );
-  return Object.values(runs).flatMap((run): Span[] => {
+  const runs = groupBy(message.words, ({ span: [start], of }) => {
+    if (prose[start] === '|' || plain[start - 1] === '(') cuts++;
+    return prose[start] === '|' ? 0 : 1 + of.clause + cuts;
+  });
+  return Object.values(runs).flatMap(words => {
+    const run = new Passage(words);
+    const isAboutAccess =
+      run.has('access') || (run.has('call') && run.has('when'));
     if (
-      !(has(run, 'access') || (has(run, 'call') && has(run, 'when'))) ||
-      has(run, 'sale')
+      !isAboutAccess ||
+      run.has('sale') ||
+      prose[words[0]!.span[0]] === '|' ||
+      plain[run.last!.span[1]] === '?'
     )
       return [];
-    const words = dropRightWhile(
-      dropWhile(run, word => is(word, 'and', 'but', 'rather')),
-      word => isLoose(word) && !is(word, 'be'),
+    const opened = dropWhile(words, word => word.is('and', 'but', 'rather'));
+    const span = around(
+      dropRightWhile(
+        opened,
+        word =>
+          !word.is('access', 'call', 'be') &&
+          new Passage([word]).isLight('other'),
+      ),
     );
-    const span = around(words.map(word => word.span));
-    return span[1] - span[0] <= longestInstruction &&
-      message.plain[run.at(-1)!.span[1]] !== '?'
-      ? [span]
-      : [];
+    return span[1] - span[0] <= longestInstruction ? { span } : [];
   });
 }
 
-/** `addresses` are the words of the places, and `waysIn` those that belong in a note. */
+/** `waysIn` are addresses that belong in a note: "entrance from Annankatu 14". */
 export function findDetails(
   message: Message,
-  addresses: Span[],
-  waysIn: Span[],
+  places: Located[],
+  waysIn: Located[],
+  areas: Located[],
 ): Detail[] {
-  const as = (kind: Detail['kind'], spans: Span[]) =>
-    spans.map(span => ({ kind, span }));
-  const units = as(
-    'unit',
-    findUnits(message, strikeOut(message.rest, addresses)),
-  );
-  const numbered = withoutOverlaps<Detail>([
-    ...message.figures.filter(
-      ({ kind }) => kind !== 'other' && kind !== 'time',
-    ),
-    ...units,
+  const as = (kind: Detail['kind'], found: Located[]) =>
+    found.slice(0, maxDetails).map(each => ({ ...each, kind }));
+  const figures = (kind: Figure['kind']) =>
+    as(
+      kind,
+      message.text.figures.filter(each => each.kind === kind),
+    );
+  const all = [...places, ...waysIn];
+  const numbered = withoutOverlaps([
+    ...figures('code'),
+    ...figures('floor'),
+    ...figures('phone'),
+    ...as('unit', findUnits(message, all)),
   ]);
-  const taken = [
-    ...addresses.filter(span => !waysIn.includes(span)),
-    ...numbered.map(({ span }) => span),
-  ];
-  const isContact = ({ kind, span }: Detail) =>
-    kind !== 'phone' ||
-    !has(wordsBefore(message, span[0], 'sentence'), 'helpDesk');
+  const instructions = findInstructions(message, [...places, ...numbered]);
   return inTextOrder([
-    ...numbered.filter(isContact),
-    ...withoutOverlaps<Detail>([
-      ...as('instruction', findInstructions(message, taken)),
-      ...message.figures.filter(({ kind }) => kind === 'time'),
+    ...numbered.filter(
+      each =>
+        !(
+          each.kind === 'phone' &&
+          message.before(each, 'sentence').has('helpDesk')
+        ),
+    ),
+    ...withoutOverlaps([
+      ...as('instruction', instructions),
+      ...figures('time'),
     ]),
-    ...as('name', findContactNames(message, addresses)),
+    ...as('name', withoutOverlaps(findContactNames(message, all, areas))),
   ]);
 }

@@ -1,11 +1,11 @@
 import { fold } from '../../text';
 import type { Address } from '../meaning/addresses';
+import { parties } from '../meaning/roles';
 import { inTextOrder, overlap } from '../spans';
-import { wordAt, type Message } from '../text/message';
-import { is, type Word } from '../text/words';
+import type { Message } from '../text/message';
+import type { Stretch } from '../text/words';
 import type { Detail } from './details';
 
-const parties = { pickup: 'sender', dropoff: 'recipient' } as const;
 /** These are the person's, and go along to a new address. The rest are the door's. */
 const portable: Detail['kind'][] = ['phone', 'name', 'time'];
 
@@ -13,62 +13,52 @@ const portable: Detail['kind'][] = ['phone', 'name', 'time'];
 export function createOwnerFinder(
   message: Message,
   addresses: Address[],
-  stops: Address[],
 ): (detail: Detail) => Address | undefined {
+  const stops = addresses.filter(({ why }) => !why);
   // Words that turn the talk to an address: its own, and those for its end of the trip.
-  const topics = inTextOrder([
-    ...addresses.flatMap(address =>
-      address.mentions.map(({ mention: { span } }) => ({ span, address })),
-    ),
-    ...stops.flatMap(address =>
-      message.words
-        .filter(
-          word => address.role && is(word, address.role, parties[address.role]),
-        )
-        .map(({ span }) => ({ span, address })),
-    ),
-  ])
-    .map(topic => ({
-      ...topic,
-      first: wordAt(message, topic.span[0]),
-      last: wordAt(message, topic.span[1] - 1),
-    }))
-    // After "Tuo Siilitie 9, ei Bulevardi 12" the talk is still of the first.
-    .filter(
-      ({ address: { heir }, span }) =>
-        !heir || heir.context.mention.span[0] > span[0],
-    );
+  const topics = inTextOrder(
+    addresses.flatMap(address => {
+      const { mentions, role, why, heir } = address;
+      const words =
+        role && !why
+          ? message.words.filter(word => word.is(role, parties[role]))
+          : [];
+      return (
+        [...mentions.map(({ mention }) => mention), ...words]
+          // After "Tuo Siilitie 9, ei Bulevardi 12" the talk is still of the first.
+          .filter(({ span }) => !heir || heir.context.mention.span[0] > span[0])
+          .map(({ span }) => ({ span, address }))
+      );
+    }),
+  );
 
-  return ({ span, kind }) => {
+  return detail => {
+    const [word, text] = [message.firstOf(detail), fold(message.quote(detail))];
     // "Ovikoodi Kalevankadulle on 1111"
     const named = stops.find(
       ({ found }) =>
         found?.place.street &&
-        message.plain
-          .slice(...span)
-          .includes(` ${fold(found.place.street).slice(0, -2)}`),
+        text.includes(` ${fold(found.place.street).slice(0, -2)}`),
     );
-    const word = wordAt(message, span[0]);
-    const before = topics.findLast(topic => topic.span[0] < span[0]);
-    const after = topics.find(topic => topic.span[0] >= span[0]);
-    const behind = (stretch: keyof Word) =>
-      before?.last[stretch] === word[stretch] ? before : undefined;
-    const ahead = (stretch: keyof Word) =>
-      after?.first[stretch] === word[stretch] ? after : undefined;
-    let owner =
-      named ??
-      (
-        topics.find(topic => overlap(topic.span, span)) ??
-        behind('sentence') ??
-        ahead('sentence') ??
-        behind('paragraph') ??
-        ahead('paragraph') ??
-        before ??
-        after
-      )?.address;
+    const before = topics.findLast(({ span }) => span[0] < detail.span[0]);
+    const after = topics.find(({ span }) => span[0] >= detail.span[0]);
+    const sharing = (stretch: Stretch) =>
+      (before && message.lastOf(before).shares(stretch, word)
+        ? before
+        : undefined) ??
+      (after && message.firstOf(after).shares(stretch, word)
+        ? after
+        : undefined);
+    const topic =
+      topics.find(each => overlap(each, detail)) ??
+      sharing('sentence') ??
+      sharing('paragraph') ??
+      before ??
+      after;
+    let owner = named ?? topic?.address;
     while (
       owner?.heir &&
-      (portable.includes(kind) ||
+      (portable.includes(detail.kind) ||
         owner.heir.found?.place.street === owner.found?.place.street)
     )
       owner = owner.heir;

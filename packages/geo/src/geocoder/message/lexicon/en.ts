@@ -1,6 +1,8 @@
-import type { Lexicon } from './lexicon';
-
-export const en: Lexicon = {
+/**
+ * The words of each sense, parted by spaces: `*` is any ending, `_` joins a phrase, and `(a|b)` is either. The
+ * longest entry wins, and a word may stand under several senses. English names them all.
+ */
+export const en = {
   pickup: `pick(|ed|ing|s)_(|it_|them_|this_|that_|everything_)up pick pickup* collect* fetch* grab origin load`,
   dropoff: `deliver* drop dropped dropping dropoff* bring* brought ship shipping shipped destination unload* goes
     (needs|need|has|have)_to_go (should|must)_go`,
@@ -8,10 +10,14 @@ export const en: Lexicon = {
   recipient: `buyer* recipient* receiver* consignee`,
   from: `from out_of`,
   to: `to ->`,
+  /** "To" or "at", as the verb has it. */
+  toward: ``,
+  /** Whoever is asked to come may be fetching or bringing. */
   come: `come coming go drive head welcome`,
   moving: `moving move`,
   goods: `sofa* couch* table* desk* bed wardrobe* chair* armchair* cabinet* dresser* shelf bookshelf fridge* freezer machine mattress* bike piano tv
     box boxes pallet* parcel* package* item* stuff things goods furniture`,
+  /** Says by itself that the goods are there. */
   lies: `located stored waiting (its|it_is|theyre|they_are)_(currently_|still_|now_|)(at|in)`,
   address: `address* addr place location warehouse storage shop store street`,
   number: `number no nr house_(number|no) house`,
@@ -21,9 +27,11 @@ export const en: Lexicon = {
   be: `is are am be its im were thats theyre was`,
   there: `there here that_(one|address|place)`,
   filler: `the a an it them this that which i we my our your his her their me us you one any anymore longer please pls do does off up of for
-    just only still use send take should must will would can could want need yes yeah ok okay thanks exact full anything center centre finland lithuania`,
+    just only still use send take should must will would can could want need yes yeah ok okay thanks exact full anything center centre finland lithuania
+    with`,
   home: `home live lives living staying flat apartment`,
   work: `work works working workplace office offices job gym school`,
+  /** Parking, a way in, and the writer's own whereabouts. */
   aside: `park parking parked entrance enter entry access
     greetings myself key keys returns registered headquarters hq head_office showroom`,
   bought: `bought purchased got_(it|this)`,
@@ -37,18 +45,24 @@ export const en: Lexicon = {
   formerly: `used_to lived previously formerly last_time`,
   moved: `moved relocated`,
   fresh: `new current now correct right`,
+  change: `change changed switch amend`,
   correction: `actually correction meant i_mean typo mistyped instead change changed changes update updated make_(it|that) should_(be|have_been|say|read) after_all
-    scratch_that my_(bad|mistake) second_thought* edit wait_no no_(its|it_is|wait) *`,
+    scratch_that my_(bad|mistake) second_thought* edit wait_no no_(its|it_is|wait) * change_of_(plan|plans)`,
+  /** A correction only right before an address. */
   apology: `sorry oops whoops wait oh ah`,
   swap: `(other|wrong)_way_(a|)round vice_versa`,
   unsure: `maybe perhaps probably i_(think|guess|believe) not_sure (cant|dont)_remember (ill|will|let_me)_(check|confirm|double_check) or_something`,
   and: `and so because since`,
   also: `also then plus too as_well another second first finally on_the_way the_rest`,
   but: `but though although however`,
+  /** "Not this, but that". */
+  rather: ``,
   or: `or either alternatively`,
   if: `if unless otherwise in_case`,
   code: `(|door|pass|key)code pin buzzer intercom keypad`,
+  /** What a code opens. */
   door: `door gate entry entrance access building buzzer key pickup pick-up`,
+  /** A button pressed within a code. */
   key: `key bell hash star`,
   floor: `floor`,
   ordinal: `ground first second third fourth fifth sixth seventh eighth ninth top`,
@@ -58,6 +72,7 @@ export const en: Lexicon = {
   when: `when before arrival`,
   contact: `contact contact_(person|name) ask_for name surname attn attention c_o recipient receiver sender buzz buzzer doorbell bell says (on|at)_the_(door|buzzer|intercom)`,
   day: `today tomorrow tonight (mon|tues|wednes|thurs|fri|satur|sun)day morning afternoon evening noon`,
+  clock: ``,
   beforeHour: `after before by until till around between`,
   afterHour: `oclock o'clock`,
   measure: `usd pcs inch* meter* metre* minut* hour hours`,
@@ -71,5 +86,9 @@ export const en: Lexicon = {
   wrote: `wrote original_message forwarded_message`,
   abbreviation: `tel mob no st apt mr mrs ms ave`,
   nearby: `opposite across near nearby next_to close_to behind beside past via`,
+  /** No name, and a shield against other senses and languages. */
   other: `hi hello hey dear thank tel mob* whatsapp customer sales subject (dont|do_not)_(forget|worry) no_(problem|worries|rush|hurry|need) why_not right_now good_(morning|afternoon|evening)`,
 };
+
+export type Sense = keyof typeof en;
+export type Lexicon = Partial<Record<Sense, string>>;

@@ -1,4 +1,4 @@
-import type { Lexicon } from './lexicon';
+import type { Lexicon } from './en';
 
 export const fi: Lexicon = {
   pickup: `nout* noud* hae haen haet* haette* hakea hakee hakem* hakek* hakis* haku hakuosoit* hakupaik* lähtö* kyytiin lastataan`,
@@ -21,11 +21,11 @@ export const fi: Lexicon = {
   be: `on o oo ole oon olen oli ollut ovat olemme ollaan olekaan ookaan onkin olikin onko onks olisi ois`,
   there: `sinne siellä siel sieltä siihen siitä tänne täällä täält* tuonne tonne tuohon tohon tuolla siinä`,
   filler: `se sen sitä ne niitä tämä tää tän toi mä minä mun minun me meidän meiän sun sinun sä enää jo vielä ihan vain pliis kiitos tarkka
-    mitään pois kannata kyllä joo juu ok siis eli ku kun just vaikka suoraan keskusta* fi fin suomi`,
+    mitään pois kannata kyllä joo juu ok siis eli ku kun just vaikka suoraan keskusta* fi fin suomi halua* käytä edelleen`,
   home: `koti koti(in|osoite|osoitteeseen) koto(na|a) himaan himassa asun asu asuta asuu asumme asutaan asun(to|non|nosta|toon) kämp* luon(a|ani|ta) meille meiltä meillä`,
   work: `töi(ssä|hin|stä|s) työ(osoit|paik|maa)* työskentel* duuni* toimisto* konttori* koulussa salilla kylässä mökillä`,
-  aside: `pysäkö* parkk* parkis* auton_voi* jätä_auto sisäänkäyn* käynti sisäänajo ajo
-    terveisiä itse_asun asun_itse avai(n|met|men) palautus* pääkonttori* postiosoite`,
+  aside: `pysäkö* parkk* parkis* jätä_auto sisäänkäyn* käynti sisäänajo ajo
+    terveisiä itse_asun asun_itse avai(n|met|men) palautus* pääkonttori* postiosoite (auton|pakun)_(voi|saa|voit)*`,
   bought: `ostin ostettu ostettiin ostimme kävin olin`,
   billing: `laskutus* lasku laskun laskut laskuosoit* maksaja* kuitti kuitin`,
   closing: `terveisin terv t yst_terv ystävällisesti yt`,
@@ -33,10 +33,10 @@ export const fi: Lexicon = {
   not: `ei en emme eikä älä älkää elä ei_tarvi* unohda unohtakaa`,
   cannot: `(en|ei|emme)_(voi|pääse|ehdi|pysty) ei_(ole|oo)_ketään kiinni suljettu remontissa`,
   wrong: `väärä* virheelli* ei_(käy|käykään|sovi|onnistu|toimi|pidä_paikkaansa) ei_(ole|oo)_(enää_|)(voimassa|oikea|oikein|käytössä) ei_enää_(käy|päde)
-    vanhentun* peru(ttu|untui|taan) sijaan sijasta tilalle asemesta`,
+    vanhentun* peru(ttu|untui|taan) sijaan sijasta tilalle asemesta ei_pidä_enää_paikkaansa`,
   old: `vanha vanha(an|sta|ssa|n|lta|lle) entin* entis* edelli* aiempi aikaisempi`,
   formerly: `asui(n|mme|) asuttiin oli_ennen ennen_oli aiemmin aikaisemmin viimeksi viime_kerralla`,
-  moved: `muuti(n|mme) muutti muutettiin muuttanut muuttaneet`,
+  moved: `muuti(n|mme) muutti muutettiin muuttanut muuttaneet muutettu`,
   fresh: `uusi uus uute(en|na) uude* nykyi* nykyään nyt oikea* oikee`,
   correction: `eiku eikun eikä_kun ei_ku ei_kun ei_vaan ei_se_on korjau* korjaan korjat* tarkoitin tarkotin piti_(olla|kirjoittaa|sanoa) pitää_olla väärin typo* kirjoitusvirhe* näppäilyvirhe*
     sittenkin sittenki muutos muuttu(i|u|nut) vaihtu(i|u|nut) vaihde(taan|ttu) vaihda päivitys mieluummin mielummin onkin olikin`,
@@ -74,8 +74,9 @@ export const fi: Lexicon = {
   sale: `ollut säilyt* ostettu myydään myyn hinta`,
   header: `lähettäjä vastaanottaja lähetetty päiväys`,
   wrote: `kirjoitti alkuperäinen_viesti välitetty_viesti`,
-  abbreviation: `os puh nro as yst terv esim`,
+  abbreviation: `os puh nro as yst terv esim klo kl`,
   nearby: `vastapää* viere* lähellä lähelle takana ohi kautta`,
+  change: `vaihda vaihtaa vaihtakaa vaihtaisit* vaihtu(i|nut) muuta muuttakaa muuttunut korjaa korjata`,
   other: `moi moikka hei terve selvä puh* p gsm mobilepay asiakas liike myynti no_niin no ei_(kiirettä|haittaa|hätää|ongelmaa|se_mitään) (älä|älkää)_(unohda|unohtako)
     kysy_(lisää|jos|vaan|rohkeasti) toimitusjohtaja toimitusmaksu* toimituskulu*`,
 };

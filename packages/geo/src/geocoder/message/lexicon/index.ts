@@ -1,20 +1,17 @@
 import { escapeRegExp, uniq } from 'es-toolkit';
 import { words } from '../../grammar/grammar';
 import { fold } from '../../text';
-import { en } from './en';
+import { en, type Sense } from './en';
 import { fi } from './fi';
-import type { Sense } from './lexicon';
 import { lt } from './lt';
 import { pl } from './pl';
 import { ru } from './ru';
 import { sv } from './sv';
 import { uk } from './uk';
 
-export type { Sense };
-
 const lexicons = { fi, sv, lt, en, ru, uk, pl };
 export type Language = keyof typeof lexicons;
-
+export type { Sense };
 /** What one spelling means in each language that has it. */
 export type Meanings = Map<Language, Sense[]>;
 
@@ -25,47 +22,63 @@ function expand(entry: string): string[] {
     : [entry.replaceAll('_', ' ')];
 }
 
-const entries = Object.entries(lexicons).flatMap(([language, lexicon]) =>
-  Object.entries(lexicon).flatMap(([sense, list]) =>
-    uniq(words(list).flatMap(expand)).map(text => ({
-      text,
-      sense: sense as Sense,
-      language: language as Language,
-    })),
-  ),
-);
-
 /** By an entry as it is listed, and as it is typed without accents. */
-export const meanings = new Map<string, Meanings>();
-/** The words that a longer entry starts with. */
+const index = new Map<string, Meanings>();
+const bySense = new Map<Sense, Set<string>>();
+/** The words that a longer entry starts with, folded. */
 export const phraseStarts = new Set<string>();
 
-for (const { text, sense, language } of entries)
-  for (const key of /\p{sc=Cyrl}/u.test(text) ? [text] : [text, fold(text)]) {
-    const known: Meanings = meanings.get(key) ?? new Map();
-    known.set(language, [...(known.get(language) ?? []), sense]);
-    meanings.set(key, known);
-    for (const { index } of key.matchAll(/ /g))
-      phraseStarts.add(fold(key.slice(0, index)));
+function add(language: Language, sense: Sense, text: string): void {
+  const plain = fold(text);
+  bySense.set(sense, (bySense.get(sense) ?? new Set<string>()).add(plain));
+  for (const gap of plain.matchAll(/ /g))
+    phraseStarts.add(plain.slice(0, gap.index));
+  for (const key of /\p{sc=Cyrl}/u.test(text) ? [text] : [text, plain]) {
+    const meanings: Meanings = index.get(key) ?? new Map();
+    meanings.set(language, uniq([...(meanings.get(language) ?? []), sense]));
+    index.set(key, meanings);
   }
+}
 
-// An entry also has the senses of the stems that it begins with, unless it is there to shield a word from them.
-for (const [key, known] of meanings)
+for (const [language, lexicon] of Object.entries(lexicons))
+  for (const [sense, list] of Object.entries(lexicon))
+    for (const text of words(list).filter(Boolean).flatMap(expand))
+      add(language as Language, sense as Sense, text);
+
+const [shortestStem, longestStem] = [3, 18];
+
+/** The longest entry that some spellings of a word or phrase fit. It has its shorter stems' senses too, unless it shields from them. */
+export function meaningsOf(
+  ...spellings: [string, string]
+): Meanings | undefined {
+  const [written] = spellings;
+  const lastWord = written.lastIndexOf(' ') + 1;
+  const keys = uniq(spellings);
+  const found = keys.flatMap(key => index.get(key) ?? []);
   for (
-    let end = 1;
-    end < key.replace('*', '').length + Number(!key.endsWith('*'));
-    end++
+    let end = Math.min(written.length, lastWord + longestStem);
+    end >= lastWord + shortestStem;
+    end--
   )
-    for (const [language, senses] of meanings.get(`${key.slice(0, end)}*`) ??
-      [])
-      if (!key.includes(' ', end) && !known.get(language)?.includes('other'))
-        known.get(language)?.push(...senses);
+    for (const key of keys) {
+      const stem = index.get(`${key.slice(0, end)}*`);
+      if (stem) found.push(stem);
+    }
+  if (found.length < 2) return found[0];
+  return new Map(
+    [...found[0]!].map(([language, senses]) => [
+      language,
+      senses.includes('other')
+        ? senses
+        : found.flatMap(each => each.get(language) ?? []),
+    ]),
+  );
+}
 
 /** A pattern for the words of some senses, in any language, in folded text. */
 export function anyOf(...senses: Sense[]): string {
-  const choices = entries
-    .filter(({ sense }) => senses.includes(sense))
-    .map(({ text }) => escapeRegExp(fold(text)).replace(/(?<=.)\\\*/, '[a-z]*'))
+  const choices = uniq(senses.flatMap(sense => [...bySense.get(sense)!]))
+    .map(text => escapeRegExp(text).replace(/(?<=.)\\\*/, '[a-z]*'))
     .sort((a, b) => b.length - a.length);
-  return `(?<![a-z])(?:${uniq(choices).join('|')})(?![a-z])`;
+  return `(?<![a-z])(?:${choices.join('|')})(?![a-z])`;
 }

@@ -1,4 +1,4 @@
-import type { Lexicon } from './lexicon';
+import type { Lexicon } from './en';
 
 export const lt: Lexicon = {
   pickup: `(|ne)pa(|si)(im|iim)(t|k|s|a)* paėmim* (|ne)atsiim* atsiėmim* pakrov* pakraut* (|ne)imk* imti`,
@@ -22,7 +22,7 @@ export const lt: Lexicon = {
   home: `(|ne|nebe)gyven* nam(ai|uose|us|ų|ie)`,
   work: `dirb* darb(e|as|o|ą|ovietė*) ofis* biur*`,
   aside: `parkuo* parkav* pa(si|)statyk* (pa|prisi)parkuo* pastatyti įėjim* įvažiav* įvažiuo*
-    pat(s|i)_gyvenu rakt(as|ai|ą|us)`,
+    pat(s|i)_gyvenu rakt(as|ai|ą|us) staty(ti|k|kit|kite) sustot* sustok*`,
   bought: `(|nu|nusi)pirk(au|ta|tas|ti|ome) buvau`,
   billing: `sąskait* buvein* registracijos_adres* pirkėjo_rekvizit* rekvizit*`,
   closing: `pagarbiai linkėjim*`,
@@ -52,7 +52,7 @@ export const lt: Lexicon = {
   access: `lift(as|o|u) kiem(as|o|e|ą) vart(ai|ų|us) vartel* laiptin* įėjim* įvažiavim* ramp(a|os) domofon* rūsy* garaž* šlagbaum* užtvar* sarg(as|ui) kabinet* prie_durų kaimyn*
     (raudon|gelton|mėlyn|balt|pilk|žali)as_(namas|pastatas)`,
   call: `skambin* paskambin*`,
-  when: `prieš kai atvykus atvykę* atvažiav*`,
+  when: `prieš kai atvykus atvykę* atvažiav* prie`,
   contact: `kontakt* kontaktinis_asmuo vardas pavardė klausk* klausti paklausk* ieškok* gavėja(s|) siuntėja(s|) pasitiks priims ant_durų`,
   day: `šiandien rytoj ryt poryt (pirma|antra|trečia|ketvirta|penkta|šešta|sekma)dien* ryte vakare po_pietų`,
   beforeHour: `po iki apie nuo tarp`,
@@ -67,6 +67,7 @@ export const lt: Lexicon = {
   header: `nuo kam išsiųsta data`,
   wrote: `rašė parašė pradinis_laiškas persiųstas_laiškas`,
   abbreviation: `pr al pl nr tel mob sav sen skg raj mstl bt`,
-  nearby: `šalia priešais netoli greta pro`,
-  other: `labas laba sveiki tel telefon* mob nepamiršk* nesvarbu prie gal_gal*`,
+  nearby: `šalia priešais netoli greta pro prie`,
+  change: `pakeis* pasikeitė`,
+  other: `labas laba sveiki tel telefon* mob nepamiršk* nesvarbu gal_gal*`,
 };

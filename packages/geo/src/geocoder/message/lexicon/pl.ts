@@ -1,4 +1,4 @@
-import type { Lexicon } from './lexicon';
+import type { Lexicon } from './en';
 
 export const pl: Lexicon = {
   pickup: `odbi(ór|oru|erz|era)* odebra* zabra(ć|nie|nia) zabierz* załad*`,
@@ -53,5 +53,6 @@ export const pl: Lexicon = {
   wrote: `napisał napisała pisze`,
   abbreviation: `ul`,
   nearby: `naprzeciw* obok koło`,
+  change: `zmie(ń|ni)*`,
   other: `cześć witam dzień_dobry tel`,
 };

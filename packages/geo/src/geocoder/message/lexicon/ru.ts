@@ -1,4 +1,4 @@
-import type { Lexicon } from './lexicon';
+import type { Lexicon } from './en';
 
 export const ru: Lexicon = {
   pickup: `забр* забер* забир* забор* самовывоз* погруз* загруз* вывез*`,
@@ -56,5 +56,6 @@ export const ru: Lexicon = {
   wrote: `писал написал писала написала`,
   abbreviation: `ul kv`,
   nearby: `напротив рядом возле около`,
+  change: `измени* поменя*`,
   other: `привет здравствуйте добрый тел телефон не_забуд*`,
 };

@@ -1,4 +1,4 @@
-import type { Lexicon } from './lexicon';
+import type { Lexicon } from './en';
 
 export const sv: Lexicon = {
   pickup: `hämt* avhämt* upphämt* plocka_upp`,
@@ -63,5 +63,6 @@ export const sv: Lexicon = {
   header: `från till skickat datum`,
   wrote: `skrev ursprungligt_meddelande`,
   nearby: `mittemot mitt_emot bredvid nära bakom`,
+  change: `ändra ändrats byt byta`,
   other: `hej hejsan tfn glöm_inte`,
 };

@@ -1,4 +1,4 @@
-import type { Lexicon } from './lexicon';
+import type { Lexicon } from './en';
 
 /** Words that are spelt as in Russian stand only there. */
 export const uk: Lexicon = {

@@ -3,10 +3,10 @@ import {
   type OtherAddress,
   type Precision,
 } from '@cargo-ride/contract';
+import { pick, sortBy } from 'es-toolkit';
 import type { Mention, Searcher } from '../mentions/mention';
-import { amendDoor, mistakenNumber } from '../mentions/numbers';
+import { amendDoor } from '../mentions/numbers';
 import type { Message } from '../text/message';
-import { governs, has } from '../text/words';
 import { contextOf, type Context } from './context';
 import {
   enoughToSetAside,
@@ -32,35 +32,29 @@ export interface Address
 }
 
 /** A pin or a shop this near a written address is at its door. */
-const reachM: Record<Precision, number> = {
-  house: 150,
-  place: 150,
-  pin: 150,
+const reachM: Partial<Record<Precision, number>> = {
   interpolated: 300,
   street: 1000,
   area: 10_000,
 };
+const doorM = 150;
 
 function isSameDoor(a: Address, b: Address): boolean {
-  if (!a.found || !b.found) return false;
-  const [one, other] = [a.found.place, b.found.place];
-  if (
-    a.role !== b.role &&
-    Math.min(a.roleWeight, b.roleWeight) >= statedRole &&
-    !b.why &&
-    b.kind !== 'street'
-  )
+  const areBothEnds =
+    a.role !== b.role && Math.min(a.roleWeight, b.roleWeight) >= statedRole;
+  if (!a.found || !b.found || (areBothEnds && !b.why && b.kind !== 'street'))
     return false;
+  const [one, other] = [a.found.place, b.found.place];
   if (!a.query || !b.query)
     return (
       metresBetween(one, other) <
-      Math.max(reachM[one.precision], reachM[other.precision])
+      (reachM[one.precision] ?? reachM[other.precision] ?? doorM)
     );
   const [unit = '', otherUnit = ''] = [one.unit, other.unit];
   return (
-    one.street === other.street &&
-    one.town === other.town &&
-    one.typedAddress === other.typedAddress &&
+    (['street', 'town', 'typedAddress'] as const).every(
+      part => one[part] === other[part],
+    ) &&
     (one.houseNumber === other.houseNumber ||
       !one.houseNumber ||
       !other.houseNumber) &&
@@ -74,64 +68,61 @@ const detailOf = ({ kind, query, found }: Address): number =>
 
 /** The fuller wording names the door, coordinates place it, and the later words say whether it is a stop. */
 function merge(known: Address, again: Address): void {
-  const [fuller, other] =
-    detailOf(again) > detailOf(known) ? [again, known] : [known, again];
-  let { found } = fuller;
-  if (found && other.found && other.kind === 'pin') {
+  const [fuller, other] = sortBy([known, again], [each => -detailOf(each)]) as [
+    Address,
+    Address,
+  ];
+  const named = pick(fuller, ['kind', 'query', 'found']);
+  if (other.kind === 'pin') {
     const { typedAddress, nearestNumber, between, kind, entrance, ...place } =
-      found.place;
-    const { lat, lng } = other.found.place;
+      fuller.found!.place;
+    const precision = place.precision === 'house' ? 'house' : 'pin';
+    const label = typedAddress ?? place.label;
     // A pin leaves nothing to guess.
-    found = {
+    named.found = {
       place: {
         ...place,
-        lat,
-        lng,
-        label: typedAddress ?? place.label,
-        precision: place.precision === 'house' ? 'house' : 'pin',
+        ...pick(other.found!.place, ['lat', 'lng']),
+        label,
+        precision,
       },
       doubts: {},
     };
   }
-  const isRuling = again.why
-    ? again.why !== 'not_a_stop'
-    : again.roleWeight >= statedRole ||
-      (again.kind !== 'street' &&
-        (known.why === 'not_a_stop' || has(again.context.since, 'correction')));
-  const { role, roleWeight } =
-    again.roleWeight > known.roleWeight ? again : known;
-  const { context, objection, why } = isRuling ? again : known;
-  Object.assign(known, {
-    kind: fuller.kind,
-    query: fuller.query,
-    found,
-    role,
-    roleWeight,
-    context,
-    objection,
-    why,
-    isUnclear: again.isUnclear,
-  });
-  known.mentions.push(again.context);
+  const isAffirmed =
+    again.roleWeight >= statedRole ||
+    (again.kind !== 'street' &&
+      (known.why === 'not_a_stop' || again.context.since.has('correction')));
+  if (again.why ? again.why !== 'not_a_stop' : isAffirmed)
+    Object.assign(
+      known,
+      pick(again, ['context', 'objection', 'why', 'isUnclear']),
+    );
+  if (again.roleWeight > known.roleWeight)
+    Object.assign(known, pick(again, ['role', 'roleWeight']));
+  Object.assign(known, named).mentions.push(again.context);
 }
 
 /** Weighs each mention, and joins those that mean one door. */
-function gather(message: Message, mentions: Mention[]): Address[] {
+function gather(contexts: Context[], isMove: boolean): Address[] {
   const addresses: Address[] = [];
   let role: Role | undefined;
-  for (const [at, mention] of mentions.entries()) {
-    const context = contextOf(message, mentions, at);
-    role = roleOf(context, role?.role);
-    const objection = objectionTo({ ...context, ...role });
+  for (const context of contexts) {
+    role = roleOf(context, isMove, role?.role);
+    const objection = objectionTo(
+      context,
+      role.roleWeight >= statedRole,
+      isMove,
+    );
     const why =
       objection.weight >= enoughToSetAside ? objection.why : undefined;
     const address: Address = {
-      ...mention,
+      ...context.mention,
       ...role,
-      mentions: [context],
       context,
       objection,
       why,
+      mentions: [context],
       isUnclear: isUnclear(context),
     };
     const twins = addresses.filter(each => isSameDoor(each, address));
@@ -142,19 +133,82 @@ function gather(message: Message, mentions: Mention[]): Address[] {
   return addresses;
 }
 
-/** A lone number takes its street from the address that it amends. */
-function amend(
+const startOf = ({ context }: Address): number => context.mention.span[0];
+
+/** Lets an address replace an earlier one, or marks it as the second of two alternatives. */
+function settle(
   newer: Address,
-  { query, mentions }: Address,
+  addresses: Address[],
+  isMove: boolean,
   searcher: Searcher,
 ): void {
-  const { message, mention } = newer.context;
-  const number = message.written.slice(...mention.span);
-  const mistaken = mistakenNumber(message, mention);
-  newer.query = { ...query!, door: amendDoor(query!.door, number, mistaken) };
-  newer.found = searcher.find(newer.query);
-  newer.kind = 'address';
-  newer.mentions.unshift(mentions[0]!);
+  const { message, mention, lead, opening } = newer.context;
+  const isLoneNumber = mention.kind === 'number';
+  const candidates = addresses
+    .filter(
+      each =>
+        !each.heir &&
+        each.why !== 'not_a_stop' &&
+        (each.query || !isLoneNumber),
+    )
+    .filter(
+      each => startOf(each) < startOf(newer) || (each.why && !isLoneNumber),
+    );
+  const { older, isCertain } = replacedBy(newer, candidates, isMove);
+  newer.isUnclear ||= !isCertain;
+
+  const amended = isLoneNumber && (older ?? candidates.at(-1));
+  if (amended) {
+    const query = {
+      ...amended.query!,
+      door: amendDoor(message, amended.query!.door, mention),
+    };
+    Object.assign(newer, {
+      kind: 'address',
+      query,
+      found: searcher.find(query),
+    });
+    newer.mentions.unshift(amended.mentions[0]!);
+  }
+  if (older) {
+    Object.assign(older, { why: older.why ?? 'corrected', heir: newer });
+    if (newer.roleWeight < Math.min(older.roleWeight, statedRole))
+      Object.assign(newer, pick(older, ['role', 'roleWeight']));
+  } else if (lead.governs('or') || opening.has('if')) {
+    const isRival = ({ why, role }: Address) =>
+      !why && (!role || !newer.role || role === newer.role);
+    if (candidates.some(isRival)) newer.why = 'alternative';
+  }
+}
+
+/** A shop or a bare street that is only mentioned is no address at all. */
+function counts(address: Address, all: Address[]): boolean {
+  const { kind, why, heir, context } = address;
+  const isEnd =
+    address.roleWeight >= statedRole && why !== 'not_a_stop' && !heir;
+  if (kind === 'street')
+    return (
+      isEnd ||
+      all.some(each => each.heir === address) ||
+      (!heir && !all.some(each => each.kind === 'address' && !each.why))
+    );
+  const isFetched = [
+    context.opening,
+    context.tail,
+    ...context.sequel.filter(clause => clause.has('there')),
+  ].some(each => each.has('pickup', 'dropoff'));
+  const isPaired =
+    context.leadsOn ||
+    !context.since.words[1] ||
+    context.lead.has('be', 'lies');
+  return (
+    kind !== 'landmark' ||
+    (isEnd &&
+      (isFetched ||
+        (isPaired && !context.mention.direction) ||
+        context.leadsOn ||
+        context.since.isEmpty))
+  );
 }
 
 /** The doors that a message names, with those that it takes back or replaces marked so. */
@@ -163,67 +217,12 @@ export function readAddresses(
   mentions: Mention[],
   searcher: Searcher,
 ): Address[] {
-  const addresses = gather(message, mentions);
-  const startOf = ({ context }: Address) => context.mention.span[0];
-  for (const newer of addresses
-    .filter(({ why }) => !why)
-    .sort((a, b) => startOf(a) - startOf(b))) {
-    const isLoneNumber = newer.kind === 'number';
-    const candidates = addresses.filter(
-      older =>
-        older !== newer &&
-        !older.heir &&
-        older.why !== 'not_a_stop' &&
-        (isLoneNumber
-          ? older.query && startOf(older) < startOf(newer)
-          : older.why || startOf(older) < startOf(newer)),
-    );
-    const { older, isCertain } = replacedBy(newer, candidates) ?? {};
-    const amended = older ?? candidates.at(-1);
-    if (isLoneNumber && amended) amend(newer, amended, searcher);
-    if (older) {
-      older.why ??= 'corrected';
-      older.heir = newer;
-      newer.isUnclear ||= !isCertain;
-      if (
-        older.role &&
-        newer.roleWeight < statedRole &&
-        older.roleWeight > newer.roleWeight
-      )
-        Object.assign(newer, {
-          role: older.role,
-          roleWeight: older.roleWeight,
-        });
-    } else if (
-      governs(newer.context.lead, 'or') ||
-      has(newer.context.opening, 'if')
-    ) {
-      const isRival = candidates.some(
-        each =>
-          !each.why && (!newer.role || !each.role || each.role === newer.role),
-      );
-      if (isRival) newer.why = 'alternative';
-    }
-  }
-  // A shop or a bare street that is only mentioned is no address at all.
-  const hasDoor = addresses.some(({ kind, why }) => kind === 'address' && !why);
-  return addresses.filter(({ kind, roleWeight, why, context, heir }) => {
-    const isEnd = roleWeight >= statedRole && why !== 'not_a_stop' && !heir;
-    if (kind === 'landmark')
-      return (
-        isEnd &&
-        (has([...context.opening, ...context.tail], 'pickup', 'dropoff') ||
-          context.nextShares.clause ||
-          context.since.length <= 1 ||
-          context.sequel.some(
-            clause => has(clause, 'pickup') && has(clause, 'there'),
-          ))
-      );
-    return (
-      kind !== 'street' ||
-      isEnd ||
-      (!hasDoor && !heir) ||
-      addresses.some(each => each.heir?.context === context)
-    );
-  });
+  const contexts = mentions.map((_, at) => contextOf(message, mentions, at));
+  const isMove =
+    message.words.some(word => word.is('moving')) ||
+    contexts.some(({ lead }) => lead.after('pickup')?.has('old'));
+  const addresses = gather(contexts, isMove);
+  for (const newer of sortBy(addresses, [startOf]))
+    if (!newer.why) settle(newer, addresses, isMove, searcher);
+  return addresses.filter(address => counts(address, addresses));
 }

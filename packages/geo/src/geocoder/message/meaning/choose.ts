@@ -1,69 +1,43 @@
-import type { OtherAddress, ParsedStop } from '@cargo-ride/contract';
 import { minBy, sortBy, uniq } from 'es-toolkit';
-import { has, is, isLight, isNumeric } from '../text/words';
 import type { Address } from './addresses';
 import { beyondDoubt } from './objections';
+import { speakerOf } from './replacements';
 import { opposite, statedRole } from './roles';
-
-export interface Choice {
-  stops: Address[];
-  doubtOf(stop: Address): ParsedStop['doubt'];
-}
-
-const leavesDoubt: OtherAddress['why'][] = [
-  'extra_stop',
-  'alternative',
-  'unexplained',
-];
 
 /** An address that is set aside on slight evidence comes back, to be asked about, if nothing takes its place. */
 function recall(addresses: Address[]): void {
-  const isFilled = ({ role }: Address) =>
-    addresses.some(
-      each => !each.why && (!role || !each.role || each.role === role),
-    );
-  const recallable = addresses.filter(
-    ({ why, heir, objection }) => why === objection.why && !heir,
-  );
-  const slight = recallable.filter(
-    each => each.objection.weight < beyondDoubt && !isFilled(each),
-  );
-  // Even a signature's address is better than none.
-  const lone = addresses.every(({ why }) => why)
-    ? recallable.filter(({ why }) => why === 'not_a_stop')
-    : [];
+  const open = addresses.filter(({ why }) => !why);
+  const isMissed = ({ why, role, objection, heir }: Address): boolean => {
+    if (why !== objection.why || heir) return false;
+    // Even a signature's address is better than none.
+    if (objection.weight >= beyondDoubt)
+      return why === 'not_a_stop' && !open[0];
+    return open.every(each => role && each.role && each.role !== role);
+  };
   const recalled = minBy(
-    [...slight, ...lone],
-    ({ objection }) => objection.weight,
+    addresses.filter(isMissed),
+    each => each.objection.weight,
   );
   if (recalled) Object.assign(recalled, { why: undefined, isUnclear: true });
 }
 
 /** Whether the words make a trip of two addresses: each has a role, or two people give one each, or nothing else is said. */
-function isTrip([first, second]: [Address, Address]): boolean {
-  if (first.role ?? second.role)
-    return (
-      first.role !== undefined &&
-      second.role !== undefined &&
-      first.role !== second.role
-    );
-  const { message, since, first: word } = second.context;
-  const speakers = [first.context.first, word].map(
-    ({ turn }) => message.turns[turn]?.speaker,
-  );
+function isTrip(one: Address, other: Address): boolean {
+  if (one.role ?? other.role)
+    return Boolean(one.role && other.role && one.role !== other.role);
+  const isBare = ({ context: { since } }: Address) =>
+    !since.has('home') &&
+    since
+      .where(word => !word.isNumeric)
+      .isLight('and', 'also', 'rather', 'moving');
   return (
-    speakers[0] !== speakers[1] ||
-    [...first.context.since, ...since].every(
-      each =>
-        isNumeric(each) ||
-        is(each, 'and', 'also', 'rather', 'moving') ||
-        (isLight(each) && !is(each, 'home')),
-    )
+    speakerOf(one.context) !== speakerOf(other.context) ||
+    [one, other].every(isBare)
   );
 }
 
 /** Picks the trip's two ends, and says of every other address why it is not one. */
-export function chooseStops(addresses: Address[]): Choice {
+export function chooseStops(addresses: Address[]): Address[] {
   recall(addresses);
   const open = sortBy(
     addresses.filter(({ why }) => !why),
@@ -77,44 +51,23 @@ export function chooseStops(addresses: Address[]): Choice {
     role => open.find(each => each.role === role) ?? [],
   );
   const spare = open.filter(
-    ({ roleWeight, objection }) =>
-      roleWeight < statedRole && !(roleWeight > 0 && objection.weight > 0),
+    each =>
+      each.roleWeight < statedRole && !(each.role && each.objection.weight > 0),
   );
   const stops = uniq([...ends, ...spare]).slice(0, 2);
 
   for (const other of open.filter(each => !stops.includes(each))) {
-    const { objection, roleWeight, context } = other;
-    if (objection.weight > 0) other.why = objection.why;
-    else
-      other.why =
-        roleWeight >= statedRole || has(context.opening, 'also')
-          ? 'extra_stop'
-          : 'unexplained';
+    const isWanted =
+      other.roleWeight >= statedRole || other.context.opening.has('also');
+    if (other.objection.weight > 0) other.why = other.objection.why;
+    else other.why = isWanted ? 'extra_stop' : 'unexplained';
   }
-  const [first, second] = stops;
-  const isUnpaired =
-    first &&
-    second &&
-    !isTrip(
-      addresses.indexOf(first) < addresses.indexOf(second)
-        ? [first, second]
-        : [second, first],
-    );
-  if (first?.role && second) {
-    // Naming one end of the trip names the other.
-    const isSwapped =
-      has(second.context.onward, 'swap') || has(first.context.onward, 'swap');
-    if (isSwapped) first.role = opposite[first.role];
-    second.role = opposite[first.role];
-  }
-  const hasRival = addresses.some(
-    ({ why }) => why && leavesDoubt.includes(why),
-  );
-  return {
-    stops,
-    doubtOf(stop) {
-      if (hasRival) return 'other_address';
-      return stop.isUnclear || isUnpaired ? 'unclear' : undefined;
-    },
-  };
+  const [one, other] = stops;
+  if (!one || !other) return stops;
+  if (!isTrip(one, other)) for (const stop of stops) stop.isUnclear = true;
+  if (one.role && stops.some(({ context }) => context.onward.has('swap')))
+    one.role = opposite[one.role];
+  // Naming one end of the trip names the other.
+  other.role = one.role && opposite[one.role];
+  return stops;
 }

@@ -1,28 +1,27 @@
-import { groupBy } from 'es-toolkit';
 import type { Mention } from '../mentions/mention';
-import { wordAt, wordsBefore, wordsIn, type Message } from '../text/message';
-import { has, type Word } from '../text/words';
+import type { Message } from '../text/message';
+import type { Passage, Word } from '../text/words';
 
 /** The words around a mention, as far as the mentions on either side. */
 export interface Context {
   message: Message;
   mention: Mention;
   first: Word;
-  /** Before it: all since the last mention, those of its paragraph, of its sentence, and of its clause. */
-  since: Word[];
-  approach: Word[];
-  opening: Word[];
-  lead: Word[];
+  /** Before it: all since the last mention, and those of its paragraph, its sentence and its clause. */
+  since: Passage;
+  approach: Passage;
+  opening: Passage;
+  lead: Passage;
   /** Its clause, or the one before if it stands alone: "Sohva on kotona, Siilitie 9". */
-  preface: Word[];
-  /** All that its turn says before it. */
-  turn: Word[];
+  preface: Passage;
   /** After it: all up to the next mention, the rest of its clause, and the clauses that follow soon. */
-  onward: Word[];
-  tail: Word[];
-  sequel: Word[][];
+  onward: Passage;
+  tail: Passage;
+  sequel: Passage[];
   next?: Mention;
-  nextShares: { clause: boolean; sentence: boolean };
+  nextInSentence: boolean;
+  /** Nothing but "to" parts it from the next: "Bulevardi 12 -> Siilitie 9". */
+  leadsOn: boolean;
   isQuestion: boolean;
 }
 
@@ -38,57 +37,54 @@ export function contextOf(
     mentions[at]!,
     mentions[at + 1],
   ];
-  const [start, end] = mention.span;
-  const [first, last] = [wordAt(message, start), wordAt(message, end - 1)];
-  const behind = previous && wordAt(message, previous.span[1] - 1);
-  const ahead = next && wordAt(message, next.span[0]);
-  const since = wordsIn(message, [previous?.span[1] ?? 0, first.span[0]]);
-  const onward = wordsIn(message, [end, ahead?.span[0] ?? Infinity]);
+  const [first, last] = [message.firstOf(mention), message.lastOf(mention)];
+  const [behind, ahead] = [
+    previous && message.lastOf(previous),
+    next && message.firstOf(next),
+  ];
+  const since = message.between(previous?.span[1] ?? 0, first.span[0]);
+  const onward = message.between(mention.span[1], ahead?.span[0] ?? Infinity);
   // The words that end the previous mention's clause or sentence are about that one.
-  const approach = since.filter(
-    word =>
-      word.paragraph === first.paragraph &&
+  const approach = since
+    .in('paragraph', first)
+    .where(word =>
       (['clause', 'sentence'] as const).every(
-        each => word[each] === first[each] || word[each] !== behind?.[each],
+        each => word.shares(each, first) || !word.shares(each, behind),
       ),
-  );
-  const opening = approach.filter(
-    ({ sentence }) => sentence === first.sentence,
-  );
-  const lead = opening.filter(({ clause }) => clause === first.clause);
-  const lastClause = opening.filter(
-    ({ clause }) => clause === opening.at(-1)?.clause,
-  );
-  const own = onward.filter(({ clause }) => clause !== ahead?.clause);
-  const later = own.filter(
-    word =>
-      word.clause > last.clause &&
-      word.sentence <= last.sentence + sentencesInSequel,
-  );
-  const lastOfSentence =
-    message.words.findLast(({ sentence }) => sentence === last.sentence) ??
-    last;
+    );
+  const opening = approach.in('sentence', first);
+  const [lead, lastClause] = [
+    opening.in('clause', first),
+    opening.in('clause', opening.last),
+  ];
+  const own = onward.where(word => !word.shares('clause', ahead));
+  const saysTo = onward.has('to', 'toward') || next?.direction === 'dropoff';
   return {
-    message,
-    mention,
-    first,
-    since,
-    approach,
-    opening,
-    lead,
-    preface:
-      lead.length > 0 || has(lastClause, 'not', 'cannot') ? lead : lastClause,
-    turn: wordsBefore(message, start, 'turn'),
-    onward,
-    tail: own.filter(({ clause }) => clause === last.clause),
-    sequel: Object.values(groupBy(later, ({ clause }) => clause)),
-    next,
-    nextShares: {
-      clause: ahead?.clause === last.clause,
-      sentence: ahead?.sentence === last.sentence,
+    ...{
+      message,
+      mention,
+      first,
+      since,
+      approach,
+      opening,
+      lead,
+      onward,
+      next,
     },
-    isQuestion: /^\W{0,2}\?/.test(
-      message.rest.slice(lastOfSentence.span[1], lastOfSentence.span[1] + 3),
+    preface: lastClause.has('not', 'cannot') ? lead : lastClause,
+    tail: own.in('clause', last),
+    sequel: own.where(
+      ({ of }) =>
+        of.clause > last.of.clause &&
+        of.sentence <= last.of.sentence + sentencesInSequel,
+    ).clauses,
+    nextInSentence: last.shares('sentence', ahead),
+    leadsOn:
+      last.shares('clause', ahead) &&
+      saysTo &&
+      onward.words.every(word => word.is('to', 'toward', 'address')),
+    isQuestion: /^[^.!\n]{0,80}\?/.test(
+      message.text.rest.slice(last.span[1], last.span[1] + 81),
     ),
   };
 }

@@ -1,174 +1,122 @@
 import { sortBy } from 'es-toolkit';
-import { weigh, type Evidence } from '../evidence';
+import { weigh } from '../evidence';
 import { mistakenNumber } from '../mentions/numbers';
-import { wordsIn } from '../text/message';
-import { governs, has, is, isLight, saysOnly, type Word } from '../text/words';
 import type { Address } from './addresses';
-import { isAboutMoving, statedRole } from './roles';
+import type { Context } from './context';
+import { statedRole } from './roles';
 
-interface Pair {
-  older: Address;
-  newer: Address;
-  /** The words from the one to the other. */
-  between: Word[];
-}
+export const speakerOf = ({ message, first }: Context): string | undefined =>
+  message.text.turns[first.of.turn]?.speaker;
 
-const speakerOf = ({ context: { message, first } }: Address) =>
-  message.turns[first.turn]?.speaker;
-const isSameStreet = ({ older, newer }: Pair): boolean =>
-  older.found?.place.street !== undefined &&
-  older.found.place.street === newer.found?.place.street;
-const isSameRole = ({ older, newer }: Pair): boolean =>
-  older.role !== undefined && older.role === newer.role;
-const isWithdrawn = ({ why }: Address): boolean =>
-  why === 'refused' || why === 'former';
+const isWithdrawn = ({ why }: Address) => why === 'refused' || why === 'former';
 
 /** A cue stands right by the address: "eiku", "sorry", "no,", "the new one is", "instead". */
-function isCued({
-  context: { since, lead, tail, sequel, message, mention, first },
-}: Address): boolean {
-  const own = since.filter(({ turn }) => turn === first.turn);
+function isCued(
+  { since, lead, tail, sequel, mention, first }: Context,
+  isMove: boolean,
+): boolean {
+  const own = since.in('turn', first);
+  const isAnswer =
+    own.governs('not') &&
+    !lead.has('not') &&
+    own.clauses.findLast(clause => clause.has('not'))!.saysOnly('not');
+  const closing = sequel.length === 1 ? sequel[0]!.in('sentence', first) : tail;
   return (
-    governs(own, 'correction', 'apology', 'wrong') ||
-    (governs(own, 'not') &&
-      !has(lead, 'not') &&
-      saysOnly(
-        own.filter(
-          ({ clause }) =>
-            clause === own.findLast(word => is(word, 'not'))?.clause,
-        ),
-        'not',
-      )) ||
-    (governs(lead, 'fresh', 'moved') && !isAboutMoving(message)) ||
-    [tail, sequel[0] ?? []].some(
-      clause =>
-        saysOnly(clause, 'correction') &&
-        clause[0]!.sentence === first.sentence &&
-        !sequel[1],
-    ) ||
-    (mention.kind === 'number' && !governs(lead, 'or'))
+    isAnswer ||
+    own.governs('correction', 'apology', 'wrong') ||
+    (!isMove && (lead.governs('fresh', 'moved') || tail.saysOnly('fresh'))) ||
+    [tail, closing].some(clause => clause.saysOnly('correction')) ||
+    (mention.kind === 'number' && !lead.governs('or'))
   );
 }
 
 /** That a later address takes an earlier one's place. */
-const replaces: Evidence<Pair> = {
-  cued: [3, ({ newer }) => isCued(newer)],
-  cueEarlier: [
-    1.5,
-    pair =>
-      !isCued(pair.newer) &&
-      has(
-        isSameRole(pair) ? pair.between : pair.newer.context.since,
-        'correction',
-        'apology',
-        'moved',
-      ),
-  ],
-  namesItsNumber: [
-    3,
-    ({ older, newer: { context } }) =>
-      context.mention.kind === 'number' &&
+function weighReplacing(newer: Address, older: Address, cued: boolean): number {
+  const { message, mention, first, since, opening, lead, tail, next } =
+    newer.context;
+  const between = message.between(
+    older.context.mention.span[1],
+    mention.span[0],
+  );
+  const isLoneNumber = mention.kind === 'number';
+  const street = older.found?.place.street;
+  const isSameStreet =
+    street !== undefined && street === newer.found?.place.street;
+  const isSameRole = older.role !== undefined && older.role === newer.role;
+  const isLaterTurn = older.context.first.of.turn < first.of.turn;
+  const isNeighbour = older.mentions.some(
+    each => each.next === mention || each.mention === next,
+  );
+  const isAdded =
+    opening.has('also', 'if') || tail.has('also') || lead.governs('or');
+  return weigh({
+    cued: cued && 3,
+    namesItsNumber:
+      isLoneNumber &&
       older.query?.door
-        .split(/\D+/)
-        .includes(mistakenNumber(context.message, context.mention) ?? '-'),
-  ],
-  // "Älä tuo Bulevardi 12, vaan Siilitie 9"
-  fillsItsPlace: [
-    3,
-    ({ older, newer }) =>
-      isWithdrawn(older) &&
-      older.mentions.some(each =>
-        [each.next, newer.context.next].some(
-          (next, at) => next === [newer.context.mention, each.mention][at],
-        ),
-      ),
-  ],
-  answersIt: [
-    1.5,
-    ({ older, newer }) =>
-      older.context.isQuestion &&
-      older.context.first.turn < newer.context.first.turn,
-  ],
-  sameStreet: [1, isSameStreet],
-  sameRole: [1, isSameRole],
-  sameRoleStated: [
-    0.5,
-    pair =>
-      isSameRole(pair) &&
-      Math.min(pair.older.roleWeight, pair.newer.roleWeight) >= statedRole,
-  ],
-  laterTurn: [
-    1,
-    pair =>
-      pair.older.context.first.turn < pair.newer.context.first.turn &&
-      (isSameRole(pair) || isSameStreet(pair)),
-  ],
-  rightAfter: [
-    1,
-    ({ older, newer, between }) =>
-      isCued(newer) &&
-      older.context.first.turn === newer.context.first.turn &&
-      between.every(
-        word =>
-          isLight(word) ||
-          is(word, 'correction', 'apology', 'not', 'rather', 'wrong'),
-      ),
-  ],
-  otherSpeaker: [
-    -1,
-    pair =>
-      speakerOf(pair.older) !== speakerOf(pair.newer) &&
-      !pair.older.context.isQuestion &&
-      !isSameRole(pair),
-  ],
-  otherRole: [
-    -9,
-    ({ older, newer }) =>
+        ?.split(/\D+/)
+        .includes(mistakenNumber(message, mention) ?? '-') &&
+      3,
+    // "Älä tuo Bulevardi 12, vaan Siilitie 9"
+    fillsItsPlace: isWithdrawn(older) && isNeighbour && 3,
+    cueEarlier:
+      !cued &&
+      (isSameRole ? between : since).has('correction', 'apology', 'moved') &&
+      1.5,
+    answersIt: isLaterTurn && older.context.isQuestion && 1.5,
+    sameStreet: isSameStreet && 1,
+    sameRole: isSameRole && 1,
+    sameRoleStated:
+      isSameRole &&
+      Math.min(older.roleWeight, newer.roleWeight) >= statedRole &&
+      0.5,
+    laterTurn: isLaterTurn && (isSameRole || isSameStreet) && 1,
+    rightAfter:
+      cued &&
+      !isLaterTurn &&
+      between.isLight('correction', 'apology', 'not', 'rather', 'wrong') &&
+      1,
+    otherSpeaker:
+      speakerOf(older.context) !== speakerOf(newer.context) &&
+      !older.context.isQuestion &&
+      !isSameRole &&
+      -1,
+    otherRole:
       older.role &&
       newer.role &&
-      older.role !== newer.role &&
-      !(
-        newer.context.mention.kind === 'number' && newer.roleWeight < statedRole
-      ),
-  ],
-  added: [
-    -9,
-    ({ older, newer: { context } }) =>
-      !isWithdrawn(older) &&
-      (has([...context.opening, ...context.tail], 'also', 'if') ||
-        governs(context.lead, 'or')) &&
-      !has(context.opening, 'correction'),
-  ],
-};
-const enough = 2;
-const beyondDoubt = 2.5;
-const clearLead = 1;
+      !isSameRole &&
+      !(isLoneNumber && newer.roleWeight < statedRole) &&
+      -9,
+    added: isAdded && !isWithdrawn(older) && !opening.has('correction') && -9,
+  });
+}
+const [enough, beyondDoubt, clearLead] = [2, 2.5, 1];
 
-/** The address that a later one replaces, if any. It is `certain` if the evidence is strong, and for that one alone. */
+/** The address that a later one replaces, if any. It is certain if the evidence is strong, and for that one alone. */
 export function replacedBy(
   newer: Address,
   candidates: Address[],
-): { older: Address; isCertain: boolean } | undefined {
-  const { message, mention } = newer.context;
+  isMove: boolean,
+): { older?: Address; isCertain: boolean } {
+  const cued = isCued(newer.context, isMove);
   const [best, second] = sortBy(
-    candidates.toReversed().map(older => ({
-      older,
-      weight: weigh(replaces, {
-        older,
-        newer,
-        between: wordsIn(message, [
-          older.context.mention.span[1],
-          mention.span[0],
-        ]),
-      }),
-    })),
+    candidates
+      .toReversed()
+      .map(older => ({ older, weight: weighReplacing(newer, older, cued) })),
     [({ weight }) => -weight],
   );
-  if (!best || best.weight < enough) return undefined;
+  if (!best || best.weight < enough) {
+    // A correction that found nothing to correct may have been misread.
+    const rest = newer.context.approach.after('correction');
+    return {
+      isCertain:
+        !rest ||
+        rest.words.some(word => word.isNumeric) ||
+        candidates.every(({ why }) => why),
+    };
+  }
   const isAlone =
-    !second ||
-    best.weight - second.weight >= clearLead ||
-    isWithdrawn(best.older);
+    isWithdrawn(best.older) || best.weight - (second?.weight ?? 0) >= clearLead;
   return {
     older: best.older,
     isCertain: best.weight >= beyondDoubt && isAlone,

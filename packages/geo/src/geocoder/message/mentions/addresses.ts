@@ -1,181 +1,132 @@
-import { memoize } from 'es-toolkit';
 import { costs } from '../../costs';
 import type { Finding } from '../../search/search';
 import type { Span } from '../../text';
-import { weigh, type Evidence } from '../evidence';
+import { weigh } from '../evidence';
 import { profiles, roleOfEndings } from '../profiles';
-import { around, overlap } from '../spans';
+import { around, overlap, type Located } from '../spans';
+import type { Message } from '../text/message';
 import {
-  isCapitalised,
-  wordAfter,
-  wordAt,
-  wordsBefore,
-  type Message,
-} from '../text/message';
-import { governs, is, isNumeric, type Word } from '../text/words';
-import { findLocalities, findSetting, localitiesBeside } from './localities';
+  findLocalities,
+  findSetting,
+  localitiesBeside,
+  type Setting,
+} from './localities';
 import type { Mention, Query, Searcher } from './mention';
 import type { KnownName } from './names';
 import type { StreetPhrase } from './street-phrases';
 
-interface Candidate extends StreetPhrase {
-  message: Message;
-  letters: number;
-  lead: Word[];
-  next?: Word;
-  hasLocality: boolean;
+/** That some words are an address, by the text alone. */
+function weighText(
+  message: Message,
+  phrase: StreetPhrase,
+  beside: Located[],
+): number {
+  const { name, door, known, hasStreetWord, country } = phrase;
+  const { shortestName, omitsStreetWord } = profiles[country];
+  const whole = { span: around([phrase, ...beside]) };
+  const [word, next] = [message.firstOf(name), message.after(phrase)];
+  const lead = message.before(whole, 'clause');
+  const letters = name.span[1] - name.span[0];
+  const endsPhrase = !next || Boolean(next.figure) || next.senses.length > 0;
+  const isWholeText = [0, -1].every(at =>
+    overlap(message.words.at(at)!, whole),
+  );
+  const isPlaced =
+    isWholeText ||
+    beside.length > 0 ||
+    lead.governs(
+      'pickup',
+      'dropoff',
+      'from',
+      'to',
+      'address',
+      'home',
+      'lies',
+      'correction',
+      'rather',
+    );
+  const isAnnounced = isPlaced || lead.governs('at', 'toward', 'be');
+  return weigh({
+    streetWord: hasStreetWord && 3,
+    announced: isAnnounced && 2,
+    locality: beside.length > 0 && 1,
+    standsAlone: lead.isEmpty && !next && 1,
+    onMap: known?.spelling === 'exact' && 1,
+    capitalised: word.isCapitalised && !lead.isEmpty && 1,
+    hasFlat: door && /\d ?[-a-z,]\D*\d/i.test(message.quote(door)) && 1,
+    distinctive: known && letters >= 9 && 1,
+    usualShortForm: known && omitsStreetWord && endsPhrase && 1,
+    runsOn: !hasStreetWord && !endsPhrase && -1,
+    counts: !hasStreetWord && next?.is('counted', 'goods') && -4,
+    tooShort: letters < shortestName && -4,
+    everydayWord:
+      !hasStreetWord && !word.isUnknown && word === message.lastOf(name) && -4,
+    numberFirst:
+      door && door.span[0] < name.span[0] && next && !isAnnounced && -20,
+    noNumber: !door && !(hasStreetWord && isPlaced) && -20,
+  });
 }
 
-const endsPhrase = ({ next }: Candidate): boolean =>
-  !next || next.senses.length > 0 || next.text.startsWith('|');
-
-const isAnnounced = ({ lead }: Candidate): boolean =>
-  governs(
-    lead,
-    'pickup',
-    'dropoff',
-    'from',
-    'to',
-    'address',
-    'home',
-    'lies',
-    'correction',
-    'rather',
-  );
-const isWholeText = ({ message: { words }, span }: Candidate): boolean =>
-  words.every(word => overlap(word.span, span));
-
-/** That some words are an address, by the text alone. */
-const inText: Evidence<Candidate> = {
-  streetWord: [3, ({ hasStreetWord }) => hasStreetWord],
-  announced: [
-    2,
-    each => isAnnounced(each) || governs(each.lead, 'at', 'toward', 'be'),
-  ],
-  locality: [2, ({ hasLocality }) => hasLocality],
-  standsAlone: [1, ({ lead, next }) => lead.length === 0 && !next],
-  wholeText: [2, isWholeText],
-  onMap: [1, ({ known }) => known?.spelling === 'exact'],
-  capitalised: [
-    1,
-    ({ message, name, lead }) =>
-      lead.length > 0 && isCapitalised(message, name),
-  ],
-  hasFlat: [
-    1,
-    ({ message, door }) =>
-      door && /\d ?[-a-z,]\D*\d/.test(message.plain.slice(...door)),
-  ],
-  distinctive: [1, ({ letters, known }) => known && letters >= 9],
-  usualShortForm: [
-    1,
-    each =>
-      profiles[each.country].omitsStreetWord && each.known && endsPhrase(each),
-  ],
-  runsOn: [-1, each => !each.hasStreetWord && !endsPhrase(each)],
-  counts: [
-    -4,
-    ({ next, hasStreetWord }) => !hasStreetWord && is(next, 'counted', 'goods'),
-  ],
-  tooShort: [
-    -4,
-    ({ letters, country }) => letters < profiles[country].shortestName,
-  ],
-  everydayWord: [
-    -3,
-    ({ message, name, hasStreetWord }) =>
-      !hasStreetWord &&
-      wordAt(message, name[0]).senses.length > 0 &&
-      wordAt(message, name[0]).span[1] >= name[1],
-  ],
-  numberFirst: [
-    -9,
-    each =>
-      each.door &&
-      each.door[0] < each.name[0] &&
-      each.next &&
-      !each.hasLocality &&
-      !governs(each.lead, 'at', 'from', 'to', 'address'),
-  ],
-  noNumber: [
-    -20,
-    each =>
-      !each.door &&
-      !(
-        each.hasStreetWord &&
-        (isAnnounced(each) || each.hasLocality || isWholeText(each))
-      ),
-  ],
-};
-
-/** And by what the map has for them. */
-const onMap: Evidence<Finding> = {
-  house: [1, ({ place }) => place.precision === 'house'],
-  numberMissing: [
-    -1,
-    ({ place }) => place.precision === 'street' && place.houseNumber,
-  ],
-  misspelt: [-1, ({ typos }) => typos > 0],
-  partOfName: [
-    -1,
-    ({ typos, isComplete, textCost, place }) =>
-      typos === 0 &&
+/** And by what the map has for them. What it lacks must be plain from the text. */
+function weighFinding(
+  { hasStreetWord, door }: StreetPhrase,
+  found?: Finding,
+): number {
+  if (!found)
+    return weigh({ notOnMap: !hasStreetWord && -0.5, noNumber: !door && -20 });
+  const { place, typos, isComplete, textCost } = found;
+  const isHouse = place.precision === 'house';
+  return weigh({
+    house: isHouse && 1,
+    numberMissing: door && place.precision === 'street' && -1,
+    misspelt: typos > 0 && -1,
+    partOfName:
+      isHouse &&
       isComplete &&
-      place.precision === 'house' &&
-      textCost >= costs.wordLeftOut,
-  ],
-};
+      typos === 0 &&
+      textCost >= costs.wordLeftOut &&
+      -1,
+  });
+}
 const enough = 3;
-/** What the map lacks must be plain from the text. */
-const enoughWithoutMap = 4;
 
 /** Search always offers something: this says whether it is what the words name. */
-function fits(
-  { place, isComplete, typedName, typos, unexplained }: Finding,
-  { localities }: Query,
-): boolean {
-  if (place.precision === 'area')
-    return (
-      Boolean(place.typedAddress) && (localities.length > 0 || !place.street)
-    );
+function fits({
+  place,
+  isComplete,
+  typedName,
+  typos,
+  unexplained,
+}: Finding): boolean {
+  if (place.precision === 'area') return place.typedAddress !== undefined;
   // A dropped last letter looks like a name half typed.
   const isWhole =
     isComplete || typedName.length + 1 >= (place.street?.length ?? 0);
-  return (
-    place.precision !== 'place' &&
-    isWhole &&
-    unexplained.length === 0 &&
-    (typos < 2 || typedName.length >= 12)
-  );
+  const isClose = typos < 2 || typedName.length >= 12;
+  return place.precision !== 'place' && isWhole && isClose && !unexplained[0];
 }
-
-const isHouse = (finding?: Finding): finding is Finding =>
-  ['house', 'interpolated'].includes(finding?.place.precision ?? '');
 
 /** A town that is only mentioned wins if it has the house. If another has it too, the user is asked. */
 function lookUp(
   searcher: Searcher,
-  query: Query,
-  setting?: { town: string; isFirm: boolean },
-): Pick<Mention, 'query'> & { found?: Finding } {
-  const ask = (asked: Query) => {
-    const finding = searcher.find(asked);
-    return {
-      query: asked,
-      found: finding && fits(finding, asked) ? finding : undefined,
-    };
-  };
-  if (!setting) return ask(query);
-  const there = ask({ ...query, localities: [setting.town] });
+  plain: Query,
+  setting?: Setting,
+): { query: Query; found?: Finding } {
+  function ask(query: Query) {
+    const finding = searcher.find(query);
+    const found = finding && fits(finding) ? finding : undefined;
+    const isDoor = ['house', 'interpolated'].includes(
+      found?.place.precision ?? '',
+    );
+    return { query, found, town: isDoor && found?.place.town };
+  }
+  if (!setting) return ask(plain);
+  const there = ask({ ...plain, localities: [setting.town] });
   if (there.found && setting.isFirm) return there;
-  const anywhere = ask(query);
-  if (!isHouse(there.found)) return anywhere;
-  const tied =
-    isHouse(anywhere.found) &&
-    anywhere.found.place.town !== there.found.place.town;
-  return tied
-    ? { ...there, found: { ...there.found, doubts: { tied } } }
-    : there;
+  const anywhere = ask(plain);
+  if (!there.town) return anywhere;
+  if (!anywhere.town || anywhere.town === there.town) return there;
+  return { ...there, found: { ...there.found!, doubts: { tied: true } } };
 }
 
 /** The street phrases that are addresses, each with its place. */
@@ -185,93 +136,59 @@ export function findAddresses(
   names: KnownName[],
   searcher: Searcher,
 ): Mention[] {
-  const { written, plain } = message;
-  const localitiesIn = memoize((country: StreetPhrase['country']) =>
-    findLocalities(message, names, phrases, country),
+  const { written } = message.text;
+  const streets = phrases.filter(
+    each => each.door && (each.known || each.hasStreetWord),
+  );
+  const localities = findLocalities(
+    message,
+    names.filter(
+      name =>
+        phrases.some(({ country }) => country === name.country) &&
+        !streets.some(street => overlap(street, name)),
+    ),
   );
   const mentions: Mention[] = [];
-  for (const [at, phrase] of phrases.entries()) {
+  for (const phrase of phrases) {
     const { name, door, country, known } = phrase;
+    const next = streets.find(({ span }) => span[0] > phrase.span[0]);
     const reach: Span = [
       mentions.at(-1)?.span[1] ?? 0,
-      phrases
-        .slice(at + 1)
-        .find(next => next.door && (next.known || next.hasStreetWord))
-        ?.span[0] ?? written.length,
+      next?.span[0] ?? written.length,
     ];
-    if (searcher.isSpent) break;
-    if (phrase.span[0] < reach[0]) continue;
-    const beside = localitiesBeside(
-      message,
-      phrase,
-      localitiesIn(country),
-      reach,
-    ).map(({ span }) => span);
-    const [ending = ''] =
-      /^:[a-z]+/.exec(plain.slice(phrase.span[1], phrase.span[1] + 9)) ?? [];
-    const own: Span = [phrase.span[0], phrase.span[1] + ending.length];
-    const span = around([own, ...beside]);
-    const direction = roleOfEndings(country, [
-      ending,
-      ...[name, ...beside].map(each => plain.slice(...each)),
-    ]);
-    const candidate = {
-      ...phrase,
-      message,
-      letters: name[1] - name[0],
-      lead: wordsBefore(message, span[0], 'clause').slice(-8),
-      next: wordAfter(message, own[1]),
-      hasLocality: beside.length > 0,
-    };
-    const weight = weigh(inText, candidate);
+    if (phrase.span[0] < reach[0] || searcher.isSpent) continue;
+    const beside = localitiesBeside(message, phrase, localities, reach);
+    // The last word holds the case ending of "12:sta".
+    const span = around([phrase, message.lastOf(phrase), ...beside]);
+    const direction = roleOfEndings(
+      country,
+      [name, phrase, ...beside].map(each => message.lastOf(each).text),
+    );
     const namesake = mentions.findLast(({ found }) =>
       known?.streets.some(street => street.name === found?.place.street),
     );
-
-    // A street named again without its number is the same address.
-    if (!door && namesake && phrase.hasStreetWord) {
+    // A street that is named again without its number is the same address.
+    if (namesake && !door && phrase.hasStreetWord) {
       mentions.push({ ...namesake, kind: 'street', span, direction });
       continue;
     }
+    const weight = weighText(message, phrase, beside);
     if (weight < enough - 1) continue;
-    const setting =
-      beside.length === 0
-        ? findSetting(message, phrase, localitiesIn(country), reach)
-        : undefined;
+    const where = beside[0]
+      ? beside.map(each => message.quote(each))
+      : namesake?.query?.localities;
     const { found, query } = lookUp(
       searcher,
       {
-        street: written.slice(
-          name[0],
-          written[name[1]] === '.' ? name[1] + 1 : name[1],
-        ),
-        door: door ? written.slice(...door) : '',
-        localities:
-          beside.length > 0
-            ? beside.map(each => written.slice(...each))
-            : (namesake?.query?.localities ?? []),
+        name: message.quote(name) + (written[name.span[1]] === '.' ? '.' : ''),
+        door: door && message.quote(door),
+        localities: where,
       },
-      setting && !namesake?.query?.localities.length
-        ? { town: written.slice(...setting.span), isFirm: setting.isFirm }
-        : undefined,
+      where ? undefined : findSetting(message, phrase, localities, reach),
     );
-    const isAddress = found
-      ? weight + weigh(onMap, found) >= enough
-      : door &&
-        (phrase.hasStreetWord
-          ? weight >= enough
-          : weight >= enoughWithoutMap - 1 &&
-            !isNumeric(wordAt(message, name[0])) &&
-            endsPhrase(candidate));
-    if (isAddress)
-      mentions.push({
-        kind: door ? 'address' : 'street',
-        span,
-        country,
-        found,
-        query,
-        direction,
-      });
+    const kind = door ? 'address' : 'street';
+    if (weight + weighFinding(phrase, found) >= enough)
+      mentions.push({ kind, span, country, found, query, direction });
   }
   return mentions;
 }

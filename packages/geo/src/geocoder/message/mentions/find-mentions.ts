@@ -2,8 +2,14 @@ import type { Country } from '@cargo-ride/contract';
 import type { Catalogue } from '../../catalogue/catalogue';
 import { reverse } from '../../reverse';
 import { tokenise } from '../../text';
-import { inTextOrder, overlap, strikeOut } from '../spans';
-import { splitClauses, type Message, type Text } from '../text/message';
+import {
+  inTextOrder,
+  overlap,
+  strikeOut,
+  withoutOverlaps,
+  type Located,
+} from '../spans';
+import { Message, type Text } from '../text/message';
 import { findAddresses } from './addresses';
 import { findCorners, findLandmarks } from './landmarks';
 import type { Mention, Searcher } from './mention';
@@ -11,51 +17,45 @@ import { findKnownNames } from './names';
 import { findLoneNumbers } from './numbers';
 import { findStreetPhrases } from './street-phrases';
 
-/** Of each kind. A message with more is never read surely anyway. */
-const maxPhrases = 40;
-const maxMentions = 12;
+const [maxPhrases, maxPins] = [30, 8];
 
-/** Every place that a text names, in its order. The streets come first, as their country hints at the language. */
+/** Every place that a text names, in its order. The streets are found first, as their country hints at the language. */
 export function findMentions(
   catalogue: Catalogue,
   text: Text,
   searcher: Searcher,
   home: Country,
-): { message: Message; mentions: Mention[] } {
-  const { tokens } = tokenise(
-    strikeOut(
-      text.written,
-      text.figures.map(({ span }) => span),
-    ),
-  );
+): { message: Message; mentions: Mention[]; areas: Located[] } {
+  const { tokens } = tokenise(strikeOut(text.written, text.figures));
   const names = findKnownNames(catalogue, tokens);
-  const phrases = findStreetPhrases(text, tokens, names).slice(0, maxPhrases);
+  const phrases = findStreetPhrases(text, tokens, names);
   const country =
     phrases.find(({ door, known }) => door && known?.spelling === 'exact')
       ?.country ?? home;
-  const message = splitClauses(text, country);
+  const message = new Message(text, country);
 
-  const corners = findCorners(message, phrases, searcher);
+  const corners = findCorners(message, phrases.slice(0, maxPhrases), searcher);
   const streets = phrases.filter(
-    ({ span }) => !corners.some(corner => overlap(corner.span, span)),
+    phrase => !corners.some(corner => overlap(corner, phrase)),
   );
-  const pins = text.pins
-    .slice(0, maxMentions)
-    .map(({ span, point }): Mention => ({
-      kind: 'pin',
-      span,
-      country,
-      found: { place: reverse(catalogue, point), doubts: {} },
-    }));
-  const named = inTextOrder([
+  const named = inTextOrder<Mention>([
     ...corners,
-    ...findAddresses(message, streets, names, searcher),
-    ...pins,
+    ...findAddresses(message, streets.slice(0, maxPhrases), names, searcher),
+    ...text.pins
+      .slice(0, maxPins)
+      .map(({ span, point }) => ({
+        kind: 'pin' as const,
+        span,
+        country,
+        found: { place: reverse(catalogue, point), doubts: {} },
+      })),
   ]);
-  const mentions = inTextOrder([
-    ...named,
-    ...findLandmarks(message, names, named, country, searcher),
-    ...findLoneNumbers(message, named).slice(0, maxMentions),
-  ]);
-  return { message, mentions };
+  const areas = names.filter(name =>
+    name.areas.some(({ place }) => place.kind !== 'village'),
+  );
+  const landmarks = findLandmarks(message, named, areas, country, searcher);
+  const all = [...named, ...landmarks, ...findLoneNumbers(message, named)];
+  searcher.isSpent ||=
+    phrases.length > maxPhrases || text.pins.length > maxPins;
+  return { message, mentions: inTextOrder(withoutOverlaps(all)), areas };
 }

@@ -1,14 +1,13 @@
-import type { Country, Place, Point, StopRole } from '@cargo-ride/contract';
+import type { Country, Point, StopRole } from '@cargo-ride/contract';
 import type { Catalogue } from '../../catalogue/catalogue';
 import { search, type Finding } from '../../search/search';
-import type { Doubts } from '../../verdict';
 import type { Located } from '../spans';
 
-/** What search is asked for a street address. */
+/** What search is asked. */
 export interface Query {
-  street: string;
-  door: string;
-  localities: string[];
+  name: string;
+  door?: string;
+  localities?: string[];
 }
 
 /** Words or coordinates that name a place. */
@@ -17,14 +16,15 @@ export interface Mention extends Located {
   kind: 'address' | 'street' | 'number' | 'corner' | 'landmark' | 'pin';
   country: Country;
   /** Missing when the words are an address that the map has nothing for. */
-  found?: { place: Place; doubts: Doubts };
+  found?: Pick<Finding, 'place' | 'doubts'>;
+  /** Only a street address has one. */
   query?: Query;
   /** What its case endings say. */
   direction?: StopRole;
 }
 
-/** Far more than a real message needs, and few enough to answer at once. */
-const maxSearches = 16;
+/** More than a real message needs, and few enough to answer at once. */
+const maxSearches = 14;
 
 /** Search, with a bound on the work of one message. */
 export class Searcher {
@@ -37,13 +37,12 @@ export class Searcher {
     private readonly near?: Point,
   ) {}
 
-  find({ street, door, localities }: Query): Finding | undefined {
-    const text = [`${street} ${door}`.trim(), ...localities].join(', ');
-    if (!this.answers.has(text)) {
-      this.isSpent = this.answers.size >= maxSearches;
-      if (this.isSpent) return undefined;
+  find({ name, door = '', localities = [] }: Query): Finding | undefined {
+    const text = [`${name} ${door}`.trim(), ...localities].join(', ');
+    if (this.answers.has(text)) return this.answers.get(text);
+    this.isSpent ||= this.answers.size >= maxSearches;
+    if (!this.isSpent)
       this.answers.set(text, search(this.catalogue, text, this.near)[0]);
-    }
     return this.answers.get(text);
   }
 }

@@ -2,7 +2,7 @@ import type { Country } from '@cargo-ride/contract';
 import { sortBy } from 'es-toolkit';
 import type { Catalogue } from '../../catalogue/catalogue';
 import { costs } from '../../costs';
-import { letterCount, matchNames, reaches } from '../../search/match-names';
+import { matchNames, reaches, type NameMatch } from '../../search/match-names';
 import { findMentions, isTown, type Mention } from '../../search/mentions';
 import { spanOf, type Token } from '../../text';
 import type { Located } from '../spans';
@@ -14,116 +14,92 @@ export interface KnownName extends Mention, Located {
 
 /** "Kryžiokų Sodų 9-oji g." */
 const mostWordsInName = 5;
-/** In a long text, only this many words are tried against the map: those nearest to a number. */
-const maxWords = 160;
-const maxMisspelt = 12;
-/** A shorter word is within a typo of too many streets. */
+/** Of a long text, only this many words are tried against the map, and typos in fewer. */
+const [maxWords, maxMisspelt] = [120, 6];
+/** A shorter word is within a typo of too many names. */
 const shortestMisspelt = 5;
 
 function nearestToNumbers(tokens: Token[]): Token[] {
-  const numbers = [...tokens.keys()]
-    .filter(at => tokens[at]!.isNumber)
-    .slice(0, maxWords);
-  const distance = (at: number) =>
-    Math.min(tokens.length, ...numbers.map(each => Math.abs(each - at)));
-  const nearest = sortBy(
-    [...tokens.keys()].map(at => ({ at, far: distance(at) })),
-    ['far'],
-  ).slice(0, maxWords);
+  const kept = new Set<Token>();
+  const numbers = [...tokens.keys()].filter(at => tokens[at]!.isNumber);
+  const byNearness = [-1, 0, -2, 1, -3, 2, -4, 3, -5, 4].flatMap(step =>
+    numbers.slice(0, maxWords / 4).map(at => tokens[at + step]),
+  );
+  for (const token of [...byNearness, ...tokens])
+    if (token && kept.size < maxWords) kept.add(token);
   // Words that stood apart must not run together into a name.
-  return sortBy(nearest, ['at']).map(({ at }, kept) => ({
-    ...tokens[at]!,
-    phrase: tokens[at]!.phrase + at - kept,
-  }));
+  let gaps = 0;
+  return tokens.flatMap(token => {
+    if (!kept.has(token)) gaps++;
+    return kept.has(token) ? { ...token, phrase: token.phrase + gaps } : [];
+  });
 }
 
-const namesIn = (
-  { indexes }: Catalogue,
-  tokens: Token[],
-  spelling: 'exact' | 'misspelt',
-): KnownName[] =>
-  indexes
-    .flatMap(index => matchNames(index, tokens, spelling === 'exact' ? 0 : 1))
-    .filter(match =>
-      match.tokens.some(({ word, isNumber }) => !isNumber && word.length > 1),
+/** The streets that a run of words is one letter away from. */
+function asMisspeltStreet({ index, tokens, hits }: NameMatch): Mention | [] {
+  const [start, end] = spanOf(tokens);
+  // A typo never joins a stray word to the name: "i Ozo g."
+  if (end - start < shortestMisspelt || tokens[0]!.word.length < 3) return [];
+  const streets = hits
+    .filter(({ isComplete, typos }) => isComplete && typos === 1)
+    .flatMap(hit =>
+      index.keys
+        .slice(hit.firstKey, hit.endKey)
+        .filter(key => reaches(hit, key)),
     )
-    .flatMap(match => findMentions([match]))
-    .filter(mention => mention.spelling === spelling)
-    .map(mention => ({
-      ...mention,
-      span: spanOf(mention.tokens),
-      country: (mention.streets[0] ?? mention.areas[0]!).country,
-    }));
-
-/** The streets that the words right before a number are one letter away from. */
-function misspeltStreets({ indexes }: Catalogue, words: Token[]): KnownName[] {
-  return indexes
-    .flatMap(index => matchNames(index, words, 1))
-    .flatMap(({ index, tokens, hits }) => {
-      // A typo never joins a stray word to the name: "i Ozo g."
-      if (
-        tokens.at(-1) !== words.at(-1) ||
-        letterCount(tokens) < shortestMisspelt ||
-        tokens[0]!.word.length < 3
-      )
-        return [];
-      const streets = hits
-        .filter(({ isComplete, typos }) => isComplete && typos === 1)
-        .flatMap(hit =>
-          index.keys
-            .slice(hit.firstKey, hit.endKey)
-            .filter(key => reaches(hit, key)),
-        )
-        .filter(
-          ({ name, skipped, lacksType }) =>
-            name.split(/[- ]/).length - skipped - Number(lacksType) >=
-            tokens.length,
-        )
-        .flatMap(({ entry }) => (entry.type === 'street' ? entry : []));
-      return streets[0]
-        ? {
-            tokens,
-            streets,
-            areas: [],
-            spelling: 'misspelt' as const,
-            cost: costs.typo,
-            span: spanOf(tokens),
-            country: streets[0].country,
-          }
-        : [];
-    });
+    .filter(
+      key =>
+        key.name.split(/[- ]/).length - key.skipped - Number(key.lacksType) >=
+        tokens.length,
+    )
+    .flatMap(({ entry }) => (entry.type === 'street' ? entry : []));
+  return streets[0]
+    ? { tokens, streets, areas: [], spelling: 'misspelt', cost: costs.typo }
+    : [];
 }
 
-/** The longest come first, and of those the best spelt. */
+/** The longest come first, and of those the best spelt. A typo is believed in a street before a number, and in a town after one. */
 export function findKnownNames(
-  catalogue: Catalogue,
+  { indexes }: Catalogue,
   all: Token[],
 ): KnownName[] {
+  const match = (words: Token[], typos: number) =>
+    indexes.flatMap(index => matchNames(index, words, typos));
   const tokens = nearestToNumbers(all);
-  const exact = namesIn(catalogue, tokens, 'exact');
-  const misspeltTowns = tokens
+  const exact = match(tokens, 0)
+    .filter(each => each.tokens.some(({ word }) => /^[a-z]{2}/.test(word)))
+    .flatMap(each => findMentions([each]))
+    .filter(({ spelling }) => spelling === 'exact');
+  const misspelt = [...tokens.keys()]
     .filter(
-      (token, at) =>
-        token.word.length > shortestMisspelt &&
-        tokens[at + 1]?.phrase !== token.phrase &&
-        tokens[at - 1]?.isNumber,
+      at => tokens[at]!.isNumber && /^[a-z]/.test(tokens[at - 1]?.word ?? ''),
     )
     .slice(0, maxMisspelt)
-    .flatMap(token => namesIn(catalogue, [token], 'misspelt'))
-    .filter(({ areas }) => areas.some(isTown));
-  const misspelt = tokens
-    .map((token, at) =>
-      token.isNumber
-        ? tokens
-            .slice(Math.max(0, at - mostWordsInName), at)
-            .filter(({ phrase }) => phrase === token.phrase)
-        : [],
-    )
-    .filter(words => words.at(-1)?.isNumber === false)
-    .slice(0, maxMisspelt)
-    .flatMap(words => misspeltStreets(catalogue, words));
+    .flatMap(at => {
+      const street = tokens.slice(Math.max(0, at - mostWordsInName), at);
+      const town = tokens
+        .slice(at, at + 4)
+        .find(
+          ({ word }, step) =>
+            word.length > shortestMisspelt &&
+            tokens[at + step + 1]?.phrase !== tokens[at + step]!.phrase,
+        );
+      return [
+        ...match(street, 1)
+          .filter(each => each.tokens.at(-1) === street.at(-1))
+          .flatMap(asMisspeltStreet),
+        ...findMentions(match(town ? [town] : [], 1)).filter(
+          ({ areas, spelling }) =>
+            spelling === 'misspelt' && areas.some(isTown),
+        ),
+      ];
+    });
   return sortBy(
-    [...exact, ...misspelt, ...misspeltTowns],
+    [...exact, ...misspelt],
     [name => -name.tokens.length, 'cost'],
-  );
+  ).map(name => ({
+    ...name,
+    span: spanOf(name.tokens),
+    country: (name.streets[0] ?? name.areas[0]!).country,
+  }));
 }

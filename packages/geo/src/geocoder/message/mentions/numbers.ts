@@ -1,7 +1,7 @@
 import { takeRightWhile } from 'es-toolkit';
-import { overlap } from '../spans';
-import { wordAfter, wordAt, wordsIn, type Message } from '../text/message';
-import { has, is, isNumeric, type Word } from '../text/words';
+import { overlap, type Located } from '../spans';
+import type { Message } from '../text/message';
+import { Passage } from '../text/words';
 import type { Mention } from './mention';
 import { doorAt } from './street-phrases';
 
@@ -14,109 +14,82 @@ const cues = [
   'fresh',
   'wrong',
 ] as const;
-const leadsToNumber = (word: Word): boolean =>
-  is(
-    word,
-    ...cues,
-    'filler',
-    'be',
-    'number',
-    'address',
-    'pickup',
-    'dropoff',
-    'to',
-    'from',
-  );
+const leadsUp = [
+  'filler',
+  'be',
+  'number',
+  'address',
+  'pickup',
+  'dropoff',
+  'to',
+  'from',
+] as const;
+const maxNumbers = 30;
 
 /** The number that a correction names as the wrong one: the 12 of "ei 12 vaan 14" and of "14, not 12". */
-export function mistakenNumber(
+export const mistakenNumber = (
   message: Message,
-  { span }: Mention,
-): string | undefined {
-  const own = wordAt(message, span[0]).sentence;
-  return message.words.find(
-    (word, at, all) =>
-      word.sentence === own &&
-      word.span[0] !== span[0] &&
-      /^\d/.test(word.text) &&
-      has(
-        takeRightWhile(
-          all.slice(Math.max(0, at - 3), at),
-          each => each.clause === word.clause && !isNumeric(each),
-        ),
-        'not',
-      ),
-  )?.text;
-}
+  number: Located,
+): string | undefined =>
+  message
+    .between(number.span[0] - 40, number.span[1] + 40)
+    .in('sentence', message.firstOf(number))
+    .words.find(
+      word =>
+        /^\d/.test(word.text) &&
+        !overlap(word, number) &&
+        message.before(word, 'clause').governs('not'),
+    )?.text;
 
 /** House numbers that stand without their street: "Eiku 28 B 7", "12 or 14", "What number?" "12". */
-export function findLoneNumbers(
-  message: Message,
-  mentions: Mention[],
-): Mention[] {
+export function findLoneNumbers(message: Message, named: Mention[]): Mention[] {
   const found: Mention[] = [];
-  for (const [at, word] of message.words.entries()) {
-    if (
-      !/^[1-9]\d{0,2}(?!\d)/.test(word.text) ||
-      [...mentions, ...found].some(({ span }) => overlap(span, word.span))
-    )
-      continue;
-    const street = mentions.findLast(
+  const numbers = message.words.filter(
+    word =>
+      /^[1-9]\d{0,2}(?!\d)/.test(word.text) &&
+      !named.some(each => overlap(each, word)),
+  );
+  for (const word of numbers.slice(0, maxNumbers)) {
+    const street = named.findLast(
       ({ span, query }) => query && span[1] <= word.span[0],
     );
-    const door = street && doorAt(message, word.span[0], street.country);
-    if (!door) continue;
-    const since = wordsIn(message, [street.span[1], door[0]]);
-    const lead = takeRightWhile(since.slice(-8), leadsToNumber);
-    const next = wordAfter(message, door[1]);
-    const mention: Mention = {
-      kind: 'number',
-      span: door,
-      country: street.country,
-    };
-
-    const isDenied = lead.some(
-      each => is(each, 'not') && each.clause === word.clause,
+    const door = street && doorAt(message.text, word.span[0], street.country);
+    if (!door || found.some(each => overlap(each, word))) continue;
+    const since = message.between(street.span[1], word.span[0]).words;
+    const lead = new Passage(
+      takeRightWhile(since.slice(-8), each => each.is(...cues, ...leadsUp)),
     );
+    const [rival, next] = [
+      since.at(-lead.words.length - 1),
+      message.after(door),
+    ];
+
     const isCorrection =
-      has(lead, ...cues) ||
-      is(next, 'correction') ||
-      mistakenNumber(message, mention);
-    const isAnswer = street.kind === 'street' && has(since.slice(-6), 'number');
+      lead.has(...cues) ||
+      next?.is('correction') ||
+      mistakenNumber(message, door);
+    const isAnswer =
+      street.kind === 'street' &&
+      since.slice(-6).some(each => each.is('number'));
+    const isDenied = lead.in('clause', word).has('not');
     // "Hinta 50 €, eiku 40" corrects the price.
-    const rival = message.words[at - lead.length - 1];
     const isOtherNumber =
-      rival &&
-      since.includes(rival) &&
-      isNumeric(rival) &&
-      rival.sentence === word.sentence &&
-      !has(lead, 'number', 'address') &&
-      !street.query?.door.includes(rival.text);
-    const standsAlone =
-      !next ||
-      (next.senses.length > 0 && !is(next, 'counted', 'goods', 'afterHour')) ||
-      next.text.startsWith('|');
-    if (
-      (isCorrection || isAnswer) &&
-      !isDenied &&
-      !isOtherNumber &&
-      standsAlone
-    )
-      found.push(mention);
+      rival?.isNumeric &&
+      rival.shares('sentence', word) &&
+      !lead.has('number', 'address') &&
+      !street.query?.door?.includes(rival.text);
+    const counts = next?.isUnknown || next?.is('counted', 'goods');
+    if ((isCorrection || isAnswer) && !isDenied && !isOtherNumber && !counts)
+      found.push({ ...door, kind: 'number', country: street.country });
   }
   return found;
 }
 
 /** The door that a lone number makes of an earlier one. The flat stays unless the number brings its own. */
-export function amendDoor(
-  door: string,
-  number: string,
-  mistaken?: string,
-): string {
-  if (!/^\d+[a-z]?$/i.test(number)) return number;
+export function amendDoor(message: Message, door = '', by: Located): string {
+  const [number, mistaken] = [message.quote(by), mistakenNumber(message, by)];
+  if (!door || !/^\d+[a-z]?$/i.test(number)) return number;
   const parts = door.split(/(\d+[a-z]?\b)/i);
-  const at = mistaken
-    ? parts.findIndex(part => parseInt(part) === Number(mistaken))
-    : -1;
-  return door ? parts.with(at < 0 ? 1 : at, number).join('') : number;
+  const at = parts.findIndex(part => parseInt(part) === Number(mistaken));
+  return parts.with(at < 0 ? 1 : at, number).join('');
 }

@@ -1,13 +1,13 @@
 import type { Country } from '@cargo-ride/contract';
 import { grammars } from '../../grammar';
 import { pattern } from '../../grammar/grammar';
-import type { Span, Token } from '../../text';
+import type { Token } from '../../text';
 import { anyOf } from '../lexicon';
 import { profiles } from '../profiles';
 import {
   around,
+  findAll,
   inTextOrder,
-  spansOf,
   textBefore,
   withoutOverlaps,
   type Located,
@@ -15,12 +15,13 @@ import {
 import type { Text } from '../text/message';
 import type { KnownName } from './names';
 
+type Name = Located & { country: Country };
+
 /** Words shaped like a street address. */
-export interface StreetPhrase extends Located {
-  name: Span;
+export interface StreetPhrase extends Name {
+  name: Located;
   /** The house number, with the unit that follows it. */
-  door?: Span;
-  country: Country;
+  door?: Located;
   /** The name says that it is a street, as "Siilitielle" and "Ozo g." do. */
   hasStreetWord: boolean;
   /** Missing when the map has no street spelt so, or nearly so. */
@@ -37,7 +38,7 @@ const longestDoor = 40;
 /** Where the sentence goes on, though it could pass for more of the unit. */
 const endOfDoor = pattern(
   'u',
-  String.raw`(?<=\d ?\p{L}?)\. (?<!\d [mм]\. )| -+ (?!\d)| ?-+>|(?<=\d ?\p{L}):\p{L}`,
+  String.raw`(?<=\d ?\p{L}?)(?<! [mм])\. | -+ (?!\d)| ?-+>|(?<=\d ?\p{L}):\p{L}`,
   // Words of one letter, and the short forms "p.", "t." and "n."
   String.raw`|[ ,]+(?:[įĮ]|[iIowzавсизі](?=[ '’]\p{L})|\p{L}(?=[/'’]\p{L})|[pPtTn][.:])`,
   String.raw`|, ?a(?= \p{L})| a(?= (?:bit|couple|little|few|lot|big|small|large)\b)`,
@@ -47,91 +48,73 @@ const endOfDoor = pattern(
 
 /** The house number and unit that start at an offset. */
 export function doorAt(
-  { rest, written }: Text,
+  text: Text,
   start: number,
   country: Country,
-): Span | undefined {
-  const length =
-    endOfDoor.exec(written.slice(start, start + longestDoor))?.index ??
-    longestDoor;
-  const [door] = spansOf(
-    rest.slice(start, start + length),
-    grammars[country].door,
-  );
-  return door && [start, start + door[1]];
+): Located | undefined {
+  const written = text.written.slice(start, start + longestDoor);
+  const end = start + (endOfDoor.exec(written)?.index ?? longestDoor);
+  const [door] = findAll(text.rest.slice(start, end), grammars[country].door);
+  return door && { span: [start, start + door.span[1]] };
 }
 
 function doorAfter(
   text: Text,
-  [, end]: Span,
-  country: Country,
-): Span | undefined {
+  { span: [, end], country }: Name,
+): Located | undefined {
   const gap = gapBeforeNumber.exec(text.rest.slice(end, end + longestDoor));
   return gap ? doorAt(text, end + gap[0].length, country) : undefined;
 }
 
 /** English puts the number first: "12 Bulevardi". */
-function doorBefore({ rest }: Text, [start]: Span): Span | undefined {
-  const found = /(?<![\d-])([1-9]\d{0,2}[a-z]?),? $/.exec(
-    textBefore(rest, start),
-  );
-  return found
-    ? [start - found[0].length, start - found[0].length + found[1]!.length]
+function doorBefore(text: Text, { span: [start] }: Name): Located | undefined {
+  const [all, door] =
+    /(?<![\d-])([1-9]\d{0,2}[a-z]?),? $/.exec(textBefore(text.rest, start)) ??
+    [];
+  return all && door
+    ? { span: [start - all.length, start - all.length + door.length] }
     : undefined;
 }
 
-function isStreetLike(
-  { plain }: Text,
-  [start, end]: Span,
-  country: Country,
-): boolean {
-  const [lastWord = ''] =
-    /(?<=[ .])[a-z]+$/.exec(plain.slice(start, end)) ?? [];
+function isStreetLike({ plain }: Text, { span, country }: Name): boolean {
+  const name = plain.slice(span[0], span[1] + Number(plain[span[1]] === '.'));
+  const [lastWord = ''] = /(?<=[ .])[a-z]+(?=\.?$)/.exec(name) ?? [];
+  const { streetEnding } = profiles[country];
   return (
     grammars[country].streetTypes.has(lastWord) ||
-    [end, end + 1].some(to =>
-      profiles[country].streetEnding?.test(plain.slice(start, to)),
-    )
+    Boolean(streetEnding?.test(name))
   );
 }
 
 const shortestUnknown = 7;
 
 /** A word before a number may be a street that the map lacks, or one badly misspelt. */
-function unknownName(
-  text: Text,
-  token: Token,
-  previous?: Token,
-): (Located & { country: Country }) | [] {
+function unknownName(text: Text, token: Token, previous?: Token): Name | [] {
   const typed = countries.find(each =>
     grammars[each].streetTypes.has(token.word),
   );
   const first = typed ? previous : token;
-  if (
-    !first ||
-    first.isNumber ||
-    first.phrase !== token.phrase ||
-    first.word.length < (typed ? 3 : shortestUnknown)
-  )
-    return [];
-  const span: Span = [first.start, token.end];
-  const country =
-    typed ??
-    countries.find(each => isStreetLike(text, span, each)) ??
-    countries.find(each => profiles[each].streetShape.test(token.word));
-  return country ? { span, country } : [];
+  if (!first || first.isNumber || first.phrase !== token.phrase) return [];
+  if (first.word.length < (typed ? 3 : shortestUnknown)) return [];
+  const names = countries.map((country): Name => ({
+    span: [first.start, token.end],
+    country,
+  }));
+  return (
+    names.find(name => isStreetLike(text, name)) ??
+    names.find(({ country }) =>
+      profiles[country].streetShape.test(token.word),
+    ) ??
+    []
+  );
 }
 
 /** In "ok Raekuja" the first word is no part of Okrakuja. */
-const takesStrayWord = (
-  text: Text,
-  { tokens, streets, country }: KnownName,
-): boolean =>
+const takesStrayWord = ({ tokens, streets }: KnownName): boolean =>
   tokens.length > 1 &&
-  streets.length > 0 &&
-  streets.every(({ name, altName = '' }) => !/[- ]/.test(name + altName)) &&
   tokens[0]!.word.length < 4 &&
-  isStreetLike(text, [tokens.at(-1)!.start, tokens.at(-1)!.end], country);
+  tokens[1]!.word.length > 5 &&
+  streets.every(({ name, altName = '' }) => !/[- ]/.test(name + altName));
 
 /** Where two readings share words, the one listed earlier here wins. */
 export function findStreetPhrases(
@@ -139,47 +122,40 @@ export function findStreetPhrases(
   tokens: Token[],
   names: KnownName[],
 ): StreetPhrase[] {
-  const phrase = (
-    { span, country }: Located & { country: Country },
-    door?: Span,
-    known?: KnownName,
-  ): StreetPhrase => {
-    const [qualifier = ''] =
-      profiles[country].qualifier?.exec(textBefore(text.written, span[0])) ??
-      [];
-    const name: Span = [span[0] - qualifier.length, span[1]];
-    return {
-      span: around([name, door ?? name]),
-      name,
-      door,
+  function phrase(at: Name, door?: Located, known?: KnownName): StreetPhrase {
+    const {
       country,
-      known,
-      hasStreetWord: isStreetLike(text, span, country),
-    };
-  };
-  const streets = names.filter(
-    name =>
-      (name.streets.length > 0 ||
-        profiles[name.country].villageWord?.test(
-          text.plain.slice(...name.span),
-        )) &&
-      !takesStrayWord(text, name),
-  );
+      span: [start, end],
+    } = at;
+    const [qualifier = ''] =
+      profiles[country].qualifier?.exec(textBefore(text.written, start)) ?? [];
+    const name: Located = { span: [start - qualifier.length, end] };
+    const [span, hasStreetWord] = [
+      around([name, door ?? name]),
+      isStreetLike(text, at),
+    ];
+    return { span, name, door, country, known, hasStreetWord };
+  }
+  const streets = names
+    .filter(
+      ({ streets, country, span }) =>
+        streets.length > 0 ||
+        profiles[country].villageWord?.test(text.plain.slice(...span)),
+    )
+    .filter(name => !takesStrayWord(name));
   const unknown = tokens
     .flatMap((token, at) =>
-      tokens.slice(at + 1, at + 4).some(({ isNumber }) => isNumber)
+      tokens[at + 1]?.isNumber || tokens[at + 2]?.isNumber
         ? unknownName(text, token, tokens[at - 1])
         : [],
     )
-    .map(name => phrase(name, doorAfter(text, name.span, name.country)));
+    .map(name => phrase(name, doorAfter(text, name)));
+  const numberFirst = streets.map(name =>
+    phrase(name, doorBefore(text, name), name),
+  );
   const numbered = [
-    ...streets.map(name =>
-      phrase(name, doorAfter(text, name.span, name.country), name),
-    ),
-    ...unknown.filter(({ hasStreetWord }) => hasStreetWord),
-    ...streets
-      .map(name => phrase(name, doorBefore(text, name.span), name))
-      .filter(({ hasStreetWord }) => hasStreetWord),
+    ...streets.map(name => phrase(name, doorAfter(text, name), name)),
+    ...[...unknown, ...numberFirst].filter(each => each.hasStreetWord),
     ...unknown,
   ].filter(({ door }) => door);
   const bare = streets

@@ -4,7 +4,7 @@ import { findCoordinates } from '../coordinates';
 import { anyOf } from '../lexicon';
 import {
   inTextOrder,
-  spansOf,
+  findAll,
   strikeOut,
   textBefore,
   type Located,
@@ -30,7 +30,7 @@ const references = pattern(
 
 const measure = `(?:${anyOf('measure')}|[€$%](?!\\d)|,-)`;
 export const codeWord = pattern('', `(?:${anyOf('door')} )?${anyOf('code')}`);
-export const codeValue = [
+const codeValue = [
   '(?<![a-z\\d])[a-z#*]{0,4}(?:',
   // "12 34 56", "123 456" and "4 8 2 1"
   String.raw`(?:\d\d(?: \d\d\b){1,3}|\d{3} \d{3}\b|\d(?:[- ]\d\b){2,7})(?! ?(?:${measure}|${anyOf('floor', 'afterHour')}))`,
@@ -102,12 +102,9 @@ export function findFigures(
   let rest = plain;
   function take(kind: Figure['kind'], found: Located[]): void {
     figures.push(...found.map(each => ({ ...each, kind })));
-    rest = strikeOut(
-      rest,
-      found.map(({ span }) => span),
-    );
+    rest = strikeOut(rest, found);
   }
-  const all = (shape: RegExp) => spansOf(rest, shape).map(span => ({ span }));
+  const all = (shape: RegExp) => findAll(rest, shape);
 
   // The surest kinds go first, so that looser patterns cannot take their digits.
   take('other', pins);

@@ -1,11 +1,12 @@
 import type { Country } from '@cargo-ride/contract';
-import { pattern } from '../../grammar/grammar';
-import type { Span } from '../../text';
-import { anyOf } from '../lexicon';
-import type { Pin } from '../spans';
+import { takeRightWhile } from 'es-toolkit';
+import { sortedLastIndex } from 'es-toolkit/compat';
+import { lookUpWords } from '../lexicon/look-up';
+import { profiles } from '../profiles';
+import type { Located, Pin } from '../spans';
 import type { Figure } from './figures';
 import type { Turn } from './turns';
-import { is, readWords, type Word } from './words';
+import { Passage, Word, type Stretch } from './words';
 
 /** The turns of a message, the oldest first, as one text. Its three spellings share offsets. */
 export interface Text {
@@ -19,73 +20,96 @@ export interface Text {
   pins: Pin[];
 }
 
-export interface Message extends Text {
-  words: Word[];
-}
-
-/** Parts turns in the text. Normalising has left none of these in it. */
+/** Parts the turns in a text. Normalising has left no form feed in it. */
 export const turnBreak = '\n\f\n';
 
-const abbreviation = pattern(
-  '',
-  `^(?:[a-z]|${anyOf('abbreviation', 'clock')})$`,
-);
+const conjunctions = ['and', 'but', 'rather', 'or', 'if'];
 
 /** Numbers the clauses, sentences, paragraphs and turns of the words. A colon ties a line to the next. */
-export function splitClauses(text: Text, country: Country): Message {
-  const count = { clause: 0, sentence: 0, paragraph: 0, turn: 0 };
-  const words = readWords(text.written, text.rest, country).map(
-    (word, at, all) => {
-      const previous = all[at - 1];
-      const gap = text.rest.slice(previous?.span[1] ?? 0, word.span[0]);
-      // The B of "12 B." is no abbreviation.
-      const isCutShort =
-        abbreviation.test(previous?.text ?? '') &&
-        !(previous?.text.length === 1 && /^\d/.test(all[at - 2]?.text ?? ''));
-      const turns = gap.split('\f').length - 1;
-      const isTied = turns === 0 && gap.startsWith(':');
-      const endsSentence =
-        !isTied && (/[!?\n]/.test(gap) || (!isCutShort && gap.includes('. ')));
-      count.turn += turns;
-      if (!isTied && /\n[^]*\n/.test(gap)) count.paragraph++;
-      if (endsSentence) count.sentence++;
-      if (
-        endsSentence ||
-        /[,;)]| - |[^\s -~„“”’]/.test(gap) ||
-        is(word, 'and', 'but', 'rather', 'or', 'if')
-      )
-        count.clause++;
-      return { ...word, ...count };
-    },
-  );
-  return { ...text, words };
-}
-
-/** The words that start within a span. */
-export const wordsIn = ({ words }: Message, [start, end]: Span): Word[] =>
-  words.filter(({ span }) => span[0] >= start && span[0] < end);
-
-/** The word at an offset, or else the last one before it. */
-export const wordAt = ({ words }: Message, offset: number): Word =>
-  words.findLast(({ span }) => span[0] <= offset) ?? words[0]!;
-
-/** The words before an offset in its own clause, sentence, paragraph or turn. */
-export function wordsBefore(
-  message: Message,
-  offset: number,
-  stretch: 'clause' | 'sentence' | 'paragraph' | 'turn',
+function splitClauses(
+  { written, rest, figures }: Text,
+  country: Country,
 ): Word[] {
-  const own = wordAt(message, offset)[stretch];
-  return message.words.filter(
-    word => word.span[1] <= offset && word[stretch] === own,
-  );
+  const figureAt = new Map(figures.map(each => [each.span[0], each]));
+  const of = { clause: 0, sentence: 0, paragraph: 0, turn: 0 };
+  const words: Word[] = [];
+  for (const { text, span, senses } of lookUpWords(
+    written,
+    rest,
+    profiles[country].languages,
+  )) {
+    const last = words.at(-1);
+    const gap = rest.slice(last?.span[1] ?? 0, span[0]);
+    // The B of "12 B." is no abbreviation.
+    const isCutShort =
+      last?.is('abbreviation') ||
+      (last?.text.length === 1 && !last.isNumeric && !words.at(-2)?.isNumeric);
+    const isTied = gap.startsWith(':') && !gap.includes('\f');
+    const ends = !isTied && (isCutShort ? /[!?\n]/ : /[!?\n]|\. /).test(gap);
+    const opens = senses.some(sense => conjunctions.includes(sense));
+    of.turn += gap.split('\f').length - 1;
+    if (ends && gap.split('\n').length > 2) of.paragraph++;
+    if (ends) of.sentence++;
+    if (ends || opens || /[,;)]| - |[^\s -~„“”’]/.test(gap)) of.clause++;
+    const isCapitalised = /\p{Lu}/u.test(written.charAt(span[0]));
+    const figure = figureAt.get(span[0]);
+    words.push(new Word(text, span, senses, { ...of }, isCapitalised, figure));
+  }
+  return words;
 }
 
-/** The word after an offset, if the clause goes on. */
-export function wordAfter(message: Message, offset: number): Word | undefined {
-  const next = message.words.find(({ span }) => span[0] >= offset);
-  return next?.clause === wordAt(message, offset - 1).clause ? next : undefined;
-}
+/** No cue reaches further, and a flood of words costs no more. */
+const longestReach = 60;
 
-export const isCapitalised = ({ written }: Text, [start]: Span): boolean =>
-  /\p{Lu}/u.test(written.charAt(start));
+/** A text with its words. */
+export class Message {
+  readonly words: Word[];
+  private readonly starts: number[];
+
+  constructor(
+    readonly text: Text,
+    country: Country,
+  ) {
+    this.words = splitClauses(text, country);
+    this.starts = this.words.map(({ span }) => span[0]);
+  }
+
+  /** How many words start before an offset. */
+  private countTo(offset: number): number {
+    return sortedLastIndex(this.starts, offset - 1);
+  }
+
+  /** The words that start from one offset up to another. */
+  between(start: number, end: number): Passage {
+    return new Passage(
+      this.words.slice(this.countTo(start), this.countTo(end)),
+    );
+  }
+
+  firstOf({ span }: Located): Word {
+    return this.words[Math.max(0, this.countTo(span[0] + 1) - 1)]!;
+  }
+
+  lastOf({ span }: Located): Word {
+    return this.words[Math.max(0, this.countTo(span[1]) - 1)]!;
+  }
+
+  /** The words before something in its own stretch. */
+  before(item: Located, stretch: Stretch): Passage {
+    const [end, first] = [this.countTo(item.span[0]), this.firstOf(item)];
+    const words = this.words.slice(Math.max(0, end - longestReach), end);
+    return new Passage(
+      takeRightWhile(words, word => word.shares(stretch, first)),
+    );
+  }
+
+  /** The word after something, if its clause goes on. */
+  after(item: Located): Word | undefined {
+    const next = this.words[this.countTo(item.span[1])];
+    return next?.shares('clause', this.lastOf(item)) ? next : undefined;
+  }
+
+  quote({ span }: Located): string {
+    return this.text.written.slice(...span).replaceAll('\n', ' ');
+  }
+}

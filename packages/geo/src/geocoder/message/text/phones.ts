@@ -1,6 +1,6 @@
 import { toE164, type Country } from '@cargo-ride/contract';
 import { allMatches } from '../../text';
-import { spansOf, withoutOverlaps, type Located } from '../spans';
+import { findAll, withoutOverlaps, type Located } from '../spans';
 
 interface Phone extends Located {
   number: string;
@@ -21,7 +21,8 @@ function readPhone(
   { index, 1: run = '', input }: RegExpExecArray,
   home?: Country,
 ): Phone | [] {
-  const readings = spansOf(run, /\d+/g).flatMap(([, end]): Phone | [] => {
+  const readings = findAll(run, /\d+/g).flatMap(({ span }): Phone | [] => {
+    const [, end] = span;
     const typed = run.slice(0, end);
     const number =
       !/\d/.test(input.charAt(index + end)) &&

@@ -2,7 +2,7 @@ import { maxLength } from '@cargo-ride/contract';
 import { sortBy } from 'es-toolkit';
 import { pattern } from '../../grammar/grammar';
 import { fold, normalise } from '../../text';
-import { anyOf, meanings } from '../lexicon';
+import { anyOf, meaningsOf } from '../lexicon';
 
 /** What one person wrote at one time. */
 export interface Turn {
@@ -45,15 +45,9 @@ const mailHeader = pattern(
 /** "Myyjä:" and "Anna:" open a turn, but "Nouto:" and "Puh:" are a form's labels. */
 function speakerOf(line: string, isStamped: boolean): string | undefined {
   const label = (isStamped ? anySpeaker : speakerLabel).exec(line)?.[1];
-  const isKnown = (word: string) =>
-    meanings.has(word) ||
-    [...word].some((_, at) => meanings.has(`${word.slice(0, at + 1)}*`));
-  return label &&
-    (isStamped ||
-      party.test(fold(label)) ||
-      !label.toLowerCase().split(' ').some(isKnown))
-    ? label
-    : undefined;
+  if (!label || isStamped || party.test(fold(label))) return label;
+  const words = label.toLowerCase().split(' ');
+  return words.some(word => meaningsOf(word, fold(word))) ? undefined : label;
 }
 
 /** Splits a chat export or a chain of mail into turns, the oldest first. What the programs added is dropped. */

@@ -1,158 +1,108 @@
-import type { Country } from '@cargo-ride/contract';
-import { countBy, maxBy } from 'es-toolkit';
-import {
-  meanings,
-  phraseStarts,
-  type Language,
-  type Meanings,
-  type Sense,
-} from '../lexicon';
-import { profiles } from '../profiles';
-import { spansOf, type Located } from '../spans';
+import { groupBy } from 'es-toolkit';
+import type { Span } from '../../text';
+import type { Sense } from '../lexicon';
+import type { Figure } from './figures';
 
-/** A word, a phrase of the lexicon, a number, or a figure. */
-interface Spelt extends Located {
-  /** Folded. A figure's is bars. */
-  text: string;
-  senses: Sense[];
-}
-
-/** Each counts the stretches before the word's own. */
-export interface Word extends Spelt {
-  clause: number;
-  sentence: number;
-  paragraph: number;
-  turn: number;
-}
-
-const wordPattern =
-  /[a-z]+(?:['’][a-z]+)?|\d+(?:[a-z]?:[a-z]+)?|\|+|->|^--$|\*/gm;
-const shortestStem = 3;
-
-/** The entry for some words as written, else without accents, else the longest that they begin with. */
-function entryFor(
-  spellings: string[],
-  lastWordAt: number,
-): Meanings | undefined {
-  let found = spellings.map(each => meanings.get(each)).find(Boolean);
-  for (
-    let end = Math.min(spellings[0]!.length, lastWordAt + 20);
-    !found && end >= lastWordAt + shortestStem;
-    end--
-  )
-    for (const each of spellings)
-      found ??= meanings.get(`${each.slice(0, end)}*`);
-  return found;
-}
-
-/** Splits a text into words, joining those that are one entry of the lexicon. */
-function lookUpWords(
-  written: string,
-  rest: string,
-): (Spelt & { known?: Meanings })[] {
-  const spans = spansOf(rest, wordPattern);
-  const spell = (text: string) =>
-    text
-      .toLowerCase()
-      .replace(/['’]/g, '')
-      .replace(/(?<=.)[-/](?=.)/g, ' ');
-  const found = [];
-  for (let at = 0; at < spans.length; at++) {
-    const [start] = spans[at]!;
-    let best;
-    for (let last = at; last < spans.length; last++) {
-      const end = spans[last]![1];
-      const text = spell(rest.slice(start, end));
-      const known = entryFor(
-        [spell(written.slice(start, end)), text],
-        text.lastIndexOf(' ') + 1,
-      );
-      if (known || !best) best = { last, text, known };
-      if (!phraseStarts.has(text)) break;
-    }
-    at = best!.last;
-    found.push({
-      ...best!,
-      span: [start, spans[at]![1]] as [number, number],
-      senses: [],
-    });
-  }
-  return found;
-}
-
-/**
- * Gives each word its senses. "Is", "ne" and "to" are words of several languages, so the rest of the text votes on
- * which, and a word of one or two letters counts only in a language that the text uses.
- */
-export function readWords(
-  written: string,
-  rest: string,
-  country: Country,
-): Spelt[] {
-  const found = lookUpWords(written, rest);
-  const votes = countBy(
-    found.flatMap(({ text, known }) =>
-      text.length > 2 && known?.size === 1 ? [...known.keys()] : [],
-    ),
-    language => language,
-  );
-  const { languages } = profiles[country];
-  const rank = (language: Language): number =>
-    (votes[language] ?? 0) +
-    (languages.includes(language)
-      ? 0.5 / (1 + languages.indexOf(language))
-      : 0);
-  return found.map(({ span, text, known }) => {
-    const language = known && maxBy([...known.keys()], rank);
-    const counts =
-      language && (rank(language) > 0 || !/^[a-z]{1,2}$/.test(text));
-    return { span, text, senses: counts ? known.get(language)! : [] };
-  });
-}
-
-export const is = (word: Spelt | undefined, ...senses: Sense[]): boolean =>
-  word?.senses.some(sense => senses.includes(sense)) ?? false;
-
-export const has = (words: Word[], ...senses: Sense[]): boolean =>
-  words.some(word => is(word, ...senses));
-
-export const isNumeric = ({ text }: Word): boolean => /^[\d|]/.test(text);
+export type Stretch = 'clause' | 'sentence' | 'paragraph' | 'turn';
 
 /** Words that only lead up to a place. A cue reaches across them. */
-export const isLight = (word: Word): boolean =>
-  is(
-    word,
-    'filler',
-    'be',
-    'at',
-    'from',
-    'to',
-    'toward',
-    'address',
-    'home',
-    'work',
-    'there',
-    'pickup',
-    'dropoff',
-    'come',
-  );
+const light: Sense[] = [
+  'filler',
+  'be',
+  'at',
+  'from',
+  'to',
+  'toward',
+  'address',
+  'home',
+  'work',
+  'there',
+  'pickup',
+  'dropoff',
+  'come',
+];
 
-/** The words after the last one that has one of some senses. Undefined if none has. */
-export function wordsAfter(
-  words: Word[],
-  ...senses: Sense[]
-): Word[] | undefined {
-  const at = words.findLastIndex(word => is(word, ...senses));
-  return at < 0 ? undefined : words.slice(at + 1);
+/** A word, a phrase of the lexicon, a number, or a figure. */
+export class Word {
+  constructor(
+    /** Folded. A figure's is bars. */
+    readonly text: string,
+    readonly span: Span,
+    readonly senses: Sense[],
+    /** The number of each stretch that it stands in. */
+    readonly of: Record<Stretch, number>,
+    readonly isCapitalised: boolean,
+    readonly figure?: Figure,
+  ) {}
+
+  is(...senses: Sense[]): boolean {
+    return this.senses.some(sense => senses.includes(sense));
+  }
+
+  shares(stretch: Stretch, other?: Word): boolean {
+    return this.of[stretch] === other?.of[stretch];
+  }
+
+  get isNumeric(): boolean {
+    return /^[\d|]/.test(this.text);
+  }
+
+  /** The lexicon lacks it, so it may be a name. */
+  get isUnknown(): boolean {
+    return this.senses.length === 0 && !this.isNumeric;
+  }
 }
 
-/** Whether a word with one of some senses bears on what follows the words: "älä tuo sitä", but not "ei hissiä". */
-export const governs = (words: Word[], ...senses: Sense[]): boolean =>
-  wordsAfter(words, ...senses)?.every(isLight) ?? false;
+/** Some words of a message, in their order. */
+export class Passage {
+  constructor(readonly words: Word[] = []) {}
 
-/** Whether the words say one of some senses, and nothing else of weight: "se on väärä osoite". */
-export const saysOnly = (words: Word[], ...senses: Sense[]): boolean =>
-  has(words, ...senses) &&
-  words.every(
-    word => isLight(word) || is(word, 'apology', 'and', 'but', ...senses),
-  );
+  get isEmpty(): boolean {
+    return this.words.length === 0;
+  }
+
+  get last(): Word | undefined {
+    return this.words.at(-1);
+  }
+
+  get clauses(): Passage[] {
+    const byClause = groupBy(this.words, word => word.of.clause);
+    return Object.values(byClause).map(words => new Passage(words));
+  }
+
+  where(holds: (word: Word, at: number) => unknown): Passage {
+    return new Passage(this.words.filter(holds));
+  }
+
+  /** Its words in the same stretch as another. */
+  in(stretch: Stretch, other?: Word): Passage {
+    return this.where(word => word.shares(stretch, other));
+  }
+
+  has(...senses: Sense[]): boolean {
+    return this.words.some(word => word.is(...senses));
+  }
+
+  /** The words after the last one that has one of some senses, if any has. */
+  after(...senses: Sense[]): Passage | undefined {
+    const at = this.words.findLastIndex(word => word.is(...senses));
+    return at < 0 ? undefined : new Passage(this.words.slice(at + 1));
+  }
+
+  /** Whether every word is light, or has one of some senses. */
+  isLight(...senses: Sense[]): boolean {
+    return this.words.every(word => word.is(...light, ...senses));
+  }
+
+  /** Whether a word of some sense bears on what follows the passage: "älä tuo sitä", but not "ei hissiä". */
+  governs(...senses: Sense[]): boolean {
+    return this.after(...senses)?.isLight() ?? false;
+  }
+
+  /** Whether it says one of some senses, and nothing else of weight: "se on väärä osoite". */
+  saysOnly(...senses: Sense[]): boolean {
+    return (
+      this.has(...senses) && this.isLight('apology', 'and', 'but', ...senses)
+    );
+  }
+}
