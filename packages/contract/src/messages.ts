@@ -16,7 +16,7 @@ export const parsedStopSchema = placedStopSchema.extend({
   /**
    * Why the message, rather than the map, leaves the stop in doubt.
    * `other_address`: one of `others` may be the stop instead.
-   * `unclear`: the writer is unsure of it, takes it back, or may not mean it as a stop.
+   * `unclear`: the writer is unsure of it, takes it back or may not mean it as a stop, or a part went unread.
    */
   doubt: z.enum(['other_address', 'unclear']).optional(),
 });

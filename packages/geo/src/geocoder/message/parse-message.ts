@@ -50,7 +50,7 @@ export function parseMessage(
   const stops = chooseStops(addresses);
   // A stop is sure only when every other address is accounted for.
   const hasRival = addresses.some(({ why }) => unaccounted.includes(why));
-  const isUnread = searcher.isSpent;
+  const isUnread = searcher.isSpent || stops.some(({ found }) => !found);
 
   const [waysIn, doors] = partition(
     addresses,

@@ -76,7 +76,9 @@ export function findContactNames(
         canBeName(word),
     );
     const isArea =
-      areas.some(area => overlap(area, first)) && !words[at - 1]?.is('contact');
+      /^\d{5}/.test(words[at - 1]?.text ?? '') ||
+      (areas.some(area => overlap(area, first)) &&
+        !words[at - 1]?.is('contact'));
     return !isArea && weighName(message, name, at, places) >= enough
       ? { span: around(name) }
       : [];

@@ -76,7 +76,7 @@ function findInstructions(message: Message, taken: Located[]): Located[] {
       dropRightWhile(
         opened,
         word =>
-          !word.is('access', 'call', 'be') &&
+          !word.is('access', 'call', 'when', 'be') &&
           new Passage([word]).isLight('other'),
       ),
     );

@@ -33,7 +33,8 @@ export function createOwnerFinder(
   );
 
   return detail => {
-    const [word, text] = [message.firstOf(detail), fold(message.quote(detail))];
+    const word = message.firstOf(detail);
+    const text = ` ${message.before(detail, 'clause').last?.text} ${fold(message.quote(detail))}`;
     // "Ovikoodi Kalevankadulle on 1111"
     const named = stops.find(
       ({ found }) =>

@@ -40,7 +40,7 @@ export const fi: Lexicon = {
   fresh: `uusi uus uute(en|na) uude* nykyi* nykyään nyt oikea* oikee`,
   correction: `eiku eikun eikä_kun ei_ku ei_kun ei_vaan ei_se_on korjau* korjaan korjat* tarkoitin tarkotin piti_(olla|kirjoittaa|sanoa) pitää_olla väärin typo* kirjoitusvirhe* näppäilyvirhe*
     sittenkin sittenki muutos muuttu(i|u|nut) vaihtu(i|u|nut) vaihde(taan|ttu) vaihda päivitys mieluummin mielummin onkin olikin`,
-  apology: `sori sorry anteeksi anteeks siis oho hups oops äh tai_siis`,
+  apology: `sori sorry anteeksi anteeks siis oho hups oops äh tai_siis odota oota hetkinen`,
   swap: `toisinpäin toisin_päin päinvastoin`,
   unsure: `ehkä kai muistaakseni luultavasti varmaan en_(muista|ole_varma|oo_varma) tarkistan varmistan tjsp tms taitaa tais taisi`,
   and: `ja joten niin nii koska`,
@@ -78,5 +78,5 @@ export const fi: Lexicon = {
   nearby: `vastapää* viere* lähellä lähelle takana ohi kautta`,
   change: `vaihda vaihtaa vaihtakaa vaihtaisit* vaihtu(i|nut) muuta muuttakaa muuttunut korjaa korjata`,
   other: `moi moikka hei terve selvä puh* p gsm mobilepay asiakas liike myynti no_niin no ei_(kiirettä|haittaa|hätää|ongelmaa|se_mitään) (älä|älkää)_(unohda|unohtako)
-    kysy_(lisää|jos|vaan|rohkeasti) toimitusjohtaja toimitusmaksu* toimituskulu*`,
+    kysy_(lisää|jos|vaan|rohkeasti) toimitusjohtaja toimitusmaksu* toimituskulu* rappu`,
 };

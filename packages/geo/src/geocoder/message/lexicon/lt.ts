@@ -35,7 +35,7 @@ export const lt: Lexicon = {
   moved: `(iš|per)sikraus(čiau|tėme|tėm|tė) persikėl*`,
   fresh: `nauj(as|ą|u|o|asis|ąjį|uoju) dabar* teising*`,
   correction: `tiksliau suklyd* apsirik* klaida (pa|)tais(au|ymas) patikslin* omeny omenyje turi_būti turėjo_būti pasikeit* pakeit* pakeisk* keičia* geriau visgi vis_dėlto vis_tik tai_yra`,
-  apology: `atsiprašau atleisk* oi oj sori`,
+  apology: `atsiprašau atleisk* oi oj sori palauk*`,
   swap: `atvirkščiai`,
   unsure: `gal galbūt turbūt berods lyg atrodo nepamenu neprisimenu nesu_tikr* patikslinsiu`,
   and: `ir nes todėl`,
@@ -69,5 +69,5 @@ export const lt: Lexicon = {
   abbreviation: `pr al pl nr tel mob sav sen skg raj mstl bt`,
   nearby: `šalia priešais netoli greta pro prie`,
   change: `pakeis* pasikeitė`,
-  other: `labas laba sveiki tel telefon* mob nepamiršk* nesvarbu gal_gal*`,
+  other: `labas laba sveiki tel telefon* mob nepamiršk* nesvarbu gal_gal* butas`,
 };

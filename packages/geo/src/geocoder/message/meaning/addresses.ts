@@ -192,23 +192,17 @@ function counts(address: Address, all: Address[]): boolean {
       all.some(each => each.heir === address) ||
       (!heir && !all.some(each => each.kind === 'address' && !each.why))
     );
-  const isFetched = [
-    context.opening,
-    context.tail,
-    ...context.sequel.filter(clause => clause.has('there')),
-  ].some(each => each.has('pickup', 'dropoff'));
-  const isPaired =
-    context.leadsOn ||
-    !context.since.words[1] ||
-    context.lead.has('be', 'lies');
-  return (
-    kind !== 'landmark' ||
-    (isEnd &&
-      (isFetched ||
-        (isPaired && !context.mention.direction) ||
-        context.leadsOn ||
-        context.since.isEmpty))
+  const { mention, opening, tail, sequel, lead } = context;
+  const said = [opening, tail, ...sequel.filter(clause => clause.has('there'))];
+  const isPaired = all.some(
+    ({ context: each }) =>
+      each.leadsOn && [each.mention, each.next].includes(mention),
   );
+  const isMeant =
+    isPaired ||
+    said.some(each => each.has('pickup', 'dropoff')) ||
+    (lead.has('goods') && !mention.direction);
+  return kind !== 'landmark' || (isEnd && isMeant);
 }
 
 /** The doors that a message names, with those that it takes back or replaces marked so. */

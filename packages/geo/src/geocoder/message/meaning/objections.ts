@@ -99,7 +99,10 @@ function weighAside(context: Context, hasRole: boolean): number {
     context;
   return weigh({
     aside: (endsIn(lead, 'aside') || lead.governs('nearby')) && 4,
-    billed: endsIn(approach, 'billing') && 4,
+    billed:
+      (endsIn(approach, 'billing') ||
+        (lead.has('billing') && !lead.has('goods'))) &&
+      4,
     signed:
       endsIn(message.before(mention, 'turn'), 'closing') &&
       !lead.has('be', 'home') &&
@@ -134,6 +137,7 @@ export function isUnclear({
   lead,
   tail,
   sequel,
+  onward,
   first,
   next,
 }: Context): boolean {
@@ -144,9 +148,17 @@ export function isUnclear({
   const changes = (clause: Passage) =>
     clause.has('moved') ||
     (clause.has('address') && clause.has('correction', 'wrong', 'also'));
+  // "Nej vänta, 14 ska det nog stå"
+  const number = onward.words.findIndex(word => word.isNumeric);
+  const isStray =
+    !onward.words[number]?.figure &&
+    onward.words
+      .slice(Math.max(0, number - 4), Math.max(0, number))
+      .some(word => word.is('correction', 'wrong'));
   return (
     (lead.has('unsure') && !lead.has(...verbs)) ||
     [tail, ...sequel].some(hedges) ||
-    (!next && sequel.some(changes))
+    (!next && sequel.some(changes)) ||
+    isStray
   );
 }

@@ -1,6 +1,6 @@
 import { costs } from '../../costs';
 import type { Finding } from '../../search/search';
-import type { Span } from '../../text';
+import { fold, type Span } from '../../text';
 import { weigh } from '../evidence';
 import { profiles, roleOfEndings } from '../profiles';
 import { around, overlap, type Located } from '../spans';
@@ -60,7 +60,9 @@ function weighText(
     counts: !hasStreetWord && next?.is('counted', 'goods') && -4,
     tooShort: letters < shortestName && -4,
     everydayWord:
-      !hasStreetWord && !word.isUnknown && word === message.lastOf(name) && -4,
+      !word.isUnknown &&
+      (known ? !hasStreetWord && word === message.lastOf(name) : true) &&
+      -4,
     numberFirst:
       door && door.span[0] < name.span[0] && next && !isAnnounced && -20,
     noNumber: !door && !(hasStreetWord && isPlaced) && -20,
@@ -91,19 +93,15 @@ function weighFinding(
 const enough = 3;
 
 /** Search always offers something: this says whether it is what the words name. */
-function fits({
-  place,
-  isComplete,
-  typedName,
-  typos,
-  unexplained,
-}: Finding): boolean {
+function fits(finding: Finding, { name }: Query): boolean {
+  const { place, isComplete, typedName, typos, unexplained } = finding;
   if (place.precision === 'area') return place.typedAddress !== undefined;
   // A dropped last letter looks like a name half typed.
   const isWhole =
     isComplete || typedName.length + 1 >= (place.street?.length ?? 0);
   const isClose = typos < 2 || typedName.length >= 12;
-  return place.precision !== 'place' && isWhole && isClose && !unexplained[0];
+  const isPartial = unexplained.some(word => fold(name).includes(word));
+  return place.precision !== 'place' && isWhole && isClose && !isPartial;
 }
 
 /** A town that is only mentioned wins if it has the house. If another has it too, the user is asked. */
@@ -114,7 +112,7 @@ function lookUp(
 ): { query: Query; found?: Finding } {
   function ask(query: Query) {
     const finding = searcher.find(query);
-    const found = finding && fits(finding) ? finding : undefined;
+    const found = finding && fits(finding, query) ? finding : undefined;
     const isDoor = ['house', 'interpolated'].includes(
       found?.place.precision ?? '',
     );

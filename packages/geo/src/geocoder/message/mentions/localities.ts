@@ -42,7 +42,7 @@ function namesPlace(message: Message, name: KnownName): boolean {
     capitalised: word.isCapitalised && 1,
     endsClause: !message.after(name) && 1,
     followsNumber: followsNumber && population >= 20 && cost === 0 && 1,
-    misspelt: name.spelling === 'misspelt' && -3,
+
     everydayWord: !word.isUnknown && -3,
     // Salo and Lahti are surnames too.
     followsName:
@@ -60,21 +60,27 @@ function namesPlace(message: Message, name: KnownName): boolean {
   return weight >= 3;
 }
 
+/** A postcode, and whatever stands where a town should: it may be misspelt, or missing from the map. */
+const postalParts =
+  /(?<!\d)\d{5}(?!\d)|(?<=\d{5} |[\p{L}.]{2} \d+[a-z]?, )\p{Lu}\p{L}{2,}(?=[.!\n]|$| \d{5})/gu;
+
 export function findLocalities(
   message: Message,
   names: KnownName[],
 ): Locality[] {
-  const postcodes = findAll(message.text.rest, /(?<!\d)\d{5}(?!\d)/g);
+  const postal = findAll(message.text.written, postalParts).filter(
+    part => !message.firstOf(part).figure && !message.firstOf(part).senses[0],
+  );
   const areas = names.filter(
     name => name.areas[0] && namesPlace(message, name),
   );
   return inTextOrder(
     withoutOverlaps([
-      ...postcodes.map(({ span }) => ({ span, towns: [] })),
       ...areas.map(({ span, areas }) => ({
         span,
         towns: areas.filter(isTown).map(area => area.municipality),
       })),
+      ...postal.map(({ span }) => ({ span, towns: [] })),
     ]),
   );
 }
@@ -91,7 +97,11 @@ export function localitiesBeside(
 ): Locality[] {
   const roleOf = (item: Located) =>
     roleOfEndings(phrase.country, [message.lastOf(item).text]);
-  function isLinked(each: Locality, at: number, chain: Locality[]): boolean {
+  function isLinked(
+    each: Locality,
+    at: number,
+    chain: readonly Locality[],
+  ): boolean {
     const isAfter = each.span[0] > phrase.span[0];
     const [one, other] = inTextOrder([each, chain[at - 1] ?? phrase]);
     const gap = message.between(one!.span[1], other!.span[0]);

@@ -24,7 +24,7 @@ export interface Mention extends Located {
 }
 
 /** More than a real message needs, and few enough to answer at once. */
-const maxSearches = 14;
+const maxSearches = 10;
 
 /** Search, with a bound on the work of one message. */
 export class Searcher {

@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import type { Catalogue } from '../../catalogue/catalogue';
 import { costs } from '../../costs';
 import { matchNames, reaches, type NameMatch } from '../../search/match-names';
-import { findMentions, isTown, type Mention } from '../../search/mentions';
+import { findMentions, type Mention } from '../../search/mentions';
 import { spanOf, type Token } from '../../text';
 import type { Located } from '../spans';
 
@@ -58,7 +58,7 @@ function asMisspeltStreet({ index, tokens, hits }: NameMatch): Mention | [] {
     : [];
 }
 
-/** The longest come first, and of those the best spelt. A typo is believed in a street before a number, and in a town after one. */
+/** The longest come first, and of those the best spelt. A typo is looked for only right before a number. */
 export function findKnownNames(
   { indexes }: Catalogue,
   all: Token[],
@@ -75,25 +75,11 @@ export function findKnownNames(
       at => tokens[at]!.isNumber && /^[a-z]/.test(tokens[at - 1]?.word ?? ''),
     )
     .slice(0, maxMisspelt)
-    .flatMap(at => {
-      const street = tokens.slice(Math.max(0, at - mostWordsInName), at);
-      const town = tokens
-        .slice(at, at + 4)
-        .find(
-          ({ word }, step) =>
-            word.length > shortestMisspelt &&
-            tokens[at + step + 1]?.phrase !== tokens[at + step]!.phrase,
-        );
-      return [
-        ...match(street, 1)
-          .filter(each => each.tokens.at(-1) === street.at(-1))
-          .flatMap(asMisspeltStreet),
-        ...findMentions(match(town ? [town] : [], 1)).filter(
-          ({ areas, spelling }) =>
-            spelling === 'misspelt' && areas.some(isTown),
-        ),
-      ];
-    });
+    .map(at => tokens.slice(Math.max(0, at - mostWordsInName), at))
+    .flatMap(words =>
+      match(words, 1).filter(each => each.tokens.at(-1) === words.at(-1)),
+    )
+    .flatMap(asMisspeltStreet);
   return sortBy(
     [...exact, ...misspelt],
     [name => -name.tokens.length, 'cost'],

@@ -93,6 +93,13 @@ function unknownName(text: Text, token: Token, previous?: Token): Name | [] {
   const typed = countries.find(each =>
     grammars[each].streetTypes.has(token.word),
   );
+  // The "a" of "a 2-seater" is no square.
+  if (
+    typed &&
+    /^(?:a|al|pl)$/.test(token.word) &&
+    text.plain[token.end] !== '.'
+  )
+    return [];
   const first = typed ? previous : token;
   if (!first || first.isNumber || first.phrase !== token.phrase) return [];
   if (first.word.length < (typed ? 3 : shortestUnknown)) return [];

@@ -30,7 +30,7 @@ const tidy = (text: string): string =>
 
 const timestamp =
   /^(?:\[[\d.,:/ apmklo-]{4,30}\]|[\d./-]{6,10},? (?:klo )?[\d.:]{4,8}(?: [ap]m)? -) ?/i;
-const speakerLabel = /^(\p{Lu}\p{L}+(?: \p{Lu}\p{L}*\.?)?): /u;
+const speakerLabel = /^(\p{Lu}\p{L}+(?: \p{Lu}\p{L}*\.?)?): (?=\D)/u;
 const anySpeaker = /^([^:]{1,40}): ?/;
 const party = pattern('', anyOf('sender', 'recipient'));
 const attribution = pattern(
