@@ -1,4 +1,5 @@
 import { intersection, maxBy, takeWhile } from 'es-toolkit';
+import { costs } from '../../costs';
 import { pattern } from '../../grammar/grammar';
 import { isTown } from '../../search/mentions';
 import type { Span } from '../../text';
@@ -19,7 +20,7 @@ import type { StreetPhrase } from './street-phrases';
 /** A town, district, village or postcode. */
 export interface Locality extends Located {
   /** The municipalities, if it is a town. */
-  towns: unknown[];
+  towns: string[];
 }
 
 /** Lithuania has villages called Sofos, Vartai and Laukiai, so a small place needs more than its name. */
@@ -41,6 +42,8 @@ function namesPlace(message: Message, name: KnownName): boolean {
     severalWords: tokens.length > 1 && 3,
     capitalised: word.isCapitalised && 1,
     endsClause: !message.after(name) && 1,
+    saysWhere:
+      word.isCapitalised && cost >= costs.inflection && population >= 300 && 1,
     followsNumber: followsNumber && population >= 20 && cost === 0 && 1,
 
     everydayWord: !word.isUnknown && -3,
@@ -55,7 +58,9 @@ function namesPlace(message: Message, name: KnownName): boolean {
       ) &&
       -9,
     elsewhere:
-      lead.governs('not', 'bought', 'aside', 'nearby', 'formerly') && -9,
+      (lead.has('bought') ||
+        lead.governs('not', 'aside', 'nearby', 'formerly')) &&
+      -9,
   });
   return weight >= 3;
 }
@@ -78,7 +83,7 @@ export function findLocalities(
     withoutOverlaps([
       ...areas.map(({ span, areas }) => ({
         span,
-        towns: areas.filter(isTown).map(area => area.municipality),
+        towns: areas.filter(isTown).map(area => area.municipality ?? area.name),
       })),
       ...postal.map(({ span }) => ({ span, towns: [] })),
     ]),
