@@ -1,5 +1,4 @@
 import {
-  languages,
   payerPage,
   payerScriptPath,
   type PayerScript,
@@ -12,7 +11,8 @@ import { payments as lt } from '../../src/shared/i18n/locales/lt/payments';
 const query = new URLSearchParams(location.search);
 export const param = (name: string): string => query.get(name) ?? '';
 
-export const lang = languages.find(code => code === param('lang')) ?? 'en';
+export const lang =
+  (['fi', 'lt'] as const).find(code => code === param('lang')) ?? 'en';
 export const texts = { en, fi, lt }[lang];
 
 /** Adds an element to the end of the page. */
