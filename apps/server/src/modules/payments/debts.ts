@@ -91,7 +91,9 @@ export async function erasePayer(tx: Db, userId: string): Promise<void> {
   const ownOrders = tx
     .select({ id: orders.id })
     .from(orders)
-    .where(eq(orders.customerId, userId));
+    .where(eq(orders.customerId, userId))
+    // An order is locked before its payments, as everywhere.
+    .for('no key update');
   await tx
     .update(payments)
     .set({

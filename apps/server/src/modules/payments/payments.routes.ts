@@ -7,7 +7,9 @@ import { Hono } from 'hono';
 import type { PaymentMethodRow } from '../../core/db/schema';
 import { limitBody } from '../../core/http/request';
 import { done, route } from '../../core/http/route';
+import type { HttpEnv } from '../../core/http/serve-routes';
 import type { ServerModule } from '../../core/module';
+import { createRateLimit } from '../../core/rate-limits';
 import type { OrderContext } from '../orders/context';
 import { debtsOf, erasePayer, presentDebts } from './debts';
 import { forgetDiscardedMethods } from './discarded-methods';
@@ -37,15 +39,17 @@ function processorRoutes(context: OrderContext): Hono {
   const { pages = new Hono(), readEvent } = context.processor ?? {};
   const routes = new Hono().route('/', pages);
   if (!readEvent) return routes;
-  return routes.post(
-    webhookPath,
+  const limitRate = createRateLimit('webhooksByAddress', context.settings);
+  const webhook = new Hono<HttpEnv>().post(
     limitBody(maxEventKb),
-    async ({ req, json }) => {
+    async ({ req, get, json }) => {
+      await limitRate(get('clientAddress'));
       const event = await readEvent(await req.text(), req.raw.headers);
       if (event) await applyProcessorEvent(context, event);
       return json(done);
     },
   );
+  return routes.route(webhookPath, webhook);
 }
 
 export function paymentsModule(context: OrderContext): ServerModule {

@@ -1,70 +1,44 @@
 import { fork, type ChildProcess } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
-import { PaymentDeclined } from '../../../core/payment-processor';
-import {
-  ledgerProcessor,
-  type Operation,
-} from '../../../modules/payments/testing/ledger-processor';
-import type { Chance } from './chance';
-import type { TrialClock } from './trial-clock';
-
-interface ProcessorCall {
-  id: string;
-  operation: Operation;
-  call: never;
-}
+import type { Operation } from '../../../modules/payments/paypal/testing/operations';
+import type { Stage } from './stage';
 
 interface Instance {
   child: ChildProcess;
+  /** Tells PayPal which instance calls. */
+  clientId: string;
   ready: Promise<unknown>;
   exited: Promise<unknown>;
   /** Set while it serves. */
   url?: string;
-  /** It dies once the processor has acted on this call, and before it hears so. */
+  /** It dies once PayPal has acted on this call, and before it hears so. */
   diesDuring?: Operation;
 }
 
-/** `silent`: the call takes effect, and the server times out waiting. */
-const processorOdds = {
-  sound: 89,
-  unsent: 3,
-  unanswered: 3,
+const payPalOdds = {
+  sound: 168,
+  unsent: 4,
+  unanswered: 6,
   silent: 2,
-  declined: 3,
+  down: 2,
+  declined: 6,
+  pending: 5,
+  challenged: 7,
 };
+export const latestWebhookS = 90;
+const decidesEveryMs = 60_000;
 
-/** Two server processes on one database, with one unreliable processor. */
+/** Two server processes on one database, with one unreliable PayPal. */
 export function startCluster(
   databaseUrl: string,
-  clock: TrialClock,
-  chance: Chance,
+  { clock, chance, payPal }: Stage,
 ) {
-  const ledger = ledgerProcessor();
   const ending = new AbortController();
 
-  async function serveProcessor(
-    instance: Instance,
-    { id, operation, call }: ProcessorCall,
-  ) {
-    const luck = chance.pick(processorOdds);
-    const isHarmless =
-      luck === 'sound' ||
-      luck === 'silent' ||
-      (luck === 'declined' && operation === 'release');
-    ledger.faults = isHarmless ? {} : { [operation]: luck };
-    const reply = await ledger.processor[operation](call).then(
-      answer => ({ answer }),
-      error => ({
-        error: error.message,
-        declined: error instanceof PaymentDeclined,
-      }),
-    );
-    if (instance.diesDuring === operation) instance.child.kill('SIGKILL');
-    else if (luck !== 'silent') instance.child.send({ id, ...reply }, () => {});
-  }
-
   function launch(): Instance {
+    const clientId = randomUUID();
     const child = fork(
       new URL('instance.ts', import.meta.url),
       [String(clock.nowMs())],
@@ -72,6 +46,7 @@ export function startCluster(
         execArgv: ['--import', 'tsx'],
         env: {
           ...process.env,
+          ...payPal.settingsFor('http://127.0.0.1', clientId),
           PORT: '0',
           DATABASE_URL: databaseUrl,
           RATE_LIMIT_FACTOR: '1000',
@@ -81,7 +56,8 @@ export function startCluster(
     );
     const instance: Instance = {
       child,
-      ready: once(child, 'serving'),
+      clientId,
+      ready: once(child, 'message'),
       exited: once(child, 'exit'),
     };
     child.on('exit', () => {
@@ -89,25 +65,49 @@ export function startCluster(
       if (!child.killed)
         ending.abort(new Error('An instance crashed by itself'));
     });
-    child.on('message', (message: ProcessorCall | { url: string }) => {
-      if ('operation' in message) return serveProcessor(instance, message);
-      instance.url = message.url;
-      return child.emit('serving');
-    });
+    child.on('message', (url: string) => (instance.url = url));
     return instance;
   }
 
   const instances = [launch(), launch()];
-  clock.onTick(nowMs =>
-    instances.forEach(({ child }) => child.send(nowMs, () => {})),
-  );
+  const urls = () => instances.flatMap(({ url }) => url ?? []);
+
+  payPal.faultOf = (operation, caller) => {
+    const instance = instances.find(({ clientId }) => clientId === caller);
+    if (instance?.diesDuring === operation) {
+      instance.child.kill('SIGKILL');
+      return 'silent';
+    }
+    const luck = chance.pick(payPalOdds);
+    return luck === 'sound' ? undefined : luck;
+  };
+
+  /** Each comes never, once or twice, late and so out of order. */
+  function sendWebhooks() {
+    for (const event of payPal.outbox.splice(0)) {
+      for (let copies = chance.oneOf([0, 1, 2])!; copies > 0; copies--) {
+        void clock
+          .sleep(chance.upTo(latestWebhookS))
+          .then(() => payPal.deliver(chance.oneOf(urls())!, event))
+          .catch(() => {});
+      }
+    }
+  }
+
+  let decidesAt = 0;
+  clock.onTick(nowMs => {
+    instances.forEach(({ child }) => child.send(nowMs, () => {}));
+    sendWebhooks();
+    if (nowMs < decidesAt) return;
+    decidesAt = nowMs + decidesEveryMs;
+    payPal.decide(chance.upTo(1) < 0.8);
+  });
 
   return {
-    ledger,
     /** Of the instances that serve now. */
     urls() {
       ending.signal.throwIfAborted();
-      return instances.flatMap(({ url }) => url ?? []);
+      return urls();
     },
 
     /** Kills the instances in turn, mostly at the worst moment, and starts another. */

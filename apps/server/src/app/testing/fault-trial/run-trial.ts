@@ -1,18 +1,32 @@
 import { endpoints } from '@cargo-ride/contract';
 import { isNotNull } from 'drizzle-orm';
 import type { Db } from '../../../core/db/database';
-import { isBinding, offers, payments } from '../../../core/db/schema';
+import {
+  isBinding,
+  offers,
+  payments,
+  repayments,
+} from '../../../core/db/schema';
+import { readSettings } from '../../../core/settings';
 import { changeCity } from '../../../modules/cities/city-changes';
 import {
   cityAt,
   listServedCities,
 } from '../../../modules/cities/city-directory';
 import { enrolDriver } from '../../../modules/orders/testing/enrol-driver';
+import { createPayPal } from '../../../modules/payments/paypal/paypal';
+import {
+  startMockPayPal,
+  type MockPayPal,
+} from '../../../modules/payments/paypal/testing/mock-paypal';
+import { refundOrder } from '../../../modules/payments/refund-order';
 import { startTestServer, type TestServer } from '../../../testing/test-server';
-import { keepTime, playCustomer, playDriver, trip, type Stage } from './actors';
 import { audit } from './audit';
 import { seededChance } from './chance';
-import { startCluster, type Cluster } from './cluster';
+import { latestWebhookS, startCluster, type Cluster } from './cluster';
+import { playCustomer } from './customer';
+import { playDriver } from './driver';
+import { keepTime, trip, type Stage } from './stage';
 import { stubbornClient, type StubbornClient } from './stubborn-client';
 import { trialClock } from './trial-clock';
 
@@ -24,7 +38,11 @@ interface TrialPlan {
   seed: number;
 }
 
-async function castPeople(server: TestServer, crowd: number) {
+async function castPeople(
+  server: TestServer,
+  payPal: MockPayPal,
+  crowd: number,
+) {
   const city = cityAt(await listServedCities(server.db), trip.pickup)!;
   // A fee above the hold brings second payments into play.
   await changeCity(server.db, city.id, { tariff: { cancelFeeArrived: 5000 } });
@@ -33,9 +51,13 @@ async function castPeople(server: TestServer, crowd: number) {
     Promise.all(Array.from({ length: crowd }, () => server.signIn()));
   const [customers, drivers] = [await signInCrowd(), await signInCrowd()];
   for (const { call } of customers) {
-    await call(endpoints.addPaymentMethod, {
-      body: { type: 'card', token: 'test_card_ok' },
-    });
+    for (const type of ['card', 'paypal'] as const) {
+      const { token } = await call(endpoints.beginMethodSetup, {
+        body: { type },
+      });
+      payPal.approve(token);
+      await call(endpoints.addPaymentMethod, { body: { type, token } });
+    }
   }
   for (const { phone } of drivers)
     await enrolDriver(server.core, phone, city.classes[0]!.id);
@@ -70,42 +92,58 @@ async function playCustomers(
 
 const isAtRest = async (db: Db) =>
   (await db.$count(payments, isNotNull(payments.goal))) +
+    (await db.$count(repayments, isNotNull(repayments.dueAt))) +
     (await db.$count(offers, isBinding(offers))) ===
   0;
 
 /** Puts orders through two instances that keep being killed, and audits what is left. */
 export async function runTrial(plan: TrialPlan) {
+  const clock = trialClock();
+  const payPal = await startMockPayPal(clock.nowMs);
+  const processor = createPayPal(
+    readSettings(payPal.settingsFor('http://127.0.0.1')),
+    2,
+  );
   // It serves no order: it only sets up and reads the database that the instances share.
-  const server = await startTestServer();
+  const server = await startTestServer({ services: { processor } });
+  const { customers, drivers } = await castPeople(server, payPal, plan.crowd);
+  const operator = {
+    ...server.core,
+    clock: { now: () => new Date(clock.nowMs()) },
+    processor,
+  };
   const stage: Stage = {
-    clock: trialClock(),
+    clock,
+    payPal,
     chance: seededChance(plan.seed),
+    refund: orderId =>
+      refundOrder(operator, { orderId, amount: 150 }).catch(error => {
+        if (!error.message.startsWith('Nothing paid')) throw error;
+      }),
     stories: new Map(),
     isOver: false,
   };
-  const cluster = startCluster(
-    server.core.settings.databaseUrl!,
-    stage.clock,
-    stage.chance,
-  );
+  const cluster = startCluster(server.core.settings.databaseUrl!, stage);
   const clientOf = ({ token }: { token: string }) =>
     stubbornClient(cluster, stage.chance, token);
 
   try {
-    const { customers, drivers } = await castPeople(server, plan.crowd);
     const people = Promise.all([
       playCustomers(stage, cluster, customers.map(clientOf), plan)
-        .then(() => stage.clock.poll(() => isAtRest(server.db)))
+        .then(() => clock.poll(() => isAtRest(server.db)))
+        // The last webhooks may send a server to look at a hold again.
+        .then(() => clock.sleep(2 * latestWebhookS))
+        .then(() => clock.poll(() => isAtRest(server.db)))
         .then(() => (stage.isOver = true)),
-      ...drivers.map(driver => playDriver(stage, driver.id, clientOf(driver))),
+      ...drivers.map(({ id, phone }) =>
+        playDriver(stage, id, () => server.signIn({ phone }).then(clientOf)),
+      ),
     ]);
-    await Promise.race([
-      people,
-      keepTime(stage.clock, clientOf(customers[0]!)),
-    ]);
-    return await audit(server.db, stage.stories, cluster.ledger);
+    await Promise.race([people, keepTime(clock, clientOf(customers[0]!))]);
+    return await audit(server.db, stage);
   } finally {
     await cluster.stop();
     await server.close();
+    payPal.close();
   }
 }
