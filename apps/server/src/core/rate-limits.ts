@@ -16,6 +16,8 @@ const perMinute = {
   // A mobile network puts many phones behind one address.
   requestsByAddress: 30_000,
   signInCallsByAddress: 1200,
+  // Each costs a call to PayPal.
+  webhooksByAddress: 1200,
 };
 export type Budget = keyof typeof perMinute;
 
