@@ -34,10 +34,11 @@ export function TapShield(): ReactElement {
   const frame = useRef<View>(null);
   const [spot, setSpot] = useState<Spot>();
   useImperativeHandle(shield, () => ({
-    cover: (pageX, pageY) =>
-      frame.current?.measure((_x, _y, _width, _height, left, top) =>
-        setSpot({ left: pageX - left, top: pageY - top }),
-      ),
+    cover(pageX, pageY) {
+      // In a wide browser the app does not start at the page's corner.
+      const { x = 0, y = 0 } = frame.current?.getBoundingClientRect() ?? {};
+      setSpot({ left: pageX - x, top: pageY - y });
+    },
   }));
   useEffect(() => {
     if (!spot) return;

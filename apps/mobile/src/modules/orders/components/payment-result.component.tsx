@@ -5,7 +5,7 @@ import { useFormat } from '../../../shared/format';
 import { Stack, ValueRow } from '../../../shared/ui';
 import { endedUndelivered } from '../rules/order-stage';
 import { paymentLines } from '../rules/payment-lines';
-import { paymentRow } from '../rules/receipt';
+import { paymentRows } from '../rules/receipt';
 
 /** What was held, charged, released or is still owed. */
 export function PaymentResult({ order }: { order: Order }): ReactElement {
@@ -19,14 +19,16 @@ export function PaymentResult({ order }: { order: Order }): ReactElement {
       {endedUndelivered(order) && order.cancelFee === 0 && (
         <ValueRow strong name={t('orders.nothingCharged')} value={money(0)} />
       )}
-      {paymentLines(order).map((line, index) => (
-        <ValueRow
-          key={index}
-          {...paymentRow(line, order, t, format)}
-          strong={line.kind === 'cancel_fee'}
-          detailColor={line.outcome === 'failed' ? 'dangerText' : undefined}
-        />
-      ))}
+      {paymentLines(order).flatMap((line, index) =>
+        paymentRows(line, order, t, format).map(row => (
+          <ValueRow
+            key={`${index} ${row.name}`}
+            {...row}
+            strong={line.kind === 'cancel_fee' && !!row.detail}
+            detailColor={line.outcome === 'failed' ? 'dangerText' : undefined}
+          />
+        )),
+      )}
       {order.debtsWithFare > 0 && (
         <ValueRow
           name={t('orders.debts.name')}

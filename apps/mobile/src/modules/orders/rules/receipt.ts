@@ -15,21 +15,26 @@ export interface ReceiptRow {
   value: string;
 }
 
-export function paymentRow(
+/** A fee's row goes by what it is for, so its card takes a row of its own. */
+export function paymentRows(
   { kind, outcome, amount, methodLabel }: PaymentLine,
   order: Order,
   t: TFunction,
   format: Format,
-): ReceiptRow {
+): ReceiptRow[] {
   const sum = format.money(amount, order.currency);
-  const state = t(`orders.payment.${outcome}`, { amount: sum });
-  const method = methodLabel ?? t(`payments.types.${order.paymentType}`);
-  const isFare = kind === 'fare';
-  return {
-    name: isFare ? method : t('orders.cancelFee'),
-    detail: isFare || !methodLabel ? state : `${state} · ${methodLabel}`,
+  const row = {
+    detail: t(`orders.payment.${outcome}`, { amount: sum }),
     value: outcome === 'released' ? '' : sum,
   };
+  if (kind === 'fare')
+    return [
+      { ...row, name: methodLabel ?? t(`payments.types.${order.paymentType}`) },
+    ];
+  const fee = { ...row, name: t('orders.cancelFee') };
+  return methodLabel && outcome === 'captured'
+    ? [fee, { name: t('orders.paidWith'), value: methodLabel }]
+    : [fee];
 }
 
 interface Receipt {
@@ -90,7 +95,7 @@ export function receiptOf(
     [title, format.dateTime(endedAt)],
     parties,
     written([sold]),
-    written(lines.map(line => paymentRow(line, order, t, format))),
+    written(lines.flatMap(line => paymentRows(line, order, t, format))),
     written([...vat, { name: t('price.total'), value: money(kept) }]),
   ]
     .map(block => block.join('\n'))

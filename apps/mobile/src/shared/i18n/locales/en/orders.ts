@@ -19,6 +19,7 @@ export const orders = {
   },
   priceAndPayment: 'Price and payment',
   cancelFee: 'Cancellation fee',
+  paidWith: 'Paid with',
   nothingCharged: 'Nothing to pay',
   number: 'Order {{number}}',
   approximate: 'The pin is approximate. Go by the address.',

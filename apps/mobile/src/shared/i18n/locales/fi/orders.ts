@@ -22,6 +22,7 @@ export const orders: Finnish<typeof en.orders> = {
   },
   priceAndPayment: 'Hinta ja maksu',
   cancelFee: 'Peruutusmaksu',
+  paidWith: 'Maksutapa',
   nothingCharged: 'Ei maksettavaa',
   number: 'Tilaus {{number}}',
   approximate: 'Karttamerkki on likimääräinen. Luota osoitteeseen.',

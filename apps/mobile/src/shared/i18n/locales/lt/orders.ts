@@ -23,6 +23,7 @@ export const orders: Lithuanian<typeof en.orders> = {
   },
   priceAndPayment: 'Kaina ir mokėjimas',
   cancelFee: 'Atšaukimo mokestis',
+  paidWith: 'Mokėjimo būdas',
   nothingCharged: 'Mokėti nereikia',
   number: 'Užsakymas {{number}}',
   approximate: 'Žymeklio vieta apytikslė. Vadovaukitės adresu.',
