@@ -1,5 +1,6 @@
 import { endpoints } from '@cargo-ride/contract';
 import { describe, expect, test } from 'vitest';
+import type { OrderContext } from '../orders/context';
 import { endOrder } from '../orders/operator-actions';
 import {
   refusal,
@@ -7,6 +8,7 @@ import {
   untilDelivered,
   useFleet,
 } from '../orders/testing/fleet';
+import { createSilenceWatch } from './deadlines';
 
 const fleet = useFleet();
 const minute = 60;
@@ -47,6 +49,13 @@ describe('a driver who falls silent', () => {
       payments: [{ state: 'released' }],
     });
     expect((await aboard.customer.read(aboard.order)).status).toBe('picked_up');
+  });
+
+  test('keeps the job through the first minute after a restart', async () => {
+    const { customer, order } = await fleet.job();
+    fleet.server.clock.advance(20 * minute);
+    await createSilenceWatch(fleet.server.core as OrderContext)();
+    expect((await customer.read(order)).status).toBe('accepted');
   });
 
   test('is not paid for waiting past the fifth minute of each silence', async () => {

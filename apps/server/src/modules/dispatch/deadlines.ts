@@ -66,26 +66,28 @@ export const timeOutOrders = (context: OrderContext): Promise<void> =>
     'time_out',
   );
 
-/** Cancels the jobs whose driver has long been silent before pickup. */
-export async function timeOutSilentDrivers(
-  context: OrderContext,
-  serverStartedAt: Date,
-): Promise<void> {
+/**
+ * Gives the job that cancels orders whose driver has long been silent before pickup. After
+ * a start or a database outage the silence was the server's, so drivers get time to be heard.
+ */
+export function createSilenceWatch(context: OrderContext): () => Promise<void> {
   const { db, clock } = context;
-  // After an outage the silence was the server's, so drivers get time to reconnect.
-  if (secondsBetween(serverStartedAt, clock.now()) < timing.fixLifetimeS)
-    return;
-  const silentDrivers = db
-    .select({ id: driverLocations.driverId })
-    .from(driverLocations)
-    .where(lte(driverLocations.at, addSeconds(clock.now(), -silence.fatalS)));
-  await endOverdue(
-    context,
-    and(
+  let listeningSince = clock.now();
+  return async () => {
+    const now = clock.now();
+    if (secondsBetween(listeningSince, now) < timing.fixLifetimeS) return;
+    const silentDrivers = db
+      .select({ id: driverLocations.driverId })
+      .from(driverLocations)
+      .where(lte(driverLocations.at, addSeconds(now, -silence.fatalS)));
+    const isAbandoned = and(
       isActive,
       inArray(orders.status, ['accepted', 'arrived']),
       inArray(orders.driverId, silentDrivers),
-    ),
-    'time_out_driver',
-  );
+    );
+    await endOverdue(context, isAbandoned, 'time_out_driver').catch(error => {
+      listeningSince = clock.now();
+      throw error;
+    });
+  };
 }

@@ -5,7 +5,7 @@ import { readDriver, setOnline } from '../drivers/drivers';
 import { listNearbyPins } from '../drivers/nearby-pins';
 import type { OrderContext } from '../orders/context';
 import { eraseDriver } from '../orders/erasure';
-import { lapseOffers, timeOutOrders, timeOutSilentDrivers } from './deadlines';
+import { lapseOffers, timeOutOrders, createSilenceWatch } from './deadlines';
 import { viewDriverState } from './driver-state';
 import { listEarnings } from './earnings';
 import { createFixReporter } from './fixes';
@@ -15,7 +15,6 @@ import { acceptOffer, declineOffer } from './offer-answers';
 
 export function dispatchModule(context: OrderContext): ServerModule {
   const { db, clock } = context;
-  const startedAt = clock.now();
   return {
     routes: [
       route(endpoints.listNearbyDrivers, async ({ query }) => ({
@@ -56,7 +55,7 @@ export function dispatchModule(context: OrderContext): ServerModule {
       {
         name: 'time out silent drivers',
         everyS: 5,
-        run: () => timeOutSilentDrivers(context, startedAt),
+        run: createSilenceWatch(context),
       },
       {
         name: 'move offers on',

@@ -8,6 +8,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Platform, Vibration } from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 import { askForLocation } from '../../../core/device/location-permission';
+import { queryClient } from '../../../core/query/query-client';
 import {
   refusal,
   signInAs,
@@ -19,12 +20,14 @@ import { aCity, aDemoService } from '../../payments/testing/a-service';
 import {
   gpsReads,
   hearOfChange,
+  idle,
   job,
   reports,
   serve,
   startApp,
   wait,
 } from '../testing/driver-app';
+import { driverStateQuery } from './use-driver-state.hook';
 
 jest.mock('../../../core/device/location-permission');
 
@@ -109,7 +112,8 @@ it("runs Android's foreground service, and keeps the screen on, only while on du
   platform.restore();
 });
 
-it('never tracks a customer', async () => {
+it('never tracks a customer, even one who was a driver', async () => {
+  queryClient.setQueryData(driverStateQuery.queryKey, idle);
   await signInAs({ roles: ['customer'] });
   await startApp({});
   expect(Geolocation.watchPosition).not.toHaveBeenCalled();

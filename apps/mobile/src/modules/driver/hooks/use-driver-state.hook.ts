@@ -22,10 +22,14 @@ export const driverStateQuery = queryOptions({
 export const refreshDriverState = (): Promise<void> =>
   queryClient.invalidateQueries(driverStateQuery);
 
-/** Stays without data for a user who is not a driver. */
-export function useDriverState(): UseQueryResult<DriverState> {
-  const roles = useQuery(profileQuery).data?.roles ?? [];
-  return useQuery({ ...driverStateQuery, enabled: roles.includes('driver') });
+/** Stays without data for a user who is not a driver, whatever the phone has kept. */
+export function useDriverState(): UseQueryResult<DriverState | undefined> {
+  const isDriver = !!useQuery(profileQuery).data?.roles.includes('driver');
+  return useQuery({
+    ...driverStateQuery,
+    enabled: isDriver,
+    select: state => (isDriver ? state : undefined),
+  });
 }
 
 export const useHasJob = (): boolean => !!useDriverState().data?.job;

@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { differenceBy } from 'es-toolkit';
 import { useEffect } from 'react';
+import { reasonOf } from '../../../core/api/api-error';
 import { keptOffline } from '../../../core/query/query-client';
 import {
   cachedOrder,
@@ -26,6 +27,14 @@ export const useOrder = (id: string): UseQueryResult<Order> =>
     initialData: () => cachedOrder(id),
   });
 
+/** One that the server no longer has must not fail the whole list. */
+const readEnding = (id: string, signal: AbortSignal): Promise<Order | []> =>
+  getOrder(id, signal).catch(error => {
+    if (reasonOf(error) !== 'not_found') throw error;
+    unfollowOrder(id);
+    return [];
+  });
+
 const followedQuery = queryOptions({
   ...keptOffline,
   queryKey: orderKeys.active,
@@ -37,11 +46,11 @@ const followedQuery = queryOptions({
       order => order.id,
     );
     const ended = await Promise.all(
-      missing.map(({ id }) => getOrder(id, signal)),
+      missing.map(({ id }) => readEnding(id, signal)),
     );
     return followOrders(
       followedOrders(),
-      [...orders, ...ended].map(reconciled),
+      [...orders, ...ended.flat()].map(reconciled),
     );
   },
 });
