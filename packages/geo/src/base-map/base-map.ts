@@ -18,7 +18,7 @@ export interface BaseMap {
 
 const cacheBytes = 32 * 2 ** 20;
 const cacheEntryBytes = 512;
-const featuresPerTurn = 50;
+const featuresPerTurn = 20;
 const extent = 4096;
 
 function* batches<T>(items: Iterable<T>, size: number): Generator<T[]> {

@@ -287,3 +287,37 @@ describe('Lithuanian villages that share a name', () => {
     ]);
   });
 });
+
+describe('a street named in its second language', () => {
+  const road = (osm: OsmSketch, y: number, tags: Record<string, string>) =>
+    osm.way(
+      [
+        [0, y],
+        [100, y],
+      ],
+      { highway: 'residential', ...tags },
+    );
+
+  test("joins its town's street of both names, whichever comes first", async () => {
+    const osm = new OsmSketch();
+    road(osm, 0, { name: 'Strandvägen', 'name:fi': 'Rantatie' });
+    osm.house([0, 9], 'Rantatie 1, Kotila', {
+      'addr:street:sv': 'Strandvägen',
+    });
+    osm.house([9, 9], 'Strandvägen 1, Kotila');
+    osm.house([20, 9], 'Strandvägen 3, Kotila');
+    osm.house([9000, 9], 'Strandvägen 5, Muula');
+    expect((await compile(osm)).streets).toMatchObject([
+      { name: 'Rantatie', altName: 'Strandvägen', houseCount: 2 },
+      { name: 'Strandvägen', town: 'Muula' },
+    ]);
+  });
+
+  test('is not the road that once had its name', async () => {
+    const osm = new OsmSketch();
+    road(osm, 0, { name: 'Uusi tie', alt_name: 'Vanha tie' });
+    road(osm, 90, { name: 'Vanha tie' });
+    osm.house([0, 99], 'Vanha tie 1, Kotila');
+    expect((await compile(osm)).addresses).toEqual(['Vanha tie 1, Kotila']);
+  });
+});

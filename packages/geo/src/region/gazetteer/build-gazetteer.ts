@@ -10,6 +10,7 @@ import { distinctPlaces, unlistedVillages } from './places';
 import { groupByName } from './spellings';
 import { gatherStreets } from './streets';
 import { Towns } from './towns';
+import { joinTranslations } from './translations';
 
 /** The borders worth keeping, each once: those of municipalities and towns, not villages. */
 function municipalitiesOf(
@@ -46,8 +47,9 @@ function municipalitiesOf(
 export function buildGazetteer(findings: Findings): Omit<Gazetteer, 'country'> {
   nameMunicipalityCodes(findings);
   const towns = new Towns(findings);
-  const mentions = findings.namedRoads.concat(findings.addresses);
+  const mentions = [...findings.addresses, ...findings.namedRoads];
   partJoinedNames(mentions);
+  joinTranslations(mentions, towns);
   spellOutInitials(mentions, towns);
 
   const places = distinctPlaces(findings.places, towns);

@@ -30,14 +30,16 @@ interface Located {
   settlement: Settlement;
 }
 
-/** Lithuania's register has one row for an address. Finland's has one for each of its buildings. */
-const isListedOnce = ({ mention }: Located): boolean =>
-  mention.doorRank === doorRanks.register && countryAt(mention) === 'LT';
+/** Where Lithuania's register repeats an address, two villages of one name adjoin. */
+const isVillageRow = ({ mention, settlement }: Located): boolean =>
+  mention.doorRank === doorRanks.register &&
+  settlement.town !== settlement.municipality &&
+  countryAt(mention) === 'LT';
 
 function isSameHouse(a: Located, b: Located): boolean {
   const mayBeFarApart =
     a.settlement.town === b.settlement.town &&
-    !(isListedOnce(a) && isListedOnce(b));
+    !(isVillageRow(a) && isVillageRow(b));
   return isWithin(
     mayBeFarApart ? sameAddressM : sameSpotM,
     a.mention,
