@@ -1,5 +1,6 @@
-import { compact, escapeRegExp, minBy, range } from 'es-toolkit';
+import { compact, escapeRegExp, range, sortBy, uniq } from 'es-toolkit';
 import { groupBy } from '../region/collections';
+import { nameKey } from '../region/gazetteer/spellings';
 import type { Gazetteer, HouseTable, Street } from '../region/region';
 import { lngLatOf, pointOf, rulerAt, type LngLat } from './lng-lat';
 import type { Door } from './router';
@@ -14,18 +15,21 @@ interface NamedStreet {
 
 interface Plot {
   position: LngLat;
+  street: string;
   number: string;
   /** From the pin to the house's point or to its nearest entrance. */
   metres: number;
 }
 
-/** What an address may name as its street, which can itself hold a number: "Kovo 11-osios g. 5". */
+/** What an address may name as its street, which can follow a firm and hold a number: "Kovo 11-osios g. 5". */
 const streetsNamedBy = (address: string): string[] =>
-  [...address.matchAll(/\s\d|,|$/g)].map(({ index }) =>
-    address.slice(0, index),
+  [address, ...address.split(',')].flatMap(part =>
+    [...part.matchAll(/\s\d|,|$/g)].map(({ index }) =>
+      part.slice(0, index).trim(),
+    ),
   );
 
-function plotsAround(pin: Door, { street, houses }: NamedStreet): Plot[] {
+function plotsAround(pin: Door, { name, street, houses }: NamedStreet): Plot[] {
   const at = lngLatOf(pin);
   const ruler = rulerAt(at);
   return range(
@@ -37,7 +41,12 @@ function plotsAround(pin: Door, { street, houses }: NamedStreet): Plot[] {
     for (const door of houses.entrances[row] ?? [])
       metres = Math.min(metres, ruler.distance(at, lngLatOf(door)));
     return metres < plotRadiusM
-      ? { position, metres, number: houses.texts[houses.number[row]!]! }
+      ? {
+          position,
+          metres,
+          street: name,
+          number: houses.texts[houses.number[row]!]!,
+        }
       : [];
   });
 }
@@ -64,24 +73,20 @@ export function indexHouseDoors(regions: Gazetteer[]): (pin: Door) => Door {
       })),
     ),
   );
-  const streetsByName = groupBy(namedStreets, ({ name }) => name);
+  const streetsByName = groupBy(namedStreets, ({ name }) => nameKey(name));
 
   return pin => {
     const { address = '' } = pin;
     const names = pin.street ? [pin.street] : streetsNamedBy(address);
-    const street = names.findLast(name => streetsByName.has(name)) ?? names[0];
-    const plots = (streetsByName.get(street ?? '') ?? []).flatMap(named =>
-      plotsAround(pin, named),
-    );
-    const named = plots.filter(plot => isNumbered(address, plot));
-    const plot = minBy(
-      named.length > 0 ? named : plots,
-      ({ metres }) => metres,
-    );
-    return {
-      ...pin,
-      street: street || undefined,
-      ...(plot && pointOf(plot.position)),
-    };
+    const plots = uniq(names)
+      .flatMap(name => streetsByName.get(nameKey(name)) ?? [])
+      .flatMap(named => plotsAround(pin, named));
+    // The longest fit, since "27-29" also starts with 27.
+    const [plot] = sortBy(plots, [
+      one => (isNumbered(address, one) ? -one.number.length : 0),
+      'metres',
+    ]);
+    const street = pin.street || plot?.street || names[0] || undefined;
+    return { ...pin, street, ...(plot && pointOf(plot.position)) };
   };
 }

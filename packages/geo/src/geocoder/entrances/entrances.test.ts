@@ -189,6 +189,7 @@ describe('beside a neighbour', () => {
   test.each([
     { street: 'Kotitie', address: 'Kotitie 12' },
     { address: 'Kotitie 12 A 11, Kotila' },
+    { address: 'Kauppa Oy, KOTITIE 12' },
     { street: 'Kotitie', address: 'Varasto' },
   ])('a door is routed from its house, as %o', async address => {
     const { region, find } = await mapOf(osm);

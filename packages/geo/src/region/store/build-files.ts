@@ -32,7 +32,7 @@ export async function assertGraphsWhole(regions: Region[]): Promise<void> {
       );
       if (stats?.size !== bytes) {
         throw new RegionError(
-          `Region "${name}" has lost road tiles from ${graphDir}. Add the region again, and restart the server.`,
+          `Region ${name} has lost road tiles from ${graphDir}. Add the region again, and restart the server.`,
         );
       }
     }
