@@ -73,6 +73,10 @@ const foldLetter = memoize((letter: string): string =>
 export const fold = (text: string): string =>
   text.replace(nonAscii, letter => foldLetter(letter)).toLowerCase();
 
+/** The accented letters of a text, in order. */
+export const accentsOf = (text: string): string =>
+  text.toLowerCase().replace(/[\n -~\p{Script=Cyrillic}]/gu, '');
+
 /** Cyrillic is spelt in full, as it would be typed on a Latin keyboard. */
 const inLatin = (word: string): string =>
   anyAscii(word)

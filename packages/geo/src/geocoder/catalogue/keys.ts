@@ -3,7 +3,7 @@ import { costs } from '../costs';
 import type { Grammar } from '../grammar';
 import { grammars } from '../grammar';
 import type { Token } from '../text';
-import { tokenise } from '../text';
+import { accentsOf, tokenise } from '../text';
 import type { Entry } from './entries';
 
 /** One way into an entry: a run of the words of one of its names. */
@@ -30,12 +30,17 @@ const shortestLaterWord = 3;
 const terminalKinds = ['station', 'bus_station', 'aerodrome'];
 
 /** Most names are never shown, so only the recent ones keep their words. */
-const tokenCache = new LRUCache<string, Token[]>({
+const spellings = new LRUCache<string, { tokens: Token[]; accents: string }>({
   max: 5000,
-  memoMethod: name => tokenise(name).tokens,
+  memoMethod: name => ({
+    tokens: tokenise(name).tokens,
+    accents: accentsOf(name),
+  }),
 });
 
-export const tokensOf = ({ name }: Key): Token[] => tokenCache.memo(name);
+export const spellingOf = ({ name }: Key) =>
+  spellings.get(name) ?? spellings.memo(name);
+export const tokensOf = (key: Key): Token[] => spellingOf(key).tokens;
 
 /** The driver must find it on a sign, so a foreign name or a nickname is not shown. */
 export const labelOf = ({ name, entry }: Key): string =>

@@ -1,4 +1,5 @@
 import type { Country } from '@cargo-ride/contract';
+import { groupBy } from '../../region/collections';
 import type { Grammar } from '../grammar';
 import { grammars } from '../grammar';
 import { weightOf } from '../nearness';
@@ -10,12 +11,15 @@ import { Trie } from './trie';
 /** All the names of one country. */
 export interface NameIndex {
   grammar: Grammar;
-  /** Sorted by text. The trie and the columns below follow this order. */
+  /** Sorted by text, then by town. The trie and the columns below follow this order. */
   keys: Key[];
   trie: Trie;
   lat: Float32Array;
   lng: Float32Array;
   weight: Float32Array;
+  /** Each key's town, as in `townIds`. */
+  town: Uint32Array;
+  townIds: Map<string | undefined, number>;
   /** The keys of towns, districts and villages with streets, which are known even when half typed. */
   localityKeys: number[];
   /** The best known town of each name. */
@@ -24,19 +28,21 @@ export interface NameIndex {
 
 const isLocality = (
   { entry, skipped }: Key,
-  postTowns: Set<string | undefined>,
+  townIds: NameIndex['townIds'],
 ): boolean =>
   entry.type === 'area' &&
   skipped === 0 &&
-  (postTowns.has(entry.name) ||
+  (townIds.has(entry.name) ||
     !['village', 'postcode'].includes(entry.place.kind));
 
 export function indexNames(country: Country, entries: Entry[]): NameIndex {
   const grammar = grammars[country];
-  const keys = entries
+  const byTown = groupBy(entries, ({ town }) => town);
+  const townIds = new Map([...byTown.keys()].map((town, id) => [town, id]));
+  const keys = [...byTown.values()]
+    .flat()
     .flatMap(entry => keysOf(entry, grammar))
     .sort((a, b) => (a.text < b.text ? -1 : Number(a.text > b.text)));
-  const postTowns = new Set(entries.map(({ town }) => town));
   return {
     grammar,
     keys,
@@ -46,7 +52,9 @@ export function indexNames(country: Country, entries: Entry[]): NameIndex {
     weight: new Float32Array(
       keys.map(({ entry, cost }) => weightOf(cost + entry.obscurity)),
     ),
-    localityKeys: [...keys.keys()].filter(i => isLocality(keys[i]!, postTowns)),
+    town: new Uint32Array(keys.map(({ entry }) => townIds.get(entry.town)!)),
+    townIds,
+    localityKeys: [...keys.keys()].filter(i => isLocality(keys[i]!, townIds)),
     towns: new Map(
       entries
         .filter(entry => entry.type === 'area' && entry.place.kind === 'town')

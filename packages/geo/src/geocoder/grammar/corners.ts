@@ -15,7 +15,7 @@ export const cornerWord = String.raw`\b(?:${oneOf('at on the i vid på ant prie 
 `)}(?: ${oneOf('of av mellan')})?\b`;
 
 /** What stands between the two streets. A pattern's source, for folded text. */
-export const cornerLink = String.raw` ${oneOf('ja och and ir su bei и і та з с z oraz x')} | ?[-/&+×\\] ?`;
+export const cornerLink = String.raw` ${oneOf('ja och and ir su bei и і та з с z oraz x')} | ?(?:(?<!\d)-|[/&+×\\]) ?`;
 
 /** "Streets", said once of both. */
 const bothStreets = String.raw`\b${oneOf('gatvių gatvės улиц вулиць ulic katujen streets')}\b`;

@@ -13,6 +13,7 @@ import { placedByPostcode, postcodeCost } from './postcodes';
 import type { Reading } from './reading';
 import { resolveDoor } from './resolve-door';
 import type { Lead } from './shortlist';
+import { mayHold } from './site';
 import { spellingCost } from './spelling';
 import { standIn } from './stand-in';
 import { unknownWordsCost } from './unknown-words';
@@ -105,14 +106,25 @@ export function leastTextCost(lead: Lead, reading: Reading): number {
   const helpful = isStreet
     ? mentions.filter(({ areas }) => areas.length > 0)
     : mentions;
+  const nearBy = isStreet
+    ? helpful.filter(({ areas }) =>
+        areas.some(area => mayHold(area, key.entry)),
+      )
+    : helpful;
   const strays = rest.filter(
-    token => !isMentioned(token, helpful) && !isFiller(token, text),
+    token => !isMentioned(token, nearBy) && !isFiller(token, text),
   );
-  const { unexplained } = fitOwnWords(lead, strays, reading);
+  const [elsewhere, unknown] = partition(
+    fitOwnWords(lead, strays, reading).unexplained,
+    token => isMentioned(token, helpful),
+  );
   return (
     nameCost +
     (door && !isStreet ? costs.numberIgnored : 0) +
-    unknownWordsCost(unexplained, lead, reading)
+    Math.max(
+      unknownWordsCost(unknown, lead, reading),
+      elsewhere.length > 0 ? costs.unknownWord : 0,
+    )
   );
 }
 

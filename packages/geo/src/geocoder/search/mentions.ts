@@ -1,11 +1,14 @@
+import type { Point } from '@cargo-ride/contract';
 import { partition, range } from 'es-toolkit';
 import { sortedIndex } from 'es-toolkit/compat';
 import type { PlaceEntry, StreetEntry } from '../catalogue/entries';
+import type { NameIndex } from '../catalogue/name-index';
 import { costs } from '../costs';
 import type { Grammar } from '../grammar';
 import type { Token } from '../text';
 import type { Hit, NameMatch } from './match-names';
 import { isExact, reaches } from './match-names';
+import { Podium, scorer } from './podium';
 
 /** Words that name an area or a street, and so may say where something else is. */
 export interface Mention {
@@ -29,6 +32,25 @@ function spellingOf(
   return hit.typos === 1 ? 'misspelt' : undefined;
 }
 
+/** A first letter or two fit thousands of villages. */
+const localitiesKept = 12;
+
+function likeliestLocalities(
+  index: NameIndex,
+  hit: Hit,
+  near?: Point,
+): number[] {
+  const { localityKeys } = index;
+  const podium = new Podium<number>(localitiesKept);
+  const scoreOf = scorer(index, near);
+  const end = sortedIndex(localityKeys, hit.endKey);
+  for (let i = sortedIndex(localityKeys, hit.firstKey); i < end; i++) {
+    const score = scoreOf(localityKeys[i]!);
+    if (score < podium.worst) podium.add(localityKeys[i]!, score);
+  }
+  return podium.items;
+}
+
 function reachOf({ word }: Token, grammar: Grammar): Mention['reach'] {
   if (grammar.villageTypes.has(word)) return 'village';
   return grammar.wideTypes.has(word) ? 'wide' : undefined;
@@ -38,15 +60,13 @@ function mentionOf(
   { index, tokens }: NameMatch,
   hit: Hit,
   spelling: Mention['spelling'],
+  near?: Point,
 ): Mention {
-  const { keys, localityKeys, grammar } = index;
+  const { keys, grammar } = index;
   const positions =
     spelling === 'exact'
       ? range(hit.firstKey, hit.endKey)
-      : localityKeys.slice(
-          sortedIndex(localityKeys, hit.firstKey),
-          sortedIndex(localityKeys, hit.endKey),
-        );
+      : likeliestLocalities(index, hit, near);
   const areas: PlaceEntry[] = [];
   const partlyNamed: PlaceEntry[] = [];
   const streets: StreetEntry[] = [];
@@ -109,12 +129,13 @@ const swallows = (street: Mention, part: Mention): boolean =>
 export function findMentions(
   matches: NameMatch[],
   lastToken?: Token,
+  near?: Point,
 ): Mention[] {
   const mentions: Mention[] = [];
   for (const match of matches)
     for (const hit of match.hits) {
       const spelling = spellingOf(hit, match.tokens, lastToken);
-      const mention = spelling && mentionOf(match, hit, spelling);
+      const mention = spelling && mentionOf(match, hit, spelling, near);
       if (mention && mention.areas.length + mention.streets.length > 0)
         mentions.push(mention);
     }

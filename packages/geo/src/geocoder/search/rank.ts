@@ -17,28 +17,39 @@ import { readAround } from './reading';
 import { shortlist } from './shortlist';
 import { Standings } from './standings';
 
-/** By the typos allowed: past this, one more typo explains the text better, or nothing does. */
-const worstCosts = [3, 5, 7];
+/** Past these, a typo explains the text better, or nothing does. */
+const worstCosts = { exact: 3, corrected: 7 };
 /** The longest official address has some 25 words and numbers, and a handful of readings. */
 const maxTokens = 28;
 const maxReadings = 16;
+/** Names are worked out in full likeliest first, so what these leave out would not be shown. */
+const maxLeadsOfReading = 24;
+const maxLeads = 64;
 /** In a longer text, two typos would turn some word into a name by chance. */
 const maxTokensForTwoTypos = 16;
 
-function rankWithTypos(
+/** Adds the results of names with so many typos. Those with fewer than `leastTypos` are in already. */
+function addResults(
+  standings: Standings,
   catalogue: Catalogue,
   text: Text,
-  typos: number,
+  [leastTypos, mostTypos]: [number, number],
   near?: Point,
 ): Standings {
+  const { indexes } = catalogue;
   const matches = pruneMatches(
-    catalogue.indexes.flatMap(index => matchNames(index, text.tokens, typos)),
+    indexes.flatMap(index => matchNames(index, text.tokens, mostTypos)),
   );
-  const mentions = findMentions(matches, text.tokens.at(-1));
+  const mentions = findMentions(matches, text.tokens.at(-1), near);
   const hopefuls = [
     ...matches,
-    ...catalogue.indexes.flatMap(index => matchPostcodes(index, text.tokens)),
+    ...indexes.flatMap(index => matchPostcodes(index, text.tokens)),
   ]
+    .map(match => ({
+      ...match,
+      hits: match.hits.filter(({ typos }) => typos >= leastTypos),
+    }))
+    .filter(({ hits }) => hits.length > 0)
     .map(match => ({ match, estimate: estimateCost(match, text, mentions) }))
     .sort(
       (a, b) =>
@@ -47,13 +58,20 @@ function rankWithTypos(
     )
     .slice(0, maxReadings);
 
-  const standings = new Standings(worstCosts[typos]!);
+  let leadsLeft = maxLeads;
   for (const { match, estimate } of hopefuls) {
-    if (estimate >= standings.ceiling) break;
+    if (estimate >= standings.ceiling || leadsLeft <= 0) break;
     const reading = readAround(match, text, mentions);
-    for (const lead of shortlist(reading, standings.ceiling, near)) {
-      const prior = priorCost(lead, reading, near);
-      if (prior + leastTextCost(lead, reading) >= standings.ceiling) continue;
+    const leads = shortlist(reading, standings.ceiling, near)
+      .map(lead => {
+        const prior = priorCost(lead, reading, near);
+        return { lead, prior, least: prior + leastTextCost(lead, reading) };
+      })
+      .sort((a, b) => a.least - b.least)
+      .slice(0, maxLeadsOfReading);
+    for (const { lead, prior, least } of leads) {
+      if (least >= standings.ceiling) break;
+      leadsLeft--;
       for (const candidate of candidatesFor(lead, reading, catalogue))
         if (isWorthShowing(candidate, near))
           standings.add(candidate, prior + candidate.textCost);
@@ -85,11 +103,18 @@ export function rank(
   text: Text,
   near?: Point,
 ): Candidate[] {
-  const maxTypos = text.tokens.length <= maxTokensForTwoTypos ? 2 : 1;
+  const add = (standings: Standings, typos: [number, number]): Standings =>
+    addResults(standings, catalogue, text, typos, near);
   // A slip may spell another real address, so its neighbours in spelling are always listed.
-  let typos = text.tokens.some(({ isNumber }) => isNumber) ? 1 : 0;
-  let standings = rankWithTypos(catalogue, text, typos, near);
-  while (++typos <= maxTypos && isWorthCorrecting(typos, standings))
-    standings = rankWithTypos(catalogue, text, typos, near);
+  if (!text.tokens.some(({ isNumber }) => isNumber)) {
+    const exact = add(new Standings(worstCosts.exact), [0, 0]);
+    if (!isWorthCorrecting(1, exact)) return exact.results;
+  }
+  const standings = add(new Standings(worstCosts.corrected), [0, 1]);
+  if (
+    text.tokens.length <= maxTokensForTwoTypos &&
+    isWorthCorrecting(2, standings)
+  )
+    add(standings, [2, 2]);
   return standings.results;
 }

@@ -1,9 +1,10 @@
 import type { Place } from '@cargo-ride/contract';
 import { metresBetween } from '@cargo-ride/contract';
-import { memoize, minBy } from 'es-toolkit';
+import { memoize, minBy, range } from 'es-toolkit';
+import type { HouseTable } from '../../region/region';
 import type { StreetEntry } from '../catalogue/entries';
 import type { House } from '../catalogue/houses';
-import { houseAt, numberAt, rowsOf } from '../catalogue/houses';
+import { houseAt } from '../catalogue/houses';
 import { costs } from '../costs';
 import type { Door, DoorReading } from '../grammar';
 
@@ -37,11 +38,12 @@ const longestGapM = 2000;
 /** A street may have gained so many numbers since it was mapped. */
 const likelyGrowth = 4;
 
+const neighboursKept = 16;
+
 const comparable = (suffix: string): string =>
   suffix.replaceAll(' ', '').toLowerCase();
 
-// A country has only a few thousand different house numbers.
-const parseNumber = memoize((number: string): Numbering => {
+function parseNumber(number: string): Numbering {
   const [, first, last = first, suffix = ''] =
     /^(\d+)(?:-(\d+))?(.*)/.exec(number) ?? [];
   return {
@@ -49,12 +51,33 @@ const parseNumber = memoize((number: string): Numbering => {
     last: Math.max(Number(first), Number(last)),
     suffix: comparable(suffix),
   };
-});
+}
 
-const plotsOf = ({ houses, street }: StreetEntry): Plot[] =>
-  rowsOf(street)
-    .map(row => ({ row, numbering: parseNumber(numberAt(houses, row)) }))
+// A country has only a few thousand different house numbers.
+const numberingsOf = memoize(
+  ({ texts }: HouseTable) => texts.map(parseNumber),
+  {
+    cache: new WeakMap() as Map<HouseTable, Numbering[]>,
+  },
+);
+
+/** The street's plots around a number. Its rows are in order, and a long street has hundreds. */
+function plotsAround({ houses, street }: StreetEntry, number: number): Plot[] {
+  const numberings = numberingsOf(houses);
+  const numberingAt = (row: number): Numbering =>
+    numberings[houses.number[row]!]!;
+  const end = street.firstHouse + street.houseCount;
+  let from = street.firstHouse;
+  while (from < end && !(numberingAt(from).first >= number)) from++;
+  let to = from;
+  while (to < end && numberingAt(to).first === number) to++;
+  return range(
+    Math.max(street.firstHouse, from - neighboursKept),
+    Math.min(end, to + neighboursKept),
+  )
+    .map(row => ({ row, numbering: numberingAt(row) }))
     .filter(({ numbering }) => numbering.first >= 0);
+}
 
 const isSameSide = (a: number, b: number): boolean => a % 2 === b % 2;
 
@@ -144,7 +167,7 @@ function estimateSpot(entry: StreetEntry, plots: Plot[], door: Door): Spot {
 
 /** Lists the doors of a street that a typed number may mean. The data decides what its letter is. */
 export function resolveDoor(entry: StreetEntry, door: Door): Spot[] {
-  const plots = plotsOf(entry);
+  const plots = plotsAround(entry, door.number);
   const numbered = plotsNumbered(plots, door);
   const readingFor = (suffix: string): DoorReading | undefined =>
     door.readings.find(reading => comparable(reading.suffix) === suffix);

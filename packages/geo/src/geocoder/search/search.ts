@@ -101,7 +101,9 @@ export function search(
   const [best] = candidates;
   // "Pylimo / Trakų g." also fits a shop called Pylimo on Trakų g.
   const isExplained =
-    best && best.textCost < costs.typo && best.place.precision !== 'place';
+    best &&
+    best.place.precision !== 'place' &&
+    (best.textCost < costs.typo || best.reading.door);
   const corners = isExplained ? [] : searchCorners(catalogue, text, near);
   if (corners.length > 0) return corners;
 

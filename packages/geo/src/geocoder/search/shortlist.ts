@@ -4,20 +4,23 @@ import { compact, uniqBy } from 'es-toolkit';
 import type { Entry } from '../catalogue/entries';
 import type { Key } from '../catalogue/keys';
 import type { NameIndex } from '../catalogue/name-index';
-import { squaredKmFrom, weightOf } from '../nearness';
+import { weightOf } from '../nearness';
 import type { Hit } from './match-names';
 import { reaches } from './match-names';
 import type { Mention } from './mentions';
+import { Podium, scorer } from './podium';
 import type { Reading } from './reading';
 
 /** A key, and how the typed name reached it. */
 export interface Lead {
   key: Key;
+  /** Its place among the index's keys. */
+  at: number;
   hit: Hit;
 }
 
 /** More are kept when the rest of the text may yet reorder them. */
-const leadsKept = { nameAlone: 10, withMore: 24 };
+const leadsKept = { nameAlone: 10, withMore: 24, besideNamed: 10 };
 const maxFoci = 3;
 const sameFocusM = 500;
 
@@ -26,31 +29,21 @@ function bestLeads(
   hits: Hit[],
   count: number,
   focus?: Point,
-  isWanted?: (entry: Entry) => boolean,
+  inTowns?: Set<number | undefined>,
 ): Lead[] {
-  const { keys, lat, lng, weight } = index;
-  const squaredKm = focus && squaredKmFrom(focus);
-  const best: (Lead & { score: number })[] = [];
-  let worst = Infinity;
+  const { keys, town } = index;
+  const scoreOf = scorer(index, focus);
+  const podium = new Podium<Lead>(count);
   for (const hit of hits) {
     const hitWeight = weightOf(hit.cost);
-    for (let i = hit.firstKey; i < hit.endKey; i++) {
-      const score =
-        hitWeight *
-        weight[i]! *
-        (squaredKm ? 1 + squaredKm(lat[i]!, lng[i]!) : 1);
-      if (
-        score >= worst ||
-        !reaches(hit, keys[i]!) ||
-        isWanted?.(keys[i]!.entry) === false
-      )
-        continue;
-      const rank = best.findLastIndex(lead => lead.score <= score) + 1;
-      best.splice(rank, 0, { key: keys[i]!, hit, score });
-      if (best.length > count) worst = best.pop()!.score;
+    for (let at = hit.firstKey; at < hit.endKey; at++) {
+      if (inTowns && !inTowns.has(town[at])) continue;
+      const score = hitWeight * scoreOf(at);
+      if (score < podium.worst && reaches(hit, keys[at]!))
+        podium.add({ key: keys[at]!, at, hit }, score);
     }
   }
-  return best;
+  return podium.items;
 }
 
 /** Half a name, or one that many streets share, points nowhere in particular. */
@@ -65,15 +58,14 @@ function leadsInNamedTowns(
   hits: Hit[],
   near?: Point,
 ): Lead[] {
-  const areas = mentions
-    .filter(({ spelling }) => spelling !== 'unfinished')
-    .flatMap(mention => mention.areas);
-  const names = new Set<string | undefined>(areas.map(area => area.name));
-  return names.size === 0
+  const towns = new Set(
+    mentions.flatMap(({ areas }) =>
+      areas.map(area => name.index.townIds.get(area.name)),
+    ),
+  );
+  return towns.size === 0
     ? []
-    : bestLeads(name.index, hits, leadsKept.withMore, near, ({ town }) =>
-        names.has(town),
-      );
+    : bestLeads(name.index, hits, leadsKept.withMore, near, towns);
 }
 
 /** The likeliest few of a reading's names: in and near each place that the text names, and near the user. */
@@ -99,8 +91,9 @@ export function shortlist(
   return uniqBy(
     [
       ...leadsInNamedTowns(reading, hits, near),
-      ...[near, ...new Set(named)].flatMap(focus =>
-        bestLeads(name.index, hits, count, focus),
+      ...bestLeads(name.index, hits, count, near),
+      ...[...new Set(named)].flatMap(focus =>
+        bestLeads(name.index, hits, leadsKept.besideNamed, focus),
       ),
     ],
     ({ key }) => key,

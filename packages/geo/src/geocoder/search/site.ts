@@ -1,6 +1,6 @@
-import type { Place } from '@cargo-ride/contract';
+import type { Place, Point } from '@cargo-ride/contract';
 import { minBy } from 'es-toolkit';
-import type { PlaceEntry, StreetEntry } from '../catalogue/entries';
+import type { Entry, PlaceEntry, StreetEntry } from '../catalogue/entries';
 import { rowsOf } from '../catalogue/houses';
 import { costs } from '../costs';
 import { squaredKmFrom } from '../nearness';
@@ -22,7 +22,7 @@ const besideStreetKm = 0.15;
 const shortestStem = 5;
 const longestEnding = 3;
 
-const isWithin = ({ place }: Site, area: PlaceEntry, km: number): boolean =>
+const isWithin = (place: Point, area: PlaceEntry, km: number): boolean =>
   squaredKmFrom(area)(place.lat, place.lng) <= km ** 2;
 
 /** Many villages share a name, so the name alone does not tell. */
@@ -30,7 +30,15 @@ export const isOwnTown = (site: Site, area: PlaceEntry): boolean =>
   area.name === site.place.town &&
   area.country === site.place.country &&
   (area.municipality === site.municipality ||
-    isWithin(site, area, radiusKm.hinterland));
+    isWithin(site.place, area, radiusKm.hinterland));
+
+/** False when no house of a street can be in the area. This is quick to know. */
+export const mayHold = (area: PlaceEntry, street: Entry): boolean =>
+  area.municipality === street.municipality ||
+  area.name === street.town ||
+  area.name === street.municipality ||
+  (area.place.kind !== 'village' &&
+    isWithin(street, area, radiusKm.hinterland));
 
 const isKnownTown = (area: PlaceEntry): boolean =>
   isTown(area) && (area.place.population ?? 0) >= knownPopulation;
@@ -61,7 +69,7 @@ function costInArea(
   if (area.name === municipality) return costs.looselyInArea;
   // A village is written with the town that it lies by: "Avižieniai, Vilnius".
   if (ownTown && isTown(area) && area.obscurity < ownTown.obscurity)
-    return isWithin(site, area, radiusKm.hinterland)
+    return isWithin(site.place, area, radiusKm.hinterland)
       ? costs.hinterland
       : Infinity;
   // A town is not within its own districts.

@@ -1,35 +1,31 @@
 import type { Key } from '../catalogue/keys';
-import { tokensOf } from '../catalogue/keys';
+import { spellingOf, tokensOf } from '../catalogue/keys';
 import { costs } from '../costs';
 import type { Token } from '../text';
-import { fold, spanOf } from '../text';
+import { fold } from '../text';
 import type { Reading } from './reading';
 import type { Lead } from './shortlist';
 
-const accentsOf = (text: string): string =>
-  text.toLowerCase().replace(/[\n -~\p{Script=Cyrillic}]/gu, '');
-
 /** The areas, or the streets or places of the same town, that the typed name matches just as well. */
-const twinsOf = ({ key: { entry }, hit }: Lead, { name }: Reading): Key[] =>
-  hit.isComplete
-    ? name.index.keys
-        .slice(hit.firstKey, hit.endKey)
-        .filter(
-          twin =>
-            twin.entry.type === entry.type &&
-            (twin.entry.town === entry.town || entry.type === 'area'),
-        )
-    : [];
+function twinsOf({ key: { entry }, at, hit }: Lead, { name }: Reading): Key[] {
+  if (!hit.isComplete) return [];
+  const { keys, town } = name.index;
+  const isInTown = (other: number): boolean =>
+    entry.type === 'area' || town[other] === town[at];
+  let [first, end] = [at, at + 1];
+  while (first > hit.firstKey && isInTown(first - 1)) first--;
+  while (end < hit.endKey && isInTown(end)) end++;
+  return keys.slice(first, end).filter(twin => twin.entry.type === entry.type);
+}
 
 /** Whether the first word was typed with accents that the name lacks. */
 export const hasOtherAccents = (
   { key, hit }: Lead,
-  { name, text }: Reading,
+  { accents }: Reading,
 ): boolean =>
+  accents.firstWord !== '' &&
   !hit.needsWholeName &&
-  !accentsOf(key.name).includes(
-    accentsOf(text.written.slice(...spanOf(name.tokens.slice(0, 1)))),
-  );
+  !spellingOf(key).accents.includes(accents.firstWord);
 
 /**
  * Typed accents count against a name that lacks them. Missing ones count only
@@ -37,19 +33,17 @@ export const hasOtherAccents = (
  */
 function accentCost(lead: Lead, reading: Reading): number {
   const { key, hit } = lead;
-  const { name, text } = reading;
-  if (hit.needsWholeName) return 0;
   if (hasOtherAccents(lead, reading)) return costs.otherAccents;
-  const own = accentsOf(key.name);
-  const typed = accentsOf(text.written.slice(...spanOf(name.tokens)));
+  const isAsTyped = (each: Key): boolean =>
+    spellingOf(each).accents === reading.accents.name;
   const hasExactTwin =
+    !hit.needsWholeName &&
     hit.typos === 0 &&
     key.skipped === 0 &&
-    own !== typed &&
     twinsOf(lead, reading).some(
-      twin => twin.skipped === 0 && accentsOf(twin.name) === typed,
+      twin => twin.name !== key.name && twin.skipped === 0 && isAsTyped(twin),
     );
-  return hasExactTwin ? costs.otherAccents : 0;
+  return hasExactTwin && !isAsTyped(key) ? costs.otherAccents : 0;
 }
 
 /** Any word may spell out an initial, unless the data has the full name too and it differs. */
