@@ -11,8 +11,6 @@ const perMinute = {
   photosByUser: 20,
   // Each lets a card be tried at PayPal.
   setupsByUser: 10,
-  // Reading a message holds up every other request, for longer the longer it is.
-  messageCharactersByUser: 300_000,
   // A mobile network puts many phones behind one address.
   requestsByAddress: 30_000,
   signInCallsByAddress: 1200,
@@ -21,22 +19,24 @@ const perMinute = {
 };
 export type Budget = keyof typeof perMinute;
 
-/** Counts a call's cost against `key`, and refuses it if that is over the budget. */
-type RateLimit = (key: string, cost?: number) => Promise<unknown>;
+/** Counts a call against `key`, and refuses it if that is over the budget. */
+type RateLimit = (key: string) => Promise<unknown>;
 
 export const scaledLimit = (limit: number, settings: Settings): number =>
   Math.ceil(limit * settings.rateLimitFactor);
 
-function refuse({ msBeforeNext }: RateLimiterRes): never {
-  throw new RefusalError('rate_limited', 'Too many requests. Wait a moment.', {
-    retryAfterS: Math.max(1, Math.ceil(msBeforeNext / 1000)),
+export const rateLimited = (waitMs: number): RefusalError =>
+  new RefusalError('rate_limited', 'Too many requests. Wait a moment.', {
+    retryAfterS: Math.max(1, Math.ceil(waitMs / 1000)),
   });
-}
 
 export function createRateLimit(budget: Budget, settings: Settings): RateLimit {
   const limiter = new RateLimiterMemory({
     points: scaledLimit(perMinute[budget], settings),
     duration: 60,
   });
-  return (key, cost = 1) => limiter.consume(key, cost).catch(refuse);
+  return key =>
+    limiter.consume(key).catch(({ msBeforeNext }: RateLimiterRes) => {
+      throw rateLimited(msBeforeNext);
+    });
 }

@@ -4,18 +4,25 @@ import type { Geocoder } from '@cargo-ride/geo/geocoder';
 import type { Core } from '../../core/core';
 import { route, type Route } from '../../core/http/route';
 import type { ServerModule } from '../../core/module';
-import { createRateLimit } from '../../core/rate-limits';
 import type { Settings } from '../../core/settings';
 import { eraseAddressBook } from './address-book';
 import { addressBookRoutes } from './address-book.routes';
+import { createPacer } from './places.pace';
 import { tileFiles } from './tiles';
 
-function messageRoute(geocoder: Geocoder, settings: Settings): Route {
-  const limitRate = createRateLimit('messageCharactersByUser', settings);
-  return route(endpoints.parseMessage, async ({ userId, body }) => {
-    await limitRate(userId, body.text.length);
-    return geocoder.parseMessage(body.text, body.near);
-  });
+function textRoutes(geocoder: Geocoder, settings: Settings): Route[] {
+  const paced = createPacer(settings);
+  return [
+    route(
+      endpoints.searchPlaces,
+      ({ userId, query }) =>
+        paced(userId, () => geocoder.search(query.q, query.near)),
+      { budget: 'keystrokesByUser' },
+    ),
+    route(endpoints.parseMessage, ({ userId, body }) =>
+      paced(userId, () => geocoder.parseMessage(body.text, body.near)),
+    ),
+  ];
 }
 
 export const placesModule = (
@@ -23,11 +30,7 @@ export const placesModule = (
   { geocoder, baseMap }: { geocoder: Geocoder; baseMap: BaseMap },
 ): ServerModule => ({
   routes: [
-    route(
-      endpoints.searchPlaces,
-      ({ query }) => geocoder.search(query.q, query.near),
-      { budget: 'keystrokesByUser' },
-    ),
+    ...textRoutes(geocoder, settings),
     route(
       endpoints.namePoint,
       ({ query }) => ({ place: geocoder.reverse(query) }),
@@ -38,7 +41,6 @@ export const placesModule = (
       ({ query }) => ({ entrances: geocoder.entrances(query) }),
       { budget: 'keystrokesByUser' },
     ),
-    messageRoute(geocoder, settings),
     ...addressBookRoutes(db),
   ],
   files: tileFiles(baseMap),
