@@ -44,7 +44,8 @@ for (const [paymentType, choose] of Object.entries(ways)) {
     });
 
     await button(driver.page, 'Earnings').click();
-    await expect(driver.page.getByText(inEuros(amount))).toBeVisible();
+    // The trip's, and the day's total.
+    await expect(driver.page.getByText(inEuros(amount))).toHaveCount(2);
   });
 }
 

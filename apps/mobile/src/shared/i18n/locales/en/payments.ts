@@ -28,8 +28,7 @@ export const payments = {
   },
   owed: {
     open: 'You owe {{sum}} for an earlier order.',
-    withThisTrip:
-      'You owe {{sum}} for an earlier order. The driver collects it on top of this fare.',
+    withThisTrip: 'The driver also collects the {{sum}} that you owe.',
     underWay: 'You owe {{sum}}. The driver of your current trip collects it.',
     blocks: 'You owe {{sum}} for earlier orders. Pay it to order again.',
     blocksUnpayable:

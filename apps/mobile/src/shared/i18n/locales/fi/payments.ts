@@ -31,8 +31,7 @@ export const payments: Finnish<typeof en.payments> = {
   },
   owed: {
     open: 'Aiemmasta tilauksesta on maksamatta {{sum}}.',
-    withThisTrip:
-      'Aiemmasta tilauksesta on maksamatta {{sum}}. Kuljettaja perii sen tämän kuljetuksen hinnan lisäksi.',
+    withThisTrip: 'Kuljettaja perii lisäksi aiemman velkasi, {{sum}}.',
     underWay:
       'Maksamatta on {{sum}}. Nykyisen kuljetuksesi kuljettaja perii sen.',
     blocks:

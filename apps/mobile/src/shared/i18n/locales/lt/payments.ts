@@ -31,8 +31,7 @@ export const payments: Lithuanian<typeof en.payments> = {
   },
   owed: {
     open: 'Už ankstesnį užsakymą nesumokėta {{sum}}.',
-    withThisTrip:
-      'Už ankstesnį užsakymą nesumokėta {{sum}}. Vairuotojas šią sumą paims kartu su šios kelionės kaina.',
+    withThisTrip: 'Vairuotojas paims ir jūsų {{sum}} skolą.',
     underWay:
       'Nesumokėta {{sum}}. Šią sumą paims dabartinės kelionės vairuotojas.',
     blocks:
