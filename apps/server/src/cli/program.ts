@@ -19,10 +19,11 @@ Settings, from the environment:
   DATABASE_URL       a PostgreSQL database, in place of the embedded one
   SMS_WEBHOOK_URL    where serve POSTs {phone, text} to send a sign-in code
   SMS_COUNTRIES      where codes may go, such as FI,LT,EE (the EEA)
-  SMS_COUNTRIES      the countries that codes may go to, such as FI,LT (the EEA)
-  TRUSTED_PROXIES    how many proxies add to X-Forwarded-For (those on private addresses)
+  TRUSTED_PROXIES    how many proxies add to X-Forwarded-For (the private ones)
   RATE_LIMIT_FACTOR  multiplies the limits for each user and address (1)
-  LOG_LEVEL          debug, info, warn, error or silent`;
+  LOG_LEVEL          debug, info, warn, error or silent
+  PAYPAL_CLIENT_ID, PAYPAL_CLIENT_SECRET, PAYPAL_WEBHOOK_ID and PUBLIC_URL
+                     together turn on cards, Apple Pay and PayPal`;
 
 /** Added commands inherit no settings. */
 function hintAtHelp(command: Command): Command {

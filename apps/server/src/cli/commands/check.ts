@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { loadRegions, type Region } from '@cargo-ride/geo/region';
 import { createRouter } from '@cargo-ride/geo/routing';
 import { Command } from 'commander';
@@ -13,7 +15,10 @@ import {
   describeReviewCode,
 } from '../../modules/back-office/launch-checks';
 import { listServedCities } from '../../modules/cities/city-directory';
-import { checkPayPal } from '../../modules/payments/paypal/paypal';
+import {
+  appleDomainFile,
+  checkPayPal,
+} from '../../modules/payments/paypal/paypal';
 import { parsePhone } from '../arguments';
 import { printable } from '../print-table';
 
@@ -69,10 +74,16 @@ async function sendTestText(
   phone?: string,
 ): Promise<string> {
   if (!smsWebhookUrl) throw new Error('SMS_WEBHOOK_URL is not set.');
-  if (!phone)
-    return 'set, but not tried. Give `check` your own number for that.';
+  if (!phone) return 'SMS_WEBHOOK_URL is set';
   const text = 'Cargo Transport Ride: texts reach this number.';
-  await webhookCodeSender(smsWebhookUrl).send({ phone, text });
+  await webhookCodeSender(smsWebhookUrl)
+    .send({ phone, text })
+    .catch((cause: Error) => {
+      throw new Error(
+        `SMS_WEBHOOK_URL did not answer 2xx in time: ${cause.message}`,
+        { cause },
+      );
+    });
   return `the webhook took a text for ${phone}. See that it arrives.`;
 }
 
@@ -99,10 +110,13 @@ async function check(phone?: string): Promise<void> {
   if (core) await checkContents(checklist, core, regions).finally(core.close);
 
   await tryOut('SMS', () => sendTestText(settings, phone));
+  if (!phone) note('SMS', 'give `check` your own number, to try a text.');
   const { paypal } = settings;
   if (paypal)
     await tryOut('PayPal', () => checkPayPal(paypal).then(() => paypal.apiUrl));
   else note('PayPal', 'not set up, so customers pay in cash.');
+  if (paypal && !existsSync(join(settings.dataDir, appleDomainFile)))
+    note('Apple Pay', `off, until DATA_DIR holds ${appleDomainFile}.`);
 
   if (missing.length > 0)
     throw new Error(`Before launch, mend: ${missing.join(', ')}.`);

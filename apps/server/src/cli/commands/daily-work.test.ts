@@ -186,7 +186,7 @@ test('operator set names what is missing, and then changes only what it is given
     ],
     ...[
       '--support-phone',
-      '09 123 4567',
+      '+358 9 123 4567',
       '--privacy-url',
       'https://example.com/p',
     ],
@@ -200,4 +200,8 @@ test('operator set names what is missing, and then changes only what it is given
   await expect(set('--privacy-url', 'javascript:alert(1)')).rejects.toThrow(
     'Expected a link',
   );
+  await expect(set('--support-phone', '8 800 12345')).rejects.toThrow(
+    'country code',
+  );
+  await expect(set('--vat', '0.21')).rejects.toThrow('Expected a percentage');
 });

@@ -3,6 +3,7 @@ import { classCodes, type ClassCode, type Vehicle } from '@cargo-ride/contract';
 import { Command, Option } from 'commander';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
+import { admitNumber } from '../../modules/auth/send-code';
 import { listDrivers } from '../../modules/back-office/driver-list';
 import { isSameName } from '../../modules/cities/city-area';
 import { listServedCities } from '../../modules/cities/city-directory';
@@ -44,6 +45,8 @@ async function approve(
 ): Promise<void> {
   const { name, relayPhone, make, model, colour, plate, vehiclePhoto } =
     options;
+  // A driver who gets no code cannot sign in.
+  admitNumber(phone, core.settings);
   await approveDriver(core, {
     phone,
     relayPhone,

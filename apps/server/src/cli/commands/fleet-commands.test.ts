@@ -64,6 +64,12 @@ describe('driver', async () => {
     );
   });
 
+  test('approve refuses a number that could get no code', async () => {
+    await expect(approve('+370 5 212 3456')).rejects.toThrow(
+      'mobile numbers only',
+    );
+  });
+
   test('customers see the approved name and photo, whatever the profile becomes', async () => {
     const { customer, driver, order } = await fleet.job();
     await driver.call(endpoints.changeProfile, { body: { name: 'Other' } });

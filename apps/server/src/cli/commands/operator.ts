@@ -1,6 +1,7 @@
 import {
   maxLength,
   operatorSchema,
+  phoneSchema,
   userText,
   type Operator,
 } from '@cargo-ride/contract';
@@ -14,7 +15,7 @@ import {
   saveOperator,
   withVatRate,
 } from '../../modules/service/operator';
-import { parseDay, parseName, parsePhone, parserOf } from '../arguments';
+import { parseDay, parseName, parserOf } from '../arguments';
 import { printFacts } from '../print-table';
 import { withCore } from '../with-core';
 
@@ -27,8 +28,14 @@ const parsePercent = parserOf(
   z
     .string()
     .regex(/^\d{1,2}([.,]\d{1,2})? ?%?$/)
-    .transform(typed => parseFloat(typed.replace(',', '.'))),
+    .transform(typed => parseFloat(typed.replace(',', '.')))
+    .refine(percent => percent === 0 || percent >= 1),
   'a percentage, such as 25.5',
+);
+// Without its country code, a Lithuanian landline can also be a Finnish one.
+const parseSupportPhone = parserOf(
+  z.string().startsWith('+').pipe(phoneSchema),
+  'a phone number with its country code, such as +358 or +370',
 );
 const parseUrl = parserOf(
   z.httpUrl(),
@@ -108,7 +115,11 @@ export function operatorCommand(): Command {
       'the day that rate begins, if not now',
       parseDay,
     )
-    .option('--support-phone <phone>', 'the number to call', parsePhone)
+    .option(
+      '--support-phone <phone>',
+      'with its country code',
+      parseSupportPhone,
+    )
     .option('--privacy-url <url>', 'your privacy policy', parseUrl)
     .action((options: SetOptions) => withCore(core => set(core, options)));
   operator

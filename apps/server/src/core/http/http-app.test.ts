@@ -10,7 +10,9 @@ test('OpenAPI describes every endpoint of the contract, with its statuses', asyn
     expect(paths[path]?.[method]?.summary).toBe(summary);
   }
   const statuses = Object.keys(paths['/orders'].post.responses);
-  expect(statuses.join(' ')).toBe('201 400 401 402 404 409 413 429 500 503');
+  expect(statuses.join(' ')).toBe(
+    '201 400 401 402 403 404 409 413 429 500 503',
+  );
 });
 
 test.each(['/health', '/me', '/nowhere'])(

@@ -6,7 +6,7 @@ import {
   type Reason,
 } from '@cargo-ride/contract';
 import type { OpenAPIHono, RouteConfig } from '@hono/zod-openapi';
-import { mapValues } from 'es-toolkit';
+import { mapValues, uniq } from 'es-toolkit';
 import type { Env } from 'hono';
 import { z } from 'zod';
 import { asSent } from '../input';
@@ -26,13 +26,19 @@ export const successStatusOf = (endpoint: Endpoint): 200 | 201 =>
 
 /** Every reason that a call to the endpoint can be refused for. */
 export function reasonsOf(endpoint: Endpoint): Reason[] {
-  const { open, creates, query, body, refusals = [] } = endpoint;
+  const { open, creates, params, query, body, refusals = [] } = endpoint;
   const reasons: Reason[] = [...refusals];
+  if (params) reasons.push('not_found');
   if (query || body) reasons.push('invalid_request');
   if (body) reasons.push('payload_too_large');
   if (!open) reasons.push('unauthenticated');
   if (creates) reasons.push('idempotency_key_reused');
-  return [...reasons, 'rate_limited', 'internal_error', 'database_unavailable'];
+  return uniq([
+    ...reasons,
+    'rate_limited',
+    'internal_error',
+    'database_unavailable',
+  ]);
 }
 
 const json = (description: string, schema: z.ZodType) => ({

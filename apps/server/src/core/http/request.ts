@@ -43,11 +43,9 @@ export const takeBodyAsJson: MiddlewareHandler = async ({ req }, next) => {
     .arrayBuffer()
     .then(bytes => new TextDecoder('utf-8', { fatal: true }).decode(bytes))
     .catch(() => Promise.reject(notJson()));
-  req.raw = new Request(req.url, {
-    method: req.method,
-    headers: { ...req.header(), 'content-type': 'application/json' },
-    body: body || '{}',
-  });
+  req.raw.headers.set('Content-Type', 'application/json');
+  // The validator reads this. A new Request would cost more than the rest of a call.
+  Object.assign(req.bodyCache, { text: Promise.resolve(body || '{}') });
   await next();
 };
 

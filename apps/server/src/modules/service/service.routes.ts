@@ -1,6 +1,6 @@
 import { endpoints, type Point, type Service } from '@cargo-ride/contract';
 import type { Geocoder } from '@cargo-ride/geo/geocoder';
-import { assertGraphsWhole, type Region } from '@cargo-ride/geo/region';
+import type { Region } from '@cargo-ride/geo/region';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
 import { done, route } from '../../core/http/route';
@@ -44,14 +44,10 @@ async function describeService(
 }
 
 export function serviceModule(core: Core, offering: Offering): ServerModule {
-  const checkHealth = createHealthCheck(core);
+  const checkHealth = createHealthCheck(core, offering.regions);
   return {
     routes: [
-      route(endpoints.checkHealth, async () => {
- await checkHealth();
- await assertGraphsWhole(offering.regions);
- return done;
- }),
+      route(endpoints.checkHealth, () => checkHealth().then(() => done)),
       route(endpoints.getService, ({ query }) =>
         describeService(core.db, offering, query.near),
       ),
