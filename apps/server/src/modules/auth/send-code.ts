@@ -35,7 +35,7 @@ const codeText: Record<Language, (code: string) => string> = {
 };
 
 /** The number's country, if codes go there. */
-function admitNumber(phone: string, { smsCountries }: Settings): string {
+export function admitNumber(phone: string, { smsCountries }: Settings): string {
   const number = parsePhoneNumberWithError(phone);
   const country = number.country === 'AX' ? 'FI' : number.country;
   if (!country || !smsCountries.includes(country)) {

@@ -19,7 +19,7 @@ import { createTransfers } from './transfers';
 import { createVault } from './vault';
 import { eventTypes, readEvent } from './webhooks';
 
-const appleDomainFile = 'apple-developer-merchantid-domain-association';
+export const appleDomainFile = 'apple-developer-merchantid-domain-association';
 
 /** What PayPal's script asks of the page that loads it. */
 function allowPayPal(siteUrl: string): MiddlewareHandler {
