@@ -1,5 +1,6 @@
 import { endpoints } from '@cargo-ride/contract';
 import {
+  openSearch,
   placeRows,
   quoteAfter,
   quoteTo,
@@ -16,8 +17,7 @@ test('a saved place keeps its details, and is one tap from Home on any phone', a
 }) => {
   const { page } = customer;
   await quoteTo(page, 'Sahaajankatu 5 B');
-  await routePill(page).click();
-  await button(page, 'Drop-off pin and details').click();
+  await button(page, /^Drop-off: /).click();
   await field(page, 'Note for the driver').fill('Dock 2');
   await button(page, 'Save this place').click();
   await field(sheet(page), 'Name').fill('Warehouse');
@@ -36,31 +36,42 @@ test('a saved place keeps its details, and is one tap from Home on any phone', a
   });
 });
 
-test('a recent place can be saved, renamed and removed, and recents cleared', async ({
+test('a recent place can be saved, edited whole and removed', async ({
   customer,
 }) => {
   const { page } = customer;
   const readBook = () => customer.call(endpoints.getAddressBook);
-  async function name(row: RegExp, text: string) {
-    await button(page, row).click();
-    await field(sheet(page), 'Name').fill(text);
-    await button(sheet(page), 'Save').click();
-    await expect(sheet(page)).toBeHidden();
-  }
   await quoteTo(page, 'Siilitie 9');
-  await routePill(page).click();
+  await openSearch(page);
   await button(page, 'Manage places').click();
 
-  await name(/^Siilitie 9, Recent/, 'Shop');
-  await name(/^Shop/, 'Workshop');
-  expect((await readBook()).saved).toMatchObject([
-    { name: 'Workshop', place: { label: 'Siilitie 9' } },
+  await button(page, /^Siilitie 9, Recent/).click();
+  await field(page, 'Name').fill('Shop');
+  await field(page, 'Note for the driver').fill('Old code');
+  await button(page, 'Save').click();
+
+  await button(page, /^Shop/).click();
+  await button(page, 'Change the address').click();
+  await field(sheet(page), 'Address').fill('Torikatu 2 A 1');
+  await button(sheet(page), /^Torikatu 2, stair A/)
+    .first()
+    .click();
+  await expect(sheet(page)).toBeHidden();
+  await field(page, 'Name').fill('Workshop');
+  await field(page, 'Contact name').fill('Virtanen');
+  await button(page, 'Save').click();
+  await button(page, /^Workshop/).click();
+  expect((await readBook()).saved).toEqual([
+    {
+      id: expect.any(String),
+      name: 'Workshop',
+      place: expect.objectContaining({ label: 'Torikatu 2', unit: 'A 1' }),
+      contactName: 'Virtanen',
+    },
   ]);
 
-  await button(page, /^Workshop/).click();
-  await button(sheet(page), 'Remove').click();
-  await expect(sheet(page)).toBeHidden();
-  await button(page, 'Clear recent places').click();
+  await button(page, 'Remove').click();
+  await button(page, 'Remove Siilitie 9').click();
   await expect(placeRows(page)).toHaveCount(0);
   expect(await readBook()).toEqual({ saved: [], recent: [] });
 });
@@ -70,7 +81,7 @@ test('offline, recent places still work, and search and prices resume by themsel
 }) => {
   const recent = button(page, /^Koulukatu 3, Recent/);
   await quoteTo(page, 'Koulukatu 3');
-  await routePill(page).click();
+  await openSearch(page);
   await expect(recent).toBeVisible();
   await button(page, 'Back').click();
 

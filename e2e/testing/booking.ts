@@ -24,6 +24,10 @@ export const placeRows = (page: Page) =>
 
 export const routePill = (page: Page) => button(page, /^Pickup: /);
 
+/** From Quote. */
+export const openSearch = (page: Page) =>
+  button(page, 'Change drop-off').click();
+
 /** From Home, once the device has given the pickup. */
 export async function typeDropoff(page: Page, text: string) {
   await routePill(page).waitFor();

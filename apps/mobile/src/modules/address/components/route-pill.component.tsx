@@ -1,48 +1,27 @@
-import type { Place, StopRole } from '@cargo-ride/contract';
+import type { Place } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStyles } from '../../../shared/theme';
-import { Icon, Row, StopMark, Text, Touchable } from '../../../shared/ui';
+import { Icon, StopMark, Text, Touchable } from '../../../shared/ui';
 import { useBookingFlow } from '../hooks/use-booking-flow.hook';
-import { joinParts, writeAddress } from '../rules/address-text';
+import { writeAddress } from '../rules/address-text';
 
-interface RoutePillProps {
-  pickup: Place;
-  dropoff?: Place;
-}
-
-/** The chosen stops, floating over a map. A tap opens them for editing. */
-export function RoutePill({ pickup, dropoff }: RoutePillProps): ReactElement {
+/** Where the route starts, floating over a map. A tap opens it for editing. */
+export function RoutePill({ pickup }: { pickup: Place }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const flow = useBookingFlow();
-
-  const spoken = (role: StopRole, place: Place): string =>
-    `${t(`common.stops.${role}`)}: ${writeAddress(place)}`;
-
-  const drawn = (role: StopRole, place: Place): ReactElement => (
-    <Row gap={0} style={styles.shrinking}>
-      <StopMark role={role} />
-      <Text variant="detail" weight="medium">
-        {writeAddress(place)}
-        {role === 'pickup' && dropoff && '\u00a0→'}
-      </Text>
-    </Row>
-  );
-
+  const address = writeAddress(pickup);
   return (
     <Touchable
-      label={joinParts(
-        [spoken('pickup', pickup), dropoff && spoken('dropoff', dropoff)],
-        ', ',
-      )}
-      onPress={() => flow.edit(dropoff ? 'dropoff' : 'pickup')}
+      label={`${t('common.stops.pickup')}: ${address}`}
+      onPress={() => flow.edit('pickup')}
       style={styles.pill}
     >
-      <Row wrap gap={0} style={styles.shrinking}>
-        {drawn('pickup', pickup)}
-        {dropoff && drawn('dropoff', dropoff)}
-      </Row>
+      <StopMark role="pickup" />
+      <Text variant="detail" weight="medium">
+        {address}
+      </Text>
       <Icon name="create-outline" size={18} color="link" />
     </Touchable>
   );
@@ -61,5 +40,4 @@ const useStyles = createStyles(({ colors, radius, shadow, space }) => ({
     backgroundColor: colors.card,
     boxShadow: shadow.floating,
   },
-  shrinking: { flexShrink: 1, columnGap: space(1.5) },
 }));

@@ -1,7 +1,7 @@
-import type { AddressBook, Place, Suggestion } from '@cargo-ride/contract';
-import { joinParts, nameOf, splitUnit, writeAddress } from './address-text';
+import type { AddressBook, Suggestion } from '@cargo-ride/contract';
+import { joinParts, nameOf, writeAddress } from './address-text';
 import { fromMemory, fromSearch, type Choice } from './choice';
-import { isBareStreet } from './draft';
+import { heldFirst } from './held-row';
 import { matchKnown, type Span } from './known-match';
 import { isSameAddress, isSameFlat, numberedName, overHeld } from './same-door';
 
@@ -45,116 +45,79 @@ function ifMatched(
   text: string,
   found: Choice[],
 ): PlaceOption | [] {
-  const { place } = option.stop;
+  const { origin, title, stop } = option;
+  const { place } = stop;
+  const inName = origin === 'saved' && matchKnown(text, title);
+  if (inName) return { ...option, matched: inName };
+
   const matchAs = (address: string): Span[] | undefined =>
     matchKnown(text, joinParts([address, place.town], ' '));
-
   const inAddress = matchAs(writeAddress(place));
-  if (option.origin === 'recent' && inAddress)
+  if (inAddress && origin === 'recent')
     return { ...option, matched: inAddress };
-  const inName = option.origin === 'saved' && matchKnown(text, option.title);
-  if (inName) return { ...option, matched: inName };
-  if (inAddress)
-    return { ...option, needsTap: !!place.unit && !!matchAs(nameOf(place)) };
+  if (inAddress) {
+    const isFlatUntyped = !!place.unit && !!matchAs(nameOf(place));
+    return { ...option, needsTap: isFlatUntyped };
+  }
 
   const twin = found.find(row => isSameFlat(row.place, place));
-  return twin
-    ? {
-        ...option,
-        stop: overHeld(twin, option.stop),
-        needsTap: option.needsTap || twin !== found[0],
-      }
-    : [];
+  if (!twin) return [];
+  const needsTap = option.needsTap || twin !== found[0];
+  return { ...option, stop: overHeld(twin, stop), needsTap };
 }
 
-const textAfterName = (text: string, place: Place): string | undefined =>
-  text.startsWith(nameOf(place))
-    ? /^[ ,-]+(.*)/.exec(text.slice(nameOf(place).length))?.[1]?.trim()
-    : undefined;
-
-/** Search cannot read back the name of a dropped pin, so a flat typed after one is read here. */
-function withTypedFlat(held: Choice, rest: string): Suggestion | undefined {
-  const { place } = held;
-  const unit = rest.replace(/^as\.? ?/, '');
-  const { stair, flat } = splitUnit(unit);
-  const isFlat = stair ?? (place.label !== place.street && flat);
-  return isFlat && !numberedName(place) && !isBareStreet(place)
-    ? {
-        ...place,
-        unit: unit.toUpperCase(),
-        key: 'held',
-        matched: [],
-        sure: true,
-      }
-    : undefined;
+function searchOption(row: Suggestion, held?: Choice): PlaceOption {
+  const stop = overHeld(fromSearch(row), held);
+  const title = stop.place.label;
+  const matched = title === row.label ? row.matched : [];
+  return { key: row.key, origin: 'search', title, matched, stop };
 }
 
-/** While something is added after a stop's name, that stop is the first row. */
-function heldFirst(
-  text: string,
-  rows: Suggestion[],
-  held?: Choice,
-): Suggestion[] {
-  const rest = held && textAfterName(text, held.place);
-  if (!held || !rest) return rows;
-  const own =
-    rows.find(row => !row.ignored && isSameAddress(row, held.place)) ??
-    withTypedFlat(held, rest);
-  return own ? [own, ...rows.filter(row => row !== own)] : rows;
-}
+const isAmong = (options: PlaceOption[], { stop }: PlaceOption): boolean =>
+  options.some(option => isSameFlat(option.stop.place, stop.place));
 
-const hasExtras = ({
+/** Whether a known place has anything that the search row for its address lacks. */
+const hasItsOwn = ({
   place,
   note,
   contactName,
   contactPhone,
 }: Choice): boolean =>
-  place.precision === 'pin' || !!(note ?? contactName ?? contactPhone);
+  place.precision === 'pin' ||
+  !!(place.entrance ?? note ?? contactName ?? contactPhone);
 
-/**
- * The rows for a text, in a field that `held` a stop. Known places stand above
- * search, but a whole typed address stands above those that only resemble it.
- */
+/** The rows for a text, in a field that `held` a stop. */
 export function rankOptions(
   { text, places }: { text: string; places: Suggestion[] },
   known: PlaceOption[],
   held?: Choice,
 ): PlaceOption[] {
-  const rows = heldFirst(text, places, held);
+  const rows = heldFirst(text, places, held?.place);
   const found = rows.map(fromSearch);
   const matching = known.flatMap(option => ifMatched(option, text, found));
-  const isHeld = (place: Place): boolean =>
-    !!held && isSameAddress(held.place, place);
+  const askedFor = matching.filter(({ needsTap }) => !needsTap);
 
-  const searched = rows
-    .map((row): PlaceOption => {
-      const stop = overHeld(fromSearch(row), held);
-      const title = stop.place.label;
-      const matched = title === row.label ? row.matched : [];
-      return { key: row.key, origin: 'search', title, matched, stop };
-    })
-    .filter(
-      ({ stop: { place } }) =>
-        isHeld(place) ||
-        !matching.some(
-          ({ needsTap, stop }) => !needsTap && isSameFlat(stop.place, place),
-        ),
-    );
-  const reminders = matching.filter(
-    ({ needsTap, stop }) =>
-      needsTap &&
-      (hasExtras(stop) ||
-        !searched.some(row => isSameFlat(row.stop.place, stop.place))),
+  const searched = rows.map(row => searchOption(row, held));
+  const edited = searched
+    .slice(0, 1)
+    .filter(({ stop }) => held && isSameAddress(stop.place, held.place));
+  const fresh = searched
+    .slice(edited.length)
+    .filter(option => !isAmong(askedFor, option));
+  const typedWhole = fresh
+    .slice(0, 1)
+    .filter(({ stop }) => numberedName(stop.place));
+  const similar = matching.filter(
+    option =>
+      option.needsTap && (hasItsOwn(option.stop) || !isAmong(searched, option)),
   );
 
-  const top = searched[0]?.stop.place;
-  const lead = top && (isHeld(top) || numberedName(top)) ? 1 : 0;
-  const asked = matching.filter(({ needsTap }) => !needsTap);
-  const first = searched.slice(0, lead);
   return [
-    ...(top && isHeld(top) ? [...first, ...asked] : [...asked, ...first]),
-    ...reminders,
-    ...searched.slice(lead),
+    ...edited,
+    ...askedFor,
+    ...typedWhole,
+    ...similar,
+    ...fresh.slice(typedWhole.length),
   ];
 }
 

@@ -70,6 +70,9 @@ export const questionOf = (
 ): string =>
   joinParts(
     [
+      reason === 'partMatch' &&
+        words &&
+        `${t('address.row.ignored', { words })}.`,
       reason !== 'inexact' && t(`address.doubt.${reason}`, { words }),
       isApproximate(place) && whereThePinIs(t, place),
     ],
