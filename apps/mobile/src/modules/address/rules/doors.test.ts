@@ -28,5 +28,12 @@ it('the pin follows a typed staircase or flat, and only when its door changes', 
   expect(retyped(a, 'A', 'b')).toEqual(atDoor(house, b));
   expect(retyped(a, '1', '14')).toEqual(atDoor(house, b));
   expect(retyped(dock, 'B 14', 'B 15')).toBeUndefined();
-  expect(retyped(a, 'A', 'Z')).toHaveProperty('entrance', undefined);
+});
+
+it('a stop no longer names a door that its staircase has left, also offline', () => {
+  const place = atDoor(house, a);
+  expect(followingUnit(place, [], { before: 'A', after: 'B' })).toEqual({
+    ...place,
+    entrance: undefined,
+  });
 });

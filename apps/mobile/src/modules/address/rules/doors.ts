@@ -28,17 +28,28 @@ export function unitAtDoor(unit: string, door: PlacedEntrance): string {
   return entranceOfUnit([door], unit) ? unit : flat;
 }
 
+/** The door that `unit` means and `other` does not. */
+function doorOnlyOf(
+  doors: PlacedEntrance[],
+  unit: string,
+  other: string,
+): PlacedEntrance | undefined {
+  const door = entranceOfUnit(doors, unit.trim());
+  return door === entranceOfUnit(doors, other.trim()) ? undefined : door;
+}
+
 /** Where the pin goes when the unit is retyped, if that changes its staircase. */
 export function followingUnit(
   place: Place,
   doors: PlacedEntrance[],
   { before, after }: { before: string; after: string },
 ): Place | undefined {
-  const door = entranceOfUnit(doors, after.trim());
-  if (door === entranceOfUnit(doors, before.trim())) return undefined;
+  const door = doorOnlyOf(doors, after, before);
   if (door) return atDoor(place, door);
-  // The driver must not be sent to the door of a staircase that is no longer meant.
-  return place.entrance?.kind === 'staircase'
-    ? { ...place, entrance: undefined }
-    : undefined;
+
+  // With or without the building's doors at hand, the driver must not be sent to the old staircase.
+  const { lat, lng, entrance, ...address } = place;
+  const wasLeft =
+    entrance && doorOnlyOf([{ lat, lng, ...entrance }], before, after);
+  return wasLeft && { ...address, lat, lng };
 }

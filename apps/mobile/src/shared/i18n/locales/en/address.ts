@@ -56,7 +56,7 @@ export const address = {
       'That is over {{limit}} characters. Keep the part with the address.',
     nothingFound: 'We found no address in this text.',
     noStop: 'We found no pickup or drop-off in this text.',
-    unsure: 'Not certain. We will ask you to check it on the map.',
+    unsure: 'Not certain, to be checked on the map',
     others: 'Also in the message',
     useAs: { pickup: 'Use as pickup', dropoff: 'Use as drop-off' },
     why: {

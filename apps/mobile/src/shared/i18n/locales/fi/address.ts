@@ -59,7 +59,7 @@ export const address: Finnish<typeof en.address> = {
       'Viestissä on yli {{limit}} merkkiä. Jätä vain osa, jossa osoite on.',
     nothingFound: 'Tekstistä ei löytynyt osoitetta.',
     noStop: 'Tekstistä ei löytynyt nouto- eikä toimitusosoitetta.',
-    unsure: 'Epävarma. Pyydämme tarkistamaan sen kartalta.',
+    unsure: 'Epävarma, tarkistetaan kartalta',
     others: 'Viestissä myös',
     useAs: { pickup: 'Valitse noudoksi', dropoff: 'Valitse toimitukseksi' },
     why: {

@@ -59,7 +59,7 @@ export const address: Lithuanian<typeof en.address> = {
       'Žinutėje daugiau nei {{limit}} simbolių. Palikite tik dalį su adresu.',
     nothingFound: 'Šiame tekste adreso neradome.',
     noStop: 'Šiame tekste neradome nei paėmimo, nei pristatymo adreso.',
-    unsure: 'Nesame tikri. Paprašysime patikrinti žemėlapyje.',
+    unsure: 'Nesame tikri, reikės patikrinti',
     others: 'Žinutėje taip pat',
     useAs: { pickup: 'Paimti iš čia', dropoff: 'Pristatyti čia' },
     why: {
@@ -109,7 +109,7 @@ export const address: Lithuanian<typeof en.address> = {
     phone: 'Kontaktinis telefonas',
     phoneInvalid: 'Patikrinkite telefono numerį.',
     note: 'Pastaba vairuotojui',
-    notePlaceholder: 'Aukštas, vartai, durų kodas',
+    notePlaceholder: 'Aukštas, durų kodas',
     confirm: {
       pickup: 'Patvirtinti paėmimo vietą',
       dropoff: 'Patvirtinti pristatymo vietą',
