@@ -35,12 +35,13 @@ function weighName(
     signs: previous?.is('closing') && 2.5,
     saysWho: isFull && previous?.is('be') && 2,
     byAddress:
-      [previous, next].some(
+      [previous, next?.is('at') ? after[1] : next].some(
         word => isNear(word) && places.some(place => overlap(place, word)),
       ) && 1.5,
     party:
-      previous?.is('sender', 'recipient', 'pickup', 'dropoff', 'to', 'call') &&
+      previous?.is('sender', 'recipient', 'pickup', 'dropoff', 'from', 'to') &&
       1.5,
+    called: previous?.is('call') && first.shares('clause', previous) && 3,
     standsAlone: opensClause && endsClause && 1.5,
     fullName: isFull && 1,
     runsOn: !endsClause && -1.5,

@@ -31,7 +31,8 @@ function settle(message: Message, details: Detail[]): Said[] {
       .where(each => !each.is('number', 'other'));
     const lead = before.in('clause', word);
     const isOutdated =
-      lead.governs('not', 'old') || message.after(detail)?.is('wrong');
+      (lead.governs('not', 'old') && !lead.has('apology')) ||
+      message.after(detail)?.is('wrong');
     if (isOutdated && !['time', 'name', 'instruction'].includes(kind)) continue;
 
     const rivals = said.filter(

@@ -23,10 +23,10 @@ export interface Detail extends Omit<Figure, 'kind'> {
 /** Of each kind, far more than fit in a note. */
 const maxDetails = 24;
 const looseUnits = Object.values(grammars).flatMap(each => each.looseUnits);
-/** "Rappu on C" */
+/** "Rappu on C", "Rappu: C" */
 const copula = pattern(
   'g',
-  `(?<=[a-z] )${anyOf('be')}(?= (?:[a-z]|\\d{1,3})\\b)`,
+  `(?<=[a-z])(?::| ${anyOf('be')})(?= (?:[a-z]|\\d{1,3})\\b)`,
 );
 
 /** Staircases and flats that are called so or stand alone, since an "A 4" within a sentence may be anything. */

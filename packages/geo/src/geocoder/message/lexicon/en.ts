@@ -33,7 +33,7 @@ export const en = {
   work: `work works working workplace office offices job gym school`,
   /** Parking, a way in, and the writer's own whereabouts. */
   aside: `park parking parked entrance enter entry access
-    greetings myself key keys returns registered headquarters hq head_office showroom`,
+    greetings key keys returns registered headquarters hq head_office showroom i_myself leave_the_(van|car|truck)`,
   bought: `bought purchased got_(it|this)`,
   billing: `billing bill billed invoic* receipt`,
   closing: `regards sincerely cheers br best_wishes --`,
@@ -44,12 +44,12 @@ export const en = {
   old: `old previous former`,
   formerly: `used_to lived previously formerly last_time`,
   moved: `moved relocated`,
-  fresh: `new current now correct right`,
+  fresh: `new current now correct right these_days nowadays real actual`,
   change: `change changed switch amend`,
   correction: `actually correction meant i_mean typo mistyped instead change changed changes update updated make_(it|that) should_(be|have_been|say|read) after_all
     scratch_that my_(bad|mistake) second_thought* edit wait_no no_(its|it_is|wait) * change_of_(plan|plans)`,
   /** A correction only right before an address. */
-  apology: `sorry oops whoops wait oh ah`,
+  apology: `sorry oops whoops wait oh ah no nope hang_on hold_on`,
   swap: `(other|wrong)_way_(a|)round vice_versa`,
   unsure: `maybe perhaps probably i_(think|guess|believe) not_sure (cant|dont)_remember (ill|will|let_me)_(check|confirm|double_check) or_something`,
   and: `and so because since`,
@@ -59,7 +59,7 @@ export const en = {
   rather: ``,
   or: `or either alternatively`,
   if: `if unless otherwise in_case`,
-  code: `(|door|pass|key)code pin buzzer intercom keypad`,
+  code: `(|door|pass|key)code pin buzzer intercom keypad press dial`,
   /** What a code opens. */
   door: `door gate entry entrance access building buzzer key pickup pick-up`,
   /** A button pressed within a code. */
@@ -85,8 +85,12 @@ export const en = {
   header: `from to cc sent date`,
   wrote: `wrote original_message forwarded_message`,
   abbreviation: `tel mob no st apt mr mrs ms ave`,
-  nearby: `opposite across near nearby next_to close_to behind beside past via`,
+  nearby: `opposite across near nearby next_to close_to behind beside past via same_building_as`,
   /** No name, and a shield against other senses and languages. */
+  past: `was were`,
+  hour: `three four five six seven eight nine ten eleven noon`,
+  cancel: `cancel cancelled`,
+  recorded: `says shows listed saved said gave wrote typed entered profile system account autofill* google on_file`,
   other: `hi hello hey dear thank tel mob* whatsapp customer sales subject (dont|do_not)_(forget|worry) no_(problem|worries|rush|hurry|need) why_not right_now good_(morning|afternoon|evening)`,
 };
 

@@ -4,7 +4,7 @@ export const fi: Lexicon = {
   pickup: `nout* noud* hae haen haet* haette* hakea hakee hakem* hakek* hakis* haku hakuosoit* hakupaik* lähtö* kyytiin lastataan`,
   dropoff: `toimit* vie vien viet* vied* viek* viemä* vien(ti|nin)* veis* tuo tuod* tuok* tuot tuot(ko|han|te|teko|ava|avaksi) tuoma* tuois* toisit*
     tuonti tuua viiä pitäis(i|)_(saada|mennä) menossa purku* kohde* määränpää* perill(e|ä) lähetä lähettäkää kuljeta kuljettaa kuskata roudata
-    (se|ne)_menee`,
+    (se|ne)_menee pitäs_(saada|mennä)`,
   sender: `myyj* lähettäj*`,
   recipient: `ostaj* vastaanottaj* saaja*`,
   from: `mistä`,
@@ -22,24 +22,26 @@ export const fi: Lexicon = {
   there: `sinne siellä siel sieltä siihen siitä tänne täällä täält* tuonne tonne tuohon tohon tuolla siinä`,
   filler: `se sen sitä ne niitä tämä tää tän toi mä minä mun minun me meidän meiän sun sinun sä enää jo vielä ihan vain pliis kiitos tarkka
     mitään pois kannata kyllä joo juu ok siis eli ku kun just vaikka suoraan keskusta* fi fin suomi halua* käytä edelleen`,
-  home: `koti koti(in|osoite|osoitteeseen) koto(na|a) himaan himassa asun asu asuta asuu asumme asutaan asun(to|non|nosta|toon) kämp* luon(a|ani|ta) meille meiltä meillä`,
+  home: `koti koti(in|osoite|osoitteeseen) koto(na|a) himaan himassa asun asu asuta asuu asumme asutaan asun(to|non|nosta|toon) kämp* luon(a|ani|ta) meille meiltä meillä
+    kotiosoit*`,
   work: `töi(ssä|hin|stä|s) työ(osoit|paik|maa)* työskentel* duuni* toimisto* konttori* koulussa salilla kylässä mökillä`,
   aside: `pysäkö* parkk* parkis* jätä_auto sisäänkäyn* käynti sisäänajo ajo
     terveisiä itse_asun asun_itse avai(n|met|men) palautus* pääkonttori* postiosoite (auton|pakun)_(voi|saa|voit)*`,
   bought: `ostin ostettu ostettiin ostimme kävin olin`,
   billing: `laskutus* lasku laskun laskut laskuosoit* maksaja* kuitti kuitin`,
   closing: `terveisin terv t yst_terv ystävällisesti yt`,
-  company: `oy oyj ky tmi ry y_tunnus`,
-  not: `ei en emme eikä älä älkää elä ei_tarvi* unohda unohtakaa`,
+  company: `oy oyj ky tmi ry y_tunnus myymälä* liike`,
+  not: `ei en emme eikä älä älkää elä ei_tarvi* unohda unohtakaa et ethän ette ettehän`,
   cannot: `(en|ei|emme)_(voi|pääse|ehdi|pysty) ei_(ole|oo)_ketään kiinni suljettu remontissa`,
   wrong: `väärä* virheelli* ei_(käy|käykään|sovi|onnistu|toimi|pidä_paikkaansa) ei_(ole|oo)_(enää_|)(voimassa|oikea|oikein|käytössä) ei_enää_(käy|päde)
     vanhentun* peru(ttu|untui|taan) sijaan sijasta tilalle asemesta ei_pidä_enää_paikkaansa`,
-  old: `vanha vanha(an|sta|ssa|n|lta|lle) entin* entis* edelli* aiempi aikaisempi`,
+  old: `vanha vanha(an|sta|ssa|n|lta|lle) entin* entis* edelli* aiempi aikaisempi ent`,
   formerly: `asui(n|mme|) asuttiin oli_ennen ennen_oli aiemmin aikaisemmin viimeksi viime_kerralla`,
-  moved: `muuti(n|mme) muutti muutettiin muuttanut muuttaneet muutettu`,
-  fresh: `uusi uus uute(en|na) uude* nykyi* nykyään nyt oikea* oikee`,
+  moved: `muuti(n|mme) muutti muutettiin muuttanut muuttaneet muutettu siirretty siirsin siirtynyt`,
+  fresh: `uusi uus uute(en|na) uude* nykyi* nykyään nyt oikea* oikee tällä_kertaa`,
   correction: `eiku eikun eikä_kun ei_ku ei_kun ei_vaan ei_se_on korjau* korjaan korjat* tarkoitin tarkotin piti_(olla|kirjoittaa|sanoa) pitää_olla väärin typo* kirjoitusvirhe* näppäilyvirhe*
-    sittenkin sittenki muutos muuttu(i|u|nut) vaihtu(i|u|nut) vaihde(taan|ttu) vaihda päivitys mieluummin mielummin onkin olikin`,
+    sittenkin sittenki muutos muuttu(i|u|nut) vaihtu(i|u|nut) vaihde(taan|ttu) vaihda päivitys mieluummin mielummin onkin olikin
+    ai_ei oikeesti oikeasti`,
   apology: `sori sorry anteeksi anteeks siis oho hups oops äh tai_siis odota oota hetkinen`,
   swap: `toisinpäin toisin_päin päinvastoin`,
   unsure: `ehkä kai muistaakseni luultavasti varmaan en_(muista|ole_varma|oo_varma) tarkistan varmistan tjsp tms taitaa tais taisi`,
@@ -49,7 +51,7 @@ export const fi: Lexicon = {
   rather: `vaan`,
   or: `tai vai joko vaihtoehto*`,
   if: `jos ellei mikäli muuten`,
-  code: `(|ovi|oven|alaoven|ulko-oven|portti|rappu|summeri|hissi|nouto|pin-|pin)koodi(|lla|na|ksi) ovik summeri pin`,
+  code: `(|ovi|oven|alaoven|ulko-oven|portti|rappu|summeri|hissi|nouto|pin-|pin)koodi(|lla|na|ksi) ovik summeri pin näppäile`,
   door: `oven alaoven ulko-oven portin rapun hissin pihan (ovi|portti)_(aukeaa|aukee|avautuu)`,
   key: `risuaita ruutu tähti`,
   floor: `krs kerros kerrokse*`,
@@ -62,7 +64,8 @@ export const fi: Lexicon = {
   when: `kun ku ennen saapue*`,
   contact: `yhteyshenkilö* yhteyshlö yht_hlö kysy nimi nimeni nimellä sukunimi ove(ssa|s)_(lukee|nimi) ovessa summerissa summerissa_lukee lukee summeri ovikello(ssa|)
     vastaanottaja* vastaanottaa lähettäjä vastassa paikalla tilaaja`,
-  day: `tänään huomenna huomen ylihuomenna (maanantai|tiistai|keskiviikko|torstai|perjantai|lauantai|sunnuntai)(na|) aamulla (aamu|ilta)päivällä illalla`,
+  day: `tänään huomenna huomen ylihuomenna (maanantai|tiistai|keskiviikko|torstai|perjantai|lauantai|sunnuntai)(na|) aamulla (aamu|ilta)päivällä illalla
+    (yhde|kahde|kolme|neljä|viide|kuude|seitsemä|kahdeksa|yhdeksä|kymmene)lt(a|ä)`,
   clock: `klo kello kl`,
   beforeHour: `ennen noin viimeistään aikaisintaan`,
   afterHour: `jälkeen mennessä aikaan aikoihin maissa välillä asti`,
@@ -74,9 +77,13 @@ export const fi: Lexicon = {
   sale: `ollut säilyt* ostettu myydään myyn hinta`,
   header: `lähettäjä vastaanottaja lähetetty päiväys`,
   wrote: `kirjoitti alkuperäinen_viesti välitetty_viesti`,
-  abbreviation: `os puh nro as yst terv esim klo kl`,
-  nearby: `vastapää* viere* lähellä lähelle takana ohi kautta`,
-  change: `vaihda vaihtaa vaihtakaa vaihtaisit* vaihtu(i|nut) muuta muuttakaa muuttunut korjaa korjata`,
-  other: `moi moikka hei terve selvä puh* p gsm mobilepay asiakas liike myynti no_niin no ei_(kiirettä|haittaa|hätää|ongelmaa|se_mitään) (älä|älkää)_(unohda|unohtako)
+  abbreviation: `os puh nro as yst terv esim klo kl ent`,
+  nearby: `vastapää* viere* lähellä lähelle takana ohi kautta sama_(talo|rakennus)_kuin`,
+  change: `vaihda vaihtaa vaihtakaa vaihtaisit* vaihtu(i|nut) muuta muuttakaa muuttunut korjaa korjata muuttuu vaihtuu`,
+  past: `oli olivat ennen`,
+  hour: `(yhde|kahde|kolme|neljä|viide|kuude|seitsemä|kahdeksa|yhdeksä|kymmene)n`,
+  cancel: `peruut* perun peruu*`,
+  recorded: `lukee luki näkyy näyttää merkitty ilmoitin annoin laitoin kirjoitin sanoin profiili* järjestelmä* tiedoissa* navigaattori* kirjoilla`,
+  other: `moi moikka hei terve selvä puh* p gsm mobilepay asiakas myynti no_niin no ei_(kiirettä|haittaa|hätää|ongelmaa|se_mitään) (älä|älkää)_(unohda|unohtako)
     kysy_(lisää|jos|vaan|rohkeasti) toimitusjohtaja toimitusmaksu* toimituskulu* rappu`,
 };

@@ -33,7 +33,9 @@ function add(language: Language, sense: Sense, text: string): void {
   bySense.set(sense, (bySense.get(sense) ?? new Set<string>()).add(plain));
   for (const gap of plain.matchAll(/ /g))
     phraseStarts.add(plain.slice(0, gap.index));
-  for (const key of /\p{sc=Cyrl}/u.test(text) ? [text] : [text, plain]) {
+  // In Latin letters, a short Russian word would be some other language's.
+  const isMistakable = /\p{sc=Cyrl}/u.test(text) && text.length < 5;
+  for (const key of isMistakable ? [text] : [text, plain]) {
     const meanings: Meanings = index.get(key) ?? new Map();
     meanings.set(language, uniq([...(meanings.get(language) ?? []), sense]));
     index.set(key, meanings);

@@ -22,7 +22,7 @@ const spell = (text: string): string =>
   text
     .toLowerCase()
     .replace(/['’]/g, '')
-    .replace(/\b[-/]\b/g, ' ');
+    .replace(/\b[-/.]\b/g, ' ');
 
 /** Splits a text into words, joining those that are one entry. */
 function findEntries(written: string, plain: string): Entry[] {

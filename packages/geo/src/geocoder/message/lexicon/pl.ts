@@ -54,5 +54,8 @@ export const pl: Lexicon = {
   abbreviation: `ul`,
   nearby: `naprzeciw* obok koło`,
   change: `zmie(ń|ni)*`,
+  past: `był była`,
+  cancel: `anuluj*`,
+  recorded: `podał* podany wpisa*`,
   other: `cześć witam dzień_dobry tel`,
 };

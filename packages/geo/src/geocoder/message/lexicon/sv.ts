@@ -34,7 +34,7 @@ export const sv: Lexicon = {
   moved: `flyttat flyttade`,
   fresh: `ny nya nytt nu numera rätt rätta nuvarande`,
   correction: `rättelse menar menade ändr* istället i_stället hellre (ska|skulle)_(vara|stå) skrev_fel nej_det_är vänta ska_det_vara`,
-  apology: `förlåt ursäkta oj hoppsan alltså`,
+  apology: `förlåt ursäkta oj hoppsan alltså nej`,
   swap: `tvärtom`,
   unsure: `kanske tror osäker minns_inte`,
   and: `och så`,
@@ -64,5 +64,9 @@ export const sv: Lexicon = {
   wrote: `skrev ursprungligt_meddelande`,
   nearby: `mittemot mitt_emot bredvid nära bakom`,
   change: `ändra ändrats byt byta`,
+  past: `var`,
+  hour: `tre fyra fem sex sju åtta nio tio`,
+  cancel: `avbok*`,
+  recorded: `skrev angav systemet`,
   other: `hej hejsan tfn glöm_inte`,
 };

@@ -23,8 +23,15 @@ function recall(addresses: Address[]): void {
 
 /** Whether the words make a trip of two addresses: each has a role, or two people give one each, or nothing else is said. */
 function isTrip(one: Address, other: Address): boolean {
+  // Goods that are fetched go to the writer's home.
+  const isHome =
+    one.role === 'pickup' && !other.role && other.context.preface.has('home');
   if (one.role ?? other.role)
-    return Boolean(one.role && other.role && one.role !== other.role);
+    return (
+      isHome ||
+      (one.role !== other.role &&
+        Math.min(one.roleWeight, other.roleWeight) >= 1)
+    );
   const isBare = ({ context: { since } }: Address) =>
     !since.has('home') &&
     since
@@ -42,7 +49,7 @@ export function chooseStops(addresses: Address[]): Address[] {
   const open = sortBy(
     addresses.filter(({ why }) => !why),
     [
-      ({ kind }) => Number(kind === 'street'),
+      ({ kind, found }) => Number(kind === 'street' || !found),
       ({ objection }) => objection.weight,
       ({ roleWeight }) => -Math.min(roleWeight, statedRole),
     ],
@@ -50,16 +57,22 @@ export function chooseStops(addresses: Address[]): Address[] {
   const ends = Object.values(opposite).flatMap(
     role => open.find(each => each.role === role) ?? [],
   );
+  // The writer's own home is a likely drop-off. Any other objection tells against a stop that no word asks for.
+  const isSlighted = ({ objection, context }: Address) =>
+    objection.weight > 0 && !context.opening.has('home');
   const spare = open.filter(
-    each =>
-      each.roleWeight < statedRole && !(each.role && each.objection.weight > 0),
+    (each, at) =>
+      each.roleWeight < statedRole && (at === 0 || !isSlighted(each)),
   );
   const stops = uniq([...ends, ...spare]).slice(0, 2);
 
   for (const other of open.filter(each => !stops.includes(each))) {
     const isWanted =
       other.roleWeight >= statedRole || other.context.opening.has('also');
-    if (other.objection.weight > 0) other.why = other.objection.why;
+    const isOutranked =
+      stops[1] || (other.role && other.role === stops[0]?.role);
+    if (other.objection.weight > 0 && isOutranked)
+      other.why = other.objection.why;
     else other.why = isWanted ? 'extra_stop' : 'unexplained';
   }
   const [one, other] = stops;

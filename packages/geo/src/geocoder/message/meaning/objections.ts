@@ -21,7 +21,13 @@ const verbs = ['pickup', 'dropoff', 'come'] as const;
 /** "Älä tuo sohvaa", "not to" and "nevežkit", but not "ei hissiä" or "jos en ole kotona". */
 function denies(lead: Passage): boolean {
   const after = lead.after('not');
-  if (!after || lead.has('if')) return false;
+  // "No" and "nej" are answers, and deny nothing after them.
+  if (
+    !after ||
+    lead.has('if') ||
+    lead.words.at(-after.words.length - 1)!.is('apology')
+  )
+    return false;
   const [verb, ...rest] = lead.words
     .slice(-after.words.length - 1)
     .filter(word => word.is(...verbs) || !word.is('not', 'filler'));
@@ -35,10 +41,11 @@ function denies(lead: Passage): boolean {
 const endsIn = (passage: Passage, sense: Sense): boolean =>
   passage.after(sense)?.has('pickup', 'dropoff') === false;
 
-function weighRefusal(context: Context): number {
+function weighRefusal(context: Context, hasRole: boolean): number {
   const { since, opening, lead, onward, tail, sequel, first, isQuestion } =
     context;
   const isDenied = denies(lead);
+  const near = [...opening.clauses, tail, ...sequel.slice(0, 1)];
   // "Bulevardi 12 ei käy tuo Siilitie 9" is about the first alone.
   const following = new Passage(
     takeWhile(onward.words, (word, at) => !onward.words[at - 1]?.is('wrong')),
@@ -66,7 +73,12 @@ function weighRefusal(context: Context): number {
       context.nextInSentence &&
       onward.governs('rather') &&
       2,
-    hindered: [opening, tail, sequel[0]].some(each => each?.has('cannot')) && 1,
+    hindered:
+      near.some(
+        each =>
+          each.has('cannot') ||
+          (!hasRole && each.has('not') && !each.has('access')),
+      ) && 1,
     onlyTheHour:
       isDenied &&
       tail.words
@@ -90,6 +102,10 @@ function weighPast(context: Context, isMove: boolean): number {
     past: lead.after('formerly')?.has('fresh') === false && 4,
     movedOut: endsIn(lead, 'moved') && directionOf(context) === 'pickup' && 4,
     changedFrom: lead.has('change') && leadsOn && 4,
+    // "(was Bulevardi 12)"
+    onlyWas: lead.has('past') && !lead.words[1] && 1,
+    was: !isMove && (lead.has('past') || tail.words[0]?.is('past')) && 1,
+    onRecord: (lead.has('recorded') || tail.has('recorded')) && 1,
     old: !isMove && ((lead.governs('old') && !isUsed) || isCalledOld) && 3,
   });
 }
@@ -115,6 +131,8 @@ function weighAside(context: Context, hasRole: boolean): number {
       !hasRole &&
       (opening.has('home', 'bought') || approach.has('company')) &&
       1,
+    workInPassing:
+      hasRole && preface.has('work') && !preface.has(...verbs) && 1,
   });
 }
 
@@ -125,7 +143,7 @@ export const objectionTo = (
 ): Objection =>
   maxBy<Objection>(
     [
-      { why: 'refused', weight: weighRefusal(context) },
+      { why: 'refused', weight: weighRefusal(context, hasRole) },
       { why: 'former', weight: weighPast(context, isMove) },
       { why: 'not_a_stop', weight: weighAside(context, hasRole) },
     ],
@@ -146,15 +164,20 @@ export function isUnclear({
     (clause.has('number', 'address') ||
       (clause.saysOnly('unsure') && clause.last!.shares('sentence', first)));
   const changes = (clause: Passage) =>
-    clause.has('moved') ||
+    clause.has('moved', 'cancel') ||
+    clause.saysOnly('change') ||
     (clause.has('address') && clause.has('correction', 'wrong', 'also'));
   // "Nej vänta, 14 ska det nog stå"
-  const number = onward.words.findIndex(word => word.isNumeric);
-  const isStray =
-    !onward.words[number]?.figure &&
-    onward.words
-      .slice(Math.max(0, number - 4), Math.max(0, number))
-      .some(word => word.is('correction', 'wrong'));
+  const isStray = onward.words.some((word, at) => {
+    const before = new Passage(onward.words.slice(Math.max(0, at - 6), at));
+    return (
+      /^\d/.test(word.text) &&
+      before.has('correction') &&
+      !before
+        .in('sentence', word)
+        .words.some(each => each.isNumeric || each.text.length === 1)
+    );
+  });
   return (
     (lead.has('unsure') && !lead.has(...verbs)) ||
     [tail, ...sequel].some(hedges) ||

@@ -63,8 +63,22 @@ function weighReplacing(newer: Address, older: Address, cued: boolean): number {
       !cued &&
       (isSameRole ? between : since).has('correction', 'apology', 'moved') &&
       1.5,
+    // "The order says Bulevardi 12, but I want it at Siilitie 9"
+    contrasts:
+      isNeighbour &&
+      opening.has('but', 'rather') &&
+      (isSameRole || !older.role) &&
+      !opening.has('not') &&
+      1,
     answersIt: isLaterTurn && older.context.isQuestion && 1.5,
-    sameStreet: isSameStreet && 1,
+    sameStreet: isSameStreet && (cued ? 2.5 : 1),
+    // "Bulevardin numero onkin 14"
+    namesItsStreet:
+      isLoneNumber &&
+      older.mentions.some(
+        each => each.mention.kind === 'street' && each.next === mention,
+      ) &&
+      3,
     sameRole: isSameRole && 1,
     sameRoleStated:
       isSameRole &&

@@ -75,7 +75,8 @@ export function roleOf(
   // "We moved from", "change it to" and "come to" tell of no goods on their way.
   const isTrip = !message.before(mention, 'clause').has('moved', 'change');
   const direction = isTrip && directionOf(context);
-  const isInvited = lead.has('come') && !lead.has('dropoff');
+  const isInvited =
+    (lead.has('come') || tail.has('pickup')) && !lead.has('dropoff');
   const verb =
     lastRole(preface) ?? (tail.has('not') ? undefined : lastRole(tail));
   const headings = approach.where(
@@ -120,6 +121,12 @@ export function roleOf(
         affirmed(
           sequel.filter(clause => clause.last?.shares('sentence', first)),
         ).includes(role) &&
+        0.75,
+      goodsFirst:
+        role === 'pickup' &&
+        context.next &&
+        lead.last?.is('goods') &&
+        !verb &&
         1,
       // "Where shall I bring it?" "Siilitie 9"
       askedFor:

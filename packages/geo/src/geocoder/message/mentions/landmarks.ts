@@ -118,16 +118,24 @@ export function findLandmarks(
         (next.direction ?? mention.direction) === mention.direction
       )
         return [];
-      const name = message.quote(mention);
+      const [name, word] = [message.quote(mention), message.firstOf(mention)];
       const found = searcher.find({ name });
-      if (
-        found?.place.precision !== 'place' ||
-        found.textCost >= costs.unfinished
-      )
-        return [];
-      return name.includes(' ') ||
-        !namedAfterAnything.includes(found.place.kind ?? 'yes')
-        ? { ...mention, found }
+      const isNamed =
+        found?.place.precision === 'place' &&
+        found.isComplete &&
+        found.typos === 0 &&
+        !found.unexplained[0] &&
+        (word.isCapitalised || found.textCost < costs.wordLeftOut) &&
+        (name.includes(' ') ||
+          !namedAfterAnything.includes(found.place.kind ?? 'yes'));
+      // A shop that the map lacks still leaves the trip in doubt.
+      const lead = message.before(mention, 'clause');
+      const isEnd =
+        word.isCapitalised &&
+        lead.has('pickup', 'dropoff') &&
+        (mention.direction || lead.last?.is('from', 'to'));
+      return isNamed || isEnd
+        ? { ...mention, found: isNamed ? found : undefined }
         : [];
     });
 }

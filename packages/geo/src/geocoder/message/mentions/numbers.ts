@@ -59,12 +59,17 @@ export function findLoneNumbers(message: Message, named: Mention[]): Mention[] {
     const lead = new Passage(
       takeRightWhile(since.slice(-8), each => each.is(...cues, ...leadsUp)),
     );
-    const [rival, next] = [
-      since.at(-lead.words.length - 1),
-      message.after(door),
-    ];
+    const next = message.after(door);
+    const rival = since.findLast(
+      each =>
+        each.isNumeric &&
+        (each.shares('sentence', word) ||
+          !['code', 'phone', 'floor'].includes(each.figure?.kind ?? '')),
+    );
 
+    const [flat] = /\W.*\d$/.exec(message.quote(door)) ?? [];
     const isCorrection =
+      (flat && street.query?.door?.endsWith(flat)) ||
       lead.has(...cues) ||
       next?.is('correction') ||
       mistakenNumber(message, door);
@@ -74,12 +79,20 @@ export function findLoneNumbers(message: Message, named: Mention[]): Mention[] {
     const isDenied = lead.in('clause', word).has('not');
     // "Hinta 50 €, eiku 40" corrects the price.
     const isOtherNumber =
-      rival?.isNumeric &&
-      rival.shares('sentence', word) &&
+      rival &&
       !lead.has('number', 'address') &&
-      !street.query?.door?.includes(rival.text);
-    const counts = next?.isUnknown || next?.is('counted', 'goods');
-    if ((isCorrection || isAnswer) && !isDenied && !isOtherNumber && !counts)
+      !street.query?.door?.includes(rival.text) &&
+      door.span[1] === word.span[1];
+    const isFlat =
+      since.at(-1)?.text.length === 1 && since.at(-1)!.isCapitalised;
+    const counts = (next?.isUnknown && !flat) || next?.is('counted', 'goods');
+    if (
+      (isCorrection || isAnswer) &&
+      !isDenied &&
+      !isOtherNumber &&
+      !isFlat &&
+      !counts
+    )
       found.push({ ...door, kind: 'number', country: street.country });
   }
   return found;

@@ -48,7 +48,7 @@ const codes = pattern(
 /** A code needs no word of its own soon after one: "What is the code?" "4821". */
 const bareCodes = /(?<![\d-])[#*]?\b[a-z]?\d{4}(?:\d\d)?\b[#*]?(?![.-]\d)/g;
 
-const hour = String.raw`(?<![\d.:])(?:[01]?\d|2[0-4])(?:[.:][0-5]\d)?(?!\d)(?: ?[ap]m\b)?`;
+const hour = String.raw`(?:(?<![\d.:])(?:[01]?\d|2[0-4])(?:[.:][0-5]\d)?(?!\d)(?: ?[ap]m\b)?|${anyOf('hour')})`;
 const hours = `${hour}(?: ?- ?${hour})?`;
 const [day, clock, before, after] = (
   ['day', 'clock', 'beforeHour', 'afterHour'] as const
