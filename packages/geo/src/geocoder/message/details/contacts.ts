@@ -23,12 +23,19 @@ function weighName(
   const opensClause = !first.shares('clause', previous) || previous!.isNumeric;
   const endsClause =
     !first.shares('clause', next) || next!.isNumeric || next!.is('other', 'at');
+  const intro = message.before(first, 'sentence').after('contact', 'named');
+  const isIntroduced =
+    intro?.isLight() ||
+    (intro && !intro.words[1] && first.shares('clause', previous));
   const isFull = name.length > 1;
   return weigh({
-    introduced:
-      message.before(first, 'sentence').governs('contact') &&
-      !previous?.is('at', 'from', 'to') &&
-      3,
+    introduced: isIntroduced && !previous?.is('at', 'from', 'to') && 3,
+    // "Det står Berg på dörren"
+    explained:
+      next?.is('contact') &&
+      first.shares('clause', previous) &&
+      first.shares('clause', next) &&
+      4.5,
     byPhone:
       neighbours.some(word => isNear(word) && word.figure?.kind === 'phone') &&
       2.5,
@@ -64,7 +71,7 @@ export function findContactNames(
     !places.some(place => overlap(place, word));
   const starts = [...words.keys()].filter(
     at =>
-      (words[at]!.isCapitalised || words[at - 1]?.is('contact')) &&
+      (words[at]!.isCapitalised || words[at - 1]?.is('named')) &&
       canBeName(words[at]!),
   );
   return starts.slice(0, maxNames).flatMap(at => {
@@ -79,7 +86,7 @@ export function findContactNames(
     const isArea =
       /^\d{5}/.test(words[at - 1]?.text ?? '') ||
       (areas.some(area => overlap(area, first)) &&
-        !words[at - 1]?.is('contact'));
+        (!words[at - 1]?.is('contact') || words[at - 1]!.is('be')));
     return !isArea && weighName(message, name, at, places) >= enough
       ? { span: around(name) }
       : [];

@@ -19,27 +19,27 @@ export const en = {
     box boxes pallet* parcel* package* item* stuff things goods furniture`,
   /** Says by itself that the goods are there. */
   lies: `located stored waiting (its|it_is|theyre|they_are)_(currently_|still_|now_|)(at|in)`,
-  address: `address* addr place location warehouse storage shop store street`,
+  address: `address* addr place location warehouse storage shop store street premises`,
   number: `number no nr house_(number|no) house`,
   town: `city town location`,
   corner: `corner intersection junction`,
   at: `at in on`,
-  be: `is are am be its im were thats theyre was`,
+  be: `is are am be its im were thats theyre was i_am this_is`,
   there: `there here that_(one|address|place)`,
   filler: `the a an it them this that which i we my our your his her their me us you one any anymore longer please pls do does off up of for
     just only still use send take should must will would can could want need yes yeah ok okay thanks exact full anything center centre finland lithuania
     with`,
-  home: `home live lives living staying flat apartment`,
-  work: `work works working workplace office offices job gym school`,
+  home: `home live lives living staying flat apartment (my|our)_(address|place) mine`,
+  work: `work works working workplace office offices job gym school study university`,
   /** Parking, a way in, and the writer's own whereabouts. */
   aside: `park parking parked entrance enter entry access
-    greetings key keys returns registered headquarters hq head_office showroom i_myself leave_the_(van|car|truck)`,
-  bought: `bought purchased got_(it|this)`,
+    greetings returns registered headquarters hq head_office showroom i_myself leave_the_(van|car|truck) (van|truck|car|driver)_can_(stop|wait)`,
+  bought: `bought purchased got_(it|this) got`,
   billing: `billing bill billed invoic* receipt`,
   closing: `regards sincerely cheers br best_wishes --`,
   company: `ltd inc llc gmbh vat team`,
-  not: `not no nope dont doesnt isnt arent never ignore disregard forget scratch cancel skip instead_of rather_than no_longer`,
-  cannot: `cant cannot can_not wont unable nobody no_one closed`,
+  not: `not no nope dont doesnt isnt arent never ignore disregard forget scratch cancel skip instead_of rather_than no_longer remove delete`,
+  cannot: `cant cannot can_not wont unable nobody no_one closed than anywhere_but`,
   wrong: `wrong incorrect outdated invalid mistake no_good cancelled (doesnt|wont|does_not|will_not)_work (not|isnt|no_longer)_(right|correct|valid|possible)`,
   old: `old previous former`,
   formerly: `used_to lived previously formerly last_time`,
@@ -47,9 +47,9 @@ export const en = {
   fresh: `new current now correct right these_days nowadays real actual`,
   change: `change changed switch amend`,
   correction: `actually correction meant i_mean typo mistyped instead change changed changes update updated make_(it|that) should_(be|have_been|say|read) after_all
-    scratch_that my_(bad|mistake) second_thought* edit wait_no no_(its|it_is|wait) * change_of_(plan|plans)`,
+    scratch_that my_(bad|mistake) second_thought* edit wait_no no_(its|it_is|wait) * change_of_(plan|plans) autocorrect`,
   /** A correction only right before an address. */
-  apology: `sorry oops whoops wait oh ah no nope hang_on hold_on`,
+  apology: `sorry oops whoops wait oh ah no nope hang_on hold_on ugh damn argh`,
   swap: `(other|wrong)_way_(a|)round vice_versa`,
   unsure: `maybe perhaps probably i_(think|guess|believe) not_sure (cant|dont)_remember (ill|will|let_me)_(check|confirm|double_check) or_something`,
   and: `and so because since`,
@@ -70,7 +70,8 @@ export const en = {
     loading dock gate entrance reception basement garage park parking front_desk neighbo* ask_for key keys beware (red|yellow|blue|white|grey|green|brick)_(house|building)`,
   call: `call ring text phone`,
   when: `when before arrival`,
-  contact: `contact contact_(person|name) ask_for name surname attn attention c_o recipient receiver sender buzz buzzer doorbell bell says (on|at)_the_(door|buzzer|intercom)`,
+  contact: `contact contact_(person|name) attn attention c_o recipient receiver sender buzz buzzer doorbell bell says (on|at)_the_(door|buzzer|intercom)
+    im i_am this_is`,
   day: `today tomorrow tonight (mon|tues|wednes|thurs|fri|satur|sun)day morning afternoon evening noon`,
   clock: ``,
   beforeHour: `after before by until till around between`,
@@ -81,16 +82,18 @@ export const en = {
   reference: `order invoice ref reference tracking account vat sku (promo|discount|product)_code business_id`,
   postcode: `zip zip_code postcode post(|al)_code`,
   helpDesk: `customer_(service|care) support`,
-  sale: `stored kept bought selling price`,
+  sale: `stored kept bought selling price pay offer`,
   header: `from to cc sent date`,
   wrote: `wrote original_message forwarded_message`,
-  abbreviation: `tel mob no st apt mr mrs ms ave`,
+  abbreviation: `tel mob no st apt mr mrs ms ave attn`,
   nearby: `opposite across near nearby next_to close_to behind beside past via same_building_as`,
   /** No name, and a shield against other senses and languages. */
   past: `was were`,
   hour: `three four five six seven eight nine ten eleven noon`,
   cancel: `cancel cancelled`,
   recorded: `says shows listed saved said gave wrote typed entered profile system account autofill* google on_file`,
+  flat: `flat apt apartment unit`,
+  named: `ask_for name surname name_is`,
   other: `hi hello hey dear thank tel mob* whatsapp customer sales subject (dont|do_not)_(forget|worry) no_(problem|worries|rush|hurry|need) why_not right_now good_(morning|afternoon|evening)`,
 };
 

@@ -14,27 +14,27 @@ export const fi: Lexicon = {
   goods: `sohv* kaap* kaappi* pöy(tä|dä)* sän(ky|gy)* tuoli* lipasto* hylly* kirjahylly* (pesu|tiski)kone* jääkaap* pakasti* patja* matto* tavara* kama*
     laatik* paket* lava* pyörä* piano* telkkari* nojatuoli* kalust* huonekalu* kuorma*`,
   lies: `löyty* sijait* odottaa (se|ne)_(on|ovat)_(nyt|tällä_hetkellä) haettavissa`,
-  address: `osoit* osot* os käyntiosoit* katuosoit* paik(ka|kaan|asta) varasto* kohdalla`,
+  address: `osoit* osot* os käyntiosoit* katuosoit* paik(ka|kaan|asta) varasto* kohdalla toimipis* toimitil*`,
   number: `nro no nr numero* talon_numero talonumero* talo talo(ssa|on|sta)`,
   town: `postitoimipaikka toimipaikka kaupunki paikkakunta kunta sijainti`,
   corner: `kulma* risteys* risteyks* nurka*`,
   be: `on o oo ole oon olen oli ollut ovat olemme ollaan olekaan ookaan onkin olikin onko onks olisi ois`,
   there: `sinne siellä siel sieltä siihen siitä tänne täällä täält* tuonne tonne tuohon tohon tuolla siinä`,
   filler: `se sen sitä ne niitä tämä tää tän toi mä minä mun minun me meidän meiän sun sinun sä enää jo vielä ihan vain pliis kiitos tarkka
-    mitään pois kannata kyllä joo juu ok siis eli ku kun just vaikka suoraan keskusta* fi fin suomi halua* käytä edelleen`,
+    mitään pois kannata kyllä joo juu ok siis eli ku kun just vaikka suoraan keskusta* fi fin suomi halua* käytä edelleen voi saa pitää`,
   home: `koti koti(in|osoite|osoitteeseen) koto(na|a) himaan himassa asun asu asuta asuu asumme asutaan asun(to|non|nosta|toon) kämp* luon(a|ani|ta) meille meiltä meillä
-    kotiosoit*`,
-  work: `töi(ssä|hin|stä|s) työ(osoit|paik|maa)* työskentel* duuni* toimisto* konttori* koulussa salilla kylässä mökillä`,
+    kotiosoit* (mun|minun|meidän|oma)_(osoite|osote) osoitteeni osoitteemme`,
+  work: `töi(ssä|hin|stä|s) työ(osoit|paik|maa)* työskentel* duuni* toimisto* konttori* koulussa salilla kylässä mökillä opiskelen`,
   aside: `pysäkö* parkk* parkis* jätä_auto sisäänkäyn* käynti sisäänajo ajo
-    terveisiä itse_asun asun_itse avai(n|met|men) palautus* pääkonttori* postiosoite (auton|pakun)_(voi|saa|voit)*`,
+    terveisiä itse_asun asun_itse palautus* pääkonttori* postiosoite (auton|pakun)_(voi|saa|voit)*`,
   bought: `ostin ostettu ostettiin ostimme kävin olin`,
   billing: `laskutus* lasku laskun laskut laskuosoit* maksaja* kuitti kuitin`,
   closing: `terveisin terv t yst_terv ystävällisesti yt`,
   company: `oy oyj ky tmi ry y_tunnus myymälä* liike`,
-  not: `ei en emme eikä älä älkää elä ei_tarvi* unohda unohtakaa et ethän ette ettehän`,
-  cannot: `(en|ei|emme)_(voi|pääse|ehdi|pysty) ei_(ole|oo)_ketään kiinni suljettu remontissa`,
+  not: `ei en emme eikä älä älkää elä ei_tarvi* unohda unohtakaa et ethän ette ettehän unohtaa poista poistakaa`,
+  cannot: `(en|ei|emme)_(voi|pääse|ehdi|pysty) ei_(ole|oo)_ketään kiinni suljettu remontissa kuin`,
   wrong: `väärä* virheelli* ei_(käy|käykään|sovi|onnistu|toimi|pidä_paikkaansa) ei_(ole|oo)_(enää_|)(voimassa|oikea|oikein|käytössä) ei_enää_(käy|päde)
-    vanhentun* peru(ttu|untui|taan) sijaan sijasta tilalle asemesta ei_pidä_enää_paikkaansa`,
+    vanhentun* peru(ttu|untui|taan) sijaan sijasta tilalle asemesta ei_pidä_enää_paikkaansa ei_onnistukaan`,
   old: `vanha vanha(an|sta|ssa|n|lta|lle) entin* entis* edelli* aiempi aikaisempi ent`,
   formerly: `asui(n|mme|) asuttiin oli_ennen ennen_oli aiemmin aikaisemmin viimeksi viime_kerralla`,
   moved: `muuti(n|mme) muutti muutettiin muuttanut muuttaneet muutettu siirretty siirsin siirtynyt`,
@@ -42,7 +42,7 @@ export const fi: Lexicon = {
   correction: `eiku eikun eikä_kun ei_ku ei_kun ei_vaan ei_se_on korjau* korjaan korjat* tarkoitin tarkotin piti_(olla|kirjoittaa|sanoa) pitää_olla väärin typo* kirjoitusvirhe* näppäilyvirhe*
     sittenkin sittenki muutos muuttu(i|u|nut) vaihtu(i|u|nut) vaihde(taan|ttu) vaihda päivitys mieluummin mielummin onkin olikin
     ai_ei oikeesti oikeasti`,
-  apology: `sori sorry anteeksi anteeks siis oho hups oops äh tai_siis odota oota hetkinen`,
+  apology: `sori sorry anteeksi anteeks siis oho hups oops äh tai_siis odota oota hetkinen vittu perkele hitto voi_ei äääh`,
   swap: `toisinpäin toisin_päin päinvastoin`,
   unsure: `ehkä kai muistaakseni luultavasti varmaan en_(muista|ole_varma|oo_varma) tarkistan varmistan tjsp tms taitaa tais taisi`,
   and: `ja joten niin nii koska`,
@@ -62,8 +62,8 @@ export const fi: Lexicon = {
     (ykkös|kakkos|kolmos|nelos|vitos|viitos|kutos|kuutos|pohja|katu)kerro* ((punai|keltai|sini|valkoi)nen|harmaa|vihreä|ruskea)_(|puu|tiili|kerros|omakoti|rivi)(talo|ovi)`,
   call: `soita soittakaa soitathan soitto soittaa`,
   when: `kun ku ennen saapue*`,
-  contact: `yhteyshenkilö* yhteyshlö yht_hlö kysy nimi nimeni nimellä sukunimi ove(ssa|s)_(lukee|nimi) ovessa summerissa summerissa_lukee lukee summeri ovikello(ssa|)
-    vastaanottaja* vastaanottaa lähettäjä vastassa paikalla tilaaja`,
+  contact: `yhteyshenkilö* yhteyshlö yht_hlö kysy ovessa summerissa lukee summeri ovikello(ssa|)
+    vastaanottaja* vastaanottaa lähettäjä vastassa paikalla tilaaja ottaa_vastaan olen oon summeria`,
   day: `tänään huomenna huomen ylihuomenna (maanantai|tiistai|keskiviikko|torstai|perjantai|lauantai|sunnuntai)(na|) aamulla (aamu|ilta)päivällä illalla
     (yhde|kahde|kolme|neljä|viide|kuude|seitsemä|kahdeksa|yhdeksä|kymmene)lt(a|ä)`,
   clock: `klo kello kl`,
@@ -74,16 +74,18 @@ export const fi: Lexicon = {
   reference: `tilaus* tilauks* viite* lasku laskun* seuranta* lähetystunnus y-tunnus tili tilinumero tilille asiakasn* tuoten* (tuote|alennus|ale)koodi fax faks*`,
   postcode: `postinumero postinro`,
   helpDesk: `asiakaspalvelu* vaihde`,
-  sale: `ollut säilyt* ostettu myydään myyn hinta`,
+  sale: `ollut säilyt* ostettu myydään myyn hinta maksan tarjoan`,
   header: `lähettäjä vastaanottaja lähetetty päiväys`,
   wrote: `kirjoitti alkuperäinen_viesti välitetty_viesti`,
   abbreviation: `os puh nro as yst terv esim klo kl ent`,
-  nearby: `vastapää* viere* lähellä lähelle takana ohi kautta sama_(talo|rakennus)_kuin`,
+  nearby: `vastapää* viere* lähellä lähelle takana ohi kautta sama_(talo|rakennus)_kuin näet`,
   change: `vaihda vaihtaa vaihtakaa vaihtaisit* vaihtu(i|nut) muuta muuttakaa muuttunut korjaa korjata muuttuu vaihtuu`,
   past: `oli olivat ennen`,
   hour: `(yhde|kahde|kolme|neljä|viide|kuude|seitsemä|kahdeksa|yhdeksä|kymmene)n`,
   cancel: `peruut* perun peruu*`,
   recorded: `lukee luki näkyy näyttää merkitty ilmoitin annoin laitoin kirjoitin sanoin profiili* järjestelmä* tiedoissa* navigaattori* kirjoilla`,
+  flat: `asunto as rappu`,
+  named: `nimi nimeni nimellä sukunimi ove(ssa|s)_(lukee|nimi) summerissa_lukee`,
   other: `moi moikka hei terve selvä puh* p gsm mobilepay asiakas myynti no_niin no ei_(kiirettä|haittaa|hätää|ongelmaa|se_mitään) (älä|älkää)_(unohda|unohtako)
-    kysy_(lisää|jos|vaan|rohkeasti) toimitusjohtaja toimitusmaksu* toimituskulu* rappu`,
+    kysy_(lisää|jos|vaan|rohkeasti) toimitusjohtaja toimitusmaksu* toimituskulu*`,
 };

@@ -92,7 +92,9 @@ function merge(known: Address, again: Address): void {
   const isAffirmed =
     again.roleWeight >= statedRole ||
     (again.kind !== 'street' &&
-      (known.why === 'not_a_stop' || again.context.since.has('correction')));
+      (known.why === 'not_a_stop' ||
+        known.context.isQuestion ||
+        again.context.since.has('correction')));
   if (again.why ? again.why !== 'not_a_stop' : isAffirmed)
     Object.assign(
       known,
@@ -202,7 +204,10 @@ function counts(address: Address, all: Address[]): boolean {
     isPaired ||
     said.some(each => each.has('pickup', 'dropoff')) ||
     (lead.has('goods') && !mention.direction);
-  return kind !== 'landmark' || (isEnd && isMeant);
+  return (
+    kind !== 'landmark' ||
+    (isEnd && isMeant && !(lead.has('bought') && !said[2]))
+  );
 }
 
 /** The doors that a message names, with those that it takes back or replaces marked so. */

@@ -43,6 +43,11 @@ function isTrip(one: Address, other: Address): boolean {
   );
 }
 
+/** The writer's own home is a likely drop-off. Any other objection tells against a stop that no word asks for. */
+const isSlighted = ({ objection, context }: Address): boolean =>
+  objection.weight > 0 &&
+  !(objection.why === 'not_a_stop' && context.opening.has('home'));
+
 /** Picks the trip's two ends, and says of every other address why it is not one. */
 export function chooseStops(addresses: Address[]): Address[] {
   recall(addresses);
@@ -50,16 +55,13 @@ export function chooseStops(addresses: Address[]): Address[] {
     addresses.filter(({ why }) => !why),
     [
       ({ kind, found }) => Number(kind === 'street' || !found),
-      ({ objection }) => objection.weight,
+      each => each.objection.weight + Number(isSlighted(each)),
       ({ roleWeight }) => -Math.min(roleWeight, statedRole),
     ],
   );
   const ends = Object.values(opposite).flatMap(
     role => open.find(each => each.role === role) ?? [],
   );
-  // The writer's own home is a likely drop-off. Any other objection tells against a stop that no word asks for.
-  const isSlighted = ({ objection, context }: Address) =>
-    objection.weight > 0 && !context.opening.has('home');
   const spare = open.filter(
     (each, at) =>
       each.roleWeight < statedRole && (at === 0 || !isSlighted(each)),

@@ -42,7 +42,7 @@ const endsIn = (passage: Passage, sense: Sense): boolean =>
   passage.after(sense)?.has('pickup', 'dropoff') === false;
 
 function weighRefusal(context: Context, hasRole: boolean): number {
-  const { since, opening, lead, onward, tail, sequel, first, isQuestion } =
+  const { message, mention, since, opening, lead, onward, tail, sequel } =
     context;
   const isDenied = denies(lead);
   const near = [...opening.clauses, tail, ...sequel.slice(0, 1)];
@@ -57,21 +57,21 @@ function weighRefusal(context: Context, hasRole: boolean): number {
   const takesBack = (clause: Passage, at: number) =>
     clause.saysOnly('wrong') ||
     (clause.saysOnly('not') &&
-      (clause.has('there') || (isQuestion && at === 0 && !clause.words[3])));
+      (clause.has('there') ||
+        (context.isQuestion && at === 0 && !clause.words[3])));
   return weigh({
     denied: isDenied && 4,
     calledWrong:
       ((lead.governs('wrong') && !trailsPrevious) ||
         (following.saysOnly('wrong') &&
-          following.clauses.length === 1 &&
-          following.last!.shares('sentence', first))) &&
+          following.last!.shares('clause', message.lastOf(mention)))) &&
       4,
     // "Älä tuo sinne", "That's wrong", and a plain "No" to a question
     takenBack: (tail.saysOnly('not') || sequel.some(takesBack)) && 3,
     contrasted:
       opening.has('not', 'cannot') &&
       context.nextInSentence &&
-      onward.governs('rather') &&
+      onward.has('rather') &&
       2,
     hindered:
       near.some(
@@ -99,12 +99,20 @@ function weighPast(context: Context, isMove: boolean): number {
     clause => clause.saysOnly('old') && !clause.has(...verbs),
   );
   return weigh({
-    past: lead.after('formerly')?.has('fresh') === false && 4,
-    movedOut: endsIn(lead, 'moved') && directionOf(context) === 'pickup' && 4,
+    past:
+      (lead.after('formerly')?.has('fresh') === false ||
+        tail.saysOnly('formerly')) &&
+      4,
+    movedOut:
+      (endsIn(lead, 'moved') || tail.has('moved')) &&
+      directionOf(context) === 'pickup' &&
+      4,
     changedFrom: lead.has('change') && leadsOn && 4,
     // "(was Bulevardi 12)"
     onlyWas: lead.has('past') && !lead.words[1] && 1,
     was: !isMove && (lead.has('past') || tail.words[0]?.is('past')) && 1,
+    oldSomething:
+      !isMove && !isUsed && lead.after('old')?.has('goods') === false && 1,
     onRecord: (lead.has('recorded') || tail.has('recorded')) && 1,
     old: !isMove && ((lead.governs('old') && !isUsed) || isCalledOld) && 3,
   });
@@ -113,6 +121,9 @@ function weighPast(context: Context, isMove: boolean): number {
 function weighAside(context: Context, hasRole: boolean): number {
   const { message, mention, approach, opening, preface, lead, onward, tail } =
     context;
+  // A name and a title above an address, at the foot of a mail.
+  const isLastBlock =
+    !context.next && opening.isEmpty && approach.clauses.length > 2;
   return weigh({
     aside: (endsIn(lead, 'aside') || lead.governs('nearby')) && 4,
     billed:
@@ -126,10 +137,17 @@ function weighAside(context: Context, hasRole: boolean): number {
     calledAside: tail.saysOnly('aside', 'nearby', 'billing') && 2,
     atWork: !hasRole && (preface.has('work') || tail.has('work')) && 2,
     // "Asun Bulevardi 12, mutta sohva on Siilitie 9"
-    conceded: !hasRole && context.nextInSentence && onward.has('but') && 2,
+    conceded:
+      !hasRole &&
+      context.nextInSentence &&
+      onward.has('but') &&
+      !lead.has('moved', 'fresh') &&
+      2,
     unprompted:
       !hasRole &&
-      (opening.has('home', 'bought') || approach.has('company')) &&
+      (opening.has('home', 'bought') ||
+        approach.has('company') ||
+        isLastBlock) &&
       1,
     workInPassing:
       hasRole && preface.has('work') && !preface.has(...verbs) && 1,
@@ -151,14 +169,8 @@ export const objectionTo = (
   )!;
 
 /** Whether the writer is unsure of an address, or changes it in a way that was not understood. */
-export function isUnclear({
-  lead,
-  tail,
-  sequel,
-  onward,
-  first,
-  next,
-}: Context): boolean {
+export function isUnclear(context: Context): boolean {
+  const { message, lead, tail, sequel, onward, first, next } = context;
   const hedges = (clause: Passage) =>
     clause.has('unsure') &&
     (clause.has('number', 'address') ||
@@ -168,14 +180,21 @@ export function isUnclear({
     clause.saysOnly('change') ||
     (clause.has('address') && clause.has('correction', 'wrong', 'also'));
   // "Nej vänta, 14 ska det nog stå"
-  const isStray = onward.words.some((word, at) => {
+  const isStray = onward.words.slice(0, 40).some((word, at) => {
     const before = new Passage(onward.words.slice(Math.max(0, at - 6), at));
+    const sentence = before.in('sentence', word);
+    const isBare =
+      at < 4 &&
+      !sentence.words[2] &&
+      !word.shares('sentence', first) &&
+      !message.after(word);
+    const isOwned =
+      sentence.has('flat', 'sale', 'at', 'abbreviation') ||
+      sentence.words.some(each => each.isNumeric || each.text.length === 1);
     return (
-      /^\d/.test(word.text) &&
-      before.has('correction') &&
-      !before
-        .in('sentence', word)
-        .words.some(each => each.isNumeric || each.text.length === 1)
+      /^\d{1,3}$/.test(word.text) &&
+      !isOwned &&
+      (isBare || before.has('correction'))
     );
   });
   return (

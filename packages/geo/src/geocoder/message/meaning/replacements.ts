@@ -47,6 +47,9 @@ function weighReplacing(newer: Address, older: Address, cued: boolean): number {
   const isNeighbour = older.mentions.some(
     each => each.next === mention || each.mention === next,
   );
+  const isHinted =
+    (isSameRole ? between : since).has('correction', 'apology', 'moved') ||
+    lead.after('fresh')?.has('goods') === false;
   const isAdded =
     opening.has('also', 'if') || tail.has('also') || lead.governs('or');
   return weigh({
@@ -59,10 +62,12 @@ function weighReplacing(newer: Address, older: Address, cued: boolean): number {
       3,
     // "Älä tuo Bulevardi 12, vaan Siilitie 9"
     fillsItsPlace: isWithdrawn(older) && isNeighbour && 3,
-    cueEarlier:
-      !cued &&
-      (isSameRole ? between : since).has('correction', 'apology', 'moved') &&
-      1.5,
+    cueEarlier: isHinted && !cued && 1.5,
+    objectedTo:
+      (isHinted || cued) &&
+      older.objection.weight > 0 &&
+      older.objection.why !== 'not_a_stop' &&
+      1,
     // "The order says Bulevardi 12, but I want it at Siilitie 9"
     contrasts:
       isNeighbour &&

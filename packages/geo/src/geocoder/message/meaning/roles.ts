@@ -7,6 +7,7 @@ import type { Context } from './context';
 
 export const opposite = { pickup: 'dropoff', dropoff: 'pickup' } as const;
 export const parties = { pickup: 'sender', dropoff: 'recipient' } as const;
+const ages = { pickup: 'old', dropoff: 'fresh' } as const;
 const verbs = { pickup: 'pickup', dropoff: 'dropoff' } as const;
 const prepositions = { pickup: 'from', dropoff: 'to' } as const;
 
@@ -109,7 +110,7 @@ export function roleOf(
         affirmed(sequel.filter(clause => clause.has('there'))).includes(role) &&
         2,
       endOfMove:
-        isMove && lead.governs(role === 'pickup' ? 'old' : 'fresh') && 2,
+        isMove && (lead.governs(ages[role]) || tail.saysOnly(ages[role])) && 2,
       listed:
         role === previous && !since.words[1] && since.has('and', 'or') && 2,
       goodsThere: role === 'pickup' && !verb && isThere && 1.75,
@@ -122,11 +123,16 @@ export function roleOf(
           sequel.filter(clause => clause.last?.shares('sentence', first)),
         ).includes(role) &&
         0.75,
-      goodsFirst:
+      // "Se on Bulevardi 12 ja pitäisi saada Siilitie 9"
+      goesOn:
         role === 'pickup' &&
-        context.next &&
-        lead.last?.is('goods') &&
         !verb &&
+        context.next &&
+        (lead.last?.is('goods') ||
+          (lead.has('be') &&
+            context.nextInSentence &&
+            context.onward.words[0]?.is('and') &&
+            context.onward.has('dropoff'))) &&
         1,
       // "Where shall I bring it?" "Siilitie 9"
       askedFor:

@@ -70,7 +70,7 @@ export function findLandmarks(
       'filler',
     );
     if (
-      word.text.length < 3 ||
+      word.text.length < 2 ||
       !(isLedTo || word.isCapitalised) ||
       !isFree(word)
     )
@@ -82,11 +82,13 @@ export function findLandmarks(
     const span = around([word, ...more]);
     const direction = roleOfEndings(country, [(more.at(-1) ?? word).text]);
     const lead = message.before(word, 'clause');
-    const isEnd = direction
-      ? word.isCapitalised || lead.has('pickup', 'dropoff')
-      : (lead.governs('from', 'to', 'pickup', 'dropoff') &&
-          (word.isCapitalised || previous?.is('from', 'to'))) ||
-        (word.isCapitalised && lead.has('goods') && lead.governs('be', 'lies'));
+    const hasVerb = lead.has('pickup', 'dropoff');
+    const isAnnounced =
+      lead.governs('from', 'to', 'pickup', 'dropoff', 'lies') ||
+      ((hasVerb || lead.has('goods')) && lead.last?.is('at', 'be'));
+    const isEnd = word.isCapitalised
+      ? direction || isAnnounced
+      : (direction && hasVerb) || previous?.is('from', 'to');
     const isArea = areas.some(
       area => area.span[0] <= span[0] && area.span[1] >= span[1],
     );
@@ -108,14 +110,21 @@ export function findLandmarks(
         'to',
         'from',
         'toward',
-        'home',
         'rather',
         'correction',
       );
+      const direction =
+        next?.direction ??
+        roleOfEndings(
+          country,
+          gap
+            ?.where(word => word.is('home', 'address'))
+            .words.map(({ text }) => text) ?? [],
+        );
       if (
         next &&
         !turnsAway &&
-        (next.direction ?? mention.direction) === mention.direction
+        (direction ?? mention.direction) === mention.direction
       )
         return [];
       const [name, word] = [message.quote(mention), message.firstOf(mention)];

@@ -46,7 +46,7 @@ function namesPlace(message: Message, name: KnownName): boolean {
       word.isCapitalised && cost >= costs.inflection && population >= 300 && 1,
     followsNumber: followsNumber && population >= 20 && cost === 0 && 1,
 
-    everydayWord: !word.isUnknown && -3,
+    everydayWord: !word.isUnknown && (word.isCapitalised ? -3 : -9),
     // Salo and Lahti are surnames too.
     followsName:
       cost === 0 && lead.last?.isUnknown && lead.last.isCapitalised && -3,

@@ -42,7 +42,7 @@ const codes = pattern(
   'g',
   codeWord.source,
   // "The code for the downstairs door is 5566", "kod do bramy 9090"
-  String.raw`(?:(?: [a-z]{1,20}){0,5}(?: ${anyOf('be')}:? |: ?| (?=[#*]?\d{4}))|\.? ?(?=\d{3})|[-=:"( ]{0,3}\n?)${codeValue}`,
+  String.raw`(?:['’]s)?(?:(?: [a-z]{1,20}){0,5}(?: ${anyOf('be')}:? |: ?| (?=[#*]?\d{4}))|\.? ?(?=\d{3})|[-=:"( ]{0,3}\n?)${codeValue}`,
   String.raw`|(?<![\d-])\d{4,6}[#*]? (?:${anyOf('be')} (?:[a-z]{2,3} )?|\()${codeWord.source}(?![-: ]*\d)\)?`,
 );
 /** A code needs no word of its own soon after one: "What is the code?" "4821". */
