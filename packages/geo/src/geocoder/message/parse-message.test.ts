@@ -108,6 +108,63 @@ test('a word that is also a hamlet does not move a house that exists', () => {
   ]);
 });
 
+test.each([
+  [
+    'Nouto Kalustetalo Ankkurista, toimitus Siilitie 9',
+    ['Kalustetalo Ankkuri', 'Siilitie 9'],
+  ],
+  [
+    'Vie ne Bulevardilta 12 Kaupungintalolle',
+    ['Bulevardi 12', 'Kaupungintalo'],
+  ],
+  [
+    'Pick up from Rautakauppa Vasara and bring to Siilitie 9',
+    ['Rautakauppa Vasara', 'Siilitie 9'],
+  ],
+  ['Paimti iš Rotušės, nuvežti į Žalgirio 90', ['Rotušė', 'Žalgirio g. 90']],
+  ['Nouto Kalustetalo Ankkurista, Teollisuuskatu 21', ['Teollisuuskatu 21']],
+  ['Ostin sen Kalustetalo Ankkurista. Nouto Siilitie 9', ['Siilitie 9']],
+  ["It's near Kaupungintalo: Siilitie 9", ['Siilitie 9']],
+])('a shop is a stop only when the words make it one: %j', (text, labels) => {
+  expect(parse(text).stops.map(({ place }) => place.label)).toEqual(labels);
+});
+
+test.each([
+  'Nouto Annankadun ja Bulevardin kulmasta',
+  'Pick up at the corner of Annankatu and Bulevardi',
+  'Забрать на углу Пилимо и Гедимино',
+  'Paimti Pylimo ir Gedimino sankryžoje',
+])('a corner is one stop: %j', text => {
+  expect(parse(text).stops).toMatchObject([
+    { role: 'pickup', place: { kind: 'corner' } },
+  ]);
+});
+
+test('a stop that the map lacks, or more addresses than are read, leave the rest in doubt', () => {
+  const crowd = Array.from({ length: 20 }, (_, at) => `ei Hämeentie ${at + 1}`);
+  for (const rest of ['nouto Kuusamakujanpolku 7', crowd.join(', ')])
+    expect(parse(`Toimitus Siilitie 9, ${rest}`).stops).toMatchObject([
+      { sure: false, doubt: 'unclear' },
+    ]);
+});
+
+test.each([
+  'Siilitie 9 B 4',
+  'Hämeentie 999',
+  'Fleminginkatu 12',
+  'Kalevakatu 6',
+  'Kirkkokatu 5, Haukivaara',
+  'Hämeentie 12, 20540',
+  'Hämeentie 12, Tukholma',
+  'Ozo g. 25, Darius',
+])('%j has the same verdict typed as pasted', text => {
+  const verdict = ['sure', 'tied', 'ignored', 'guessed'] as const;
+  const [typed] = sample.search(text, sampleFacts.centres.lokkilahti).places;
+  const [pasted] = parse(`Toimitus ${text}. Kiitos!`).stops;
+  expect(pasted?.place.label).toBe(typed?.label);
+  for (const field of verdict) expect(pasted?.[field]).toBe(typed?.[field]);
+});
+
 // A pattern that backtracks without bound never returns at this length.
 test('any text up to the limit gets a valid reply', () => {
   const word = fc.oneof(

@@ -24,9 +24,12 @@ function weighName(
   const endsClause =
     !first.shares('clause', next) || next!.isNumeric || next!.is('other', 'at');
   const intro = message.before(first, 'sentence').after('contact', 'named');
+  // "Olen Riikka", but not "olen Prismassa"
+  const isWhere = /^.{5,}(?:ssa|lla|oje)$/.test(first.text);
   const isIntroduced =
-    intro?.isLight() ||
-    (intro && !intro.words[1] && first.shares('clause', previous));
+    !isWhere &&
+    (intro?.isLight() ||
+      (intro && !intro.words[1] && first.shares('clause', previous)));
   const isFull = name.length > 1;
   return weigh({
     introduced: isIntroduced && !previous?.is('at', 'from', 'to') && 3,

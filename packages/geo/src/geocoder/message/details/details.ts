@@ -64,8 +64,12 @@ function findInstructions(message: Message, taken: Located[]): Located[] {
     const run = new Passage(words);
     const isAboutAccess =
       run.has('access') || (run.has('call') && run.has('when'));
+    // "Not before 6" must not become "before 6".
+    const limitsTime =
+      run.has('not', 'cannot', 'work') &&
+      words.some(word => word.figure?.kind === 'time');
     if (
-      !isAboutAccess ||
+      !(isAboutAccess || limitsTime) ||
       run.has('sale') ||
       prose[words[0]!.span[0]] === '|' ||
       plain[run.last!.span[1]] === '?'

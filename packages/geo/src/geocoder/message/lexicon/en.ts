@@ -19,7 +19,7 @@ export const en = {
     box boxes pallet* parcel* package* item* stuff things goods furniture`,
   /** Says by itself that the goods are there. */
   lies: `located stored waiting (its|it_is|theyre|they_are)_(currently_|still_|now_|)(at|in)`,
-  address: `address* addr place location warehouse storage shop store street premises`,
+  address: `address* addr place location warehouse storage shop store street premises (my|our)_(address|place)`,
   number: `number no nr house_(number|no) house`,
   town: `city town location`,
   corner: `corner intersection junction`,

@@ -14,7 +14,7 @@ export const fi: Lexicon = {
   goods: `sohv* kaap* kaappi* pöy(tä|dä)* sän(ky|gy)* tuoli* lipasto* hylly* kirjahylly* (pesu|tiski)kone* jääkaap* pakasti* patja* matto* tavara* kama*
     laatik* paket* lava* pyörä* piano* telkkari* nojatuoli* kalust* huonekalu* kuorma*`,
   lies: `löyty* sijait* odottaa (se|ne)_(on|ovat)_(nyt|tällä_hetkellä) haettavissa`,
-  address: `osoit* osot* os käyntiosoit* katuosoit* paik(ka|kaan|asta) varasto* kohdalla toimipis* toimitil*`,
+  address: `osoit* osot* os käyntiosoit* katuosoit* paik(ka|kaan|asta) varasto* kohdalla toimipis* toimitil* (mun|minun|meidän|oma)_(osoite|osote)`,
   number: `nro no nr numero* talon_numero talonumero* talo talo(ssa|on|sta)`,
   town: `postitoimipaikka toimipaikka kaupunki paikkakunta kunta sijainti`,
   corner: `kulma* risteys* risteyks* nurka*`,
@@ -77,7 +77,7 @@ export const fi: Lexicon = {
   sale: `ollut säilyt* ostettu myydään myyn hinta maksan tarjoan`,
   header: `lähettäjä vastaanottaja lähetetty päiväys`,
   wrote: `kirjoitti alkuperäinen_viesti välitetty_viesti`,
-  abbreviation: `os puh nro as yst terv esim klo kl ent`,
+  abbreviation: `os puh nro as yst terv esim klo kl ent pl`,
   nearby: `vastapää* viere* lähellä lähelle takana ohi kautta sama_(talo|rakennus)_kuin näet`,
   change: `vaihda vaihtaa vaihtakaa vaihtaisit* vaihtu(i|nut) muuta muuttakaa muuttunut korjaa korjata muuttuu vaihtuu`,
   past: `oli olivat ennen`,

@@ -12,7 +12,7 @@ export const lt: Lexicon = {
   goods: `sof(a|ą|os|as) spint* stal(as|ą|ai|o) lov(a|ą|os) kėd* komod* fotel* šaldytuv* skalbykl* mašin(a|ą) čiužin* lentyn* dėž* daikt* bald* prek(ė|ę|ės|es)
     krovin* siunt(a|ą) dvirat* palet* padėkl*`,
   lies: `stovi randasi guli`,
-  address: `adres* gatv(ė|ę|ėje) viet(a|ą|oje) sandėl*`,
+  address: `adres* gatv(ė|ę|ėje) viet(a|ą|oje) sandėl* (mano|mūsų)_adresas`,
   number: `nr numer* namas namo namo_(nr|numeris)`,
   town: `miestas savivaldybė vieta`,
   corner: `kamp(as|e|o|ą) sankryž* sankirt*`,
@@ -57,7 +57,7 @@ export const lt: Lexicon = {
   contact: `kontakt* kontaktinis_asmuo klausk* klausti paklausk* ieškok* gavėja(s|) siuntėja(s|) pasitiks priims ant_durų ieškoti esu`,
   day: `šiandien rytoj ryt poryt (pirma|antra|trečia|ketvirta|penkta|šešta|sekma)dien* ryte vakare po_pietų`,
   beforeHour: `po iki apie nuo tarp`,
-  afterHour: `val valand* h`,
+  afterHour: `val valand*`,
   measure: `eur(ai|ų|ą|us) vnt metr(ai|ų) litr* minu(tė|čių|tes)*`,
   counted: `maiš* žmon* dien* savait* met(ai|ų|us) viet(ų|os) stalči* dali(ų|s|ys) durų`,
   month: `sausio vasario kovo balandžio gegužės birželio liepos rugpjūčio rugsėjo spalio lapkričio gruodžio`,

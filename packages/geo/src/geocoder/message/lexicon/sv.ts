@@ -11,7 +11,7 @@ export const sv: Lexicon = {
   moving: `flytt flytta flyttar flytten`,
   goods: `soffa* skåp* bord* säng* stol* byrå* hylla* bokhylla* tvättmaskin* kylskåp* låd* paket* saker* möbl* möbel* pall* varor*`,
   lies: `finns står`,
-  address: `adress* besöksadress* lager lagret`,
+  address: `adress* besöksadress* lager lagret (min|vår)_adress`,
   number: `nummer numret husnum*`,
   town: `postort ort stad`,
   corner: `hörn* korsning*`,

@@ -90,7 +90,14 @@ function weighRefusal(context: Context, hasRole: boolean): number {
   });
 }
 
-function weighPast(context: Context, isMove: boolean): number {
+const isConceded = ({ nextInSentence, onward, lead }: Context): boolean =>
+  nextInSentence && onward.has('but') && !lead.has('moved', 'fresh');
+
+function weighPast(
+  context: Context,
+  hasRole: boolean,
+  isMove: boolean,
+): number {
   const { lead, tail, sequel, leadsOn } = context;
   const isUsed = lead.words
     .slice(0, -(lead.after('old')?.words.length ?? 0) - 1)
@@ -113,14 +120,16 @@ function weighPast(context: Context, isMove: boolean): number {
     was: !isMove && (lead.has('past') || tail.words[0]?.is('past')) && 1,
     oldSomething:
       !isMove && !isUsed && lead.after('old')?.has('goods') === false && 1,
-    onRecord: (lead.has('recorded') || tail.has('recorded')) && 1,
+    // "Skelbime parašyta Ozo 25, bet iš tikrųjų Ozo 18"
+    onRecord:
+      (lead.has('recorded') || tail.has('recorded')) &&
+      (isConceded(context) && !hasRole ? 2 : 1),
     old: !isMove && ((lead.governs('old') && !isUsed) || isCalledOld) && 3,
   });
 }
 
 function weighAside(context: Context, hasRole: boolean): number {
-  const { message, mention, approach, opening, preface, lead, onward, tail } =
-    context;
+  const { message, mention, approach, opening, preface, lead, tail } = context;
   // A name and a title above an address, at the foot of a mail.
   const isLastBlock =
     !context.next && opening.isEmpty && approach.clauses.length > 2;
@@ -137,12 +146,7 @@ function weighAside(context: Context, hasRole: boolean): number {
     calledAside: tail.saysOnly('aside', 'nearby', 'billing') && 2,
     atWork: !hasRole && (preface.has('work') || tail.has('work')) && 2,
     // "Asun Bulevardi 12, mutta sohva on Siilitie 9"
-    conceded:
-      !hasRole &&
-      context.nextInSentence &&
-      onward.has('but') &&
-      !lead.has('moved', 'fresh') &&
-      2,
+    conceded: !hasRole && isConceded(context) && 2,
     unprompted:
       !hasRole &&
       (opening.has('home', 'bought') ||
@@ -162,7 +166,7 @@ export const objectionTo = (
   maxBy<Objection>(
     [
       { why: 'refused', weight: weighRefusal(context, hasRole) },
-      { why: 'former', weight: weighPast(context, isMove) },
+      { why: 'former', weight: weighPast(context, hasRole, isMove) },
       { why: 'not_a_stop', weight: weighAside(context, hasRole) },
     ],
     ({ weight }) => weight,

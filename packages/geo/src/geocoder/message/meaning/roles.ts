@@ -143,7 +143,7 @@ export function roleOf(
       toward:
         role === 'dropoff' &&
         lead.governs('toward') &&
-        !lead.has('home', 'work', 'be', 'come') &&
+        !lead.has('home', 'work', 'be', 'come', 'formerly') &&
         1,
     });
   const [pickup, dropoff] = [weightOf('pickup'), weightOf('dropoff')];

@@ -51,7 +51,7 @@ function weighText(
     announced: isAnnounced && 2,
     locality: beside.length > 0 && 1,
     standsAlone: lead.isEmpty && !next && 1,
-    onMap: known?.spelling === 'exact' && 1,
+    onMap: known && (known.spelling === 'exact' || endsPhrase) && 1,
     capitalised: word.isCapitalised && !lead.isEmpty && 1,
     hasFlat: door && /\d ?[-a-z,]\D*\d/i.test(message.quote(door)) && 1,
     distinctive: known && letters >= 9 && 1,

@@ -36,8 +36,9 @@ export const findCorners = (
     });
     const [span, { country }] = [around([one, other, word ?? one]), one];
     const direction = roleOfEndings(country, [word?.text ?? '']);
-    return found?.place.kind === 'corner'
-      ? { kind: 'corner', span, country, found, direction }
+    const corner = found?.place.kind === 'corner' ? found : undefined;
+    return corner || word
+      ? { kind: 'corner', span, country, found: corner, direction }
       : [];
   });
 

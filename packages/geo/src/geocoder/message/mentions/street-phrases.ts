@@ -1,7 +1,7 @@
 import type { Country } from '@cargo-ride/contract';
 import { grammars } from '../../grammar';
 import { pattern } from '../../grammar/grammar';
-import type { Token } from '../../text';
+import { tokenise, type Token } from '../../text';
 import { anyOf } from '../lexicon';
 import { profiles } from '../profiles';
 import {
@@ -116,12 +116,16 @@ function unknownName(text: Text, token: Token, previous?: Token): Name | [] {
   );
 }
 
-/** In "ok Raekuja" the first word is no part of Okrakuja. */
-const takesStrayWord = ({ tokens, streets }: KnownName): boolean =>
-  tokens.length > 1 &&
-  tokens[0]!.word.length < 4 &&
-  tokens[1]!.word.length > 5 &&
-  streets.every(({ name, altName = '' }) => !/[- ]/.test(name + altName));
+/** In "finns på Eglinės g." the "på" is no part of Paeglinės. */
+const takesStrayWord = ({
+  tokens: [first, second],
+  streets,
+  cost,
+}: KnownName): boolean =>
+  first!.word.length < 4 &&
+  (second?.word.length ?? 0) > 5 &&
+  cost === 0 &&
+  streets.every(({ name }) => tokenise(name).tokens[0]?.word !== first!.word);
 
 /** Where two readings share words, the one listed earlier here wins. */
 export function findStreetPhrases(

@@ -56,11 +56,11 @@ const [day, clock, before, after] = (
 const timeOfDay = [
   `(?:(?:${before} )?(?:${clock}[.: ]{0,2}${hours}|${hours}(?= ?${after})|(?=\\d\\d?(?::\\d|(?:-\\d\\d?)? ?[ap]m\\b))${hours})`,
   `|${anyOf('from', 'beforeHour')} ${hour} ${anyOf('to', 'and', 'beforeHour')} ${hour}`,
-  `|${before} ${hours}(?![-/]| ?${measure}| ${anyOf('counted', 'goods', 'floor')}))(?: ?${after})?`,
+  `|${before} ${hours}(?![-/]| ?${measure}| ${anyOf('counted', 'goods', 'floor')}))(?: ?${after}|h\\b)?`,
 ].join('');
 const times = pattern(
   'g',
-  String.raw`(?:${day} ){0,2}(?:(?<=[a-z] )\d\d?\.\d\d?\.(?:20\d\d)? )?${timeOfDay}(?: ${day})?|${day}(?: ${day})?`,
+  String.raw`(?:(?:${before} )?${day} ){0,2}(?:(?<=[a-z] )\d\d?\.\d\d?\.(?:20\d\d)? )?${timeOfDay}(?: ${day})?(?:,? ${anyOf('correction')} ${hours}(?! ?[a-z]))?|${day}(?: ${day})?`,
 );
 
 /** Prices, sizes and dates. */
