@@ -130,10 +130,10 @@ test.each([
 });
 
 test.each([
-  'Nouto Annankadun ja Bulevardin kulmasta',
-  'Pick up at the corner of Annankatu and Bulevardi',
+  'Nouto Mannerheimintien ja Bulevardin kulmasta',
+  'Pick up at the corner of Mannerheimintie and Bulevardi',
   'Забрать на углу Пилимо и Гедимино',
-  'Paimti Pylimo ir Gedimino sankryžoje',
+  'Paimti Pylimo g. ir Gedimino pr. sankryžoje',
 ])('a corner is one stop: %j', text => {
   expect(parse(text).stops).toMatchObject([
     { role: 'pickup', place: { kind: 'corner' } },

@@ -60,9 +60,7 @@ function weighText(
     counts: !hasStreetWord && next?.is('counted', 'goods') && -4,
     tooShort: letters < shortestName && -4,
     everydayWord:
-      !word.isUnknown &&
-      (known ? !hasStreetWord && word === message.lastOf(name) : true) &&
-      -4,
+      !word.isUnknown && (!known || (!hasStreetWord && letters < 9)) && -4,
     numberFirst:
       door && door.span[0] < name.span[0] && next && !isAnnounced && -20,
     noNumber: !door && !(hasStreetWord && isPlaced) && -20,
@@ -92,10 +90,14 @@ function weighFinding(
 }
 const enough = 3;
 
+const isNamed = (known?: KnownName, street?: string): boolean =>
+  known?.streets.some(({ name }) => name === street) ?? false;
+
 /** Search always offers something: this says whether it is what the words name. */
-function fits(finding: Finding, { name }: Query): boolean {
+function fits(finding: Finding, { name }: Query, known?: KnownName): boolean {
   const { place, isComplete, typedName, typos, unexplained } = finding;
   if (place.precision === 'area') return place.typedAddress !== undefined;
+  if (isNamed(known, place.street) && place.precision !== 'place') return true;
   // A dropped last letter looks like a name half typed.
   const isWhole =
     isComplete || typedName.length + 1 >= (place.street?.length ?? 0);
@@ -108,11 +110,12 @@ function fits(finding: Finding, { name }: Query): boolean {
 function lookUp(
   searcher: Searcher,
   plain: Query,
+  known?: KnownName,
   setting?: Setting,
 ): { query: Query; found?: Finding } {
   function ask(query: Query) {
     const finding = searcher.find(query);
-    const found = finding && fits(finding, query) ? finding : undefined;
+    const found = finding && fits(finding, query, known) ? finding : undefined;
     const isDoor = ['house', 'interpolated'].includes(
       found?.place.precision ?? '',
     );
@@ -163,7 +166,7 @@ export function findAddresses(
       [name, phrase, ...beside].map(each => message.lastOf(each).text),
     );
     const namesake = mentions.findLast(({ found }) =>
-      known?.streets.some(street => street.name === found?.place.street),
+      isNamed(known, found?.place.street),
     );
     // A street that is named again without its number is the same address.
     if (namesake && !door && phrase.hasStreetWord) {
@@ -182,6 +185,7 @@ export function findAddresses(
         door: door && message.quote(door),
         localities: where,
       },
+      known,
       where ? undefined : findSetting(message, phrase, localities, reach),
     );
     const kind = door ? 'address' : 'street';

@@ -32,7 +32,7 @@ const countries = Object.keys(profiles) as Country[];
 
 const gapBeforeNumber = pattern(
   '',
-  String.raw`^\.?(?:,?\s?${anyOf('number')}[.:]{0,2}|,(?! ?\d+ [a-z]{3}))? ?#?(?=[1-9]\d{0,3}(?!\d|-[a-z]{2}))`,
+  String.raw`^(?: ?\.)?(?:,?\s?${anyOf('number')}[.:]{0,2}|,(?! ?\d+ [a-z]{3}))? ?#?(?=[1-9]\d{0,3}(?!\d|-[a-z]{2}))`,
 );
 const longestDoor = 40;
 /** Where the sentence goes on, though it could pass for more of the unit. */
