@@ -21,7 +21,9 @@ function exampleOfJson(
         exampleOfJson(item as JsonSchema, known),
       );
     case 'string':
-      return schema.format === 'uuid' ? crypto.randomUUID() : 'text';
+      return schema.format === 'uuid'
+        ? crypto.randomUUID()
+        : 'text'.padEnd(schema.minLength ?? 0, 't');
     case 'boolean':
       return true;
     default:
