@@ -1,4 +1,5 @@
 import { vatWithin } from '@cargo-ride/contract';
+import { sampleFacts } from '@cargo-ride/geo/sample/testing';
 import { eq } from 'drizzle-orm';
 import Papa from 'papaparse';
 import { beforeAll, expect, test, vi } from 'vitest';
@@ -90,6 +91,13 @@ test("a day's orders, money and drivers add up", async () => {
     [`Earnings ${owing.driver.phone}`]: 0,
     [`Cash held ${owing.driver.phone}`]: 0,
   });
+
+  await (await fleet.customer()).order({ stops: sampleFacts.trips.finnish });
+  await fleet.wait(121);
+  expect(await report()).toMatch(
+    /All cities, 2040-01-10\n[^]*?No driver found +\| 2 /,
+  );
+  expect(await report('--csv')).not.toContain('All cities');
 
   await goTo('2040-01-11T08:00Z');
   expect(await figuresOf()).toMatchObject({

@@ -31,7 +31,7 @@ function printReport({
   const money = (amount?: number): string =>
     amount === undefined ? '' : formatMoney({ amount, currency });
   console.log(
-    `${printable(city)}, ${from === to ? from : `${from} to ${to}`}\n`,
+    `${printable(city ?? 'All cities')}, ${from === to ? from : `${from} to ${to}`}\n`,
   );
   printTable(
     report.figures.map(({ figure, count, amount, minutes }) => ({
@@ -64,6 +64,8 @@ function toCsv(reports: CityReport[], locale?: string): string {
   // Where the decimal mark is a comma, spreadsheets part columns at semicolons.
   const mark = (0.5).toLocaleString(locale).includes(',') ? ',' : '.';
   const data = reports.flatMap(({ city, from, to, currency, ...report }) => {
+    // A total among the rows would be summed twice.
+    if (city === null) return [];
     const decimals = decimalsOf(currency);
     const row = ({ amount, ...figure }: Figure, who?: object): object => ({
       city: printable(city),

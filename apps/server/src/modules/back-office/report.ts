@@ -32,7 +32,8 @@ export interface DriverFigures {
 }
 
 export interface CityReport extends Pick<CityDays, 'from' | 'to'> {
-  city: string;
+  /** Null for the cities of one currency together. */
+  city: string | null;
   currency: string;
   figures: Figure[];
   drivers: DriverFigures[];
@@ -136,28 +137,46 @@ async function compile(db: Db, days: CityDays[]): Promise<CityReport[]> {
   );
   const everySum = Object.values(sums).flat();
 
-  return days.flatMap(({ city, from, to }) => {
+  function reportOf(
+    { from, to }: CityDays,
+    currency: string,
+    city?: CityDays['city'],
+  ): CityReport {
+    const own = mapValues(sums, rows =>
+      rows.filter(
+        sum => sum.currency === currency && (!city || sum.cityId === city.id),
+      ),
+    );
+    return {
+      city: city?.name ?? null,
+      from,
+      to,
+      currency,
+      figures: figuresOf(own),
+      drivers: driversOf(own, roster),
+    };
+  }
+
+  const sections = days.flatMap(period => {
+    const { city } = period;
     const used = everySum.filter(sum => sum.cityId === city.id);
     const currencies = [...(city.served ? [city] : []), ...used].map(
       it => it.currency,
     );
-    return uniq(currencies).map(currency => {
-      const own = mapValues(sums, rows =>
-        rows.filter(sum => sum.cityId === city.id && sum.currency === currency),
-      );
-      return {
-        city: city.name,
-        from,
-        to,
-        currency,
-        figures: figuresOf(own),
-        drivers: driversOf(own, roster),
-      };
-    });
+    return uniq(currencies).map(currency => ({ period, currency }));
   });
+  const totals = Object.values(groupBy(sections, it => it.currency)).flatMap(
+    ([first, second]) => (first && second ? first : []),
+  );
+  return [
+    ...sections.map(({ period, currency }) =>
+      reportOf(period, currency, period.city),
+    ),
+    ...totals.map(({ period, currency }) => reportOf(period, currency)),
+  ];
 }
 
-/** One for each city that is served, or has figures. All are of the same moment, so they add up. */
+/** One for each city that is served, or has figures, then their total. All are of the same moment, so they add up. */
 export const compileReports = (
   db: Db,
   days: CityDays[],
