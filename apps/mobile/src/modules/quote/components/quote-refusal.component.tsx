@@ -38,6 +38,12 @@ function adviceFor(t: TFunction, refusal?: Refusal): Advice | undefined {
         text: t('quote.refused.noFerries'),
         roles: refusal.stop ? [refusal.stop] : both,
       };
+    case 'account_blocked':
+      return {
+        title: t('quote.refused.blocked'),
+        text: t('refusals.account_blocked'),
+        roles: [],
+      };
     case 'same_place':
       return {
         title: t('quote.refused.samePlace'),

@@ -115,6 +115,7 @@ export const quote = {
   refused: {
     servedCities: 'We pick up in {{cities}}. The drop-off can be further away.',
     noCities: 'We have not opened in any city yet.',
+    blocked: 'You cannot order',
     samePlace: 'Nowhere to drive',
     noRoad: {
       pickup: 'No road reaches the pickup',

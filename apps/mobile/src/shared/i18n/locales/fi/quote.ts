@@ -117,6 +117,7 @@ export const quote: Finnish<typeof en.quote> = {
   refused: {
     servedCities: 'Noutoalueemme: {{cities}}. Toimitus voi olla kauempanakin.',
     noCities: 'Emme palvele vielä missään kaupungissa.',
+    blocked: 'Et voi tilata',
     samePlace: 'Ei ajettavaa matkaa',
     noRoad: {
       pickup: 'Noutopaikkaan ei ole tietä',

@@ -126,6 +126,7 @@ export const quote: Lithuanian<typeof en.quote> = {
     servedCities:
       'Paimame šiuose miestuose: {{cities}}. Pristatyti galime ir toliau.',
     noCities: 'Kol kas neaptarnaujame nė vieno miesto.',
+    blocked: 'Užsakyti negalite',
     samePlace: 'Nėra kur važiuoti',
     noRoad: {
       pickup: 'Iki paėmimo vietos nėra kelio',
