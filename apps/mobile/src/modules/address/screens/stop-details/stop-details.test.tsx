@@ -9,7 +9,7 @@ import { layOutMap } from '../../../../testing/stand-in-maps';
 import { noAnswer, standInServer } from '../../../../testing/stand-in-server';
 import type { Choice } from '../../rules/choice';
 import { placeChosen } from '../../store/draft.slice';
-import { aHouse, details, north } from '../../testing/a-place';
+import { aHouse, details, north, suggested } from '../../testing/a-place';
 import {
   button,
   openHome,
@@ -89,6 +89,28 @@ it('a missing number that is confirmed where it was guessed stays approximate', 
       body: { dropoff: { precision: 'street' } },
     }),
   );
+});
+
+it('a question met on the way from Home gives way to the list, and is asked anew of the next row', async () => {
+  const shop = { id: '1', name: 'Shop', place: house };
+  const store = await openHome({ saved: [shop], recent: [] });
+  const [first, second] = ['2', '4'].map(number => aHouse('Torikatu', number));
+  standInServer.on(endpoints.searchPlaces, () => ({
+    places: [suggested(second!, { sure: false, tied: true })],
+  }));
+  await button(/^Pickup: /);
+  const doubt = { reason: 'tie' } as const;
+  act(
+    () =>
+      void store.dispatch(
+        placeChosen({ role: 'pickup', place: first!, doubt }),
+      ),
+  );
+
+  await press(/^Shop/);
+  await press('See the others');
+  await press(/^Torikatu 4/);
+  await screen.findByRole('heading', { name: 'Torikatu 4' });
 });
 
 it('a tapped door sets pin and staircase, and a typed staircase moves the pin', async () => {

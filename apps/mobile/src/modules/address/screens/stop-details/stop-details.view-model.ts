@@ -1,4 +1,5 @@
 import type { PlacedStop, StopRole } from '@cargo-ride/contract';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -25,6 +26,7 @@ interface StopDetailsViewModel {
 
 export function useStopDetailsViewModel(role: StopRole): StopDetailsViewModel {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const flow = useBookingFlow();
   const field = useSelector(selectDraft)[role];
   const { near } = searchTermsOf(field, useOrigin(role).assumed);
@@ -50,7 +52,9 @@ export function useStopDetailsViewModel(role: StopRole): StopDetailsViewModel {
       dispatch(placeChosen({ role, ...stop }));
       setIsConfirmed(true);
     }),
-    search: () => flow.edit(role),
+    // In place of this screen, which holds the stop as it was when opened.
+    search: () =>
+      navigation.dispatch(StackActions.popTo('AddressSearch', { field: role })),
     startSaving: editor.submitTo(setToSave),
     saving: { stop: toSave, saved, onClose: () => setToSave(undefined) },
   };
