@@ -5,17 +5,13 @@ import type {
   NewPaymentMethod,
 } from '@cargo-ride/contract';
 import type { Hono } from 'hono';
+import type { Money } from './money';
 
 /** The processor's final no. Its message is a code, such as `card_declined`. */
 export class PaymentDeclined extends Error {}
 
 /** The `methodRef` of Apple Pay, which is approved for each hold and never saved. */
 export const applePayRef = 'apple_pay';
-
-export interface Money {
-  amount: number;
-  currency: string;
-}
 
 export interface SavedMethod {
   methodRef: string;
@@ -66,8 +62,8 @@ export type ProcessorEvent =
  */
 export interface PaymentProcessor {
   methodTypes: MethodType[];
-  /** Whether a method can be saved with no set-up, as test cards are. */
-  takesTestTokens?: true;
+  /** A test card's token needs no set-up. */
+  isTestToken?(token: string): boolean;
   /** What the payer's browser asks for. */
   pages?: Hono;
   beginSetup(type: MethodType, language: Language): Promise<MethodSetup>;

@@ -13,7 +13,7 @@ import {
 } from '../../modules/payments/refund-order';
 import { findOrder, type OrderRef } from '../../modules/service/find-order';
 import { orderArgument, parserOf } from '../arguments';
-import { formatMoney } from '../format-money';
+import { formatMoney } from '../../core/money';
 import { printTable } from '../print-table';
 import { withCore } from '../with-core';
 

@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
 import { payments, type OrderRow, type PaymentRow } from '../../core/db/schema';
-import type { Money } from '../../core/payment-processor';
+import type { Money } from '../../core/money';
 import { leaveUncollected } from '../payments/debts';
 import { isOwed } from '../payments/payment-views';
 import { lockOrder, releaseDriver, reviseOrder } from './order-store';

@@ -3,7 +3,7 @@ import { addSeconds } from '../../core/clock';
 import type { Db } from '../../core/db/database';
 import { onlyRow } from '../../core/db/rows';
 import { payments, type PaymentRow } from '../../core/db/schema';
-import type { Money } from '../../core/payment-processor';
+import type { Money } from '../../core/money';
 import type { RefusalError } from '../../core/refusal';
 import { readUser } from '../account/users';
 import type { PayingMethod } from './payment-methods';

@@ -94,7 +94,7 @@ export async function addMethod(
   const [setup] = await db.select().from(paymentSetups).where(thisSetup);
   const isOwn = setup
     ? setup.userId === userId && setup.type === type
-    : processor.takesTestTokens;
+    : processor.isTestToken?.(token);
   if (!isOwn) throw new RefusalError('not_found', 'There is no such set-up.');
   if (setup?.methodId) return readMethod(db, userId, setup.methodId);
 

@@ -1,9 +1,5 @@
 import { z } from 'zod';
-import type { Money } from '../../../core/payment-processor';
-
-const decimalsOf = (currency: string): number =>
-  new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions()
-    .maximumFractionDigits ?? 0;
+import { decimalsOf, type Money } from '../../../core/money';
 
 const payPalMoneySchema = z.object({
   currency_code: z.string(),

@@ -13,7 +13,7 @@ export function usePayPalFleet() {
   beforeAll(async () => {
     mock = await startMockPayPal(() => Number(fleet.server.clock.now()));
     const payPal = createPayPal(readSettings(mock.settingsFor(publicUrl)));
-    Object.assign(fleet.ledger.processor, payPal, { takesTestTokens: false });
+    Object.assign(fleet.ledger.processor, payPal, { isTestToken: undefined });
   });
   afterAll(() => mock.close());
   afterEach(() => {
