@@ -1,6 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { sumBy } from 'es-toolkit';
 
+// eslint-disable-next-line @typescript-eslint/no-explicit-any -- the OpenAPI files are its type
+export type Json = any;
+
 export const newRef = () => randomBytes(9).toString('hex').toUpperCase();
 
 export class Problem extends Error {
@@ -77,7 +80,7 @@ export function createBooks() {
     links: [
       {
         rel: 'up',
-        href: `http://127.0.0.1/v2/payments/captures/${order.captures[0].id}`,
+        href: `http://127.0.0.1/v2/payments/captures/${order.captures[0]!.id}`,
       },
     ],
   });
@@ -126,7 +129,7 @@ export function createBooks() {
 
     /** The three events of a dispute that the seller loses. */
     chargeBack(order: MockOrder): MockEvent[] {
-      const [{ id, cents }] = order.captures;
+      const { id, cents } = order.captures[0]!;
       const resource = {
         dispute_amount: euros(cents),
         disputed_transactions: [{ seller_transaction_id: id }],

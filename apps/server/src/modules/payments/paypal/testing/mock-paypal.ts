@@ -5,7 +5,13 @@ import type { AddressInfo } from 'node:net';
 import { serve, type HttpBindings } from '@hono/node-server';
 import { Hono, type Context } from 'hono';
 import { webhookPath } from '../../payments.routes';
-import { createBooks, newRef, Problem, type MockEvent } from './books';
+import {
+  createBooks,
+  newRef,
+  Problem,
+  type Json,
+  type MockEvent,
+} from './books';
 import { departuresOf, departuresOfResource } from './open-api';
 import { createOperations, type Operation, type Verdict } from './operations';
 import { createSite } from './site';
@@ -18,7 +24,7 @@ export type Fault = Verdict | 'down' | 'unsent' | 'unanswered' | 'silent';
 
 const secret = 'mock-secret';
 const webhookId = 'MOCKWEBHOOK1';
-const errorNames = {
+const errorNames: Record<number, string> = {
   401: 'AUTHENTICATION_FAILURE',
   404: 'RESOURCE_NOT_FOUND',
   422: 'UNPROCESSABLE_ENTITY',
@@ -48,7 +54,7 @@ export async function startMockPayPal(nowMs: () => number = Date.now) {
 
   async function exchange(
     { req, json, body }: Context,
-    act: (request, clientId: string) => unknown,
+    act: (request: Json, clientId: string) => unknown,
   ) {
     const text = await req.text();
     const request = text ? JSON.parse(text) : undefined;
@@ -75,9 +81,9 @@ export async function startMockPayPal(nowMs: () => number = Date.now) {
 
   const app = new Hono<{ Bindings: HttpBindings }>().route('/', site.routes);
   app.post('/v1/oauth2/token', async ({ req, json }) => {
-    const [clientId, given] = atob(req.header('Authorization')!.slice(6)).split(
-      ':',
-    );
+    const [clientId = '', given] = atob(
+      req.header('Authorization')!.slice(6),
+    ).split(':');
     if (
       given !== secret ||
       (await req.text()) !== 'grant_type=client_credentials'
@@ -94,7 +100,7 @@ export async function startMockPayPal(nowMs: () => number = Date.now) {
     }),
   );
   app.post('/v1/notifications/verify-webhook-signature', async context => {
-    const [, event] = (await context.req.text()).split('"webhook_event":');
+    const [, event = ''] = (await context.req.text()).split('"webhook_event":');
     return exchange(context, ({ transmission_sig, webhook_id }) => ({
       verification_status:
         webhook_id === webhookId &&
@@ -106,7 +112,7 @@ export async function startMockPayPal(nowMs: () => number = Date.now) {
 
   const operations = createOperations(books, () => mock.url);
   for (const [name, [route, act]] of Object.entries(operations)) {
-    const [method, path] = route.split(' ');
+    const [method = '', path = ''] = route.split(' ');
     const keyMemoryMs = (path.includes('vault') ? 3 : 6) * 3_600_000;
     app.on(method, path, async context => {
       const key = context.req.header('PayPal-Request-Id')!;

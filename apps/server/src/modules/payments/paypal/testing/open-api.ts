@@ -2,6 +2,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { sharedPath } from '@cargo-ride/geo/testing';
 import { Ajv } from 'ajv';
 import { once } from 'es-toolkit';
+import type { Json } from './books';
 
 const folder = sharedPath('paypal');
 export const hasOpenApi = existsSync(folder);
@@ -27,18 +28,18 @@ const loadFiles = once(() => {
   return { ajv, files };
 });
 
-const resolve = (file, node) =>
+const resolve = (file: Json, node: Json): Json =>
   node?.$ref
     ? resolve(
         file,
         node.$ref
           .split('/')
           .slice(1)
-          .reduce((at, key) => at[key], file),
+          .reduce((at: Json, key: string) => at[key], file),
       )
     : node;
 
-const partsOf = (file, node) => {
+const partsOf = (file: Json, node: Json): Json[] => {
   const schema = resolve(file, node);
   const parts = [schema.allOf, schema.oneOf, schema.anyOf].flatMap(
     it => it ?? [],
@@ -47,11 +48,17 @@ const partsOf = (file, node) => {
 };
 
 /** The files allow any further field, so a misspelt one would pass them. */
-function unknownFields(file, node, value, path = ''): string[] {
+function unknownFields(
+  file: Json,
+  node: Json,
+  value: Json,
+  path = '',
+): string[] {
   if (typeof value !== 'object' || value === null) return [];
   const parts = partsOf(file, node);
   const items = parts.find(part => part.items)?.items;
-  if (items) return value.flatMap(it => unknownFields(file, items, it, path));
+  if (items)
+    return value.flatMap((it: Json) => unknownFields(file, items, it, path));
   const fields = Object.assign({}, ...parts.map(part => part.properties));
   if (Object.keys(fields).length === 0) return [];
   return Object.entries(value).flatMap(([key, inner]) =>
@@ -61,7 +68,7 @@ function unknownFields(file, node, value, path = ''): string[] {
   );
 }
 
-function faultsIn(file, schema, value): string[] {
+function faultsIn(file: Json, schema: Json, value: Json): string[] {
   if (!schema) return value && Object.keys(value).length ? ['has a body'] : [];
   const validate = loadFiles().ajv.getSchema(file.name + schema.$ref)!;
   validate(value);
@@ -71,7 +78,7 @@ function faultsIn(file, schema, value): string[] {
   ];
 }
 
-const jsonSchemaOf = (file, part) =>
+const jsonSchemaOf = (file: Json, part: Json) =>
   resolve(file, part)?.content?.['application/json']?.schema;
 
 interface Exchange {
@@ -95,7 +102,7 @@ export function departuresOf({
     const template = Object.keys(file.paths).find(it =>
       new RegExp(`^${it.replace(/{\w+}/g, '[^/]+')}$`).test(path),
     );
-    const operation = file.paths[template]?.[method.toLowerCase()];
+    const operation = file.paths[template ?? '']?.[method.toLowerCase()];
     if (!operation) continue;
     const answer = operation.responses[status] ?? operation.responses.default;
     return [

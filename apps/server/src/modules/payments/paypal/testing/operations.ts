@@ -7,6 +7,7 @@ import {
   showTransfer,
   type Approvable,
   type Books,
+  type Json,
   type MockOrder,
   type Transfer,
 } from './books';
@@ -16,7 +17,7 @@ export type Verdict = 'declined' | 'pending' | 'challenged';
 
 interface Call {
   id: string;
-  body: any; // eslint-disable-line @typescript-eslint/no-explicit-any -- the OpenAPI files check it
+  body: Json;
   verdict?: Verdict;
 }
 
@@ -28,7 +29,7 @@ function found<Value>(value: Value | undefined): Value {
   return value;
 }
 
-const wayBackOf = source => ({
+const wayBackOf = (source: Json) => ({
   returnUrl: source?.experience_context?.return_url,
   cancelUrl: source?.experience_context?.cancel_url,
 });
@@ -205,7 +206,7 @@ export function createOperations(books: Books, siteUrl: () => string) {
         const gone = sumBy(order.refunds, ({ status, cents }) =>
           status === 'FAILED' ? 0 : cents,
         );
-        if (gone + centsOf(call.body.amount) > order.captures[0].cents)
+        if (gone + centsOf(call.body.amount) > order.captures[0]!.cents)
           throw new Problem(422, 'REFUND_AMOUNT_EXCEEDED');
         return move(order, order.refunds, call);
       },
