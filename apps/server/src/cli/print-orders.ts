@@ -3,7 +3,7 @@ import { compact, countBy } from 'es-toolkit';
 import type { OrderRow } from '../core/db/schema';
 import type { ListedOrder } from '../modules/back-office/order-list';
 import type { OrderRecord } from '../modules/back-office/order-record';
-import { formatMoney } from './format-money';
+import { formatMoney } from '../core/money';
 import { localTime } from './local-time';
 import { printFacts, printTable } from './print-table';
 

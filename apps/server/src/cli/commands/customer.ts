@@ -17,7 +17,7 @@ import {
   unblockPhone,
 } from '../../modules/service/blocks';
 import { parsePhone, parserOf } from '../arguments';
-import { formatMoney } from '../format-money';
+import { formatMoney } from '../../core/money';
 import { printOrderList } from '../print-orders';
 import { printFacts } from '../print-table';
 import { withCore } from '../with-core';

@@ -10,7 +10,7 @@ import {
 } from '../../modules/back-office/report';
 import { findOperator } from '../../modules/service/operator';
 import { parseDay } from '../arguments';
-import { decimalsOf, formatMoney } from '../format-money';
+import { decimalsOf, formatMoney } from '../../core/money';
 import { printable, printTable } from '../print-table';
 import { withCore } from '../with-core';
 

@@ -8,7 +8,7 @@ import {
   type OrderRow,
   type PaymentRow,
 } from '../../core/db/schema';
-import type { Money } from '../../core/payment-processor';
+import type { Money } from '../../core/money';
 import {
   applyEvent,
   endedWithGoodsAboard,

@@ -1,5 +1,9 @@
 import { memoize } from 'es-toolkit';
-import type { Money } from '../core/payment-processor';
+
+export interface Money {
+  amount: number;
+  currency: string;
+}
 
 const formatOf = memoize(
   (currency: string) =>
