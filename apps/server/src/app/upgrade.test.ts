@@ -12,6 +12,9 @@ import { startTestServer } from '../testing/test-server';
 // The rows that 0.1.0 wrote on the sample towns, and what it answered from them.
 import released from './testing/database-0.1.0.json';
 
+// 0.1.0 counted this unpaid fee among the driver's earnings.
+const unpaidFee = released.replies.driver.listEarnings.earnings.shift();
+
 async function firstMigrationAlone() {
   const folder = await scratchDir();
   await cp(migrationsFolder, folder, { recursive: true });
@@ -64,6 +67,10 @@ test("0.1.0's database opens whole, and its trip under way can be finished", asy
     return api;
   }
   const [customer, driver] = [await resume('customer'), await resume('driver')];
+
+  expect((await customer.call(endpoints.listDebts)).debts).toMatchObject([
+    { kind: 'cancel_fee', amount: unpaidFee.amount },
+  ]);
 
   const [{ id, driver: shown }] = released.replies.customer.listOrders.orders;
   expect((await fetch(server.url + shown.photoUrl)).status).toBe(200);
