@@ -15,16 +15,18 @@ const misfitOf = ({ onOwnStreet, gapM }: Kerb): number =>
 const tripMisfitOf = ({ pickup, dropoff }: JoinedTrip): number =>
   misfitOf(pickup) + misfitOf(dropoff);
 
-async function kerbsOf(
-  networks: RoadNetwork[],
-  door: Door,
-): Promise<Map<RoadNetwork, Kerb>> {
+interface JoinedDoor {
+  door: Door;
+  kerbs: Map<RoadNetwork, Kerb>;
+}
+
+async function join(networks: RoadNetwork[], door: Door): Promise<JoinedDoor> {
   const kerbs = new Map<RoadNetwork, Kerb>();
   for (const network of networks) {
     const kerb = await network.findKerb(door);
     if (kerb) kerbs.set(network, kerb);
   }
-  return kerbs;
+  return { door, kerbs };
 }
 
 /**
@@ -40,13 +42,18 @@ export async function createRouter(regions: Region[]): Promise<Router> {
       .map(region => openRoadNetwork(region, shores)),
   );
 
+  // A quote asks for its pickup four times at once.
+  const joinedPins = new WeakMap<Door, Promise<JoinedDoor>>();
+  function joinPin(pin: Door): Promise<JoinedDoor> {
+    const joined = joinedPins.get(pin) ?? join(networks, doorAt(pin));
+    joinedPins.set(pin, joined);
+    return joined;
+  }
+
   return {
     async routeTrip(pickupPin, dropoffPin, profiles) {
-      const [from, to] = [doorAt(pickupPin), doorAt(dropoffPin)];
-      const [pickups, dropoffs] = await Promise.all([
-        kerbsOf(networks, from),
-        kerbsOf(networks, to),
-      ]);
+      const [{ door: from, kerbs: pickups }, { door: to, kerbs: dropoffs }] =
+        await Promise.all([joinPin(pickupPin), joinPin(dropoffPin)]);
       if (pickups.size === 0) return { reachable: false, stop: 'pickup' };
       if (dropoffs.size === 0) return { reachable: false, stop: 'dropoff' };
 
@@ -67,11 +74,11 @@ export async function createRouter(regions: Region[]): Promise<Router> {
     },
 
     async routeApproach(from, pin, profile) {
-      const to = doorAt(pin);
-      const kerbs = [...(await kerbsOf(networks, to))].sort(
+      const { door: to, kerbs } = await joinPin(pin);
+      const bestFirst = [...kerbs].sort(
         ([, a], [, b]) => misfitOf(a) - misfitOf(b),
       );
-      for (const [network, kerb] of kerbs) {
+      for (const [network, kerb] of bestFirst) {
         const drive = await driveFromFix(network, from, kerb, profile);
         if (drive) return routeOf(from, drive, to, profile);
       }

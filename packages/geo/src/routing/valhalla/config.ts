@@ -55,7 +55,7 @@ export const engineConfig = (graphDir: string): Record<string, unknown> => ({
   thor: {
     source_to_target_algorithm: 'select_optimal',
     // How many seconds' drive the search goes on past its first route. The default is 420.
-    bidirectional_astar: { threshold_delta: 90 },
+    bidirectional_astar: { threshold_delta: 40 },
   },
   meili: { default: { breakage_distance: 2000 } },
   service_limits: {
@@ -65,6 +65,7 @@ export const engineConfig = (graphDir: string): Record<string, unknown> => ({
     max_exclude_locations: 10_000,
     max_reachability: fullReach,
     allow_hard_exclusions: true,
+    hierarchy_limits: { allow_modification: true },
     ...unusedServiceLimits,
   },
 });

@@ -11,8 +11,27 @@ const townTruck = {
   use_living_streets: 0.1,
 };
 
-/** The part of a Valhalla request that describes the vehicle. */
-export function costingOf(profile: VehicleProfile): Record<string, unknown> {
+/**
+ * How long the search keeps to arterial roads (1) and local streets (2), before it
+ * takes only larger ones. Valhalla's own 20 and 5 km cover most of a city. An
+ * approach is not priced, so it may miss the best way a little more often.
+ */
+const searches = {
+  trip: {
+    1: { max_up_transitions: 400, expand_within_distance: 5000 },
+    2: { max_up_transitions: 100, expand_within_distance: 1500 },
+  },
+  approach: {
+    1: { max_up_transitions: 200, expand_within_distance: 3000 },
+    2: { max_up_transitions: 30, expand_within_distance: 500 },
+  },
+};
+
+/** The part of a Valhalla request that describes the vehicle and its search. */
+export function costingOf(
+  profile: VehicleProfile,
+  purpose: keyof typeof searches,
+): Record<string, unknown> {
   const options = {
     height: profile.heightM,
     width: profile.widthM,
@@ -22,6 +41,7 @@ export function costingOf(profile: VehicleProfile): Record<string, unknown> {
     // Or else a slow vehicle is steered off roads that allow more.
     speed_penalty_factor: 0,
     exclude_ferries: true,
+    hierarchy_limits: searches[purpose],
   };
   return {
     costing: isTruck(profile) ? 'truck' : 'auto',

@@ -103,7 +103,7 @@ export async function openEngine(graphDir: string): Promise<Engine> {
             lat,
             ...onRoad,
           })),
-          ...costingOf(profile),
+          ...costingOf(profile, from.underWay ? 'approach' : 'trip'),
           directions_type: 'none',
           format: 'osrm',
           filters: {

@@ -19,7 +19,7 @@ export function TripStops({
   const styles = useStyles();
   const flow = useBookingFlow();
   return (
-    <Stack style={styles.stops}>
+    <Stack gap={0.5} style={styles.stops}>
       {stopRoleSchema.options.map(role => (
         <Row key={role} gap={1}>
           <Stack fill>
