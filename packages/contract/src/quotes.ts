@@ -84,3 +84,12 @@ export const quoteEtasSchema = z.object({
   etas: z.array(quoteOptionSchema.pick({ classId: true, etaS: true })),
 });
 export type QuoteEtas = z.infer<typeof quoteEtasSchema>;
+
+/** The same prices, with the drivers where they are now. */
+export const withEtas = (quote: Quote, latest?: QuoteEtas): Quote => ({
+  ...quote,
+  options: quote.options.map(option => ({
+    ...option,
+    ...latest?.etas.find(({ classId }) => classId === option.classId),
+  })),
+});

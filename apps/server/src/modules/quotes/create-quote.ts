@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   metresBetween,
   timing,
+  withEtas,
   type PaymentType,
   type Point,
   type Quote,
@@ -17,6 +18,7 @@ import type { VehicleClassRow } from '../../core/db/schema';
 import type { PaymentProcessor } from '../../core/payment-processor';
 import { RefusalError } from '../../core/refusal';
 import { cityAt, listServedCities, type City } from '../cities/city-directory';
+import { refuseIfBlocked } from '../service/blocks';
 import { fareOf } from './fare';
 import { estimatePickupTimes } from './pickup-times';
 import { storeQuote } from './stored-quotes';
@@ -75,29 +77,16 @@ const presentClass = (row: VehicleClassRow): VehicleClass => ({
   tailLift: row.tailLift,
 });
 
-/** Prices a trip for each class of the pickup's city, and stores what the customer is shown. */
-export async function createQuote(
-  core: Core,
+/** Prices the trip, and stores the terms that an order can then name. */
+async function priceTrip(
+  { db, clock }: Core,
   { router, processor }: QuoteServices,
-  userId: string,
-  trip: QuoteRequest,
+  { userId, city, trip }: { userId: string; city: City; trip: QuoteRequest },
 ): Promise<Quote> {
-  const city = await cityServing(core.db, trip.pickup);
-  if (metresBetween(trip.pickup, trip.dropoff) < shortestTripM) {
-    throw new RefusalError(
-      'same_place',
-      `The stops are under ${shortestTripM} m apart.`,
-    );
-  }
-  const [routes, etas] = await Promise.all([
+  const [routes] = await Promise.all([
     routeClasses(router, trip, city),
-    estimatePickupTimes(core, router, {
-      city,
-      pickup: trip.pickup,
-      customerId: userId,
-    }),
+    refuseIfBlocked(db, userId),
   ]);
-
   const classes = city.classes.map(presentClass);
   const terms = {
     id: randomUUID(),
@@ -108,11 +97,11 @@ export async function createQuote(
       const route = routes[at];
       if (!route) return [];
       const fare = fareOf(city.tariff, route, vehicleClass.multiplier);
-      return { ...vehicleClass, ...route, ...fare, etaS: etas[at] ?? null };
+      return { ...vehicleClass, ...route, ...fare, etaS: null };
     }),
   };
-  const expiresAt = addSeconds(core.clock.now(), timing.quoteLifetimeS);
-  await storeQuote(core.db, {
+  const expiresAt = addSeconds(clock.now(), timing.quoteLifetimeS);
+  await storeQuote(db, {
     ...trip,
     ...terms,
     userId,
@@ -124,4 +113,30 @@ export async function createQuote(
     ...terms,
     unreachable: classes.filter((_, at) => !routes[at]),
   };
+}
+
+/** A price for each class of the pickup's city, with how soon its driver could come. */
+export async function createQuote(
+  core: Core,
+  services: QuoteServices,
+  userId: string,
+  trip: QuoteRequest,
+): Promise<Quote> {
+  const { pickup, dropoff } = trip;
+  const city = await cityServing(core.db, pickup);
+  if (metresBetween(pickup, dropoff) < shortestTripM) {
+    throw new RefusalError(
+      'same_place',
+      `The stops are under ${shortestTripM} m apart.`,
+    );
+  }
+  const [quote, etas] = await Promise.all([
+    priceTrip(core, services, { userId, city, trip }),
+    estimatePickupTimes(core, services.router, {
+      city,
+      pickup,
+      customerId: userId,
+    }),
+  ]);
+  return withEtas(quote, etas);
 }

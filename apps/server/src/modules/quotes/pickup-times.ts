@@ -16,21 +16,22 @@ export async function estimatePickupTimes(
   { db, clock }: Core,
   router: Router,
   { city, pickup, customerId }: Hail,
-): Promise<(number | undefined)[]> {
+): Promise<QuoteEtas> {
   const drivers = await findNearestFreeDrivers(db, {
     pickup,
     classIds: city.classes.map(({ id }) => id),
     customerId,
     now: clock.now(),
   });
-  return Promise.all(
+  const etas = await Promise.all(
     city.classes.map(async vehicleClass => {
       const driver = drivers.get(vehicleClass.id);
       const route =
         driver && (await router.routeApproach(driver, pickup, vehicleClass));
-      return route?.durationS;
+      return { classId: vehicleClass.id, etaS: route?.durationS ?? null };
     }),
   );
+  return { etas };
 }
 
 /** Drivers come and go while a price holds, so the times are read apart from it. */
@@ -44,16 +45,7 @@ export async function currentEtasOf(
   const city = (await listServedCities(core.db)).find(
     ({ id }) => id === cityId,
   );
-  if (!city) return { etas: [] };
-  const times = await estimatePickupTimes(core, router, {
-    city,
-    pickup,
-    customerId,
-  });
-  return {
-    etas: city.classes.map(({ id }, at) => ({
-      classId: id,
-      etaS: times[at] ?? null,
-    })),
-  };
+  return city
+    ? estimatePickupTimes(core, router, { city, pickup, customerId })
+    : { etas: [] };
 }

@@ -2,7 +2,6 @@ import { endpoints } from '@cargo-ride/contract';
 import type { Core } from '../../core/core';
 import { route } from '../../core/http/route';
 import type { ServerModule } from '../../core/module';
-import { refuseIfBlocked } from '../service/blocks';
 import { createQuote, type QuoteServices } from './create-quote';
 import { currentEtasOf } from './pickup-times';
 import { deleteExpiredQuotes, deleteQuotesOf } from './stored-quotes';
@@ -12,10 +11,9 @@ export const quotesModule = (
   services: QuoteServices,
 ): ServerModule => ({
   routes: [
-    route(endpoints.createQuote, async ({ userId, body }) => {
-      await refuseIfBlocked(core.db, userId);
-      return createQuote(core, services, userId, body);
-    }),
+    route(endpoints.createQuote, ({ userId, body }) =>
+      createQuote(core, services, userId, body),
+    ),
     route(endpoints.getQuoteEtas, ({ userId, params }) =>
       currentEtasOf(core, services.router, userId, params.id),
     ),

@@ -56,7 +56,11 @@ const atKerb = {
 };
 
 // A phone's fix may lie nearer to a yard or a tunnel than to the road it is on.
-const atFix = { radius: 25, search_filter: { exclude_ferry: true } };
+const atFix = {
+  radius: 25,
+  minimum_reachability: 0,
+  search_filter: { exclude_ferry: true },
+};
 
 const locationOf = ({ position: [lon, lat], underWay }: Waypoint): object => ({
   lon,

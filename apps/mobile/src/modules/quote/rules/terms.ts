@@ -1,4 +1,4 @@
-import type { Quote, QuoteEtas } from '@cargo-ride/contract';
+import type { Quote } from '@cargo-ride/contract';
 import { shallowEqual } from 'react-redux';
 
 export const priceOf = (
@@ -16,12 +16,3 @@ export const hasSameTerms = (
   priceOf(one, classId) === priceOf(other, classId) &&
   one.currency === other.currency &&
   shallowEqual(one.tariff, other.tariff);
-
-/** The same prices, with the drivers where they are now. */
-export const withEtas = (quote: Quote, latest?: QuoteEtas): Quote => ({
-  ...quote,
-  options: quote.options.map(option => ({
-    ...option,
-    ...latest?.etas.find(({ classId }) => classId === option.classId),
-  })),
-});

@@ -1,8 +1,9 @@
-import type {
-  ClassCode,
-  PlacedStop,
-  Quote,
-  StopRole,
+import {
+  withEtas,
+  type ClassCode,
+  type PlacedStop,
+  type Quote,
+  type StopRole,
 } from '@cargo-ride/contract';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
@@ -22,7 +23,6 @@ import { etasQuery, quoteQuery } from '../../repositories/quote.repository';
 import { misfitOf } from '../../rules/fit';
 import { itemsOf, type LoadItem } from '../../rules/load';
 import { selectOption } from '../../rules/preselection';
-import { withEtas } from '../../rules/terms';
 import {
   classTapped,
   goodsNoteOf,
