@@ -22,8 +22,8 @@ const searches = {
     2: { max_up_transitions: 100, expand_within_distance: 1500 },
   },
   approach: {
-    1: { max_up_transitions: 200, expand_within_distance: 3000 },
-    2: { max_up_transitions: 30, expand_within_distance: 500 },
+    1: { max_up_transitions: 100, expand_within_distance: 1000 },
+    2: { max_up_transitions: 30, expand_within_distance: 300 },
   },
 };
 

@@ -75,7 +75,7 @@ export function ClassCard({
           <Text weight="semibold">{price}</Text>
         </Row>
         <Row spread wrap gap={0} style={styles.line}>
-          <Text variant="detail" color="textSecondary">
+          <Text variant="caption" color="textSecondary">
             {capacity}
           </Text>
           <Text variant="detail" color="textSecondary">
