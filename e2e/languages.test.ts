@@ -110,8 +110,7 @@ for (const [title, language, ownName, locale] of [
       await inspect('quote', sheet(page, t.quote.goods.title));
       await button(sheet(page), t.common.close).click();
 
-      await button(page, startingWith(`${t.common.stops.pickup}: `)).click();
-      await button(page, t.address.details.open.dropoff).click();
+      await button(page, startingWith(`${t.common.stops.dropoff}: `)).click();
       await inspect('stop-details', field(page, t.address.details.note));
       await button(page, t.address.details.confirm.dropoff).click();
       await button(page, t.quote.priceDetails).click();
