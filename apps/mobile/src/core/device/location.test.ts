@@ -74,3 +74,42 @@ test('tracking reports fixes until it is stopped', () => {
   expect(onFix).toHaveBeenCalledWith(fix);
   expect(Geolocation.clearWatch).toHaveBeenCalledWith(7);
 });
+
+describe('an iPhone whose watch has gone quiet', () => {
+  const onFix = jest.fn();
+  const onFailure = jest.fn();
+
+  function park(answer: typeof Geolocation.getCurrentPosition) {
+    jest.useFakeTimers();
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    jest.mocked(Geolocation.watchPosition).mockImplementation(found => {
+      found({ coords });
+      return 7;
+    });
+    jest
+      .mocked(Geolocation.getCurrentPosition)
+      .mockImplementation((...call) => setTimeout(answer, 8000, ...call));
+    return trackDevice(onFix, onFailure);
+  }
+
+  test('is asked for new fixes, with the watch left running, until tracking stops', () => {
+    const stop = park(found => found({ coords }));
+    jest.advanceTimersByTime(605_000);
+    expect(Geolocation.clearWatch).not.toHaveBeenCalled();
+    stop();
+    jest.runAllTimers();
+
+    expect(onFix).toHaveBeenCalledTimes(61);
+    expect(onFailure).not.toHaveBeenCalled();
+  });
+
+  test('has stalled if it gives none, and is still asked', () => {
+    const stop = park((_, failed) => failed({ code: 3 }));
+    jest.advanceTimersByTime(60_000);
+    stop();
+
+    expect(onFix).toHaveBeenCalledTimes(1);
+    expect(onFailure.mock.calls).toEqual([['unavailable']]);
+    expect(Geolocation.getCurrentPosition).toHaveBeenCalledTimes(6);
+  });
+});

@@ -24,6 +24,7 @@ const precise = {
   // Android then uses plain GPS for a user who declines Google's accuracy dialog.
   forceRequestLocation: true,
 } as const;
+const once = { ...precise, timeout: 15_000 };
 
 // An unknown heading or speed is -1 on iOS, and null or NaN in a browser.
 const orZero = (reading: number | null): number => Math.max(reading || 0, 0);
@@ -47,52 +48,64 @@ export async function locateDevice(): Promise<LocationResult> {
     Geolocation.getCurrentPosition(
       position => resolve({ status: 'found', fix: toFix(position) }),
       error => resolve({ status: toFailure(error) }),
-      { ...precise, timeout: 15_000, maximumAge: 10_000 },
+      { ...once, maximumAge: 10_000 },
     ),
   );
 }
 
 /**
- * Reports positions until stopped, in the background too, so it is for
- * drivers only. A receiver that stalls is a failure. It needs the permission that `locateDevice` asks for.
+ * Reports positions until stopped, in the background too, so it is for drivers only.
+ * A receiver that stalls is a failure. It needs the permission of `askForLocation`.
  */
 export function trackDevice(
   onFix: (fix: DeviceFix) => void,
   onFailure: (failure: LocationFailure) => void,
 ): () => void {
-  let watchId: number;
-  const expectFix = debounce(() => onFailure('unavailable'), stalledAfterMs);
-  // A browser tells only of moves, so a parked one is asked anew.
-  const askAgain = debounce(() => {
-    Geolocation.clearWatch(watchId);
-    watch();
-  }, trackingIntervalMs);
+  const tracking = new AbortController();
+  const { signal } = tracking;
+  const expectFix = debounce(() => onFailure('unavailable'), stalledAfterMs, {
+    signal,
+  });
+  const askIfQuiet = debounce(askAgain, trackingIntervalMs, { signal });
 
-  function watch(): void {
-    watchId = Geolocation.watchPosition(
-      position => {
-        expectFix();
-        if (Platform.OS === 'web') askAgain();
-        onFix(toFix(position));
-      },
-      error => {
-        expectFix.cancel();
-        onFailure(toFailure(error));
-      },
-      {
-        ...precise,
-        interval: trackingIntervalMs,
-        fastestInterval: trackingIntervalMs,
-        showsBackgroundLocationIndicator: true,
-      },
-    );
+  /** Only Android keeps to the interval. A parked browser or iPhone may tell nothing until it is asked. */
+  function askAgain(): void {
+    if (Platform.OS === 'web') {
+      Geolocation.clearWatch(watchId);
+      watchId = watch();
+    } else if (Platform.OS === 'ios') {
+      // Beside the watch, which is what keeps the app running in the background.
+      Geolocation.getCurrentPosition(found, askIfQuiet, {
+        ...once,
+        maximumAge: 0,
+      });
+    }
   }
 
-  expectFix();
-  watch();
-  return () => {
+  function found(position: GeoPosition): void {
+    if (signal.aborted) return;
+    expectFix();
+    askIfQuiet();
+    onFix(toFix(position));
+  }
+
+  function failed(error: GeoError): void {
     expectFix.cancel();
-    askAgain.cancel();
+    onFailure(toFailure(error));
+  }
+
+  const watch = (): number =>
+    Geolocation.watchPosition(found, failed, {
+      ...precise,
+      interval: trackingIntervalMs,
+      fastestInterval: trackingIntervalMs,
+      showsBackgroundLocationIndicator: true,
+    });
+
+  expectFix();
+  let watchId = watch();
+  return () => {
+    tracking.abort();
     Geolocation.clearWatch(watchId);
   };
 }

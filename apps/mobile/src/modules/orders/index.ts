@@ -1,4 +1,5 @@
 export { ActiveOrders } from './components/active-orders.component';
+export { CancelAction } from './components/cancel-action.component';
 export { ContactButtons } from './components/contact-buttons.component';
 export { CorrectableStop } from './components/correctable-stop.component';
 export { DriverSummary } from './components/driver-summary.component';
@@ -12,10 +13,9 @@ export {
 } from './components/support.component';
 export { WaitingClock } from './components/waiting-clock.component';
 export { WithOrder } from './components/with-order.component';
-export { useCancellation } from './hooks/use-cancellation.hook';
 export { useContact, useSupport } from './hooks/use-contact.hook';
 export { useActiveOrders, useEndingSeen } from './hooks/use-orders.hook';
 export { useHasWaitingRatings, useRating } from './hooks/use-rating.hook';
-export { cacheOrder } from './order-cache';
+export { cacheOrder } from './repositories/order-cache';
 export { stageOf } from './rules/order-stage';
 export { tripScene } from './rules/trip-scene';

@@ -1,4 +1,4 @@
-import type { Job, StopRole } from '@cargo-ride/contract';
+import { isApproximate, type Job, type StopRole } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
@@ -63,34 +63,41 @@ export function JobPanel({ job }: { job: Job }): ReactElement {
 function JobStop({ job, role }: { job: Job; role: StopRole }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { contactPhone: phone, correctedAt } = job[role];
+  const stop = job[role];
+  const { contactPhone: phone, correctedAt } = stop;
   const { call } = useContact(phone);
   const isLeftBehind =
     role === 'pickup' &&
     (job.status === 'picked_up' || job.status === 'delivered');
+  const warnings = joinParts(
+    [
+      correctedAt &&
+        `${t(`driver.job.corrected.${role}`)} · ${format.time(correctedAt)}`,
+      isApproximate(stop) && t('driver.job.approximate'),
+    ],
+    '\n',
+  );
   return (
-    <>
-      <StopLine
-        detailed={!isLeftBehind}
-        role={role}
-        stop={job[role]}
-        action={
-          phone && (
-            <IconButton
-              icon="call-outline"
-              color="link"
-              label={t('driver.job.call', { phone: format.phone(phone) })}
-              onPress={call}
-            />
-          )
-        }
-      />
-      {correctedAt && !isLeftBehind && (
-        <Notice
-          icon="create"
-          text={`${t(`driver.job.corrected.${role}`)} · ${format.time(correctedAt)}`}
-        />
+    <StopLine
+      detailed={!isLeftBehind}
+      role={role}
+      stop={stop}
+      action={
+        phone && (
+          <IconButton
+            icon="call-outline"
+            color="link"
+            label={t('driver.job.call', { phone: format.phone(phone) })}
+            onPress={call}
+          />
+        )
+      }
+    >
+      {!!warnings && !isLeftBehind && (
+        <Text variant="detail" weight="medium" color="warningText">
+          {warnings}
+        </Text>
       )}
-    </>
+    </StopLine>
   );
 }

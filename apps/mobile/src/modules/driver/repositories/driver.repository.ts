@@ -3,6 +3,7 @@ import {
   timing,
   type DriverState,
   type EarningPage,
+  type Job,
   type JobStep,
   type ProblemKind,
 } from '@cargo-ride/contract';
@@ -36,26 +37,35 @@ export interface StepRequest {
   confirmed?: boolean;
 }
 
-/** A lost reply is no failure if the job has moved on. */
+/** Handles a call's failure: a lost reply is none, if the job has moved on from where it `stands`. */
+const unlessMovedOn =
+  (id: string, stands: (job: Job) => boolean) =>
+  async (error: unknown): Promise<DriverState> => {
+    if (!isTransient(error)) throw error;
+    const state = await getDriverState();
+    if (state.job?.id === id && stands(state.job)) throw error;
+    return state;
+  };
+
 export const takeJobStep = (
   id: string,
   body: StepRequest,
 ): Promise<DriverState> =>
   request(endpoints.takeJobStep, { params: { id }, body }).catch(
-    async error => {
-      if (!isTransient(error)) throw error;
-      const state = await getDriverState();
-      if (state.job?.id === id && state.job.nextSteps.includes(body.step))
-        throw error;
-      return state;
-    },
+    unlessMovedOn(id, job => job.nextSteps.includes(body.step)),
   );
 
 export const reportProblem = (
   id: string,
   kind: ProblemKind,
 ): Promise<DriverState> =>
-  request(endpoints.reportProblem, { params: { id }, body: { kind } });
+  request(endpoints.reportProblem, { params: { id }, body: { kind } }).catch(
+    // A report after delivery closes the job.
+    unlessMovedOn(
+      id,
+      job => job.status === 'delivered' || job.problem !== kind,
+    ),
+  );
 
 export const listEarnings = (
   cursor: string | undefined,

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStyles } from '../../../shared/theme';
 import { Icon, IconButton, ListRow, Stack } from '../../../shared/ui';
-import { useFollowedOrders } from '../hooks/use-orders.hook';
-import { unfollowOrder } from '../order-cache';
+import { unfollowOrder } from '../repositories/order-cache';
+import { followedOrdersQuery } from '../repositories/order.repository';
 import { stageOf } from '../rules/order-stage';
 
 /** The orders under way, and the endings not yet seen. */
@@ -12,7 +13,7 @@ export function ActiveOrders(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const orders = useFollowedOrders().data ?? [];
+  const orders = useQuery(followedOrdersQuery).data ?? [];
   if (orders.length === 0) return null;
   return (
     <Stack style={styles.list}>

@@ -11,7 +11,6 @@ import {
   showToast,
 } from '../../../shared/ui';
 import { DetailsFields, fromStop, useDetailsForm } from '../../address';
-import { cacheOrder } from '../order-cache';
 import { correctStop } from '../repositories/order.repository';
 import { StopLine } from './stop-line.component';
 
@@ -32,8 +31,7 @@ export function CorrectableStop({
   const { mutate, isPending, error } = useMutation({
     mutationFn: (details: StopCorrection) =>
       correctStop(order.id, role, details),
-    onSuccess(corrected) {
-      cacheOrder(corrected);
+    onSuccess() {
       setOpen(false);
       showToast(t('orders.correct.saved'));
     },

@@ -1,4 +1,4 @@
-import { isApproximate, type Stop, type StopRole } from '@cargo-ride/contract';
+import type { Stop, StopRole } from '@cargo-ride/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
@@ -9,9 +9,10 @@ import { describeEntrance, joinParts } from '../../address';
 interface StopLineProps {
   role: StopRole;
   stop: Stop;
-  /** Adds the door, unit, note and contact, and what is unsure. */
+  /** Adds the door, unit, note and contact. */
   detailed?: boolean;
   action?: ReactNode;
+  children?: ReactNode;
 }
 
 export function StopLine({
@@ -19,6 +20,7 @@ export function StopLine({
   stop,
   detailed,
   action,
+  children,
 }: StopLineProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -49,11 +51,7 @@ export function StopLine({
             {details.join('\n')}
           </Text>
         )}
-        {detailed && isApproximate(stop) && (
-          <Text variant="detail" weight="medium" color="warningText">
-            {t('orders.approximate')}
-          </Text>
-        )}
+        {children}
       </Stack>
       {action}
     </Row>

@@ -30,7 +30,9 @@ export function useSupport(): ControlProps | undefined {
   const { call } = useContact(phone);
   return phone
     ? {
-        label: t('orders.callSupport', { phone: format.phone(phone) }),
+        label: t('orders.callSupport', {
+          phone: format.phone(phone).replaceAll(' ', '\u00a0'),
+        }),
         onPress: call,
       }
     : undefined;

@@ -15,7 +15,7 @@ import {
   cacheOrder,
   orderKeys,
   reconciled,
-} from '../order-cache';
+} from '../repositories/order-cache';
 import { newsOf, stageTones } from '../rules/order-stage';
 import { useActiveOrders } from './use-orders.hook';
 

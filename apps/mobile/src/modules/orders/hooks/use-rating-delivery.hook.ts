@@ -6,7 +6,7 @@ import { isTransient } from '../../../core/api/api-error';
 import { useIsOnline } from '../../../core/network';
 import { useIsSocketConnected } from '../../../core/realtime/socket';
 import { showError, showToast } from '../../../shared/ui';
-import { cacheRating } from '../order-cache';
+import { cacheRating } from '../repositories/order-cache';
 import { sendRating } from '../repositories/rating.repository';
 import { ratingQueueSlice } from '../store/rating-queue.slice';
 

@@ -29,7 +29,7 @@ export function DriverScreen(): ReactElement {
   return (
     <MapFrame
       map={<DriverMap driver={driver} />}
-      panelKey={job?.status ?? offer?.id}
+      panelKey={job ? `${job.status} ${job.problem}` : offer?.id}
       footer={
         job ? (
           <JobButtons job={job} />

@@ -131,6 +131,30 @@ it('reports that nobody is there, and dials support', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+35891234567');
 });
 
+it.each([
+  ['went through', false, /^Reported/],
+  ['did not', true, /try again/i],
+])(
+  'after a lost reply, finds that a report of unpaid cash %s',
+  async (_, isStillOpen, told) => {
+    // Reported once already, with the goods aboard.
+    const unpaid: Job = {
+      ...job,
+      status: 'delivered',
+      nextSteps: ['cash_received'],
+      problem: 'no_cash',
+      reportable: ['no_cash'],
+    };
+    standInServer.fail(endpoints.reportProblem, noAnswer());
+    await startApp({ job: unpaid });
+    serve({ job: isStillOpen ? unpaid : null });
+    await press('Report a problem');
+    await press('Nobody pays');
+
+    expectText(told);
+  },
+);
+
 it('shows the door, town, contact and an approximate pin, and says when they change', async () => {
   const dropoff = {
     ...job.dropoff,

@@ -1,4 +1,5 @@
 import type { Place, Point, ServedCity } from '@cargo-ride/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -20,7 +21,7 @@ import {
   type PlaceOption,
 } from '../../../address';
 import { useLeftBooking } from '../../../quote';
-import { useNearbyDrivers } from '../../../trip';
+import { nearbyDriversQuery } from '../../repositories/nearby-driver.repository';
 
 const shortcutCount = 3;
 const districtZoom = 14;
@@ -61,12 +62,18 @@ export function useHomeViewModel(): HomeViewModel {
   const service = useQuery(serviceQuery(here)).data;
   const isOffDemoMap = !!service?.demo && !service.cityIdHere;
   const centre = (!isOffDemoMap && here) || likelyCity?.centre;
+  const nearby = useQuery({
+    ...nearbyDriversQuery(centre),
+    enabled: useIsFocused(),
+  });
+  // Pins that cannot be refreshed would promise vans that may have left.
+  const vans = nearby.isSuccess && !nearby.isPaused ? nearby.data : [];
 
   return {
     camera: centre ? { centre, zoom: districtZoom } : bothCountries,
     cameraKey,
     device: device.data?.place,
-    vehicles: useNearbyDrivers(centre),
+    vehicles: vans.map(van => ({ ...van, at: nearby.dataUpdatedAt })),
     locationFailure: device.data?.failure,
     pickup: pickup.chosen?.place,
     pickupMark: pickup.followsDevice ? undefined : pickup.chosen?.place,

@@ -1,9 +1,12 @@
 import type { Order } from '@cargo-ride/contract';
 import { useNavigation } from '@react-navigation/native';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../../shared/format';
-import { useRecentOrders } from '../../hooks/use-orders.hook';
+import { recentOrdersQuery } from '../../repositories/order.repository';
 import { costOf, stageOf } from '../../rules/order-stage';
 
 interface RecentOrdersViewModel {
@@ -19,7 +22,7 @@ export function useRecentOrdersViewModel(): RecentOrdersViewModel {
   const format = useFormat();
   const navigation = useNavigation();
   return {
-    orders: useRecentOrders(),
+    orders: useInfiniteQuery(recentOrdersQuery),
     describe: order =>
       [
         t(`orders.stages.${stageOf(order)}`),

@@ -46,6 +46,7 @@ export const driver = {
     withDebts: 'Fare {{fare}}, and {{debts}} owed from earlier',
     askWhereTo:
       'Take the goods back to the pickup, unless support tells you otherwise.',
+    approximate: 'The pin is approximate. Go by the address.',
     corrected: {
       pickup: 'The customer changed the pickup details',
       dropoff: 'The customer changed the drop-off details',

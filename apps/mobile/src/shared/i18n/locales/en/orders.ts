@@ -22,7 +22,6 @@ export const orders = {
   paidWith: 'Paid with',
   nothingCharged: 'Nothing to pay',
   number: 'Order {{number}}',
-  approximate: 'The pin is approximate. Go by the address.',
   dismiss: 'Dismiss',
   support: 'Support',
   callSupport: 'Call support: {{phone}}',

@@ -48,6 +48,7 @@ export const driver: Finnish<typeof en.driver> = {
       'Vastausta ei tullut. Jos kuittaus meni perille, keikka etenee yhteyden palattua.',
     withDebts: 'Kuljetus {{fare}} ja aiemmin maksamatta {{debts}}',
     askWhereTo: 'Vie tavarat takaisin noutopaikalle, ellei tuki neuvo muuta.',
+    approximate: 'Karttamerkki on likimääräinen. Luota osoitteeseen.',
     corrected: {
       pickup: 'Asiakas muutti noudon tietoja',
       dropoff: 'Asiakas muutti toimituksen tietoja',

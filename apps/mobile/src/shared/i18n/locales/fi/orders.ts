@@ -25,7 +25,6 @@ export const orders: Finnish<typeof en.orders> = {
   paidWith: 'Maksutapa',
   nothingCharged: 'Ei maksettavaa',
   number: 'Tilaus {{number}}',
-  approximate: 'Karttamerkki on likimääräinen. Luota osoitteeseen.',
   dismiss: 'Piilota',
   support: 'Tuki',
   callSupport: 'Soita tukeen: {{phone}}',

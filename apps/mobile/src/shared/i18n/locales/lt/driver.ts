@@ -51,6 +51,7 @@ export const driver: Lithuanian<typeof en.driver> = {
     withDebts: 'Pervežimas {{fare}} ir ankstesnė skola {{debts}}',
     askWhereTo:
       'Grąžinkite krovinį į paėmimo vietą, nebent pagalbos tarnyba nurodys kitaip.',
+    approximate: 'Žymeklio vieta apytikslė. Vadovaukitės adresu.',
     corrected: {
       pickup: 'Klientas pakeitė paėmimo duomenis',
       dropoff: 'Klientas pakeitė pristatymo duomenis',

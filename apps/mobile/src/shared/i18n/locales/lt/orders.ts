@@ -17,7 +17,7 @@ export const orders: Lithuanian<typeof en.orders> = {
   average_few: '{{average}} ({{count}} įvertinimai)',
   average_other: '{{average}} ({{count}} įvertinimų)',
   waiting: {
-    clock: 'Laukiama {{time}}',
+    clock: 'Laukimo trukmė {{time}}',
     terms: '{{free}} laukiama nemokamai, vėliau – {{rate}} už minutę.',
     stopped: 'Laikas neskaičiuojamas, kol vėl bus matoma vairuotojo vieta.',
   },
@@ -26,7 +26,6 @@ export const orders: Lithuanian<typeof en.orders> = {
   paidWith: 'Mokėjimo būdas',
   nothingCharged: 'Mokėti nereikia',
   number: 'Užsakymas {{number}}',
-  approximate: 'Žymeklio vieta apytikslė. Vadovaukitės adresu.',
   dismiss: 'Paslėpti',
   support: 'Pagalba',
   callSupport: 'Skambinti pagalbai: {{phone}}',

@@ -1,12 +1,12 @@
-import {
-  type DriverPosition,
-  type Order,
-  type OrderPage,
-  type Rating,
+import type {
+  DriverPosition,
+  Order,
+  OrderPage,
+  Rating,
 } from '@cargo-ride/contract';
 import type { InfiniteData } from '@tanstack/react-query';
-import { queryClient } from '../../core/query/query-client';
-import { followOrders, isActive } from './rules/followed-orders';
+import { queryClient } from '../../../core/query/query-client';
+import { followOrders, isActive } from '../rules/followed-orders';
 
 export const orderKeys = {
   all: ['orders'],

@@ -1,1 +1,0 @@
-export { useNearbyDrivers } from './hooks/use-nearby-drivers.hook';
