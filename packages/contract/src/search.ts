@@ -12,6 +12,8 @@ export const verdictSchema = z.object({
   ignored: z.string().optional(),
   /** A typed name or number that the map lacks, of which this is a guess: "Meklininkatu", "62". */
   guessed: z.string().optional(),
+  /** No town was typed, and this one is far from `near`, where the map may lack a street of that name. */
+  farOff: z.boolean().optional(),
 });
 export type Verdict = z.infer<typeof verdictSchema>;
 

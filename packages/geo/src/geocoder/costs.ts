@@ -39,6 +39,7 @@ export const costs = {
   aside: 0.5,
   looselyInArea: 0.15,
   hinterland: 0.3,
+  namesake: 0.6,
   otherPostcode: 0.35,
   /** Dearer than the postcode's own town, though the map lacks the street there. */
   distantPostcode: 2.2,

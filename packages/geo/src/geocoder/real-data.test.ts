@@ -1,3 +1,4 @@
+import { metresBetween } from '@cargo-ride/contract';
 import { deburr } from 'es-toolkit';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { centreRegion, hasSharedData, realRegions } from '../testing';
@@ -38,6 +39,34 @@ describe.skipIf(!hasSharedData)('search on real data', () => {
       forms.filter(form => !hasFields(firstResult(geocoder, form), form.first)),
     ).toEqual([]);
   });
+
+  it('answers every hard search rightly, or asks where it may', () => {
+    const cases = readCases('hard-searches.jsonl');
+    const isRight = ({ first, at, ask }, row) =>
+      (ask && !row?.sure) ||
+      (row?.sure &&
+        (at ? metresBetween(at, row) <= 40 : first && hasFields(row, first)));
+    // The word may be a village, so the house comes first with a question.
+    const named = cases.find(({ query }) => query === 'Ozo g. 25, Darius');
+    expect(firstResult(geocoder, named)).toMatchObject({
+      ...named.first,
+      ignored: 'Darius',
+    });
+    expect(
+      cases.filter(
+        each => each !== named && !isRight(each, firstResult(geocoder, each)),
+      ),
+    ).toEqual([]);
+  });
+
+  it.each(['Meklininkatu 12', 'Tripla', 'Pärnu mnt 10, Tallinn'])(
+    'lists no far-fetched guess for %j',
+    query => {
+      expect(
+        firstResult(geocoder, { query, near: '60.1699,24.9384' }),
+      ).toBeUndefined();
+    },
+  );
 
   it('puts 95% of the Digitransit addresses within 300 m', () => {
     expect(

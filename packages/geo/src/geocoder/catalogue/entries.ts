@@ -6,6 +6,7 @@ import type {
   Names,
   Street,
 } from '../../region/region';
+import { grammars } from '../grammar';
 import { words } from '../grammar/grammar';
 import { impliedAreas, isArea } from './areas';
 import type { Locator } from './locator';
@@ -87,12 +88,15 @@ export function listEntries(
     place.kind === 'town'
       ? locator.houseNear(place, onStreetM)?.street.town
       : undefined;
+  // A village without streets numbers its houses itself: "Rudnios k. 6" is also "Rudnia 6".
+  const isVillage = ({ name }: Street): boolean =>
+    grammars[country].villageTypes.has(/ (\w+)\.$/.exec(name)?.[1] ?? '');
   const streetEntries = streets.map((street, i): Entry => ({
     type: 'street',
     id: `${regionIndex}s${i}`,
     name: street.name,
     altName: street.altName,
-    otherNames: street.otherNames,
+    otherNames: isVillage(street) ? [street.town] : street.otherNames,
     town: street.town || undefined,
     municipality:
       street.municipality ?? municipalityOf(street.centre, street.town),

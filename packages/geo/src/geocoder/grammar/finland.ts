@@ -216,7 +216,7 @@ export const finland: Grammar = {
     numberedPremises(`${stairWord} halli varasto laituri lastauslaituri portti
       nosto-ovi hus lager port lastkaj`),
     // Flats' kinds have short forms of their own: "LT 2", "TH 14".
-    String.raw`|\b(?!${flatWord}\b)[a-z]{2}\.? ?[1-9]\d{0,2}\b`,
+    String.raw`|\b(?!${flatWord}\b|ja|or)[a-z]{2}\.? ?[1-9]\d{0,2}\b`,
   ),
   readDoor,
 };

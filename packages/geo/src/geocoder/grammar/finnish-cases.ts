@@ -16,7 +16,7 @@ const nominativesOfStem = endingTable(`
   ki:kki ka:kka ko:kko ku:kku pi:ppi pa:ppa po:ppo vu:pu va:pa
   ee:e ntee:nne rtee:rre ttee:te kkee:ke aa:as nkaa:ngas rtaa:rras taa:das
   nkeree:nger ipalee:ival ntaree:nnar
-  ude:us ute:us se:nen si:nen
+  ude:us ute:us se:nen si:nen kse:s
   lmanne:lmas ljanne:ljas denne:des
 `);
 

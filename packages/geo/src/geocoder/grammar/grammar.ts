@@ -114,8 +114,13 @@ export const formsAt = (
   needsWholeName = false,
 ): WordForm[] => texts.map(text => ({ text, cost, needsWholeName }));
 
+/** The first is the likeliest, and only it may hold a typo as well. */
 export const respellings = (texts: string[]): WordForm[] =>
-  texts.map(text => ({ text, cost: costs.shortForm, isRespelling: true }));
+  texts.map((text, i) => ({
+    text,
+    cost: costs.shortForm,
+    isRespelling: i === 0,
+  }));
 
 export const areaTypeLeftOut: WordForm = {
   text: '',

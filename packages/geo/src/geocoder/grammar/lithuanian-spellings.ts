@@ -11,10 +11,11 @@ const rules: [from: RegExp, to: string][] = [
 ];
 const foreignLetters = /[cszk]h|[cs]z|ts|w|y[aeou]|[aeou]y/;
 
-/** Slavic cases are added to the nominative: "проспект Гедиминаса", "в Вильнюсе". */
-const slavicCases = endingTable(
-  'asa:o|as isa:io usa:aus|us ase:as use:us ede:eda edy:eda',
-);
+/** Slavic cases and adjectives: "проспект Гедиминаса", "в Вильнюсе", "Mickiewicza", "Kalwaryjska". */
+const slavicCases = endingTable(`
+  asa:o|as isa:io usa:aus|us ase:as use:us ede:eda edy:eda evica|ievica:eviciaus avica:aviciaus
+  iiskaja|iiskoi|yjska:iju skaja|skoi|ska:u|o|io|os
+`);
 /** Ё is written as е. */
 const lostEndings = endingTable('e:io');
 
@@ -31,11 +32,16 @@ export function lithuanianSpellings(
   const plain = foreignLetters.test(word)
     ? rules.reduce((text, [from, to]) => text.replace(from, to), word)
     : word;
-  const spellings = [plain, ...slavicCases(plain)];
-  if (!isCyrillic && plain === word) return spellings;
-  return [...spellings, ...lostEndings(plain)].flatMap(spelling => [
-    spelling,
-    ...withOneReplaced(spelling, 'i', 'y'),
-    ...withOneReplaced(spelling, 'e', 'ie'),
-  ]);
+  const isForeign = isCyrillic || plain !== word;
+  const inflected = slavicCases(plain);
+  if (!isForeign) return [plain, ...inflected];
+  // Such an ending is far likelier to be a case than the name's own.
+  const spellings = [...inflected, plain, ...lostEndings(plain)];
+  return [
+    ...spellings,
+    ...spellings.flatMap(spelling => [
+      ...withOneReplaced(spelling, 'i', 'y'),
+      ...withOneReplaced(spelling, 'e', 'ie'),
+    ]),
+  ];
 }

@@ -9,7 +9,7 @@ import { fillerCost, isFiller } from './fillers';
 import { letterCount, shortestName } from './match-names';
 import { isMentioned } from './mentions';
 import { fitOwnWords } from './own-words';
-import { placedByPostcode, postcodeCost } from './postcodes';
+import { isPlacedByPostcode, postcodeCost } from './postcodes';
 import type { Reading } from './reading';
 import { resolveDoor } from './resolve-door';
 import type { Lead } from './shortlist';
@@ -160,7 +160,7 @@ export function candidatesFor(
       textCost,
       unexplained,
       contradicted,
-      placedBy: placedByPostcode(place, reading) ?? placedBy,
+      placedBy: isPlacedByPostcode(place, reading) ? 'town' : placedBy,
       isOtherBuilding: false,
       lead,
       reading,

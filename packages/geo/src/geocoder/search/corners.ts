@@ -5,7 +5,7 @@ import type { Catalogue } from '../catalogue/catalogue';
 import type { StreetEntry } from '../catalogue/entries';
 import { houseAt, rowsOf } from '../catalogue/houses';
 import { onStreetM } from '../catalogue/locator';
-import { tieMargin } from '../costs';
+import { costs, tieMargin } from '../costs';
 import { cornerLinks, cornerWords, pluralTypes } from '../grammar/corners';
 import { nearestTo } from '../nearness';
 import type { Span, Text } from '../text';
@@ -22,7 +22,7 @@ export interface Corner {
 /** Two long names, a word for "corner" and a town. */
 const maxTokens = 14;
 /** A name may hold a link of its own: "Dariaus ir Girėno g." */
-const maxSplits = 3;
+const maxSplits = 2;
 const streetsTried = 3;
 const housesTried = 100;
 const housesApartM = 120;
@@ -107,10 +107,12 @@ export function findCorners(
 ): Corner[] {
   if (text.tokens.length > maxTokens) return [];
   const streetsIn = (half: string): Candidate[] =>
-    rank(catalogue, textOf(half), near)
+    rank(catalogue, textOf(half), near, 1)
       .filter(
-        ({ lead, reading }) =>
-          lead.key.entry.type === 'street' && !reading.door,
+        ({ lead, reading, textCost }) =>
+          lead.key.entry.type === 'street' &&
+          !reading.door &&
+          textCost < costs.unknownWord + costs.typo,
       )
       .slice(0, streetsTried);
   const corners = splitsOf(text).flatMap(([one, other]) => {

@@ -4,18 +4,11 @@ import type { Entry, PlaceEntry, StreetEntry } from '../catalogue/entries';
 import { centralHouse } from '../catalogue/houses';
 import type { Locator } from '../catalogue/locator';
 import { atHouseM, onStreetM } from '../catalogue/locator';
-import { grammars } from '../grammar';
 import type { Spot } from './resolve-door';
 
-/** Many villages share a name. A town that everybody knows needs no more. */
-const municipalityOf = ({
-  town,
-  municipality,
-  country,
-}: Entry): string | undefined =>
-  town === municipality || grammars[country].postTowns.names.has(town ?? '')
-    ? undefined
-    : municipality;
+/** Many villages share a name, some of them with a town. */
+const municipalityOf = ({ town, municipality }: Entry): string | undefined =>
+  town === municipality ? undefined : municipality;
 
 export function describeStreet(entry: StreetEntry, label: string): Place {
   const { lat, lng, town, country, name: street } = entry;

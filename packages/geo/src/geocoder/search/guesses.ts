@@ -9,12 +9,15 @@ import { letterCount } from './match-names';
 import { isTown } from './mentions';
 import { fitOwnWords } from './own-words';
 import { typedNumber } from './resolve-door';
+import { anotherProvinceM } from './ties';
 import { hasOtherAccents, keyCost } from './spelling';
 
 const nearByM = 8000;
 const farOffM = 50_000;
 /** Fewer letters than this start too many names that the map may lack. */
 const lettersOfHalfName = 5;
+/** No staircase is lettered this far: "1O" is a slip for 10. */
+const strayLetter = /^[L-Z]$/;
 
 /** "Kekkosen katu" lacks only a given name, but "Sahatie" and "Vanha Sahatie" are two roads. */
 const omitsWord = ({ lead, reading }: Candidate): boolean =>
@@ -52,8 +55,8 @@ function slipsOf(candidate: Candidate): { isPlain: boolean }[] {
   return slips;
 }
 
-/** A name that some street has, letter for letter, is likely meant, though the map lacks it here. */
-const isOtherStreetsName = ({ lead, reading: { name } }: Candidate): boolean =>
+/** A name that a street has, letter for letter, is likely meant. Nor is "Kamppi" half of Kamppiaistie. */
+const isOtherName = ({ lead, reading: { name } }: Candidate): boolean =>
   name.hits.some(
     ({ cost, isComplete, firstKey, endKey }) =>
       cost === 0 &&
@@ -62,7 +65,10 @@ const isOtherStreetsName = ({ lead, reading: { name } }: Candidate): boolean =>
         .slice(firstKey, endKey)
         .some(
           ({ entry, skipped, text }) =>
-            entry.type === 'street' &&
+            (entry.type === 'street' ||
+              (!lead.hit.isComplete &&
+                entry.type === 'area' &&
+                entry.municipality === lead.key.entry.municipality)) &&
             skipped === 0 &&
             (text !== lead.key.text || lead.key.skipped > 0),
         ),
@@ -82,36 +88,78 @@ function isAtHand(
   );
 }
 
+/** The map lacks many shops, and "Jumbo" is not Jumbowl. */
+function endsInMidWord({ lead: { key, hit }, reading }: Candidate): boolean {
+  const last = reading.name.tokens.at(-1)!.word;
+  return (
+    !hit.isComplete && !tokensOf(key).some(({ word }) => word.endsWith(last))
+  );
+}
+
+/** Every town has its Koulukatu, and the map may lack the one that the user means. */
+export const isFarOff = (
+  { place, placedBy }: Candidate,
+  locator: Locator,
+  near?: Point,
+): boolean =>
+  near !== undefined &&
+  !placedBy &&
+  place.precision !== 'area' &&
+  metresBetween(near, place) > anotherProvinceM &&
+  locator.municipalityAt(near)?.country === place.country;
+
 /** The typed name or number, if the row is only a guess at it. One plain slip at hand is no guess. */
 export function guessedText(
   candidate: Candidate,
   locator: Locator,
   near?: Point,
 ): string | undefined {
-  const { lead, reading } = candidate;
+  const { place, reading } = candidate;
   const { door, name, text } = reading;
-  if (lead.key.entry.type !== 'street') return undefined;
+  const typedName = text.written.slice(...spanOf(name.tokens));
+  if (place.precision === 'place')
+    return endsInMidWord(candidate) ? typedName : undefined;
+  if (place.precision === 'area') return undefined;
 
   const [slip, ...more] = slipsOf(candidate);
   const isNameGuessed =
     slip &&
     (!slip.isPlain ||
       more.length > 0 ||
-      isOtherStreetsName(candidate) ||
+      isOtherName(candidate) ||
       !isAtHand(candidate, locator, near));
-  if (isNameGuessed) return text.written.slice(...spanOf(name.tokens));
-  return door && candidate.isOtherBuilding ? typedNumber(door) : undefined;
+  if (isNameGuessed) return typedName;
+  return door &&
+    (candidate.isOtherBuilding || strayLetter.test(place.unit ?? ''))
+    ? typedNumber(door)
+    : undefined;
 }
 
 /** Among all the names of a country, some always resemble the text. Far off, that is chance. */
 export function isWorthShowing(
-  { lead: { key, hit }, place, placedBy, unexplained }: Candidate,
+  {
+    lead: {
+      key: { entry },
+      hit,
+    },
+    place,
+    placedBy,
+    unexplained,
+    textCost,
+  }: Candidate,
   near?: Point,
 ): boolean {
-  if (placedBy || !near || metresBetween(near, place) < farOffM) return true;
-  const { entry } = key;
+  const isFar = !placedBy && near && metresBetween(near, place) > farOffM;
   if (entry.type === 'area' && isTown(entry))
-    return hit.typos < 2 || hit.isComplete;
+    return !isFar || hit.typos < 2 || hit.isComplete;
+  // A misspelt village does not stand in for an unknown street.
+  if (
+    hit.typos > 0 &&
+    place.typedAddress &&
+    textCost >= costs.typo + costs.unknownStreetInArea
+  )
+    return false;
+  if (!isFar) return true;
   if (hit.typos === 0) return hit.isComplete || unexplained.length === 0;
   return (
     hit.typos === 1 &&

@@ -1,14 +1,17 @@
-import { compact, uniq } from 'es-toolkit';
+import { metresBetween } from '@cargo-ride/contract';
+import { compact, difference, uniq } from 'es-toolkit';
 import { tokensOf } from '../catalogue/keys';
-import type { Locator } from '../catalogue/locator';
+import { type Locator, onStreetM } from '../catalogue/locator';
 import { costs } from '../costs';
 import type { Token } from '../text';
 import { isInside } from '../text';
 import type { Candidate } from './candidates';
-import { shortestName } from './match-names';
+import { isExact, matchNames, shortestName } from './match-names';
+import { isMentioned } from './mentions';
 import { isSameType } from './own-words';
 import { isPostedElsewhere } from './postcodes';
 import { isNamedAfter } from './site';
+import { strayNumberAtEnd } from './stray-number';
 
 /** The words on each side of the name, in its phrase. */
 function besideName({ reading: { name, text } }: Candidate): Token[] {
@@ -58,30 +61,62 @@ const nameOfOtherArea = ({ place, contradicted }: Candidate): Token[] =>
     ? []
     : contradicted;
 
+/** "Stockmann, Aleksanterinkatu 52" names a shop in that very house. */
+function namesOfTenants({ place, unexplained, reading }: Candidate): Token[] {
+  const { index } = reading.name;
+  if (place.precision !== 'house') return [];
+  return matchNames(index, unexplained, 0)
+    .filter(({ hits }) =>
+      hits
+        .filter(isExact)
+        .some(({ firstKey, endKey }) =>
+          index.keys
+            .slice(firstKey, endKey)
+            .some(
+              ({ entry }) =>
+                entry.type === 'place' &&
+                metresBetween(entry, place) <= onStreetM,
+            ),
+        ),
+    )
+    .flatMap(({ tokens }) => tokens);
+}
+
 /**
  * With its town typed, other words are names and remarks, unless they may be
- * part of the street's name, or name another street or a village.
+ * part of the street's name, or name another house, street or village.
  */
 function unknownWords(candidate: Candidate): Token[] {
   const { place, unexplained, placedBy, reading } = candidate;
   const { text, name, mentions, beforeDoor } = reading;
-  const words = unexplained.filter(
+  const words = difference(unexplained, namesOfTenants(candidate)).filter(
     ({ word, isNumber }) => isNumber || word.length >= shortestName,
   );
   if (placedBy !== 'town' || place.precision === 'place') return words;
-  const { villageTypes } = name.index.grammar;
+
+  const { villageTypes, endsInStreetType } = name.index.grammar;
+  const otherStreets = mentions.filter(
+    ({ tokens, streets }) =>
+      streets.length > 0 && endsInStreetType(tokens.at(-1)!.word),
+  );
+  // Alone it is the flat, and among more numbers part of a phone's.
+  const numbers = words.filter(({ isNumber }) => isNumber);
+  const otherHouse =
+    numbers.length === 1 &&
+    unexplained.length > 1 &&
+    numbers[0]!.word.length <= 3
+      ? numbers[0]
+      : undefined;
   return words.filter(token => {
     const next = text.tokens[text.tokens.indexOf(token) + 1];
+    const leadsToName =
+      next?.phrase === token.phrase &&
+      (next === name.tokens[0] || villageTypes.has(next.word));
     return (
+      leadsToName ||
+      token === otherHouse ||
       beforeDoor.includes(token) ||
-      (next?.phrase === token.phrase &&
-        (next === name.tokens[0] || villageTypes.has(next.word))) ||
-      mentions.some(
-        ({ tokens, streets }) =>
-          tokens.includes(token) &&
-          streets.length > 0 &&
-          name.index.grammar.endsInStreetType(tokens.at(-1)!.word),
-      )
+      isMentioned(token, otherStreets)
     );
   });
 }
@@ -102,7 +137,11 @@ export function ignoredText(
   ])
     .sort((a, b) => a.start - b.start)
     .map(({ start, end }) => reading.text.written.slice(start, end));
-  if (isPostedElsewhere(place, reading, locator))
+  // The 14 of "12 ja 14" was read as the start of a postcode.
+  const isOtherHouse =
+    candidate.unexplained.length > 0 &&
+    strayNumberAtEnd(candidate) !== undefined;
+  if (isOtherHouse || isPostedElsewhere(place, reading, locator))
     parts.unshift(reading.postcode!);
   return parts.join(' ') || undefined;
 }

@@ -49,6 +49,8 @@ const lettersNeeded = { complete: [1, 3, 7], unfinished: [1, 4, 9] };
 /** Two typos among the first letters would fit nearly every name. */
 const lettersBeforeSecondTypo = 3;
 
+const shortFallibleStarts = 4;
+
 export const shortestName = 3;
 
 export const letterCount = (tokens: Token[]): number =>
@@ -151,6 +153,9 @@ export function matchNames(
   const matches: NameMatch[] = [];
   tokens.forEach(({ phrase }, first) => {
     let positions = [start];
+    // With a typo, a letter or two start every name, which is too costly to try all through a text.
+    const isFallible =
+      tokens[first]!.word.length >= shortestName || first < shortFallibleStarts;
     for (
       let at = first;
       positions.length > 0 && tokens[at]?.phrase === phrase;
@@ -160,7 +165,8 @@ export function matchNames(
       const { word } = tokens[at]!;
       const letters = letterCount(run);
       // The "k." of a village is no slip for the "g." of a street.
-      const limit = at > first && grammar.areaTypes.has(word) ? 0 : maxTypos;
+      const isType = at > first && grammar.areaTypes.has(word);
+      const limit = isType || !isFallible ? 0 : maxTypos;
       positions = advance(
         trie,
         positions,

@@ -8,7 +8,7 @@ import type { Candidate } from './candidates';
 import { candidatesFor, leastTextCost } from './candidates';
 import { estimateCost } from './estimate';
 import { isWorthShowing } from './guesses';
-import { matchPostcodes } from './postcodes';
+import { matchPostcode } from './postcodes';
 import { matchNames } from './match-names';
 import { findMentions } from './mentions';
 import { priorCost } from './prior';
@@ -21,12 +21,12 @@ import { Standings } from './standings';
 const worstCosts = { exact: 3, corrected: 7 };
 /** The longest official address has some 25 words and numbers, and a handful of readings. */
 const maxTokens = 28;
-const maxReadings = 16;
+const maxReadings = 12;
 /** Names are worked out in full likeliest first, so what these leave out would not be shown. */
 const maxLeadsOfReading = 24;
-const maxLeads = 64;
+const maxLeads = 48;
 /** In a longer text, two typos would turn some word into a name by chance. */
-const maxTokensForTwoTypos = 16;
+const maxTokensForTwoTypos = 10;
 
 /** Adds the results of names with so many typos. Those with fewer than `leastTypos` are in already. */
 function addResults(
@@ -43,7 +43,7 @@ function addResults(
   const mentions = findMentions(matches, text.tokens.at(-1), near);
   const hopefuls = [
     ...matches,
-    ...indexes.flatMap(index => matchPostcodes(index, text.tokens)),
+    ...indexes.flatMap(index => matchPostcode(index, text.tokens, mentions)),
   ]
     .map(match => ({
       ...match,
@@ -102,6 +102,7 @@ export function rank(
   catalogue: Catalogue,
   text: Text,
   near?: Point,
+  maxTypos = text.tokens.length <= maxTokensForTwoTypos ? 2 : 1,
 ): Candidate[] {
   const add = (standings: Standings, typos: [number, number]): Standings =>
     addResults(standings, catalogue, text, typos, near);
@@ -111,10 +112,6 @@ export function rank(
     if (!isWorthCorrecting(1, exact)) return exact.results;
   }
   const standings = add(new Standings(worstCosts.corrected), [0, 1]);
-  if (
-    text.tokens.length <= maxTokensForTwoTypos &&
-    isWorthCorrecting(2, standings)
-  )
-    add(standings, [2, 2]);
+  if (maxTypos > 1 && isWorthCorrecting(2, standings)) add(standings, [2, 2]);
   return standings.results;
 }

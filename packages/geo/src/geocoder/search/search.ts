@@ -1,19 +1,21 @@
 import type { Place, Point, Suggestion } from '@cargo-ride/contract';
 import { formatNear, maxLength, metresBetween } from '@cargo-ride/contract';
+import { pickBy } from 'es-toolkit';
 import type { Catalogue } from '../catalogue/catalogue';
+import type { Locator } from '../catalogue/locator';
 import { costs } from '../costs';
 import { spanOf, type Span, type Text } from '../text';
 import { verdictOn, type Doubts } from '../verdict';
 import type { Candidate } from './candidates';
 import { findCorners } from './corners';
-import { guessedText } from './guesses';
+import { guessedText, isFarOff } from './guesses';
 import { matchedSpans } from './highlight';
 import { ignoredText } from './ignored';
 import { rank, textOf } from './rank';
 import type { Reading } from './reading';
 import { maxResults } from './standings';
 import { withStrayNumber } from './stray-number';
-import { isTie } from './ties';
+import { findTied } from './ties';
 
 /** A row of results, with how the text led to it. */
 export interface Finding {
@@ -37,6 +39,16 @@ const noteOf = ({ text, remarks }: Reading): string | undefined =>
     .map(span => text.written.slice(...span))
     .join(', ')
     .slice(0, maxLength.note) || undefined;
+
+const doubtsAbout = (
+  candidate: Candidate,
+  locator: Locator,
+  near?: Point,
+): Doubts => ({
+  ignored: ignoredText(candidate, locator),
+  guessed: guessedText(candidate, locator, near),
+  farOff: isFarOff(candidate, locator, near) || undefined,
+});
 
 function findingOf(
   candidate: Candidate,
@@ -71,14 +83,11 @@ function searchCorners(
 ): Finding[] {
   const corners = findCorners(catalogue, text, near).slice(0, maxResults);
   return corners.map(({ place, streets }) => {
+    const [a, b] = streets.map(street => doubtsAbout(street, catalogue, near));
     const doubts = {
+      ...a,
+      ...pickBy(b!, Boolean),
       tied: corners.length > 1 || undefined,
-      ignored: streets
-        .map(street => ignoredText(street, catalogue))
-        .find(Boolean),
-      guessed: streets
-        .map(street => guessedText(street, catalogue, near))
-        .find(Boolean),
     };
     const matched: Span[] = [[0, place.label.length]];
     return findingOf(
@@ -107,20 +116,18 @@ export function search(
   const corners = isExplained ? [] : searchCorners(catalogue, text, near);
   if (corners.length > 0) return corners;
 
-  const tied = candidates.filter(
-    other => other === best || isTie(best!, other, near),
-  );
+  const tied = findTied(candidates, near);
   return candidates.map(candidate =>
     findingOf(
       candidate,
       { key: candidate.id, matched: matchedSpans(candidate) },
       withStrayNumber(candidate),
       {
-        tied: (tied.length > 1 && tied.includes(candidate)) || undefined,
-        ignored: ignoredText(candidate, catalogue),
-        // A street's name is only on its way to an address.
-        guessed:
-          candidate.reading.door && guessedText(candidate, catalogue, near),
+        tied: tied.includes(candidate) || undefined,
+        // A street or a town alone is only on its way to an address.
+        ...(candidate.reading.door || candidate.place.precision === 'place'
+          ? doubtsAbout(candidate, catalogue, near)
+          : { ignored: ignoredText(candidate, catalogue) }),
       },
       near,
     ),

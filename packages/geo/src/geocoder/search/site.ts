@@ -53,7 +53,7 @@ function namesakeCost({ place }: Site, { areas, reach }: Mention): number {
     namesakes,
     area => squaredKm(area.lat, area.lng) / (isKnownTown(area) ? 25 : 1),
   )!;
-  return isKnownTown(own) === (reach === 'village') ? costs.looselyInArea : 0;
+  return isKnownTown(own) === (reach === 'village') ? costs.namesake : 0;
 }
 
 function costInArea(

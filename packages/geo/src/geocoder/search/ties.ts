@@ -6,10 +6,13 @@ import type { Candidate } from './candidates';
 
 /** Nearness settles between two towns when one is this many times as far. */
 const clearlyFurther = 2;
-const anotherProvinceM = 100_000;
+export const anotherProvinceM = 100_000;
 
 /** A station or a park may be listed at several points this far apart. */
 const sameSiteM = 500;
+
+/** With so many more branches, the nearest is no likelier to be meant. */
+const branchesOfChain = 3;
 
 const isDoor = ({ place, reading }: Candidate): boolean =>
   reading.door !== undefined &&
@@ -26,27 +29,16 @@ function isSameDoor(a: Candidate, b: Candidate): boolean {
   );
 }
 
-/** A distant house may come first only because the map lacks that number on a street near by. */
-const isNearerNamesake = (
+/** A distant house may come first only because the map lacks its number near by, or by a slip. */
+const isMuchNearer = (
   best: Candidate,
   other: Candidate,
   near: Point,
 ): boolean =>
-  other.place.precision === 'street' &&
-  other.place.label === best.place.label &&
-  other.textCost - best.textCost < costs.numberMissing + tieMargin &&
-  best.reading.postcode === undefined &&
-  metresBetween(near, best.place) - metresBetween(near, other.place) >
-    anotherProvinceM;
-
-/** A slip may spell a real address far away: "Kanankuja" in Oulu, for Kansankuja next door. */
-const isNearerSlip = (
-  best: Candidate,
-  other: Candidate,
-  near: Point,
-): boolean =>
-  other.place.precision === 'house' &&
   !best.placedBy &&
+  best.reading.postcode === undefined &&
+  (other.place.precision === 'house' ||
+    other.place.label === best.place.label) &&
   metresBetween(near, best.place) - metresBetween(near, other.place) >
     anotherProvinceM;
 
@@ -55,32 +47,23 @@ const marginOf = ({ lead: { hit } }: Candidate): number =>
   hit.isComplete ? tieMargin : costs.typo;
 
 const isOtherBranch = (
-  { place: best }: Candidate,
-  { place }: Candidate,
-): boolean =>
-  best.precision === 'place' &&
-  place.label === best.label &&
-  place.kind === best.kind &&
-  metresBetween(best, place) > sameSiteM;
-
-/** Whether the user must choose between the first door or shop and another. */
-export function isTie(
   best: Candidate,
-  other: Candidate,
-  near?: Point,
-): boolean {
+  { place, textCost }: Candidate,
+): boolean =>
+  best.place.precision === 'place' &&
+  place.label === best.place.label &&
+  place.kind === best.place.kind &&
+  textCost - best.textCost < tieMargin &&
+  metresBetween(best.place, place) > sameSiteM;
+
+function isTie(best: Candidate, other: Candidate, near?: Point): boolean {
   const isNearer = (): boolean =>
     near !== undefined &&
     metresBetween(near, other.place) >=
       clearlyFurther * metresBetween(near, best.place);
   const extraCost = other.textCost - best.textCost;
-  if (!isDoor(best))
-    return isOtherBranch(best, other) && extraCost < tieMargin && !isNearer();
-  if (
-    near &&
-    (isNearerNamesake(best, other, near) || isNearerSlip(best, other, near))
-  )
-    return true;
+  if (!isDoor(best)) return isOtherBranch(best, other) && !isNearer();
+  if (near && isMuchNearer(best, other, near)) return true;
   const isOtherStreet = best.lead.key.entry !== other.lead.key.entry;
   return (
     isDoor(other) &&
@@ -91,4 +74,18 @@ export function isTie(
       other.placedBy !== undefined ||
       !isNearer())
   );
+}
+
+/** The doors or shops that the user must choose between: the first and its rivals, if it has any. */
+export function findTied(
+  [best, ...others]: Candidate[],
+  near?: Point,
+): Candidate[] {
+  if (!best) return [];
+  const branches = others.filter(other => isOtherBranch(best, other));
+  const rivals =
+    branches.length >= branchesOfChain
+      ? branches
+      : others.filter(other => isTie(best, other, near));
+  return rivals.length > 0 ? [best, ...rivals] : [];
 }

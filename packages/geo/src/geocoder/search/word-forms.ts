@@ -9,6 +9,8 @@ export interface Form extends WordForm {
 }
 
 const shortestFallibleStem = 4;
+/** A real word has about ten. */
+const maxForms = 24;
 
 /** A form takes typos only in the letters that were typed, and none if it is itself a correction. */
 function fallibleLetters(
@@ -34,6 +36,7 @@ export function formsOf(tokens: Token[], at: number, grammar: Grammar): Form[] {
     { text: word, cost: 0, fallible: word.length },
     ...forms
       .filter(({ text }) => text !== word)
+      .slice(0, maxForms)
       .map(form => ({ ...form, fallible: fallibleLetters(form, word) })),
   ];
 }

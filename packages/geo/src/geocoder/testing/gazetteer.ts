@@ -4,6 +4,7 @@ import { HouseTableWriter } from '../../region/tables/house-table';
 
 export interface Town extends Point {
   name: string;
+  municipality?: string;
 }
 
 /** A map for cases that the sample lacks. Each street runs north from beside its town's centre. */
@@ -25,6 +26,7 @@ export function gazetteerOf(
     return {
       name,
       town: town.name,
+      municipality: town.municipality,
       centre,
       firstHouse,
       houseCount: numbers.length,
