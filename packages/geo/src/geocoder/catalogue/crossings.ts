@@ -61,9 +61,11 @@ export function indexCrossings(tables: RoadTable[]): FindCrossings {
   const verticesOf = (street: StreetEntry): Point[] =>
     finders.flatMap(find => find(street));
   return (a, b) => {
-    const lngAt = new Map(verticesOf(a).map(({ lat, lng }) => [lat, lng]));
+    const byLat = groupBy(verticesOf(a), ({ lat }) => lat);
     return middlesOf(
-      verticesOf(b).filter(({ lat, lng }) => lngAt.get(lat) === lng),
+      verticesOf(b).filter(({ lat, lng }) =>
+        byLat.get(lat)?.some(own => own.lng === lng),
+      ),
     );
   };
 }

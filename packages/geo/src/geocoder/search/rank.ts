@@ -1,5 +1,6 @@
 import type { Point } from '@cargo-ride/contract';
 import { maxLength } from '@cargo-ride/contract';
+import { clamp } from 'es-toolkit';
 import type { Catalogue } from '../catalogue/catalogue';
 import { costs } from '../costs';
 import type { Text } from '../text';
@@ -21,10 +22,10 @@ import { Standings } from './standings';
 const worstCosts = { exact: 3, corrected: 7 };
 /** The longest official address has some 25 words and numbers, and a handful of readings. */
 const maxTokens = 28;
-const maxReadings = 12;
+const maxReadings = 16;
 /** Names are worked out in full likeliest first, so what these leave out would not be shown. */
-const maxLeadsOfReading = 24;
-const maxLeads = 48;
+const leadsOfReading = [3, 24] as const;
+const maxLeads = 36;
 /** In a longer text, two typos would turn some word into a name by chance. */
 const maxTokensForTwoTypos = 10;
 
@@ -60,7 +61,7 @@ function addResults(
 
   let leadsLeft = maxLeads;
   for (const { match, estimate } of hopefuls) {
-    if (estimate >= standings.ceiling || leadsLeft <= 0) break;
+    if (estimate >= standings.ceiling) break;
     const reading = readAround(match, text, mentions);
     const leads = shortlist(reading, standings.ceiling, near)
       .map(lead => {
@@ -68,7 +69,7 @@ function addResults(
         return { lead, prior, least: prior + leastTextCost(lead, reading) };
       })
       .sort((a, b) => a.least - b.least)
-      .slice(0, maxLeadsOfReading);
+      .slice(0, clamp(leadsLeft, ...leadsOfReading));
     for (const { lead, prior, least } of leads) {
       if (least >= standings.ceiling) break;
       leadsLeft--;
