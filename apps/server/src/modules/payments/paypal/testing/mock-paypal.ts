@@ -22,6 +22,8 @@ import { createSite } from './site';
  */
 export type Fault = Verdict | 'down' | 'unsent' | 'unanswered' | 'silent';
 
+type FaultOf = (operation: Operation, clientId: string) => Fault | undefined;
+
 const secret = 'mock-secret';
 const webhookId = 'MOCKWEBHOOK1';
 const errorNames: Record<number, string> = {
@@ -48,8 +50,8 @@ export async function startMockPayPal(nowMs: () => number = Date.now) {
     accessTokens: new Map<string, string>(),
     webhook: { url: '', event_types: [{ name: '*' }] },
     faults: {} as Partial<Record<Operation, Fault>>,
-    faultOf: (operation: Operation, _clientId: string): Fault | undefined =>
-      mock.faults[operation],
+    /** Takes the place of `faults`. */
+    faultOf: undefined as FaultOf | undefined,
   };
 
   async function exchange(
@@ -119,7 +121,9 @@ export async function startMockPayPal(nowMs: () => number = Date.now) {
       if (method === 'POST' && !key) mock.departures.push(`${route}: no key`);
       let fault: Fault | undefined;
       const response = await exchange(context, (body, clientId) => {
-        fault = mock.faultOf(name as Operation, clientId);
+        fault =
+          mock.faultOf?.(name as Operation, clientId) ??
+          mock.faults[name as Operation];
         if (fault === 'down' || fault === 'unsent')
           throw new Problem(500, 'DOWN');
         const known = answers.get(key);
