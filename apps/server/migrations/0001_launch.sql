@@ -96,6 +96,7 @@ CREATE INDEX "orders_for_the_operator" ON "orders" USING btree ("ended_at") WHER
 CREATE INDEX "payments_by_settling" ON "payments" USING btree ("settled_at");--> statement-breakpoint
 CREATE INDEX "payments_by_hold" ON "payments" USING btree ("hold_ref");--> statement-breakpoint
 CREATE INDEX "payments_by_capture" ON "payments" USING btree ("capture_ref");--> statement-breakpoint
+CREATE INDEX "payments_by_method" ON "payments" USING btree ("method_ref") WHERE "payments"."method_ref" is not null;--> statement-breakpoint
 CREATE INDEX "payments_by_collection" ON "payments" USING btree ("collected_with") WHERE "payments"."collected_with" is not null;--> statement-breakpoint
 CREATE INDEX "open_debts" ON "payments" USING btree ("order_id") WHERE "payments"."owed_since" is not null and "payments"."settled_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_hold_for_a_request" ON "payments" USING btree ("held_for") WHERE "payments"."held_for" is not null;--> statement-breakpoint

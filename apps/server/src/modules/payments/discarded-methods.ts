@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, lte, notExists } from 'drizzle-orm';
+import { and, eq, inArray, lte, notExists } from 'drizzle-orm';
 import { addSeconds } from '../../core/clock';
 import type { Db } from '../../core/db/database';
 import { discardedMethods, payments } from '../../core/db/schema';
@@ -29,10 +29,7 @@ export async function forgetDiscardedMethods({
   if (!processor) return;
   const { methodRef: ref, dueAt } = discardedMethods;
   const now = clock.now();
-  const uses = db
-    .select()
-    .from(payments)
-    .where(and(isNotNull(payments.dueAt), eq(payments.methodRef, ref)));
+  const uses = db.select().from(payments).where(eq(payments.methodRef, ref));
   const due = db
     .select({ ref })
     .from(discardedMethods)

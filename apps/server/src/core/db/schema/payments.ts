@@ -100,6 +100,9 @@ export const payments = pgTable(
     index('payments_by_settling').on(table.settledAt),
     index('payments_by_hold').on(table.holdRef),
     index('payments_by_capture').on(table.captureRef),
+    index('payments_by_method')
+      .on(table.methodRef)
+      .where(isNotNull(table.methodRef)),
     index('payments_by_collection')
       .on(table.collectedWith)
       .where(isNotNull(table.collectedWith)),

@@ -1,11 +1,15 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { endpoints, timing } from '@cargo-ride/contract';
 import { describe, expect, test } from 'vitest';
 import { readPayPalSettings } from '../../../core/paypal-settings';
+import { readSettings } from '../../../core/settings';
+import { scratchDir } from '../../../testing/scratch-dir';
 import { refusal } from '../../orders/testing/fleet';
 import { forgetAgainAfterS } from '../discarded-methods';
 import { safeRepeatS } from '../due-payments';
 import { payerPatienceS, unclaimedHoldLifetimeS } from '../holds';
-import { checkPayPal } from './paypal';
+import { appleDomainFile, checkPayPal, createPayPal } from './paypal';
 import { departuresOf, hasOpenApi } from './testing/open-api';
 import { publicUrl, usePayPalFleet } from './testing/paypal-fleet';
 
@@ -46,6 +50,17 @@ test('the settings come all together or not at all', () => {
   expect(() => readPayPalSettings({ PAYPAL_CLIENT_ID: 'id' })).toThrow(
     'PUBLIC_URL',
   );
+});
+
+test("Apple's domain file is served once it is there", async () => {
+  const DATA_DIR = await scratchDir();
+  const env = { ...fleet.mock.settingsFor(publicUrl), DATA_DIR };
+  const { pages } = createPayPal(readSettings(env))!;
+  const get = () => pages!.request(`/.well-known/${appleDomainFile}`);
+  expect((await get()).status).toBe(404);
+
+  await writeFile(join(DATA_DIR, appleDomainFile), '7B22');
+  expect(await (await get()).text()).toBe('7B22');
 });
 
 describe.each([
@@ -145,6 +160,40 @@ test.each(['card', 'apple_pay'] as const)(
     expect(holdStates()).toEqual(['CREATED']);
   },
 );
+
+test("a bank's challenge decides, though PayPal's status has not moved", async () => {
+  const customer = await fleet.payer();
+  const { token } = await customer.begin();
+  fleet.mock.setups.get(token)!.challenge = 'N';
+  await expect(customer.save(token)).rejects.toMatchObject({ status: 402 });
+
+  const draft = await customer.draft();
+  fleet.mock.faults = { authorize: 'challenged' };
+  async function placeAfter(challenge: 'Y' | 'N') {
+    await customer.place(draft).catch(() => {});
+    fleet.atPayPal().at(-1)!.challenge = challenge;
+    return customer.place(draft);
+  }
+  await expect(placeAfter('N')).rejects.toMatchObject({ status: 402 });
+  await placeAfter('Y');
+  expect(holdStates()).toEqual([undefined, 'CREATED']);
+});
+
+test("an order's card stays in the vault until the order is paid, though it was saved anew", async () => {
+  const customer = await fleet.payer();
+  const oldToken = [...fleet.mock.vault.keys()].at(-1)!;
+  const order = await customer.order();
+  const { token } = await customer.begin();
+  fleet.mock.approve(token);
+  await customer.save(token);
+  await fleet.wait(0);
+  expect(fleet.mock.vault.has(oldToken)).toBe(true);
+
+  await customer.cancel(order);
+  await fleet.server.core.background.settled();
+  await fleet.wait(0);
+  expect(fleet.mock.vault.has(oldToken)).toBe(false);
+});
 
 test('a payer who approves but never comes back has nothing held', async () => {
   const customer = await fleet.payer();

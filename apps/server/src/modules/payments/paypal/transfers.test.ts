@@ -43,6 +43,16 @@ test('captures whose replies were lost are looked up, not made again, once their
   expect(await payments()).toMatchObject(Array(2).fill({ state: 'captured' }));
 });
 
+test('a capture waits for its twin at PayPal to end', async () => {
+  const turns = ['busy' as const];
+  fleet.mock.faultOf = name => (name === 'capture' ? turns.pop() : undefined);
+
+  expect((await fleet.delivery()).order.payments).toMatchObject([
+    { state: 'captured' },
+  ]);
+  expect(turns).toEqual([]);
+});
+
 test('a failed capture frees the hold, and is owed until a card pays it', async () => {
   const { customer, order, payments } = await fleet.delivery({
     capture: 'declined',

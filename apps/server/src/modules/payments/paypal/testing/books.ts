@@ -30,6 +30,8 @@ export interface Approvable {
   returnUrl?: string;
   cancelUrl?: string;
   lastDigits?: string;
+  /** How its 3-D Secure challenge ended. */
+  challenge?: 'Y' | 'N';
 }
 
 export interface MockOrder extends Approvable {

@@ -18,9 +18,11 @@ import { createSite } from './site';
 
 /**
  * `down`: 500, and `unsent`: the connection breaks, both before anything happens.
+ * `busy`: 409, as while a twin of the call is under way.
  * `unanswered`: it breaks afterwards. `silent`: no reply ever comes.
  */
-export type Fault = Verdict | 'down' | 'unsent' | 'unanswered' | 'silent';
+export type Fault =
+  Verdict | 'busy' | 'down' | 'unsent' | 'unanswered' | 'silent';
 
 type FaultOf = (operation: Operation, clientId: string) => Fault | undefined;
 
@@ -29,6 +31,7 @@ const webhookId = 'MOCKWEBHOOK1';
 const errorNames: Record<number, string> = {
   401: 'AUTHENTICATION_FAILURE',
   404: 'RESOURCE_NOT_FOUND',
+  409: 'RESOURCE_CONFLICT',
   422: 'UNPROCESSABLE_ENTITY',
   500: 'INTERNAL_SERVER_ERROR',
 };
@@ -126,6 +129,8 @@ export async function startMockPayPal(nowMs: () => number = Date.now) {
           mock.faults[name as Operation];
         if (fault === 'down' || fault === 'unsent')
           throw new Problem(500, 'DOWN');
+        if (fault === 'busy')
+          throw new Problem(409, 'PREVIOUS_REQUEST_IN_PROGRESS');
         const known = answers.get(key);
         if (known && known.until > nowMs()) return known.view();
         const id = context.req.param('id')!;

@@ -39,6 +39,15 @@ const sourceOf = ({ type, lastDigits }: Approvable) =>
     ? { card: { brand: 'VISA', last_digits: lastDigits, expiry: '2031-01' } }
     : { paypal: { payer_id: 'PAYER23456789' } };
 
+const challengeOf = ({ challenge }: Approvable) =>
+  challenge && {
+    card: {
+      authentication_result: {
+        three_d_secure: { authentication_status: challenge },
+      },
+    },
+  };
+
 /** PayPal's calls by name, each with its method and path. */
 export function createOperations(books: Books, siteUrl: () => string) {
   const { setups, vault, orders } = books;
@@ -54,6 +63,7 @@ export function createOperations(books: Books, siteUrl: () => string) {
     id: setup.id,
     status: setup.status,
     links: linksOf(setup, 'approve'),
+    payment_source: challengeOf(setup),
   });
 
   const listed = (transfers: Transfer[]) =>
@@ -63,6 +73,7 @@ export function createOperations(books: Books, siteUrl: () => string) {
     id: order.id,
     status: order.status,
     links: linksOf(order, 'payer-action'),
+    payment_source: challengeOf(order),
     purchase_units: [
       {
         amount: euros(order.cents),
@@ -174,7 +185,7 @@ export function createOperations(books: Books, siteUrl: () => string) {
       ({ id, verdict }) => {
         const order = found(orders.get(id));
         if (order.hold) throw new Problem(422, 'ORDER_ALREADY_AUTHORIZED');
-        if (order.status !== 'APPROVED')
+        if (order.status !== 'APPROVED' && order.challenge !== 'Y')
           throw new Problem(422, 'ORDER_NOT_APPROVED');
         placeHold(order, verdict);
         return showOrder(order);
