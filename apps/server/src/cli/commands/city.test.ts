@@ -78,9 +78,10 @@ describe('city set', () => {
   });
 
   test('takes a time zone by its name, and no other', async () => {
-    await city('set Liepiškis --time-zone Europe/Vilnius');
-
     expect(await city('show Liepiškis')).toContain('Europe/Vilnius');
+    await city('set Liepiškis --time-zone Europe/Riga');
+
+    expect(await city('show Liepiškis')).toContain('Europe/Riga');
     await expect(city('set Liepiškis --time-zone Vilnius')).rejects.toThrow(
       'IANA',
     );

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { classCodes, type ClassCode, type Tariff } from '@cargo-ride/contract';
+import { countryAt } from '@cargo-ride/geo/region';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../core/db/database';
 import { onlyRow } from '../../core/db/rows';
@@ -24,6 +25,8 @@ export interface CityChange extends Partial<
   vehicleClass?: { code: ClassCode; offered?: boolean } & Partial<ClassTerms>;
 }
 
+const timeZones = { FI: 'Europe/Helsinki', LT: 'Europe/Vilnius' };
+
 /** Adds a city on the standard terms unless it exists, and returns its id. */
 export async function ensureCity(
   tx: Db,
@@ -31,9 +34,10 @@ export async function ensureCity(
   area: CityArea,
 ): Promise<string> {
   const terms = { currency: 'EUR', cashAllowed: true, tariff: standardTariff };
+  const timeZone = timeZones[countryAt(area.centre) ?? 'FI'];
   const { cityId } = await tx
     .insert(cities)
-    .values({ name, ...area, ...terms })
+    .values({ name, timeZone, ...area, ...terms })
     .onConflictDoUpdate({ target: cities.name, set: { name } })
     .returning({ cityId: cities.id })
     .then(onlyRow);

@@ -46,7 +46,7 @@ export interface ChosenPayment extends PaymentChoice {
 export const defaultIdOf = (methods: PaymentMethod[]): string | null =>
   methods.find(({ isDefault }) => isDefault)?.id ?? null;
 
-/** Making another method the default is a later choice, which takes its place. */
+/** A new default, perhaps set on another phone, is a later choice, which takes its place. */
 const isOverruled = (
   { type, defaultId }: ChosenPayment,
   methods: PaymentMethod[],

@@ -4,6 +4,7 @@ import { i18n } from '../../../shared/i18n';
 import { createStore, restoreStore } from '../../../store/store';
 import { draftOrdered, orderRepeated } from '../../address';
 import { anOrder } from '../../orders/testing/an-order';
+import { defaultMethodChosen } from '../../payments';
 import { itemsOf } from '../rules/load';
 import { selectOption } from '../rules/preselection';
 import { aQuote } from '../testing/a-quote';
@@ -13,6 +14,7 @@ import {
   classTapped,
   goodsNoteOf,
   goodsNoteTyped,
+  paymentChosen,
   presetCounted,
   quoteOpened,
   selectBooking,
@@ -55,6 +57,17 @@ it('follows the chips after the description is edited', () => {
     'small_van',
     '1 box, fragile',
   ]);
+});
+
+it('forgets the chosen payment when a default is chosen', () => {
+  const chosen = bookingSlice.reducer(
+    undefined,
+    paymentChosen({ type: 'cash' }),
+  );
+
+  expect(
+    bookingSlice.reducer(chosen, defaultMethodChosen()).payment,
+  ).toBeUndefined();
 });
 
 describe('goods', () => {

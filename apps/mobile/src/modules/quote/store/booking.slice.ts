@@ -9,6 +9,7 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import { storedReducer } from '../../../core/storage/stored-slice';
 import { draftOrdered, orderRepeated } from '../../address';
+import { defaultMethodChosen } from '../../payments';
 import { readGoodsNote, writeGoodsNote } from '../rules/goods-note';
 import {
   itemsOf,
@@ -111,6 +112,9 @@ export const bookingSlice = createSlice({
         payment,
         lastClass: payload.classCode,
       }))
+      .addCase(defaultMethodChosen, booking => {
+        booking.payment = undefined;
+      })
       .addCase(orderRepeated, (booking, { payload }) => {
         const { load, ownWords } = readGoodsNote(payload.goodsNote ?? '');
         return {

@@ -34,7 +34,7 @@ export const cities = pgTable('cities', {
   tariff: jsonb().$type<Tariff>().notNull(),
   /** Multiplies every driving time, for a city that is slower or faster than the map's. */
   timeFactor: doublePrecision().notNull().default(1),
-  /** An IANA name. Vilnius keeps the same hours as the default. */
+  /** An IANA name. */
   timeZone: text().notNull().default('Europe/Helsinki'),
 });
 
