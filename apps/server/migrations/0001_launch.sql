@@ -100,14 +100,6 @@ CREATE INDEX "payments_by_method" ON "payments" USING btree ("method_ref") WHERE
 CREATE INDEX "payments_by_collection" ON "payments" USING btree ("collected_with") WHERE "payments"."collected_with" is not null;--> statement-breakpoint
 CREATE INDEX "open_debts" ON "payments" USING btree ("order_id") WHERE "payments"."owed_since" is not null and "payments"."settled_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_hold_for_a_request" ON "payments" USING btree ("held_for") WHERE "payments"."held_for" is not null;--> statement-breakpoint
-UPDATE "drivers" d SET "name" = u."name", "photo_url" = u."photo_url" FROM "users" u WHERE u."id" = d."user_id";
---> statement-breakpoint
-UPDATE "photos" SET "kind" = 'portrait' WHERE "kind" = 'profile' AND "owner_id" IN (SELECT "user_id" FROM "drivers");
---> statement-breakpoint
-UPDATE "vehicle_classes" SET "width_m" = 1.85, "length_m" = 4.5 WHERE "code" = 'small_van';
---> statement-breakpoint
-UPDATE "vehicle_classes" SET "width_m" = 2.05, "length_m" = 5.9 WHERE "code" = 'van';
---> statement-breakpoint
 UPDATE "payments" p SET
   "method_label" = (SELECT m."label" FROM "payment_methods" m WHERE m."id" = o."payment_method_id"),
   "owed_since" = CASE
@@ -127,3 +119,13 @@ UPDATE "payments" p SET
     WHEN p."state" = 'captured' AND o."payment_type" = 'cash' AND p."kind" = 'fare' THEN o."driver_id"
   END
 FROM "orders" o WHERE o."id" = p."order_id";
+--> statement-breakpoint
+UPDATE "drivers" d SET "name" = u."name", "photo_url" = u."photo_url" FROM "users" u WHERE u."id" = d."user_id";
+--> statement-breakpoint
+UPDATE "photos" SET "kind" = 'portrait' WHERE "kind" = 'profile' AND "owner_id" IN (SELECT "user_id" FROM "drivers");
+--> statement-breakpoint
+UPDATE "vehicle_classes" SET "width_m" = 1.85, "length_m" = 4.5 WHERE "code" = 'small_van';
+--> statement-breakpoint
+UPDATE "vehicle_classes" SET "width_m" = 2.05, "length_m" = 5.9 WHERE "code" = 'van';
+--> statement-breakpoint
+UPDATE "cities" SET "time_zone" = 'Europe/Vilnius' WHERE ("centre"->>'lat')::float8 < 57;

@@ -6,3 +6,4 @@ export { assertGraphsWhole } from './store/build-files';
 export { listRegions, loadRegions, removeRegion } from './stored-regions';
 export type { Bounds } from './tables/bounds';
 export { lineAt, lineBounds, lineCount } from './tables/line-table';
+export { countryAt } from './countries';

@@ -1,4 +1,5 @@
 import type { PaymentType } from '@cargo-ride/contract';
+import { createAction } from '@reduxjs/toolkit';
 import { mayHaveApplePay } from '../../core/device/payer-page';
 import type { IconName } from '../../shared/ui';
 
@@ -19,3 +20,6 @@ export const paymentIcons: Record<PaymentType, IconName> = {
 
 export const worksOnThisDevice = (type: PaymentType): boolean =>
   type !== 'apple_pay' || mayHaveApplePay();
+
+/** The customer's latest word on what should pay. */
+export const defaultMethodChosen = createAction('payments/defaultChosen');

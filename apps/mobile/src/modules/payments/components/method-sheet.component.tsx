@@ -1,8 +1,10 @@
 import type { PaymentMethod } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { Button, Sheet } from '../../../shared/ui';
 import { usePaymentChange } from '../hooks/use-payment-methods.hook';
+import { defaultMethodChosen } from '../payment-types';
 import {
   removePaymentMethod,
   setDefaultPaymentMethod,
@@ -19,7 +21,11 @@ export function MethodSheet({
   onClose,
 }: MethodSheetProps): ReactElement {
   const { t } = useTranslation();
-  const setDefault = usePaymentChange(setDefaultPaymentMethod);
+  const dispatch = useDispatch();
+  const setDefault = usePaymentChange(async (id: string) => {
+    await setDefaultPaymentMethod(id);
+    dispatch(defaultMethodChosen());
+  });
   const remove = usePaymentChange(removePaymentMethod);
   return (
     <Sheet open={!!method} onClose={onClose} title={method?.label ?? ''}>
