@@ -41,6 +41,13 @@ describe('an address file gives the same houses', () => {
       'with blank rows': `${clean.replace('\n', '\n\n')},,,,,,,\n\n`,
       'with no last line break': clean.trim(),
       'with decomposed accents': clean.normalize('NFD'),
+      'with full-width digits': clean.replace(/[\d.-]/g, narrow =>
+        String.fromCharCode(narrow.charCodeAt(0) + 0xfee0),
+      ),
+      'with direction marks around numbers': clean.replace(
+        /[\d.]+/g,
+        '\u200e$&\u200e',
+      ),
       'with postcodes read as numbers': clean.replace(/,0+/g, ','),
       'with words for empty cells': clean.replaceAll(',,', ',NULL,'),
       'in UTF-16': Buffer.from(`\ufeff${clean}`, 'utf16le'),

@@ -5,9 +5,16 @@ import { isNearServedCountry } from '../countries';
 const noValue = /^(|-+|null|undefined|none|nan|#?n\/a|na|\\n)$/i;
 const invisible = /\p{Cf}/gu;
 const gaps = /[\s\p{Cc}]+/gu;
+/** Only these are folded, since NFKC would also make house 12½ into 121⁄2. */
+const fullWidth = /[！-～]+/g;
 
 export const tidyText = (raw: string): string =>
-  raw.normalize().replace(invisible, '').replace(gaps, ' ').trim();
+  raw
+    .normalize()
+    .replace(fullWidth, run => run.normalize('NFKC'))
+    .replace(invisible, '')
+    .replace(gaps, ' ')
+    .trim();
 
 /** Millions of rows repeat a few values, so each is read once and its result shared. */
 function remembering(
@@ -35,16 +42,20 @@ export const cleanText = remembering(raw => {
 /** Five digits, with the leading zeros that a spreadsheet drops put back. */
 export const readPostcode = remembering(
   raw =>
-    /(?<!\d)(\d{5}|[1-9]\d{2,3})(?!\d)/.exec(raw)?.[0].padStart(5, '0') ?? '',
+    /(?<!\d)(\d{5}|[1-9]\d{2,3})(?!\d)/
+      .exec(tidyText(raw))?.[0]
+      .padStart(5, '0') ?? '',
 );
 
 /** A number with a decimal point or comma, or else NaN. */
 export const readDecimal = (raw = ''): number =>
-  Number(raw.replace(/\s/g, '').replace(',', '.') || NaN);
+  Number(raw) ||
+  Number(tidyText(raw).replaceAll(' ', '').replace(',', '.') || NaN);
 
 /** A whole number, however its thousands are grouped. */
 export const readCount = (raw = ''): number | undefined =>
-  Math.round(readDecimal(raw.replace(/[.,'](?=\d{3}\b)/g, ''))) || undefined;
+  Math.round(readDecimal(tidyText(raw).replace(/[.,'](?=\d{3}\b)/g, ''))) ||
+  undefined;
 
 export const pointFaults = {
   missing: 'lon or lat is missing or not a number',

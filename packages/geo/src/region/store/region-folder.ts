@@ -19,7 +19,7 @@ import { digestOfFolder, measureFiles } from './build-files';
 import { readRegionFiles, writeRegionFiles } from './region-files';
 
 /** Raise it when a build's files change in shape or meaning. */
-const formatVersion = 4;
+const formatVersion = 5;
 
 /** Describes a region's current build. Replacing it is what replaces the region. */
 export interface Manifest {
