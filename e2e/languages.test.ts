@@ -140,6 +140,10 @@ for (const [title, language, ownName, locale] of [
       ]) {
         await inspect('driver', button(cab, step));
         await button(cab, step).click();
+        if (step === steps.delivered) {
+          await inspect('driver', sheet(cab, t.driver.afar.title));
+          await button(cab, t.driver.afar.confirm).click();
+        }
         await inspect(screen, heading(page, title));
       }
       await button(cab, t.driver.earnings.title).click();
@@ -156,6 +160,12 @@ for (const [title, language, ownName, locale] of [
       await inspect('recent-orders', order);
       await order.click();
       await inspect('trip-details', heading(page, t.orders.details));
+      await goBack();
+      await tab(page, t.tabs.Settings).click();
+      await button(page, t.settings.savedPlaces).click();
+      await inspect('saved-places', placeRows(page).first());
+      await placeRows(page).first().click();
+      await inspect('saved-place', field(page, t.address.saved.name));
     });
 
     expect(seen).toEqual(new Set(everyScreen));

@@ -3,7 +3,7 @@ export { PlaceList } from './components/place-list.component';
 export { RoutePill } from './components/route-pill.component';
 export { StopSummary } from './components/stop-summary.component';
 export { useBookingFlow } from './hooks/use-booking-flow.hook';
-export { useDetailsForm, type Details } from './hooks/use-details-form.hook';
+export { useDetailsForm } from './hooks/use-details-form.hook';
 export { useKnownOptions } from './hooks/use-known-options.hook';
 export { useLikelyCity } from './hooks/use-likely-city.hook';
 export { useOrigin } from './hooks/use-origin.hook';

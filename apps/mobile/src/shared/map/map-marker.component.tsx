@@ -22,6 +22,7 @@ export function MapMarker({
   point,
   label,
   anchor = 'center',
+  zIndex,
   onDragEnd,
   onPress,
   children,
@@ -31,7 +32,7 @@ export function MapMarker({
       accessibilityLabel={label}
       coordinate={toLatLng(point)}
       anchor={anchors[anchor]}
-      zIndex={onDragEnd && 2}
+      zIndex={zIndex}
       onPress={onPress}
       draggable={!!onDragEnd}
       onDragEnd={event => onDragEnd?.(toPoint(event.nativeEvent.coordinate))}

@@ -14,13 +14,16 @@ import { useGlide } from './glide';
 import type { MapMarkerProps, VehicleMarkerProps } from './map.types';
 import { MapLibreContext } from './maplibre/use-map-libre.hook.web';
 
-function useMarker({ lat, lng }: Point, options: MarkerOptions): Marker {
+function useMarker(
+  { lat, lng }: Point,
+  options: MarkerOptions,
+  zIndex = 0,
+): Marker {
   const mapLibre = use(MapLibreContext);
   if (!mapLibre) throw new Error('A marker must be inside a map');
   const [marker] = useState(() => {
     const element = document.createElement('div');
-    // What can be dragged stays above the markers that come after it.
-    if (options.draggable) element.style.zIndex = '1';
+    element.style.zIndex = String(zIndex);
     return new mapLibre.Marker({ ...options, element }).setLngLat({ lat, lng });
   });
   useEffect(() => {
@@ -42,11 +45,12 @@ export function MapMarker({
   point,
   label,
   anchor = 'center',
+  zIndex,
   onDragEnd,
   onPress,
   children,
 }: MapMarkerProps): ReactElement {
-  const marker = useMarker(point, { anchor, draggable: !!onDragEnd });
+  const marker = useMarker(point, { anchor, draggable: !!onDragEnd }, zIndex);
   const { lat, lng } = point;
 
   useEffect(() => {

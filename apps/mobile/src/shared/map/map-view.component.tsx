@@ -117,6 +117,8 @@ function Markers({
           key={`${door.lat},${door.lng},${door.label}`}
           point={door}
           label={door.label}
+          // Above the pin, whose head would hide the next door.
+          zIndex={2}
           onPress={door.onPress}
         >
           <DoorMark {...door} />
@@ -136,6 +138,7 @@ function Markers({
           point={pin.point}
           label={t('common.pin')}
           anchor="bottom"
+          zIndex={1}
           onDragEnd={pin.onMove}
         >
           <Icon name="location" size={44} />

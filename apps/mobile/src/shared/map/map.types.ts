@@ -51,6 +51,8 @@ export interface MapMarkerProps {
   point: Point;
   label: string;
   anchor?: 'center' | 'bottom';
+  /** Higher ones are drawn on top, and take a tap first. */
+  zIndex?: number;
   /** Makes the marker draggable. */
   onDragEnd?: (point: Point) => void;
   onPress?: () => void;

@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../shared/ui';
 import type { StopEditor } from '../hooks/use-stop-editor.hook';
 import { nameOf } from '../rules/address-text';
-import type { Doubt } from '../rules/choice';
+import { isAboutSearch } from '../rules/choice';
 import { questionOf } from '../rules/wording';
-
-/** The doubts that another row of the search may settle. */
-const ofSearch: Doubt['reason'][] = ['tie', 'partMatch', 'guess'];
 
 interface PinNoticeProps {
   editor: StopEditor;
@@ -42,7 +39,7 @@ export function PinNotice({
     <Notice
       tone="warning"
       text={questionOf(t, place, doubt)}
-      action={ofSearch.includes(doubt.reason) ? seeOthers : undefined}
+      action={isAboutSearch(doubt) ? seeOthers : undefined}
     />
   ) : (
     <Notice

@@ -4,14 +4,13 @@ import {
   type Precision,
 } from '@cargo-ride/contract';
 import type { TFunction } from 'i18next';
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
-import { ListRow, type IconName } from '../../../shared/ui';
+import { ListRow, Text, type IconName } from '../../../shared/ui';
 import { joinParts, localityOf, writeAddress } from '../rules/address-text';
 import type { PlaceOption } from '../rules/place-options';
 import { caveatOf, spellUnit } from '../rules/wording';
-import { MatchedText } from './matched-text.component';
 
 const icons: Record<Precision | 'saved' | 'recent', IconName> = {
   saved: 'star',
@@ -60,11 +59,30 @@ function subtitleOf(t: TFunction, { origin, stop }: PlaceOption): string {
   }
 }
 
+/** The title with what was typed in bold. */
+function MatchedTitle({
+  title,
+  matched,
+}: Pick<PlaceOption, 'title' | 'matched'>): ReactElement {
+  const endBefore = (index: number): number => matched[index - 1]?.[1] ?? 0;
+  return (
+    <>
+      {matched.map(([start, end], index) => (
+        <Fragment key={start}>
+          {title.slice(endBefore(index), start)}
+          <Text weight="semibold">{title.slice(start, end)}</Text>
+        </Fragment>
+      ))}
+      {title.slice(endBefore(matched.length))}
+    </>
+  );
+}
+
 interface PlaceRowProps {
   option: PlaceOption;
   /** Adds the distance from here. */
   origin?: Point;
-  onPress?: () => void;
+  onPress: () => void;
   actions?: ReactNode;
 }
 
@@ -88,7 +106,7 @@ export function PlaceRow({
       title={option.title + afterTitle}
       richTitle={
         <>
-          <MatchedText text={option.title} spans={option.matched} />
+          <MatchedTitle title={option.title} matched={option.matched} />
           {afterTitle}
         </>
       }

@@ -1,5 +1,5 @@
 import type { PlacedStop, SavedPlace } from '@cargo-ride/contract';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { errorText } from '../../../shared/i18n';
@@ -40,12 +40,7 @@ function NamingForm({
 }: SavedPlaceSheetProps & { stop: PlacedStop }): ReactElement {
   const { t } = useTranslation();
   const details = detailsOf(stop, useFormat());
-  const { control, isSaving, isSaved, error, save } = usePlaceSaving(saved);
-  const close = useEffectEvent(onClose);
-
-  useEffect(() => {
-    if (isSaved) close();
-  }, [isSaved]);
+  const { control, isSaving, error, save } = usePlaceSaving(saved, onClose);
 
   return (
     <>

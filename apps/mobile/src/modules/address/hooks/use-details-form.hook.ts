@@ -19,13 +19,15 @@ const schema = z.object({
   ),
 });
 type Typed = z.infer<typeof schema>;
-export type Details = Pick<Stop, keyof Typed>;
+type Details = Pick<Stop, keyof Typed>;
 
 export interface DetailsForm extends Pick<
   UseFormReturn<Typed>,
   'control' | 'subscribe' | 'setValue'
 > {
   isDirty: boolean;
+  /** Undoes the edits that may still hold this stop's flat, code or contact. */
+  letGoOf: (left: PlacedStop) => void;
   /** Makes a handler that runs only when every field is valid. */
   submitTo: (use: (details: Details) => void) => () => void;
 }
@@ -33,7 +35,7 @@ export interface DetailsForm extends Pick<
 /** A stop's flat, note and contact. Given another stop, the fields that nobody typed in follow it. */
 export function useDetailsForm(stop: PlacedStop): DetailsForm {
   const format = useFormat();
-  const { control, subscribe, setValue, handleSubmit, formState } =
+  const { control, subscribe, setValue, resetField, handleSubmit, formState } =
     useForm<Typed>({
       resolver: zodResolver(schema),
       values: {
@@ -50,6 +52,10 @@ export function useDetailsForm(stop: PlacedStop): DetailsForm {
     subscribe,
     setValue,
     isDirty: Object.keys(formState.dirtyFields).length > 0,
+    letGoOf(left) {
+      for (const name of schema.keyof().options)
+        if (name === 'unit' || left[name]) resetField(name);
+    },
     submitTo: handler =>
       handleSubmit(({ unit, note, contactName, contactPhone }) =>
         handler({

@@ -8,8 +8,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
-import { newId } from '../../../core/ids';
-import { savePlace } from '../repositories/address-book.repository';
+import { placeSaver } from '../repositories/address-book.repository';
 
 const nameSchema = newSavedPlaceSchema.pick({ name: true });
 
@@ -24,16 +23,16 @@ export interface PlaceSaving {
 }
 
 /** Names a stop and saves it once, however often Save is tapped. */
-export function usePlaceSaving(saved?: SavedPlace): PlaceSaving {
-  const [idempotencyKey] = useState(newId);
+export function usePlaceSaving(
+  saved?: SavedPlace,
+  onSuccess?: () => void,
+): PlaceSaving {
+  const [mutationFn] = useState(() => placeSaver(saved?.id));
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(nameSchema),
     defaultValues: { name: saved?.name ?? '' },
   });
-  const saving = useMutation({
-    mutationFn: (named: NewSavedPlace) =>
-      savePlace(named, { id: saved?.id, idempotencyKey }),
-  });
+  const saving = useMutation({ mutationFn });
 
   return {
     control,
@@ -42,6 +41,8 @@ export function usePlaceSaving(saved?: SavedPlace): PlaceSaving {
     isSaved: saving.isSuccess,
     error: saving.error,
     save: stop =>
-      void handleSubmit(({ name }) => saving.mutate({ ...stop, name }))(),
+      void handleSubmit(({ name }) =>
+        saving.mutate({ ...stop, name }, { onSuccess }),
+      )(),
   };
 }

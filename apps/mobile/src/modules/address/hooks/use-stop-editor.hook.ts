@@ -81,6 +81,13 @@ export function useStopEditor(stop?: Choice, near?: Point): StopEditor {
   const isNaming = needsName && (found.isPending || found.isPlaceholderData);
   const form = useDetailsForm(original ? movedTo(original, place) : { place });
 
+  const left =
+    original && hasLeftDoor(original.place, place) ? original : undefined;
+  const letGoOf = useEffectEvent(form.letGoOf);
+  useEffect(() => {
+    if (left) letGoOf(left);
+  }, [left]);
+
   const firstDoors = useQuery(doorsQuery(original?.place)).data ?? [];
   const doors = useQuery(doorsQuery(named)).data ?? [];
   const unit = useWatch({ control: form.control, name: 'unit' });
@@ -106,10 +113,7 @@ export function useStopEditor(stop?: Choice, near?: Point): StopEditor {
     doors,
     unit,
     doubt: isMoved && isAboutPin(original?.doubt) ? undefined : original?.doubt,
-    left:
-      original && hasLeftDoor(original.place, place)
-        ? original.place
-        : undefined,
+    left: left?.place,
     form,
     isChanged: isMoved || original !== first.stop || form.isDirty,
     isReady: !isNaming && place.precision !== 'area',
@@ -124,6 +128,8 @@ export function useStopEditor(stop?: Choice, near?: Point): StopEditor {
         address: original && pinnedAt(original.place, point),
       }),
     replaceAddress(picked) {
+      if (original && hasLeftDoor(original.place, picked.place))
+        form.letGoOf(original);
       const next = overHeld(picked, original);
       setEdit({ original: next, address: next.place });
     },

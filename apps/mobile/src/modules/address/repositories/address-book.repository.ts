@@ -1,11 +1,15 @@
 import {
   endpoints,
   type NewSavedPlace,
+  type Place,
   type PlacedStop,
+  type SavedPlace,
 } from '@cargo-ride/contract';
 import { queryOptions } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit';
 import { reasonOf } from '../../../core/api/api-error';
 import { request } from '../../../core/api/request';
+import { newId } from '../../../core/ids';
 import { keptOffline, queryClient } from '../../../core/query/query-client';
 import { isSameFlat } from '../rules/same-door';
 
@@ -19,21 +23,34 @@ const refresh = (): Promise<void> =>
   queryClient.invalidateQueries(addressBookQuery);
 
 /**
- * Replaces the place of that id, or else the one at the same door. The list is
- * read first, since an earlier try may have been saved without our hearing of it.
+ * Saves one place, however often it is tried and whatever changes between tries.
+ * The list is read first, since a try may have been saved without our hearing of it.
  */
-export async function savePlace(
-  body: NewSavedPlace,
-  { id, idempotencyKey }: { id?: string; idempotencyKey: string },
-): Promise<void> {
-  const { saved } = await request(endpoints.getAddressBook);
-  const old =
-    saved.find(entry => entry.id === id) ??
-    saved.find(({ place }) => isSameFlat(place, body.place));
-  await (old
-    ? request(endpoints.replaceSavedPlace, { params: { id: old.id }, body })
-    : request(endpoints.savePlace, { body }, { idempotencyKey }));
-  await refresh();
+export function placeSaver(
+  id?: string,
+): (body: NewSavedPlace) => Promise<void> {
+  let sent: { body: NewSavedPlace; idempotencyKey: string } | undefined;
+
+  return async body => {
+    const { saved } = await request(endpoints.getAddressBook);
+    const savedAt = (door?: Place): SavedPlace | undefined =>
+      door && saved.find(({ place }) => isSameFlat(place, door));
+    const old =
+      saved.find(entry => entry.id === id) ??
+      savedAt(sent?.body.place) ??
+      savedAt(body.place);
+
+    if (old) {
+      const params = { id: old.id };
+      await request(endpoints.replaceSavedPlace, { params, body });
+    } else {
+      if (!sent || !isEqual(sent.body, body))
+        sent = { body, idempotencyKey: newId() };
+      const { idempotencyKey } = sent;
+      await request(endpoints.savePlace, { body }, { idempotencyKey });
+    }
+    await refresh();
+  };
 }
 
 function unlessGone(error: unknown): void {

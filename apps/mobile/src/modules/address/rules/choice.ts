@@ -16,6 +16,7 @@ const doubtSchema = z.object({
     'tie',
     'partMatch',
     'guess',
+    'farOff',
     'other_address',
     'unclear',
   ]),
@@ -26,6 +27,10 @@ export type Doubt = z.infer<typeof doubtSchema>;
 
 export const isAboutPin = (doubt?: Doubt): boolean =>
   doubt?.reason === 'inexact' || doubt?.reason === 'coarseFix';
+
+/** Another row of the search may settle it. */
+export const isAboutSearch = ({ reason }: Doubt): boolean =>
+  ['tie', 'partMatch', 'guess', 'farOff'].includes(reason);
 
 /** A door with all that belongs to it, and the question still to be asked of it. */
 export const choiceSchema = placedStopSchema.extend({
@@ -43,12 +48,13 @@ export const stopOf = ({
 
 /** `sure` alone decides whether to ask. The reasons only word the question. */
 function doubtOf(found: ParsedStop): Doubt | undefined {
-  const { sure, guessed, ignored, tied, doubt, place } = found;
+  const { sure, guessed, ignored, tied, farOff, doubt, place } = found;
   if (sure) return undefined;
   if (place.precision === 'area') return { reason: 'inexact' };
   if (guessed) return { reason: 'guess', words: guessed };
   if (ignored) return { reason: 'partMatch', words: ignored };
   if (doubt) return { reason: doubt };
+  if (farOff) return { reason: 'farOff' };
   if (isApproximate(place)) return { reason: 'inexact' };
   return { reason: tied ? 'tie' : 'partMatch' };
 }

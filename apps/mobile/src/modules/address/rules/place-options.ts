@@ -10,7 +10,7 @@ export interface PlaceOption {
   key: string;
   origin: 'saved' | 'recent' | 'search';
   title: string;
-  /** The spans of `title` that the typed text matched. */
+  /** The spans of `title` that the typed text matched, in order. */
   matched: Span[];
   /** All that picking it puts in the field. */
   stop: Choice;

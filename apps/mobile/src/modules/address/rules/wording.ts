@@ -73,7 +73,8 @@ export const questionOf = (
       reason === 'partMatch' &&
         words &&
         `${t('address.row.ignored', { words })}.`,
-      reason !== 'inexact' && t(`address.doubt.${reason}`, { words }),
+      reason !== 'inexact' &&
+        t(`address.doubt.${reason}`, { words, town: place.town }),
       isApproximate(place) && whereThePinIs(t, place),
     ],
     ' ',

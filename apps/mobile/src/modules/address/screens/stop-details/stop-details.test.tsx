@@ -7,7 +7,7 @@ import {
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { layOutMap } from '../../../../testing/stand-in-maps';
 import { noAnswer, standInServer } from '../../../../testing/stand-in-server';
-import type { Choice } from '../../rules/choice';
+import { fromSearch, type Choice } from '../../rules/choice';
 import { placeChosen } from '../../store/draft.slice';
 import { aHouse, details, north, suggested } from '../../testing/a-place';
 import {
@@ -47,9 +47,9 @@ it('a held and dragged pin keeps its address nearby, and its details only at tha
   dragPin(30);
   expect(screen.getByRole('heading', { name: 'Siilitie 9' })).toBeOnTheScreen();
 
-  await type('Contact name', 'Korhonen');
   dragPin(200);
   await screen.findByRole('heading', { name: 'Torikatu 2' });
+  await type('Contact name', 'Korhonen');
   for (const label of ['Stair, flat', 'Note for the driver', 'Contact phone'])
     expect(field(label)).toHaveDisplayValue('');
 
@@ -62,6 +62,31 @@ it('a held and dragged pin keeps its address nearby, and its details only at tha
       place: { ...house, ...pointAt(200), precision: 'pin' },
     }),
   );
+});
+
+it('an edited flat or note does not carry the old door’s to another', async () => {
+  const dropoff = await openDetails({ place: house, note: details.note });
+  serverNamesPoints(aHouse('Torikatu', '2'));
+  await type('Stair, flat', 'C 4');
+  await type('Note for the driver', `${details.note}, 3rd floor`);
+  await type('Contact name', 'Korhonen');
+  dragPin(200);
+  await screen.findByRole('heading', { name: 'Torikatu 2' });
+  await press('Confirm drop-off');
+  await waitFor(() =>
+    expect(dropoff()).toEqual({
+      place: aHouse('Torikatu', '2', { ...pointAt(200), precision: 'pin' }),
+      contactName: 'Korhonen',
+    }),
+  );
+});
+
+it('a house far from the customer is asked about by its town', async () => {
+  await openDetails(
+    fromSearch(suggested(house, { sure: false, farOff: true })),
+  );
+  await screen.findByText(/^This is in Lokkilahti, far from you/);
+  await button('See the others');
 });
 
 it('an edit is taken whole or not at all, and half a phone number erases nothing', async () => {
@@ -128,6 +153,9 @@ it('a tapped door sets pin and staircase, and a typed staircase moves the pin', 
     at(pointAt(78), 'marker-press'),
   );
   expect(field('Stair, flat')).toHaveDisplayValue('C 4');
+  expect(field('Door B').props.zIndex).toBeGreaterThan(
+    field('Pin').props.zIndex,
+  );
   expect(field('Pin').props.coordinate.latitude).toBe(pointAt(80).lat);
 
   await type('Stair, flat', 'B 7');

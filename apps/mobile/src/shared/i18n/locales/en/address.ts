@@ -86,6 +86,8 @@ export const address = {
       'This does not match all that you typed. Check that this is the right address.',
     guess:
       'We found no “{{words}}”, and this is our best guess. Check that it is the right address.',
+    farOff:
+      'This is in {{town}}, far from you. Check that it is the right town.',
     other_address:
       'The message names another address too. Check that this is the right one.',
     unclear:

@@ -89,6 +89,8 @@ export const address: Finnish<typeof en.address> = {
       'Tämä ei täysin vastaa kirjoittamaasi. Tarkista, että osoite on oikea.',
     guess:
       'Haulla ”{{words}}” ei löytynyt osumaa, ja tämä on paras arvauksemme. Tarkista, että osoite on oikea.',
+    farOff:
+      'Tämä osoite on kaukana sinusta, paikkakunnalla {{town}}. Tarkista, että paikkakunta on oikea.',
     other_address:
       'Viestissä mainitaan toinenkin osoite. Tarkista, että tämä on oikea.',
     unclear: 'Osoite jää viestissä epävarmaksi. Varmista se kirjoittajalta.',

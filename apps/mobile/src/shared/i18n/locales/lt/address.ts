@@ -88,6 +88,8 @@ export const address: Lithuanian<typeof en.address> = {
       'Ši vieta ne visai atitinka įvestą tekstą. Patikrinkite, ar adresas teisingas.',
     guess:
       'Neradome „{{words}}“, tad tai tik mūsų spėjimas. Patikrinkite, ar adresas teisingas.',
+    farOff:
+      'Šis adresas toli nuo jūsų: {{town}}. Patikrinkite, ar vietovė teisinga.',
     other_address:
       'Žinutėje minimas ir kitas adresas. Patikrinkite, ar šis teisingas.',
     unclear:
