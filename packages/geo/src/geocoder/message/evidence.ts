@@ -1,5 +1,67 @@
-/** Named signs of something. Each is its weight where it holds, and a negative weight speaks against. */
-type Evidence = Record<string, number | false | undefined>;
+import { memoize, sum } from 'es-toolkit';
+import { isSense } from './lexicon';
 
-export const weigh = (evidence: Evidence): number =>
-  Object.values(evidence).reduce<number>((sum, each) => sum + (each || 0), 0);
+/*
+ * A wording is a pattern over the words around a focus, `@`. It speaks of senses, so it holds in every language.
+ *
+ *   not            a word with that sense or shape. `a|b` is either, `!a|b` neither, `a&b` both, and `_` any word
+ *   @stated        the focus, if it has that fact
+ *   #              the nearest other place, beyond which nothing is seen
+ *   ,  .  ;        the end of a clause; of a sentence or more; of a turn
+ *   ^  $           the start and the end of a clause
+ *   ~  ~~  ~~~     any words within the sentence, the paragraph, the turn. `~!but` is any but those
+ *   ( / ) * ? {}   as in a regular expression
+ */
+const symbols: Record<string, string> = {
+  ',': ',',
+  '.': '[.¶;]',
+  '^': '[,.¶;#]',
+  $: '[,.¶;]',
+  '/': '|',
+};
+const reaches = ['', ',', ',.', ',.¶'];
+const shapes =
+  /^(?:light|soft|verb|unknown|capital|letter|digits|heading|a[A-Z][a-z]+)$/;
+
+function wordOf(term: string, isKnown: (tag: string) => boolean): string {
+  const tests = term.split('&').filter(each => /[a-z]/.test(each));
+  const stray = term.match(/[a-z]+/gi)?.find(tag => !isKnown(tag));
+  if (stray) throw new Error(`No sense is called "${stray}".`);
+  return `<${tests.map(each => `(?${each[0] === '!' ? '!' : '='}[^>]* (?:${each.replace('!', '')}) )`).join('')}[^<>]*>`;
+}
+
+const compile = memoize((wording: string): RegExp => {
+  const source = wording.replace(
+    /\{.*?\}|(@|~*)([!\w][!\w|&]*)|[@,.^$/ ]|~+/g,
+    (token, lead = token, term = '') => {
+      if (lead === '@') return `)@${wordOf(term, () => true)}`;
+      if (!term && lead[0] !== '~') return symbols[token] ?? token.trim();
+      const word = wordOf(term, tag => isSense(tag) || shapes.test(tag));
+      return lead ? `(?:${word}|[${reaches[lead.length]}])*` : `(?:${word})`;
+    },
+  );
+  return new RegExp(`(?<=${source}`, 'y');
+});
+
+/** Whether some surroundings, as `Message.around` spells them, fit a wording. */
+export function fits(surroundings: string, wording: string): boolean {
+  const pattern = compile(wording);
+  pattern.lastIndex = surroundings.indexOf('@');
+  return pattern.test(surroundings);
+}
+
+/** Makes a scale of rows that give a name, a weight and a wording. A name counts once, and `--` opens an example. */
+export function scale(table: string): (surroundings: string) => number {
+  const rows = [...table.matchAll(/^ *(\w+) +(\S+) +(.+?)(?: +--.*)?$/gm)];
+  return surroundings => {
+    const held = rows.filter(row => fits(surroundings, row[3]!));
+    return sum([
+      ...new Map(held.map(row => [row[1], Number(row[2])])).values(),
+    ]);
+  };
+}
+
+/** Adds up named signs that are not a matter of wording. Each is its weight where it holds. */
+export const weigh = (
+  signs: Record<string, number | false | undefined>,
+): number => sum(Object.values(signs).map(weight => weight || 0));

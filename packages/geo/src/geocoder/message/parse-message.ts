@@ -5,10 +5,13 @@ import { reverse } from '../reverse';
 import { fold } from '../text';
 import { describe } from './details/describe';
 import { findDetails } from './details/details';
-import { createOwnerFinder } from './details/ownership';
+import { ownersOf } from './details/ownership';
+import { fits } from './evidence';
 import { spellOutLinks } from './links';
 import { readAddresses, type Address } from './meaning/addresses';
 import { chooseStops } from './meaning/choose';
+import { settleCorrections } from './meaning/corrections';
+import { statedRole } from './meaning/wordings';
 import { findMentions } from './mentions/find-mentions';
 import { Searcher } from './mentions/mention';
 import { spellOutPlusCodes } from './plus-codes';
@@ -17,14 +20,16 @@ import { turnBreak } from './text/message';
 import { splitTurns } from './text/turns';
 
 const maxOthers = 8;
-const unaccounted: Address['why'][] = [
-  'extra_stop',
-  'alternative',
-  'unexplained',
-];
+const unaccounted = ['extra_stop', 'alternative', 'unexplained'];
 
-const mentionsOf = (addresses: Address[]) =>
-  addresses.flatMap(({ mentions }) => mentions.map(({ mention }) => mention));
+/** Beside a house, a bare street that is only mentioned is no address at all. */
+const counts = (address: Address, _: number, all: Address[]): boolean =>
+  address.kind !== 'street' ||
+  all.some(({ heir }) => heir === address) ||
+  (!address.heir &&
+    (address.roleWeight >= statedRole
+      ? address.why !== 'not_a_stop'
+      : all.every(each => each.kind !== 'address' || each.why)));
 
 /** Finds the one or two stops in a pasted message, each with what its driver needs, and the addresses that are not stops. */
 export function parseMessage(
@@ -40,62 +45,38 @@ export function parseMessage(
   const text = { turns, written, plain, ...findFigures(plain, home) };
 
   const searcher = new Searcher(catalogue, near);
-  const { message, mentions, areas } = findMentions(
-    catalogue,
-    text,
-    searcher,
-    home,
-  );
-  const addresses = readAddresses(message, mentions, searcher);
-  const stops = chooseStops(addresses);
+  const { message, mentions, areas } = findMentions(text, searcher, home);
+  const mentioned = readAddresses(message, mentions);
+  settleCorrections(message, mentioned, searcher);
+  const addresses = mentioned.filter(counts);
+  const stops = chooseStops(message, addresses);
   // A stop is sure only when every other address is accounted for.
-  const hasRival = addresses.some(({ why }) => unaccounted.includes(why));
+  const hasRival = addresses.some(({ why }) => unaccounted.includes(why ?? ''));
   const isUnread = searcher.isSpent || stops.some(({ found }) => !found);
 
   const [waysIn, doors] = partition(
     addresses,
-    ({ why, context }) => why === 'not_a_stop' && context.lead.has('access'),
+    ({ why, wording }) => why === 'not_a_stop' && fits(wording, 'access _* @'),
   );
-  const details = stops[0]
-    ? findDetails(message, mentionsOf(doors), mentionsOf(waysIn), areas)
-    : [];
-  const owners = details.map(createOwnerFinder(message, doors));
+  const places = doors.flatMap(each => each.mentions);
+  const details = stops[0] ? findDetails(message, places, waysIn, areas) : [];
+  const owners = ownersOf(message, details, doors);
 
-  const parsed: ParsedMessage = {
-    stops: [],
-    others: [],
-    notice: linked.notice,
-  };
-  for (const address of inPastedOrder(addresses)) {
+  const reply: ParsedMessage = { stops: [], others: [], notice: linked.notice };
+  for (const address of sortBy(addresses, ['position'])) {
     const { why, isUnclear } = address;
     const own = details.filter((_, at) => owners[at] === address);
     const unclear = isUnclear || isUnread ? 'unclear' : undefined;
-    if (!why)
-      parsed.stops.push(
-        ...describe(
-          address,
-          own,
-          searcher,
-          hasRival ? 'other_address' : unclear,
-        ),
-      );
-    else if (parsed.others.length < maxOthers)
-      parsed.others.push(
-        ...describe(address, own, searcher).map(other => ({ ...other, why })),
-      );
-  }
-  return parsed;
-}
-
-function inPastedOrder(addresses: Address[]): Address[] {
-  const positionOf = ({ mentions }: Address) =>
-    Math.min(
-      ...mentions.map(
-        ({ message, first }) => message.text.turns[first.of.turn]!.position,
-      ),
+    const doubt = hasRival ? 'other_address' : unclear;
+    const stop = describe(
+      message,
+      address,
+      own,
+      searcher,
+      why ? undefined : doubt,
     );
-  const startOf = ({ mentions, context }: Address) =>
-    (mentions.find(each => each.mention.kind !== 'street') ?? context).mention
-      .span[0];
-  return sortBy(addresses, [positionOf, startOf]);
+    if (stop && why) reply.others.push({ ...stop, why });
+    else if (stop) reply.stops.push(stop);
+  }
+  return { ...reply, others: reply.others.slice(0, maxOthers) };
 }

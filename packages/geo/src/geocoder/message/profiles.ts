@@ -1,4 +1,4 @@
-import type { Country, StopRole } from '@cargo-ride/contract';
+import type { Country } from '@cargo-ride/contract';
 import type { Language } from './lexicon';
 
 /** How addresses stand in running text in one country. Patterns are for folded text. */
@@ -19,7 +19,7 @@ interface Profile {
   villageWord?: RegExp;
   /** The endings that say "in", "from" and "to". */
   locative: RegExp;
-  endings: [StopRole, RegExp][];
+  endings: [string, RegExp][];
 }
 
 export const profiles: Record<Country, Profile> = {
@@ -43,17 +43,16 @@ export const profiles: Record<Country, Profile> = {
       /\b(?:Vanha|Uusi|Iso|Pieni|Pohjoinen|(?:Etel|It)[aä]inen|L[aä]ntinen|Gamla|Stora|Lilla|Norra|S[oö]dra|V[aä]stra) $/,
     locative: /(?:ssa|lla)$/,
     endings: [
-      ['pickup', /[aeiouy:][ls]ta$/],
-      ['dropoff', /(?:lle|([aeiou])h?\1n|:[a-z]{1,2}n)$/],
+      ['from', /[aeiouy:][ls]ta$/],
+      ['to', /(?:lle|([aeiou])h?\1n|:[a-z]{1,2}n)$/],
     ],
   },
 };
 
-/** The end of the trip that some words name by their case. "From" outranks "to", which plain names may resemble. */
-export const roleOfEndings = (
-  country: Country,
-  words: string[],
-): StopRole | undefined =>
-  profiles[country].endings.find(([, ending]) =>
-    words.some(word => ending.test(word)),
-  )?.[0];
+/** "From" or "to", if some words say either by their case. "From" outranks "to", which plain names may resemble. */
+export const directionOf = (country: Country, words: string[]): string[] =>
+  profiles[country].endings
+    .flatMap(([way, ending]) =>
+      words.some(word => ending.test(word)) ? way : [],
+    )
+    .slice(0, 1);

@@ -1,4 +1,4 @@
-import { escapeRegExp, uniq } from 'es-toolkit';
+import { escapeRegExp, groupBy, uniq } from 'es-toolkit';
 import { words } from '../../grammar/grammar';
 import { fold } from '../../text';
 import { en, type Sense } from './en';
@@ -12,8 +12,7 @@ import { uk } from './uk';
 const lexicons = { fi, sv, lt, en, ru, uk, pl };
 export type Language = keyof typeof lexicons;
 export type { Sense };
-/** What one spelling means in each language that has it. */
-export type Meanings = Map<Language, Sense[]>;
+export const isSense = (tag: string): boolean => tag in en;
 
 function expand(entry: string): string[] {
   const [group, choices] = /\(([^()]*)\)/.exec(entry) ?? [];
@@ -22,65 +21,57 @@ function expand(entry: string): string[] {
     : [entry.replaceAll('_', ' ')];
 }
 
-/** By an entry as it is listed, and as it is typed without accents. */
-const index = new Map<string, Meanings>();
-const bySense = new Map<Sense, Set<string>>();
+const entries = Object.entries(lexicons).flatMap(([language, lexicon]) =>
+  Object.entries(lexicon).flatMap(([sense, list]) =>
+    words(list)
+      .flatMap(expand)
+      .map(text => ({ language, sense, text, plain: fold(text) })),
+  ),
+);
+export type Entry = (typeof entries)[number];
+
+const asListed = new Map(Object.entries(groupBy(entries, ({ text }) => text)));
+// In Latin letters, a short Russian word would be some other language's.
+const asTyped = new Map(
+  Object.entries(
+    groupBy(
+      entries.filter(({ text }) => !/^[а-яі].{0,3}$/.test(text)),
+      ({ plain }) => plain,
+    ),
+  ),
+);
+
 /** The words that a longer entry starts with, folded. */
-export const phraseStarts = new Set<string>();
-
-function add(language: Language, sense: Sense, text: string): void {
-  const plain = fold(text);
-  bySense.set(sense, (bySense.get(sense) ?? new Set<string>()).add(plain));
-  for (const gap of plain.matchAll(/ /g))
-    phraseStarts.add(plain.slice(0, gap.index));
-  // In Latin letters, a short Russian word would be some other language's.
-  const isMistakable = /\p{sc=Cyrl}/u.test(text) && text.length < 5;
-  for (const key of isMistakable ? [text] : [text, plain]) {
-    const meanings: Meanings = index.get(key) ?? new Map();
-    meanings.set(language, uniq([...(meanings.get(language) ?? []), sense]));
-    index.set(key, meanings);
-  }
-}
-
-for (const [language, lexicon] of Object.entries(lexicons))
-  for (const [sense, list] of Object.entries(lexicon))
-    for (const text of words(list).filter(Boolean).flatMap(expand))
-      add(language as Language, sense as Sense, text);
+export const phraseStarts = new Set(
+  entries.flatMap(({ plain }) =>
+    [...plain.matchAll(/ /g)].map(gap => plain.slice(0, gap.index)),
+  ),
+);
 
 const [shortestStem, longestStem] = [3, 18];
 
-/** The longest entry that some spellings of a word or phrase fit. It has its shorter stems' senses too, unless it shields from them. */
-export function meaningsOf(
-  ...spellings: [string, string]
-): Meanings | undefined {
-  const [written] = spellings;
-  const lastWord = written.lastIndexOf(' ') + 1;
-  const keys = uniq(spellings);
-  const found = keys.flatMap(key => index.get(key) ?? []);
+/** The entries that a word or phrase fits, the longest first. One listed as `other` hides its stems. */
+export function entriesFor(written: string, plain: string): Entry[] {
+  const find = (end: number, star = '') =>
+    (written !== plain && asListed.get(written.slice(0, end) + star)) ||
+    asTyped.get(plain.slice(0, end) + star) ||
+    [];
+  const start = plain.lastIndexOf(' ') + 1;
+  const found = [...find(Infinity)];
   for (
-    let end = Math.min(written.length, lastWord + longestStem);
-    end >= lastWord + shortestStem;
+    let end = Math.min(plain.length, start + longestStem);
+    end >= start + shortestStem;
     end--
   )
-    for (const key of keys) {
-      const stem = index.get(`${key.slice(0, end)}*`);
-      if (stem) found.push(stem);
-    }
-  if (found.length < 2) return found[0];
-  return new Map(
-    [...found[0]!].map(([language, senses]) => [
-      language,
-      senses.includes('other')
-        ? senses
-        : found.flatMap(each => each.get(language) ?? []),
-    ]),
-  );
+    if (found[0]?.sense !== 'other') found.push(...find(end, '*'));
+  return found;
 }
 
 /** A pattern for the words of some senses, in any language, in folded text. */
 export function anyOf(...senses: Sense[]): string {
-  const choices = uniq(senses.flatMap(sense => [...bySense.get(sense)!]))
-    .map(text => escapeRegExp(text).replace(/(?<=.)\\\*/, '[a-z]*'))
+  const choices = entries
+    .filter(({ sense, plain }) => plain && senses.includes(sense as Sense))
+    .map(({ plain }) => escapeRegExp(plain).replace(/(?<=.)\\\*/, '[a-z]*'))
     .sort((a, b) => b.length - a.length);
-  return `(?<![a-z])(?:${choices.join('|')})(?![a-z])`;
+  return `(?<![a-z])(?:${uniq(choices).join('|')})(?![a-z])`;
 }

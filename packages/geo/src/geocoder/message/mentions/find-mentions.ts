@@ -1,5 +1,4 @@
 import type { Country } from '@cargo-ride/contract';
-import type { Catalogue } from '../../catalogue/catalogue';
 import { reverse } from '../../reverse';
 import { tokenise } from '../../text';
 import {
@@ -19,68 +18,38 @@ import { findStreetPhrases } from './street-phrases';
 
 const [maxPhrases, maxPins] = [30, 8];
 
-/** "Tuo töihin" names again the address that was called the writer's work. */
-const findReferences = (message: Message, named: Mention[]): Mention[] =>
-  (['home', 'work'] as const).flatMap(sense => {
-    const known = named.find(each => message.before(each, 'clause').has(sense));
-    const word =
-      known &&
-      message
-        .between(known.span[1], Infinity)
-        .words.findLast(each => each.is(sense));
-    const isAlone =
-      word &&
-      !named.some(each => message.firstOf(each).shares('sentence', word));
-    return isAlone && message.before(word, 'clause').has('pickup', 'dropoff')
-      ? {
-          ...known,
-          kind: 'street' as const,
-          span: word.span,
-          direction: undefined,
-        }
-      : [];
-  });
-
 /** Every place that a text names, in its order. The streets are found first, as their country hints at the language. */
 export function findMentions(
-  catalogue: Catalogue,
   text: Text,
   searcher: Searcher,
   home: Country,
 ): { message: Message; mentions: Mention[]; areas: Located[] } {
   const { tokens } = tokenise(strikeOut(text.written, text.figures));
-  const names = findKnownNames(catalogue, tokens);
-  const phrases = findStreetPhrases(text, tokens, names);
-  const country =
-    phrases.find(({ door, known }) => door && known?.spelling === 'exact')
-      ?.country ?? home;
-  const message = new Message(text, country);
-
-  const corners = findCorners(message, phrases.slice(0, maxPhrases), searcher);
-  const streets = phrases.filter(
-    phrase => !corners.some(corner => overlap(corner, phrase)),
-  );
-  const named = inTextOrder<Mention>([
-    ...corners,
-    ...findAddresses(message, streets.slice(0, maxPhrases), names, searcher),
-    ...text.pins.slice(0, maxPins).map(({ span, point }) => ({
-      kind: 'pin' as const,
-      span,
-      country,
-      found: { place: reverse(catalogue, point), doubts: {} },
-    })),
-  ]);
+  const names = findKnownNames(searcher.catalogue, tokens);
   const areas = names.filter(name =>
     name.areas.some(({ place }) => place.kind !== 'village'),
   );
-  const landmarks = findLandmarks(message, named, areas, country, searcher);
-  const all = [
-    ...named,
-    ...landmarks,
-    ...findLoneNumbers(message, named),
-    ...findReferences(message, named),
-  ];
-  searcher.isSpent ||=
-    phrases.length > maxPhrases || text.pins.length > maxPins;
-  return { message, mentions: inTextOrder(withoutOverlaps(all)), areas };
+  const all = findStreetPhrases(text, tokens, names);
+  const phrases = all.slice(0, maxPhrases);
+  const street = phrases.find(
+    each => each.door && each.known?.spelling === 'exact',
+  );
+  const message = new Message(text, street?.country ?? home);
+
+  const corners = findCorners(message, phrases, searcher);
+  const streets = phrases.filter(
+    phrase => !corners.some(each => overlap(each, phrase)),
+  );
+  const pins = text.pins.slice(0, maxPins).map(({ span, point }): Mention => {
+    const place = reverse(searcher.catalogue, point);
+    return { kind: 'pin', span, found: { place, doubts: {} } };
+  });
+  const addresses = findAddresses(message, streets, names, searcher);
+  const named = inTextOrder([...corners, ...addresses, ...pins]);
+  const mentions = named.concat(
+    findLandmarks(message, named, areas, searcher),
+    findLoneNumbers(message, named),
+  );
+  searcher.isSpent ||= all.length > maxPhrases || text.pins.length > maxPins;
+  return { message, mentions: inTextOrder(withoutOverlaps(mentions)), areas };
 }

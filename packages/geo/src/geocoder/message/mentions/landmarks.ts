@@ -1,151 +1,117 @@
-import type { Country } from '@cargo-ride/contract';
-import { sortBy, takeWhile } from 'es-toolkit';
 import { costs } from '../../costs';
 import { words } from '../../grammar/grammar';
-import { roleOfEndings } from '../profiles';
-import { around, overlap, type Located } from '../spans';
+import { blank } from '../../text';
+import { fits, scale } from '../evidence';
+import { directionOf } from '../profiles';
+import { around, findAll, overlap, type Located } from '../spans';
 import type { Message } from '../text/message';
-import type { Word } from '../text/words';
 import type { Mention, Searcher } from './mention';
 import type { StreetPhrase } from './street-phrases';
 
 /** Two streets without numbers, and a word or a stroke that joins them: "Vaasankatu / Fleminginkatu". */
-export const findCorners = (
+export function findCorners(
   message: Message,
   phrases: StreetPhrase[],
   searcher: Searcher,
-): Mention[] =>
-  phrases.flatMap((one, at): Mention | [] => {
+): Mention[] {
+  return phrases.flatMap((one, at): Mention | [] => {
     const other = phrases[at + 1];
-    if (one.door || !other || other.door) return [];
-    const link = message.between(one.span[1], other.span[0]);
-    const word = [
-      message.after(other),
-      ...message.before(one, 'clause').words.slice(-3),
-    ].find(each => each?.is('corner'));
-    const hasStroke = /[/&]/.test(
-      message.text.rest.slice(one.span[1], other.span[0]),
-    );
-    if (
-      link.where(each => !each.is('address')).words[1] ||
-      !(word || hasStroke)
-    )
+    if (one.door || !other || other.door || other.span[0] - one.span[1] > 7)
       return [];
+    const span = around([one, other]);
+    const hasWord = ['corner _? @', '@ corner'].some(wording =>
+      fits(message.around({ span }), wording),
+    );
+    if (!hasWord && !/[/&]/.test(message.quote({ span }))) return [];
     const found = searcher.find({
       name: `${message.quote(one)} / ${message.quote(other)}`,
     });
-    const [span, { country }] = [around([one, other, word ?? one]), one];
-    const direction = roleOfEndings(country, [word?.text ?? '']);
-    const corner = found?.place.kind === 'corner' ? found : undefined;
-    return corner || word
-      ? { kind: 'corner', span, country, found: corner, direction }
-      : [];
+    const next = message.words.find(word => word.span[0] > span[1]);
+    const direction = directionOf(
+      one.country,
+      hasWord && next ? [next.text] : [],
+    );
+    return {
+      kind: 'place',
+      span,
+      direction,
+      found: found?.place.kind === 'corner' ? found : undefined,
+    };
   });
+}
 
+const wordedAsStop = scale(`
+  fetched    1   verb !bought* from|to @                             -- Nouto Stockmannilta
+  fetched    1   verb (!bought* at|be)? filler? @capital
+  fetched    1   verb !bought* from|to filler @capital
+  fetched    1   from|to @ !bought* verb
+  fetched    1   from @ ~~ ^ !not* pickup _? there                   -- Ostin sen Ikeasta, hae se sieltä
+  goodsThere 1   (goods _* be / lies) at? @capital
+  paired     1   from|to @ (from|to address* # / to capital)         -- Iš Akropolio į Žalgirio 90
+  paired     1   (# / from capital+) from|to @
+  nearBy    -9   nearby from? @
+  addressed -9   @ ~~!verb|from|to|toward|rather|correction #        -- Nouto Stockmannilta, Aleksanterinkatu 52
+  addressed -9   from @ ~!verb|to from address* #
+  addressed -9   to @ ~!verb|from to address* #
+`);
+
+/** A word and the capitalised ones after it: "PC Ozas", "Finlandia-talolle", "Verkkokauppa.comista". */
+const names =
+  /\p{Lu}\p{L}+(?:[-.&'’]\p{L}+)*(?: \p{Lu}[-\p{L}]+){0,2}|\p{Ll}{4,}/gu;
 /** These are so often called Anna or Koti that one word does not name them. */
 const namedAfterAnything =
   words(`restaurant cafe bar pub fast_food hairdresser beauty massage clothes
   kindergarten company yes florist jewelry gift artwork memorial`);
-const maxLandmarks = 3;
+const [maxNames, maxLandmarks] = [60, 3];
 
-/** The shops and landmarks that words of the trip lead to. `areas` are no stops by themselves. */
+/** The shops and landmarks that the goods go from or to. `areas` are no stops by themselves. */
 export function findLandmarks(
   message: Message,
   named: Mention[],
   areas: Located[],
-  country: Country,
   searcher: Searcher,
 ): Mention[] {
-  const isFree = (word: Word) =>
-    word.isUnknown && !named.some(each => overlap(each, word));
-  const candidates = message.words.flatMap((word, at, all): Mention | [] => {
-    const previous = all[at - 1];
-    const isLedTo = previous?.is(
-      'from',
-      'to',
-      'at',
-      'pickup',
-      'dropoff',
-      'goods',
-      'there',
-      'filler',
-    );
-    if (
-      word.text.length < 2 ||
-      !(isLedTo || word.isCapitalised) ||
-      !isFree(word)
+  const { written } = message.text;
+  // A word of the lexicon opens no name: "Nouto Stockmannilta".
+  const prose = message.words.reduce(
+    (text, word) =>
+      word.senses[0] && /\p{Lu}/u.test(written[word.span[0]]!)
+        ? blank(text, word.span)
+        : text,
+    written,
+  );
+  return findAll(prose, names)
+    .filter(
+      name =>
+        !message.firstOf(name).senses[0] &&
+        !named.some(each => overlap(each, name)),
     )
-      return [];
-    const more = takeWhile(
-      all.slice(at + 1, at + 3),
-      next => next.isCapitalised && next.shares('clause', word) && isFree(next),
-    );
-    const span = around([word, ...more]);
-    const direction = roleOfEndings(country, [(more.at(-1) ?? word).text]);
-    const lead = message.before(word, 'clause');
-    const hasVerb = lead.has('pickup', 'dropoff');
-    const isAnnounced =
-      lead.governs('from', 'to', 'pickup', 'dropoff', 'lies') ||
-      ((hasVerb || lead.has('goods')) && lead.last?.is('at', 'be'));
-    const isEnd = word.isCapitalised
-      ? direction || isAnnounced
-      : (direction && hasVerb) || previous?.is('from', 'to');
-    const isArea = areas.some(
-      area => area.span[0] <= span[0] && area.span[1] >= span[1],
-    );
-    return isEnd && !isArea
-      ? { kind: 'landmark', span, country, direction }
-      : [];
-  });
-  return sortBy(candidates, [
-    each => Number(!message.firstOf(each).isCapitalised),
-  ])
+    .filter(
+      ({ span }) =>
+        !areas.some(area => area.span[0] <= span[0] && area.span[1] >= span[1]),
+    )
+    .slice(0, maxNames)
+    .map(name => ({
+      ...name,
+      direction: directionOf(message.country, [message.lastOf(name).text]),
+    }))
+    .filter(name => wordedAsStop(message.around(name, named)) > 0)
     .slice(0, maxLandmarks)
-    .flatMap(mention => {
-      // In "Nouto Stockmannilta, Aleksanterinkatu 52" the address says which door.
-      const next = named.find(({ span }) => span[0] >= mention.span[1]);
-      const gap = next && message.between(mention.span[1], next.span[0]);
-      const turnsAway = gap?.has(
-        'pickup',
-        'dropoff',
-        'to',
-        'from',
-        'toward',
-        'rather',
-        'correction',
-      );
-      const direction =
-        next?.direction ??
-        roleOfEndings(
-          country,
-          gap
-            ?.where(word => word.is('home', 'address'))
-            .words.map(({ text }) => text) ?? [],
-        );
-      if (
-        next &&
-        !turnsAway &&
-        (direction ?? mention.direction) === mention.direction
-      )
-        return [];
-      const [name, word] = [message.quote(mention), message.firstOf(mention)];
+    .flatMap((focus): Mention | [] => {
+      const name = message.quote(focus);
       const found = searcher.find({ name });
+      const isCapitalised = name !== name.toLowerCase();
       const isNamed =
         found?.place.precision === 'place' &&
         found.isComplete &&
-        found.typos === 0 &&
         !found.unexplained[0] &&
-        (word.isCapitalised || found.textCost < costs.wordLeftOut) &&
+        found.textCost < (isCapitalised ? costs.typo : costs.wordLeftOut) &&
         (name.includes(' ') ||
           !namedAfterAnything.includes(found.place.kind ?? 'yes'));
       // A shop that the map lacks still leaves the trip in doubt.
-      const lead = message.before(mention, 'clause');
-      const isEnd =
-        word.isCapitalised &&
-        lead.has('pickup', 'dropoff') &&
-        (mention.direction || lead.last?.is('from', 'to'));
-      return isNamed || isEnd
-        ? { ...mention, found: isNamed ? found : undefined }
+      if (isNamed) return { ...focus, kind: 'place', found };
+      return isCapitalised && fits(message.around(focus), 'from|to|heading @')
+        ? { ...focus, kind: 'place' }
         : [];
     });
 }

@@ -23,7 +23,7 @@ export interface StreetPhrase extends Name {
   /** The house number, with the unit that follows it. */
   door?: Located;
   /** The name says that it is a street, as "Siilitielle" and "Ozo g." do. */
-  hasStreetWord: boolean;
+  streetWord: boolean;
   /** Missing when the map has no street spelt so, or nearly so. */
   known?: KnownName;
 }
@@ -141,11 +141,11 @@ export function findStreetPhrases(
     const [qualifier = ''] =
       profiles[country].qualifier?.exec(textBefore(text.written, start)) ?? [];
     const name: Located = { span: [start - qualifier.length, end] };
-    const [span, hasStreetWord] = [
+    const [span, streetWord] = [
       around([name, door ?? name]),
       isStreetLike(text, at),
     ];
-    return { span, name, door, country, known, hasStreetWord };
+    return { span, name, door, country, known, streetWord };
   }
   const streets = names
     .filter(
@@ -166,7 +166,7 @@ export function findStreetPhrases(
   );
   const numbered = [
     ...streets.map(name => phrase(name, doorAfter(text, name), name)),
-    ...[...unknown, ...numberFirst].filter(each => each.hasStreetWord),
+    ...[...unknown, ...numberFirst].filter(each => each.streetWord),
     ...unknown,
   ].filter(({ door }) => door);
   const bare = streets

@@ -19,13 +19,13 @@ export interface Figure extends Located {
   number?: string;
 }
 
-/** Long numbers that could pass for a phone or a door code, and the labels that would part a street from its town. */
+/** Long numbers that could pass for a phone or a door code, and a postcode's label. */
 const references = pattern(
   'g',
   String.raw`${anyOf('reference')}(?:[.:# ]{1,3}${anyOf('number', 'code', 'be')})?[.:# ]{0,4}[a-z]{0,4}-?\d{3}[\d-]*(?: \d{4,5}\b)*`,
   String.raw`|\b(?:fi|lt)\d\d(?: ?\d{4}){3,4}(?: ?\d\d)?\b`,
   String.raw`|(?<![\w.+-])[\w.+-]{1,64}@[\w-]{1,63}\.[a-z.]{1,20}[a-z]`,
-  `|${anyOf('postcode')}:?|(?<=\\n|, )${anyOf('town')}:`,
+  `|${anyOf('postcode')}:?`,
 );
 
 const measure = `(?:${anyOf('measure')}|[€$%](?!\\d)|,-)`;

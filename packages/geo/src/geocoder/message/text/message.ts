@@ -1,12 +1,10 @@
 import type { Country } from '@cargo-ride/contract';
-import { takeRightWhile } from 'es-toolkit';
-import { sortedLastIndex } from 'es-toolkit/compat';
-import { lookUpWords } from '../lexicon/look-up';
-import { profiles } from '../profiles';
+import { capitalize } from 'es-toolkit';
+import { sortedIndex } from 'es-toolkit/compat';
 import type { Located, Pin } from '../spans';
 import type { Figure } from './figures';
 import type { Turn } from './turns';
-import { Passage, Word, type Stretch } from './words';
+import { readWords, type Word } from './words';
 
 /** The turns of a message, the oldest first, as one text. Its three spellings share offsets. */
 export interface Text {
@@ -20,96 +18,157 @@ export interface Text {
   pins: Pin[];
 }
 
-/** Parts the turns in a text. Normalising has left no form feed in it. */
-export const turnBreak = '\n\f\n';
-
-const conjunctions = ['and', 'but', 'rather', 'or', 'if'];
-
-/** Numbers the clauses, sentences, paragraphs and turns of the words. A colon ties a line to the next. */
-function splitClauses(
-  { written, rest, figures }: Text,
-  country: Country,
-): Word[] {
-  const figureAt = new Map(figures.map(each => [each.span[0], each]));
-  const of = { clause: 0, sentence: 0, paragraph: 0, turn: 0 };
-  const words: Word[] = [];
-  for (const { text, span, senses } of lookUpWords(
-    written,
-    rest,
-    profiles[country].languages,
-  )) {
-    const last = words.at(-1);
-    const gap = rest.slice(last?.span[1] ?? 0, span[0]);
-    // The B of "12 B." is no abbreviation.
-    const isCutShort =
-      last?.is('abbreviation') ||
-      (last?.text.length === 1 && !last.isNumeric && !words.at(-2)?.isNumeric);
-    const isTied = gap.startsWith(':') && !gap.includes('\f');
-    const ends = !isTied && (isCutShort ? /[!?\n]/ : /[!?\n]|\. /).test(gap);
-    const opens = senses.some(sense => conjunctions.includes(sense));
-    of.turn += gap.split('\f').length - 1;
-    if (ends && gap.split('\n').length > 2) of.paragraph++;
-    if (ends) of.sentence++;
-    if (ends || opens || /[,;)]| - |[^\s -~„“”’]/.test(gap)) of.clause++;
-    const isCapitalised = /\p{Lu}/u.test(written.charAt(span[0]));
-    const figure = figureAt.get(span[0]);
-    words.push(new Word(text, span, senses, { ...of }, isCapitalised, figure));
-  }
-  return words;
+/** A word with what ends before it, its shapes, and the number of each stretch that it stands in. */
+export interface PlacedWord extends Word {
+  end: string;
+  shapes: string[];
+  of: Record<'clause' | 'sentence' | 'paragraph' | 'turn', number>;
 }
 
+/** What wordings are read around. `direction` holds "from" or "to" where its case ending says so. */
+export type Focus = Located & { direction?: string[] };
+
+/** Parts the turns in a text. Normalising has left no form feed in it. */
+export const turnBreak = '\n\f\n';
 /** No cue reaches further, and a flood of words costs no more. */
-const longestReach = 60;
+const longestReach = 40;
+
+/** A colon ties a line to the next, and a conjunction opens a clause. */
+function endBefore(
+  { senses }: Word,
+  gap: string,
+  isCutShort?: boolean,
+): string {
+  if (gap.includes('\f')) return ';';
+  if (gap[0] !== ':' && (isCutShort ? /[!?\n]/ : /[!?\n]|\. /).test(gap))
+    return /\n.*\n/.test(gap) ? '¶' : '.';
+  const opens = senses.some(each => /^(?:and|but|rather|or|if)$/.test(each));
+  return opens || /[,;)]| - |[^\s -~„“”’]/.test(gap) ? ',' : '';
+}
+
+function placeWords(
+  { written, rest, figures }: Text,
+  country: Country,
+): PlacedWord[] {
+  const figureAt = new Map(figures.map(({ span, kind }) => [span[0], kind]));
+  let of = { clause: 0, sentence: 0, paragraph: 0, turn: 0 };
+  return readWords(written, rest, country).map((word, at, all) => {
+    const [{ span, text, senses }, last] = [word, all[at - 1]];
+    const gap = rest.slice(last?.span[1] ?? 0, span[0]);
+    // The B of "12 B." is no abbreviation.
+    const isInitial =
+      /^[a-z]$/.test(last?.text ?? '') && !/\d/.test(all[at - 2]?.text ?? '');
+    const end = endBefore(
+      word,
+      gap,
+      isInitial || last?.senses.includes('abbreviation'),
+    );
+    const step = (ends: string) => Number(end !== '' && ends.includes(end));
+    of = {
+      clause: of.clause + step(',.¶;'),
+      sentence: of.sentence + step('.¶;'),
+      paragraph: of.paragraph + step('¶;'),
+      turn: of.turn + gap.split('\f').length - 1,
+    };
+    const shapes = [
+      /^\d/.test(text) && 'digits',
+      /^[a-z]/.test(text) && !senses[0] && 'unknown',
+      /^[a-z]$/.test(text) && 'letter',
+      /\p{Lu}/u.test(written.charAt(span[0])) && 'capital',
+      rest[span[1]] === ':' && 'heading',
+      figureAt.has(span[0]) && `aFigure a${capitalize(figureAt.get(span[0])!)}`,
+    ].filter(shape => shape !== false);
+    return { span, text, senses, end, shapes, of };
+  });
+}
+
+const spell = (...tags: string[]): string => `< ${tags.join(' ')} >`;
 
 /** A text with its words. */
 export class Message {
-  readonly words: Word[];
+  readonly words: PlacedWord[];
   private readonly starts: number[];
 
   constructor(
     readonly text: Text,
-    country: Country,
+    readonly country: Country,
   ) {
-    this.words = splitClauses(text, country);
+    this.words = placeWords(text, country);
     this.starts = this.words.map(({ span }) => span[0]);
   }
 
-  /** How many words start before an offset. */
-  private countTo(offset: number): number {
-    return sortedLastIndex(this.starts, offset - 1);
+  private rangeOf({ span }: Located): [first: number, last: number] {
+    const at = (offset: number) =>
+      Math.max(0, sortedIndex(this.starts, offset) - 1);
+    return [at(span[0] + 1), at(span[1])];
   }
 
-  /** The words that start from one offset up to another. */
-  between(start: number, end: number): Passage {
-    return new Passage(
-      this.words.slice(this.countTo(start), this.countTo(end)),
-    );
+  firstOf(item: Located): PlacedWord {
+    return this.words[this.rangeOf(item)[0]]!;
   }
 
-  firstOf({ span }: Located): Word {
-    return this.words[Math.max(0, this.countTo(span[0] + 1) - 1)]!;
-  }
-
-  lastOf({ span }: Located): Word {
-    return this.words[Math.max(0, this.countTo(span[1]) - 1)]!;
-  }
-
-  /** The words before something in its own stretch. */
-  before(item: Located, stretch: Stretch): Passage {
-    const [end, first] = [this.countTo(item.span[0]), this.firstOf(item)];
-    const words = this.words.slice(Math.max(0, end - longestReach), end);
-    return new Passage(
-      takeRightWhile(words, word => word.shares(stretch, first)),
-    );
-  }
-
-  /** The word after something, if its clause goes on. */
-  after(item: Located): Word | undefined {
-    const next = this.words[this.countTo(item.span[1])];
-    return next?.shares('clause', this.lastOf(item)) ? next : undefined;
+  lastOf(item: Located): PlacedWord {
+    return this.words[this.rangeOf(item)[1]]!;
   }
 
   quote({ span }: Located): string {
     return this.text.written.slice(...span).replaceAll('\n', ' ');
+  }
+
+  /**
+   * Spells out the words around a focus, as far as the nearest of `places`, for wordings to be tried on.
+   * With the fact `apart`, the words that belong to those places lose their senses.
+   */
+  around(
+    focus: Focus,
+    places: Focus[] = [],
+    facts: Record<string, unknown> = {},
+  ): string {
+    const previous = places.findLast(({ span }) => span[1] <= focus.span[0]);
+    const next = places.find(({ span }) => span[0] >= focus.span[1]);
+    const [first, last] = this.rangeOf(focus);
+    const from = previous ? this.rangeOf(previous)[1] + 1 : 0;
+    const to = next ? this.rangeOf(next)[0] : this.words.length;
+    const [start, end] = [
+      Math.max(from, first - longestReach),
+      Math.min(to, last + 1 + longestReach),
+    ];
+    const shares = (
+      word: PlacedWord,
+      stretch: 'clause' | 'sentence',
+      at: number,
+    ) => word.of[stretch] === this.words[at]?.of[stretch];
+    const isOthers = (word: PlacedWord, at: number) =>
+      at < first
+        ? (['clause', 'sentence'] as const).some(
+            each => shares(word, each, from - 1) && !shares(word, each, first),
+          )
+        : shares(word, 'clause', to) &&
+          !shares(word, 'clause', last) &&
+          !word.end;
+    const spellAll = (a: number, b: number) =>
+      this.words
+        .slice(a, b)
+        .map(
+          (word, step) =>
+            word.end +
+            spell(
+              ...word.shapes,
+              ...(facts.apart && isOthers(word, a + step) ? [] : word.senses),
+            ),
+        )
+        .join('');
+    // A case ending is spelt as a preposition.
+    const open = ({ direction = [] }: Focus, at: number) =>
+      this.words[at]!.end +
+      direction.map(each => spell(each, 'light', 'soft')).join('');
+    const held = Object.keys(facts).filter(fact => facts[fact]);
+    return [
+      previous && start === from ? '#' : ';',
+      spellAll(start, first),
+      `${open(focus, first)}@${spell(...held, ...this.words[first]!.shapes)}`,
+      spellAll(last + 1, end),
+      next && end === to ? `${open(next, to)}#` : ';',
+    ].join('');
   }
 }

@@ -2,7 +2,7 @@ import { maxLength } from '@cargo-ride/contract';
 import { sortBy } from 'es-toolkit';
 import { pattern } from '../../grammar/grammar';
 import { fold, normalise } from '../../text';
-import { anyOf, meaningsOf } from '../lexicon';
+import { anyOf, entriesFor } from '../lexicon';
 
 /** What one person wrote at one time. */
 export interface Turn {
@@ -47,7 +47,9 @@ function speakerOf(line: string, isStamped: boolean): string | undefined {
   const label = (isStamped ? anySpeaker : speakerLabel).exec(line)?.[1];
   if (!label || isStamped || party.test(fold(label))) return label;
   const words = label.toLowerCase().split(' ');
-  return words.some(word => meaningsOf(word, fold(word))) ? undefined : label;
+  return words.some(word => entriesFor(word, fold(word))[0])
+    ? undefined
+    : label;
 }
 
 /** Splits a chat export or a chain of mail into turns, the oldest first. What the programs added is dropped. */

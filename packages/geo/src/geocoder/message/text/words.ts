@@ -1,108 +1,86 @@
-import { groupBy } from 'es-toolkit';
+import type { Country } from '@cargo-ride/contract';
+import { countBy, maxBy, uniq } from 'es-toolkit';
+import { words as list } from '../../grammar/grammar';
 import type { Span } from '../../text';
-import type { Sense } from '../lexicon';
-import type { Figure } from './figures';
+import { entriesFor, phraseStarts, type Entry } from '../lexicon';
+import { directionOf, profiles } from '../profiles';
+import { findAll, type Located } from '../spans';
 
-export type Stretch = 'clause' | 'sentence' | 'paragraph' | 'turn';
-
-/** Words that only lead up to a place. A cue reaches across them. */
-const light: Sense[] = [
-  'filler',
-  'be',
-  'at',
-  'from',
-  'to',
-  'toward',
-  'address',
-  'home',
-  'work',
-  'there',
-  'pickup',
-  'dropoff',
-  'come',
-];
-
-/** A word, a phrase of the lexicon, a number, or a figure. */
-export class Word {
-  constructor(
-    /** Folded. A figure's is bars. */
-    readonly text: string,
-    readonly span: Span,
-    readonly senses: Sense[],
-    /** The number of each stretch that it stands in. */
-    readonly of: Record<Stretch, number>,
-    readonly isCapitalised: boolean,
-    readonly figure?: Figure,
-  ) {}
-
-  is(...senses: Sense[]): boolean {
-    return this.senses.some(sense => senses.includes(sense));
-  }
-
-  shares(stretch: Stretch, other?: Word): boolean {
-    return this.of[stretch] === other?.of[stretch];
-  }
-
-  get isNumeric(): boolean {
-    return /^[\d|]/.test(this.text);
-  }
-
-  /** The lexicon lacks it, so it may be a name. */
-  get isUnknown(): boolean {
-    return this.senses.length === 0 && !this.isNumeric;
-  }
+/** A word, a phrase of the lexicon, a number, or a struck-out figure. */
+export interface Word extends Located {
+  /** Folded. */
+  text: string;
+  senses: string[];
 }
 
-/** Some words of a message, in their order. */
-export class Passage {
-  constructor(readonly words: Word[] = []) {}
+/** Senses that follow from others. `light` words only lead up to a place, so a cue reaches across them. */
+const light =
+  'filler be at from to toward address home work there pickup dropoff come';
+const implied = Object.entries({
+  light,
+  soft: `${light} apology and but`,
+  verb: 'pickup dropoff',
+}).map(([sense, from]) => ({ sense, from: list(from) }));
 
-  get isEmpty(): boolean {
-    return this.words.length === 0;
-  }
+const wordPattern =
+  /[a-z]+(?:['’][a-z]+)?|\d+(?:[a-z]?:[a-z]+)?|\|+|->|^--$|\*/gm;
+const spell = (text: string): string =>
+  text
+    .toLowerCase()
+    .replace(/['’]/g, '')
+    .replace(/\b[-/.]\b/g, ' ');
 
-  get last(): Word | undefined {
-    return this.words.at(-1);
-  }
+/** Splits a text into words, joining those that are one entry. */
+function split(written: string, plain: string) {
+  const found: { span: Span; text: string; entries: Entry[] }[] = [];
+  findAll(plain, wordPattern).forEach(({ span: [start] }, first, all) => {
+    if (start < (found.at(-1)?.span[1] ?? 0)) return;
+    const own = found.length;
+    for (let at = first; at < all.length; at++) {
+      const span: Span = [start, all[at]!.span[1]];
+      const text = spell(plain.slice(...span));
+      const entries = entriesFor(spell(written.slice(...span)), text);
+      if (entries[0] || at === first) found[own] = { span, text, entries };
+      if (!phraseStarts.has(text)) break;
+    }
+  });
+  return found;
+}
 
-  get clauses(): Passage[] {
-    const byClause = groupBy(this.words, word => word.of.clause);
-    return Object.values(byClause).map(words => new Passage(words));
-  }
-
-  where(holds: (word: Word, at: number) => unknown): Passage {
-    return new Passage(this.words.filter(holds));
-  }
-
-  /** Its words in the same stretch as another. */
-  in(stretch: Stretch, other?: Word): Passage {
-    return this.where(word => word.shares(stretch, other));
-  }
-
-  has(...senses: Sense[]): boolean {
-    return this.words.some(word => word.is(...senses));
-  }
-
-  /** The words after the last one that has one of some senses, if any has. */
-  after(...senses: Sense[]): Passage | undefined {
-    const at = this.words.findLastIndex(word => word.is(...senses));
-    return at < 0 ? undefined : new Passage(this.words.slice(at + 1));
-  }
-
-  /** Whether every word is light, or has one of some senses. */
-  isLight(...senses: Sense[]): boolean {
-    return this.words.every(word => word.is(...light, ...senses));
-  }
-
-  /** Whether a word of some sense bears on what follows the passage: "älä tuo sitä", but not "ei hissiä". */
-  governs(...senses: Sense[]): boolean {
-    return this.after(...senses)?.isLight() ?? false;
-  }
-
-  /** Whether it says one of some senses, and nothing else of weight: "se on väärä osoite". */
-  saysOnly(...senses: Sense[]): boolean {
-    return (
-      this.has(...senses) && this.isLight('apology', 'and', 'but', ...senses)
+/**
+ * Gives each word its senses. "Is", "ne" and "to" are words of several languages, so the rest of the text votes on
+ * which, and a word of one or two letters counts only in a language that is used or expected.
+ */
+export function readWords(
+  written: string,
+  plain: string,
+  country: Country,
+): Word[] {
+  const found = split(written, plain);
+  const languagesOf = (entries: Entry[]) =>
+    uniq(
+      entries
+        .filter(each => each.plain === entries[0]!.plain)
+        .map(each => each.language),
     );
-  }
+  const votes = countBy(
+    found.filter(({ text }) => text[2]),
+    ({ entries }) => languagesOf(entries).join(),
+  );
+  const expected: string[] = profiles[country].languages.toReversed();
+  const rank = (language = '') =>
+    (votes[language] ?? 0) + (expected.indexOf(language) + 1) / 10;
+  return found.map(({ span, text, entries }) => {
+    const best = maxBy(languagesOf(entries), rank);
+    const counts = rank(best) > 0 || !/^[a-z]{1,2}$/.test(text);
+    const senses = entries.flatMap(each =>
+      counts && each.language === best ? each.sense : [],
+    );
+    // "Osoitteesta" and "kotiin" say from and to.
+    if (/address|home|work/.test(senses.join()))
+      senses.push(...directionOf(country, [text]));
+    for (const { sense, from } of implied)
+      if (senses.some(each => from.includes(each))) senses.push(sense);
+    return { span, text, senses };
+  });
 }
