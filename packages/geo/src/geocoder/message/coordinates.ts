@@ -2,7 +2,7 @@ import { pointSchema, type Point } from '@cargo-ride/contract';
 import { pattern } from '../grammar/grammar';
 import { allMatches } from '../text';
 import { findGridCoordinates } from './grid-coordinates';
-import { inTextOrder, withoutOverlaps, type Pin } from './spans';
+import { distinct, type Pin } from './spans';
 
 const fraction = String.raw`(?:[.,]\d{1,20})`;
 const sixtieths = String.raw`[0-5]?\d${fraction}?`;
@@ -88,7 +88,7 @@ export function findCoordinates(plain: string): Pin[] {
     ...allMatches(plain, barePair).flatMap(readBarePair),
     ...findGridCoordinates(plain),
   ];
-  return inTextOrder(withoutOverlaps(pairs)).filter(
+  return distinct(pairs).filter(
     ({ point }) => pointSchema.safeParse(point).success,
   );
 }

@@ -61,7 +61,13 @@ export function scale(table: string): (surroundings: string) => number {
   };
 }
 
-/** Adds up named signs that are not a matter of wording. Each is its weight where it holds. */
-export const weigh = (
-  signs: Record<string, number | false | undefined>,
-): number => sum(Object.values(signs).map(weight => weight || 0));
+/** What is known of a focus apart from the words around it. Whatever is truthy holds. */
+export type Facts = Record<string, unknown>;
+
+export const withFacts = (surroundings: string, facts: Facts): string =>
+  surroundings.replace(
+    '@<',
+    `@< ${Object.keys(facts)
+      .filter(fact => facts[fact])
+      .join(' ')}`,
+  );

@@ -1,5 +1,5 @@
 import type { Point } from '@cargo-ride/contract';
-import { allMatches, blank, type Span } from '../text';
+import { allMatches, spanOfMatch, type Span } from '../text';
 
 /** Something found in a message. */
 export interface Located {
@@ -12,9 +12,7 @@ export interface Pin extends Located {
 }
 
 export const findAll = (text: string, pattern: RegExp): Located[] =>
-  allMatches(text, pattern).map(({ index, 0: found }) => ({
-    span: [index, index + found.length],
-  }));
+  allMatches(text, pattern).map(match => ({ span: spanOfMatch(match) }));
 
 export const overlap = (a: Located, b: Located): boolean =>
   a.span[0] < b.span[1] && b.span[0] < a.span[1];
@@ -27,17 +25,20 @@ export const around = (items: Located[]): Span => [
 export const inTextOrder = <T extends Located>(items: T[]): T[] =>
   items.toSorted((a, b) => a.span[0] - b.span[0]);
 
-/** Keeps each item that overlaps none kept before it. */
-export function withoutOverlaps<T extends Located>(items: T[]): T[] {
+/** Keeps each item that overlaps none kept before it, and sorts them as the text has them. */
+export function distinct<T extends Located>(items: T[]): T[] {
   const kept: T[] = [];
   for (const item of items)
     if (!kept.some(other => overlap(other, item))) kept.push(item);
-  return kept;
+  return inTextOrder(kept);
 }
 
 /** Strikes out what has been read with bars, which end a phrase as a comma does. */
-export const strikeOut = (text: string, items: Located[]): string =>
-  items.reduce((rest, { span }) => blank(rest, span, '|'), text);
+export function strikeOut(text: string, items: Located[]): string {
+  const letters = text.split('');
+  for (const { span } of items) letters.fill('|', ...span);
+  return letters.join('');
+}
 
 /** Enough of what precedes an offset to test with a pattern that ends in `$`. */
 export const textBefore = (text: string, offset: number, chars = 60): string =>

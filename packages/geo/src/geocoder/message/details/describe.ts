@@ -5,7 +5,6 @@ import { fold } from '../../text';
 import { verdictOn } from '../../verdict';
 import { fits, scale } from '../evidence';
 import type { Address } from '../meaning/addresses';
-import type { Searcher } from '../mentions/mention';
 import { codeWord } from '../text/figures';
 import type { Message } from '../text/message';
 import type { Detail } from './details';
@@ -13,7 +12,7 @@ import type { Detail } from './details';
 /** `label` is what a code opens, as written: "portin koodi". */
 type Said = Detail & { text: string; label?: string };
 
-const wordedAsOutdated = scale(`
+const isOutdated = scale(`
   denied    1   not|old&!apology light|number|other* @aCode|aFloor|aPhone|unit      -- 4321, not 1234
   denied    1   @aCode|aFloor|aPhone wrong
   helpDesk  1   helpDesk ~ @aPhone
@@ -30,7 +29,7 @@ function settle(message: Message, details: Detail[]): Said[] {
     const own = kind === 'code' && codeWord.exec(fold(written));
     if (own) label = written.slice(own.index, own.index + own[0].length);
     const wording = message.around(detail, [], { unit: kind === 'unit' });
-    if (wordedAsOutdated(wording)) continue;
+    if (isOutdated(wording)) continue;
     const rivals = said.filter(each => each.kind === kind);
     const namesake = rivals.find(
       each => own && fold(each.label ?? '') === own[0],
@@ -47,9 +46,9 @@ function settle(message: Message, details: Detail[]): Said[] {
 
 /** A staircase or a flat that is named apart from the house joins its unit, or replaces that part of it. */
 function withUnits(
+  message: Message,
   { found, query }: Address,
   units: string[],
-  searcher: Searcher,
 ): Address['found'] {
   if (!found?.place.houseNumber || !query || !units[0]) return found;
   const { houseNumber, label, unit = '' } = found.place;
@@ -58,7 +57,7 @@ function withUnits(
       [unit, ...units].map(text => part.exec(text)?.[0]).findLast(Boolean),
   );
   const door = joinUnit(houseNumber, stair?.toUpperCase(), flat);
-  const place = searcher.find({ ...query, door })?.place;
+  const place = message.find({ ...query, door })?.place;
   return place?.label === label ? { ...found, place } : found;
 }
 
@@ -70,13 +69,11 @@ export function describe(
   message: Message,
   address: Address,
   details: Detail[],
-  searcher: Searcher,
-  doubt?: ParsedStop['doubt'],
 ): ParsedStop | undefined {
   const said = settle(message, details);
   const all = (kind: Detail['kind']) =>
     said.filter(each => each.kind === kind).map(({ text }) => text);
-  const found = withUnits(address, all('unit'), searcher);
+  const found = withUnits(message, address, all('unit'));
   const note = uniqBy(remarkKinds.flatMap(all), fold).reduce((joined, text) => {
     const longer = joined ? `${joined}, ${text}` : text;
     return longer.length <= maxLength.note ? longer : joined;
@@ -88,6 +85,9 @@ export function describe(
     note: note || undefined,
     contactName: all('name')[0]?.slice(0, maxLength.name),
     contactPhone: said.find(({ number }) => number)?.number,
-    ...verdictOn(found.place, { ...found.doubts, doubt }),
+    ...verdictOn(found.place, {
+      ...found.doubts,
+      doubt: address.why ? undefined : address.doubt,
+    }),
   };
 }

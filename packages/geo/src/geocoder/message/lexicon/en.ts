@@ -38,7 +38,7 @@ export const en = {
   billing: `billing bill billed invoic* receipt`,
   closing: `regards sincerely cheers br best_wishes --`,
   company: `ltd inc llc gmbh vat team`,
-  not: `not no nope dont doesnt isnt arent never ignore disregard forget scratch cancel skip instead_of rather_than no_longer remove delete`,
+  not: `not no nope dont doesnt isnt arent never ignore disregard forget scratch cancel skip instead_of rather_than no_longer remove delete no_need`,
   cannot: `cant cannot can_not wont unable nobody no_one closed than anywhere_but`,
   wrong: `wrong incorrect outdated invalid mistake no_good cancelled (doesnt|wont|does_not|will_not)_work (not|isnt|no_longer)_(right|correct|valid|possible)`,
   old: `old previous former`,
@@ -94,7 +94,8 @@ export const en = {
   recorded: `says shows listed saved said gave wrote typed entered profile system account autofill* google on_file`,
   flat: `flat apt apartment unit`,
   named: `ask_for name surname name_is`,
-  other: `hi hello hey dear thank tel mob* whatsapp customer sales subject (dont|do_not)_(forget|worry) no_(problem|worries|rush|hurry|need) why_not right_now good_(morning|afternoon|evening)`,
+  qualifier: `upper lower`,
+  other: `hi hello hey dear thank tel mob* whatsapp customer sales subject (dont|do_not)_(forget|worry) no_(problem|worries|rush|hurry) why_not right_now good_(morning|afternoon|evening)`,
 };
 
 export type Sense = keyof typeof en;

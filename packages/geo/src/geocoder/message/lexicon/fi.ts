@@ -86,6 +86,7 @@ export const fi: Lexicon = {
   recorded: `lukee luki näkyy näyttää merkitty ilmoitin annoin laitoin kirjoitin sanoin profiili* järjestelmä* tiedoissa* navigaattori* kirjoilla`,
   flat: `asunto as rappu`,
   named: `nimi nimeni nimellä sukunimi ove(ssa|s)_(lukee|nimi) summerissa_lukee`,
+  qualifier: `vanha uusi iso pieni pohjoinen eteläinen itäinen läntinen`,
   other: `moi moikka hei terve selvä puh* p gsm mobilepay asiakas myynti no_niin no ei_(kiirettä|haittaa|hätää|ongelmaa|se_mitään) (älä|älkää)_(unohda|unohtako)
-    kysy_(lisää|jos|vaan|rohkeasti) toimitusjohtaja toimitusmaksu* toimituskulu*`,
+    kysy_(lisää|jos|vaan|rohkeasti) toimitusjohtaja toimitusmaksu* toimituskulu* lähden`,
 };

@@ -70,5 +70,6 @@ export const sv: Lexicon = {
   recorded: `skrev angav systemet`,
   flat: `bostad lägenhet trappa`,
   named: `fråga_efter heter namn namnet`,
+  qualifier: `gamla stora lilla norra södra östra västra`,
   other: `hej hejsan tfn glöm_inte`,
 };

@@ -1,162 +1,148 @@
-import {
-  metresBetween,
-  type OtherAddress,
-  type StopRole,
-} from '@cargo-ride/contract';
+import { metresBetween, type ParsedMessage } from '@cargo-ride/contract';
 import { maxBy, pick, sortBy } from 'es-toolkit';
-import { fits } from '../evidence';
-import type { Mention } from '../mentions/mention';
-import type { Message } from '../text/message';
-import {
-  objectionScales,
-  roleScales,
-  statedRole,
-  wordedAsUnclear,
-} from './wordings';
+import { fits, withFacts, type Facts } from '../evidence';
+import type { Mention, Message } from '../text/message';
+import type { Turn } from '../text/turns';
+import { isUnclear, objections, roles, statedRole } from './wordings';
 
-type Objection = keyof typeof objectionScales;
+type Other = ParsedMessage['others'][number];
 
 /** One door, with all that a message says of it. Its span and wording are those that last said whether it is a stop. */
-export interface Address extends Mention {
+export interface Address extends Mention, Pick<Other, 'role' | 'doubt'> {
   mentions: Mention[];
   wording: string;
+  turn: Turn;
   /** Orders the addresses as they were pasted. */
   position: number;
-  role?: StopRole;
   roleWeight: number;
-  objection: { why: Objection; weight: number };
-  isUnclear: boolean;
+  objection: { why: Other['why']; weight: number };
   /** Set once it is known to be no stop. */
-  why?: OtherAddress['why'];
+  why?: Other['why'];
   /** The address that took its place. */
   heir?: Address;
 }
 
-function weighMention(
+/** The words that end the last place's sentence or clause, or lead up to the next place, are about those. */
+const neighbours =
+  /(?<=^#)(?:[^.¶;@]+(?=[.¶;])|[^,.¶;@]+(?=,))|(?<=@.*[,.¶;]<[^>]*>)[^,.¶;@]+(?=#$)/g;
+
+function read(
   message: Message,
-  mentions: Mention[],
   mention: Mention,
-  known: Record<string, unknown>,
+  all: Mention[],
+  facts: Facts,
 ): Address {
-  const { turn } = message.firstOf(mention).of;
-  const opener = message.words.find(({ of }) => of.turn === turn)!;
-  const facts = {
-    ...known,
-    apart: true,
-    sender: opener.senses.includes('sender'),
-    recipient: opener.senses.includes('recipient'),
-    number: mention.kind === 'number',
-    last: mention === mentions.at(-1),
-    question: /^[^.!\n]{0,80}\?/.test(message.text.rest.slice(mention.span[1])),
-    // "We moved from" and "change it to" tell of no goods on their way.
-    relocation: fits(message.around(mention), 'moved|change _* @'),
-  };
-  const bare = message.around(mention, mentions, facts);
-  const [pickup, dropoff] = [roleScales.pickup(bare), roleScales.dropoff(bare)];
+  const { written, rest, turns } = message.text;
+  const turn = turns[written.slice(0, mention.span[0]).split('\f').length - 1]!;
+  const bare = message
+    .around(mention, all, {
+      ...facts,
+      [mention.kind]: true,
+      [turn.party ?? '']: true,
+      last: mention === all.at(-1),
+      question: /^[^.!\n]{0,80}\?/.test(rest.slice(mention.span[1])),
+      // "We moved from" and "change it to" tell of no goods on their way.
+      relocation: fits(message.around(mention), 'moved|change _* @'),
+    })
+    .replace(neighbours, '<>');
+  const [pickup, dropoff] = [roles.pickup(bare), roles.dropoff(bare)];
   const roleWeight = pickup === dropoff ? 0 : Math.max(pickup, dropoff, 0);
   const role = pickup > dropoff ? 'pickup' : 'dropoff';
-  const wording = message.around(mention, mentions, {
-    ...facts,
-    stated: roleWeight >= statedRole,
-  });
-  const objection = maxBy(
-    Object.entries(objectionScales).map(([why, weigh]) => ({
-      why: why as Objection,
-      weight: weigh(wording),
-    })),
-    ({ weight }) => weight,
-  )!;
+  const wording = withFacts(bare, { stated: roleWeight >= statedRole });
+  const weighed = objections.map(([why, of]) => ({ why, weight: of(wording) }));
+  const objection = maxBy(weighed, ({ weight }) => weight)!;
   return {
-    ...mention,
-    ...{ mentions: [mention], wording, roleWeight, objection },
-    position: message.text.turns[turn]!.position * 1e5 + mention.span[0],
+    ...{
+      ...mention,
+      mentions: [mention],
+      wording,
+      turn,
+      roleWeight,
+      objection,
+    },
+    position: turn.position * written.length + mention.span[0],
     role: roleWeight ? role : undefined,
     why: objection.weight >= 2 ? objection.why : undefined,
-    isUnclear: wordedAsUnclear(wording) > 0,
+    doubt: isUnclear(wording) ? 'unclear' : undefined,
   };
 }
 
 /** A pin or a shop this near a written address is at its door. */
-const reachM: Record<string, number> = {
+const reachM = {
+  house: 150,
+  place: 150,
+  pin: 150,
   interpolated: 300,
   street: 1000,
   area: 10_000,
 };
-const doorM = 150;
 
 function isSameDoor(a: Address, b: Address): boolean {
   const isStated = Math.min(a.roleWeight, b.roleWeight) >= statedRole;
   const areBothEnds = isStated && a.role !== b.role && b.kind !== 'street';
   if (!a.found || !b.found || (areBothEnds && !b.why)) return false;
   const [one, other] = [a.found.place, b.found.place];
-  const reach = reachM[one.precision] ?? reachM[other.precision] ?? doorM;
+  const reach = Math.max(reachM[one.precision], reachM[other.precision]);
   if (!a.query || !b.query) return metresBetween(one, other) < reach;
+  const agree = (part: keyof typeof one) =>
+    !one[part] || !other[part] || one[part] === other[part];
   const [unit = '', otherUnit = ''] = [one.unit, other.unit];
+  const parts = ['street', 'town', 'typedAddress', 'houseNumber'] as const;
   return (
-    (['street', 'town', 'typedAddress'] as const).every(
-      part => one[part] === other[part],
-    ) &&
-    (one.houseNumber ?? other.houseNumber) ===
-      (other.houseNumber ?? one.houseNumber) &&
-    (unit.includes(otherUnit) || otherUnit.includes(unit))
+    parts.every(agree) && (unit.includes(otherUnit) || otherUnit.includes(unit))
   );
 }
 
 const detailOf = ({ kind, found }: Address): number =>
   ['pin', 'place', 'street', 'address'].indexOf(kind) +
-  (kind === 'address' && found?.place.unit ? 1 : 0);
+  Number(kind === 'address' && Boolean(found?.place.unit));
 
 /** The fuller wording names the door, coordinates place it, and the later words say whether it is a stop. */
 function merge(known: Address, again: Address): void {
-  const [fuller, other] = sortBy([known, again], [each => -detailOf(each)]);
-  const named = pick(fuller!, ['kind', 'query', 'found']);
-  if (other!.kind === 'pin') {
+  const take = (...parts: (keyof Address)[]) =>
+    Object.assign(known, pick(again, parts));
+  const pin = [again, known].find(({ kind }) => kind === 'pin')?.found?.place;
+  if (detailOf(again) > detailOf(known)) take('kind', 'query', 'found');
+  if (pin) {
     // A pin leaves nothing to guess.
     const { typedAddress, nearestNumber, between, kind, ...place } =
-      named.found!.place;
-    Object.assign(place, pick(other!.found!.place, ['lat', 'lng']));
-    place.label = typedAddress ?? place.label;
-    if (place.precision !== 'house') place.precision = 'pin';
-    named.found = { place, doubts: {} };
+      known.found!.place;
+    const precision = place.precision === 'house' ? 'house' : 'pin';
+    const label = typedAddress ?? place.label;
+    known.found = {
+      place: { ...place, ...pick(pin, ['lat', 'lng']), label, precision },
+      doubts: {},
+    };
   }
   const isOpen = known.why === 'not_a_stop' || fits(known.wording, '@question');
   const isAffirmed =
-    again.roleWeight >= statedRole ||
-    (again.kind !== 'street' &&
-      (isOpen || fits(again.wording, 'correction ~~~ @')));
+    fits(again.wording, isOpen ? '@!street' : 'correction ~~~ @!street') ||
+    again.roleWeight >= statedRole;
   if (again.why ? again.why !== 'not_a_stop' : isAffirmed)
-    Object.assign(
-      known,
-      pick(again, ['span', 'wording', 'objection', 'why', 'isUnclear']),
-    );
-  if (again.roleWeight > known.roleWeight)
-    Object.assign(known, pick(again, ['role', 'roleWeight']));
-  if (again.kind !== 'street')
-    known.position = Math.min(known.position, again.position);
-  Object.assign(known, named).mentions.push(...again.mentions);
+    take('span', 'wording', 'turn', 'objection', 'why', 'doubt');
+  if (again.roleWeight > known.roleWeight) take('role', 'roleWeight');
+  if (again.kind !== 'street' && again.position < known.position)
+    take('position');
+  known.mentions.push(...again.mentions);
 }
 
 /** Weighs each mention, and joins those that mean one door. */
-export function readAddresses(
-  message: Message,
-  mentions: Mention[],
-): Address[] {
+export function readAddresses(message: Message, all: Mention[]): Address[] {
   // In a move, the old and the new address are the ends of the trip.
   const moving =
-    message.words.some(({ senses }) => senses.includes('moving')) ||
-    mentions.some(each => fits(message.around(each), 'pickup _* old _* @'));
+    message.words.some(({ tags }) => tags.includes(' moving ')) ||
+    all.some(each => fits(message.around(each), 'pickup _* old _* @'));
   const addresses: Address[] = [];
   let last: Address | undefined;
-  for (const mention of mentions) {
-    const address = weighMention(message, mentions, mention, {
+  for (const mention of all) {
+    last = read(message, mention, all, {
       moving,
       [`after${last?.role}`]: true,
     });
-    const twins = addresses.filter(each => isSameDoor(each, address));
+    const twins = addresses.filter(each => isSameDoor(each, last!));
     const twin = twins.findLast(each => !each.why) ?? twins.at(-1);
-    if (twin) merge(twin, address);
-    else addresses.push(address);
-    last = address;
+    if (twin) merge(twin, last);
+    else addresses.push(last);
   }
   return sortBy(addresses, [({ span }) => span[0]]);
 }

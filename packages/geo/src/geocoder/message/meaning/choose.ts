@@ -1,8 +1,6 @@
 import { minBy, sortBy, uniq } from 'es-toolkit';
 import { fits } from '../evidence';
-import type { Message } from '../text/message';
 import type { Address } from './addresses';
-import { speakerOf } from './corrections';
 import { statedRole } from './wordings';
 
 const opposite = { pickup: 'dropoff', dropoff: 'pickup' } as const;
@@ -18,11 +16,11 @@ function recall(addresses: Address[]): void {
     return open.every(each => role && each.role && each.role !== role);
   });
   const recalled = minBy(missed, each => each.objection.weight);
-  if (recalled) Object.assign(recalled, { why: undefined, isUnclear: true });
+  if (recalled) Object.assign(recalled, { why: undefined, doubt: 'unclear' });
 }
 
 /** Whether the words make a trip of two addresses: each has a role, or two people give one each, or nothing else is said. */
-function isTrip(message: Message, one: Address, other: Address): boolean {
+function isTrip(one: Address, other: Address): boolean {
   if (one.role === 'pickup' && !other.role) return isHome(other);
   if (one.role ?? other.role)
     return (
@@ -30,10 +28,7 @@ function isTrip(message: Message, one: Address, other: Address): boolean {
     );
   const isBare = ({ wording }: Address) =>
     fits(wording, '(; / #) ~~~soft|digits|aFigure|also|rather|moving&!home @');
-  return (
-    speakerOf(message, one) !== speakerOf(message, other) ||
-    [one, other].every(isBare)
-  );
+  return one.turn.speaker !== other.turn.speaker || [one, other].every(isBare);
 }
 
 /** The writer's own home is a likely drop-off. Any other objection tells against a stop that no word asks for. */
@@ -41,8 +36,17 @@ const isSlighted = (each: Address): boolean =>
   each.objection.weight > 0 &&
   !(each.objection.why === 'not_a_stop' && isHome(each));
 
-/** Picks the trip's two ends, and says of every other address why it is not one. */
-export function chooseStops(message: Message, addresses: Address[]): Address[] {
+/** Beside a house, a bare street that is only mentioned is no address at all. */
+function counts(address: Address, all: Address[]): boolean {
+  const { kind, heir, why, roleWeight } = address;
+  if (kind !== 'street' || all.some(each => each.heir === address)) return true;
+  if (roleWeight >= statedRole) return !heir && why !== 'not_a_stop';
+  return !heir && all.every(each => each.kind === 'street' || each.why);
+}
+
+/** Leaves the trip's two ends without a `why`, and gives one to every other address. */
+export function chooseStops(all: Address[], isCutShort: boolean): Address[] {
+  const addresses = all.filter(each => counts(each, all));
   recall(addresses);
   const open = sortBy(
     addresses.filter(({ why }) => !why),
@@ -67,11 +71,20 @@ export function chooseStops(message: Message, addresses: Address[]): Address[] {
     each.why = each.roleWeight >= statedRole ? 'extra_stop' : 'unexplained';
     if (each.objection.weight > 0 && isOutranked) each.why = each.objection.why;
   }
-  if (!one || !other) return stops;
-  if (!isTrip(message, one, other)) one.isUnclear = other.isUnclear = true;
-  if (one.role && stops.some(each => fits(each.wording, '@ ~~~ (; ~~~)? swap')))
-    one.role = opposite[one.role];
-  // Naming one end of the trip names the other.
-  other.role = one.role && opposite[one.role];
-  return stops;
+  // A stop is sure only when every other address is accounted for.
+  const hasRival = addresses.some(({ why = '' }) =>
+    /extra_stop|alternative|unexplained/.test(why),
+  );
+  const isUnread = isCutShort || stops.some(({ found }) => !found);
+  for (const stop of stops) {
+    if (isUnread || (other && !isTrip(one!, other))) stop.doubt = 'unclear';
+    if (hasRival) stop.doubt = 'other_address';
+  }
+  if (one?.role && other) {
+    if (stops.some(each => fits(each.wording, '@ ~~~ (; ~~~)? swap')))
+      one.role = opposite[one.role];
+    // Naming one end of the trip names the other.
+    other.role = opposite[one.role];
+  }
+  return addresses;
 }

@@ -1,6 +1,6 @@
 import { scale } from '../evidence';
 
-// What the words around a mention say of it. Its facts are listed where it is read, in addresses.ts.
+// What the words around a mention say of it. Its facts are listed where it is read, in addresses.ts and corrections.ts.
 
 const place = 'light|old|fresh&!verb|from|to|come|be';
 const leadsOn = 'address* to|toward address* #';
@@ -21,7 +21,7 @@ const forRole = (
   verb         2     ^ !verb* @ !not* ${verb} !not* $                                          -- Bulevardi 12 (nouto)
   heading      2     ${verb}|${way}&heading ~~!verb @
   sentThere    2     @ ${soon} !not|cannot* (${verb}&!not !not* there / there !not* ${verb}&!not)  -- tuo tänne
-  endOfMove    2     ${age} light* @moving
+  endOfMove    2     ${age} !goods{0,3} @moving
   endOfMove    2     @moving light* ${age} light* $
   listed       2     # , and|or ${way}? @after${verb}
   earlierVerb  1.5   ^ !not|cannot* ${verb}&!not !not|cannot|${other}* ^ ~~!verb @
@@ -30,7 +30,7 @@ const forRole = (
   askedFor     1     ${verb} ~~!verb ; ~~!verb @                                               -- Mihin tuon? Siilitie 9
   laterVerb    0.75  @ ~ , !not|cannot* ${verb}&!not ~ .`;
 
-export const roleScales = {
+export const roles = {
   pickup: scale(`${forRole('pickup', 'dropoff', 'from', 'sender', 'old')}
     leadsOn     3     @!relocation ${leadsOn}                                    -- Bulevardi 12 -> Siilitie 9
     goodsThere  1.75  ^ !verb* (lies / goods !verb* be|at|home) !verb* ,? @      -- Sohva on
@@ -45,67 +45,91 @@ export const roleScales = {
 export const statedRole = 1.75;
 
 /** What speaks against a mention being a stop. 1 only lets a rival win, 2 sets it aside, and 4 does so for certain. */
-export const objectionScales = {
-  refused: scale(`
-    denied       4   ^ !if* not&!apology (light|old&!verb)* @                 -- "ei enää", but not "ei hissiä"
-    denied       4   ^ !if* (not&!apology filler* verb / not&verb) !verb* @   -- Älä tuo sohvaa
-    denied       4   ^ !if* (not&!apology filler* come / not&come) _* @
-    calledWrong  4   $ _* wrong light* @
-    calledWrong  4   @ light* wrong                                           -- Bulevardi 12 ei käy
-    takenBack    3   @ light* not light* $
-    takenBack    3   @ ${soon} soft* wrong soft* $                            -- That's the wrong address
-    takenBack    3   @ ${soon} soft* (not soft* there / there soft* not) soft* $   -- älä tuo sinne
-    takenBack    3   @question _* $ soft? not soft{0,2} $
-    contrasted   2   not|cannot ~ @ ~ rather ~ #
-    hindered     1   cannot ~ @
-    hindered     1   @ _* ($ _*)? cannot
-    hindered     1   ^ !access* not !access* (, ~)? @!stated
-    hindered     1   @!stated (_* $)? !access* not !access* $
-    onlyTheHour -3   not _* @ _? beforeHour|when|aTime                        -- Don't come to … before 6
-  `),
-  former: scale(`
-    formerly     4   formerly !fresh* @
-    formerly     4   @ light* formerly
-    movedOut     4   moved !verb* from (${place})* @
-    movedOut     4   from @ _* moved
-    changedFrom  4   change _* @ ${leadsOn}
-    old          3   ^ !verb|come|goods|lies* old light* @!moving             -- but not "Nouto vanhasta osoitteesta"
-    old          3   @!moving (${soon})? (soft&!verb)* old (soft&!verb)* $
-    oldSomething 1   ^ !verb|come|goods|lies* old !goods* @!moving
-    was          1   past _* @!moving
-    was          1   @!moving past
-    onlyWas      1   ^ past @                                                 -- (was Bulevardi 12)
-    onRecord     1   recorded _* @                                            -- Tilauksessa lukee
-    recordedBut  1   recorded _* @!stated ~ but ~ #
-  `),
-  not_a_stop: scale(`
-    aside        4   (aside !verb* / nearby light*) @                         -- You can park at
-    billed       4   (billing ~~!verb / billing !goods*) @
-    signed       4   closing ~~~!verb ^ !be|home|verb* @
-    calledAside  2   @ light* aside|nearby|billing light* $
-    atWork       2   work _* ,? @!stated
-    atWork       2   @!stated _* work _* $
-    conceded     2   ^ !moved|fresh* @!stated ~ but ~ #                       -- Asun …, mutta sohva on …
-    unprompted   1   (home|bought ~ / company ~~ / (^ _+){3} $) @!stated
-    inPassing    1   ^ !verb|come* work !verb|come* @stated                   -- Pääsen töistä …
-  `),
-};
+const refused = scale(`
+  denied       4   ^ !if* not&!apology (light|old&!verb)* @                 -- "ei enää", but not "ei hissiä"
+  denied       4   ^ !if* (not&!apology filler* verb / not&verb) !verb* @   -- Älä tuo sohvaa
+  denied       4   ^ !if* (not&!apology filler* come / not&come) _* @
+  calledWrong  4   $ _* wrong light* @
+  calledWrong  4   @ light* wrong                                           -- Bulevardi 12 ei käy
+  takenBack    3   @ light* not light* $
+  takenBack    3   @ ${soon} soft* wrong soft* $                            -- That's the wrong address
+  takenBack    3   @ ${soon} soft* (not soft* there / there soft* not) soft* $   -- älä tuo sinne
+  takenBack    3   @question _* $ soft? not soft{0,2} $
+  contrasted   2   not|cannot ~ @ ~ rather ~ #
+  hindered     1   cannot ~ @
+  hindered     1   @ _* ($ _*)? cannot
+  hindered     1   ^ !access* not !access* (, ~)? @!stated
+  hindered     1   @!stated (_* $)? !access* not !access* $
+  onlyTheHour -3   not _* @ _? beforeHour|when|aTime                        -- Don't come to … before 6
+`);
+const former = scale(`
+  formerly     4   formerly !fresh* @
+  formerly     4   @ light* formerly
+  movedOut     4   moved !verb* from (${place})* @
+  movedOut     4   from @ _* moved
+  changedFrom  4   change _* @ ${leadsOn}
+  old          3   ^ !verb|come|goods|lies* old light* @!moving             -- but not "Nouto vanhasta osoitteesta"
+  old          3   @!moving (${soon})? (soft&!verb)* old (soft&!verb)* $
+  oldSomething 1   ^ !verb|come|goods|lies* old !goods* @!moving
+  was          1   past _* @!moving
+  was          1   @!moving past
+  onlyWas      1   ^ past @                                                 -- (was Bulevardi 12)
+  onRecord     1   recorded _* @                                            -- Tilauksessa lukee
+  recordedBut  1   recorded _* @!stated ~ but ~ #
+`);
+const aside = scale(`
+  aside        4   (aside !verb* / nearby light*) @                         -- You can park at
+  billed       4   (billing ~~!verb / billing !goods*) @
+  signed       4   closing ~~~!verb ^ !be|home|verb* @
+  calledAside  2   @ light* aside|nearby|billing light* $
+  atWork       2   work _* ,? @!stated
+  atWork       2   @!stated _* work _* $
+  conceded     2   ^ !moved|fresh* @!stated ~ but ~ #                       -- Asun …, mutta sohva on …
+  unprompted   1   (home|bought ~ / company ~~ / (^ _+){3} $) @!stated
+  inPassing    1   ^ !verb|come* work !verb|come* @stated                   -- Pääsen töistä …
+`);
+export const objections = [
+  ['refused', refused],
+  ['former', former],
+  ['not_a_stop', aside],
+] as const;
 
-/** That it takes an earlier address's place. */
-export const wordedAsCorrection = scale(`
+/** That a cue for a correction stands right by it. */
+export const isCued = scale(`
   cued   3   correction|apology|wrong ~~~light @                              -- eiku, sorry
   cued   3   ^ soft* not soft* $ ~~~light @                                   -- Ei, se on …
   cued   3   fresh|moved light* @!moving
   cued   3   @!moving light* fresh light* $
   cued   3   @ ,? soft* correction soft* .                                    -- … instead
   cued   3   @number
-  added -9   ^ !correction* also|if ~!correction @
-  added -9   @ _* also _* $
-  added -9   or light* @
+`);
+
+/** That it takes the place of a certain earlier address. */
+export const replaces = scale(`
+  cued            3     @cued
+  hinted          1.5   @hinted&!cued
+  fillsItsPlace   6     @withdrawn&follows|precedes                           -- Älä tuo …, vaan Siilitie 9
+  namesItsNumber  3     @number&namesOld                                      -- 14, not 12
+  namesItsStreet  3     @number&follows&afterEcho                             -- Bulevardin numero onkin 14
+  answersIt       1.5   @asked&later
+  sameStreet      1     @sameStreet
+  slipOfNumber    1.5   @sameStreet&cued
+  sameRole        1     @sameRole
+  sameRoleStated  0.5   @sameRole&olderStated
+  laterTurn       1     @later&sameRole|sameStreet
+  rightAfter      1     # ~~~soft|correction|not|rather|wrong @follows&cued
+  contrasts       1     but|rather !not* @follows&sameRole
+  contrasts       1     but|rather !not* @follows&!olderRole
+  objectedTo      1     @objected&hinted|cued
+  otherSpeaker   -1     @otherSpeaker&!asked|sameRole
+  otherRole     -20     @otherRole&!number
+  otherRole     -20     @otherRole&stated
+  added          -9     (^ !correction* also|if ~!correction / or light*) @!withdrawn
+  added          -9     @!withdrawn _* also _* $
 `);
 
 /** That the writer is unsure of it, or changes it in a way that was not understood. */
-export const wordedAsUnclear = scale(`
+export const isUnclear = scale(`
   hedged   1   ^ !verb|come* unsure !verb|come* @
   hedged   1   @ (~ ,)? soft* unsure soft* $
   hedged   1   @ (${soon})? _* (unsure _* number|address / number|address _* unsure)

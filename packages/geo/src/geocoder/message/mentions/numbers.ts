@@ -2,12 +2,11 @@ import { pattern } from '../../grammar/grammar';
 import { scale } from '../evidence';
 import { anyOf } from '../lexicon';
 import { overlap, type Located } from '../spans';
-import type { Message } from '../text/message';
-import type { Mention } from './mention';
+import type { Mention, Message } from '../text/message';
 import { doorAt } from './street-phrases';
 
 const leadsUp = '~~~filler|be|number|address|verb|to|from';
-const wordedAsHouse = scale(`
+const isHouse = scale(`
   corrected    1   correction|apology|rather|or|not|fresh|wrong ${leadsUp} @           -- Eiku 28
   corrected    1   @ (correction / ,? not digits)                                      -- 14, not 12
   answered     1   number ~~~ ;? _? @afterStreet                                       -- What number? 12
@@ -38,8 +37,8 @@ export function findLoneNumbers(message: Message, named: Mention[]): Mention[] {
     .flatMap(({ span: [start] }): Mention | [] => {
       const { query, kind } =
         named.findLast(each => each.query && each.span[1] <= start) ?? {};
-      const door = query && doorAt(message.text, start, query.country);
-      if (!door) return [];
+      const [door] = query ? doorAt(message.text, start, query.country) : [];
+      if (!query || !door) return [];
       const [flat] = /\W.*\d$/.exec(message.quote(door)) ?? [];
       const surroundings = message.around(door, named, {
         afterStreet: kind === 'street',
@@ -47,7 +46,7 @@ export function findLoneNumbers(message: Message, named: Mention[]): Mention[] {
         sameFlat: flat && query.door?.endsWith(flat),
         namesOld: query.door?.includes(mistakenNumber(message, door)),
       });
-      return wordedAsHouse(surroundings) > 0 ? { ...door, kind: 'number' } : [];
+      return isHouse(surroundings) > 0 ? { ...door, kind: 'number' } : [];
     });
 }
 

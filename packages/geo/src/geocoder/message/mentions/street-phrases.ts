@@ -1,39 +1,35 @@
 import type { Country } from '@cargo-ride/contract';
 import { grammars } from '../../grammar';
 import { pattern } from '../../grammar/grammar';
-import { tokenise, type Token } from '../../text';
+import { fold } from '../../text';
 import { anyOf } from '../lexicon';
 import { profiles } from '../profiles';
-import {
-  around,
-  findAll,
-  inTextOrder,
-  textBefore,
-  withoutOverlaps,
-  type Located,
-} from '../spans';
+import { around, findAll, textBefore, type Located } from '../spans';
 import type { Text } from '../text/message';
 import type { KnownName } from './names';
 
-type Name = Located & { country: Country };
-
 /** Words shaped like a street address. */
-export interface StreetPhrase extends Name {
+export interface StreetPhrase extends Located {
   name: Located;
   /** The house number, with the unit that follows it. */
   door?: Located;
-  /** The name says that it is a street, as "Siilitielle" and "Ozo g." do. */
+  country: Country;
   streetWord: boolean;
   /** Missing when the map has no street spelt so, or nearly so. */
   known?: KnownName;
 }
 
-const countries = Object.keys(profiles) as Country[];
-
-const gapBeforeNumber = pattern(
-  '',
-  String.raw`^(?: ?\.)?(?:,?\s?${anyOf('number')}[.:]{0,2}|,(?! ?\d+ [a-z]{3}))? ?#?(?=[1-9]\d{0,3}(?!\d|-[a-z]{2}))`,
+const beforeNumber = String.raw`(?: ?\.)?(?:,?\s?${anyOf('number')}[.:]{0,2}|,(?! ?\d+ [a-z]{3}))? ?#?(?=[1-9]\d{0,3}(?!\d|-[a-z]{2}))`;
+const gapAfterName = pattern('', '^', beforeNumber);
+/** A word before a number may be a street that the map lacks, or one badly misspelt. The "a" of "a 2-seater" is no square. */
+const unknownName = pattern(
+  'g',
+  String.raw`\b(?:[a-z]{3,40} (?!(?:a|al|pl) )(?:${Object.values(grammars)
+    .flatMap(each => [...each.streetTypes])
+    .join('|')})|[a-z]{7,40})(?=${beforeNumber})`,
 );
+/** "Vanha Porvoontie" is not Porvoontie, even where the map has only that. */
+const qualifier = pattern('', `${anyOf('qualifier')} $`);
 const longestDoor = 40;
 /** Where the sentence goes on, though it could pass for more of the unit. */
 const endOfDoor = pattern(
@@ -47,73 +43,49 @@ const endOfDoor = pattern(
 );
 
 /** The house number and unit that start at an offset. */
-export function doorAt(
-  text: Text,
-  start: number,
-  country: Country,
-): Located | undefined {
+export function doorAt(text: Text, start: number, country: Country): Located[] {
   const written = text.written.slice(start, start + longestDoor);
   const end = start + (endOfDoor.exec(written)?.index ?? longestDoor);
   const [door] = findAll(text.rest.slice(start, end), grammars[country].door);
-  return door && { span: [start, start + door.span[1]] };
+  return door ? [{ span: [start, start + door.span[1]] }] : [];
 }
 
-function doorAfter(
-  text: Text,
-  { span: [, end], country }: Name,
-): Located | undefined {
-  const gap = gapBeforeNumber.exec(text.rest.slice(end, end + longestDoor));
-  return gap ? doorAt(text, end + gap[0].length, country) : undefined;
-}
-
-/** English puts the number first: "12 Bulevardi". */
-function doorBefore(text: Text, { span: [start] }: Name): Located | undefined {
-  const [all, door] =
+/** A name with the number after it, with the number before it as in English, and alone. */
+function phrasesOf(text: Text, at: Located, known?: KnownName): StreetPhrase[] {
+  const [start, end] = at.span;
+  const words = text.plain.slice(start, end);
+  const countries = Object.keys(profiles) as Country[];
+  const country =
+    known?.country ??
+    countries.find(each => profiles[each].streetWord.test(words)) ??
+    countries.find(each => profiles[each].streetShape.test(words))!;
+  const streetWord =
+    profiles[country].streetWord.test(words) ||
+    /^n[kt]\./.test(text.plain.slice(end - 2));
+  const [first = ''] =
+    /\p{Lu}\S+ $/u.exec(textBefore(text.written, start)) ?? [];
+  const name: Located = {
+    span: [qualifier.test(fold(first)) ? start - first.length : start, end],
+  };
+  const gap = gapAfterName.exec(text.rest.slice(end, end + longestDoor));
+  const [before, number = ''] =
     /(?<![\d-])([1-9]\d{0,2}[a-z]?),? $/.exec(textBefore(text.rest, start)) ??
     [];
-  return all && door
-    ? { span: [start - all.length, start - all.length + door.length] }
-    : undefined;
-}
-
-function isStreetLike({ plain }: Text, { span, country }: Name): boolean {
-  const name = plain.slice(span[0], span[1] + Number(plain[span[1]] === '.'));
-  const [lastWord = ''] = /(?<=[ .])[a-z]+(?=\.?$)/.exec(name) ?? [];
-  const { streetEnding } = profiles[country];
-  return (
-    grammars[country].streetTypes.has(lastWord) ||
-    Boolean(streetEnding?.test(name))
-  );
-}
-
-const shortestUnknown = 7;
-
-/** A word before a number may be a street that the map lacks, or one badly misspelt. */
-function unknownName(text: Text, token: Token, previous?: Token): Name | [] {
-  const typed = countries.find(each =>
-    grammars[each].streetTypes.has(token.word),
-  );
-  // The "a" of "a 2-seater" is no square.
-  if (
-    typed &&
-    /^(?:a|al|pl)$/.test(token.word) &&
-    text.plain[token.end] !== '.'
-  )
-    return [];
-  const first = typed ? previous : token;
-  if (!first || first.isNumber || first.phrase !== token.phrase) return [];
-  if (first.word.length < (typed ? 3 : shortestUnknown)) return [];
-  const names = countries.map((country): Name => ({
-    span: [first.start, token.end],
-    country,
-  }));
-  return (
-    names.find(name => isStreetLike(text, name)) ??
-    names.find(({ country }) =>
-      profiles[country].streetShape.test(token.word),
-    ) ??
-    []
-  );
+  const doors = gap ? doorAt(text, end + gap[0].length, country) : [];
+  if (before && known && streetWord)
+    doors.push({
+      span: [start - before.length, start - before.length + number.length],
+    });
+  return [...doors, undefined]
+    .filter(door => door ?? known?.spelling === 'exact')
+    .map(door => ({
+      span: around([name, door ?? name]),
+      name,
+      door,
+      country,
+      known,
+      streetWord,
+    }));
 }
 
 /** In "finns på Eglinės g." the "på" is no part of Paeglinės. */
@@ -121,56 +93,33 @@ const takesStrayWord = ({
   tokens: [first, second],
   streets,
   cost,
-}: KnownName): boolean =>
-  first!.word.length < 4 &&
-  (second?.word.length ?? 0) > 5 &&
+}: KnownName) =>
+  !first!.word[3] &&
+  second?.word[5] &&
   cost === 0 &&
-  streets.every(({ name }) => tokenise(name).tokens[0]?.word !== first!.word);
+  streets.every(({ name }) => fold(name).split(/\W/)[0] !== first!.word);
 
-/** Where two readings share words, the one listed earlier here wins. */
+/** Where two phrases share words, the lower rank wins. */
+function rankOf({ name, door, known, streetWord }: StreetPhrase): number {
+  if (!door) return 4;
+  if (door.span[0] < name.span[0]) return 2;
+  return known ? 0 : 3 - 2 * Number(streetWord);
+}
+
+/** Every reading of the words, the likeliest first. */
 export function findStreetPhrases(
   text: Text,
-  tokens: Token[],
   names: KnownName[],
 ): StreetPhrase[] {
-  function phrase(at: Name, door?: Located, known?: KnownName): StreetPhrase {
-    const {
-      country,
-      span: [start, end],
-    } = at;
-    const [qualifier = ''] =
-      profiles[country].qualifier?.exec(textBefore(text.written, start)) ?? [];
-    const name: Located = { span: [start - qualifier.length, end] };
-    const [span, streetWord] = [
-      around([name, door ?? name]),
-      isStreetLike(text, at),
-    ];
-    return { span, name, door, country, known, streetWord };
-  }
-  const streets = names
+  const isVillage = ({ country, span }: KnownName) =>
+    profiles[country].villageWord?.test(text.plain.slice(...span));
+  return names
     .filter(
-      ({ streets, country, span }) =>
-        streets.length > 0 ||
-        profiles[country].villageWord?.test(text.plain.slice(...span)),
+      name => (name.streets[0] ?? isVillage(name)) && !takesStrayWord(name),
     )
-    .filter(name => !takesStrayWord(name));
-  const unknown = tokens
-    .flatMap((token, at) =>
-      tokens[at + 1]?.isNumber || tokens[at + 2]?.isNumber
-        ? unknownName(text, token, tokens[at - 1])
-        : [],
+    .flatMap(name => phrasesOf(text, name, name))
+    .concat(
+      findAll(text.rest, unknownName).flatMap(name => phrasesOf(text, name)),
     )
-    .map(name => phrase(name, doorAfter(text, name)));
-  const numberFirst = streets.map(name =>
-    phrase(name, doorBefore(text, name), name),
-  );
-  const numbered = [
-    ...streets.map(name => phrase(name, doorAfter(text, name), name)),
-    ...[...unknown, ...numberFirst].filter(each => each.streetWord),
-    ...unknown,
-  ].filter(({ door }) => door);
-  const bare = streets
-    .filter(({ spelling }) => spelling === 'exact')
-    .map(name => phrase(name, undefined, name));
-  return inTextOrder(withoutOverlaps([...numbered, ...bare]));
+    .sort((a, b) => rankOf(a) - rankOf(b));
 }

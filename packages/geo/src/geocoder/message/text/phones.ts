@@ -1,6 +1,6 @@
 import { toE164, type Country } from '@cargo-ride/contract';
 import { allMatches } from '../../text';
-import { findAll, withoutOverlaps, type Located } from '../spans';
+import { distinct, findAll, type Located } from '../spans';
 
 interface Phone extends Located {
   number: string;
@@ -39,7 +39,7 @@ function readPhone(
 
 /** Finds phone numbers even where only a space parts them from a house number. */
 export const findPhones = (plain: string, home?: Country): Phone[] =>
-  withoutOverlaps(
+  distinct(
     allMatches(plain, digitRun)
       .slice(0, maxTries)
       .flatMap(run => readPhone(run, home)),

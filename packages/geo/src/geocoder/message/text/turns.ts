@@ -8,6 +8,8 @@ import { anyOf, entriesFor } from '../lexicon';
 export interface Turn {
   text: string;
   speaker?: string;
+  /** What a seller or a buyer is to the goods. */
+  party?: string;
   /** Its place in the text as pasted. */
   position: number;
   /** How many replies stand on top of it. */
@@ -31,8 +33,7 @@ const tidy = (text: string): string =>
 const timestamp =
   /^(?:\[[\d.,:/ apmklo-]{4,30}\]|[\d./-]{6,10},? (?:klo )?[\d.:]{4,8}(?: [ap]m)? -) ?/i;
 const speakerLabel = /^(\p{Lu}\p{L}+(?: \p{Lu}\p{L}*\.?)?): (?=\D)/u;
-const anySpeaker = /^([^:]{1,40}): ?/;
-const party = pattern('', anyOf('sender', 'recipient'));
+const anySpeaker = /^([^:]{1,40}): /;
 const attribution = pattern(
   '',
   `^-{2,20} ?${anyOf('wrote')}|^(?=.{0,120}:$).*${anyOf('wrote')}`,
@@ -43,13 +44,17 @@ const mailHeader = pattern(
 );
 
 /** "Myyjä:" and "Anna:" open a turn, but "Nouto:" and "Puh:" are a form's labels. */
-function speakerOf(line: string, isStamped: boolean): string | undefined {
-  const label = (isStamped ? anySpeaker : speakerLabel).exec(line)?.[1];
-  if (!label || isStamped || party.test(fold(label))) return label;
-  const words = label.toLowerCase().split(' ');
-  return words.some(word => entriesFor(word, fold(word))[0])
-    ? undefined
-    : label;
+function speakerOf(
+  line: string,
+  isStamped: boolean,
+): Pick<Turn, 'speaker' | 'party'> {
+  const speaker = (isStamped ? anySpeaker : speakerLabel).exec(line)?.[1];
+  const words = speaker?.toLowerCase().split(' ') ?? [];
+  const senses = words.flatMap(word =>
+    entriesFor(word, fold(word)).map(({ sense }) => sense),
+  );
+  const party = senses.find(sense => /sender|recipient/.test(sense));
+  return isStamped || party || !senses[0] ? { speaker, party } : {};
 }
 
 /** Splits a chat export or a chain of mail into turns, the oldest first. What the programs added is dropped. */
@@ -67,15 +72,12 @@ export function splitTurns(pasted: string): Turn[] {
     }
     const age = history + marks.replaceAll(' ', '').length;
     const line = stamped.replace(timestamp, '');
-    const speaker = speakerOf(line, line !== stamped);
-    // A seller or a buyer tells the end of the trip. Any other name could pass for a place.
-    const text =
-      speaker && !party.test(fold(speaker))
-        ? line.slice(speaker.length + 1).trimStart()
-        : line;
+    const { speaker, party } = speakerOf(line, line !== stamped);
+    // A name could pass for a place.
+    const text = speaker && !party ? line.slice(speaker.length + 2) : line;
     if (last && !speaker && line === stamped && (last.age === age || !line))
       last.text += `\n${text}`;
-    else turns.push({ text, speaker, age, position: turns.length });
+    else turns.push({ text, speaker, party, age, position: turns.length });
   }
   return sortBy(turns, [({ age }) => -age]);
 }

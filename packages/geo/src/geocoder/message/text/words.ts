@@ -1,29 +1,20 @@
-import type { Country } from '@cargo-ride/contract';
-import { countBy, maxBy, uniq } from 'es-toolkit';
-import { words as list } from '../../grammar/grammar';
+import { capitalize, countBy, maxBy, uniq } from 'es-toolkit';
 import type { Span } from '../../text';
 import { entriesFor, phraseStarts, type Entry } from '../lexicon';
-import { directionOf, profiles } from '../profiles';
+import { directionOf, type Profile } from '../profiles';
 import { findAll, type Located } from '../spans';
+import type { Text } from './message';
 
 /** A word, a phrase of the lexicon, a number, or a struck-out figure. */
 export interface Word extends Located {
-  /** Folded. */
   text: string;
-  senses: string[];
+  /** Its senses and shapes, each between spaces. */
+  tags: string;
+  /** What ends before it, as wordings write it: a clause, sentence, paragraph or turn. */
+  end: string;
 }
 
-/** Senses that follow from others. `light` words only lead up to a place, so a cue reaches across them. */
-const light =
-  'filler be at from to toward address home work there pickup dropoff come';
-const implied = Object.entries({
-  light,
-  soft: `${light} apology and but`,
-  verb: 'pickup dropoff',
-}).map(([sense, from]) => ({ sense, from: list(from) }));
-
-const wordPattern =
-  /[a-z]+(?:['’][a-z]+)?|\d+(?:[a-z]?:[a-z]+)?|\|+|->|^--$|\*/gm;
+const shape = /[a-z]+(?:['’][a-z]+)?|\d+(?:[a-z]?:[a-z]+)?|\|+|->|^--$|\*/gm;
 const spell = (text: string): string =>
   text
     .toLowerCase()
@@ -31,14 +22,13 @@ const spell = (text: string): string =>
     .replace(/\b[-/.]\b/g, ' ');
 
 /** Splits a text into words, joining those that are one entry. */
-function split(written: string, plain: string) {
+function split({ written, rest }: Text) {
   const found: { span: Span; text: string; entries: Entry[] }[] = [];
-  findAll(plain, wordPattern).forEach(({ span: [start] }, first, all) => {
+  findAll(rest, shape).forEach(({ span: [start] }, first, all) => {
     if (start < (found.at(-1)?.span[1] ?? 0)) return;
-    const own = found.length;
-    for (let at = first; at < all.length; at++) {
+    for (let at = first, own = found.length; at < all.length; at++) {
       const span: Span = [start, all[at]!.span[1]];
-      const text = spell(plain.slice(...span));
+      const text = spell(rest.slice(...span));
       const entries = entriesFor(spell(written.slice(...span)), text);
       if (entries[0] || at === first) found[own] = { span, text, entries };
       if (!phraseStarts.has(text)) break;
@@ -47,40 +37,67 @@ function split(written: string, plain: string) {
   return found;
 }
 
+/** A colon ties a line to the next, and a conjunction opens a clause. */
+function endOf(gap: string, tags: string, isCutShort: boolean): string {
+  const ends =
+    gap[0] !== ':' && (isCutShort ? /[!?\n]/ : /[!?\n]|\. /).test(gap);
+  if (gap.includes('\f')) return ';';
+  if (ends) return /\n.*\n/.test(gap) ? '¶' : '.';
+  const opens = / (?:and|but|rather|or|if) /.test(tags);
+  return opens || /[,;)]| - |[^\s -~„“”’]/.test(gap) ? ',' : '';
+}
+
+const languagesOf = (entries: Entry[]): string[] =>
+  uniq(
+    entries.flatMap(each =>
+      each.plain === entries[0]!.plain ? each.language : [],
+    ),
+  );
+
+/** Words that only lead up to a place, so that a cue reaches across them. */
+const light =
+  / (?:filler|be|at|from|to|toward|address|home|work|there|pickup|dropoff|come) /;
+
 /**
  * Gives each word its senses. "Is", "ne" and "to" are words of several languages, so the rest of the text votes on
  * which, and a word of one or two letters counts only in a language that is used or expected.
  */
-export function readWords(
-  written: string,
-  plain: string,
-  country: Country,
-): Word[] {
-  const found = split(written, plain);
-  const languagesOf = (entries: Entry[]) =>
-    uniq(
-      entries
-        .filter(each => each.plain === entries[0]!.plain)
-        .map(each => each.language),
-    );
-  const votes = countBy(
-    found.filter(({ text }) => text[2]),
-    ({ entries }) => languagesOf(entries).join(),
+export function readWords(source: Text, profile: Profile): Word[] {
+  const { written, rest, figures } = source;
+  const found = split(source);
+  const kinds = new Map(figures.map(({ span, kind }) => [span[0], kind]));
+  const votes = countBy(found, each =>
+    each.text[2] ? languagesOf(each.entries).join() : '',
   );
-  const expected: string[] = profiles[country].languages.toReversed();
-  const rank = (language = '') =>
+  const expected: string[] = profile.languages.toReversed();
+  const rank = (language = 'none') =>
     (votes[language] ?? 0) + (expected.indexOf(language) + 1) / 10;
-  return found.map(({ span, text, entries }) => {
+
+  return found.map(({ span, text, entries }, at) => {
     const best = maxBy(languagesOf(entries), rank);
+    const own = entries.filter(({ language }) => language === best);
     const counts = rank(best) > 0 || !/^[a-z]{1,2}$/.test(text);
-    const senses = entries.flatMap(each =>
-      counts && each.language === best ? each.sense : [],
-    );
+    let tags = counts ? ` ${own.map(({ sense }) => sense).join(' ')} ` : ' ';
+    const tag = (name: string, holds: unknown) => holds && (tags += `${name} `);
+    tag('unknown', /^[a-z]/.test(text) && !tags.trim());
     // "Osoitteesta" and "kotiin" say from and to.
-    if (/address|home|work/.test(senses.join()))
-      senses.push(...directionOf(country, [text]));
-    for (const { sense, from } of implied)
-      if (senses.some(each => from.includes(each))) senses.push(sense);
-    return { span, text, senses };
+    tag(directionOf(profile, text), / (?:address|home|work) /.test(tags));
+    tag('light', light.test(tags));
+    tag('soft', / (?:light|apology|and|but) /.test(tags));
+    tag('verb', / (?:pickup|dropoff) /.test(tags));
+    tag('digits', /^\d/.test(text));
+    tag('letter', /^[a-z]$/.test(text));
+    tag('capital', /\p{Lu}/u.test(written.charAt(span[0])));
+    tag('heading', rest[span[1]] === ':');
+    tag(`aFigure a${capitalize(kinds.get(span[0]) ?? '')}`, kinds.has(span[0]));
+
+    const [last, from] = [found[at - 1], found[at - 1]?.span[1] ?? 0];
+    // The B of "12 B." is no abbreviation.
+    const isInitial = /(?<!\d ?)\b[a-z]$/.test(
+      rest.slice(Math.max(0, from - 3), from),
+    );
+    const isShort = last?.entries.some(each => each.sense === 'abbreviation');
+    const end = endOf(rest.slice(from, span[0]), tags, isShort || isInitial);
+    return { span, text, tags, end };
   });
 }
