@@ -55,19 +55,15 @@ export function scale(table: string): (surroundings: string) => number {
   const rows = [...table.matchAll(/^ *(\w+) +(\S+) +(.+?)(?: +--.*)?$/gm)];
   return surroundings => {
     const held = rows.filter(row => fits(surroundings, row[3]!));
-    return sum([
-      ...new Map(held.map(row => [row[1], Number(row[2])])).values(),
-    ]);
+    const weights = new Map(held.map(row => [row[1], Number(row[2])]));
+    return sum([...weights.values()]);
   };
 }
 
 /** What is known of a focus apart from the words around it. Whatever is truthy holds. */
 export type Facts = Record<string, unknown>;
 
-export const withFacts = (surroundings: string, facts: Facts): string =>
-  surroundings.replace(
-    '@<',
-    `@< ${Object.keys(facts)
-      .filter(fact => facts[fact])
-      .join(' ')}`,
-  );
+export function withFacts(surroundings: string, facts: Facts): string {
+  const held = Object.keys(facts).filter(fact => facts[fact]);
+  return surroundings.replace('@<', `@< ${held.join(' ')}`);
+}

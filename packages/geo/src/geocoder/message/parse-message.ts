@@ -32,8 +32,7 @@ export function parseMessage(
   const plain = fold(written);
   const text = { turns, written, plain, ...findFigures(plain, country) };
 
-  const map = { catalogue, country, near };
-  const { message, mentions, areas } = findMentions(text, map);
+  const [message, mentions] = findMentions(text, { catalogue, country, near });
   const mentioned = readAddresses(message, mentions);
   settleCorrections(message, mentioned, mentions);
   const addresses = chooseStops(mentioned, message.isCutShort);
@@ -43,7 +42,7 @@ export function parseMessage(
     ({ why, wording }) => why === 'not_a_stop' && fits(wording, 'access _* @'),
   );
   const places = doors.flatMap(each => each.mentions);
-  const details = doors[0] ? findDetails(message, places, waysIn, areas) : [];
+  const details = doors[0] ? findDetails(message, places, waysIn) : [];
   const owners = ownersOf(message, details, doors);
 
   const reply: ParsedMessage = { stops: [], others: [], notice: linked.notice };

@@ -38,7 +38,7 @@ export const profiles: Record<Country, Profile> = {
       `(?:(?:(?<=..)(?:katu|kadu|tie|kuja|polku|polu|kaar[ie]|aukio|raitt?i|tori|rinne|rintee|ranta|ranna|vayla|linja)|bulevardi|esplanadi)(?:ll[ae]|lta|s[st]a|h?[aeiou]?n)?` +
         `|gatan?|vag(?:en)?|grand(?:en)?|stigen|platsen|torget|svangen|brinken|${typesOf('FI')})$`,
     ),
-    streetShape: /./,
+    streetShape: /(?:[^osu]|[td]u|[^eou]s)$/,
     shortestName: 5,
     endings: {
       in: /(?:ssa|lla)$/,

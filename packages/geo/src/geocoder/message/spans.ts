@@ -2,14 +2,10 @@ import type { Point } from '@cargo-ride/contract';
 import { allMatches, spanOfMatch, type Span } from '../text';
 
 /** Something found in a message. */
-export interface Located {
-  span: Span;
-}
+export type Located = { span: Span };
 
 /** Coordinates, and where the text gives them. */
-export interface Pin extends Located {
-  point: Point;
-}
+export type Pin = Located & { point: Point };
 
 export const findAll = (text: string, pattern: RegExp): Located[] =>
   allMatches(text, pattern).map(match => ({ span: spanOfMatch(match) }));
@@ -22,15 +18,12 @@ export const around = (items: Located[]): Span => [
   Math.max(...items.map(({ span }) => span[1])),
 ];
 
-export const inTextOrder = <T extends Located>(items: T[]): T[] =>
-  items.toSorted((a, b) => a.span[0] - b.span[0]);
-
 /** Keeps each item that overlaps none kept before it, and sorts them as the text has them. */
 export function distinct<T extends Located>(items: T[]): T[] {
   const kept: T[] = [];
   for (const item of items)
     if (!kept.some(other => overlap(other, item))) kept.push(item);
-  return inTextOrder(kept);
+  return kept.sort((a, b) => a.span[0] - b.span[0]);
 }
 
 /** Strikes out what has been read with bars, which end a phrase as a comma does. */

@@ -31,13 +31,10 @@ function settle(message: Message, details: Detail[]): Said[] {
     const wording = message.around(detail, [], { unit: kind === 'unit' });
     if (isOutdated(wording)) continue;
     const rivals = said.filter(each => each.kind === kind);
-    const namesake = rivals.find(
-      each => own && fold(each.label ?? '') === own[0],
-    );
-    const isRestated =
-      namesake && fits(message.around(detail, [namesake]), '; ~~~ @');
+    const twin = rivals.find(it => own && fold(it.label ?? '') === own[0]);
+    const isRestated = twin && message.says(detail, '; ~~~ @', [twin]);
     if (isRestated || fits(wording, replaces))
-      remove(said, each => each === (namesake ?? rivals.at(-1)));
+      remove(said, each => each === (twin ?? rivals.at(-1)));
     const text = kind === 'code' && !own ? joinUnit(label, written) : written;
     said.push({ ...detail, label, text });
   }
@@ -45,20 +42,15 @@ function settle(message: Message, details: Detail[]): Said[] {
 }
 
 /** A staircase or a flat that is named apart from the house joins its unit, or replaces that part of it. */
-function withUnits(
-  message: Message,
-  { found, query }: Address,
-  units: string[],
-): Address['found'] {
+function withUnits(message: Message, address: Address, units: string[]) {
+  const { found, query } = address;
   if (!found?.place.houseNumber || !query || !units[0]) return found;
-  const { houseNumber, label, unit = '' } = found.place;
-  const [stair, flat] = [/(?<![\p{L}\d])[a-z](?![\p{L}.])/iu, /\d+[a-z]?/].map(
-    part =>
-      [unit, ...units].map(text => part.exec(text)?.[0]).findLast(Boolean),
-  );
-  const door = joinUnit(houseNumber, stair?.toUpperCase(), flat);
+  const all = [found.place.unit, ...units].join(', ');
+  const stair = all.match(/(?<![\p{L}\d])[a-z](?![\p{L}.])/giu)?.at(-1);
+  const flat = all.match(/\d+[a-z]?/g)?.at(-1);
+  const door = joinUnit(found.place.houseNumber, stair?.toUpperCase(), flat);
   const place = message.find({ ...query, door })?.place;
-  return place?.label === label ? { ...found, place } : found;
+  return place?.label === found.place.label ? { ...found, place } : found;
 }
 
 /** The most needed first, since a note keeps only as many whole remarks as fit. */
@@ -79,15 +71,13 @@ export function describe(
     return longer.length <= maxLength.note ? longer : joined;
   }, '');
   if (!found) return undefined;
+  const doubt = address.why ? undefined : address.doubt;
   return {
     place: found.place,
     role: address.role,
     note: note || undefined,
     contactName: all('name')[0]?.slice(0, maxLength.name),
     contactPhone: said.find(({ number }) => number)?.number,
-    ...verdictOn(found.place, {
-      ...found.doubts,
-      doubt: address.why ? undefined : address.doubt,
-    }),
+    ...verdictOn(found.place, { ...found.doubts, doubt }),
   };
 }

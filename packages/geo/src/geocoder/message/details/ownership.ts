@@ -1,18 +1,13 @@
 import { fold } from '../../text';
-import { fits } from '../evidence';
 import type { Address } from '../meaning/addresses';
-import { inTextOrder, textBefore } from '../spans';
+import { textBefore } from '../spans';
 import type { Message } from '../text/message';
 import type { Detail } from './details';
 
-const wordsFor = {
-  pickup: / (?:pickup|sender) /,
-  dropoff: / (?:dropoff|recipient) /,
-};
+const parties = { pickup: 'sender', dropoff: 'recipient' };
 /** These are the person's, and go along to a new address. The rest are the door's. */
 const portable: Detail['kind'][] = ['phone', 'name', 'time'];
-const streetOf = ({ found }: Address) =>
-  fold(found?.place.street ?? 'no street');
+const streetOf = ({ found }: Address) => fold(found?.place.street ?? 'nowhere');
 /** The topic before a detail has it, unless the one after is nearer. */
 const nearestFirst = ['# ~ @', '@ ~ #', '# ~~ @', '@ ~~ #'];
 
@@ -23,40 +18,26 @@ export function ownersOf(
   all: Address[],
 ): (Address | undefined)[] {
   // Words that turn the talk to an address: its own, and those for its end of the trip.
-  const topics = inTextOrder(
-    all.flatMap(address => {
-      const { mentions, role, why, heir } = address;
-      const words = message.words.filter(
-        ({ tags }) => role && !why && wordsFor[role].test(tags),
-      );
-      // After "Tuo Siilitie 9, ei Bulevardi 12" the talk is still of the first.
-      return [...mentions, ...words].flatMap(({ span }) =>
-        heir && heir.span[0] < span[0] ? [] : { span, address },
-      );
-    }),
-  );
-  return details.map(detail => {
-    const [start, end] = detail.span;
+  const topics = all.flatMap(address => {
+    const { mentions, role, why, heir } = address;
+    const names = role && !why && RegExp(` (?:${role}|${parties[role]}) `);
+    const words = message.words.filter(({ tags }) => names && names.test(tags));
+    // After "Tuo Siilitie 9, ei Bulevardi 12" the talk is still of the first.
+    const own = mentions.filter(({ span }) => !heir || heir.span[0] > span[0]);
+    return [...own, ...words].map(({ span }) => ({ span, address }));
+  });
+  topics.sort((a, b) => a.span[0] - b.span[0]);
+  return details.map(({ kind, span }) => {
     // "Ovikoodi Kalevankadulle on 1111"
-    const text = textBefore(message.text.plain, end, end - start + 16).replace(
-      /^.*[,.] /,
-      '',
-    );
-    const named = all.find(
-      each =>
-        detail.kind === 'code' && text.includes(streetOf(each).slice(0, -2)),
-    );
-    const surroundings = message.around(detail, topics);
-    const isNext =
-      nearestFirst.find(each => fits(surroundings, each))?.[0] === '@';
-    const at = topics.findLastIndex(({ span }) => span[0] < end);
-    let owner = named ?? topics[Math.max(0, at + Number(isNext))]?.address;
-    while (
-      owner?.heir &&
-      (portable.includes(detail.kind) ||
-        streetOf(owner.heir) === streetOf(owner))
-    )
-      owner = owner.heir;
+    const [said] = /[^,.]*$/.exec(textBefore(message.text.plain, span[1], 30))!;
+    const named = all.find(each => said.includes(streetOf(each).slice(0, -2)));
+    const nearest = nearestFirst.find(it => message.says({ span }, it, topics));
+    const before = topics.findLastIndex(topic => topic.span[0] < span[1]);
+    const at = Math.max(0, before + Number(nearest?.[0] === '@'));
+    let owner = (kind === 'code' && named) || topics[at]?.address;
+    const isKept = (by: Address) =>
+      portable.includes(kind) || streetOf(by) === streetOf(owner!);
+    while (owner?.heir && isKept(owner.heir)) owner = owner.heir;
     return owner;
   });
 }

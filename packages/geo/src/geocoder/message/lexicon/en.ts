@@ -13,7 +13,7 @@ export const en = {
   /** "To" or "at", as the verb has it. */
   toward: ``,
   /** Whoever is asked to come may be fetching or bringing. */
-  come: `come coming go drive head welcome`,
+  come: `come coming go drive head welcome send_(the|a)_(driver|van)`,
   moving: `moving move`,
   goods: `sofa* couch* table* desk* bed wardrobe* chair* armchair* cabinet* dresser* shelf bookshelf fridge* freezer machine mattress* bike piano tv
     box boxes pallet* parcel* package* item* stuff things goods furniture`,
@@ -30,10 +30,11 @@ export const en = {
     just only still use send take should must will would can could want need yes yeah ok okay thanks exact full anything center centre finland lithuania
     with`,
   home: `home live lives living staying flat apartment (my|our)_(address|place) mine`,
-  work: `work works working workplace office offices job gym school study university`,
+  work: `work works working workplace office offices job gym school study university daycare dentist meeting*`,
   /** Parking, a way in, and the writer's own whereabouts. */
   aside: `park parking parked entrance enter entry access
-    greetings returns registered headquarters hq head_office showroom i_myself leave_the_(van|car|truck) (van|truck|car|driver)_can_(stop|wait)`,
+    greetings returns registered headquarters hq head_office showroom i_myself leave_the_(van|car|truck) (van|truck|car|driver)_can_(stop|wait)
+    loading_(zone|bay)`,
   bought: `bought purchased got_(it|this) got`,
   billing: `billing bill billed invoic* receipt`,
   closing: `regards sincerely cheers br best_wishes --`,
@@ -43,7 +44,7 @@ export const en = {
   wrong: `wrong incorrect outdated invalid mistake no_good cancelled (doesnt|wont|does_not|will_not)_work (not|isnt|no_longer)_(right|correct|valid|possible)`,
   old: `old previous former`,
   formerly: `used_to lived previously formerly last_time`,
-  moved: `moved relocated`,
+  moved: `moved relocated we_left`,
   fresh: `new current now correct right these_days nowadays real actual`,
   change: `change changed switch amend`,
   correction: `actually correction meant i_mean typo mistyped instead change changed changes update updated make_(it|that) should_(be|have_been|say|read) after_all

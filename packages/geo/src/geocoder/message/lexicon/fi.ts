@@ -24,7 +24,8 @@ export const fi: Lexicon = {
     mitään pois kannata kyllä joo juu ok siis eli ku kun just vaikka suoraan keskusta* fi fin suomi halua* käytä edelleen voi saa pitää`,
   home: `koti koti(in|osoite|osoitteeseen) koto(na|a) himaan himassa asun asu asuta asuu asumme asutaan asun(to|non|nosta|toon) kämp* luon(a|ani|ta) meille meiltä meillä
     kotiosoit* (mun|minun|meidän|oma)_(osoite|osote) osoitteeni osoitteemme`,
-  work: `töi(ssä|hin|stä|s) työ(osoit|paik|maa)* työskentel* duuni* toimisto* konttori* koulussa salilla kylässä mökillä opiskelen`,
+  work: `töi(ssä|hin|stä|s) työ(osoit|paik|maa)* työskentel* duuni* toimisto* konttori* koulussa salilla kylässä mökillä opiskelen
+    päiväko(ti|di)* lääkäri* koulu* palaveri*`,
   aside: `pysäkö* parkk* parkis* jätä_auto sisäänkäyn* käynti sisäänajo ajo
     terveisiä itse_asun asun_itse palautus* pääkonttori* postiosoite (auton|pakun)_(voi|saa|voit)*`,
   bought: `ostin ostettu ostettiin ostimme kävin olin`,

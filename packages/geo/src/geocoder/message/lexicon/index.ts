@@ -1,4 +1,4 @@
-import { escapeRegExp, groupBy, uniq } from 'es-toolkit';
+import { escapeRegExp, uniq } from 'es-toolkit';
 import { words } from '../../grammar/grammar';
 import { fold } from '../../text';
 import { en, type Sense } from './en';
@@ -30,23 +30,19 @@ const entries = Object.entries(lexicons).flatMap(([language, lexicon]) =>
 );
 export type Entry = (typeof entries)[number];
 
-const asListed = new Map(Object.entries(groupBy(entries, ({ text }) => text)));
-// In Latin letters, a short Russian word would be some other language's.
-const asTyped = new Map(
-  Object.entries(
-    groupBy(
-      entries.filter(({ text }) => !/^[а-яі].{0,3}$/.test(text)),
-      ({ plain }) => plain,
-    ),
-  ),
-);
-
+const asListed = new Map<string, Entry[]>();
+const asTyped = new Map<string, Entry[]>();
 /** The words that a longer entry starts with, folded. */
-export const phraseStarts = new Set(
-  entries.flatMap(({ plain }) =>
-    [...plain.matchAll(/ /g)].map(gap => plain.slice(0, gap.index)),
-  ),
-);
+export const phraseStarts = new Set<string>();
+for (const entry of entries) {
+  const { text, plain } = entry;
+  asListed.set(text, [...(asListed.get(text) ?? []), entry]);
+  // In Latin letters, a short Russian word would be some other language's.
+  const isMistakable = /^[а-яі].{0,3}$/.test(text);
+  if (!isMistakable) asTyped.set(plain, [...(asTyped.get(plain) ?? []), entry]);
+  for (const { index } of plain.matchAll(/ /g))
+    phraseStarts.add(plain.slice(0, index));
+}
 
 const [shortestStem, longestStem] = [3, 18];
 
@@ -58,11 +54,8 @@ export function entriesFor(written: string, plain: string): Entry[] {
     [];
   const start = plain.lastIndexOf(' ') + 1;
   const found = [...find(Infinity)];
-  for (
-    let end = Math.min(plain.length, start + longestStem);
-    end >= start + shortestStem;
-    end--
-  )
+  const longest = Math.min(plain.length, start + longestStem);
+  for (let end = longest; end >= start + shortestStem; end--)
     if (found[0]?.sense !== 'other') found.push(...find(end, '*'));
   return found;
 }

@@ -20,7 +20,7 @@ export const lt: Lexicon = {
   there: `ten čia tenai t(uo|as|o)_adres*`,
   filler: `aš mes mano mūsų jūsų jo jos jį ją juos tai tas jau daugiau prašau prašom ačiū taip ok gerai tikslus reikia nieko tik lt sav lietuva`,
   home: `(|ne|nebe)gyven* nam(ai|uose|us|ų|ie) (mano|mūsų)_adresas`,
-  work: `dirb* darb(e|as|o|ą|ovietė*) ofis* biur*`,
+  work: `dirb* darb(e|as|o|ą|ovietė*) ofis* biur* darželi* darželyje mokykl*`,
   aside: `parkuo* parkav* pa(si|)statyk* (pa|prisi)parkuo* pastatyti įėjim* įvažiav* įvažiuo*
     pat(s|i)_gyvenu staty(ti|k|kit|kite) sustot* sustok*`,
   bought: `(|nu|nusi)pirk(au|ta|tas|ti|ome) buvau`,

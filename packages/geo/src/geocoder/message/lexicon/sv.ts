@@ -20,7 +20,7 @@ export const sv: Lexicon = {
   there: `dit där därifrån hit här`,
   filler: `den det de dem jag vi min mitt vår din en ett längre mer mera tack ja alltså nog snälla centrum av ska vara`,
   home: `hem hemma hemadress* hemifrån bor (min|vår)_adress`,
-  work: `jobb* arbet* kontor*`,
+  work: `jobb* arbet* kontor* dagis skolan`,
   aside: `parker* ingång* infart*`,
   bought: `köpt*`,
   billing: `faktur* räkning*`,

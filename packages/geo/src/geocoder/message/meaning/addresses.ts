@@ -1,11 +1,10 @@
-import { metresBetween, type ParsedMessage } from '@cargo-ride/contract';
+import { metresBetween } from '@cargo-ride/contract';
+import type { OtherAddress as Other, Place } from '@cargo-ride/contract';
 import { maxBy, pick, sortBy } from 'es-toolkit';
 import { fits, withFacts, type Facts } from '../evidence';
 import type { Mention, Message } from '../text/message';
 import type { Turn } from '../text/turns';
 import { isUnclear, objections, roles, statedRole } from './wordings';
-
-type Other = ParsedMessage['others'][number];
 
 /** One door, with all that a message says of it. Its span and wording are those that last said whether it is a stop. */
 export interface Address extends Mention, Pick<Other, 'role' | 'doubt'> {
@@ -34,17 +33,16 @@ function read(
 ): Address {
   const { written, rest, turns } = message.text;
   const turn = turns[written.slice(0, mention.span[0]).split('\f').length - 1]!;
-  const bare = message
-    .around(mention, all, {
-      ...facts,
-      [mention.kind]: true,
-      [turn.party ?? '']: true,
-      last: mention === all.at(-1),
-      question: /^[^.!\n]{0,80}\?/.test(rest.slice(mention.span[1])),
-      // "We moved from" and "change it to" tell of no goods on their way.
-      relocation: fits(message.around(mention), 'moved|change _* @'),
-    })
-    .replace(neighbours, '<>');
+  const own = {
+    [mention.kind]: true,
+    [`${turn.party}`]: true,
+    last: mention === all.at(-1),
+    question: /^[^.!\n]{0,80}\?/.test(rest.slice(mention.span[1])),
+    // "We moved from" and "change it to" tell of no goods on their way.
+    relocation: message.says(mention, 'moved|change _* @'),
+  };
+  const whole = message.around(mention, all, { ...facts, ...own });
+  const bare = whole.replace(neighbours, '<>');
   const [pickup, dropoff] = [roles.pickup(bare), roles.dropoff(bare)];
   const roleWeight = pickup === dropoff ? 0 : Math.max(pickup, dropoff, 0);
   const role = pickup > dropoff ? 'pickup' : 'dropoff';
@@ -52,14 +50,8 @@ function read(
   const weighed = objections.map(([why, of]) => ({ why, weight: of(wording) }));
   const objection = maxBy(weighed, ({ weight }) => weight)!;
   return {
-    ...{
-      ...mention,
-      mentions: [mention],
-      wording,
-      turn,
-      roleWeight,
-      objection,
-    },
+    ...mention,
+    ...{ mentions: [mention], wording, turn, roleWeight, objection },
     position: turn.position * written.length + mention.span[0],
     role: roleWeight ? role : undefined,
     why: objection.weight >= 2 ? objection.why : undefined,
@@ -68,21 +60,16 @@ function read(
 }
 
 /** A pin or a shop this near a written address is at its door. */
-const reachM = {
-  house: 150,
-  place: 150,
-  pin: 150,
-  interpolated: 300,
-  street: 1000,
-  area: 10_000,
-};
+const reachM = ({ precision }: Place): number =>
+  ({ interpolated: 300, street: 1000, area: 10_000 })[precision as string] ??
+  150;
 
 function isSameDoor(a: Address, b: Address): boolean {
   const isStated = Math.min(a.roleWeight, b.roleWeight) >= statedRole;
   const areBothEnds = isStated && a.role !== b.role && b.kind !== 'street';
   if (!a.found || !b.found || (areBothEnds && !b.why)) return false;
   const [one, other] = [a.found.place, b.found.place];
-  const reach = Math.max(reachM[one.precision], reachM[other.precision]);
+  const reach = Math.max(reachM(one), reachM(other));
   if (!a.query || !b.query) return metresBetween(one, other) < reach;
   const agree = (part: keyof typeof one) =>
     !one[part] || !other[part] || one[part] === other[part];
@@ -131,14 +118,12 @@ export function readAddresses(message: Message, all: Mention[]): Address[] {
   // In a move, the old and the new address are the ends of the trip.
   const moving =
     message.words.some(({ tags }) => tags.includes(' moving ')) ||
-    all.some(each => fits(message.around(each), 'pickup _* old _* @'));
+    all.some(each => message.says(each, 'pickup _* old _* @'));
   const addresses: Address[] = [];
   let last: Address | undefined;
   for (const mention of all) {
-    last = read(message, mention, all, {
-      moving,
-      [`after${last?.role}`]: true,
-    });
+    const facts = { moving, [`after${last?.role}`]: true };
+    last = read(message, mention, all, facts);
     const twins = addresses.filter(each => isSameDoor(each, last!));
     const twin = twins.findLast(each => !each.why) ?? twins.at(-1);
     if (twin) merge(twin, last);

@@ -21,6 +21,7 @@ const forRole = (
   verb         2     ^ !verb* @ !not* ${verb} !not* $                                          -- Bulevardi 12 (nouto)
   heading      2     ${verb}|${way}&heading ~~!verb @
   sentThere    2     @ ${soon} !not|cannot* (${verb}&!not !not* there / there !not* ${verb}&!not)  -- tuo tänne
+  sentThere    2     home _* @ ~~ . !not* ${verb}&!not home
   endOfMove    2     ${age} !goods{0,3} @moving
   endOfMove    2     @moving light* ${age} light* $
   listed       2     # , and|or ${way}? @after${verb}

@@ -1,12 +1,10 @@
 import { takeWhile } from 'es-toolkit';
 import { pattern } from '../../grammar/grammar';
 import { isTown } from '../../search/mentions';
-import { fits, scale } from '../evidence';
+import { scale } from '../evidence';
 import { anyOf } from '../lexicon';
-import { directionOf } from '../profiles';
-import { distinct, findAll, inTextOrder, type Located } from '../spans';
-import type { Message } from '../text/message';
-import type { KnownName } from './names';
+import { distinct, findAll, overlap, type Located } from '../spans';
+import type { Focus, Message } from '../text/message';
 
 /** A town, district, village or postcode. */
 export type Locality = Located & { town?: boolean };
@@ -19,10 +17,11 @@ const namesPlace = scale(`
   severalWords   3   @long
   capitalised    1   @capital
   endsClause     1   @ $
-  followsNumber  1   digits _? ,? @hamlet&!inflected
+  followsNumber  1   digits _? ,? @!inflected
   saysWhere      1   @capital&inflected&sizeable
   everydayWord  -9   @!unknown
   surname       -3   unknown&capital @!inflected                              -- Matti Salo
+  person        -3   @!sizeable ~other|number aPhone                         -- Darius, tel. 861234567
   elsewhere     -9   (bought _* / not|aside|nearby|formerly light*) @         -- Terveisiä Tampereelta
 `);
 
@@ -32,51 +31,52 @@ const postalParts =
 
 export function findLocalities(
   message: Message,
-  names: KnownName[],
+  streets: Located[],
 ): Locality[] {
-  const known = names.flatMap(({ span, areas, tokens, cost }) => {
-    const people = Math.max(...areas.map(({ place }) => place.population ?? 0));
-    const isDistrict = areas.some(({ place }) => place.kind === 'district');
-    const size = {
-      city: people >= 10_000,
-      sizeable: people >= 300 || isDistrict,
-      hamlet: people >= 20,
-    };
-    const town = areas.some(isTown);
-    const facts = { ...size, town, long: tokens[1], inflected: cost > 0 };
-    return namesPlace(message.around({ span }, [], facts)) >= 3
-      ? { span, town }
-      : [];
-  });
-  const postal = findAll(message.text.written, postalParts).slice(0, 12);
-  return distinct([
-    ...known,
-    ...postal.filter(each => fits(message.around(each), '@digits|unknown')),
-  ]);
+  const known = message.names.flatMap(
+    ({ span, areas, tokens, cost, large }) => {
+      if (areas[0]?.country !== message.map.country) return [];
+      const people = Math.max(
+        ...areas.map(({ place }) => place.population ?? 0),
+      );
+      const town = areas.some(isTown);
+      const size = { city: people >= 10_000, sizeable: people >= 300 || large };
+      const facts = { ...size, town, long: tokens[1], inflected: cost > 0 };
+      return namesPlace(message.around({ span }, [], facts)) >= 3
+        ? { span, town }
+        : [];
+    },
+  );
+  const postal = findAll(message.text.written, postalParts)
+    .slice(0, 12)
+    .filter(each => message.says(each, '@digits|unknown'));
+  const isFree = (each: Located) => !streets.some(one => overlap(one, each));
+  return distinct([...known, ...postal].filter(isFree));
 }
 
-const link = String.raw`[-,:/()| ]|\n(?!\s)|\.(?=,)|\b[a-z]\b\.?|${anyOf('at', 'filler', 'town')}`;
-const leadsOn = pattern('', `^(?:${link}){0,30}$`);
-const leadsUp = pattern(
-  '',
-  `^(?:${link}|\\.|${anyOf('be', 'address')}){0,30}$`,
-);
+const link = String.raw`[-,:/() ]|\|+(?!\|)|\n(?!\s)|\.(?=,)|\b[a-z]\.|${anyOf('at', 'filler', 'town')}`;
+const linkUp = `${link}|\\.|${anyOf('be', 'address')}`;
+const [leadsOn, leadsUp] = [link, linkUp].map(each =>
+  pattern('', `^(?:${each}){0,14}$`),
+) as [RegExp, RegExp];
 /** Village, eldership, postcode, municipality and county. */
 const longestChain = 5;
 
 /** The localities written right after a street, or else right before it. */
 export function besideOf(
   message: Message,
-  street: Located,
+  street: Focus,
   all: Locality[],
 ): Locality[] {
   const chain = (candidates: Locality[], leads: RegExp) =>
     takeWhile(candidates.slice(0, longestChain), (each, at) => {
-      const [one, other] = inTextOrder([each, candidates[at - 1] ?? street]);
-      const words = message.wordsOf({ span: [one!.span[0], other!.span[1]] });
+      const [a, b] = [each.span, (candidates[at - 1] ?? street).span];
+      const gap = message.text.rest.slice(
+        Math.min(a[1], b[1]),
+        Math.max(a[0], b[0]),
+      );
       // "Bulevardilta 12 Ouluun" names both ends of a trip.
-      const ways = words.map(({ text }) => directionOf(message.profile, text));
-      const gap = message.text.rest.slice(one!.span[1], other!.span[0]);
+      const ways = [message.directionOf(each), street.direction];
       return leads.test(gap) && !(ways.includes('from') && ways.includes('to'));
     });
   const before = all.filter(({ span }) => span[0] < street.span[0]).reverse();
@@ -99,8 +99,6 @@ export function isSetting(
   town: Located,
   street: Located,
 ): boolean {
-  const { text } = message.wordsOf(town).at(-1)!;
-  const focus = { ...town, direction: directionOf(message.profile, text) };
-  const facts = { in: message.profile.endings.in.test(text) };
-  return placesStreet(message.around(focus, [street], facts)) > 0;
+  const focus = { ...town, direction: message.directionOf(town) };
+  return placesStreet(message.around(focus, [street])) > 0;
 }

@@ -1,13 +1,14 @@
 import type { Country } from '@cargo-ride/contract';
 import { sortBy, uniq } from 'es-toolkit';
 import type { Catalogue } from '../../catalogue/catalogue';
-import { matchNames, reaches, type NameMatch } from '../../search/match-names';
+import { matchNames, type NameMatch } from '../../search/match-names';
 import { findMentions, type Mention } from '../../search/mentions';
 import { spanOf, type Token } from '../../text';
 import type { Located } from '../spans';
 
 /** Words of a message that spell a street or an area of the map, by design or by chance. */
-export type KnownName = Mention & Located & { country: Country };
+export type KnownName = Mention &
+  Located & { country: Country; large: boolean };
 
 /** Of a long text, only the words nearest to numbers are tried against the map, and typos before fewer numbers. */
 const [maxWords, maxMisspelt] = [120, 6];
@@ -18,27 +19,15 @@ const mostWordsInName = 5;
 function asMisspelt({ index, tokens, hits }: NameMatch): Mention[] {
   const streets = hits
     .filter(hit => hit.isComplete && hit.typos === 1 && tokens[0]!.word[2])
-    .flatMap(hit =>
-      index.keys
-        .slice(hit.firstKey, hit.endKey)
-        .filter(key => reaches(hit, key)),
-    )
-    .filter(
-      key =>
-        key.name.split(/[- ]/).length - key.skipped - Number(key.lacksType) >=
-        tokens.length,
-    )
+    .flatMap(hit => index.keys.slice(hit.firstKey, hit.endKey))
+    .filter(key => key.name.split(/[- ]/).length - key.skipped >= tokens.length)
     .flatMap(({ entry }) => (entry.type === 'street' ? entry : []));
-  return streets[0]
-    ? [{ tokens, streets, areas: [], spelling: 'misspelt', cost: 1 }]
-    : [];
+  const name = { tokens, streets, areas: [], cost: 1 };
+  return streets[0] ? [{ ...name, spelling: 'misspelt' }] : [];
 }
 
 /** The longest come first, and of those the best spelt. */
-export function findKnownNames(
-  { indexes }: Catalogue,
-  all: Token[],
-): KnownName[] {
+export function findNames({ indexes }: Catalogue, all: Token[]): KnownName[] {
   const match = (words: Token[], typos: number) =>
     indexes.flatMap(index => matchNames(index, words, typos));
   const numbers = [...all.keys()].filter(at => all[at]!.isNumber);
@@ -54,18 +43,15 @@ export function findKnownNames(
     .filter(each => each.tokens.some(({ word }) => /^[a-z]{2}/.test(word)))
     .flatMap(each => findMentions([each]))
     .filter(({ spelling }) => spelling === 'exact');
-  const misspelt = numbers
-    .slice(0, maxMisspelt)
-    .map(at => all.slice(Math.max(0, at - mostWordsInName), at))
-    .flatMap(words =>
-      match(words, 1).filter(each => each.tokens.at(-1) === words.at(-1)),
-    )
-    .flatMap(asMisspelt);
-  return sortBy(
-    [...exact, ...misspelt],
-    [name => -name.tokens.length, 'cost'],
-  ).map(name => {
-    const { country } = name.streets[0] ?? name.areas[0]!;
-    return { ...name, country, span: spanOf(name.tokens) };
+  const misspelt = numbers.slice(0, maxMisspelt).flatMap(at => {
+    const words = all.slice(Math.max(0, at - mostWordsInName), at);
+    return match(words, 1).filter(each => each.tokens.at(-1) === all[at - 1]);
   });
+  const names = [...exact, ...misspelt.flatMap(asMisspelt)].map(name => ({
+    ...name,
+    span: spanOf(name.tokens),
+    country: (name.streets[0] ?? name.areas[0]!).country,
+    large: name.areas.some(({ place }) => place.kind !== 'village'),
+  }));
+  return sortBy(names, [name => -name.tokens.length, 'cost']);
 }

@@ -1,4 +1,4 @@
-import type { Country } from '@cargo-ride/contract';
+import { countries, type Country } from '@cargo-ride/contract';
 import { grammars } from '../../grammar';
 import { pattern } from '../../grammar/grammar';
 import { fold } from '../../text';
@@ -9,7 +9,7 @@ import type { Text } from '../text/message';
 import type { KnownName } from './names';
 
 /** Words shaped like a street address. */
-export interface StreetPhrase extends Located {
+export interface Phrase extends Located {
   name: Located;
   /** The house number, with the unit that follows it. */
   door?: Located;
@@ -21,13 +21,13 @@ export interface StreetPhrase extends Located {
 
 const beforeNumber = String.raw`(?: ?\.)?(?:,?\s?${anyOf('number')}[.:]{0,2}|,(?! ?\d+ [a-z]{3}))? ?#?(?=[1-9]\d{0,3}(?!\d|-[a-z]{2}))`;
 const gapAfterName = pattern('', '^', beforeNumber);
+const types = Object.values(grammars).flatMap(each => [...each.streetTypes]);
 /** A word before a number may be a street that the map lacks, or one badly misspelt. The "a" of "a 2-seater" is no square. */
 const unknownName = pattern(
   'g',
-  String.raw`\b(?:[a-z]{3,40} (?!(?:a|al|pl) )(?:${Object.values(grammars)
-    .flatMap(each => [...each.streetTypes])
-    .join('|')})|[a-z]{7,40})(?=${beforeNumber})`,
+  String.raw`\b(?:[a-z]{3,40} (?!(?:a|al|pl) )(?:${types.join('|')})|[a-z]{7,40})(?=${beforeNumber})`,
 );
+const numberFirst = /(?<![\d-])[1-9]\d{0,2}[a-z]?(?=,? $)/g;
 /** "Vanha Porvoontie" is not Porvoontie, even where the map has only that. */
 const qualifier = pattern('', `${anyOf('qualifier')} $`);
 const longestDoor = 40;
@@ -51,75 +51,51 @@ export function doorAt(text: Text, start: number, country: Country): Located[] {
 }
 
 /** A name with the number after it, with the number before it as in English, and alone. */
-function phrasesOf(text: Text, at: Located, known?: KnownName): StreetPhrase[] {
+function phrasesOf(text: Text, at: Located, known?: KnownName): Phrase[] {
   const [start, end] = at.span;
   const words = text.plain.slice(start, end);
-  const countries = Object.keys(profiles) as Country[];
+  const having = (shape: 'streetWord' | 'streetShape') =>
+    countries.find(each => profiles[each][shape].test(words));
   const country =
-    known?.country ??
-    countries.find(each => profiles[each].streetWord.test(words)) ??
-    countries.find(each => profiles[each].streetShape.test(words))!;
-  const streetWord =
-    profiles[country].streetWord.test(words) ||
-    /^n[kt]\./.test(text.plain.slice(end - 2));
-  const [first = ''] =
-    /\p{Lu}\S+ $/u.exec(textBefore(text.written, start)) ?? [];
-  const name: Located = {
-    span: [qualifier.test(fold(first)) ? start - first.length : start, end],
-  };
+    known?.country ?? having('streetWord') ?? having('streetShape')!;
+  const streetWord = profiles[country].streetWord.test(words);
+  const before = textBefore(text.written, start);
+  const [first = ''] = /\p{Lu}\S+ $/u.exec(before) ?? [];
+  const from = qualifier.test(fold(first)) ? start - first.length : start;
+  const name: Located = { span: [from, end] };
+
   const gap = gapAfterName.exec(text.rest.slice(end, end + longestDoor));
-  const [before, number = ''] =
-    /(?<![\d-])([1-9]\d{0,2}[a-z]?),? $/.exec(textBefore(text.rest, start)) ??
-    [];
   const doors = gap ? doorAt(text, end + gap[0].length, country) : [];
-  if (before && known && streetWord)
-    doors.push({
-      span: [start - before.length, start - before.length + number.length],
-    });
-  return [...doors, undefined]
-    .filter(door => door ?? known?.spelling === 'exact')
-    .map(door => ({
-      span: around([name, door ?? name]),
-      name,
-      door,
-      country,
-      known,
-      streetWord,
-    }));
+  const offset = start - before.length;
+  for (const { span } of findAll(textBefore(text.rest, start), numberFirst))
+    if (known && streetWord)
+      doors.push({ span: [offset + span[0], offset + span[1]] });
+  const phrase = { ...name, name, country, known, streetWord };
+  return [
+    ...doors.map(door => ({ ...phrase, door, span: around([name, door]) })),
+    ...(known?.spelling === 'exact' ? [phrase] : []),
+  ];
 }
 
-/** In "finns på Eglinės g." the "på" is no part of Paeglinės. */
-const takesStrayWord = ({
-  tokens: [first, second],
-  streets,
-  cost,
-}: KnownName) =>
-  !first!.word[3] &&
-  second?.word[5] &&
-  cost === 0 &&
-  streets.every(({ name }) => fold(name).split(/\W/)[0] !== first!.word);
+function isStreet({ plain }: Text, name: KnownName): boolean | undefined {
+  const words = plain.slice(...name.span);
+  // In "finns på Eglinės g." the "på" is no part of Paeglinės.
+  const [short] =
+    (name.cost === 0 && /^[a-z]{2,3} (?=\S{6})/.exec(words)) || [];
+  if (!name.streets[0]) return profiles[name.country].villageWord?.test(words);
+  return !short || name.streets.some(each => fold(each.name).includes(short));
+}
 
 /** Where two phrases share words, the lower rank wins. */
-function rankOf({ name, door, known, streetWord }: StreetPhrase): number {
+function rankOf({ name, door, known, streetWord }: Phrase): number {
   if (!door) return 4;
   if (door.span[0] < name.span[0]) return 2;
   return known ? 0 : 3 - 2 * Number(streetWord);
 }
 
 /** Every reading of the words, the likeliest first. */
-export function findStreetPhrases(
-  text: Text,
-  names: KnownName[],
-): StreetPhrase[] {
-  const isVillage = ({ country, span }: KnownName) =>
-    profiles[country].villageWord?.test(text.plain.slice(...span));
-  return names
-    .filter(
-      name => (name.streets[0] ?? isVillage(name)) && !takesStrayWord(name),
-    )
-    .flatMap(name => phrasesOf(text, name, name))
-    .concat(
-      findAll(text.rest, unknownName).flatMap(name => phrasesOf(text, name)),
-    )
+export const findPhrases = (text: Text, names: KnownName[]): Phrase[] =>
+  names
+    .flatMap(name => (isStreet(text, name) ? phrasesOf(text, name, name) : []))
+    .concat(...findAll(text.rest, unknownName).map(at => phrasesOf(text, at)))
     .sort((a, b) => rankOf(a) - rankOf(b));
-}

@@ -2,14 +2,8 @@ import type { Country } from '@cargo-ride/contract';
 import { pattern } from '../../grammar/grammar';
 import { findCoordinates } from '../coordinates';
 import { anyOf } from '../lexicon';
-import {
-  inTextOrder,
-  findAll,
-  strikeOut,
-  textBefore,
-  type Located,
-  type Pin,
-} from '../spans';
+import { findAll, strikeOut, textBefore } from '../spans';
+import type { Located, Pin } from '../spans';
 import { findPhones } from './phones';
 
 /** A number, with the words that show it is no part of an address. */
@@ -18,6 +12,9 @@ export interface Figure extends Located {
   /** A phone's, as E.164. */
   number?: string;
 }
+
+/** `rest` is the text with them struck out. */
+export type Figures = { figures: Figure[]; pins: Pin[]; rest: string };
 
 /** Long numbers that could pass for a phone or a door code, and a postcode's label. */
 const references = pattern(
@@ -31,7 +28,7 @@ const references = pattern(
 const measure = `(?:${anyOf('measure')}|[€$%](?!\\d)|,-)`;
 export const codeWord = pattern('', `(?:${anyOf('door')} )?${anyOf('code')}`);
 const codeValue = [
-  '(?<![a-z\\d])[a-z#*]{0,4}(?:',
+  '(?<![a-z\\d])(?:[a-z]{1,3}-|[a-z#*]{0,4})(?:',
   // "12 34 56", "123 456" and "4 8 2 1"
   String.raw`(?:\d\d(?: \d\d\b){1,3}|\d{3} \d{3}\b|\d(?:[- ]\d\b){2,7})(?! ?(?:${measure}|${anyOf('floor', 'afterHour')}))`,
   // "12K3456" and "12 raktas 3456"
@@ -93,10 +90,7 @@ const counts = pattern(
 );
 
 /** Accounts for every number in a folded text that is not part of an address. */
-export function findFigures(
-  plain: string,
-  home?: Country,
-): { figures: Figure[]; pins: Pin[]; rest: string } {
+export function findFigures(plain: string, home: Country): Figures {
   const pins = findCoordinates(plain);
   const figures: Figure[] = [];
   let rest = plain;
@@ -104,6 +98,8 @@ export function findFigures(
     figures.push(...found.map(each => ({ ...each, kind })));
     rest = strikeOut(rest, found);
   }
+  const followsCodeWord = ({ span }: Located) =>
+    codeWord.test(textBefore(plain, span[0], 120));
   const all = (shape: RegExp) => findAll(rest, shape);
 
   // The surest kinds go first, so that looser patterns cannot take their digits.
@@ -113,13 +109,8 @@ export function findFigures(
   take('time', all(times));
   take('other', all(measures));
   take('phone', findPhones(rest, home));
-  take(
-    'code',
-    all(bareCodes).filter(({ span }) =>
-      codeWord.test(textBefore(plain, span[0], 120)),
-    ),
-  );
+  take('code', all(bareCodes).filter(followsCodeWord));
   take('floor', all(floors));
   take('other', all(counts));
-  return { figures: inTextOrder(figures), pins, rest };
+  return { figures, pins, rest };
 }

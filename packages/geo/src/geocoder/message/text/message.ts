@@ -2,16 +2,16 @@ import type { Country, Point } from '@cargo-ride/contract';
 import { sortedIndex } from 'es-toolkit/compat';
 import type { Catalogue } from '../../catalogue/catalogue';
 import { search, type Finding } from '../../search/search';
-import { withFacts, type Facts } from '../evidence';
-import { profiles, type Profile } from '../profiles';
+import { fits, withFacts, type Facts } from '../evidence';
+import type { KnownName } from '../mentions/names';
+import { directionOf, profiles, type Profile } from '../profiles';
 import type { Located } from '../spans';
-import type { findFigures } from './figures';
+import type { Figures } from './figures';
 import type { Turn } from './turns';
 import { readWords, type Word } from './words';
 
-/** The turns of a message, the oldest first, as one text. `plain` is folded, and `rest` has the figures struck out too. */
-export type Text = Record<'written' | 'plain', string> &
-  ReturnType<typeof findFigures> & { turns: Turn[] };
+/** The turns of a message, the oldest first, as one text. `plain` is folded, at the same offsets. */
+export type Text = Figures & { turns: Turn[]; written: string; plain: string };
 
 /** What search is asked. */
 export type Query = { name: string; door?: string; localities?: string[] };
@@ -44,6 +44,7 @@ export class Message {
   constructor(
     readonly text: Text,
     readonly map: { catalogue: Catalogue; country: Country; near?: Point },
+    readonly names: KnownName[],
   ) {
     this.profile = profiles[map.country];
     this.words = readWords(text, this.profile);
@@ -62,11 +63,24 @@ export class Message {
     return Math.max(0, sortedIndex(this.starts, offset + 1) - 1);
   }
 
-  wordsOf({ span }: Located): Word[] {
-    return this.words.slice(
-      this.indexAt(span[0]),
-      this.indexAt(span[1] - 1) + 1,
+  lastWordOf({ span }: Located): Word {
+    return this.words[this.indexAt(span[1] - 1)]!;
+  }
+
+  directionOf(...items: Located[]): string {
+    const words = items.map(each => this.lastWordOf(each).text);
+    return directionOf(this.profile, ...words);
+  }
+
+  /** Whether a town or a district has that name. */
+  isArea({ span: [start, end] }: Located): boolean {
+    return this.names.some(
+      ({ span, large }) => large && span[0] <= start && span[1] >= end,
     );
+  }
+
+  says(focus: Focus, wording: string, places?: Focus[]): boolean {
+    return fits(this.around(focus, places), wording);
   }
 
   quote({ span }: Located): string {
@@ -96,9 +110,10 @@ export class Message {
     const shapes =
       this.words[first]!.tags.match(/ (?:unknown|capital|digits|a[A-Z]\w+)/g) ??
       [];
+    const isIn = this.profile.endings.in.test(this.words[last - 1]!.text);
     return withFacts(
       `${before}${open(focus, first)}@<${shapes.join('')} >${after}`,
-      facts,
+      { in: isIn, ...facts },
     );
   }
 }
