@@ -53,6 +53,11 @@ export function asDecline(error: unknown): never {
     : error;
 }
 
+/** For `catch`, where what PayPal no longer knows needs nothing done. */
+export function unlessGone(error: unknown): undefined {
+  if (!hasStatus(error, 404)) throw error;
+}
+
 export interface PayPalApi {
   get(path: string): Promise<unknown>;
   /** PayPal answers a repeat of `key` as it did the first time. */

@@ -5,10 +5,10 @@ import {
   type Hold,
   type HoldRequest,
 } from '../../../core/payment-processor';
-import { asDecline, hasStatus, linkTo, type PayPalApi } from './api';
+import { asDecline, linkTo, type PayPalApi, type PayPalError } from './api';
 import { toPayPalMoney } from './money';
 import { lookUp, orderSchema, type PayPalOrder } from './orders';
-import { challengeResultOf, walletExperience, wayBack } from './payer';
+import { walletExperience, wayBack } from './payer';
 import { splitRef } from './vault';
 
 /** Apple Pay has none: its sheet adds one to the order. */
@@ -42,7 +42,17 @@ function paymentSourceOf(
   };
 }
 
-function createOrder(
+const payerLinkOf = ({ links }: PayPalOrder): string | undefined =>
+  linkTo(links, 'payer-action', 'approve');
+
+/** A minimal reply, or one that comes before the work is done, tells too little. */
+async function readReply(api: PayPalApi, reply: unknown): Promise<PayPalOrder> {
+  const order = orderSchema.parse(reply);
+  const tellsEnough = order.authorization ?? payerLinkOf(order);
+  return tellsEnough ? order : lookUp(api, order.id);
+}
+
+async function createOrder(
   api: PayPalApi,
   publicUrl: string,
   request: HoldRequest,
@@ -54,31 +64,34 @@ function createOrder(
     ],
     payment_source: paymentSourceOf(request, publicUrl),
   };
-  return api
+  const reply = await api
     .post('/v2/checkout/orders', order, `hold-${request.paymentId}`)
-    .then(orderSchema.parse);
+    .catch(asDecline);
+  return readReply(api, reply);
 }
+
+/** With no status to tell, trying for the hold is the way to find out. */
+const awaitsPayer = ({ status, links, challenge }: PayPalOrder): boolean =>
+  challenge !== 'passed' &&
+  (status ? status !== 'APPROVED' : !!linkTo(links, 'payer-action'));
 
 /** Makes the hold of an order that its payer has approved. PayPal makes at most one. */
 async function carryOn(
   api: PayPalApi,
   order: PayPalOrder,
 ): Promise<PayPalOrder> {
-  const challenge = challengeResultOf(order.card);
-  if (order.authorization) return order;
-  if (challenge === 'failed') throw new PaymentDeclined('verification_failed');
-  if (order.status !== 'APPROVED' && challenge !== 'passed') return order;
-  try {
-    const path = `/v2/checkout/orders/${order.id}/authorize`;
-    return orderSchema.parse(await api.post(path, {}, `approve-${order.id}`));
-  } catch (error) {
-    if (!hasStatus(error, 422)) throw error;
-    if (error.issue === 'PAYER_ACTION_REQUIRED')
-      return { ...order, links: error.links };
-    if (error.issue === 'ORDER_ALREADY_AUTHORIZED')
-      return lookUp(api, order.id);
-    throw error;
-  }
+  const path = `/v2/checkout/orders/${order.id}/authorize`;
+  return api.post(path, {}, `approve-${order.id}`).then(
+    reply => readReply(api, reply),
+    (error: PayPalError) => {
+      if (error.issue === 'ORDER_NOT_APPROVED') return order;
+      if (error.issue === 'PAYER_ACTION_REQUIRED')
+        return { ...order, links: error.links };
+      if (error.issue === 'ORDER_ALREADY_AUTHORIZED')
+        return lookUp(api, order.id);
+      return asDecline(error);
+    },
+  );
 }
 
 function payerUrlOf(
@@ -86,8 +99,7 @@ function payerUrlOf(
   request: HoldRequest,
   publicUrl: string,
 ): string | undefined {
-  if (request.methodRef !== applePayRef)
-    return linkTo(order.links, 'payer-action', 'approve');
+  if (request.methodRef !== applePayRef) return payerLinkOf(order);
   const page = payerPage({
     step: 'apple_pay',
     order: order.id,
@@ -104,14 +116,19 @@ export async function authorize(
   request: HoldRequest,
 ): Promise<Hold> {
   // A hold that was captured must never be taken for a declined one, so a failed look-up stays unknown.
-  const known = request.holdRef
+  let order = request.holdRef
     ? await lookUp(api, request.holdRef)
-    : await createOrder(api, publicUrl, request).catch(asDecline);
-  const order = await carryOn(api, known).catch(asDecline);
+    : await createOrder(api, publicUrl, request);
+  if (!order.authorization) {
+    if (order.challenge === 'failed')
+      throw new PaymentDeclined('verification_failed');
+    if (!awaitsPayer(order) || !payerUrlOf(order, request, publicUrl))
+      order = await carryOn(api, order);
+  }
 
   const holdRef = order.id;
   const status = order.authorization?.status ?? order.status;
-  if (['DENIED', 'VOIDED'].includes(status))
+  if (status === 'DENIED' || status === 'VOIDED')
     throw new PaymentDeclined(`authorization_${status.toLowerCase()}`);
   if (order.authorization)
     return { holdRef, state: status === 'PENDING' ? 'pending' : 'held' };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { linksSchema, type PayPalApi } from './api';
-import { challengedCardSchema } from './payer';
+import { challengedCardSchema, challengeResultOf } from './payer';
 
 export const transferSchema = z.object({
   id: z.string(),
@@ -19,7 +19,8 @@ const transfersSchema = z.object({
 export const orderSchema = z
   .object({
     id: z.string(),
-    status: z.string(),
+    // PayPal's own examples leave it out.
+    status: z.string().optional(),
     links: linksSchema,
     payment_source: z
       .object({ card: challengedCardSchema.optional() })
@@ -30,7 +31,7 @@ export const orderSchema = z
   })
   .transform(({ purchase_units: [unit], payment_source, ...order }) => ({
     ...order,
-    card: payment_source.card,
+    challenge: challengeResultOf(payment_source.card),
     authorization: unit?.payments?.authorizations.at(-1),
     captures: unit?.payments?.captures ?? [],
     refunds: unit?.payments?.refunds ?? [],

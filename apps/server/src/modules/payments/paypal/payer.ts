@@ -25,20 +25,29 @@ export const walletExperience = (
 
 const threeDSecureSchema = z.object({
   authentication_status: z.string().optional(),
+  enrollment_status: z.string().optional(),
 });
 
 export const challengedCardSchema = z.object({
   authentication_result: z
-    .object({ three_d_secure: threeDSecureSchema.optional() })
+    .object({
+      liability_shift: z.string().optional(),
+      three_d_secure: threeDSecureSchema.optional(),
+    })
     .optional(),
 });
 
-/** How the bank's 3-D Secure challenge ended, if it has. */
+/** How 3-D Secure ended, if it has. A card whose bank takes no part in it passes. */
 export function challengeResultOf(
   card?: z.infer<typeof challengedCardSchema>,
 ): 'passed' | 'failed' | undefined {
-  const { authentication_status: status = '' } =
-    card?.authentication_result?.three_d_secure ?? {};
-  if (['Y', 'A'].includes(status)) return 'passed';
-  return ['N', 'R', 'U'].includes(status) ? 'failed' : undefined;
+  const { liability_shift, three_d_secure } = card?.authentication_result ?? {};
+  const { authentication_status: status = '', enrollment_status = 'Y' } =
+    three_d_secure ?? {};
+  if (['N', 'R', 'U'].includes(status)) return 'failed';
+  const hasPassed =
+    ['Y', 'A'].includes(status) ||
+    liability_shift === 'POSSIBLE' ||
+    enrollment_status !== 'Y';
+  return hasPassed ? 'passed' : undefined;
 }

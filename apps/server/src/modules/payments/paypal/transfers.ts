@@ -3,7 +3,7 @@ import {
   type PaymentProcessor,
   type Progress,
 } from '../../../core/payment-processor';
-import { asDecline, hasStatus, type PayPalApi } from './api';
+import { asDecline, hasStatus, unlessGone, type PayPalApi } from './api';
 import { toPayPalMoney } from './money';
 import {
   lookUp,
@@ -15,8 +15,8 @@ import {
 const hasFailed = ({ status }: Transfer): boolean =>
   ['DECLINED', 'FAILED', 'CANCELLED'].includes(status);
 
-const liveCaptureOf = (order?: PayPalOrder): Transfer | undefined =>
-  order?.captures.find(capture => !hasFailed(capture));
+const liveCaptureOf = (order: PayPalOrder): Transfer | undefined =>
+  order.captures.find(capture => !hasFailed(capture));
 
 function progressOf(transfer: Transfer): Progress {
   if (hasFailed(transfer))
@@ -47,21 +47,24 @@ export const createTransfers = (api: PayPalApi): Transfers => ({
 
   async release({ holdRef }) {
     // PayPal forgets an order that was never approved.
-    let order = await lookUp(api, holdRef).catch(error => {
-      if (!hasStatus(error, 404)) throw error;
-      return undefined;
-    });
+    const order = await lookUp(api, holdRef).catch(unlessGone);
     const hold = order?.authorization;
-    if (hold?.status === 'PENDING') return { state: 'pending' };
-    if (hold?.status === 'CREATED') {
+    if (!hold) return { state: 'done' };
+    if (hold.status === 'PENDING') return { state: 'pending' };
+    // An order may list its capture late, and what is then owed would be paid twice.
+    const isCaptured =
+      order.captures.length > 0
+        ? liveCaptureOf(order)
+        : hold.status.endsWith('CAPTURED');
+    if (isCaptured) throw new Error('The hold was captured');
+    if (hold.status === 'CREATED') {
       const path = `/v2/payments/authorizations/${hold.id}/void`;
-      await api.post(path, {}, `release-${holdRef}`).catch(async error => {
-        // It has run out, or was closed meanwhile.
-        if (!hasStatus(error, 422)) throw error;
-        order = await lookUp(api, holdRef);
+      await api.post(path, {}, `release-${holdRef}`).catch(error => {
+        // It has run out, or was voided meanwhile.
+        const isOver = hasStatus(error, 422) && !/CAPTURED/.test(error.issue);
+        if (!isOver) throw error;
       });
     }
-    if (liveCaptureOf(order)) throw new Error('The hold was captured');
     return { state: 'done' };
   },
 

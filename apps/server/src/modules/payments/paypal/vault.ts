@@ -10,9 +10,9 @@ import {
 } from '../../../core/payment-processor';
 import {
   asDecline,
-  hasStatus,
   linksSchema,
   linkTo,
+  unlessGone,
   type PayPalApi,
 } from './api';
 import {
@@ -23,8 +23,8 @@ import {
 } from './payer';
 
 const cardSchema = challengedCardSchema.extend({
-  brand: z.string().default('Card'),
-  last_digits: z.string().default(''),
+  brand: z.string().optional(),
+  last_digits: z.string().optional(),
   expiry: z.string().optional(),
   verification_status: z.string().optional(),
 });
@@ -43,23 +43,24 @@ const tokenSchema = z.object({
 });
 
 /** An order must say whether its vault id is a card's or a wallet's. */
-const joinRef = (type: string, vaultId: string): string => `${type}:${vaultId}`;
-
 export function splitRef(methodRef: string): { type: string; vaultId: string } {
   const [type = '', vaultId = ''] = methodRef.split(':');
   return { type, vaultId };
 }
 
+/** Without the details that tell one card or account from another, each counts as new. */
 function describeMethod(
   type: string,
   { id, payment_source: { card, paypal } }: z.infer<typeof tokenSchema>,
 ): SavedMethod {
-  const label = card
-    ? `${startCase(card.brand.toLowerCase())} ${card.last_digits}`
-    : 'PayPal';
-  const mark = card?.expiry ?? paypal?.payer_id ?? id;
+  const { brand = 'card', last_digits = '', expiry } = card ?? {};
+  const label =
+    type === 'card'
+      ? `${startCase(brand.toLowerCase())} ${last_digits}`.trim()
+      : 'PayPal';
+  const mark = (last_digits ? expiry : paypal?.payer_id) ?? id;
   return {
-    methodRef: joinRef(type, id),
+    methodRef: `${type}:${id}`,
     label,
     fingerprint: sha256(`${label} ${mark}`),
   };
@@ -100,7 +101,7 @@ export const createVault = (api: PayPalApi, publicUrl: string): Vault => ({
   },
 
   async saveMethod({ type, token }) {
-    const { status = '', payment_source } = tokenSchema.parse(
+    const { status, links, payment_source } = tokenSchema.parse(
       await api.get(`/v3/vault/setup-tokens/${token}`).catch(asDecline),
     );
     const { card } = payment_source;
@@ -109,7 +110,10 @@ export const createVault = (api: PayPalApi, publicUrl: string): Vault => ({
       challengeResultOf(card) === 'failed'
     )
       throw new PaymentDeclined('verification_failed');
-    if (['CREATED', 'PAYER_ACTION_REQUIRED'].includes(status)) return null;
+    const awaitsPayer = status
+      ? ['CREATED', 'PAYER_ACTION_REQUIRED'].includes(status)
+      : linkTo(links, 'approve', 'payer-action');
+    if (awaitsPayer) return null;
     const saved = await api
       .post(
         '/v3/vault/payment-tokens',
@@ -123,8 +127,6 @@ export const createVault = (api: PayPalApi, publicUrl: string): Vault => ({
   async forgetMethod(methodRef) {
     await api
       .delete(`/v3/vault/payment-tokens/${splitRef(methodRef).vaultId}`)
-      .catch(error => {
-        if (!hasStatus(error, 404)) throw error;
-      });
+      .catch(unlessGone);
   },
 });

@@ -6,14 +6,17 @@ import { RefusalError } from '../../../core/refusal';
 import { hasStatus, linksSchema, linkTo, type PayPalApi } from './api';
 import { amountSchema } from './money';
 
+type Reader = z.ZodType<ProcessorEvent>;
+
 const ourId = idSchema.optional().catch(undefined);
 
 const change = z
   .object({
     custom_id: ourId,
     supplementary_data: z
-      .object({ related_ids: z.object({ order_id: z.string().optional() }) })
-      .optional(),
+      .object({ related_ids: z.object({ order_id: z.string() }) })
+      .optional()
+      .catch(undefined),
   })
   .transform(({ custom_id, supplementary_data }): ProcessorEvent => ({
     kind: 'changed',
@@ -22,52 +25,44 @@ const change = z
   }));
 
 /** The resource is a refund that links up to its capture, or the capture itself. */
-const repayment = z
-  .object({
-    id: z.string(),
-    invoice_id: ourId,
-    amount: amountSchema,
-    links: linksSchema,
-  })
-  .transform(({ id, invoice_id, amount, links }) => ({
-    captureRef: linkTo(links, 'up')?.match(/\/captures\/([^/]+)$/)?.[1] ?? id,
-    refundRef: id,
-    refundId: invoice_id,
-    amount,
-  }));
+const repayment = (kind: 'refunded' | 'charged_back'): Reader =>
+  z
+    .object({
+      id: z.string(),
+      invoice_id: ourId,
+      amount: amountSchema,
+      links: linksSchema,
+    })
+    .transform(({ id, invoice_id, amount, links }) => ({
+      kind,
+      captureRef: linkTo(links, 'up')?.match(/\/captures\/([^/]+)$/)?.[1] ?? id,
+      refundRef: id,
+      refundId: invoice_id,
+      amount,
+    }));
 
-const dispute = z
-  .object({
-    dispute_amount: amountSchema,
-    disputed_transactions: z.array(
-      z.object({ seller_transaction_id: z.string() }),
-    ),
-  })
-  .transform(({ dispute_amount, disputed_transactions: [transaction] }) => ({
-    captureRef: transaction?.seller_transaction_id ?? '',
-    amount: dispute_amount,
-  }));
+const dispute = (kind: 'disputed' | 'dispute_closed'): Reader =>
+  z
+    .object({
+      dispute_amount: amountSchema,
+      disputed_transactions: z.array(
+        z.object({ seller_transaction_id: z.string() }),
+      ),
+    })
+    .transform(({ dispute_amount, disputed_transactions: [transaction] }) => ({
+      kind,
+      captureRef: transaction?.seller_transaction_id ?? '',
+      amount: dispute_amount,
+    }));
 
-const readers: Record<string, z.ZodType<ProcessorEvent>> = {
+const readers: Record<string, Reader> = {
   'PAYMENT.AUTHORIZATION.CREATED': change,
   'PAYMENT.CAPTURE.COMPLETED': change,
   'PAYMENT.CAPTURE.DECLINED': change,
-  'PAYMENT.CAPTURE.REFUNDED': repayment.transform((it): ProcessorEvent => ({
-    ...it,
-    kind: 'refunded',
-  })),
-  'PAYMENT.CAPTURE.REVERSED': repayment.transform((it): ProcessorEvent => ({
-    ...it,
-    kind: 'charged_back',
-  })),
-  'CUSTOMER.DISPUTE.CREATED': dispute.transform((it): ProcessorEvent => ({
-    ...it,
-    kind: 'disputed',
-  })),
-  'CUSTOMER.DISPUTE.RESOLVED': dispute.transform((it): ProcessorEvent => ({
-    ...it,
-    kind: 'dispute_closed',
-  })),
+  'PAYMENT.CAPTURE.REFUNDED': repayment('refunded'),
+  'PAYMENT.CAPTURE.REVERSED': repayment('charged_back'),
+  'CUSTOMER.DISPUTE.CREATED': dispute('disputed'),
+  'CUSTOMER.DISPUTE.RESOLVED': dispute('dispute_closed'),
 };
 
 /** Those that the operator's webhook must send. */

@@ -55,6 +55,8 @@ export async function startMockPayPal(nowMs: () => number = Date.now) {
     faults: {} as Partial<Record<Operation, Fault>>,
     /** Takes the place of `faults`. */
     faultOf: undefined as FaultOf | undefined,
+    /** Leaves out of a reply what PayPal need not send. */
+    trim: undefined as ((reply: Json, operation: string) => Json) | undefined,
   };
 
   async function exchange(
@@ -132,11 +134,15 @@ export async function startMockPayPal(nowMs: () => number = Date.now) {
         if (fault === 'busy')
           throw new Problem(409, 'PREVIOUS_REQUEST_IN_PROGRESS');
         const known = answers.get(key);
-        if (known && known.until > nowMs()) return known.view();
+        const isRepeat = known && known.until > nowMs();
         const id = context.req.param('id')!;
-        const view = act({ id, body, verdict: fault as Verdict });
-        if (key) answers.set(key, { view, until: nowMs() + keyMemoryMs });
-        return view();
+        const view = isRepeat
+          ? known.view
+          : act({ id, body, verdict: fault as Verdict });
+        if (key && !isRepeat)
+          answers.set(key, { view, until: nowMs() + keyMemoryMs });
+        const reply = view();
+        return (reply && mock.trim?.(reply, name)) ?? reply;
       });
       const { socket } = context.env.incoming;
       if (fault === 'unsent' || fault === 'unanswered') socket.destroy();

@@ -22,7 +22,7 @@ export function usePayPalFleet() {
     expect(mock.departures.splice(0)).toEqual([]);
   });
   const fleet = useFleet();
-  afterEach(() => void (mock.faults = {}));
+  afterEach(() => void Object.assign(mock, { faults: {}, trim: undefined }));
 
   /** A customer with one saved method. */
   async function payer(type: 'card' | 'paypal' = 'card', lastDigits?: string) {
