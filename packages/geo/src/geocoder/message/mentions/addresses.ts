@@ -34,7 +34,7 @@ const isAddress = scale(`
   noSuchNumber -1   @street&!bare
   misspelt     -1   @typos
   partOfName   -1   @house&partial&!typos
-  unfinished   -1   (^ / !verb|from|to|at|be|address) @unfinished&!known
+  unfinished   -1   (^ / !verb|from|to|at|be|address) @unfinished&!known|long
 `);
 const enough = 3;
 
