@@ -6,6 +6,7 @@ import { lngLatOf, pointOf, rulerAt, type LngLat } from './lng-lat';
 import type { Door } from './router';
 
 const plotRadiusM = 25;
+const mostWordsInName = 8;
 
 interface NamedStreet {
   name: string;
@@ -21,13 +22,18 @@ interface Plot {
   metres: number;
 }
 
-/** What an address may name as its street, which can follow a firm and hold a number: "Kovo 11-osios g. 5". */
-const streetsNamedBy = (address: string): string[] =>
-  [address, ...address.split(',')].flatMap(part =>
-    [...part.matchAll(/\s\d|,|$/g)].map(({ index }) =>
-      part.slice(0, index).trim(),
+/** Each run of words that may be the street, which can follow a firm and hold a number or a comma: "Kovo 11-osios g.". */
+function phrasesIn(address: string): string[] {
+  const words = address.match(/[^\s,]+,?/g) ?? [];
+  return words.flatMap((_, first) =>
+    range(1, mostWordsInName + 1).map(count =>
+      words
+        .slice(first, first + count)
+        .join(' ')
+        .replace(/,$/, ''),
     ),
   );
+}
 
 function plotsAround(pin: Door, { name, street, houses }: NamedStreet): Plot[] {
   const at = lngLatOf(pin);
@@ -77,16 +83,21 @@ export function indexHouseDoors(regions: Gazetteer[]): (pin: Door) => Door {
 
   return pin => {
     const { address = '' } = pin;
-    const names = pin.street ? [pin.street] : streetsNamedBy(address);
-    const plots = uniq(names)
-      .flatMap(name => streetsByName.get(nameKey(name)) ?? [])
+    const names = pin.street ? [pin.street] : phrasesIn(address);
+    const plots = uniq(names.map(nameKey))
+      .flatMap(key => streetsByName.get(key) ?? [])
       .flatMap(named => plotsAround(pin, named));
-    // The longest fit, since "27-29" also starts with 27.
+    // The longest fit, since "27-29" also starts with 27, and "Iso Tie" ends with "Tie".
     const [plot] = sortBy(plots, [
       one => (isNumbered(address, one) ? -one.number.length : 0),
+      one => -one.street.length,
       'metres',
     ]);
-    const street = pin.street || plot?.street || names[0] || undefined;
+    const street =
+      pin.street ||
+      plot?.street ||
+      address.split(/\s\d|,/)[0]!.trim() ||
+      undefined;
     return { ...pin, street, ...(plot && pointOf(plot.position)) };
   };
 }

@@ -103,6 +103,15 @@ describe('a typed staircase or flat', () => {
     expect(find('Ozo g. 5-21').entrance?.ref).toBe('2');
   });
 
+  test("is on a sign that repeats the house's number, but not another's", async () => {
+    const { find } = await mapOf(
+      block(tie12, [stair('12A'), stair('12 B'), stair('5C'), stair('12d')]),
+    );
+    expect(
+      [...'ABCD'].map(letter => find(`Kotitie 12 ${letter} 1`).entrance?.ref),
+    ).toEqual(['A', 'B', undefined, undefined]);
+  });
+
   test('stays at the house when two far doors bear its letter', async () => {
     const { find } = await mapOf(
       block(tie12, [stair('A'), stair('B'), stair('A')]),
@@ -190,6 +199,8 @@ describe('beside a neighbour', () => {
     { street: 'Kotitie', address: 'Kotitie 12' },
     { address: 'Kotitie 12 A 11, Kotila' },
     { address: 'Kauppa Oy, KOTITIE 12' },
+    { address: 'Kauppa Oy Kotitie 12' },
+    { address: 'Kauppa 24 Oy,Kotitie 12 A' },
     { street: 'Kotitie', address: 'Varasto' },
   ])('a door is routed from its house, as %o', async address => {
     const { region, find } = await mapOf(osm);
@@ -199,6 +210,17 @@ describe('beside a neighbour', () => {
       lng,
       street: 'Kotitie',
     });
+  });
+
+  test("a street's name may hold a comma, and end with another's", async () => {
+    const hall = block({ ...tie12, 'addr:street': 'Halli, Kotitie' }, [
+      stair('A'),
+    ]);
+    hall.house([15, -10], 'Kotitie 12, Kotila');
+    const doorAt = indexHouseDoors([(await mapOf(hall)).region]);
+    expect(
+      doorAt({ ...doorA, address: 'Kauppa, Halli, Kotitie 12' }).street,
+    ).toBe('Halli, Kotitie');
   });
 
   test("the neighbour's address is routed from the neighbour", async () => {

@@ -16,12 +16,12 @@ const kindsOfEntranceTag = new Map<string | undefined, Entrance['kind']>([
 /** These are worth keeping only for the staircase or the flats that they name. */
 const plainDoors = new Set(['yes', 'home', 'secondary', 'side']);
 
-/** "B", "B;C", "B 7" or "B 9-16". */
+/** "B", "B;C", "B 7", "B 9-16", or with the house number before it: "12B". */
 const letteredSign =
-  /^(?<letters>\p{L}(?: ?[;,] ?\p{L})*) ?(?<flats>\d+(?:-\d+)?)?$/u;
+  /^(?:(?<house>\d+\p{Ll}?) ?(?=\p{Lu}))?(?<letters>\p{L}(?: ?[;,] ?\p{L})*) ?(?<flats>\d+(?:-\d+)?)?$/u;
 
 /** What a door's or a building's address says after the house number: the "B" of "12 B". */
-export const staircaseOf = (tags: Tags): string | undefined =>
+const staircaseOf = (tags: Tags): string | undefined =>
   tags['addr:unit'] ??
   /\d (\p{Lu}(?: ?\d+)?)$/u.exec(tags['addr:housenumber'] ?? '')?.[1];
 
@@ -30,12 +30,18 @@ function fitting(text?: string): string | undefined {
   return clean && clean.length <= maxLength.unit ? clean : undefined;
 }
 
-function readSign(tags: Tags, building: Tags): Omit<Entrance, 'kind'> {
+function readSign(
+  tags: Tags,
+  building: Tags,
+  houseNumber: string,
+): Omit<Entrance, 'kind'> {
   const signs = [tags.ref, staircaseOf(tags), staircaseOf(building)].map(
     fitting,
   );
   const { letters, flats } =
-    signs.map(sign => letteredSign.exec(sign ?? '')?.groups).find(Boolean) ??
+    signs
+      .map(sign => letteredSign.exec(sign ?? '')?.groups)
+      .find(parts => parts && [undefined, houseNumber].includes(parts.house)) ??
     {};
   const [ref] = signs;
   // A number on a home's own door is its flat. On any other door it numbers the door.
@@ -49,7 +55,8 @@ function readSign(tags: Tags, building: Tags): Omit<Entrance, 'kind'> {
 /** Nothing for a door that goods do not go through, such as a fire exit. */
 export function entranceOf(
   tags: Tags,
-  building: Tags = {},
+  building: Tags,
+  houseNumber: string,
 ): Entrance | undefined {
   const kind =
     tags.amenity === 'loading_dock'
@@ -58,7 +65,7 @@ export function entranceOf(
   if (kind === 'dock' || kind === 'service')
     return { kind, ref: fitting(tags.ref) };
   if (!kind && !plainDoors.has(tags.entrance ?? '')) return undefined;
-  const sign = readSign(tags, building);
+  const sign = readSign(tags, building, houseNumber);
   return sign.ref || sign.flats
     ? { kind: 'staircase', ...sign }
     : kind && { kind };

@@ -34,7 +34,7 @@ function link(
   by: EntranceLink['by'],
 ): void {
   for (const { point, tags } of doors) {
-    const entrance = entranceOf(tags, building);
+    const entrance = entranceOf(tags, building, address.number);
     if (entrance)
       (address.entrances ??= []).push({
         by,
