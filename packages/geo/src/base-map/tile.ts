@@ -15,11 +15,6 @@ export interface Tile {
   bounds: Bounds;
 }
 
-export const isTile = (z: number, x: number, y: number): boolean =>
-  [z, x, y].every(part => Number.isInteger(part) && part >= 0) &&
-  z <= maxTileZoom &&
-  Math.max(x, y) < 2 ** z;
-
 export function tileAt(z: number, x: number, y: number): Tile {
   const lngAt = (column: number): number => (column / 2 ** z) * 360 - 180;
   const latAt = (row: number): number =>

@@ -18,8 +18,8 @@ export const tileFiles = (baseMap: BaseMap): Hono =>
 
       const tile = await baseMap.tile(z, x, y);
       context.header('Cache-Control', 'no-cache');
-      if (!tile) return context.body(null, 204);
-      return context.body(new Uint8Array(tile), 200, {
+      if (tile.length === 0) return context.body(null, 204);
+      return context.body(tile, 200, {
         'Content-Type': 'application/vnd.mapbox-vector-tile',
       });
     },
