@@ -70,6 +70,13 @@ it('forgets the chosen payment when a default is chosen', () => {
   ).toBeUndefined();
 });
 
+it('remembers a class that was tapped, but not one that the goods chose', () => {
+  const ordered = draftOrdered(anOrder({ classCode: 'van' }));
+
+  expect(orderAfter(classTapped('van'), ordered)).toEqual(['van', '']);
+  expect(orderAfter(sofa, ordered)).toEqual(['small_van', '']);
+});
+
 describe('goods', () => {
   const begun = [
     quoteOpened('Siilitie 9'),

@@ -107,10 +107,11 @@ export const bookingSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(draftOrdered, ({ payment }, { payload }) => ({
+      .addCase(draftOrdered, ({ payment, load, tappedClass, lastClass }) => ({
         ...initialState,
         payment,
-        lastClass: payload.classCode,
+        // A class that the load or a lack of drivers chose is no habit.
+        lastClass: (itemsOf(load).length === 0 && tappedClass) || lastClass,
       }))
       .addCase(defaultMethodChosen, booking => {
         booking.payment = undefined;
