@@ -18,7 +18,6 @@ export const parserOf =
     return result.data;
   };
 
-export const parseId = parserOf(idSchema, 'a whole id');
 export const parsePhone = parserOf(phoneSchema, 'a phone number');
 export const parseName = parserOf(
   nameText.refine(name => name !== ''),

@@ -1,9 +1,9 @@
 import type { Stop } from '@cargo-ride/contract';
 import { compact, countBy } from 'es-toolkit';
 import type { OrderRow } from '../core/db/schema';
+import { formatMoney } from '../core/money';
 import type { ListedOrder } from '../modules/back-office/order-list';
 import type { OrderRecord } from '../modules/back-office/order-record';
-import { formatMoney } from '../core/money';
 import { localTime } from './local-time';
 import { printFacts, printTable } from './print-table';
 

@@ -1,4 +1,5 @@
 import { join, resolve } from 'node:path';
+import { mapValues } from 'es-toolkit';
 import { getCountries } from 'libphonenumber-js/max';
 import { z } from 'zod';
 import { readPayPalSettings, type PayPalSettings } from './paypal-settings';
@@ -56,11 +57,8 @@ export type Settings = z.output<typeof settingsSchema> & {
 
 /** An empty variable counts as unset. */
 export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
-  const given = Object.entries(env).map(([name, value]) => [
-    name,
-    value?.trim() || undefined,
-  ]);
-  const { data, error } = settingsSchema.safeParse(Object.fromEntries(given));
+  const given = mapValues(env, value => value?.trim() || undefined);
+  const { data, error } = settingsSchema.safeParse(given);
   if (error) throw new Error(`Invalid settings:\n${z.prettifyError(error)}`);
-  return { ...data, paypal: readPayPalSettings(Object.fromEntries(given)) };
+  return { ...data, paypal: readPayPalSettings(given) };
 }

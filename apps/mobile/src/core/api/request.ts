@@ -4,6 +4,7 @@ import type {
   ReplyOf,
   RequestOf,
 } from '@cargo-ride/contract';
+import { retry } from 'es-toolkit';
 import { withSessionToken } from '../session/session-token';
 import { retryPolicy } from './retry-policy';
 import { exchange } from './transport';
@@ -16,20 +17,11 @@ type Arguments<E extends Endpoint> = E extends { creates: true }
     ? [input?: Record<string, never>, options?: Options]
     : [input: RequestOf<E>, options?: Options];
 
-async function retrying<Reply>(
-  send: () => Promise<Reply>,
-  retries = 0,
-): Promise<Reply> {
-  try {
-    return await send();
-  } catch (error) {
-    if (!retryPolicy.retry(retries, error)) throw error;
-    await new Promise<void>(resolve =>
-      setTimeout(resolve, retryPolicy.retryDelay(retries)),
-    );
-    return retrying(send, retries + 1);
-  }
-}
+const retrying = <Reply>(send: () => Promise<Reply>): Promise<Reply> =>
+  retry(send, {
+    shouldRetry: (error, retries) => retryPolicy.retry(retries, error),
+    delay: retryPolicy.retryDelay,
+  });
 
 /**
  * Calls the server, and rejects with an `ApiError`. A create is retried with

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Core } from '../../core/core';
 import { users } from '../../core/db/schema';
+import { formatMoney } from '../../core/money';
 import {
   maxReviewDays,
   removeReviewCode,
@@ -17,7 +18,6 @@ import {
   unblockPhone,
 } from '../../modules/service/blocks';
 import { parsePhone, parserOf } from '../arguments';
-import { formatMoney } from '../../core/money';
 import { printOrderList } from '../print-orders';
 import { printFacts } from '../print-table';
 import { withCore } from '../with-core';
@@ -53,6 +53,10 @@ async function show(core: Core, phone: string): Promise<void> {
 async function block(core: Core, phone: string): Promise<void> {
   await blockPhone(core, phone);
   console.log(`${phone} is blocked from ordering.`);
+  if ((await core.db.$count(users, eq(users.phone, phone))) === 0)
+    console.log(
+      'No profile has that number. Check it: the block holds anyway.',
+    );
   const active = await listOrders(core, { phone, status: 'active' });
   if (active.length === 0) return;
   console.log('These go on, unless you run `cargo-ride order end`:');
@@ -64,14 +68,16 @@ async function unblock({ db }: Core, phone: string): Promise<void> {
   console.log(`${phone} can order again.`);
 }
 
+interface CodeFlags {
+  days: number;
+  remove?: true;
+}
+
 async function giveCode(
   core: Core,
-  {
-    phone,
-    code,
-    days,
-    remove,
-  }: { phone?: string; code?: string; days: number; remove?: true },
+  { days, remove }: CodeFlags,
+  phone?: string,
+  code?: string,
 ): Promise<void> {
   if (remove) {
     await removeReviewCode(core);
@@ -118,12 +124,8 @@ export function customerCommand(): Command {
     .argument('[code]', 'six digits of your choosing', parseCode)
     .option('--days <count>', 'how long it works', parseDays, maxReviewDays)
     .option('--remove', 'end it now')
-    .action(
-      (
-        phone: string | undefined,
-        code: string | undefined,
-        flags: { days: number; remove?: true },
-      ) => withCore(core => giveCode(core, { phone, code, ...flags })),
+    .action((phone, code, flags) =>
+      withCore(core => giveCode(core, flags, phone, code)),
     );
   return customer;
 }

@@ -4,7 +4,7 @@ import {
   listOrders,
   type OrderFilter,
 } from '../../modules/back-office/order-list';
-import { readOrderRecord } from '../../modules/back-office/order-record';
+import { findOrderRecord } from '../../modules/back-office/order-record';
 import { endOrder } from '../../modules/orders/operator-actions';
 import { endedWithGoodsAboard } from '../../modules/orders/order-store';
 import { findOrder, type OrderRef } from '../../modules/service/find-order';
@@ -44,10 +44,7 @@ export function orderCommand(): Command {
     )
     .addArgument(orderArgument())
     .action((ref: OrderRef) =>
-      withCore(async ({ db }) => {
-        const { id } = await findOrder(db, ref);
-        printOrder(await readOrderRecord(db, id));
-      }),
+      withCore(({ db }) => findOrderRecord(db, ref).then(printOrder)),
     );
   order
     .command('end')

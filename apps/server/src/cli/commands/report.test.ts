@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import Papa from 'papaparse';
 import { beforeAll, expect, test, vi } from 'vitest';
 import type { Core } from '../../core/core';
-import { drivers, orders } from '../../core/db/schema';
+import { drivers, orders, payments } from '../../core/db/schema';
 import { seedDemoOperator } from '../../demo/demo-operator';
 import { secondsBetween } from '../../core/clock';
 import { untilDelivered, useFleet } from '../../modules/orders/testing/fleet';
@@ -181,4 +181,30 @@ test('in CSV, text stays text and numbers suit the spreadsheet', async () => {
   expect(finnish).toContain(
     `;Takings;;;;${(order.finalAmount / 100).toFixed(2).replace('.', ',')};EUR;`,
   );
+});
+
+test('cash and fees count when a 0.1.0 instance, not yet restarted, records them', async () => {
+  await goTo('2050-01-10T08:00Z');
+  const { db } = fleet.server;
+  const { order } = await fleet.job(untilDelivered, { paymentType: 'cash' });
+  const [fare] = await db
+    .update(payments)
+    .set({ state: 'captured' })
+    .where(eq(payments.orderId, order.id))
+    .returning();
+  const [fee] = await db
+    .insert(payments)
+    .values({
+      orderId: order.id,
+      kind: 'cancel_fee',
+      amount: 800,
+      currency: 'EUR',
+    })
+    .returning();
+  expect(fare).toMatchObject({
+    settledAt: expect.any(Date),
+    paidTo: 'driver',
+    cashHolderId: order.driverId,
+  });
+  expect(fee).toMatchObject({ owedSince: expect.any(Date), settledAt: null });
 });

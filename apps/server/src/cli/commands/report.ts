@@ -2,6 +2,7 @@ import { languages } from '@cargo-ride/contract';
 import { Command, Option } from 'commander';
 import Papa from 'papaparse';
 import type { Core } from '../../core/core';
+import { decimalsOf, formatMoney } from '../../core/money';
 import { daysInCities, type Day } from '../../modules/back-office/city-days';
 import {
   compileReports,
@@ -10,7 +11,6 @@ import {
 } from '../../modules/back-office/report';
 import { findOperator } from '../../modules/service/operator';
 import { parseDay } from '../arguments';
-import { decimalsOf, formatMoney } from '../../core/money';
 import { printable, printTable } from '../print-table';
 import { withCore } from '../with-core';
 

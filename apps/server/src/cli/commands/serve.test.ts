@@ -1,6 +1,9 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { endpoints } from '@cargo-ride/contract';
+import { writeSampleSources } from '@cargo-ride/geo/sample';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { openCore } from '../../core/core';
 import { requireMode } from '../../core/db/mode';
@@ -103,6 +106,23 @@ describe.runIf(hasPostgres)('on PostgreSQL', { timeout: 300_000 }, () => {
       );
     },
   );
+
+  test('it builds a region of another release again, or names the cure if its files are gone', async () => {
+    const { env } = await emptyService();
+    const [source] = await writeSampleSources(await scratchDir());
+    await spawnCli(`region add "${source}"`, env).ended;
+    const file = join(env.DATA_DIR, 'regions/sample-finland/manifest.json');
+    const manifest = { ...JSON.parse(await readFile(file, 'utf8')), format: 1 };
+
+    await writeFile(file, JSON.stringify({ ...manifest, source: '/gone' }));
+    expect(await spawnCli('serve', env).ended).toEqual(
+      failureNaming(/error: .*cargo-ride region add "\/gone"\n$/),
+    );
+
+    await writeFile(file, JSON.stringify(manifest));
+    const url = await spawnCli('serve', env).ready();
+    expect((await fetch(`${url}/health`)).status).toBe(200);
+  });
 
   test.each([
     ['serve', 'demo', /made by the demo/],

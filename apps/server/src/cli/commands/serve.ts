@@ -1,4 +1,9 @@
-import { loadRegions, type Region } from '@cargo-ride/geo/region';
+import {
+  ensureRegion,
+  listRegions,
+  loadRegions,
+  type Region,
+} from '@cargo-ride/geo/region';
 import { Command } from 'commander';
 import { createGeography } from '../../app/geography';
 import { createModules } from '../../app/modules';
@@ -22,6 +27,18 @@ function readServeSettings(): Settings & { smsWebhookUrl: string } {
       'SMS_WEBHOOK_URL, which is POSTed {phone, text} to send a sign-in code',
   ];
   throw new Error(lines.filter(Boolean).join('\n  '));
+}
+
+/** After an upgrade, or damage. If that fails, loading the region names the cure. */
+async function rebuildUnfitRegions({ settings, log }: Core): Promise<void> {
+  const { regionsDir } = settings;
+  for (const { name, source, fault } of await listRegions(regionsDir)) {
+    if (!fault) continue;
+    log.warn({ region: name }, 'Building a region again');
+    await ensureRegion({ source, regionsDir }).catch(err =>
+      log.error({ err, region: name }, 'Could not build the region'),
+    );
+  }
 }
 
 /** A service may start empty, but no instance may offer cities that it has no map for. */
@@ -48,6 +65,7 @@ async function serve({ host }: { host: string }): Promise<void> {
   const settings = readServeSettings();
   await runServer(settings, async core => {
     await requireMode(core.db, 'serve');
+    await rebuildUnfitRegions(core);
     const modules = createModules(core, {
       ...(await createGeography(await loadServedRegions(core))),
       codeSender: webhookCodeSender(settings.smsWebhookUrl),

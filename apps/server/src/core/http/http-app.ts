@@ -7,6 +7,7 @@ import { secureHeaders } from 'hono/secure-headers';
 import type { Callers } from '../callers';
 import { clientAddressOf } from '../client-address';
 import type { Core } from '../core';
+import { invalidInput } from '../input';
 import type { Log } from '../log';
 import { createRateLimit } from '../rate-limits';
 import { refusalFor } from '../refusal';
@@ -84,7 +85,15 @@ export function createHttpApp(
   callers: Callers,
   { routes, files }: { routes: Route[]; files: Hono[] },
 ): OpenAPIHono<HttpEnv> {
-  const app = new OpenAPIHono<HttpEnv>();
+  const app = new OpenAPIHono<HttpEnv>({
+    defaultHook(result) {
+      if (result.success) return;
+      // A path with a malformed id leads to nothing, like one with an unknown id.
+      throw result.target === 'param'
+        ? nothingHere()
+        : invalidInput(result.error);
+    },
+  });
   app.use(
     logRequests(core.log),
     securityHeaders,

@@ -6,7 +6,7 @@ import {
   type Reason,
 } from '@cargo-ride/contract';
 import type { OpenAPIHono, RouteConfig } from '@hono/zod-openapi';
-import { mapValues, uniq } from 'es-toolkit';
+import { groupBy, mapValues, once, uniq } from 'es-toolkit';
 import type { Env } from 'hono';
 import { z } from 'zod';
 import { asSent } from '../input';
@@ -14,10 +14,6 @@ import { asSent } from '../input';
 const creationHeadersSchema = z.object({
   [idempotencyHeader]: z.string().min(1).max(255).optional(),
 });
-
-/** A parameter that is given twice counts by its first value. */
-const firstValues = (query: Record<string, string | string[]>): object =>
-  mapValues(query, value => (Array.isArray(value) ? value[0] : value));
 
 const namedRefusalSchema = refusalSchema.meta({ id: 'Refusal' });
 
@@ -46,15 +42,11 @@ const json = (description: string, schema: z.ZodType) => ({
   content: { 'application/json': { schema } },
 });
 
-function refusalResponses(reasons: Reason[]): RouteConfig['responses'] {
-  const statuses = new Set(reasons.map(reason => statusOfReason[reason]));
-  return Object.fromEntries(
-    [...statuses].map(status => {
-      const own = reasons.filter(reason => statusOfReason[reason] === status);
-      return [status, json(own.join(', '), namedRefusalSchema)];
-    }),
+const refusalResponses = (reasons: Reason[]): RouteConfig['responses'] =>
+  mapValues(
+    groupBy(reasons, reason => statusOfReason[reason]),
+    own => json(own.join(', '), namedRefusalSchema),
   );
-}
 
 /** What the library validates a request by, and describes in OpenAPI. */
 export const routeConfigOf = (endpoint: Endpoint): RouteConfig => ({
@@ -64,8 +56,7 @@ export const routeConfigOf = (endpoint: Endpoint): RouteConfig => ({
   security: endpoint.open ? [] : [{ session: [] }],
   request: {
     params: endpoint.params,
-    query:
-      endpoint.query && z.preprocess(firstValues, endpoint.query as z.ZodType),
+    query: endpoint.query,
     headers: endpoint.creates && creationHeadersSchema,
     body: endpoint.body && {
       ...json('', asSent(endpoint.body)),
@@ -83,12 +74,11 @@ export function serveOpenApi<E extends Env>(app: OpenAPIHono<E>): void {
     type: 'http',
     scheme: 'bearer',
   });
-  let document: object | undefined;
-  app.get('/openapi.json', context => {
-    document ??= app.getOpenAPI31Document({
+  const describeApi = once(() =>
+    app.getOpenAPI31Document({
       openapi: '3.1.0',
       info: { title: 'Cargo Transport Ride', version: '1' },
-    });
-    return context.json(document);
-  });
+    }),
+  );
+  app.get('/openapi.json', context => context.json(describeApi()));
 }

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import {
   maxPhotoBytes,
   photoUploadSchema,
@@ -37,15 +38,16 @@ export function limitBody(limitKb = maxBodyKb): MiddlewareHandler {
 export const notJson = (): RefusalError =>
   new RefusalError('invalid_request', 'The body is not JSON in UTF-8.');
 
-/** A body is JSON whatever its Content-Type says, and an empty one is an empty object. */
+/**
+ * Lets the validator read a body as JSON whatever its Content-Type says, and an
+ * empty one as an empty object. By itself it would turn stray bytes into "\uFFFD".
+ */
 export const takeBodyAsJson: MiddlewareHandler = async ({ req }, next) => {
-  const body = await req.raw
-    .arrayBuffer()
-    .then(bytes => new TextDecoder('utf-8', { fatal: true }).decode(bytes))
-    .catch(() => Promise.reject(notJson()));
-  req.raw.headers.set('Content-Type', 'application/json');
-  // The validator reads this. A new Request would cost more than the rest of a call.
-  Object.assign(req.bodyCache, { text: Promise.resolve(body || '{}') });
+  const body = await req.arrayBuffer().catch(() => Promise.reject(notJson()));
+  if (!isUtf8(body)) throw notJson();
+  const { headers } = req.raw;
+  if (body.byteLength > 0) headers.set('Content-Type', 'application/json');
+  else headers.delete('Content-Type');
   await next();
 };
 

@@ -6,7 +6,6 @@ import { memoize } from 'es-toolkit';
 import type { Context, Input, MiddlewareHandler } from 'hono';
 import type { Caller, Callers } from '../callers';
 import type { Core } from '../core';
-import { invalidInput } from '../input';
 import { createRateLimit, type Budget } from '../rate-limits';
 import { createOnce } from './idempotency';
 import { routeConfigOf, successStatusOf } from './openapi';
@@ -14,7 +13,6 @@ import {
   bearerTokenOf,
   bodyLimitKbOf,
   limitBody,
-  nothingHere,
   takeBodyAsJson,
 } from './request';
 import type { Route } from './route';
@@ -81,20 +79,11 @@ export function serveRoutes(
     const middleware = endpoint.body
       ? [limitBody(bodyLimitKbOf(endpoint)), admit(route), takeBodyAsJson]
       : [admit(route)];
-    app.openapi(
-      { ...routeConfigOf(endpoint), middleware },
-      async context =>
-        context.json(
-          await answer(core, route, context),
-          successStatusOf(endpoint),
-        ),
-      result => {
-        if (result.success) return;
-        // A path with a malformed id leads to nothing, like one with an unknown id.
-        throw result.target === 'param'
-          ? nothingHere()
-          : invalidInput(result.error);
-      },
+    app.openapi({ ...routeConfigOf(endpoint), middleware }, async context =>
+      context.json(
+        await answer(core, route, context),
+        successStatusOf(endpoint),
+      ),
     );
   }
 }

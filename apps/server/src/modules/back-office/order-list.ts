@@ -3,13 +3,13 @@ import { and, desc, eq, gte, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { addSeconds } from '../../core/clock';
 import type { Core } from '../../core/core';
+import type { Db } from '../../core/db/database';
 import {
   cities,
   driverLocations,
   needsAttention,
   orders,
   users,
-  type OrderRow,
 } from '../../core/db/schema';
 import { drivenBy, isActive, placedBy } from '../orders/order-store';
 import { daysInCities, isWithin, type Day } from './city-days';
@@ -21,29 +21,39 @@ export interface OrderFilter {
   status?: OrderStatus | 'active';
 }
 
-export interface ListedOrder extends Pick<
-  OrderRow,
-  | 'id'
-  | 'serial'
-  | 'status'
-  | 'cancelledBy'
-  | 'problem'
-  | 'deliveredFromAfar'
-  | 'requestedAt'
-  | 'currency'
-> {
-  price: number;
-  city: string;
-  timeZone: string;
-  customer: string | null;
-  driver: string | null;
-  /** An old one tells of a driver who has gone silent. */
-  lastFixAt: Date | null;
-}
-
 const attentionS = 7 * 24 * 3600;
 const customer = alias(users, 'customer');
 const driver = alias(users, 'driver');
+
+const selectListed = (db: Db) =>
+  db
+    .select({
+      id: orders.id,
+      serial: orders.serial,
+      status: orders.status,
+      cancelledBy: orders.cancelledBy,
+      problem: orders.problem,
+      deliveredFromAfar: orders.deliveredFromAfar,
+      requestedAt: orders.requestedAt,
+      currency: orders.currency,
+      price: sql<number>`case when ${isActive} then ${orders.quoteAmount}
+        else coalesce(${orders.finalAmount}, ${orders.cancelFee}) end`,
+      city: cities.name,
+      timeZone: cities.timeZone,
+      customer: customer.phone,
+      driver: driver.phone,
+      // An old one tells of a driver who has gone silent.
+      lastFixAt: driverLocations.at,
+    })
+    .from(orders)
+    .innerJoin(cities, eq(cities.id, orders.cityId))
+    .innerJoin(customer, eq(customer.id, orders.customerId))
+    .leftJoin(driver, eq(driver.id, orders.driverId))
+    .leftJoin(
+      driverLocations,
+      and(eq(driverLocations.driverId, orders.driverId), isActive),
+    );
+export type ListedOrder = Awaited<ReturnType<typeof selectListed>>[number];
 
 async function isOpenBusiness(core: Core): Promise<SQL | undefined> {
   const lately = addSeconds(core.clock.now(), -attentionS);
@@ -76,32 +86,7 @@ export async function listOrders(
     phone === undefined ? undefined : await involves(core, phone),
     status && (status === 'active' ? isActive : eq(orders.status, status)),
   );
-  return core.db
-    .select({
-      id: orders.id,
-      serial: orders.serial,
-      status: orders.status,
-      cancelledBy: orders.cancelledBy,
-      problem: orders.problem,
-      deliveredFromAfar: orders.deliveredFromAfar,
-      requestedAt: orders.requestedAt,
-      currency: orders.currency,
-      price: sql<number>`case when ${isActive} then ${orders.quoteAmount}
-        else coalesce(${orders.finalAmount}, ${orders.cancelFee}) end`,
-      city: cities.name,
-      timeZone: cities.timeZone,
-      customer: customer.phone,
-      driver: driver.phone,
-      lastFixAt: driverLocations.at,
-    })
-    .from(orders)
-    .innerJoin(cities, eq(cities.id, orders.cityId))
-    .innerJoin(customer, eq(customer.id, orders.customerId))
-    .leftJoin(driver, eq(driver.id, orders.driverId))
-    .leftJoin(
-      driverLocations,
-      and(eq(driverLocations.driverId, orders.driverId), isActive),
-    )
+  return selectListed(core.db)
     .where(filter ?? (await isOpenBusiness(core)))
     .orderBy(desc(needsAttention(orders)), desc(isActive), orders.serial);
 }

@@ -11,35 +11,13 @@ import {
   ratings,
   repayments,
   users,
-  type DriverRow,
-  type OfferRow,
-  type OrderRow,
-  type PaymentRow,
-  type RatingRow,
-  type RepaymentRow,
-  type UserRow,
 } from '../../core/db/schema';
 import { isOwed } from '../payments/payment-views';
-
-/** All that is known of an order. */
-export interface OrderRecord {
-  order: OrderRow;
-  city: { name: string; timeZone: string };
-  customer: UserRow;
-  driver: DriverRow | null;
-  driverPhone: string | null;
-  rating: RatingRow | null;
-  offers: OfferRow[];
-  payments: { payment: PaymentRow; isOwed: boolean }[];
-  repayments: RepaymentRow[];
-}
+import { findOrder, type OrderRef } from '../service/find-order';
 
 const driverUser = alias(users, 'driver_user');
 
-export async function readOrderRecord(
-  db: Db,
-  id: string,
-): Promise<OrderRecord> {
+async function readRecord(db: Db, id: string) {
   const parties = await db
     .select({
       order: orders,
@@ -74,3 +52,11 @@ export async function readOrderRecord(
       .orderBy(repayments.createdAt),
   };
 }
+
+/** All that is known of an order. */
+export type OrderRecord = Awaited<ReturnType<typeof readRecord>>;
+
+export const findOrderRecord = async (
+  db: Db,
+  ref: OrderRef,
+): Promise<OrderRecord> => readRecord(db, (await findOrder(db, ref)).id);
