@@ -26,7 +26,10 @@ export const printOrderList = (
   printTable(
     listed.map(({ timeZone, lastFixAt, ...order }) => ({
       number: order.serial,
-      attention: attentionOf(order),
+      attention: joined(
+        attentionOf(order),
+        order.holdsDriver && 'job not closed',
+      ),
       status: statusOf(order),
       requested: localTime(order.requestedAt, timeZone),
       city: order.city,
@@ -90,6 +93,7 @@ function factsOf(record: OrderRecord): Record<string, unknown> {
       ...order.breakdown.map(line => `${line.kind} ${money(line.amount)}`),
     ),
     'Cancellation fee': order.cancelFee > 0 && money(order.cancelFee),
+    'Earlier debts with it': record.debts > 0 && money(record.debts),
     Payment: order.paymentType,
     Rating: rating && joined(`${rating.stars} of 5`, ...rating.tags),
     Comment: rating?.comment,

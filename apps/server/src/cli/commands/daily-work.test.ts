@@ -75,6 +75,29 @@ describe('order', () => {
     );
   });
 
+  test('an ended order stays listed while its driver has the goods', async () => {
+    const { order } = await fleet.job(['arrived', 'picked_up']);
+    await runCommand(orderCommand, 'end', order.id);
+    await change(order, { endedAt: new Date('2026-06-01') });
+    expect(await runCommand(orderCommand, 'list')).toMatch(
+      new RegExp(`job not closed .*${order.id}`),
+    );
+
+    await runCommand(orderCommand, 'end', order.id);
+    expect(await runCommand(orderCommand, 'list')).not.toContain(order.id);
+  });
+
+  test('show names an earlier debt that the driver collects', async () => {
+    const { customer, order } = await fleet.job(['arrived'], {
+      paymentType: 'cash',
+    });
+    await customer.cancel(order, 800);
+    const next = await customer.order({ paymentType: 'cash' });
+    expect(await runCommand(orderCommand, 'show', next.id)).toMatch(
+      /Earlier debts with it +€8.00/,
+    );
+  });
+
   test('show tells the whole story, by number or by id', async () => {
     const stops = {
       ...trip,

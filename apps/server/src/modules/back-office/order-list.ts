@@ -8,6 +8,7 @@ import {
   cities,
   driverLocations,
   needsAttention,
+  offers,
   orders,
   users,
 } from '../../core/db/schema';
@@ -25,6 +26,11 @@ const attentionS = 7 * 24 * 3600;
 const customer = alias(users, 'customer');
 const driver = alias(users, 'driver');
 
+/** It has ended, but its driver still has the goods or awaits cash, and gets no other job. */
+const holdsDriver = sql<boolean>`(${orders.endedAt} is not null and ${orders.id} = any(array(
+  select ${offers.orderId} from ${offers} where ${offers.state} = 'accepted'
+)))`;
+
 const selectListed = (db: Db) =>
   db
     .select({
@@ -34,6 +40,7 @@ const selectListed = (db: Db) =>
       cancelledBy: orders.cancelledBy,
       problem: orders.problem,
       deliveredFromAfar: orders.deliveredFromAfar,
+      holdsDriver,
       requestedAt: orders.requestedAt,
       currency: orders.currency,
       price: sql<number>`case when ${isActive} then ${orders.quoteAmount}
@@ -59,6 +66,7 @@ async function isOpenBusiness(core: Core): Promise<SQL | undefined> {
   const lately = addSeconds(core.clock.now(), -attentionS);
   return or(
     isActive,
+    holdsDriver,
     isWithin(await daysInCities(core, 0), orders.endedAt),
     and(needsAttention(orders), gte(orders.endedAt, lately)),
   );
@@ -76,7 +84,7 @@ async function involves({ db }: Core, phone: string): Promise<SQL | undefined> {
   return user ? or(placedBy(user.id), drivenBy(user.id)) : sql`false`;
 }
 
-/** With no filter: the active orders, today's, and the past week's that need a look. Those come first. */
+/** With no filter: the orders under way, today's, and the past week's that need a look. Those come first. */
 export async function listOrders(
   core: Core,
   { day, phone, status }: OrderFilter,
@@ -88,5 +96,10 @@ export async function listOrders(
   );
   return selectListed(core.db)
     .where(filter ?? (await isOpenBusiness(core)))
-    .orderBy(desc(needsAttention(orders)), desc(isActive), orders.serial);
+    .orderBy(
+      desc(needsAttention(orders)),
+      desc(holdsDriver),
+      desc(isActive),
+      orders.serial,
+    );
 }

@@ -12,7 +12,7 @@ import {
   repayments,
   users,
 } from '../../core/db/schema';
-import { isOwed } from '../payments/payment-views';
+import { debtsWithOrder, isOwed } from '../payments/payment-views';
 import { findOrder, type OrderRef } from '../service/find-order';
 
 const driverUser = alias(users, 'driver_user');
@@ -26,6 +26,7 @@ async function readRecord(db: Db, id: string) {
       driver: drivers,
       driverPhone: driverUser.phone,
       rating: ratings,
+      debts: debtsWithOrder,
     })
     .from(orders)
     .innerJoin(cities, eq(cities.id, orders.cityId))
