@@ -120,12 +120,29 @@ UPDATE "payments" p SET
   END
 FROM "orders" o WHERE o."id" = p."order_id";
 --> statement-breakpoint
-UPDATE "drivers" d SET "name" = u."name", "photo_url" = u."photo_url" FROM "users" u WHERE u."id" = d."user_id";
---> statement-breakpoint
-UPDATE "photos" SET "kind" = 'portrait' WHERE "kind" = 'profile' AND "owner_id" IN (SELECT "user_id" FROM "drivers");
---> statement-breakpoint
 UPDATE "vehicle_classes" SET "width_m" = 1.85, "length_m" = 4.5 WHERE "code" = 'small_van';
 --> statement-breakpoint
 UPDATE "vehicle_classes" SET "width_m" = 2.05, "length_m" = 5.9 WHERE "code" = 'van';
 --> statement-breakpoint
 UPDATE "cities" SET "time_zone" = 'Europe/Vilnius' WHERE ("centre"->>'lat')::float8 < 57;
+--> statement-breakpoint
+UPDATE "drivers" d SET "name" = u."name", "photo_url" = u."photo_url" FROM "users" u WHERE u."id" = d."user_id";
+--> statement-breakpoint
+UPDATE "photos" SET "kind" = 'portrait' WHERE "kind" = 'profile' AND "owner_id" IN (SELECT "user_id" FROM "drivers");
+--> statement-breakpoint
+-- While instances restart one at a time, a 0.1.0 one still records cash without these columns.
+CREATE FUNCTION "date_cash_payment"() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
+  IF NEW."state" = 'captured' THEN
+    NEW."settled_at" := now();
+    NEW."paid_to" := 'driver';
+    NEW."cash_holder_id" := (SELECT "driver_id" FROM "orders" WHERE "id" = NEW."order_id");
+  ELSE
+    NEW."owed_since" := now();
+  END IF;
+  RETURN NEW;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER "undated_cash" BEFORE INSERT OR UPDATE OF "state" ON "payments" FOR EACH ROW WHEN (
+  NEW."method_ref" IS NULL AND NEW."hold_ref" IS NULL AND NEW."settled_at" IS NULL AND NEW."owed_since" IS NULL
+  AND (NEW."kind", NEW."state") IN (('fare', 'captured'), ('cancel_fee', 'pending'))
+) EXECUTE FUNCTION "date_cash_payment"();

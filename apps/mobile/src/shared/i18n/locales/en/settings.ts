@@ -39,6 +39,6 @@ export const settings = {
     action: 'Delete profile',
     question: 'Delete your profile?',
     consequence:
-      'Your name, phone number, photo, addresses and payment methods are erased for good. Only the amounts and times of orders are kept, for accounting.',
+      'Your name, phone number, photo, addresses and payment methods are erased for good. Only the amounts and times of orders are kept, for accounting. If your number has been blocked, a hash of it stays until the block is lifted.',
   },
 };

@@ -41,6 +41,6 @@ export const settings: Finnish<typeof en.settings> = {
     action: 'Poista profiili',
     question: 'Poistetaanko profiilisi?',
     consequence:
-      'Nimesi, puhelinnumerosi, kuvasi, osoitteesi ja maksutapasi poistetaan pysyvästi. Vain tilausten summat ja ajat säilytetään kirjanpitoa varten.',
+      'Nimesi, puhelinnumerosi, kuvasi, osoitteesi ja maksutapasi poistetaan pysyvästi. Vain tilausten summat ja ajat säilytetään kirjanpitoa varten. Jos numerosi on estetty, sen tiiviste säilyy, kunnes esto poistetaan.',
   },
 };

@@ -42,6 +42,6 @@ export const settings: Lithuanian<typeof en.settings> = {
     action: 'Ištrinti profilį',
     question: 'Ištrinti jūsų profilį?',
     consequence:
-      'Jūsų vardas, telefono numeris, nuotrauka, adresai ir mokėjimo būdai bus ištrinti visam laikui. Apskaitai liks tik užsakymų sumos ir laikai.',
+      'Jūsų vardas, telefono numeris, nuotrauka, adresai ir mokėjimo būdai bus ištrinti visam laikui. Apskaitai liks tik užsakymų sumos ir laikai. Jei jūsų numeris užblokuotas, jo maišos kodas liks, kol jis bus atblokuotas.',
   },
 };
