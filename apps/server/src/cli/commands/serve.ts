@@ -10,6 +10,7 @@ import { createModules } from '../../app/modules';
 import { startServer } from '../../app/start-server';
 import type { Core } from '../../core/core';
 import { requireMode } from '../../core/db/mode';
+import { withRegionsLock } from '../../core/folder-lock';
 import { readSettings, type Settings } from '../../core/settings';
 import { webhookCodeSender } from '../../modules/auth/code-sender';
 import { listServedCities } from '../../modules/cities/city-directory';
@@ -35,7 +36,9 @@ async function rebuildUnfitRegions({ settings, log }: Core): Promise<void> {
   for (const { name, source, fault } of await listRegions(regionsDir)) {
     if (!fault) continue;
     log.warn({ region: name }, 'Building a region again');
-    await ensureRegion({ source, regionsDir }).catch(err =>
+    await withRegionsLock(regionsDir, () =>
+      ensureRegion({ source, regionsDir }),
+    ).catch(err =>
       log.error({ err, region: name }, 'Could not build the region'),
     );
   }
