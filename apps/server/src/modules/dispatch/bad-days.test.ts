@@ -155,6 +155,9 @@ describe('an order that the operator ends with goods aboard', () => {
       'picked_up',
     ]);
     await end(order);
+    await expect(customer.call(endpoints.deleteProfile)).rejects.toMatchObject(
+      refusal('active_order'),
+    );
     expect((await driver.state()).job).toMatchObject({
       status: 'cancelled',
       nextSteps: ['goods_returned'],
@@ -163,6 +166,7 @@ describe('an order that the operator ends with goods aboard', () => {
     });
 
     expect((await driver.step(order, 'goods_returned')).job).toBeNull();
+    await customer.call(endpoints.deleteProfile);
   });
 
   test('frees its driver when it is ended again', async () => {

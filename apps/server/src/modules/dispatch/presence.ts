@@ -1,25 +1,13 @@
-import {
-  metresBetween,
-  timing,
-  type Point,
-  type StopRole,
-} from '@cargo-ride/contract';
-import polyline from '@mapbox/polyline';
+import { metresBetween, timing, type StopRole } from '@cargo-ride/contract';
 import { secondsBetween } from '../../core/clock';
 import type { Db } from '../../core/db/database';
 import type { OrderRow } from '../../core/db/schema';
 import { RefusalError } from '../../core/refusal';
 import { readLastFix } from '../orders/last-fix';
+import { pointsOf } from '../orders/route-progress';
 
 const radiusM = 150;
 const maxErrorM = 100;
-
-/** A door may lie far from its road, so the route's end counts as the stop too. */
-function pointsOf(order: OrderRow, role: StopRole): Point[] {
-  const line = polyline.decode(order.route.polyline);
-  const kerb = role === 'pickup' ? line.slice(0, 1) : line.slice(-1);
-  return [order[role], ...kerb.map(([lat, lng]) => ({ lat, lng }))];
-}
 
 /** The refusal for an order whose driver has no fresh fix at the stop, or else null. */
 export async function absenceFrom(
@@ -36,8 +24,11 @@ export async function absenceFrom(
       `No position has come in the last ${timing.fixLifetimeS} s.`,
     );
 
+  // A door may lie far from its road, so the route's end counts as the stop too.
+  const kerb = pointsOf(order.route).at(role === 'pickup' ? 0 : -1);
   const awayM = Math.min(
-    ...pointsOf(order, role).map(point => metresBetween(fix, point)),
+    metresBetween(fix, order[role]),
+    metresBetween(fix, kerb ?? order[role]),
   );
   return awayM <= radiusM + Math.min(fix.accuracyM, maxErrorM)
     ? null

@@ -18,7 +18,7 @@ import {
 } from './order-store';
 import { isUnpaid } from './owed-payments';
 
-interface Parties {
+interface Debt extends Money, Pick<PaymentRow, 'kind'> {
   number: number;
   order: string;
   customer: string | null;
@@ -28,19 +28,13 @@ interface Parties {
 const phoneOf = (userId: Column): SQL<string | null> =>
   sql`(select ${users.phone} from ${users} where ${users.id} = ${userId})`;
 
-const parties = {
-  number: orders.serial,
-  order: orders.id,
-  customer: phoneOf(orders.customerId),
-  driver: phoneOf(orders.driverId),
-};
-
-export const listDebts = (
-  db: Db,
-): Promise<(Parties & Money & Pick<PaymentRow, 'kind'>)[]> =>
+export const listDebts = (db: Db): Promise<Debt[]> =>
   db
     .select({
-      ...parties,
+      number: orders.serial,
+      order: orders.id,
+      customer: phoneOf(orders.customerId),
+      driver: phoneOf(orders.driverId),
       kind: payments.kind,
       amount: payments.amount,
       currency: payments.currency,

@@ -55,7 +55,7 @@ export function JobPanel({ job }: { job: Job }): ReactElement {
       {!!job.goodsNote && (
         <Notice tone="neutral" icon="cube-outline" text={job.goodsNote} />
       )}
-      <JobWaysOut key={job.status} job={job} />
+      <JobWaysOut job={job} />
     </>
   );
 }

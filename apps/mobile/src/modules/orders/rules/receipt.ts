@@ -9,7 +9,7 @@ import type { Format } from '../../../shared/format';
 import { costOf, endedUndelivered } from './order-stage';
 import { paymentLines, type PaymentLine } from './payment-lines';
 
-export interface ReceiptRow {
+interface ReceiptRow {
   name: string;
   detail?: string;
   value: string;
