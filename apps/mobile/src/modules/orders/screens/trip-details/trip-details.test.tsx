@@ -131,3 +131,12 @@ it("corrects a stop's details while the order is active", async () => {
     standInServer.callsTo(endpoints.correctStop).map(({ body }) => body),
   ).toEqual([{ role: 'dropoff', unit: 'B 7', note: 'Code 1379' }]);
 });
+
+it("leaves out the driver's advice on an approximate pin", async () => {
+  const order = aDeliveredOrder();
+  await openDetails({
+    ...order,
+    dropoff: { ...order.dropoff, precision: 'interpolated' },
+  });
+  expect(screen.queryByText(/pin is approximate/)).toBeNull();
+});
