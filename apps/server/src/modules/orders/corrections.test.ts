@@ -3,6 +3,7 @@ import {
   type Order,
   type StopCorrection,
 } from '@cargo-ride/contract';
+import { sampleDoor, sampleFacts } from '@cargo-ride/geo/sample/testing';
 import { expect, test } from 'vitest';
 import { refusal, trip, useFleet } from './testing/fleet';
 
@@ -49,7 +50,27 @@ test("a correction replaces a stop's details, and the driver is told", async () 
   ).toEqual(corrected);
 });
 
-test('a flat in another staircase drops the old door', async () => {
+test('a flat in another staircase moves the pin to its door', async () => {
+  const customer = await fleet.customer();
+  const house = sampleDoor('Bulevardi', '20');
+  const doors = fleet.server.services.geocoder.entrances(house);
+  const atDoor = (letter: string, unit: string) => {
+    const { lat, lng, ...door } = doors.find(({ ref }) => ref === letter)!;
+    return { ...house, lat, lng, entrance: door, unit };
+  };
+  const order = await customer.order({
+    stops: { ...sampleFacts.trips.finnish, dropoff: atDoor('C', 'C 26') },
+  });
+
+  const { dropoff } = await customer.call(
+    endpoints.correctStop,
+    correction(order, { unit: 'a 2' }),
+  );
+  expect(dropoff).toEqual({ ...order.dropoff, ...atDoor('A', 'a 2') });
+  await customer.cancel(order);
+});
+
+test('a flat in a staircase that the map lacks drops the old door', async () => {
   const { customer, order } = await fleet.job([], { stops });
   const { dropoff } = await customer.call(
     endpoints.correctStop,

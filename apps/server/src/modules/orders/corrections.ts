@@ -1,29 +1,40 @@
-import type { Stop, StopCorrection, StopRole } from '@cargo-ride/contract';
+import {
+  entranceOfUnit,
+  type Stop,
+  type StopCorrection,
+  type StopRole,
+} from '@cargo-ride/contract';
+import type { Geocoder } from '@cargo-ride/geo/geocoder';
 import { isEqual, omit, pickBy } from 'es-toolkit';
-import type { Core } from '../../core/core';
+import type { OrderContext } from './context';
 import { lockOrder, reviseOrder, wrongStatus } from './order-store';
 
-const staircaseOf = (unit = ''): string =>
-  /^\p{L}+/u.exec(unit)?.[0].toUpperCase() ?? unit;
+/** A stop on a staircase's door follows its flat to another. Where the map lacks that, it names no door. */
+function atDoorOfFlat(stop: Stop, geocoder: Geocoder): Stop {
+  const { entrance, unit, ...place } = stop;
+  if (entrance?.kind !== 'staircase' || !unit) return stop;
+  if (entranceOfUnit([{ ...place, ...entrance }], unit)) return stop;
+  const door = entranceOfUnit(geocoder.entrances(stop), unit);
+  if (!door) return { ...place, unit };
+  const { lat, lng, ...other } = door;
+  return { ...stop, lat, lng, entrance: other };
+}
 
-/** A door that was found from the flat no longer holds when the flat is in another staircase. */
-function corrected(stop: Stop, correction: StopCorrection): Stop {
+function corrected(
+  stop: Stop,
+  correction: StopCorrection,
+  geocoder: Geocoder,
+): Stop {
   const changed = {
     ...omit(stop, ['unit', 'note', 'contactName', 'contactPhone']),
     ...pickBy(correction, Boolean),
   };
-  const isAnotherDoor =
-    stop.entrance?.kind === 'staircase' &&
-    changed.unit !== undefined &&
-    ![stop.unit, stop.entrance.ref].some(
-      known => staircaseOf(known) === staircaseOf(changed.unit),
-    );
-  return isAnotherDoor ? omit(changed, ['entrance']) : changed;
+  return changed.unit === stop.unit ? changed : atDoorOfFlat(changed, geocoder);
 }
 
 /** A repeat changes nothing. */
 export const correctStop = (
-  { db, clock }: Core,
+  { db, clock, geocoder }: OrderContext,
   customerId: string,
   id: string,
   { role, ...correction }: StopCorrection & { role: StopRole },
@@ -31,7 +42,7 @@ export const correctStop = (
   db.transaction(async tx => {
     const order = await lockOrder(tx, id, { customerId });
     if (order.endedAt) throw wrongStatus(order);
-    const stop = corrected(order[role], correction);
+    const stop = corrected(order[role], correction, geocoder);
     if (isEqual(stop, order[role])) return;
     await reviseOrder(tx, id, {
       [role]: stop,
