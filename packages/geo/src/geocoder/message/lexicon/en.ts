@@ -88,14 +88,18 @@ export const en = {
   wrote: `wrote original_message forwarded_message`,
   abbreviation: `tel mob no st apt mr mrs ms ave attn`,
   nearby: `opposite across near nearby next_to close_to behind beside past via same_building_as`,
-  /** No name, and a shield against other senses and languages. */
+  /** "Be" in the past. */
   past: `was were`,
   hour: `three four five six seven eight nine ten eleven noon`,
   cancel: `cancel cancelled`,
+  /** What a form, a profile or an earlier message had. */
   recorded: `says shows listed saved said gave wrote typed entered profile system account autofill* google on_file`,
   flat: `flat apt apartment unit`,
+  /** A name follows, even in small letters. */
   named: `ask_for name surname name_is`,
+  /** Makes another street of the name after it. */
   qualifier: `upper lower`,
+  /** No name, and a shield against other senses and languages. */
   other: `hi hello hey dear thank tel mob* whatsapp customer sales subject (dont|do_not)_(forget|worry) no_(problem|worries|rush|hurry) why_not right_now good_(morning|afternoon|evening)`,
 };
 

@@ -8,7 +8,7 @@ import { findNames } from './names';
 import { findLoneNumbers } from './numbers';
 import { findPhrases } from './street-phrases';
 
-const [maxPhrases, maxPins] = [30, 8];
+const [maxPhrases, maxPins] = [20, 6];
 
 /** Every place that a text names, in its order. The streets are found first, as their country hints at the language. */
 export function findMentions(

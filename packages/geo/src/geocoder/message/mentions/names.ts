@@ -1,9 +1,10 @@
 import type { Country } from '@cargo-ride/contract';
-import { sortBy, uniq } from 'es-toolkit';
+import { isEqual, sortBy, takeRightWhile, uniq } from 'es-toolkit';
 import type { Catalogue } from '../../catalogue/catalogue';
 import { matchNames, type NameMatch } from '../../search/match-names';
 import { findMentions, type Mention } from '../../search/mentions';
 import { spanOf, type Token } from '../../text';
+import { anyOf } from '../lexicon';
 import type { Located } from '../spans';
 
 /** Words of a message that spell a street or an area of the map, by design or by chance. */
@@ -11,9 +12,12 @@ export type KnownName = Mention &
   Located & { country: Country; large: boolean };
 
 /** Of a long text, only the words nearest to numbers are tried against the map, and typos before fewer numbers. */
-const [maxWords, maxMisspelt] = [120, 6];
+const [maxWords, maxMisspelt] = [100, 6];
 /** "Kryžiokų Sodų 9-oji g." */
 const mostWordsInName = 5;
+const leadsUp = RegExp(
+  `^(?=..)${anyOf('pickup', 'dropoff', 'from', 'to', 'at', 'be', 'address')}$`,
+);
 
 /** The streets that a run of words is one letter away from. A typo never joins a stray word to the name: "i Ozo g." */
 function asMisspelt({ index, tokens, hits }: NameMatch): Mention[] {
@@ -44,7 +48,21 @@ export function findNames({ indexes }: Catalogue, all: Token[]): KnownName[] {
     .flatMap(each => findMentions([each]))
     .filter(({ spelling }) => spelling === 'exact');
   const misspelt = numbers.slice(0, maxMisspelt).flatMap(at => {
-    const words = all.slice(Math.max(0, at - mostWordsInName), at);
+    const words = takeRightWhile(
+      all.slice(Math.max(0, at - mostWordsInName), at),
+      (token, own, run) =>
+        own === run.length - 1
+          ? !token.isNumber
+          : token.phrase === run.at(-1)!.phrase && !leadsUp.test(token.word),
+    );
+    // Correcting is slow, and needless where the words are a whole street already.
+    if (
+      exact.some(
+        ({ tokens, cost, streets }) =>
+          streets[0] && cost === 0 && isEqual(spanOf(tokens), spanOf(words)),
+      )
+    )
+      return [];
     return match(words, 1).filter(each => each.tokens.at(-1) === all[at - 1]);
   });
   const names = [...exact, ...misspelt.flatMap(asMisspelt)].map(name => ({

@@ -17,7 +17,7 @@ const isHouse = scale(`
   otherNumber -1   (digits|aTime|aOther ~~~ (; ~~~)? / aFigure ~) @!withFlat&!namesOld   -- Hinta 50 €, eiku 40
   calledSo     1   (correction|not|wrong ~~~ number|address / number|address ~ correction|apology) ${leadsUp} @
 `);
-const maxNumbers = 30;
+const maxNumbers = 16;
 const denial = pattern('', `${anyOf('not')} (\\d+)`);
 
 /** The number that a correction names as the wrong one: the 12 of "ei 12 vaan 14" and of "14, not 12". */

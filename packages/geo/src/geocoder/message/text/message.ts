@@ -30,7 +30,7 @@ export interface Mention extends Focus {
 }
 
 /** More than a real message needs, and few enough to answer at once. */
-const [maxSearches, longestReach] = [10, 40];
+const [maxSearches, longestReach] = [10, 30];
 
 /** A text with its words, and the map to look its places up in. */
 export class Message {
