@@ -67,8 +67,9 @@ function lookUp(message: Message, query: Query, town?: Located) {
     typedAddress || !/area|place/.test(precision) ? best : undefined;
   if (!town || query.localities) return anywhere;
   const there = message.find({ ...query, localities: [message.quote(town)] });
-  if (!isDoor(there) || there.place.town === best?.place.town) return anywhere;
-  return isDoor(anywhere) ? { ...there, doubts: { tied: true } } : there;
+  if (!isDoor(there)) return anywhere;
+  const tied = isDoor(anywhere) && anywhere.place.town !== there.place.town;
+  return tied ? { ...there, doubts: { tied } } : there;
 }
 
 /** The street phrases that are addresses, each with its place. */
