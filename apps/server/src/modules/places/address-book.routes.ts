@@ -1,12 +1,12 @@
 import { endpoints } from '@cargo-ride/contract';
 import type { Db } from '../../core/db/database';
+import { recentPlaces, savedPlaces } from '../../core/db/schema';
 import { done, route, type Route } from '../../core/http/route';
 import {
   addRecentPlace,
   clearRecentPlaces,
   readAddressBook,
-  removeRecentPlace,
-  removeSavedPlace,
+  removePlace,
   replaceSavedPlace,
   savePlace,
 } from './address-book';
@@ -20,7 +20,7 @@ export const addressBookRoutes = (db: Db): Route[] => [
     replaceSavedPlace(db, { userId, id: params.id }, body),
   ),
   route(endpoints.removeSavedPlace, async ({ userId, params }) => {
-    await removeSavedPlace(db, { userId, id: params.id });
+    await removePlace(db, savedPlaces, { userId, id: params.id });
     return done;
   }),
   route(endpoints.addRecentPlace, async ({ userId, body }) => {
@@ -28,7 +28,7 @@ export const addressBookRoutes = (db: Db): Route[] => [
     return done;
   }),
   route(endpoints.removeRecentPlace, async ({ userId, params }) => {
-    await removeRecentPlace(db, { userId, id: params.id });
+    await removePlace(db, recentPlaces, { userId, id: params.id });
     return done;
   }),
   route(endpoints.clearRecentPlaces, async ({ userId }) => {

@@ -22,8 +22,10 @@ interface OwnedId {
   id: string;
 }
 
-const isOwned = ({ userId, id }: OwnedId): SQL | undefined =>
-  and(eq(savedPlaces.id, id), eq(savedPlaces.userId, userId));
+type PlaceTable = typeof savedPlaces | typeof recentPlaces;
+
+const isOwned = (table: PlaceTable, { userId, id }: OwnedId): SQL | undefined =>
+  and(eq(table.id, id), eq(table.userId, userId));
 
 function refuseIfNone(changedRows: unknown[]): void {
   if (changedRows.length === 0) {
@@ -88,14 +90,18 @@ export async function replaceSavedPlace(
   await db
     .update(savedPlaces)
     .set({ name, stop })
-    .where(isOwned(owned))
+    .where(isOwned(savedPlaces, owned))
     .returning()
     .then(refuseIfNone);
   return { id: owned.id, name, ...stop };
 }
 
-export const removeSavedPlace = (db: Db, owned: OwnedId): Promise<void> =>
-  db.delete(savedPlaces).where(isOwned(owned)).returning().then(refuseIfNone);
+export const removePlace = (
+  db: Db,
+  table: PlaceTable,
+  owned: OwnedId,
+): Promise<void> =>
+  db.delete(table).where(isOwned(table, owned)).returning().then(refuseIfNone);
 
 const isSameDoor = (one: Place, other: Place): boolean =>
   one.label === other.label &&
@@ -120,16 +126,6 @@ export const addRecentPlace = (
     await tx.delete(recentPlaces).where(inArray(recentPlaces.id, droppedIds));
     await tx.insert(recentPlaces).values({ userId, stop });
   });
-
-export const removeRecentPlace = (
-  db: Db,
-  { userId, id }: OwnedId,
-): Promise<void> =>
-  db
-    .delete(recentPlaces)
-    .where(and(eq(recentPlaces.id, id), eq(recentPlaces.userId, userId)))
-    .returning()
-    .then(refuseIfNone);
 
 export async function clearRecentPlaces(db: Db, userId: string): Promise<void> {
   await db.delete(recentPlaces).where(eq(recentPlaces.userId, userId));

@@ -5,10 +5,16 @@ import { createStyles } from '../../../shared/theme';
 import { FormField, Row, Stack } from '../../../shared/ui';
 import type { DetailsForm } from '../hooks/use-details-form.hook';
 
+interface DetailsFieldsProps {
+  control: DetailsForm['control'];
+  onChangeUnit?: (typed: string) => void;
+}
+
 /** A stop's flat, note and contact, two to a line where they fit. */
 export function DetailsFields({
   control,
-}: Pick<DetailsForm, 'control'>): ReactElement {
+  onChangeUnit,
+}: DetailsFieldsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const optional = { control, placeholder: t('common.optional') };
@@ -23,6 +29,7 @@ export function DetailsFields({
             autoCapitalize="characters"
             autoCorrect={false}
             maxLength={maxLength.unit}
+            onChangeText={onChangeUnit}
           />
         </Stack>
         <Stack style={styles.long}>

@@ -12,7 +12,7 @@ import {
   Text,
 } from '../../../shared/ui';
 import type { MessageReading } from '../hooks/use-message-reading.hook';
-import { joinParts, writeAddress } from '../rules/address-text';
+import { joinParts, writeWithTown } from '../rules/address-text';
 import { fromMessage } from '../rules/choice';
 import { StopSummary } from './stop-summary.component';
 
@@ -73,10 +73,7 @@ export function MessageSheet({
               key={index}
               icon="swap-horizontal"
               iconColor="link"
-              title={joinParts(
-                [writeAddress(other.place), other.place.town],
-                ', ',
-              )}
+              title={writeWithTown(other.place)}
               subtitle={joinParts([
                 t(`address.message.why.${other.why}`),
                 t(`address.message.useAs.${reading.roleFor(other)}`),

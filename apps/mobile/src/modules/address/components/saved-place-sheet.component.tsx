@@ -5,7 +5,7 @@ import { useFormat } from '../../../shared/format';
 import { errorText } from '../../../shared/i18n';
 import { Button, Notice, Sheet, Text } from '../../../shared/ui';
 import { usePlaceSaving } from '../hooks/use-place-saving.hook';
-import { detailsOf, joinParts, writeAddress } from '../rules/address-text';
+import { detailsOf, joinParts, writeWithTown } from '../rules/address-text';
 import { PlaceNameField } from './place-name-field.component';
 
 export interface SavedPlaceSheetProps {
@@ -45,7 +45,7 @@ function NamingForm({
   return (
     <>
       <Text color="textSecondary">
-        {joinParts([writeAddress(stop.place), stop.place.town, details])}
+        {joinParts([writeWithTown(stop.place), details])}
       </Text>
       <PlaceNameField control={control} />
       {error && <Notice tone="danger" text={errorText(error)} />}

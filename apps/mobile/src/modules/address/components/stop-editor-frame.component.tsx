@@ -1,6 +1,6 @@
 import type { Entrance } from '@cargo-ride/contract';
-import type { ReactElement, ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MapView, type DoorPin } from '../../../shared/map';
 import { createStyles } from '../../../shared/theme';
@@ -83,7 +83,10 @@ export function StopEditorFrame({
       </Row>
       <PinNotice editor={editor} onSeeOthers={onSeeOthers} />
       {children}
-      <DetailsFields control={editor.form.control} />
+      <DetailsFields
+        control={editor.form.control}
+        onChangeUnit={editor.followUnit}
+      />
     </MapFrame>
   );
 }

@@ -16,6 +16,7 @@ import {
   joinParts,
   localityOf,
   writeAddress,
+  writeWithTown,
 } from '../rules/address-text';
 import type { Choice } from '../rules/choice';
 import { describeEntrance } from '../rules/wording';
@@ -42,7 +43,7 @@ export function StopSummary({
   const styles = useStyles();
   const { place, doubt } = stop;
   const roleName = t(`common.stops.${role}`);
-  const address = joinParts([writeAddress(place), place.town], ', ');
+  const address = writeWithTown(place);
   const details = joinParts([
     place.entrance && describeEntrance(t, place.entrance),
     detailsOf(stop, useFormat()),

@@ -23,7 +23,7 @@ type Details = Pick<Stop, keyof Typed>;
 
 export interface DetailsForm extends Pick<
   UseFormReturn<Typed>,
-  'control' | 'subscribe' | 'setValue'
+  'control' | 'setValue'
 > {
   isDirty: boolean;
   /** Undoes the edits that may still hold this stop's flat, code or contact. */
@@ -35,7 +35,7 @@ export interface DetailsForm extends Pick<
 /** A stop's flat, note and contact. Given another stop, the fields that nobody typed in follow it. */
 export function useDetailsForm(stop: PlacedStop): DetailsForm {
   const format = useFormat();
-  const { control, subscribe, setValue, resetField, handleSubmit, formState } =
+  const { control, setValue, resetField, handleSubmit, formState } =
     useForm<Typed>({
       resolver: zodResolver(schema),
       values: {
@@ -49,7 +49,6 @@ export function useDetailsForm(stop: PlacedStop): DetailsForm {
 
   return {
     control,
-    subscribe,
     setValue,
     isDirty: Object.keys(formState.dirtyFields).length > 0,
     letGoOf(left) {

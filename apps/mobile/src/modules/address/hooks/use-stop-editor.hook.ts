@@ -41,6 +41,8 @@ export interface StopEditor {
   isReady: boolean;
   movePin: (point: Point) => void;
   pickDoor: (door: PlacedEntrance) => void;
+  /** Takes the pin to the door that a retyped staircase or flat is behind. */
+  followUnit: (typed: string) => void;
   keepAddress: () => void;
   replaceAddress: (found: Choice) => void;
   /** Makes a handler that is given the whole edited stop, once it is valid. */
@@ -91,21 +93,6 @@ export function useStopEditor(stop?: Choice, near?: Point): StopEditor {
   const firstDoors = useQuery(doorsQuery(original?.place)).data ?? [];
   const doors = useQuery(doorsQuery(named)).data ?? [];
   const unit = useWatch({ control: form.control, name: 'unit' });
-  const followUnit = useEffectEvent((typed: string) => {
-    const next = followingUnit(place, doors, { before: unit, after: typed });
-    if (next && !isNaming) setEdit({ original, address: next });
-  });
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({
-        name: 'unit',
-        formState: { values: true },
-        callback: ({ type, values }) =>
-          type === 'change' && followUnit(values.unit),
-      }),
-    [subscribe],
-  );
 
   return {
     camera: cameraOn(original?.place, firstDoors, first.near),
@@ -121,6 +108,10 @@ export function useStopEditor(stop?: Choice, near?: Point): StopEditor {
     pickDoor(door) {
       setEdit({ original, address: atDoor(place, door) });
       form.setValue('unit', unitAtDoor(unit, door), { shouldDirty: true });
+    },
+    followUnit(typed) {
+      const next = followingUnit(place, doors, { before: unit, after: typed });
+      if (next && !isNaming) setEdit({ original, address: next });
     },
     keepAddress: () =>
       setEdit({

@@ -1,9 +1,7 @@
 import {
   endpoints,
   type NewSavedPlace,
-  type Place,
   type PlacedStop,
-  type SavedPlace,
 } from '@cargo-ride/contract';
 import { queryOptions } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
@@ -11,7 +9,7 @@ import { reasonOf } from '../../../core/api/api-error';
 import { request } from '../../../core/api/request';
 import { newId } from '../../../core/ids';
 import { keptOffline, queryClient } from '../../../core/query/query-client';
-import { isSameFlat } from '../rules/same-door';
+import { savedAt } from '../rules/same-door';
 
 export const addressBookQuery = queryOptions({
   ...keptOffline,
@@ -33,12 +31,10 @@ export function placeSaver(
 
   return async body => {
     const { saved } = await request(endpoints.getAddressBook);
-    const savedAt = (door?: Place): SavedPlace | undefined =>
-      door && saved.find(({ place }) => isSameFlat(place, door));
     const old =
       saved.find(entry => entry.id === id) ??
-      savedAt(sent?.body.place) ??
-      savedAt(body.place);
+      (sent && savedAt(saved, sent.body.place)) ??
+      savedAt(saved, body.place);
 
     if (old) {
       const params = { id: old.id };

@@ -44,6 +44,9 @@ export function writeAddress(place: Place): string {
   return `${nameOf(place)}${flatSeparator}${unit}`;
 }
 
+export const writeWithTown = (place: Place): string =>
+  joinParts([writeAddress(place), place.town], ', ');
+
 /** Reads "B 7" as stair B, flat 7. Free text, such as "Dock 2", has neither. */
 export function splitUnit(unit = ''): { stair?: string; flat?: string } {
   const [, stair, flat] = /^([A-ZÅÄÖ])? ?(\d+[a-z]?)?$/i.exec(unit) ?? [];

@@ -3,7 +3,13 @@ import { joinParts, nameOf, writeAddress } from './address-text';
 import { fromMemory, fromSearch, type Choice } from './choice';
 import { heldFirst } from './held-row';
 import { matchKnown, type Span } from './known-match';
-import { isSameAddress, isSameFlat, numberedName, overHeld } from './same-door';
+import {
+  isSameAddress,
+  isSameFlat,
+  numberedName,
+  overHeld,
+  savedAt,
+} from './same-door';
 
 /** One row that the customer can pick. */
 export interface PlaceOption {
@@ -28,7 +34,7 @@ export const knownOptions = ({ saved, recent }: AddressBook): PlaceOption[] => [
     stop: fromMemory(entry),
   })),
   ...recent
-    .filter(({ place }) => !saved.some(one => isSameFlat(one.place, place)))
+    .filter(({ place }) => !savedAt(saved, place))
     .map((entry): PlaceOption => ({
       key: entry.id,
       origin: 'recent',

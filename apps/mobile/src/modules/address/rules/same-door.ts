@@ -1,4 +1,8 @@
-import { metresBetween, type Place } from '@cargo-ride/contract';
+import {
+  metresBetween,
+  type Place,
+  type SavedPlace,
+} from '@cargo-ride/contract';
 import { nameOf } from './address-text';
 import type { Choice } from './choice';
 
@@ -29,6 +33,11 @@ export const isSameAddress = (one: Place, other: Place): boolean =>
 
 export const isSameFlat = (one: Place, other: Place): boolean =>
   isSameAddress(one, other) && (one.unit ?? '') === (other.unit ?? '');
+
+export const savedAt = (
+  saved: SavedPlace[],
+  door: Place,
+): SavedPlace | undefined => saved.find(({ place }) => isSameFlat(place, door));
 
 /** The map's own point gives way to the new flat's staircase. One that the customer chose does not. */
 const followsFlat = ({ precision, entrance }: Place, found: Place): boolean =>

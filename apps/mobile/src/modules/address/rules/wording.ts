@@ -34,9 +34,9 @@ export function caveatOf(
 ): string | false {
   if (doubt && doubt.reason !== 'inexact') {
     const { reason, words } = doubt;
-    return words
-      ? t('address.row.ignored', { words })
-      : t(reason === 'tie' ? 'address.row.tie' : 'address.row.check');
+    if (words) return t('address.row.ignored', { words });
+    const isNamed = reason === 'tie' || reason === 'farOff';
+    return t(`address.row.${isNamed ? reason : 'check'}`);
   }
   if (!isApproximate(place)) return false;
   if (place.typedAddress)

@@ -7,7 +7,7 @@ import {
   removeRecentPlace,
 } from '../../repositories/address-book.repository';
 import { knownOptions, type PlaceOption } from '../../rules/place-options';
-import { isSameFlat } from '../../rules/same-door';
+import { savedAt } from '../../rules/same-door';
 
 interface SavedPlacesViewModel {
   query: PendingQuery;
@@ -39,7 +39,7 @@ export function useSavedPlacesViewModel(): SavedPlacesViewModel {
     edit({ key, origin, stop }) {
       const savedAlready =
         origin === 'recent'
-          ? book?.saved.find(({ place }) => isSameFlat(place, stop.place))
+          ? savedAt(book?.saved ?? [], stop.place)
           : undefined;
       navigation.navigate('SavedPlace', { id: savedAlready?.id ?? key });
     },

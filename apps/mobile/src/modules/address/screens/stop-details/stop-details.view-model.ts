@@ -11,7 +11,7 @@ import {
   type StopEditor,
 } from '../../hooks/use-stop-editor.hook';
 import { addressBookQuery } from '../../repositories/address-book.repository';
-import { isSameFlat } from '../../rules/same-door';
+import { savedAt } from '../../rules/same-door';
 import { searchTermsOf } from '../../rules/search-terms';
 import { placeChosen, selectDraft } from '../../store/draft.slice';
 
@@ -33,10 +33,9 @@ export function useStopDetailsViewModel(role: StopRole): StopDetailsViewModel {
   const editor = useStopEditor(field.chosen, near);
 
   const [toSave, setToSave] = useState<PlacedStop>();
-  const unit = editor.unit.trim();
-  const saved = useQuery(addressBookQuery).data?.saved.find(({ place }) =>
-    isSameFlat(place, { ...editor.place, unit }),
-  );
+  const book = useQuery(addressBookQuery).data;
+  const saved =
+    book && savedAt(book.saved, { ...editor.place, unit: editor.unit.trim() });
 
   const [isConfirmed, setIsConfirmed] = useState(false);
   const leave = useEffectEvent(() => flow.leave(role));

@@ -30,6 +30,7 @@ export const address = {
     recent: 'Recent',
     ignored: 'No match for “{{words}}”',
     tie: 'One of several that fit',
+    farOff: 'Far from you',
     check: 'Check this address',
     estimated: 'Estimated position',
     unknownNumber: 'Number not on our map',

@@ -33,6 +33,7 @@ export const address: Finnish<typeof en.address> = {
     recent: 'Viimeksi käytetty',
     ignored: 'Ei osumaa: ”{{words}}”',
     tie: 'Yksi useasta sopivasta',
+    farOff: 'Kaukana sinusta',
     check: 'Tarkista osoite',
     estimated: 'Arvioitu sijainti',
     unknownNumber: 'Numeroa ei ole kartallamme',

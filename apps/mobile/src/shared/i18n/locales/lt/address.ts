@@ -33,6 +33,7 @@ export const address: Lithuanian<typeof en.address> = {
     recent: 'Neseniai',
     ignored: 'Nerasta: „{{words}}“',
     tie: 'Vienas iš kelių tinkamų',
+    farOff: 'Toli nuo jūsų',
     check: 'Patikrinkite adresą',
     estimated: 'Apytikslė vieta',
     unknownNumber: 'Numerio nėra mūsų žemėlapyje',
