@@ -13,7 +13,8 @@ const everyScreen = readdirSync(appDir, { recursive: true, encoding: 'utf8' })
   .filter(file => file.endsWith('.screen.tsx'))
   .map(file => basename(file, '.screen.tsx'));
 
-const productName = 'Cargo Transport Ride';
+/** The product's name and the demo operator's, which no language translates. */
+const names = 'Cargo Transport Ride demo';
 const smallPhone = {
   at: trip.pickup,
   viewport: { width: 320, height: 640 },
@@ -23,7 +24,7 @@ const startingWith = (text: string) => new RegExp(`^${text.split('{{')[0]}`);
 
 /** Checks each screen that a tour reaches for English, and for text that is cut off. */
 function inspectorFor(language: Language) {
-  const ownWords = new Set(wordsOf([textsIn(language), productName]));
+  const ownWords = new Set(wordsOf([textsIn(language), names]));
   const englishWords = new Set(
     wordsOf(textsIn('en')).filter(word => !ownWords.has(word)),
   );
@@ -125,8 +126,10 @@ for (const [title, language, ownName, locale] of [
 
     await test.step('the trip, for customer and driver', async () => {
       const account = await server.addDriver(trip.pickup);
-      await account.call(endpoints.changeProfile, { body: { name: 'Eero' } });
-      const cab = await openApp({ ...smallPhone, account, locale });
+      await account.call(endpoints.changeProfile, {
+        body: { name: 'Eero', language },
+      });
+      const cab = await openApp({ ...smallPhone, account });
       await tab(cab, t.tabs.Driver).click();
       await cab
         .getByRole('switch', { name: t.driver.location.simulated })
