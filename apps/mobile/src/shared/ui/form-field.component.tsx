@@ -9,7 +9,7 @@ import { Field, type FieldProps } from './field.component';
 
 interface FormFieldProps<Values extends FieldValues, Output> extends Omit<
   FieldProps,
-  'value' | 'onChangeText' | 'onBlur' | 'ref'
+  'value' | 'onBlur' | 'ref'
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
@@ -22,6 +22,7 @@ export function FormField<Values extends FieldValues, Output>({
   name,
   invalidText,
   error,
+  onChangeText,
   ...props
 }: FormFieldProps<Values, Output>): ReactElement {
   return (
@@ -33,7 +34,10 @@ export function FormField<Values extends FieldValues, Output>({
           {...props}
           ref={field.ref}
           value={field.value ?? ''}
-          onChangeText={field.onChange}
+          onChangeText={text => {
+            field.onChange(text);
+            onChangeText?.(text);
+          }}
           onBlur={field.onBlur}
           error={
             fieldState.error ? (invalidText ?? fieldState.error.message) : error
