@@ -1,7 +1,8 @@
 import { reverse } from '../../reverse';
 import { tokenise } from '../../text';
 import { distinct, overlap, strikeOut } from '../spans';
-import { Message, type Mention, type Text } from '../text/message';
+import { Message, type Mention } from '../text/message';
+import type { Text } from '../text/words';
 import { findAddresses } from './addresses';
 import { findCorners, findLandmarks } from './landmarks';
 import { findNames } from './names';

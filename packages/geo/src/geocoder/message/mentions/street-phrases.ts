@@ -5,7 +5,7 @@ import { fold } from '../../text';
 import { anyOf } from '../lexicon';
 import { profiles } from '../profiles';
 import { around, findAll, textBefore, type Located } from '../spans';
-import type { Text } from '../text/message';
+import type { Text } from '../text/words';
 import type { KnownName } from './names';
 
 /** Words shaped like a street address. */

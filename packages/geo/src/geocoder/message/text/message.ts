@@ -6,12 +6,7 @@ import { fits, withFacts, type Facts } from '../evidence';
 import type { KnownName } from '../mentions/names';
 import { directionOf, profiles, type Profile } from '../profiles';
 import type { Located } from '../spans';
-import type { Figures } from './figures';
-import type { Turn } from './turns';
-import { readWords, type Word } from './words';
-
-/** The turns of a message, the oldest first, as one text. `plain` is folded, at the same offsets. */
-export type Text = Figures & { turns: Turn[]; written: string; plain: string };
+import { readWords, type Text, type Word } from './words';
 
 /** What search is asked. */
 export type Query = { name: string; door?: string; localities?: string[] };

@@ -3,7 +3,11 @@ import type { Span } from '../../text';
 import { entriesFor, phraseStarts, type Entry } from '../lexicon';
 import { directionOf, type Profile } from '../profiles';
 import { findAll, type Located } from '../spans';
-import type { Text } from './message';
+import type { Figures } from './figures';
+import type { Turn } from './turns';
+
+/** The turns of a message, the oldest first, as one text. `plain` is folded, at the same offsets. */
+export type Text = Figures & { turns: Turn[]; written: string; plain: string };
 
 /** A word, a phrase of the lexicon, a number, or a struck-out figure. */
 export interface Word extends Located {
