@@ -39,7 +39,9 @@ export const costs = {
   aside: 0.5,
   looselyInArea: 0.15,
   hinterland: 0.3,
-  namesake: 0.6,
+  /** A small town's name is also a village's. This ranks the town first, but leaves a tie. */
+  lesserNamesake: 0.4,
+  otherNamesake: 0.8,
   otherPostcode: 0.35,
   /** Dearer than the postcode's own town, though the map lacks the street there. */
   distantPostcode: 2.2,

@@ -6,12 +6,10 @@ import { letterCount } from './match-names';
 import type { Mention } from './mentions';
 import { isMentioned, isTown } from './mentions';
 import type { Reading } from './reading';
-import type { Site } from './site';
+import { type Site, wellKnownPopulation } from './site';
 
 /** "Tamp" can only be on its way to Tampere, while "Ta" may become anything. */
 const lettersToTellArea = { exact: 0, unfinished: 4, misspelt: 5 };
-/** Many surnames are one letter from some smaller town. */
-const wellKnownPopulation = 15_000;
 /** A smaller village's name, with no word for village, may as well be a person's: "Darius". */
 const knownVillagePopulation = 300;
 const suburbM = 25_000;

@@ -25,6 +25,19 @@ const omitsWord = ({ lead, reading }: Candidate): boolean =>
   keyCost(lead, reading) + fitOwnWords(lead, reading.rest, reading).cost >=
     costs.wordLeftOut;
 
+/** "Hiekkalaituri" is a whole name, and not half of Hiekkalaiturintie. The genitive "Runebergin" is half. */
+function lacksOnlyType({
+  lead: { key },
+  reading: { name },
+}: Candidate): boolean {
+  const untyped = key.text.slice(letterCount(name.tokens));
+  return (
+    !name.tokens.at(-1)!.word.endsWith('n') &&
+    untyped.length > 2 &&
+    name.index.grammar.streetTypes.has(untyped.replace(/^n/, ''))
+  );
+}
+
 /** Each way in which the typed name differs from the row's, and whether people often differ so. */
 function slipsOf(candidate: Candidate): { isPlain: boolean }[] {
   const { lead, reading } = candidate;
@@ -47,7 +60,8 @@ function slipsOf(candidate: Candidate): { isPlain: boolean }[] {
     slips.push({
       isPlain:
         letterCount(tokens) >= lettersOfHalfName &&
-        !endsInStreetType(typedLast),
+        !endsInStreetType(typedLast) &&
+        !lacksOnlyType(candidate),
     });
   if (hasOtherAccents(lead, reading)) slips.push({ isPlain: true });
   if (omitsWord(candidate))
@@ -76,15 +90,18 @@ const isOtherName = ({ lead, reading: { name } }: Candidate): boolean =>
 
 /** In the town that was typed, or else in the user's own or close to them. */
 function isAtHand(
-  { place, placedBy }: Candidate,
+  { place, placedBy, lead }: Candidate,
   locator: Locator,
   near?: Point,
 ): boolean {
   if (placedBy) return true;
+  if (!near) return false;
+  const { town, municipality } = lead.key.entry;
   return (
-    near !== undefined &&
-    (metresBetween(near, place) <= nearByM ||
-      locator.houseNear(near, nearByM)?.street.town === place.town)
+    metresBetween(near, place) <= nearByM ||
+    // Without borders, the map's municipalities are its houses' towns.
+    (locator.municipalityAt(near)?.name ??
+      locator.houseNear(near, nearByM)?.street.town) === (municipality ?? town)
   );
 }
 

@@ -68,10 +68,14 @@ function addResults(
         const prior = priorCost(lead, reading, near);
         return { lead, prior, least: prior + leastTextCost(lead, reading) };
       })
-      .sort((a, b) => a.least - b.least)
+      .sort(
+        (a, b) =>
+          Number(b.lead.isInNamedTown) - Number(a.lead.isInNamedTown) ||
+          a.least - b.least,
+      )
       .slice(0, clamp(leadsLeft, ...leadsOfReading));
     for (const { lead, prior, least } of leads) {
-      if (least >= standings.ceiling) break;
+      if (least >= standings.ceiling) continue;
       leadsLeft--;
       for (const candidate of candidatesFor(lead, reading, catalogue))
         if (isWorthShowing(candidate, near))

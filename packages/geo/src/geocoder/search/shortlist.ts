@@ -17,6 +17,8 @@ export interface Lead {
   /** Its place among the index's keys. */
   at: number;
   hit: Hit;
+  /** Its town is among those that the text names. */
+  isInNamedTown: boolean;
 }
 
 /** More are kept when the rest of the text may yet reorder them. */
@@ -40,7 +42,10 @@ function bestLeads(
       if (inTowns && !inTowns.has(town[at])) continue;
       const score = hitWeight * scoreOf(at);
       if (score < podium.worst && reaches(hit, keys[at]!))
-        podium.add({ key: keys[at]!, at, hit }, score);
+        podium.add(
+          { key: keys[at]!, at, hit, isInNamedTown: inTowns !== undefined },
+          score,
+        );
     }
   }
   return podium.items;

@@ -1,5 +1,5 @@
 import type { Place, Point } from '@cargo-ride/contract';
-import { minBy } from 'es-toolkit';
+import { maxBy, minBy } from 'es-toolkit';
 import type { Entry, PlaceEntry, StreetEntry } from '../catalogue/entries';
 import { rowsOf } from '../catalogue/houses';
 import { costs } from '../costs';
@@ -16,8 +16,8 @@ export interface Site {
 
 /** Areas are points on our map, and people are vague about their edges. */
 const radiusKm = { town: 8, other: 2.5, wide: 20, hinterland: 40 };
-/** Whoever names a town this large means it, and not a village of the same name. */
-const knownPopulation = 2000;
+/** Whoever names a town this large means it, and not a village or a surname like it. */
+export const wellKnownPopulation = 15_000;
 const besideStreetKm = 0.15;
 const shortestStem = 5;
 const longestEnding = 3;
@@ -33,27 +33,34 @@ export const isOwnTown = (site: Site, area: PlaceEntry): boolean =>
     isWithin(site.place, area, radiusKm.hinterland));
 
 /** False when no house of a street can be in the area. This is quick to know. */
-export const mayHold = (area: PlaceEntry, street: Entry): boolean =>
-  area.municipality === street.municipality ||
-  area.name === street.town ||
-  area.name === street.municipality ||
-  (area.place.kind !== 'village' &&
-    isWithin(street, area, radiusKm.hinterland));
+export function mayHold(area: PlaceEntry, street: Entry): boolean {
+  if (area.name === street.town || area.name === street.municipality)
+    return true;
+  const isSameMunicipality = area.municipality === street.municipality;
+  return area.place.kind === 'village'
+    ? isSameMunicipality && isWithin(street, area, radiusKm.wide)
+    : isSameMunicipality || isWithin(street, area, radiusKm.hinterland);
+}
 
-const isKnownTown = (area: PlaceEntry): boolean =>
-  isTown(area) && (area.place.population ?? 0) >= knownPopulation;
+const populationOf = ({ place }: PlaceEntry): number => place.population ?? 0;
 
-/** "Biržai" is the town, and "Biržų k." the village beside it. */
+/** "Biržai" is likely the town, and "Biržų k." is the village beside it. */
 function namesakeCost({ place }: Site, { areas, reach }: Mention): number {
   const namesakes = areas.filter(({ name }) => name === place.town);
-  if (namesakes.length < 2 || !namesakes.some(isKnownTown)) return 0;
+  const town = maxBy(namesakes.filter(isTown), populationOf);
+  if (!town || namesakes.length < 2) return 0;
   const squaredKm = squaredKmFrom(place);
-  // A town reaches further from its point than a village does.
   const own = minBy(
     namesakes,
-    area => squaredKm(area.lat, area.lng) / (isKnownTown(area) ? 25 : 1),
-  )!;
-  return isKnownTown(own) === (reach === 'village') ? costs.namesake : 0;
+    area =>
+      squaredKm(area.lat, area.lng) /
+      (area === town ? radiusKm.town : radiusKm.other) ** 2,
+  );
+  if (reach === 'village') return own === town ? costs.otherNamesake : 0;
+  if (own === town) return 0;
+  return populationOf(town) >= wellKnownPopulation
+    ? costs.otherNamesake
+    : costs.lesserNamesake;
 }
 
 function costInArea(

@@ -129,6 +129,7 @@ describe('typed in Helsinki', () => {
     ['Sahatie 11', { guessed: 'Sahatie' }],
     ['Suomenlinna E 17', { guessed: 'Suomenlinna E' }],
     ['Kanankuja 5, Helsinki', { guessed: 'Kanankuja' }],
+    ['Köysi 2', { guessed: 'Köysi' }],
     ['Hämeentie 1O', { guessed: '1' }],
     ['Jumbo', { guessed: 'Jumbo' }],
     ['Uusi Hämeentie 12, Helsinki', { ignored: 'Uusi' }],

@@ -42,9 +42,22 @@ const isMuchNearer = (
   metresBetween(near, best.place) - metresBetween(near, other.place) >
     anotherProvinceM;
 
-/** Half a name is no likelier than a whole one with a slip. */
-const marginOf = ({ lead: { hit } }: Candidate): number =>
-  hit.isComplete ? tieMargin : costs.typo;
+/** How much worse the text may fit another door, which still makes a tie. */
+function marginOf(best: Candidate, other: Candidate): number {
+  const [ours, theirs] = [best.lead.key.entry, other.lead.key.entry];
+  if (ours === theirs) return tieMargin;
+  // Half a name is no likelier than a whole one with a slip.
+  if (!best.lead.hit.isComplete) return costs.typo;
+  const isNamesake =
+    ours.town === theirs.town && ours.municipality !== theirs.municipality;
+  return (
+    tieMargin +
+    (isNamesake ||
+    (best.placedBy === 'surroundings' && other.placedBy === 'town')
+      ? costs.lesserNamesake
+      : 0)
+  );
+}
 
 const isOtherBranch = (
   best: Candidate,
@@ -64,10 +77,9 @@ function isTie(best: Candidate, other: Candidate, near?: Point): boolean {
   const extraCost = other.textCost - best.textCost;
   if (!isDoor(best)) return isOtherBranch(best, other) && !isNearer();
   if (near && isMuchNearer(best, other, near)) return true;
-  const isOtherStreet = best.lead.key.entry !== other.lead.key.entry;
   return (
     isDoor(other) &&
-    extraCost < (isOtherStreet ? marginOf(best) : tieMargin) &&
+    extraCost < marginOf(best, other) &&
     !isSameDoor(best, other) &&
     // Nearness does not tell which of two places of one name was typed.
     (best.place.town === other.place.town ||
