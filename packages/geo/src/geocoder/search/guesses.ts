@@ -90,19 +90,21 @@ const isOtherName = ({ lead, reading: { name } }: Candidate): boolean =>
 
 /** In the town that was typed, or else in the user's own or close to them. */
 function isAtHand(
-  { place, placedBy, lead }: Candidate,
+  { place, placedBy, lead, reading }: Candidate,
   locator: Locator,
   near?: Point,
 ): boolean {
   if (placedBy) return true;
   if (!near) return false;
-  const { town, municipality } = lead.key.entry;
-  return (
-    metresBetween(near, place) <= nearByM ||
-    // Without borders, the map's municipalities are its houses' towns.
-    (locator.municipalityAt(near)?.name ??
-      locator.houseNear(near, nearByM)?.street.town) === (municipality ?? town)
-  );
+  const { town, municipality = town } = lead.key.entry;
+  const centre = reading.name.index.towns.get(town) ?? place;
+  if ([place, centre].some(point => metresBetween(near, point) <= nearByM))
+    return true;
+  // An extract may lack its borders.
+  const own =
+    locator.municipalityAt(near)?.name ??
+    locator.houseNear(near, nearByM)?.street.town;
+  return own === municipality;
 }
 
 /** The map lacks many shops, and "Jumbo" is not Jumbowl. */

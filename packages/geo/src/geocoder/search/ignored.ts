@@ -42,11 +42,18 @@ function nameOfOtherType(candidate: Candidate): Token[] {
 }
 
 /** The map lacks many shops, so a name one letter from another may be no slip. Nor is its number any shop's. */
-function signsOfOtherShop({ place, lead, reading }: Candidate): Token[] {
+function signsOfOtherShop({
+  place,
+  lead,
+  reading,
+  placedBy,
+}: Candidate): Token[] {
   if (place.precision !== 'place') return [];
   const { name, door, text } = reading;
   const isOtherNumber =
-    door && parseInt(place.houseNumber ?? '') !== door.number;
+    door &&
+    (placedBy !== 'surroundings' ||
+      parseInt(place.houseNumber ?? '') !== door.number);
   return [
     ...(lead.hit.typos > 0 ? name.tokens : []),
     ...(isOtherNumber

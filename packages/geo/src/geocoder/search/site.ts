@@ -73,7 +73,8 @@ function costInArea(
   if (area.country !== place.country) return Infinity;
   if (isOwnTown(site, area)) return namesakeCost(site, mention);
   if (area.name === place.district) return 0;
-  if (area.name === municipality) return costs.looselyInArea;
+  if (area.name === municipality && area.place.kind !== 'village')
+    return costs.looselyInArea;
   // A village is written with the town that it lies by: "Avižieniai, Vilnius".
   if (ownTown && isTown(area) && area.obscurity < ownTown.obscurity)
     return isWithin(site.place, area, radiusKm.hinterland)

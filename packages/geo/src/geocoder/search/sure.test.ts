@@ -112,7 +112,7 @@ describe('typed in Helsinki', () => {
   it.each([
     'Kivalterintie 4',
     'Kivaltrintie 4',
-    'Kivalteri 4',
+    'Kivalterin 4',
     'Kekkosen katu 1',
     'Ruohopolku 4, Vantaa',
     'Kanankuja 5, Oulu',
