@@ -29,8 +29,13 @@ const maxSkippedWords = 5;
 const shortestLaterWord = 3;
 const terminalKinds = ['station', 'bus_station', 'aerodrome'];
 
+interface Spelling {
+  tokens: Token[];
+  accents: string;
+}
+
 /** Most names are never shown, so only the recent ones keep their words. */
-const spellings = new LRUCache<string, { tokens: Token[]; accents: string }>({
+const spellings = new LRUCache<string, Spelling>({
   max: 5000,
   memoMethod: name => ({
     tokens: tokenise(name).tokens,
@@ -38,7 +43,7 @@ const spellings = new LRUCache<string, { tokens: Token[]; accents: string }>({
   }),
 });
 
-export const spellingOf = ({ name }: Key) =>
+export const spellingOf = ({ name }: Key): Spelling =>
   spellings.get(name) ?? spellings.memo(name);
 export const tokensOf = (key: Key): Token[] => spellingOf(key).tokens;
 

@@ -83,10 +83,8 @@ function costInArea(
   // A town is not within its own districts.
   if (area.municipality !== municipality || place.kind === 'town')
     return Infinity;
-  const radius =
-    radiusKm[
-      mention.reach === 'wide' ? 'wide' : isTown(area) ? 'town' : 'other'
-    ];
+  const ownRadius = isTown(area) ? radiusKm.town : radiusKm.other;
+  const radius = mention.reach === 'wide' ? radiusKm.wide : ownRadius;
   const share = squaredKmFrom(area)(place.lat, place.lng) / radius ** 2;
   return share <= 1
     ? Math.max(costs.looselyInArea, share * costs.otherDistrict)
