@@ -1,6 +1,5 @@
 import { groupBy } from '../../region/collections';
 import { costs } from '../costs';
-import type { PostTowns } from './post-towns';
 
 /** Another spelling that a typed word may have in a name. */
 export interface WordForm {
@@ -43,6 +42,12 @@ export interface Door {
   last?: number;
   /** The first is the one to assume when the data has none of them. */
   readings: [DoorReading, ...DoorReading[]];
+}
+
+/** What a postcode's first digits tell, even where the map has no postcodes. */
+export interface PostTowns {
+  names: ReadonlySet<string>;
+  townOf(postcode: string): string | undefined;
 }
 
 /** One country's profile: how it writes addresses. Words are in lower case, without accents. */

@@ -1,11 +1,5 @@
 import { range } from 'es-toolkit';
-import { pairs } from './grammar';
-
-/** What a postcode's first digits tell, even where the map has no postcodes. */
-export interface PostTowns {
-  names: ReadonlySet<string>;
-  townOf(postcode: string): string | undefined;
-}
+import { pairs, type PostTowns } from './grammar';
 
 /** Reads `digits:Town` pairs, in which the digits may be a range. */
 function postTowns(table: string): PostTowns {
