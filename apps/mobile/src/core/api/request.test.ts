@@ -80,6 +80,14 @@ test.each([
   },
 );
 
+test('a read outside any query is retried twice too', async () => {
+  standInServer.fail(endpoints.getProfile, noAnswer());
+
+  await outcomeOf(request(endpoints.getProfile));
+
+  expect(standInServer.callsTo(endpoints.getProfile)).toHaveLength(3);
+});
+
 test('an abandoned read is not retried', async () => {
   standInServer.on(endpoints.getProfile, () => {
     void queryClient.cancelQueries();

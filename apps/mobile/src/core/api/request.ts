@@ -19,22 +19,25 @@ type Arguments<E extends Endpoint> = E extends { creates: true }
 
 const retrying = <Reply>(send: () => Promise<Reply>): Promise<Reply> =>
   retry(send, {
-    shouldRetry: (error, retries) => retryPolicy.retry(retries, error),
+    shouldRetry: (error, count) => retryPolicy.retry(count, error),
     delay: retryPolicy.retryDelay,
   });
 
 /**
- * Calls the server, and rejects with an `ApiError`. A create is retried with
- * its idempotency key, a read by the query that makes it, and nothing else.
+ * Calls the server, and rejects with an `ApiError`. Only what is safe to repeat
+ * is retried: a create with its idempotency key, or a read.
  */
 export function request<E extends Endpoint>(
   endpoint: E,
   ...[input, options]: Arguments<E>
 ): Promise<ReplyOf<E>> {
   const call = { ...input, ...options } as ApiCall;
+  // A read with a signal is a query's, which does its own retrying.
+  const retries =
+    endpoint.creates || (endpoint.method === 'get' && !call.signal);
   const send = (token?: string): Promise<ReplyOf<E>> => {
     const sendOnce = () => exchange(endpoint, { ...call, token });
-    return endpoint.creates ? retrying(sendOnce) : sendOnce();
+    return retries ? retrying(sendOnce) : sendOnce();
   };
   return endpoint.open ? send() : withSessionToken(send);
 }

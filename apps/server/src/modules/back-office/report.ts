@@ -23,7 +23,7 @@ export interface Figure {
   minutes?: number;
 }
 
-export interface DriverFigures {
+interface DriverFigures {
   name: string;
   phone: string | null;
   deliveries: number;
