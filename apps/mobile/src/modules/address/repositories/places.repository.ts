@@ -66,18 +66,12 @@ export function pointNameQuery({ lat, lng }: Point): UseQueryOptions<Place> {
   const query = { lat: String(lat), lng: String(lng) };
   return {
     queryKey: ['point-name', query],
-    // The read is a query of its own, so that it is retried before it is given up.
-    queryFn: ({ client }) =>
-      client
-        .fetchQuery({
-          queryKey: ['reverse', query],
-          queryFn: () => request(endpoints.namePoint, { query }),
-          networkMode: 'always',
-        })
-        .then(
-          ({ place }) => place,
-          () => unnamedPin({ lat, lng }),
-        ),
+    // With no signal, the request is retried before it is given up.
+    queryFn: () =>
+      request(endpoints.namePoint, { query }).then(
+        ({ place }) => place,
+        () => unnamedPin({ lat, lng }),
+      ),
     networkMode: 'always',
     refetchOnReconnect: true,
   };
