@@ -6,6 +6,7 @@ import {
 } from '@tanstack/query-persist-client-core';
 import { noop } from '@tanstack/react-query';
 import { storage } from '../device/storage';
+import { activeSession } from '../session/session';
 import { queryClient } from './query-client';
 
 /** Raise it when a kept reply changes shape: the old copy is then fetched anew. */
@@ -23,7 +24,9 @@ const options: PersistQueryClientOptions = {
   dehydrateOptions: {
     // By data and not by status, so that a failed refetch loses nothing.
     shouldDehydrateQuery: ({ meta, state }) =>
-      meta?.keptOffline === true && state.data !== undefined,
+      !!activeSession() &&
+      meta?.keptOffline === true &&
+      state.data !== undefined,
     // Of a paged list only the first page is kept, so that the copy stays small.
     serializeData: data =>
       data?.pageParams
