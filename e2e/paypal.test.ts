@@ -105,6 +105,30 @@ test('PayPal is linked, pays for a delivery, and is refunded', async () => {
   ]);
 });
 
+test("a refund in PayPal's dashboard and a chargeback reach the operator", async () => {
+  await openPicker();
+  await button(
+    await payerPageFrom(button(page, 'Link PayPal')),
+    'Agree',
+  ).click();
+  await expect(sheet(page)).toHaveCount(0);
+  await button(page, /^Request/).click();
+  const { id } = await deliver();
+  await expect(page.getByText(/^Paid/)).toBeVisible();
+
+  const { payPal, url, operate } = service;
+  const [order] = atPayPal();
+  payPal.announce(order, { id: 'BYHAND', status: 'COMPLETED', cents: 123 });
+  const events = [...payPal.outbox.splice(0), ...payPal.chargeBack(order, 456)];
+  for (const event of [...events, ...events].reverse())
+    expect(await payPal.deliver(url, event)).toBe(200);
+
+  const shown = await operate('order', 'show', id);
+  expect(shown).toMatch(/chargeback.*-€4\.56.*done/);
+  expect(shown).toMatch(/refund.*-€1\.23.*done/);
+  expect(await operate('report')).toMatch(/Charged back.*-€4\.56/);
+});
+
 test('a card passes two challenges, and its failed capture is paid later', async () => {
   await openPicker();
   const form = await payerPageFrom(button(page, 'Add a card'));

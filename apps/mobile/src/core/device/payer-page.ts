@@ -1,8 +1,9 @@
 import { payerReturnLink } from '@cargo-ride/contract';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform, Settings } from 'react-native';
 
-/** The page itself makes sure, when it opens. */
-export const mayHaveApplePay = (): boolean => Platform.OS === 'ios';
+/** AppDelegate asks PassKit at each launch, and leaves the answer in the app's settings. */
+export const hasApplePay = (): boolean =>
+  Platform.OS === 'ios' && !!Settings.get('hasApplePay');
 
 /** In the system browser. If none opens, the sheet behind offers it again. */
 export const openPayerPage = (url: string): void =>

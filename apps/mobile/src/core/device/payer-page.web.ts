@@ -1,6 +1,15 @@
 import { payerReturnLink } from '@cargo-ride/contract';
 
-export const mayHaveApplePay = (): boolean => 'ApplePaySession' in window;
+declare const ApplePaySession: { canMakePayments(): boolean };
+
+export function hasApplePay(): boolean {
+  try {
+    return ApplePaySession.canMakePayments();
+  } catch {
+    // Other browsers lack the class, and Safari refuses the question without HTTPS.
+    return false;
+  }
+}
 
 export const openPayerPage = (url: string): void =>
   void window.open(url, '_blank', 'noopener');

@@ -6,5 +6,6 @@ export { PayerSheet } from './components/payer-sheet.component';
 export { PaymentPickerSheet } from './components/payment-picker-sheet.component';
 export { usePaymentLabel } from './hooks/use-payment-label.hook';
 export { usePaymentMethods } from './hooks/use-payment-methods.hook';
-export { defaultMethodChosen, type PaymentChoice } from './payment-types';
-export { withPayer } from './with-payer';
+export { withPayer } from './repositories/with-payer';
+export type { PaymentChoice } from './rules/payment-types';
+export { defaultMethodChosen } from './store/payments.actions';

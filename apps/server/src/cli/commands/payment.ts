@@ -2,7 +2,7 @@ import { Command } from 'commander';
 import { z } from 'zod';
 import type { Core } from '../../core/core';
 import type { Mode } from '../../core/db/mode';
-import type { RepaymentRow } from '../../core/db/schema';
+import { formatMoney } from '../../core/money';
 import { createStandInProcessor } from '../../demo/stand-in-processor';
 import { closeDebt } from '../../modules/orders/owed-payments';
 import { listDebts } from '../../modules/orders/operator-actions';
@@ -10,10 +10,10 @@ import { createPayPal } from '../../modules/payments/paypal/paypal';
 import {
   orderIdOfPayment,
   refundOrder,
+  type Refund,
 } from '../../modules/payments/refund-order';
 import { findOrder, type OrderRef } from '../../modules/service/find-order';
 import { orderArgument, parserOf } from '../arguments';
-import { formatMoney } from '../../core/money';
 import { printTable } from '../print-table';
 import { withCore } from '../with-core';
 
@@ -37,7 +37,7 @@ async function list({ db }: Core): Promise<void> {
   );
 }
 
-function outcomeOf({ state, error }: RepaymentRow, isByHand: boolean): string {
+function outcomeOf({ state, error, isByHand }: Refund): string {
   if (isByHand) return 'is recorded as paid back. Hand it over yourself';
   if (state === 'done') return 'is refunded';
   return state === 'pending'
@@ -60,11 +60,9 @@ async function refund(
     { ...core, processor },
     { orderId: id, paymentId: orderId && String(ref), amount },
   );
-  for (const { isByHand, ...made } of refunds) {
-    const sum = formatMoney({ amount: made.amount, currency });
-    const line = `${sum} ${outcomeOf(made, isByHand)}.`;
+  for (const made of refunds) {
+    console.log(`${formatMoney({ ...made, currency })} ${outcomeOf(made)}.`);
     if (made.state === 'failed') process.exitCode = 1;
-    console.log(line);
   }
 }
 

@@ -26,11 +26,8 @@ async function billHold(tx: Db, bill: Bill, dueAt: Date): Promise<void> {
     return;
   }
 
-  const {
-    amount: held,
-    methodRef,
-    methodLabel,
-  } = await tx.select().from(payments).where(isHold).then(onlyRow);
+  const hold = await tx.select().from(payments).where(isHold).then(onlyRow);
+  const { amount: held, methodRef, methodLabel } = hold;
   const charge = { ...bill, methodRef, goal: 'captured', dueAt } as const;
   await tx
     .update(payments)

@@ -1,5 +1,14 @@
 import type { Debts } from '@cargo-ride/contract';
-import { and, eq, inArray, isNull, ne, or, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  inArray,
+  isNull,
+  ne,
+  or,
+  sql,
+} from 'drizzle-orm';
 import type { Db } from '../../core/db/database';
 import {
   orders,
@@ -25,9 +34,9 @@ export async function debtsOf(db: Db, userId: string): Promise<DebtRow[]> {
     eq(orders.customerId, userId),
     eq(payments.debtorHash, await debtorHashOf(db, userId)),
   );
-  const rows = await db
+  return db
     .select({
-      payment: payments,
+      ...getTableColumns(payments),
       orderId: orders.id,
       owedSince: sql`${payments.owedSince}`.mapWith(payments.owedSince),
     })
@@ -35,7 +44,6 @@ export async function debtsOf(db: Db, userId: string): Promise<DebtRow[]> {
     .innerJoin(orders, eq(orders.id, payments.orderId))
     .where(and(isOwed, isTheirs))
     .orderBy(payments.owedSince, payments.serial);
-  return rows.map(({ payment, ...known }) => ({ ...payment, ...known }));
 }
 
 export const blocksOrders = (debts: DebtRow[]): boolean =>

@@ -1,8 +1,8 @@
-import { and, eq, inArray, lte, notExists } from 'drizzle-orm';
+import { eq, notExists } from 'drizzle-orm';
 import { addSeconds } from '../../core/clock';
 import type { Db } from '../../core/db/database';
 import { discardedMethods, payments } from '../../core/db/schema';
-import { batchSize } from './due-payments';
+import { isAmongDue } from './due-rows';
 import type { PaymentContext } from './processor-calls';
 
 export const forgetAgainAfterS = 600;
@@ -30,16 +30,10 @@ export async function forgetDiscardedMethods({
   const { methodRef: ref, dueAt } = discardedMethods;
   const now = clock.now();
   const uses = db.select().from(payments).where(eq(payments.methodRef, ref));
-  const due = db
-    .select({ ref })
-    .from(discardedMethods)
-    .where(and(lte(dueAt, now), notExists(uses)))
-    .limit(batchSize)
-    .for('update', { skipLocked: true });
   const taken = await db
     .update(discardedMethods)
     .set({ dueAt: addSeconds(now, forgetAgainAfterS) })
-    .where(inArray(ref, due))
+    .where(isAmongDue(db, { id: ref, dueAt }, now, notExists(uses)))
     .returning();
   await Promise.all(
     taken.map(async ({ methodRef }) => {

@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { secondsBetween } from '../../core/clock';
 import type { Db } from '../../core/db/database';
 import { payments, type PaymentRow } from '../../core/db/schema';
@@ -6,6 +6,7 @@ import {
   PaymentDeclined,
   type PaymentProcessor,
 } from '../../core/payment-processor';
+import { isAmongDue } from './due-rows';
 import { authorize, codeOfDecline } from './processor-calls';
 
 /** The first wait. Each further one is longer by as much. */
@@ -13,7 +14,6 @@ export const retryAfterS = 30;
 const longestRetryS = 3600;
 /** PayPal knows a repeated request for 6 hours. After that, a repeat would make a second hold. */
 export const safeRepeatS = 5 * 3600;
-export const batchSize = 50;
 
 /** Records an attempt on each due payment, which keeps other instances off it until its retry is due. */
 export function takeDuePayments(
@@ -21,18 +21,7 @@ export function takeDuePayments(
   now: Date,
   orderId?: string,
 ): Promise<PaymentRow[]> {
-  const due = db
-    .select({ id: payments.id })
-    .from(payments)
-    .where(
-      and(
-        lte(payments.dueAt, now),
-        orderId ? eq(payments.orderId, orderId) : undefined,
-      ),
-    )
-    .orderBy(payments.dueAt)
-    .limit(batchSize)
-    .for('update', { skipLocked: true });
+  const ofOrder = orderId ? eq(payments.orderId, orderId) : undefined;
   const at = sql`${now.toISOString()}::timestamptz`;
   const attempts = sql`(${payments.attempts} + 1)`;
   return db
@@ -43,7 +32,7 @@ export function takeDuePayments(
       askedAt: sql`coalesce(${payments.askedAt}, ${at})`,
       dueAt: sql`${at} + least(${attempts} * ${retryAfterS}, ${longestRetryS}) * interval '1 second'`,
     })
-    .where(inArray(payments.id, due))
+    .where(isAmongDue(db, payments, now, ofOrder))
     .returning();
 }
 

@@ -3,6 +3,7 @@ import {
   type Debts,
   type PaymentMethod,
 } from '@cargo-ride/contract';
+import { pick } from 'es-toolkit';
 import { Hono } from 'hono';
 import type { PaymentMethodRow } from '../../core/db/schema';
 import { limitBody } from '../../core/http/request';
@@ -27,12 +28,8 @@ import { sendDueRefunds } from './refunds';
 export const webhookPath = '/webhooks/paypal';
 const maxEventKb = 256;
 
-const presentMethod = ({
-  id,
-  type,
-  label,
-  isDefault,
-}: PaymentMethodRow): PaymentMethod => ({ id, type, label, isDefault });
+const presentMethod = (row: PaymentMethodRow): PaymentMethod =>
+  pick(row, ['id', 'type', 'label', 'isDefault']);
 
 /** Outside the contract, since a signature covers the body exactly as it came. */
 function processorRoutes(context: OrderContext): Hono {

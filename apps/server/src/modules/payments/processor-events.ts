@@ -52,25 +52,21 @@ async function recordRepayment(
     : [];
   const { state, from } = steps[event.kind];
   const change = { state, amount: event.amount, error: null, dueAt: null };
-  await db.transaction(tx =>
-    changeRepayments(
-      tx,
-      payment,
-      tx
-        .insert(repayments)
-        .values({
-          ...change,
-          id: ours?.id ?? uuidFromName(refund?.refundRef ?? '', payment.id),
-          paymentId: payment.id,
-          kind: refund ? 'refund' : 'chargeback',
-          createdAt: clock.now(),
-        })
-        .onConflictDoUpdate({
-          target: repayments.id,
-          set: change,
-          setWhere: inArray(repayments.state, from),
-        }),
-    ),
+  await changeRepayments(db, payment, tx =>
+    tx
+      .insert(repayments)
+      .values({
+        ...change,
+        id: ours?.id ?? uuidFromName(refund?.refundRef ?? '', payment.id),
+        paymentId: payment.id,
+        kind: refund ? 'refund' : 'chargeback',
+        createdAt: clock.now(),
+      })
+      .onConflictDoUpdate({
+        target: repayments.id,
+        set: change,
+        setWhere: inArray(repayments.state, from),
+      }),
   );
 }
 

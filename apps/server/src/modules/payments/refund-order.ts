@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, ne } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, ne, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import { addSeconds } from '../../core/clock';
 import type { Db } from '../../core/db/database';
@@ -22,7 +22,7 @@ interface RefundRequest {
   amount?: number;
 }
 
-type Refund = RepaymentRow & { isByHand: boolean };
+export type Refund = RepaymentRow & { isByHand: boolean };
 
 export async function orderIdOfPayment(
   db: Db,
@@ -38,24 +38,21 @@ async function listRefundable(
   { orderId, paymentId }: RefundRequest,
 ): Promise<(PaymentRow & { left: number })[]> {
   const isNamed = paymentId ? eq(payments.id, paymentId) : undefined;
-  const paid = await db
-    .select()
+  const left = sql<number>`(${payments.amount} - coalesce(sum(${repayments.amount}), 0))::int`;
+  return db
+    .select({ ...getTableColumns(payments), left })
     .from(payments)
+    .leftJoin(
+      repayments,
+      and(
+        eq(repayments.paymentId, payments.id),
+        ne(repayments.state, 'failed'),
+      ),
+    )
     .where(and(eq(payments.orderId, orderId), isNamed, isPaid))
+    .groupBy(payments.id)
+    .having(gt(left, 0))
     .orderBy(desc(payments.serial));
-  const ids = paid.map(({ id }) => id);
-  const repaid = await db
-    .select()
-    .from(repayments)
-    .where(
-      and(inArray(repayments.paymentId, ids), ne(repayments.state, 'failed')),
-    );
-  return paid
-    .map(payment => {
-      const own = repaid.filter(it => it.paymentId === payment.id);
-      return { ...payment, left: payment.amount - sumBy(own, it => it.amount) };
-    })
-    .filter(({ left }) => left > 0);
 }
 
 async function recordRefunds(
@@ -87,7 +84,9 @@ async function recordRefunds(
       state: isByHand ? 'done' : 'pending',
       dueAt: isByHand ? null : addSeconds(clock.now(), refundRetryS),
     });
-    const rows = await changeRepayments(tx, payment, insertion.returning());
+    const rows = await changeRepayments(tx, payment, () =>
+      insertion.returning(),
+    );
     refunds.push({ ...onlyRow(rows), isByHand });
     rest -= amount;
   }

@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, ne } from 'drizzle-orm';
+import { and, eq, lte, ne } from 'drizzle-orm';
 import { addSeconds } from '../../core/clock';
 import type { Db } from '../../core/db/database';
 import { onlyRow } from '../../core/db/rows';
@@ -9,26 +9,27 @@ import {
   type RepaymentRow,
 } from '../../core/db/schema';
 import { reviseOrder } from '../orders/order-store';
-import { batchSize } from './due-payments';
+import { isAmongDue } from './due-rows';
 import { refundedOfPayment } from './payment-views';
 import { codeOfDecline, type PaymentContext } from './processor-calls';
 
 export const refundRetryS = 120;
 
 /** Writes a refund or chargeback, and shows it on its order. */
-export async function changeRepayments<Result>(
-  tx: Db,
+export const changeRepayments = <Result>(
+  db: Db,
   { id, orderId }: PaymentRow,
-  write: PromiseLike<Result>,
-): Promise<Result> {
-  if (orderId) await reviseOrder(tx, orderId);
-  const result = await write;
-  await tx
-    .update(payments)
-    .set({ state: 'refunded' })
-    .where(and(eq(payments.id, id), lte(payments.amount, refundedOfPayment)));
-  return result;
-}
+  write: (tx: Db) => PromiseLike<Result>,
+): Promise<Result> =>
+  db.transaction(async tx => {
+    if (orderId) await reviseOrder(tx, orderId);
+    const result = await write(tx);
+    await tx
+      .update(payments)
+      .set({ state: 'refunded' })
+      .where(and(eq(payments.id, id), lte(payments.amount, refundedOfPayment)));
+    return result;
+  });
 
 /** Returns the refund as it then stands. One that is still pending falls due again. */
 export async function sendRefund(
@@ -52,31 +53,21 @@ export async function sendRefund(
     }))
     .catch(err => log.warn({ err, refundId }, 'A refund will be tried again'));
   if (!outcome || outcome.state === 'pending') return refund;
-  await db.transaction(tx =>
-    changeRepayments(
-      tx,
-      payment,
-      tx
-        .update(repayments)
-        .set({ ...outcome, dueAt: null })
-        .where(and(eq(repayments.id, refundId), ne(repayments.state, 'done'))),
-    ),
+  await changeRepayments(db, payment, tx =>
+    tx
+      .update(repayments)
+      .set({ ...outcome, dueAt: null })
+      .where(and(eq(repayments.id, refundId), ne(repayments.state, 'done'))),
   );
   return { ...refund, ...outcome };
 }
 
 export async function sendDueRefunds(context: PaymentContext): Promise<void> {
   const { db, clock } = context;
-  const due = db
-    .select({ id: repayments.id })
-    .from(repayments)
-    .where(lte(repayments.dueAt, clock.now()))
-    .limit(batchSize)
-    .for('update', { skipLocked: true });
   const taken = await db
     .update(repayments)
     .set({ dueAt: addSeconds(clock.now(), refundRetryS) })
-    .where(inArray(repayments.id, due))
+    .where(isAmongDue(db, repayments, clock.now()))
     .returning();
   await Promise.all(taken.map(refund => sendRefund(context, refund)));
 }

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { ListRow } from '../../../shared/ui';
 import { usePaymentChange } from '../hooks/use-payment-methods.hook';
-import { savableTypes } from '../payment-types';
 import { addPaymentMethod } from '../repositories/payment.repository';
+
+const savableTypes = ['card', 'paypal'] as const;
 
 interface AddMethodRowsProps {
   allowedTypes: readonly PaymentType[];

@@ -6,7 +6,7 @@ import { serviceQuery } from '../../../core/query/service.query';
 import { useFormat, type Format } from '../../../shared/format';
 import { Notice } from '../../../shared/ui';
 import { usePaymentChange } from '../hooks/use-payment-methods.hook';
-import type { PaymentChoice } from '../payment-types';
+import type { PaymentChoice } from '../rules/payment-types';
 import { debtsQuery, payDebts } from '../repositories/payment.repository';
 import { debtOutlook, totalsOf } from '../rules/debts';
 import { PaymentPickerSheet } from './payment-picker-sheet.component';

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Button, Sheet } from '../../../shared/ui';
 import { usePaymentChange } from '../hooks/use-payment-methods.hook';
-import { defaultMethodChosen } from '../payment-types';
 import {
   removePaymentMethod,
   setDefaultPaymentMethod,
 } from '../repositories/payment.repository';
+import { defaultMethodChosen } from '../store/payments.actions';
 
 interface MethodSheetProps {
   /** The sheet is open while there is one. */

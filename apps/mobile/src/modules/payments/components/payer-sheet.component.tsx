@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { openPayerPage } from '../../../core/device/payer-page';
 import { errorText } from '../../../shared/i18n';
 import { Button, Notice, Sheet, Text } from '../../../shared/ui';
-import { payerVisitQuery } from '../with-payer';
+import { payerVisitQuery } from '../repositories/with-payer';
 
 /** Stands over any screen while its payment waits for the payer. */
 export function PayerSheet(): ReactElement {

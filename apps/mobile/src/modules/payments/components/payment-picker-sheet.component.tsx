@@ -8,12 +8,11 @@ import {
   Stack,
   type SheetControl,
 } from '../../../shared/ui';
-import { usePaymentMethods } from '../hooks/use-payment-methods.hook';
 import {
-  paymentIcons,
+  usePaymentMethods,
   worksOnThisDevice,
-  type PaymentChoice,
-} from '../payment-types';
+} from '../hooks/use-payment-methods.hook';
+import { paymentIcons, type PaymentChoice } from '../rules/payment-types';
 import { AddMethodRows } from './add-method-rows.component';
 
 const unsavedTypes = ['apple_pay', 'cash'] as const;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../shared/ui';
-import { paymentIcons, type PaymentChoice } from '../payment-types';
+import { paymentIcons, type PaymentChoice } from '../rules/payment-types';
 import { usePaymentMethods } from './use-payment-methods.hook';
 
 export function usePaymentLabel(choice?: PaymentChoice | null): {

@@ -1,14 +1,17 @@
-import type { PaymentMethod } from '@cargo-ride/contract';
+import type { PaymentMethod, PaymentType } from '@cargo-ride/contract';
 import {
   useMutation,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { reasonOf } from '../../../core/api/api-error';
+import { hasApplePay } from '../../../core/device/payer-page';
 import { queryClient } from '../../../core/query/query-client';
 import { showError } from '../../../shared/ui';
-import { worksOnThisDevice } from '../payment-types';
 import { debtsQuery, methodsQuery } from '../repositories/payment.repository';
+
+export const worksOnThisDevice = (type: PaymentType): boolean =>
+  type !== 'apple_pay' || hasApplePay();
 
 /** The saved methods that can pay from this device. */
 export const usePaymentMethods = (): UseQueryResult<PaymentMethod[]> =>

@@ -9,7 +9,7 @@ import { queryOptions } from '@tanstack/react-query';
 import { request } from '../../../core/api/request';
 import { newId } from '../../../core/ids';
 import { keptOffline } from '../../../core/query/query-client';
-import { withPayer } from '../with-payer';
+import { withPayer } from './with-payer';
 
 export const methodsQuery = queryOptions({
   ...keptOffline,

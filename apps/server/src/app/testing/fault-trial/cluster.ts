@@ -2,7 +2,9 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
+import { cachedRegionsDir } from '@cargo-ride/geo/testing';
 import type { Operation } from '../../../modules/payments/paypal/testing/operations';
+import { bundleOf } from '../../../testing/bundle';
 import type { Stage } from './stage';
 
 interface Instance {
@@ -40,10 +42,10 @@ export function startCluster(
   function launch(): Instance {
     const clientId = randomUUID();
     const child = fork(
-      new URL('instance.ts', import.meta.url),
-      [String(clock.nowMs())],
+      bundleOf('app/testing/fault-trial/instance'),
+      [String(clock.nowMs()), cachedRegionsDir('sample')],
       {
-        execArgv: ['--import', 'tsx'],
+        execArgv: [],
         env: {
           ...process.env,
           ...payPal.settingsFor('http://127.0.0.1', clientId),

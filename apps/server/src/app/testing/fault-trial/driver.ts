@@ -9,6 +9,9 @@ import { race, trip, twice, type Stage, type Story } from './stage';
 import { allowing, type StubbornClient } from './stubborn-client';
 import { tickS } from './trial-clock';
 
+/** Short enough to keep a fix fresh. */
+const idleS = 30;
+
 async function answerOffer(
   { clock, chance }: Stage,
   story: Story,
@@ -95,6 +98,7 @@ async function playShift(
 ) {
   await client.emit('driver:online', { online: true });
   while (!stage.isOver) {
+    const offered = client.nextOffer();
     await client.emit('driver:location', {
       ...trip.pickup,
       heading: 0,
@@ -111,6 +115,8 @@ async function playShift(
     if (story && offer)
       await answerOffer(stage, story, driverId, client, offer);
     else if (story && job) await advanceJob(stage, story, client, job);
+    else if (!offer && !job)
+      await Promise.race([offered, stage.clock.sleep(idleS)]);
     await stage.clock.sleep(stage.chance.upTo(8));
   }
 }

@@ -1,5 +1,5 @@
 // One server process. Its clock and its PayPal live in the parent, and so survive a kill.
-import { sampleRegions } from '@cargo-ride/geo/testing';
+import { loadRegions } from '@cargo-ride/geo/region';
 import { openCore } from '../../../core/core';
 import { readSettings } from '../../../core/settings';
 import { createDemoServices } from '../../../demo/demo-services';
@@ -20,7 +20,7 @@ const core = await openCore({
   clock: { now: () => new Date(nowMs) },
 });
 const modules = createModules(core, {
-  ...(await createDemoServices(await sampleRegions())),
+  ...(await createDemoServices(await loadRegions(process.argv[3]!))),
   processor: createPayPal(core.settings, payPalTimeoutS),
 });
 for (const job of modules.flatMap(({ jobs }) => jobs ?? []))

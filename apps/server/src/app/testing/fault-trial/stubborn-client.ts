@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import {
   statusOfReason,
@@ -5,6 +6,7 @@ import {
   type ClientPayload,
   type Reason,
 } from '@cargo-ride/contract';
+import pTimeout from 'p-timeout';
 import {
   apiClient,
   type ApiClient,
@@ -22,6 +24,14 @@ export function stubbornClient(
   token: string,
 ) {
   const sockets = new Map<string, Promise<TestSocket>>();
+
+  const news = new EventEmitter().setMaxListeners(0);
+
+  /** An instance that dies during the handshake neither accepts nor refuses. */
+  const connect = (url: string) =>
+    pTimeout(apiClient(url, token).connect(), { milliseconds: 5000 }).then(
+      socket => socket.on('offer', () => news.emit('offer')),
+    );
 
   async function insist<Reply>(attempt: (url: string) => Promise<Reply>) {
     const deadline = Date.now() + patienceMs;
@@ -47,7 +57,7 @@ export function stubbornClient(
     payload: ClientPayload<Event>,
   ) =>
     insist(async url => {
-      if (!sockets.has(url)) sockets.set(url, apiClient(url, token).connect());
+      if (!sockets.has(url)) sockets.set(url, connect(url));
       const reply = await sockets
         .get(url)!
         .then(socket =>
@@ -63,7 +73,7 @@ export function stubbornClient(
       return reply;
     });
 
-  return { call, emit };
+  return { call, emit, nextOffer: () => once(news, 'offer') };
 }
 export type StubbornClient = ReturnType<typeof stubbornClient>;
 

@@ -11,7 +11,7 @@ import {
 import { AddMethodRows } from '../../components/add-method-rows.component';
 import { DebtNotice } from '../../components/debt-notice.component';
 import { MethodSheet } from '../../components/method-sheet.component';
-import { paymentIcons } from '../../payment-types';
+import { paymentIcons } from '../../rules/payment-types';
 import { useStyles } from './payment-methods.style';
 import { usePaymentMethodsViewModel } from './payment-methods.view-model';
 

@@ -1,7 +1,7 @@
 import { endpoints, type Debt, type PaymentMethod } from '@cargo-ride/contract';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform, Settings } from 'react-native';
 import { serverUrlOf } from '../../../../core/api/server-url';
 import { renderWithProviders } from '../../../../testing/render';
 import {
@@ -102,29 +102,34 @@ it('lets a payer who cancelled begin again', async () => {
 });
 
 it.each([
-  ['ios', 1],
-  ['android', 0],
-] as const)('pays what is owed, on %s', async (os, applePayRows) => {
-  const platform = jest.replaceProperty(Platform, 'OS', os);
-  const owed = { debts: [fee, { ...fee, id: 'debt-2' }], blocksOrders: true };
-  standInServer.on(endpoints.listDebts, () => ({ ...owed }));
-  standInServer.on(endpoints.payDebts, () =>
-    Object.assign(owed, { debts: [] }),
-  );
-  await openScreen([visa]);
+  ['ios', 1, 1],
+  ['ios', 0, 0],
+  ['android', 1, 0],
+] as const)(
+  'pays what is owed, on %s where PassKit says %i',
+  async (os, answer, applePayRows) => {
+    jest.mocked(Settings).get.mockReturnValue(answer);
+    const platform = jest.replaceProperty(Platform, 'OS', os);
+    const owed = { debts: [fee, { ...fee, id: 'debt-2' }], blocksOrders: true };
+    standInServer.on(endpoints.listDebts, () => ({ ...owed }));
+    standInServer.on(endpoints.payDebts, () =>
+      Object.assign(owed, { debts: [] }),
+    );
+    await openScreen([visa]);
 
-  await screen.findByText(/You owe €16.00.*to order again/);
-  fireEvent.press(await button('Pay now'));
-  const card = await screen.findByRole('radio', { name: 'Visa 4242' });
-  expect(screen.queryAllByText('Apple Pay')).toHaveLength(applePayRows);
-  fireEvent.press(card);
+    await screen.findByText(/You owe €16.00.*to order again/);
+    fireEvent.press(await button('Pay now'));
+    const card = await screen.findByRole('radio', { name: 'Visa 4242' });
+    expect(screen.queryAllByText('Apple Pay')).toHaveLength(applePayRows);
+    fireEvent.press(card);
 
-  await waitFor(() => expect(screen.queryByText(/You owe/)).toBeNull());
-  expect(standInServer.callsTo(endpoints.payDebts)).toMatchObject([
-    { body: { debtIds: ['debt-1', 'debt-2'], paymentMethodId: visa.id } },
-  ]);
-  platform.restore();
-});
+    await waitFor(() => expect(screen.queryByText(/You owe/)).toBeNull());
+    expect(standInServer.callsTo(endpoints.payDebts)).toMatchObject([
+      { body: { debtIds: ['debt-1', 'debt-2'], paymentMethodId: visa.id } },
+    ]);
+    platform.restore();
+  },
+);
 
 it('lists cash alone where the city takes it and there is no processor', async () => {
   await openScreen(

@@ -130,8 +130,11 @@ export function createBooks() {
     },
 
     /** The three events of a dispute that the seller loses. */
-    chargeBack(order: MockOrder): MockEvent[] {
-      const { id, cents } = order.captures[0]!;
+    chargeBack(
+      order: MockOrder,
+      cents = order.captures[0]!.cents,
+    ): MockEvent[] {
+      const { id } = order.captures[0]!;
       const resource = {
         dispute_amount: euros(cents),
         disputed_transactions: [{ seller_transaction_id: id }],

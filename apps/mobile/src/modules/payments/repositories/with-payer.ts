@@ -1,8 +1,8 @@
 import { queryOptions, skipToken } from '@tanstack/react-query';
-import { isTransient, refusalOf } from '../../core/api/api-error';
-import { serverUrlOf } from '../../core/api/server-url';
-import { onPayerReturn, openPayerPage } from '../../core/device/payer-page';
-import { queryClient } from '../../core/query/query-client';
+import { isTransient, refusalOf } from '../../../core/api/api-error';
+import { serverUrlOf } from '../../../core/api/server-url';
+import { onPayerReturn, openPayerPage } from '../../../core/device/payer-page';
+import { queryClient } from '../../../core/query/query-client';
 
 /** A payer who is away at a page, as `PayerSheet` shows them. */
 interface PayerVisit {
