@@ -20,6 +20,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native/Libraries/Settings/Settings', () => ({
+  default: { get: jest.fn() },
+}));
+
 jest.mock('react-native-localize', () => ({
   ...require('react-native-localize/mock'),
   findBestLanguageTag: jest.fn(() => ({ languageTag: 'en' })),

@@ -1,34 +1,7 @@
 import { spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { renameSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
-import { once as onlyOnce } from 'es-toolkit';
-import { buildSync } from 'esbuild';
 import { expect, onTestFinished } from 'vitest';
-import { dependencies } from '../../../../package.json';
-
-const inServer = (path: string) =>
-  fileURLToPath(new URL(`../../${path}`, import.meta.url));
-
-/** A bundle starts several times sooner than the sources do under a loader. */
-const bundledCommand = onlyOnce(() => {
-  const draft = inServer(`.cache/${randomUUID()}`);
-  buildSync({
-    entryPoints: [inServer('src/cli/main.ts')],
-    outfile: draft,
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    external: Object.keys(dependencies),
-    banner: {
-      js: "const require = (await import('node:module')).createRequire(import.meta.url);",
-    },
-  });
-  const bundle = inServer('.cache/cargo-ride.js');
-  renameSync(draft, bundle);
-  return bundle;
-});
+import { bundleOf } from './bundle';
 
 /** Starts `cargo-ride` with a shell's reading of `args`, and no settings but `env`. */
 export function spawnCli(
@@ -38,7 +11,7 @@ export function spawnCli(
 ) {
   const child = spawn(
     'sh',
-    ['-c', `exec "$0" "$1" ${args}`, process.execPath, bundledCommand()],
+    ['-c', `exec "$0" "$1" ${args}`, process.execPath, bundleOf('cli/main')],
     {
       cwd,
       env: { PATH: process.env.PATH, PORT: '0', ...env },
