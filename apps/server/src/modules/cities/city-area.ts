@@ -2,6 +2,7 @@ import { metresBetween, type Point } from '@cargo-ride/contract';
 import type { Gazetteer, Municipality } from '@cargo-ride/geo/region';
 import { bbox } from '@turf/bbox';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { maxBy, meanBy, minBy } from 'es-toolkit';
 import type { CityArea } from './city-changes';
 
 /** Whatever the case, and with or without accents. */
@@ -20,12 +21,9 @@ export const findMunicipality = (
     );
 
 function middlemost(points: Point[]): Point | undefined {
-  const mean = (axis: keyof Point): number =>
-    points.reduce((sum, point) => sum + point[axis], 0) / points.length;
-  const middle = { lat: mean('lat'), lng: mean('lng') };
-  return points
-    .map(point => ({ point, metres: metresBetween(middle, point) }))
-    .sort((one, other) => one.metres - other.metres)[0]?.point;
+  const lat = meanBy(points, point => point.lat);
+  const lng = meanBy(points, point => point.lng);
+  return minBy(points, point => metresBetween({ lat, lng }, point));
 }
 
 /** Centres a border on its largest town, or else its streets, since it may be mostly sea. */
@@ -37,10 +35,10 @@ export function cityAreaOf(
   const [west, south, east, north] = boxed.bbox;
   const isInside = ({ lng, lat }: Point): boolean =>
     booleanPointInPolygon([lng, lat], boxed);
-  const [town] = regions
+  const towns = regions
     .flatMap(region => region.places)
-    .filter(place => place.kind === 'town' && isInside(place))
-    .sort((one, other) => (other.population ?? 0) - (one.population ?? 0));
+    .filter(place => place.kind === 'town' && isInside(place));
+  const town = maxBy(towns, ({ population }) => population ?? 0);
   const streets = regions.flatMap(it => it.streets.map(({ centre }) => centre));
   const middleOfBox = { lat: (south + north) / 2, lng: (west + east) / 2 };
   const { lat, lng } =

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { classCodes, type ClassCode, type Tariff } from '@cargo-ride/contract';
 import { countryAt } from '@cargo-ride/geo/region';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '../../core/db/database';
 import { onlyRow } from '../../core/db/rows';
 import { cities, vehicleClasses, type CityRow } from '../../core/db/schema';
@@ -56,22 +56,16 @@ export async function changeCity(
   cityId: string,
   { tariff, vehicleClass, ...change }: CityChange,
 ): Promise<City> {
-  const isCity = eq(cities.id, cityId);
-  const before = await tx
-    .select({ tariff: cities.tariff })
-    .from(cities)
-    .where(isCity)
-    .for('no key update')
-    .then(onlyRow);
   await tx
     .update(cities)
     .set({
       seeded: false,
       ...change,
-      tariff: { ...before.tariff, ...tariff },
+      tariff:
+        tariff && sql`${cities.tariff} || ${sql.param(tariff, cities.tariff)}`,
       revision: randomUUID(),
     })
-    .where(isCity);
+    .where(eq(cities.id, cityId));
   if (vehicleClass) {
     await tx
       .update(vehicleClasses)

@@ -7,7 +7,6 @@ import {
   type Point,
   type Quote,
   type QuoteRequest,
-  type Route,
   type VehicleClass,
 } from '@cargo-ride/contract';
 import type { Router } from '@cargo-ride/geo/routing';
@@ -18,7 +17,6 @@ import type { VehicleClassRow } from '../../core/db/schema';
 import type { PaymentProcessor } from '../../core/payment-processor';
 import { RefusalError } from '../../core/refusal';
 import { cityAt, listServedCities, type City } from '../cities/city-directory';
-import { refuseIfBlocked } from '../service/blocks';
 import { fareOf } from './fare';
 import { estimatePickupTimes } from './pickup-times';
 import { storeQuote } from './stored-quotes';
@@ -42,19 +40,6 @@ async function cityServing(db: Db, pickup: Point): Promise<City> {
   if (city) return city;
   throw new RefusalError('outside_service_area', 'Not available here yet.', {
     cities: served.map(({ name }) => name),
-  });
-}
-
-async function routeClasses(
-  router: Router,
-  { pickup, dropoff }: QuoteRequest,
-  { classes }: City,
-): Promise<(Route | null)[]> {
-  const trip = await router.routeTrip(pickup, dropoff, classes);
-  if (trip.reachable) return trip.routes;
-  const { stop } = trip;
-  throw new RefusalError('no_road_access', noRoadMessages[stop ?? 'between'], {
-    stop,
   });
 }
 
@@ -83,10 +68,17 @@ async function priceTrip(
   { router, processor }: QuoteServices,
   { userId, city, trip }: { userId: string; city: City; trip: QuoteRequest },
 ): Promise<Quote> {
-  const [routes] = await Promise.all([
-    routeClasses(router, trip, city),
-    refuseIfBlocked(db, userId),
-  ]);
+  const routed = await router.routeTrip(
+    trip.pickup,
+    trip.dropoff,
+    city.classes,
+  );
+  if (!routed.reachable) {
+    const { stop } = routed;
+    const message = noRoadMessages[stop ?? 'between'];
+    throw new RefusalError('no_road_access', message, { stop });
+  }
+  const { routes } = routed;
   const classes = city.classes.map(presentClass);
   const terms = {
     id: randomUUID(),

@@ -1,10 +1,19 @@
-import { and, eq, getTableColumns, isNull, lt, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  isNull,
+  lt,
+  notExists,
+  sql,
+} from 'drizzle-orm';
 import { mapValues } from 'es-toolkit';
 import { addSeconds } from '../../core/clock';
 import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
-import { quotes, users } from '../../core/db/schema';
+import { blockedPhones, quotes, users } from '../../core/db/schema';
 import { RefusalError } from '../../core/refusal';
+import { isBlockOf, refuseIfBlocked } from '../service/blocks';
 
 export type StoredQuote = typeof quotes.$inferSelect;
 
@@ -16,21 +25,23 @@ const insertion = builtOnce(db => {
   const given = mapValues(getTableColumns(quotes), (column, name) =>
     sql`${sql.param(sql.placeholder(name), column)}`.as(name),
   );
-  const isOwner = and(
+  const mayOrder = and(
     eq(users.id, sql.placeholder('userId')),
     isNull(users.deletedAt),
+    notExists(db.select().from(blockedPhones).where(isBlockOf(users.phone))),
   );
   return db
     .insert(quotes)
-    .select(db.select(given).from(users).where(isOwner).for('share'))
+    .select(db.select(given).from(users).where(mayOrder).for('share'))
     .returning({ id: quotes.id })
     .prepare('store_quote');
 });
 
 export async function storeQuote(db: Db, quote: StoredQuote): Promise<void> {
   const [stored] = await insertion(db).execute(quote);
-  if (!stored)
-    throw new RefusalError('unauthenticated', 'This profile was deleted.');
+  if (stored) return;
+  await refuseIfBlocked(db, quote.userId);
+  throw new RefusalError('unauthenticated', 'This profile was deleted.');
 }
 
 /** The user's own quote, expired or not. */

@@ -4,7 +4,7 @@ import { sum } from 'es-toolkit';
 import type { Drive } from '../drive';
 import type { LngLat } from '../lng-lat';
 import type { VehicleProfile } from '../vehicle-profile';
-import { engineConfig, fullReach } from './config';
+import { engineConfig } from './config';
 import { costingOf } from './costing';
 import { assertSupportedPlatform } from './platform';
 
@@ -23,8 +23,8 @@ export interface Engine {
     /** A point on each piece of road to keep off. */
     avoided: LngLat[],
   ): Promise<Drive | null>;
-  /** How many junctions a van can both come from and leave for, up to `fullReach`. */
-  reach(position: LngLat, wayId: number): Promise<number>;
+  /** How many junctions a van can both come from and leave for, up to `most`. */
+  reach(position: LngLat, wayId: number, most: number): Promise<number>;
 }
 
 interface RouteReply {
@@ -127,10 +127,10 @@ export async function openEngine(graphDir: string): Promise<Engine> {
       }
     },
 
-    async reach([lon, lat], wayId) {
+    async reach([lon, lat], wayId, most) {
       const [{ edges }] = (await actor.locate({
         locations: [
-          { lon, lat, ...atKerb, radius: 1, minimum_reachability: fullReach },
+          { lon, lat, ...atKerb, radius: 1, minimum_reachability: most },
         ],
         costing: 'auto',
         costing_options: { auto: { exclude_ferries: true } },

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
-import { errorText } from '../../../shared/i18n';
 import { createStyles } from '../../../shared/theme';
 import {
   Button,
@@ -19,10 +18,12 @@ import {
   PaymentPickerSheet,
   usePaymentLabel,
 } from '../../payments';
-import { useCheckout, type Purchase } from '../hooks/use-checkout.hook';
+import { useCheckout } from '../hooks/use-checkout.hook';
+import type { Purchase } from '../rules/purchase';
 import { EarlierOrderSheet, MisfitSheet } from './checkout-sheets.component';
 import { GoodsSheet } from './goods-sheet.component';
 import { MoneyTerms } from './money-terms.component';
+import { PriceChange } from './price-change.component';
 
 const methodHeight = 32;
 const buttonHeight = 52;
@@ -44,47 +45,24 @@ export function CheckoutBar({
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const { quote, option } = purchase;
-  const { payment, sheet, setSheet, trouble, earlier, ...checkout } =
+  const { quote, option, payment } = purchase;
+  const { sheet, setSheet, trouble, earlier, ...checkout } =
     useCheckout(purchase);
   const method = usePaymentLabel(payment);
-  const openPicker = (): void => setSheet('payment');
   const closeSheet = (): void => setSheet(undefined);
   const price = format.money(option.amount, quote.currency);
 
-  const remedies = {
-    methodsUnknown: {
-      label: t('common.retry'),
-      onPress: checkout.reloadMethods,
-    },
-    methodRemoved: {
-      label: t('quote.chooseAnotherMethod'),
-      onPress: openPicker,
-    },
-    declined: { label: t('quote.chooseAnotherMethod'), onPress: openPicker },
-    refused: undefined,
-  };
-
   return (
     <>
-      {trouble && (
-        <Notice
-          tone="danger"
-          text={
-            'error' in trouble
-              ? errorText(trouble.error)
-              : t(`quote.${trouble.kind}`)
-          }
-          action={remedies[trouble.kind]}
-        />
-      )}
+      <PriceChange {...purchase} />
+      {trouble && <Notice tone="danger" {...trouble} />}
       <DebtNotice
         cashIn={payment?.type === 'cash' ? quote.currency : undefined}
       />
       <Row spread wrap gap={0} style={styles.links}>
         <Touchable
           label={t('quote.paymentMethod', { method: method.label })}
-          onPress={openPicker}
+          onPress={() => setSheet('payment')}
           style={styles.method}
         >
           <Icon name={method.icon} />
@@ -125,7 +103,7 @@ export function CheckoutBar({
           tariff={quote.tariff}
           currency={quote.currency}
         />
-        <MoneyTerms quote={quote} option={option} />
+        <MoneyTerms {...purchase} />
       </Sheet>
       <GoodsSheet open={sheet === 'goods'} onClose={closeSheet} />
       <MisfitSheet

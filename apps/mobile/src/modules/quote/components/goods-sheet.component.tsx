@@ -12,9 +12,9 @@ import {
   Text,
   type SheetControl,
 } from '../../../shared/ui';
+import { writeGoodsNote } from '../rules/goods-note';
 import { measures, presetCodes, readMeasure } from '../rules/load';
 import {
-  goodsNoteOf,
   goodsNoteTyped,
   measureTyped,
   presetCounted,
@@ -30,7 +30,7 @@ export function GoodsSheet(sheet: SheetControl): ReactElement {
   const dispatch = useDispatch();
   const booking = useSelector(selectBooking);
   const { counts, typed } = booking.load;
-  const note = goodsNoteOf(t, booking);
+  const note = writeGoodsNote(t, booking);
   const excess = note.length - maxLength.goodsNote;
   return (
     <Sheet {...sheet} title={t('quote.goods.title')}>

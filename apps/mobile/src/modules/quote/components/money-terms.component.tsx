@@ -1,26 +1,20 @@
-import type { Quote, QuoteOption } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { Text } from '../../../shared/ui';
-import { usePayment } from '../hooks/use-payment.hook';
-
-interface MoneyTermsProps {
-  quote: Quote;
-  option: QuoteOption;
-}
+import type { Purchase } from '../rules/purchase';
 
 /** Every way in which the customer can come to pay more than the price. */
 export function MoneyTerms({
-  quote: { tariff, currency, paymentTypes },
+  quote: { tariff, currency },
   option,
-}: MoneyTermsProps): ReactElement {
+  payment,
+}: Purchase): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const money = (amount: number): string => format.money(amount, currency);
-  const inCash = usePayment(paymentTypes)?.type === 'cash';
   const terms = [
-    inCash
+    payment?.type === 'cash'
       ? t('quote.terms.cash')
       : t('quote.terms.hold', { hold: money(option.holdAmount) }),
     t('quote.terms.waiting', {

@@ -1,22 +1,11 @@
-import type { Quote, QuoteOption } from '@cargo-ride/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { Notice } from '../../../shared/ui';
-import { hasSameTerms, priceOf } from '../rules/terms';
-
-interface PriceChangeProps {
-  previous?: Quote;
-  quote: Quote;
-  option: QuoteOption;
-}
+import { hasSameTerms, priceOf, type Purchase } from '../rules/purchase';
 
 /** Draws nothing unless a renewal changed what the customer was looking at. */
-export function PriceChange({
-  previous,
-  quote,
-  option,
-}: PriceChangeProps): ReactNode {
+export function PriceChange({ previous, quote, option }: Purchase): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   if (!previous || hasSameTerms(previous, quote, option.classId)) return null;

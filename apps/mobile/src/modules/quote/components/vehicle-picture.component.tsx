@@ -49,8 +49,6 @@ const drawings: Record<ClassCode, Part[]> = {
   ],
 };
 
-const frame: ViewStyle = { width: 57, height: 37 };
-
 interface VehiclePictureProps {
   classCode: ClassCode;
   selected: boolean;
@@ -95,3 +93,5 @@ export function VehiclePicture({
     </View>
   );
 }
+
+const frame: ViewStyle = { width: 57, height: 37 };

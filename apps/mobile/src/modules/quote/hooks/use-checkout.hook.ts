@@ -1,51 +1,37 @@
-import {
-  maxLength,
-  type NewOrder,
-  type Order,
-  type Quote,
-  type QuoteOption,
-  type QuoteRequest,
-} from '@cargo-ride/contract';
+import { maxLength, type Order } from '@cargo-ride/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { reasonOf, type FailureReason } from '../../../core/api/api-error';
 import { useIsOnline } from '../../../core/network';
+import { errorText } from '../../../shared/i18n';
+import type { ControlProps } from '../../../shared/ui';
 import { draftOrdered } from '../../address';
 import { cacheOrder } from '../../orders';
 import { usePaymentMethods, type PaymentChoice } from '../../payments';
 import { defaultIdOf } from '../rules/preselection';
+import {
+  hasSameTerms,
+  orderOf,
+  type PayablePurchase,
+  type Purchase,
+} from '../rules/purchase';
 import { fulfils } from '../rules/same-order';
-import { hasSameTerms } from '../rules/terms';
 import { paymentChosen, type Booking } from '../store/booking.slice';
 import { placeOrder } from '../store/place-order.thunk';
-import { usePayment } from './use-payment.hook';
-
-/** What the customer is about to order. */
-export interface Purchase {
-  stops: QuoteRequest;
-  quote: Quote;
-  option: QuoteOption;
-  goodsNote: string;
-  fitsNoClass: boolean;
-  renew: () => Promise<Quote | undefined>;
-}
-
-/** What was on screen when Request was tapped. */
-type Tap = Purchase & { payment: PaymentChoice };
 
 type SheetName = 'payment' | 'price' | 'goods' | 'misfit' | 'earlier';
 
-export type Trouble =
-  | { kind: 'methodsUnknown' | 'methodRemoved' }
-  | { kind: 'declined' | 'refused'; error: Error };
+interface Trouble {
+  text: string;
+  action?: ControlProps;
+}
 
 interface Checkout {
-  payment?: PaymentChoice;
   choosePayment: (choice: PaymentChoice) => void;
-  reloadMethods: () => void;
   sheet?: SheetName;
   setSheet: (sheet?: SheetName) => void;
   needsMethod: boolean;
@@ -62,39 +48,32 @@ interface Checkout {
 // The server deletes a quote some time after it expires.
 const outdated: FailureReason[] = ['quote_expired', 'not_found'];
 
-const bodyOf = ({ quote, option, payment, goodsNote }: Tap): NewOrder => ({
-  classId: option.classId,
-  paymentType: payment.type,
-  paymentMethodId: payment.methodId,
-  goodsNote: goodsNote || undefined,
-  quoteId: quote.id,
-});
-
 export function useCheckout(purchase: Purchase): Checkout {
+  const { payment } = purchase;
+  const { t } = useTranslation();
   const dispatch =
     useDispatch<ThunkDispatch<{ booking: Booking }, unknown, UnknownAction>>();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const methods = usePaymentMethods();
-  const payment = usePayment(purchase.quote.paymentTypes);
   const [sheet, setSheet] = useState<SheetName>();
 
   const ordering = useMutation({
     /** A tap on a quote that has just expired still counts, if its renewal has the same terms. */
-    async mutationFn(tap: Tap) {
+    async mutationFn(tap: PayablePurchase) {
       try {
-        return await dispatch(placeOrder(bodyOf(tap)));
+        return await dispatch(placeOrder(orderOf(tap)));
       } catch (error) {
         const quote = outdated.includes(reasonOf(error)) && (await tap.renew());
         if (!quote || !hasSameTerms(tap.quote, quote, tap.option.classId))
           throw error;
-        return dispatch(placeOrder(bodyOf({ ...tap, quote })));
+        return dispatch(placeOrder(orderOf({ ...tap, quote })));
       }
     },
     onSuccess({ order, isEarlier }, tap) {
       cacheOrder(order);
       const wish = {
-        ...bodyOf(tap),
+        ...orderOf(tap),
         ...tap.stops,
         classCode: tap.option.classCode,
       };
@@ -114,17 +93,20 @@ export function useCheckout(purchase: Purchase): Checkout {
 
   function troubleNow(): Trouble | undefined {
     const { error, variables: tap } = ordering;
-    if (!error)
-      return !payment && methods.isLoadingError
-        ? { kind: 'methodsUnknown' }
-        : undefined;
+    if (!error) {
+      if (payment || !methods.isLoadingError) return undefined;
+      const action = { label: t('common.retry'), onPress: methods.refetch };
+      return { text: t('quote.methodsUnknown'), action };
+    }
+    const action = {
+      label: t('quote.chooseAnotherMethod'),
+      onPress: () => setSheet('payment'),
+    };
     const usedId = tap?.payment.methodId;
     if (usedId && !methods.data?.some(({ id }) => id === usedId))
-      return { kind: 'methodRemoved' };
-    return {
-      kind: reasonOf(error) === 'payment_declined' ? 'declined' : 'refused',
-      error,
-    };
+      return { text: t('quote.methodRemoved'), action };
+    const isDeclined = reasonOf(error) === 'payment_declined';
+    return { text: errorText(error), action: isDeclined ? action : undefined };
   }
 
   function submitAnyway(): void {
@@ -133,7 +115,6 @@ export function useCheckout(purchase: Purchase): Checkout {
   }
 
   return {
-    payment,
     choosePayment(choice) {
       dispatch(
         paymentChosen({
@@ -143,7 +124,6 @@ export function useCheckout(purchase: Purchase): Checkout {
       );
       if (ordering.isError) ordering.reset();
     },
-    reloadMethods: methods.refetch,
     sheet,
     setSheet,
     needsMethod: !payment && !!methods.data,

@@ -11,10 +11,10 @@ import {
   toStop,
 } from '../../address';
 import { useActiveOrders } from '../../orders';
+import { writeGoodsNote } from '../rules/goods-note';
 import { fulfils } from '../rules/same-order';
 import {
   bookingLeft,
-  goodsNoteOf,
   orderAnswered,
   selectBooking,
 } from '../store/booking.slice';
@@ -46,7 +46,7 @@ export function useLeftBooking(): void {
       pickup: draft.pickup.followsDevice ? landed.pickup : stopOf('pickup'),
       dropoff: stopOf('dropoff'),
       classCode: booking.tappedClass,
-      goodsNote: goodsNoteOf(t, booking),
+      goodsNote: writeGoodsNote(t, booking),
     });
     dispatch(isStillWanted ? draftOrdered(landed) : orderAnswered());
     if (!isStillWanted) showToast(t('quote.earlier.title'), 'info');

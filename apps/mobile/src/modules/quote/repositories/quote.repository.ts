@@ -11,7 +11,7 @@ import { request } from '../../../core/api/request';
 import { serverNow } from '../../../core/api/server-clock';
 import { withPayer } from '../../payments';
 
-export interface LiveQuote {
+interface LiveQuote {
   quote: Quote;
   /** The quote that this one renewed. */
   previous?: Quote;
@@ -20,8 +20,8 @@ export interface LiveQuote {
 /** Renewing this early leaves a tap time to reach the server. */
 const renewalLeadMs = 5_000;
 
-const msUntilRenewal = (live?: LiveQuote): number =>
-  live ? Date.parse(live.quote.expiresAt) - renewalLeadMs - serverNow() : 0;
+const msUntilRenewal = ({ quote }: LiveQuote): number =>
+  Date.parse(quote.expiresAt) - renewalLeadMs - serverNow();
 
 export const quoteQuery = (body: QuoteRequest): UseQueryOptions<LiveQuote> => ({
   queryKey: ['quote', body],

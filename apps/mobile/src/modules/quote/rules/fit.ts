@@ -1,7 +1,8 @@
 import type { VehicleClass } from '@cargo-ride/contract';
+import { sumBy } from 'es-toolkit';
 import type { LoadItem, SizeCm } from './load';
 
-export type Misfit =
+type Misfit =
   | { lacks: keyof SizeCm; limit: number; item: LoadItem['code'] }
   | { lacks: 'payload' | 'pallets' | 'room'; limit: number; item?: undefined };
 
@@ -32,7 +33,7 @@ export function misfitOf(
 ): Misfit | undefined {
   const { loadSpaceCm: space, maxKg, volumeM3, pallets } = vehicle;
   const total = (amountOf: (item: LoadItem) => number): number =>
-    items.reduce((sum, item) => sum + item.count * amountOf(item), 0);
+    sumBy(items, item => item.count * amountOf(item));
 
   if (total(item => (item.code === 'pallet' ? 1 : 0)) > pallets)
     return { lacks: 'pallets', limit: pallets };

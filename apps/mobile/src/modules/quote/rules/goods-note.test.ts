@@ -11,7 +11,7 @@ it("lists the load before the customer's own words, and nothing twice", () => {
     typed: { length: '120,5', kg: '1 200' },
   };
 
-  expect(writeGoodsNote(t, { load, ownWords: ' 1 sofa, fragile ' })).toBe(
+  expect(writeGoodsNote(t, { load, goodsNote: ' 1 sofa, fragile ' })).toBe(
     '1 sofa, 3 boxes, 120.5 cm / 1200 kg, fragile',
   );
 });
@@ -21,7 +21,7 @@ it.each(languages)('reads back every count of every item in %s', language => {
     const counts = Object.fromEntries(presetCodes.map(code => [code, count]));
     const goods = {
       load: { counts, typed: {} },
-      ownWords: 'glass, 2 floors up',
+      goodsNote: 'glass, 2 floors up',
     };
 
     expect(
@@ -39,7 +39,7 @@ it.each([
   const read = readGoodsNote(writeGoodsNote(t, { load }));
 
   expect(itemsOf(read.load)).toEqual(itemsOf(load));
-  expect(read.ownWords).toBeUndefined();
+  expect(read.goodsNote).toBeUndefined();
 });
 
 it.each(['a piano', '1 sofa bed', '100 boxes', '0 sofas', '1,200 kg'])(
@@ -47,6 +47,6 @@ it.each(['a piano', '1 sofa bed', '100 boxes', '0 sofas', '1,200 kg'])(
   note =>
     expect(readGoodsNote(note)).toEqual({
       load: { counts: {}, typed: {} },
-      ownWords: note,
+      goodsNote: note,
     }),
 );

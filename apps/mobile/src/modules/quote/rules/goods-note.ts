@@ -1,12 +1,13 @@
 import { languages } from '@cargo-ride/contract';
+import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { i18n } from '../../../shared/i18n';
 import { itemsOf, presetCodes, type Load, type LoadItem } from './load';
 
 /** What is sent: the load that has a size, and whatever else the customer says of it. */
-export interface Goods {
+interface Goods {
   load: Load;
-  ownWords?: string;
+  goodsNote?: string;
 }
 
 const separator = ', ';
@@ -16,16 +17,14 @@ function describe(
   { code, count, length, width, height, kg }: LoadItem,
 ): string {
   if (code !== 'typed') return t(`quote.goods.counted.${code}`, { count });
-  const size = [length, width, height].filter(Boolean).join(' × ');
-  return [size && `${size} cm`, kg > 0 && `${kg} kg`]
-    .filter(Boolean)
-    .join(' / ');
+  const size = compact([length, width, height]).join(' × ');
+  return compact([size && `${size} cm`, kg && `${kg} kg`]).join(' / ');
 }
 
 /** What the driver reads: "1 sofa, 3 boxes, fragile". */
 export function writeGoodsNote(
   t: TFunction,
-  { load, ownWords = '' }: Goods,
+  { load, goodsNote: ownWords = '' }: Goods,
 ): string {
   const listed = itemsOf(load).map(item => describe(t, item));
   const unlisted = ownWords
@@ -69,5 +68,5 @@ export function readGoodsNote(note: string): Goods {
     if (grown) load = grown;
     else others.push(part);
   }
-  return { load, ownWords: others.join(separator) || undefined };
+  return { load, goodsNote: others.join(separator) || undefined };
 }

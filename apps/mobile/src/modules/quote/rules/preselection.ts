@@ -1,19 +1,22 @@
-import type {
-  ClassCode,
-  PaymentMethod,
-  PaymentType,
-  QuoteOption,
+import {
+  classCodeSchema,
+  paymentTypeSchema,
+  type PaymentMethod,
+  type PaymentType,
+  type QuoteOption,
 } from '@cargo-ride/contract';
+import { minBy, sortBy } from 'es-toolkit';
+import { z } from 'zod';
 import type { PaymentChoice } from '../../payments';
 import { misfitOf } from './fit';
 import type { LoadItem } from './load';
 
-interface ClassHistory {
-  tappedClass?: ClassCode;
+export const classHistorySchema = z.object({
+  tappedClass: classCodeSchema.optional(),
   /** The load has changed since the tap. */
-  isTapOutdated?: boolean;
-  lastClass?: ClassCode;
-}
+  isTapOutdated: z.boolean().optional(),
+  lastClass: classCodeSchema.optional(),
+});
 
 /**
  * The class tapped, unless the load has since outgrown it. Else, of those that
@@ -22,26 +25,28 @@ interface ClassHistory {
 export function selectOption(
   options: QuoteOption[],
   items: LoadItem[],
-  { tappedClass, isTapOutdated, lastClass }: ClassHistory,
+  { tappedClass, isTapOutdated, lastClass }: z.infer<typeof classHistorySchema>,
 ): QuoteOption | undefined {
   const fitting = options.filter(option => !misfitOf(items, option));
   const manned = fitting.filter(({ etaS }) => etaS !== null);
-  const suitable = [...(manned.length > 0 ? manned : fitting)].sort(
-    (one, other) => one.amount - other.amount,
-  );
+  const suitable = manned.length > 0 ? manned : fitting;
   const tapped = (isTapOutdated ? fitting : options).find(
     ({ classCode }) => classCode === tappedClass,
   );
   const habit = suitable.find(
     ({ classCode }) => items.length === 0 && classCode === lastClass,
   );
-  return tapped ?? habit ?? suitable[0] ?? options.at(-1);
+  const cheapest = minBy(suitable, ({ amount }) => amount);
+  return tapped ?? habit ?? cheapest ?? options.at(-1);
 }
 
-export interface ChosenPayment extends PaymentChoice {
+export const chosenPaymentSchema = z.object({
+  type: paymentTypeSchema,
+  methodId: z.string().optional(),
   /** The default method when this was chosen. Absent from a choice of release 0.1.0. */
-  defaultId?: string | null;
-}
+  defaultId: z.string().nullish(),
+});
+export type ChosenPayment = z.infer<typeof chosenPaymentSchema>;
 
 export const defaultIdOf = (methods: PaymentMethod[]): string | null =>
   methods.find(({ isDefault }) => isDefault)?.id ?? null;
@@ -65,9 +70,9 @@ export function selectPayment(
   methods: PaymentMethod[] | undefined,
   last?: ChosenPayment,
 ): PaymentChoice | undefined {
-  const saved = [...(methods ?? [])]
-    .sort((one, other) => Number(other.isDefault) - Number(one.isDefault))
-    .map(({ type, id }) => ({ type, methodId: id }));
+  const saved = sortBy(methods ?? [], [({ isDefault }) => !isDefault]).map(
+    ({ type, id }) => ({ type, methodId: id }),
+  );
   const stands =
     last &&
     !(methods && isOverruled(last, methods)) &&

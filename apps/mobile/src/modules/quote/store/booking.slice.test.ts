@@ -5,6 +5,7 @@ import { createStore, restoreStore } from '../../../store/store';
 import { draftOrdered, orderRepeated } from '../../address';
 import { anOrder } from '../../orders/testing/an-order';
 import { defaultMethodChosen } from '../../payments';
+import { writeGoodsNote } from '../rules/goods-note';
 import { itemsOf } from '../rules/load';
 import { selectOption } from '../rules/preselection';
 import { aQuote } from '../testing/a-quote';
@@ -12,7 +13,6 @@ import {
   bookingLeft,
   bookingSlice,
   classTapped,
-  goodsNoteOf,
   goodsNoteTyped,
   paymentChosen,
   presetCounted,
@@ -30,7 +30,7 @@ function orderAfter(...actions: UnknownAction[]) {
     bookingSlice.getInitialState(),
   );
   const option = selectOption(aQuote().options, itemsOf(booking.load), booking);
-  return [option?.classCode, goodsNoteOf(i18n.t, booking)];
+  return [option?.classCode, writeGoodsNote(i18n.t, booking)];
 }
 
 it('brings back the goods of an order that is tried again, and adds to them', () => {

@@ -1,46 +1,35 @@
-import {
-  classCodeSchema,
-  newOrderSchema,
-  paymentTypeSchema,
-  type ClassCode,
-} from '@cargo-ride/contract';
+import { newOrderSchema, type ClassCode } from '@cargo-ride/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import { storedReducer } from '../../../core/storage/stored-slice';
 import { draftOrdered, orderRepeated } from '../../address';
 import { defaultMethodChosen } from '../../payments';
-import { readGoodsNote, writeGoodsNote } from '../rules/goods-note';
+import { readGoodsNote } from '../rules/goods-note';
 import {
   itemsOf,
   loadSchema,
   type Measure,
   type PresetCode,
 } from '../rules/load';
-import type { ChosenPayment } from '../rules/preselection';
+import {
+  chosenPaymentSchema,
+  classHistorySchema,
+  type ChosenPayment,
+} from '../rules/preselection';
 
 const sentOrderSchema = z.object({
   idempotencyKey: z.string(),
   body: newOrderSchema,
 });
-export type SentOrder = z.infer<typeof sentOrderSchema>;
+type SentOrder = z.infer<typeof sentOrderSchema>;
 
-const schema = z.object({
+const schema = classHistorySchema.extend({
   load: loadSchema,
   /** The customer's own words, which follow the list of the load. */
   goodsNote: z.string().optional(),
-  tappedClass: classCodeSchema.optional(),
-  isTapOutdated: z.boolean().optional(),
   /** The drop-off's address when the customer went back to Home. */
   leftAt: z.string().optional(),
-  lastClass: classCodeSchema.optional(),
-  payment: z
-    .object({
-      type: paymentTypeSchema,
-      methodId: z.string().optional(),
-      defaultId: z.string().nullish(),
-    })
-    .optional(),
+  payment: chosenPaymentSchema.optional(),
   /** Sent with no answer yet, so it may or may not be an order by now. */
   unanswered: sentOrderSchema.optional(),
 });
@@ -116,15 +105,11 @@ export const bookingSlice = createSlice({
       .addCase(defaultMethodChosen, booking => {
         booking.payment = undefined;
       })
-      .addCase(orderRepeated, (booking, { payload }) => {
-        const { load, ownWords } = readGoodsNote(payload.goodsNote ?? '');
-        return {
-          ...afresh(booking),
-          load,
-          goodsNote: ownWords,
-          tappedClass: payload.classCode,
-        };
-      }),
+      .addCase(orderRepeated, (booking, { payload }) => ({
+        ...afresh(booking),
+        ...readGoodsNote(payload.goodsNote ?? ''),
+        tappedClass: payload.classCode,
+      })),
 });
 
 export const {
@@ -140,11 +125,6 @@ export const {
 } = bookingSlice.actions;
 
 export const selectBooking = bookingSlice.selectSlice;
-
-export const goodsNoteOf = (
-  t: TFunction,
-  { load, goodsNote }: Booking,
-): string => writeGoodsNote(t, { load, ownWords: goodsNote });
 
 export const bookingReducer = storedReducer(bookingSlice, {
   version: 1,

@@ -22,7 +22,6 @@ import {
 } from '../../components/class-card.component';
 import { GoodsPicker } from '../../components/goods-picker.component';
 import { MoneyTerms } from '../../components/money-terms.component';
-import { PriceChange } from '../../components/price-change.component';
 import { QuoteRefusal } from '../../components/quote-refusal.component';
 import { TripStops } from '../../components/trip-stops.component';
 import {
@@ -51,19 +50,6 @@ function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
   const pickup = stops.pickup.place;
   const dropoff = stops.dropoff.place;
 
-  const checkout = purchase ? (
-    <>
-      <PriceChange
-        previous={model.previous}
-        quote={purchase.quote}
-        option={purchase.option}
-      />
-      <CheckoutBar purchase={purchase} />
-    </>
-  ) : (
-    <CheckoutSkeleton />
-  );
-
   return (
     <MapFrame
       map={
@@ -79,7 +65,10 @@ function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
         )
       }
       onBack={onBack}
-      footer={!failure && checkout}
+      footer={
+        !failure &&
+        (purchase ? <CheckoutBar purchase={purchase} /> : <CheckoutSkeleton />)
+      }
     >
       {failure ? (
         <QuoteRefusal stops={stops} error={failure} onRetry={model.retry} />
@@ -118,9 +107,7 @@ function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
           {option?.routeKind === 'estimated' && (
             <Notice tone="neutral" text={t('quote.estimatedRoute')} />
           )}
-          {purchase && (
-            <MoneyTerms quote={purchase.quote} option={purchase.option} />
-          )}
+          {purchase && <MoneyTerms {...purchase} />}
         </>
       )}
     </MapFrame>

@@ -2,7 +2,6 @@ import {
   withEtas,
   type ClassCode,
   type PlacedStop,
-  type Quote,
   type StopRole,
 } from '@cargo-ride/contract';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
@@ -18,14 +17,14 @@ import {
   useRememberStops,
 } from '../../../address';
 import { usePaymentMethods } from '../../../payments';
-import type { Purchase } from '../../hooks/use-checkout.hook';
 import { etasQuery, quoteQuery } from '../../repositories/quote.repository';
 import { misfitOf } from '../../rules/fit';
+import { writeGoodsNote } from '../../rules/goods-note';
 import { itemsOf, type LoadItem } from '../../rules/load';
-import { selectOption } from '../../rules/preselection';
+import { selectOption, selectPayment } from '../../rules/preselection';
+import type { Purchase } from '../../rules/purchase';
 import {
   classTapped,
-  goodsNoteOf,
   quoteOpened,
   selectBooking,
 } from '../../store/booking.slice';
@@ -50,7 +49,6 @@ export function useQuotedStops(): QuotedStops | undefined {
 interface QuoteViewModel {
   /** Absent while loading, and after a failure. */
   purchase?: Purchase;
-  previous?: Quote;
   failure: Error | null;
   isLoading: boolean;
   awaitsConnection: boolean;
@@ -73,8 +71,7 @@ export function useQuoteViewModel({
     enabled,
   });
   const etas = useQuery({ ...etasQuery(data?.quote), enabled }).data;
-  // Loaded beside the quote, so that Request is ready when the prices are.
-  usePaymentMethods();
+  const methods = usePaymentMethods().data;
   useRememberStops(enabled && !!data);
 
   const { address } = stops.dropoff;
@@ -93,12 +90,13 @@ export function useQuoteViewModel({
       option && {
         stops,
         quote,
+        previous: data?.previous,
         option,
-        goodsNote: goodsNoteOf(t, booking),
+        payment: selectPayment(quote.paymentTypes, methods, booking.payment),
+        goodsNote: writeGoodsNote(t, booking),
         fitsNoClass: quote.options.every(each => misfitOf(items, each)),
         renew: async () => (await refetch({ throwOnError: true })).data?.quote,
       },
-    previous: data?.previous,
     failure,
     isLoading,
     awaitsConnection: isPaused && !data,
