@@ -1,4 +1,4 @@
-import { compact, escapeRegExp, range, sortBy, uniq } from 'es-toolkit';
+import { compact, range, sortBy, uniq } from 'es-toolkit';
 import { groupBy } from '../region/collections';
 import { nameKey } from '../region/gazetteer/spellings';
 import type { Gazetteer, HouseTable, Street } from '../region/region';
@@ -59,10 +59,13 @@ function plotsAround(pin: Door, { name, street, houses }: NamedStreet): Plot[] {
 
 /** Its number follows a word, as a flat's may not: "Tie 12 B 7" is neither 7 nor 12b. */
 const isNumbered = (address: string, { number }: Plot): boolean =>
-  new RegExp(
-    `\\p{L}[\\p{L}.] ${escapeRegExp(number)}(?![\\p{L}\\d])`,
-    'iu',
-  ).test(address);
+  [...address.matchAll(/\p{L}[\p{L}.] /gu)].some(word => {
+    const rest = address.slice(word.index + word[0].length).toLowerCase();
+    return (
+      rest.startsWith(number.toLowerCase()) &&
+      !/^[\p{L}\d]/u.test(rest.slice(number.length))
+    );
+  });
 
 /**
  * Moves a pin that is beside a house of its street, or beside one of that house's

@@ -17,12 +17,7 @@ import {
   offers,
   vehicles,
 } from '../../core/db/schema';
-import {
-  givenPoint,
-  isWithinRadius,
-  metresApart,
-  searchOutwards,
-} from './reach';
+import { givenPoint, isWithinRadius, metresApart, reachM } from './reach';
 
 const isFreshFix = (now: Date | Placeholder): SQL =>
   sql`${driverLocations.at} >= (
@@ -91,8 +86,11 @@ export async function findNearestFreeDrivers(
   db: Db,
   { pickup, ...request }: Request,
 ): Promise<Map<string, Point>> {
-  const nearest = await searchOutwards(request.classIds.length, radiusM =>
-    nearestOfEachClass(db).execute({ ...pickup, ...request, radiusM }),
-  );
+  // Not outwards: a second query would hold up every ETA of a small fleet.
+  const nearest = await nearestOfEachClass(db).execute({
+    ...pickup,
+    ...request,
+    radiusM: reachM,
+  });
   return new Map(nearest.map(({ classId, ...point }) => [classId, point]));
 }

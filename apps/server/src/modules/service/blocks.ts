@@ -8,7 +8,7 @@ import { RefusalError } from '../../core/refusal';
 const hashOf = (phone: string | SQLWrapper): SQL =>
   sql`sha256(convert_to(${phone}, 'UTF8'))`;
 
-const isBlockOf = (phone: string | SQLWrapper): SQL =>
+export const isBlockOf = (phone: string | SQLWrapper): SQL =>
   eq(blockedPhones.phoneHash, hashOf(phone));
 
 export async function blockPhone(
