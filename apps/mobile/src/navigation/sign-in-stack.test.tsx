@@ -1,16 +1,16 @@
 import { endpoints } from '@cargo-ride/contract';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { readSecret } from '../../core/device/keychain';
-import { SessionNavigator } from '../../navigation/session.navigator';
-import { renderWithProviders } from '../../testing/render';
+import { readSecret } from '../core/device/keychain';
+import { SessionNavigator } from './session.navigator';
+import { renderWithProviders } from '../testing/render';
 import {
   noAnswer,
   refusal,
   standInCode,
   standInServer,
   standInTokens,
-} from '../../testing/stand-in-server';
+} from '../testing/stand-in-server';
 
 const button = (name: string) => screen.getByRole('button', { name });
 
