@@ -1,4 +1,4 @@
-import { timing, type Point } from '@cargo-ride/contract';
+import { metresBetween, timing, type Point } from '@cargo-ride/contract';
 import {
   and,
   eq,
@@ -17,7 +17,14 @@ import {
   offers,
   vehicles,
 } from '../../core/db/schema';
-import { givenPoint, isWithinRadius, metresApart, reachM } from './reach';
+import {
+  closeByM,
+  givenPoint,
+  isWithinRadius,
+  metresApart,
+  reachM,
+  searchOutwards,
+} from './reach';
 
 const isFreshFix = (now: Date | Placeholder): SQL =>
   sql`${driverLocations.at} >= (
@@ -81,16 +88,25 @@ const nearestOfEachClass = builtOnce(db => {
     .prepare('nearest_of_each_class');
 });
 
+// Classes that last had nobody close by: looking there first would only hold up a quote.
+const scarceClasses = new Set<string>();
+
 /** By class id, the position of the driver who would get the first offer. */
 export async function findNearestFreeDrivers(
   db: Db,
   { pickup, ...request }: Request,
 ): Promise<Map<string, Point>> {
-  // Not outwards: a second query would hold up every ETA of a small fleet.
-  const nearest = await nearestOfEachClass(db).execute({
-    ...pickup,
-    ...request,
-    radiusM: reachM,
-  });
+  const { classIds } = request;
+  const findWithin = (radiusM: number) =>
+    nearestOfEachClass(db).execute({ ...pickup, ...request, radiusM });
+  const nearest = await (classIds.some(id => scarceClasses.has(id))
+    ? findWithin(reachM)
+    : searchOutwards(classIds.length, findWithin));
+
+  for (const id of classIds) scarceClasses.add(id);
+  for (const driver of nearest) {
+    if (metresBetween(driver, pickup) <= closeByM)
+      scarceClasses.delete(driver.classId);
+  }
   return new Map(nearest.map(({ classId, ...point }) => [classId, point]));
 }

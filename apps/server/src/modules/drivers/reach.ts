@@ -5,7 +5,7 @@ type SqlPoint = Record<keyof Point, SQLWrapper>;
 
 /** How far from a pickup its driver may be. */
 export const reachM = 30_000;
-const closeByM = 1500;
+export const closeByM = 1500;
 const metresPerDegree = sql`111195`;
 
 /** The `lat` and `lng` that a statement is run with. */
