@@ -4,6 +4,7 @@ import {
   type Region,
 } from '@cargo-ride/geo/region';
 import { Presets, SingleBar } from 'cli-progress';
+import { withRegionsLock } from '../core/folder-lock';
 import {
   describeContents,
   describeIgnoredFiles,
@@ -44,10 +45,8 @@ function progressLog(): ProgressDisplay {
   let shown: string | undefined;
   return {
     show({ step, fraction }) {
-      if (step !== shown)
-        console.error(
-          `${Math.floor(fraction * 100)}% ${step}`.padStart(step.length + 5),
-        );
+      const percent = String(Math.floor(fraction * 100)).padStart(3);
+      if (step !== shown) console.error(`${percent}% ${step}`);
       shown = step;
     },
     close() {},
@@ -60,11 +59,11 @@ export async function buildRegionWithProgress(
   regionsDir: string,
 ): Promise<Region> {
   const display = process.stderr.isTTY ? progressBar() : progressLog();
-  const { region, report, built } = await ensureRegion({
-    source,
+  const { region, report, built } = await withRegionsLock(
     regionsDir,
-    onProgress: display.show,
-  }).finally(display.close);
+    () => ensureRegion({ source, regionsDir, onProgress: display.show }),
+    () => display.show({ step: 'Waiting for another build', fraction: 0 }),
+  ).finally(display.close);
 
   const outcome = built ? 'is built' : 'is up to date';
   console.log(`Region ${region.name} ${outcome}: ${describeContents(report)}.`);

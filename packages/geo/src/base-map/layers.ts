@@ -1,5 +1,6 @@
+import { feature, point } from '@turf/helpers';
 import { inRange, range } from 'es-toolkit';
-import type { Feature, GeoJsonProperties, Geometry, Position } from 'geojson';
+import type { Feature, Geometry, Position } from 'geojson';
 import {
   type Bounds,
   type HouseTable,
@@ -17,19 +18,10 @@ import type { Shapes } from './shape-index';
 import { maxTileZoom, type Tile, zoomToSpan } from './tile';
 import { traceLine } from './trace-line';
 
-export interface Layer extends Shapes {
+interface Layer extends Shapes {
   name: string;
   draw(shapes: number[], tile: Tile): Iterable<Feature>;
 }
-
-const feature = (
-  geometry: Geometry,
-  properties: GeoJsonProperties = {},
-): Feature => ({
-  type: 'Feature',
-  geometry,
-  properties,
-});
 
 const lineIn = (table: LineTable, line: number, tile: Tile): Geometry => ({
   type: 'LineString',
@@ -127,10 +119,9 @@ function houseLayer(
           !inRange(lat[house]!, south, north)
         )
           continue;
-        yield feature(
-          { type: 'Point', coordinates: [lng[house]!, lat[house]!] },
-          { number: texts[number[house]!] },
-        );
+        yield point([lng[house]!, lat[house]!], {
+          number: texts[number[house]!],
+        });
       }
     },
   };
@@ -158,9 +149,7 @@ const areaLayer = (places: NamedPlace[]): Layer => ({
     areas
       .map(area => places[area]!)
       .sort((a, b) => (b.population ?? 0) - (a.population ?? 0))
-      .map(({ lat, lng, name, kind }) =>
-        feature({ type: 'Point', coordinates: [lng, lat] }, { name, kind }),
-      ),
+      .map(({ lat, lng, name, kind }) => point([lng, lat], { name, kind })),
 });
 
 export type Drawable = Pick<

@@ -11,7 +11,7 @@ export interface Shapes {
 }
 
 /** Lists, in order, the shapes that show in a tile. */
-export type ShapeFinder = (tile: Tile) => number[];
+type ShapeFinder = (tile: Tile) => number[];
 
 /** With a tree for each zoom, a wide tile never looks at what is too small to show in it. */
 export function indexShapes(shapes: Shapes): ShapeFinder {

@@ -1,3 +1,5 @@
+import { maxBy } from 'es-toolkit';
+
 /** `Map.groupBy`, which Node 20 lacks. */
 export function groupBy<T, K>(
   items: Iterable<T>,
@@ -32,5 +34,5 @@ export function commonest<T extends string>(
   texts: (T | undefined)[],
 ): T | undefined {
   const groups = [...groupBy(texts.filter(Boolean), text => text).values()];
-  return groups.sort((a, b) => b.length - a.length)[0]?.[0];
+  return maxBy(groups, ({ length }) => length)?.[0];
 }

@@ -1,4 +1,3 @@
-import { withFolderLock } from '../folder-lock';
 import { buildRegion } from './build-region';
 import type { Region } from './region';
 import { RegionError } from './region-error';
@@ -42,7 +41,10 @@ async function loadIfCurrent(
   }
 }
 
-/** Loads a region, building it first if its files changed. A failed build changes nothing. */
+/**
+ * Loads a region, building it first if its files changed. A failed build changes nothing.
+ * A build clears away unfinished ones, so the caller must run one at a time in a folder.
+ */
 export async function ensureRegion(
   request: RegionRequest,
 ): Promise<EnsuredRegion> {
@@ -51,29 +53,17 @@ export async function ensureRegion(
   const settings = await readSettings(source);
   const fingerprint = await fingerprintOf(source);
   const folder = RegionFolder.named(regionsDir, settings.name);
+  const current = await loadIfCurrent(folder, fingerprint, source);
+  if (current) return current;
 
-  async function build(): Promise<EnsuredRegion> {
-    const manifest = await folder.publish(
-      { source: source.path, fingerprint },
-      graphDir => buildRegion(source, settings, graphDir, onProgress),
-    );
-    onProgress?.({ step: 'Done', fraction: 1 });
-    return {
-      region: await folder.load(manifest),
-      report: manifest.report,
-      built: true,
-    };
-  }
-
-  const onWait = (): void =>
-    onProgress?.({
-      step: 'Waiting for another build of this region',
-      fraction: 0,
-    });
-  const load = () => loadIfCurrent(folder, fingerprint, source);
-
-  return (
-    (await load()) ??
-    withFolderLock(folder.dir, async () => (await load()) ?? build(), onWait)
+  const manifest = await folder.publish(
+    { source: source.path, fingerprint },
+    graphDir => buildRegion(source, settings, graphDir, onProgress),
   );
+  onProgress?.({ step: 'Done', fraction: 1 });
+  return {
+    region: await folder.load(manifest),
+    report: manifest.report,
+    built: true,
+  };
 }

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { sumBy } from 'es-toolkit';
 import { Findings } from './findings';
 import { readExtract } from './osm/read-extract';
 import { type BuildProgress, SkipLog, type Skipped } from './report';
@@ -27,7 +28,7 @@ export async function readSource(
   const findings = new Findings();
   const skipped: Skipped[] = [];
   const notes: string[] = [];
-  const totalBytes = files.reduce((sum, { bytes }) => sum + bytes, 0);
+  const totalBytes = sumBy(files, ({ bytes }) => bytes);
   let bytesRead = 0;
 
   for (const file of files) {

@@ -1,5 +1,6 @@
 import type { Country, PlacedEntrance, Point } from '@cargo-ride/contract';
-import type { BBox, MultiPolygon, Polygon } from 'geojson';
+import type { BBox } from 'geojson';
+import type { Area } from './area';
 
 export interface Names {
   name: string;
@@ -50,7 +51,7 @@ export interface NamedPlace extends Point, Names {
 }
 
 export interface Municipality extends Names {
-  border: Polygon | MultiPolygon;
+  border: Area;
 }
 
 /** What search knows of a region. */

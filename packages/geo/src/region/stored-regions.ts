@@ -1,4 +1,3 @@
-import { withFolderLock } from '../folder-lock';
 import type { Region } from './region';
 import { RegionError } from './region-error';
 import { type Manifest, RegionFolder } from './store/region-folder';
@@ -30,5 +29,5 @@ export async function removeRegion(
   const folder = RegionFolder.named(regionsDir, name);
   if (!folder.isBuilt())
     throw new RegionError(`There is no region named "${name}".`);
-  await withFolderLock(folder.dir, () => folder.remove());
+  await folder.remove();
 }

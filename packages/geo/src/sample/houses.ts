@@ -1,7 +1,9 @@
+import { minBy } from 'es-toolkit';
 import Flatbush from 'flatbush';
+import type { LngLat } from '../routing/lng-lat';
 import { splitNames, type Names, type SamplePlan } from './plan';
 import type { Road, RoadNetwork } from './road-network';
-import type { LngLat, Terrain } from './terrain';
+import type { Terrain } from './terrain';
 
 interface Building {
   street: Names;
@@ -82,11 +84,9 @@ function createAddresser(terrain: Terrain, { areas }: SamplePlan) {
       : [];
   });
   return (building: Building): House => {
-    const metresTo = (centre: LngLat) =>
-      terrain.ruler.distance(building.position, centre);
-    const { parts } = postAreas.reduce((nearest, area) =>
-      metresTo(area.centre) < metresTo(nearest.centre) ? area : nearest,
-    );
+    const { parts } = minBy(postAreas, ({ centre }) =>
+      terrain.ruler.distance(building.position, centre),
+    )!;
     const { name, altName } = splitNames(building.street);
     return { ...building, ...parts, street: name, streetAlt: altName };
   };

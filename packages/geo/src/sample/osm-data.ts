@@ -1,8 +1,9 @@
+import type { LngLat } from '../routing/lng-lat';
 import type { OsmData, OsmNode, OsmTags } from './osm-pbf';
 import { splitNames, type Names } from './plan';
 import type { Road } from './road-network';
 import { findHouse, type SampleMap } from './sample-map';
-import type { LngLat, Terrain } from './terrain';
+import type { Terrain } from './terrain';
 
 const halfWidthM = 15;
 const halfDepthM = 6;

@@ -1,6 +1,8 @@
 import { deflateSync } from 'node:zlib';
 import type { Point } from '@cargo-ride/contract';
+import { chunk } from 'es-toolkit';
 import { PbfWriter } from 'pbf';
+import { TextPool } from '../region/tables/text-pool';
 
 export type OsmTags = Record<string, string>;
 
@@ -74,8 +76,9 @@ function* dataBlocks<T extends OsmElement>(
   groupField: number,
   writeElement: WriteElement<T>,
 ): Generator<Buffer> {
-  for (let start = 0; start < elements.length; start += elementsPerBlock) {
-    const { indexOf, encodeTexts } = createStringTable();
+  for (const inBlock of chunk(elements, elementsPerBlock)) {
+    const pool = new TextPool();
+    const indexOf = (text: string): number => pool.idOf(text);
     const encodeElement = (element: T) =>
       message(pbf => {
         writeElement(pbf, element, indexOf);
@@ -86,31 +89,18 @@ function* dataBlocks<T extends OsmElement>(
         );
       });
     const group = message(pbf => {
-      for (const element of elements.slice(start, start + elementsPerBlock)) {
+      for (const element of inBlock)
         pbf.writeBytesField(groupField, encodeElement(element));
-      }
+    });
+    const texts = message(pbf => {
+      for (const text of pool.texts) pbf.writeStringField(1, text);
     });
     const block = message(pbf => {
-      pbf.writeBytesField(1, encodeTexts());
+      pbf.writeBytesField(1, texts);
       pbf.writeBytesField(2, group);
     });
     yield fileBlock('OSMData', block);
   }
-}
-
-function createStringTable() {
-  const indexes = new Map([['', 0]]);
-  return {
-    indexOf: (text: string) => {
-      const index = indexes.get(text) ?? indexes.size;
-      indexes.set(text, index);
-      return index;
-    },
-    encodeTexts: () =>
-      message(pbf => {
-        for (const text of indexes.keys()) pbf.writeStringField(1, text);
-      }),
-  };
 }
 
 function fileBlock(type: string, content: Uint8Array): Buffer {

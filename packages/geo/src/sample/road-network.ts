@@ -1,7 +1,10 @@
+import { bbox } from '@turf/bbox';
 import { lineString } from '@turf/helpers';
 import { lineIntersect } from '@turf/line-intersect';
+import type { LngLat } from '../routing/lng-lat';
+import type { Bounds } from '../region';
 import { splitNames, type RoadPlan } from './plan';
-import type { LngLat, Terrain } from './terrain';
+import type { Terrain } from './terrain';
 
 export interface Road extends Omit<RoadPlan, 'path'> {
   /** Roads that meet hold the very same vertex object. */
@@ -55,17 +58,8 @@ export class RoadNetwork {
 
   private roadsNear(line: LngLat[]): Road[] {
     const { ruler } = this.terrain;
-    const lngs = line.map(([lng]) => lng);
-    const lats = line.map(([, lat]) => lat);
-    const reach = ruler.bufferBBox(
-      [
-        Math.min(...lngs),
-        Math.min(...lats),
-        Math.max(...lngs),
-        Math.max(...lats),
-      ],
-      2 * joinWithinM,
-    );
+    const box = bbox({ type: 'LineString', coordinates: line }) as Bounds;
+    const reach = ruler.bufferBBox(box, 2 * joinWithinM);
     return this.roads.filter(road =>
       road.line.some(vertex => ruler.insideBBox(vertex, reach)),
     );

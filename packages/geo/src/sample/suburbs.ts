@@ -1,7 +1,8 @@
 import { randomLcg, randomUniform } from 'd3-random';
+import type { LngLat } from '../routing/lng-lat';
 import { street, type SamplePlan } from './plan';
 import type { Road, RoadNetwork } from './road-network';
-import type { LngLat, Station } from './terrain';
+import type { Station } from './terrain';
 
 const stepM = 65;
 const sideStreetSteps = 8;

@@ -1,11 +1,10 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { bbox } from '@turf/bbox';
-import CheapRuler from 'cheap-ruler';
+import type CheapRuler from 'cheap-ruler';
 import { interpolateBasis, quantize } from 'd3-interpolate';
 import type { Polygon } from 'geojson';
+import { type LngLat, lngLatOf, rulerAt } from '../routing/lng-lat';
 import type { Path, SamplePlan } from './plan';
-
-export type LngLat = [lng: number, lat: number];
 
 /** A place on a line, and the way the line runs there. */
 export interface Station {
@@ -23,8 +22,8 @@ export class Terrain {
   private readonly origin: LngLat;
 
   constructor({ origin, river, waters }: SamplePlan) {
-    this.ruler = new CheapRuler(origin.lat, 'meters');
-    this.origin = [origin.lng, origin.lat];
+    this.origin = lngLatOf(origin);
+    this.ruler = rulerAt(this.origin);
     this.waters = [
       [this.banksOf(this.curve(this.trace(river)))],
       ...waters.map(shores =>

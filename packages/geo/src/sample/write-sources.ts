@@ -3,13 +3,14 @@ import { join } from 'node:path';
 import { feature, featureCollection } from '@turf/helpers';
 import type { Feature } from 'geojson';
 import Papa from 'papaparse';
+import type { LngLat } from '../routing/lng-lat';
 import { toOsmData } from './osm-data';
 import { encodeOsmPbf } from './osm-pbf';
 import { splitNames, type SamplePlan } from './plan';
 import { finnishPlan } from './plans/finland';
 import { lithuanianPlan } from './plans/lithuania';
 import { drawMap, type SampleMap } from './sample-map';
-import { toPolygon, type LngLat } from './terrain';
+import { toPolygon } from './terrain';
 
 /** Writes the sample as two ordinary region folders, Finnish then Lithuanian, and returns their paths. */
 export function writeSampleSources(dir: string): Promise<string[]> {

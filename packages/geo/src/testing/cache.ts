@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { withRegionsLock } from '../../../../apps/server/src/core/folder-lock';
 import { ensureRegion } from '../region';
 
 export const repoRoot = fileURLToPath(new URL('../../../..', import.meta.url));
@@ -7,16 +8,11 @@ export const repoRoot = fileURLToPath(new URL('../../../..', import.meta.url));
 export const cachedRegionsDir = (group: string) =>
   path.join(repoRoot, '.cache', group, 'regions');
 
-export function once<T>(make: () => Promise<T>) {
-  let made: Promise<T> | undefined;
-  return () => (made ??= make());
-}
-
-/** Built by the first test process that asks, and loaded by the rest. */
+/** Built by the first test process that asks, under the lock of the servers that tests start on it. */
 export async function cachedRegion(group: string, source: string) {
-  const { region } = await ensureRegion({
-    source,
-    regionsDir: cachedRegionsDir(group),
-  });
+  const regionsDir = cachedRegionsDir(group);
+  const { region } = await withRegionsLock(regionsDir, () =>
+    ensureRegion({ source, regionsDir }),
+  );
   return region;
 }

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { cachedRegion, once, repoRoot } from './cache';
+import { once } from 'es-toolkit';
+import { cachedRegion, repoRoot } from './cache';
 
 export const sharedPath = (...parts: string[]) =>
   path.resolve(

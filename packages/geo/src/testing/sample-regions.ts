@@ -1,8 +1,9 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { once } from 'es-toolkit';
 import { writeSampleSources } from '../sample';
-import { cachedRegion, once } from './cache';
+import { cachedRegion } from './cache';
 
 /** The Finnish sample town, then the Lithuanian one. */
 export const sampleRegions = once(async () => {

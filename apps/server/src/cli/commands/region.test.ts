@@ -36,6 +36,16 @@ test('a region is added, listed and removed', async () => {
   );
 });
 
+test('of several builds at once, one does the work', async () => {
+  const source = await sourceWith(oneHouse);
+  const runs = await Promise.all(
+    [1, 2, 3].map(() => spawnCli('region add .', { DATA_DIR }, source).ended),
+  );
+  expect(
+    runs.map(({ output }) => /is (built|up to date)/.exec(output)?.[1]).sort(),
+  ).toEqual(['built', 'up to date', 'up to date']);
+});
+
 test('what a build left out is told by file and line, and in full by the list', async () => {
   const source = await sourceWith({
     ...register(

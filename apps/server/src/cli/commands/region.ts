@@ -1,5 +1,6 @@
 import { listRegions, removeRegion } from '@cargo-ride/geo/region';
 import { Command } from 'commander';
+import { withRegionsLock } from '../../core/folder-lock';
 import { readSettings } from '../../core/settings';
 import { buildRegionWithProgress } from '../build-region';
 import { describeContents, describeOmissions } from '../region-report';
@@ -13,11 +14,9 @@ A folder holds one .osm.pbf file and any of these, in UTF-8 and WGS84:
   water.geojson           polygons
   region.json             name, country, attribution, demoCities`;
 
-const restartNote = 'Servers read their regions when they start.';
-
 async function add(source: string): Promise<void> {
   await buildRegionWithProgress(source, readSettings().regionsDir);
-  console.log(restartNote);
+  console.log('Servers read their regions when they start.');
 }
 
 async function list(): Promise<void> {
@@ -41,7 +40,8 @@ async function list(): Promise<void> {
 }
 
 async function remove(name: string): Promise<void> {
-  await removeRegion(readSettings().regionsDir, name);
+  const { regionsDir } = readSettings();
+  await withRegionsLock(regionsDir, () => removeRegion(regionsDir, name));
   console.log(
     `Region ${name} is removed. Restart any server that had loaded it.`,
   );

@@ -1,4 +1,5 @@
 import { metresBetween, type Point } from '@cargo-ride/contract';
+import { meanBy, minBy, union } from 'es-toolkit';
 import { cluster, groupBy } from '../collections';
 import type { AddressMention, Findings, StreetMention } from '../findings';
 import type { Street } from '../region';
@@ -25,12 +26,10 @@ const frontageM = 500;
 
 export function middlemost(points: Point[]): Point {
   const mean = {
-    lat: points.reduce((sum, { lat }) => sum + lat, 0) / points.length,
-    lng: points.reduce((sum, { lng }) => sum + lng, 0) / points.length,
+    lat: meanBy(points, ({ lat }) => lat),
+    lng: meanBy(points, ({ lng }) => lng),
   };
-  const distances = points.map(point => metresBetween(point, mean));
-  const least = distances.reduce((a, b) => Math.min(a, b));
-  const { lat, lng } = points[distances.indexOf(least)]!;
+  const { lat, lng } = minBy(points, point => metresBetween(point, mean))!;
   return { lat, lng };
 }
 
@@ -95,9 +94,7 @@ export function* gatherStreets(
 ): Generator<StreetWithHouses> {
   const addresses = groupByName(findings.addresses, ({ street }) => street);
   const roads = groupByName(findings.namedRoads, ({ street }) => street);
-  for (const key of [
-    ...new Set([...addresses.keys(), ...roads.keys()]),
-  ].sort()) {
+  for (const key of union([...addresses.keys()], [...roads.keys()]).sort()) {
     yield* namesakes(addresses.get(key) ?? [], roads.get(key) ?? [], towns);
   }
 }

@@ -16,7 +16,7 @@ export interface OsmNode {
   lon: number;
 }
 
-export interface OsmWay {
+interface OsmWay {
   type: 'way';
   id: number;
   tags?: Tags;

@@ -65,7 +65,7 @@ const needsBuilding = (
 
 /** Where one region's builds are stored. */
 export class RegionFolder {
-  private constructor(readonly dir: string) {}
+  private constructor(private readonly dir: string) {}
 
   static named(regionsDir: string, name: string): RegionFolder {
     const slug = name.toLowerCase().replace(/[^\p{L}\p{N}]+|^$/gu, '-');
@@ -161,20 +161,17 @@ export class RegionFolder {
       );
     }
     // A running server goes on reading the previous build's graph until it restarts.
-    await this.#removeBuildsExcept([build, previous?.build]);
+    const kept = [build, previous?.build];
+    for (const name of await readdir(this.dir)) {
+      if (name.startsWith(buildPrefix) && !kept.includes(name))
+        await removeFolder(path.join(this.dir, name));
+    }
     return manifest;
   }
 
   async remove(): Promise<void> {
+    // The manifest first, so that an interrupted removal leaves no half of a region.
     await rm(path.join(this.dir, manifestFile));
-    await this.#removeBuildsExcept([]);
-  }
-
-  async #removeBuildsExcept(kept: (string | undefined)[]): Promise<void> {
-    for (const name of await readdir(this.dir)) {
-      if (name.startsWith(buildPrefix) && !kept.includes(name)) {
-        await removeFolder(path.join(this.dir, name));
-      }
-    }
+    await removeFolder(this.dir);
   }
 }

@@ -1,7 +1,7 @@
+import type { LngLat } from '../../routing/lng-lat';
 import { finnishPlan } from '../plans/finland';
 import { lithuanianPlan } from '../plans/lithuania';
 import { drawMap, findHouse } from '../sample-map';
-import type { LngLat } from '../terrain';
 
 const finland = drawMap(finnishPlan);
 const lithuania = drawMap(lithuanianPlan);

@@ -1,1 +1,0 @@
-export { tryLockFolder, withFolderLock } from './folder-lock';
