@@ -7,7 +7,7 @@ import { queryClient } from '../../../core/query/query-client';
 /** A payer who is away at a page, as `PayerSheet` shows them. */
 interface PayerVisit {
   url?: string;
-  /** Why the last look failed, if the server or the processor was away. */
+  /** Why the last look did not end the visit. */
   failure?: unknown;
   isChecking: boolean;
   check: () => void;
@@ -56,8 +56,9 @@ export async function withPayer<Reply>(
       } catch (error) {
         const asked = payerUrlOf(error);
         if (isCancelled || !(asked || (url && isTransient(error)))) throw error;
-        if (asked && asked !== url) openPayerPage((url = asked));
-        const failure = asked ? undefined : error;
+        const isNewPage = !!asked && asked !== url;
+        if (isNewPage) openPayerPage((url = asked));
+        const failure = isNewPage ? undefined : error;
         show({ url, failure, isChecking: false, check, cancel });
         await woken;
         if (isCancelled) throw error;

@@ -80,7 +80,9 @@ beforeEach(() => void jest.spyOn(Linking, 'openURL').mockResolvedValue(true));
 
 it('saves one card through the browser, though the payer looks in early and a reply is lost', async () => {
   const approve = await beginToAddCard();
+  expect(screen.queryByText(/not approved/)).toBeNull();
   await tell(AppState, 'active');
+  await screen.findByText(/not approved/);
   standInServer.fail(endpoints.addPaymentMethod, noAnswer());
   await followLink('done');
   await screen.findByText(/could not reach/, {}, { timeout: 10_000 });
