@@ -13,8 +13,8 @@ const everyScreen = readdirSync(appDir, { recursive: true, encoding: 'utf8' })
   .filter(file => file.endsWith('.screen.tsx'))
   .map(file => basename(file, '.screen.tsx'));
 
-/** The product's name and the demo operator's, which no language translates. */
-const names = 'Cargo Transport Ride demo';
+/** The product's, the operator's and the driver's, which no language translates. */
+const names = /Cargo Transport Ride( demo)?|Test Driver/g;
 const smallPhone = {
   at: trip.pickup,
   viewport: { width: 320, height: 640 },
@@ -24,7 +24,7 @@ const startingWith = (text: string) => new RegExp(`^${text.split('{{')[0]}`);
 
 /** Checks each screen that a tour reaches for English, and for text that is cut off. */
 function inspectorFor(language: Language) {
-  const ownWords = new Set(wordsOf([textsIn(language), names]));
+  const ownWords = new Set(wordsOf(textsIn(language)));
   const englishWords = new Set(
     wordsOf(textsIn('en')).filter(word => !ownWords.has(word)),
   );
@@ -34,8 +34,8 @@ function inspectorFor(language: Language) {
     await expect(landmark).toBeVisible();
     const page = landmark.page();
     const findFaults = async () => ({
-      english: wordsOf(await readPage(page)).filter(word =>
-        englishWords.has(word),
+      english: wordsOf((await readPage(page)).join().replace(names, '')).filter(
+        word => englishWords.has(word),
       ),
       cutOff: await findCutOffTexts(page),
     });
@@ -127,7 +127,7 @@ for (const [title, language, ownName, locale] of [
     await test.step('the trip, for customer and driver', async () => {
       const account = await server.addDriver(trip.pickup);
       await account.call(endpoints.changeProfile, {
-        body: { name: 'Eero', language },
+        body: { language },
       });
       const cab = await openApp({ ...smallPhone, account });
       await tab(cab, t.tabs.Driver).click();
@@ -155,10 +155,7 @@ for (const [title, language, ownName, locale] of [
         await inspect(screen, heading(page, title));
       }
       await button(cab, t.driver.earnings.title).click();
-      await inspect(
-        'earnings',
-        cab.getByText(startingWith(t.driver.earnings.trip)),
-      );
+      await inspect('earnings', cab.getByText('→'));
     });
 
     await test.step('afterwards', async () => {
