@@ -247,3 +247,36 @@ test.skipIf(!hasSharedData)(
   },
   300_000,
 );
+
+test('a driveway named for its house is no street, but a numbered road is', async () => {
+  const osm = block(tie12, [stair('A')]);
+  osm.way(
+    [
+      [0, -9],
+      [90, -9],
+    ],
+    { highway: 'residential', name: 'Kotitie 12' },
+  );
+  osm.way(
+    [
+      [0, 40],
+      [90, 40],
+    ],
+    { highway: 'primary', name: 'Kehä 12' },
+  );
+  const { region, find } = await mapOf(osm);
+  expect(
+    region.streets.map(({ name }) => name).filter(name => /12/.test(name)),
+  ).toEqual(['Kehä 12']);
+  expect(find('Kotitie 12').precision).toBe('house');
+});
+
+test.each([
+  ['Kotitie 12', 'Kotitie 12, Kotila'],
+  ['Valtatie 3', 'Valtatie 3 12, Kotila'],
+])('house 12 with the street "%s" is %s', async (street, address) => {
+  const { region } = await mapOf(
+    block({ ...tie12, 'addr:street': street }, []),
+  );
+  expect(region.addresses).toEqual([address]);
+});

@@ -87,13 +87,28 @@ function* namesakes(
   }
 }
 
+/** A way named for the house that it serves, "Kotitie 8", would be found in that house's place. */
+function isDriveway(
+  road: StreetMention,
+  addresses: Map<string, AddressMention[]>,
+): boolean {
+  const [, street, number] = /^(.+) (\d+\p{Ll}?)$/u.exec(road.street) ?? [];
+  const houses = (street && addresses.get(nameKey(street))) || [];
+  return houses.some(
+    house => house.number === number && isWithin(frontageM, road, house),
+  );
+}
+
 /** Every street that an address or a named road speaks of, in order of name. */
 export function* gatherStreets(
   findings: Findings,
   towns: Towns,
 ): Generator<StreetWithHouses> {
   const addresses = groupByName(findings.addresses, ({ street }) => street);
-  const roads = groupByName(findings.namedRoads, ({ street }) => street);
+  const roads = groupByName(
+    findings.namedRoads.filter(road => !isDriveway(road, addresses)),
+    ({ street }) => street,
+  );
   for (const key of union([...addresses.keys()], [...roads.keys()]).sort()) {
     yield* namesakes(addresses.get(key) ?? [], roads.get(key) ?? [], towns);
   }

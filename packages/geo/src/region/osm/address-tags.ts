@@ -36,6 +36,12 @@ function doorRankOf({ type, tags }: OsmFeature): number {
 /** Finnish mappers write a house's letter against its number, and a staircase apart. */
 const staircase = /(?<=\d) \p{Lu}(?!\p{L}).*/u;
 
+/** A mapper may write the whole address as the street. */
+const withoutNumber = (street?: string, number?: string): string | undefined =>
+  street?.replace(/ (\d+\p{L}?)$/u, (ending, last) =>
+    last === number ? '' : ending,
+  );
+
 export function addressesOf(feature: OsmFeature, point: Point): RawAddress[] {
   const { tags } = feature;
   const isFinnish = countryAt(point) === 'FI';
@@ -46,7 +52,7 @@ export function addressesOf(feature: OsmFeature, point: Point): RawAddress[] {
       lng: point.lng,
       // Houses are numbered by island, and in Lithuania by village, where there are no streets.
       street:
-        tags[streetKey] ??
+        withoutNumber(tags[streetKey], tags[numberKey]) ??
         tags['addr:place'] ??
         (isFinnish ? undefined : tags['addr:city']),
       streetAlt: tags[`${streetKey}:sv`],
