@@ -13,13 +13,13 @@ import { isSense } from './lexicon';
  *   ( / ) * ? {}   as in a regular expression
  */
 const symbols: Record<string, string> = {
-  ',': ',',
   '.': '[.¶;]',
   '^': '[,.¶;#]',
   $: '[,.¶;]',
   '/': '|',
 };
 const reaches = ['', ',', ',.', ',.¶'];
+const required = /(?<=^|[ @])[a-z][\w|]*(?=(?:&[!\w|&]+)?(?: |$))/g;
 const shapes =
   /^(?:light|soft|verb|unknown|capital|letter|digits|heading|a[A-Z][a-z]+)$/;
 
@@ -30,7 +30,7 @@ function wordOf(term: string, isKnown: (tag: string) => boolean): string {
   return `<${tests.map(each => `(?${each[0] === '!' ? '!' : '='}[^>]* (?:${each.replace('!', '')}) )`).join('')}[^<>]*>`;
 }
 
-const compile = memoize((wording: string): RegExp => {
+const compile = memoize((wording: string) => {
   const source = wording.replace(
     /\{.*?\}|(@|~*)([!\w][!\w|&]*)|[@,.^$/ ]|~+/g,
     (token, lead = token, term = '') => {
@@ -40,21 +40,27 @@ const compile = memoize((wording: string): RegExp => {
       return lead ? `(?:${word}|[${reaches[lead.length]}])*` : `(?:${word})`;
     },
   );
-  return new RegExp(`(?<=${source}`, 'y');
+  // Most wordings fail for want of some word, which is quick to see.
+  const terms = wording.replace(/\(.*\)/, '').match(required) ?? [];
+  const needs = terms.map(term => term.split('|'));
+  const pattern = new RegExp(`(?<=${source}`, 'y');
+  return (text: string): boolean => {
+    if (!needs.every(any => any.some(tag => text.includes(tag)))) return false;
+    pattern.lastIndex = text.indexOf('@');
+    return pattern.test(text);
+  };
 });
 
 /** Whether some surroundings, as `Message.around` spells them, fit a wording. */
-export function fits(surroundings: string, wording: string): boolean {
-  const pattern = compile(wording);
-  pattern.lastIndex = surroundings.indexOf('@');
-  return pattern.test(surroundings);
-}
+export const fits = (surroundings: string, wording: string): boolean =>
+  compile(wording)(surroundings);
 
 /** Makes a scale of rows that give a name, a weight and a wording. A name counts once, and `--` opens an example. */
 export function scale(table: string): (surroundings: string) => number {
   const rows = [...table.matchAll(/^ *(\w+) +(\S+) +(.+?)(?: +--.*)?$/gm)];
+  const tests = rows.map(row => compile(row[3]!));
   return surroundings => {
-    const held = rows.filter(row => fits(surroundings, row[3]!));
+    const held = rows.filter((_, at) => tests[at]!(surroundings));
     const weights = new Map(held.map(row => [row[1], Number(row[2])]));
     return sum([...weights.values()]);
   };

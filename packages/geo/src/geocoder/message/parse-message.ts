@@ -25,7 +25,9 @@ export function parseMessage(
   near?: Point,
 ): ParsedMessage {
   const linked = spellOutLinks(spellOutPlusCodes(catalogue, pasted, near));
-  const country = (near && reverse(catalogue, near).country) ?? 'FI';
+  const here =
+    near && (catalogue.municipalityAt(near) ?? reverse(catalogue, near));
+  const country = here?.country ?? 'FI';
   const turns = splitTurns(linked.text);
   // Normalising has left no form feed in the text, so one can part the turns.
   const written = turns.map(({ text }) => text).join('\n\f\n');

@@ -1,5 +1,5 @@
 import type { Point } from '@cargo-ride/contract';
-import { allMatches, spanOfMatch, type Span } from '../text';
+import { allMatches, blank, spanOfMatch, type Span } from '../text';
 
 /** Something found in a message. */
 export type Located = { span: Span };
@@ -27,11 +27,8 @@ export function distinct<T extends Located>(items: T[]): T[] {
 }
 
 /** Strikes out what has been read with bars, which end a phrase as a comma does. */
-export function strikeOut(text: string, items: Located[]): string {
-  const letters = text.split('');
-  for (const { span } of items) letters.fill('|', ...span);
-  return letters.join('');
-}
+export const strikeOut = (text: string, items: Located[]): string =>
+  items.reduce((rest, { span }) => blank(rest, span, '|'), text);
 
 /** Enough of what precedes an offset to test with a pattern that ends in `$`. */
 export const textBefore = (text: string, offset: number, chars = 60): string =>

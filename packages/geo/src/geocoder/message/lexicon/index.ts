@@ -1,4 +1,4 @@
-import { escapeRegExp, uniq } from 'es-toolkit';
+import { escapeRegExp, groupBy, uniq } from 'es-toolkit';
 import { words } from '../../grammar/grammar';
 import { fold } from '../../text';
 import { en, type Sense } from './en';
@@ -30,33 +30,39 @@ const entries = Object.entries(lexicons).flatMap(([language, lexicon]) =>
 );
 export type Entry = (typeof entries)[number];
 
-const asListed = new Map<string, Entry[]>();
-const asTyped = new Map<string, Entry[]>();
+// In Latin letters, a short Russian word would be some other language's.
+const typable = entries.filter(({ text }) => !/^[а-яі].{0,3}$/.test(text));
+const mapBy = <T>(items: T[], key: (item: T) => string) =>
+  new Map(Object.entries(groupBy(items, key)));
+const asListed = mapBy(entries, ({ text }) => text);
+const asTyped = mapBy(typable, ({ plain }) => plain);
 /** The words that a longer entry starts with, folded. */
 export const phraseStarts = new Set<string>();
-for (const entry of entries) {
-  const { text, plain } = entry;
-  asListed.set(text, [...(asListed.get(text) ?? []), entry]);
-  // In Latin letters, a short Russian word would be some other language's.
-  const isMistakable = /^[а-яі].{0,3}$/.test(text);
-  if (!isMistakable) asTyped.set(plain, [...(asTyped.get(plain) ?? []), entry]);
+for (const { plain } of entries)
   for (const { index } of plain.matchAll(/ /g))
     phraseStarts.add(plain.slice(0, index));
-}
 
-const [shortestStem, longestStem] = [3, 18];
+const starred = entries.filter(({ plain }) => plain.endsWith('*'));
+const stems = uniq(starred.map(({ plain }) => plain.slice(0, -1)));
+stems.sort((a, b) => b.length - a.length);
+const stemsByHead = mapBy(stems, stem => stem.slice(0, 3));
+
+const star = (text: string, end: number): string => `${text.slice(0, end)}*`;
+const find = (written: string | false, plain: string): Entry[] =>
+  (written && asListed.get(written)) || asTyped.get(plain) || [];
 
 /** The entries that a word or phrase fits, the longest first. One listed as `other` hides its stems. */
 export function entriesFor(written: string, plain: string): Entry[] {
-  const find = (end: number, star = '') =>
-    (written !== plain && asListed.get(written.slice(0, end) + star)) ||
-    asTyped.get(plain.slice(0, end) + star) ||
-    [];
-  const start = plain.lastIndexOf(' ') + 1;
-  const found = [...find(Infinity)];
-  const longest = Math.min(plain.length, start + longestStem);
-  for (let end = longest; end >= start + shortestStem; end--)
-    if (found[0]?.sense !== 'other') found.push(...find(end, '*'));
+  const own = written !== plain && written;
+  // A struck-out figure keeps the sense of its first word: "Noutokoodi 5521".
+  const text = plain[0] === '|' ? fold(written) : plain;
+  const found = [...find(own, plain)];
+  for (const stem of stemsByHead.get(text.slice(0, 3)) ?? []) {
+    const end = stem.length;
+    const isStem = text.startsWith(stem) && !plain.includes(' ', end);
+    if (!isStem || found[0]?.sense === 'other') continue;
+    found.push(...find(own && star(own, end), star(plain, end)));
+  }
   return found;
 }
 

@@ -65,10 +65,8 @@ export function settleCorrections(
     if (!best) continue;
     const { older, weight } = best;
     if (isNumber) {
-      newer.query = {
-        ...older.query!,
-        door: amendDoor(message, older.query!.door, newer),
-      };
+      const door = amendDoor(message, older.query!.door, newer);
+      newer.query = { ...older.query!, door };
       newer.found = message.find(newer.query);
       newer.position = older.position + 1;
     }

@@ -40,10 +40,8 @@ const enough = 3;
 
 function factsOf(message: Message, phrase: Phrase): Facts {
   const { name, door, known, streetWord, country } = phrase;
-  const [letters, last] = [
-    message.quote(name).length,
-    message.lastWordOf(name),
-  ];
+  const letters = message.quote(name).length;
+  const last = message.lastWordOf(name);
   const exact = known?.spelling === 'exact';
   return {
     ...{ streetWord, known, exact, bare: !door, long: letters >= 9 },
@@ -90,11 +88,8 @@ export function findAddresses(message: Message, phrases: Phrase[]): Mention[] {
     // The last word holds the case ending of "12:sta".
     const span = around([phrase, ...beside, message.lastWordOf(phrase)]);
     const direction = message.directionOf(name, phrase, ...beside);
-    const mention: Mention = {
-      kind: door ? 'address' : 'street',
-      span,
-      direction,
-    };
+    const kind = door ? 'address' : 'street';
+    const mention: Mention = { kind, span, direction };
     // A street that is named again without its number is the same address.
     const namesake = mentions.findLast(({ found }) =>
       known?.streets.some(each => each.name === found?.place.street),
@@ -121,10 +116,8 @@ export function findAddresses(message: Message, phrases: Phrase[]): Mention[] {
     const { place, typos, isComplete = true, textCost = 0 } = found ?? {};
     const partial = isComplete && textCost >= costs.wordLeftOut;
     const fit = { [`${place?.precision}`]: true, unfinished: !isComplete };
-    if (
-      (found ?? door) &&
-      isAddress(withFacts(wording, { ...fit, typos, partial })) >= enough
-    )
+    const weight = isAddress(withFacts(wording, { ...fit, typos, partial }));
+    if ((found ?? door) && weight >= enough)
       mentions.push({ ...mention, found, query });
   }
   return mentions;

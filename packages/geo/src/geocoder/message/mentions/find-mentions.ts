@@ -11,16 +11,29 @@ import { findPhrases } from './street-phrases';
 
 const [maxPhrases, maxPins] = [20, 6];
 
+const upTo = (text: Text, end: number): Text => ({
+  turns: text.turns,
+  written: text.written.slice(0, end),
+  plain: text.plain.slice(0, end),
+  rest: text.rest.slice(0, end),
+  figures: text.figures.filter(({ span }) => span[1] <= end),
+  pins: text.pins.filter(({ span }) => span[1] <= end),
+});
+
 /** Every place that a text names, in its order. The streets are found first, as their country hints at the language. */
 export function findMentions(
-  text: Text,
+  whole: Text,
   map: Message['map'],
 ): [Message, Mention[]] {
-  const { tokens } = tokenise(strikeOut(text.written, text.figures));
+  const { tokens } = tokenise(strikeOut(whole.written, whole.figures));
   const names = findNames(map.catalogue, tokens);
-  const all = distinct(findPhrases(text, names));
+  const all = distinct(findPhrases(whole, names));
   const { country } = all.find(each => each.door && each.known) ?? map;
-  const message = new Message(text, { ...map, country }, names);
+  // The words after an address that is left unread are about that one.
+  const end = all.slice(maxPhrases).find(at => at.door)?.span[0] ?? Infinity;
+  const text = upTo(whole, end);
+  const read = names.filter(({ span }) => span[1] <= end);
+  const message = new Message(text, { ...map, country }, read);
 
   const phrases = all.slice(0, maxPhrases);
   const corners = findCorners(message, phrases);

@@ -61,11 +61,8 @@ export function findLandmarks(message: Message, named: Mention[]): Mention[] {
       const isVague = /^\p{L}+$/u.test(name) && namedAfterAnything.test(kind);
       const isNamed = precision === 'place' && found!.isComplete && !isVague;
       // In small letters it must be spelt just so. A capitalised name that the map lacks still leaves the trip in doubt.
-      if (
-        name === name.toLowerCase() &&
-        !(isNamed && found!.textCost < costs.wordLeftOut)
-      )
-        return [];
+      const isExact = isNamed && found!.textCost < costs.wordLeftOut;
+      if (name === name.toLowerCase() && !isExact) return [];
       return { ...focus, kind: 'place', found: isNamed ? found : undefined };
     });
 }

@@ -36,9 +36,7 @@ export function findLocalities(
   const known = message.names.flatMap(
     ({ span, areas, tokens, cost, large }) => {
       if (areas[0]?.country !== message.map.country) return [];
-      const people = Math.max(
-        ...areas.map(({ place }) => place.population ?? 0),
-      );
+      const people = Math.max(...areas.map(at => at.place.population ?? 0));
       const town = areas.some(isTown);
       const size = { city: people >= 10_000, sizeable: people >= 300 || large };
       const facts = { ...size, town, long: tokens[1], inflected: cost > 0 };
@@ -71,10 +69,8 @@ export function besideOf(
   const chain = (candidates: Locality[], leads: RegExp) =>
     takeWhile(candidates.slice(0, longestChain), (each, at) => {
       const [a, b] = [each.span, (candidates[at - 1] ?? street).span];
-      const gap = message.text.rest.slice(
-        Math.min(a[1], b[1]),
-        Math.max(a[0], b[0]),
-      );
+      const [start, end] = [Math.min(a[1], b[1]), Math.max(a[0], b[0])];
+      const gap = message.text.rest.slice(start, end);
       // "Bulevardilta 12 Ouluun" names both ends of a trip.
       const ways = [message.directionOf(each), street.direction];
       return leads.test(gap) && !(ways.includes('from') && ways.includes('to'));

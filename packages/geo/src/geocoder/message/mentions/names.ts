@@ -56,13 +56,9 @@ export function findNames({ indexes }: Catalogue, all: Token[]): KnownName[] {
           : token.phrase === run.at(-1)!.phrase && !leadsUp.test(token.word),
     );
     // Correcting is slow, and needless where the words are a whole street already.
-    if (
-      exact.some(
-        ({ tokens, cost, streets }) =>
-          streets[0] && cost === 0 && isEqual(spanOf(tokens), spanOf(words)),
-      )
-    )
-      return [];
+    const isWhole = ({ tokens, cost, streets }: Mention) =>
+      streets[0] && cost === 0 && isEqual(spanOf(tokens), spanOf(words));
+    if (exact.some(isWhole)) return [];
     return match(words, 1).filter(each => each.tokens.at(-1) === all[at - 1]);
   });
   const names = [...exact, ...misspelt.flatMap(asMisspelt)].map(name => ({

@@ -54,10 +54,10 @@ export function doorAt(text: Text, start: number, country: Country): Located[] {
 function phrasesOf(text: Text, at: Located, known?: KnownName): Phrase[] {
   const [start, end] = at.span;
   const words = text.plain.slice(start, end);
-  const having = (shape: 'streetWord' | 'streetShape') =>
-    countries.find(each => profiles[each][shape].test(words));
   const country =
-    known?.country ?? having('streetWord') ?? having('streetShape')!;
+    known?.country ??
+    countries.find(each => profiles[each].streetWord.test(words)) ??
+    countries.find(each => profiles[each].streetShape.test(words))!;
   const streetWord = profiles[country].streetWord.test(words);
   const before = textBefore(text.written, start);
   const [first = ''] = /\p{Lu}\S+ $/u.exec(before) ?? [];
@@ -67,8 +67,8 @@ function phrasesOf(text: Text, at: Located, known?: KnownName): Phrase[] {
   const gap = gapAfterName.exec(text.rest.slice(end, end + longestDoor));
   const doors = gap ? doorAt(text, end + gap[0].length, country) : [];
   const offset = start - before.length;
-  for (const { span } of findAll(textBefore(text.rest, start), numberFirst))
-    if (known && streetWord)
+  if (known && streetWord)
+    for (const { span } of findAll(textBefore(text.rest, start), numberFirst))
       doors.push({ span: [offset + span[0], offset + span[1]] });
   const phrase = { ...name, name, country, known, streetWord };
   return [

@@ -26,6 +26,7 @@ export interface Mention extends Focus {
 
 /** More than a real message needs, and few enough to answer at once. */
 const [maxSearches, longestReach] = [10, 30];
+const ownShapes = / (?:unknown|capital|digits|a[A-Z]\w+)/g;
 
 /** A text with its words, and the map to look its places up in. */
 export class Message {
@@ -34,6 +35,9 @@ export class Message {
   /** Some place was left unread, to bound the work. */
   isCutShort = false;
   private readonly starts: number[];
+  /** All the words as wordings see them, and where each starts. */
+  private spelt = '';
+  private readonly offsets = [0];
   private searches = 0;
 
   constructor(
@@ -44,6 +48,8 @@ export class Message {
     this.profile = profiles[map.country];
     this.words = readWords(text, this.profile);
     this.starts = this.words.map(({ span }) => span[0]);
+    for (const { end, tags } of this.words)
+      this.offsets.push((this.spelt += `${end}<${tags}>`).length);
   }
 
   find({ name, door = '', localities = [] }: Query): Finding | undefined {
@@ -82,6 +88,10 @@ export class Message {
     return this.text.written.slice(...span).replaceAll('\n', ' ');
   }
 
+  /** A case ending is spelt as a preposition. */
+  private readonly open = ({ direction }: Focus, at: number): string =>
+    this.words[at]!.end + (direction ? `< ${direction} light soft >` : '');
+
   /** Spells out the words around a focus, as far as the nearest of `places`, for wordings to be tried on. */
   around(focus: Focus, places: Focus[] = [], facts: Facts = {}): string {
     const previous = places.findLast(({ span }) => span[1] <= focus.span[0]);
@@ -92,23 +102,12 @@ export class Message {
     const to = next ? this.indexAt(next.span[0]) : Infinity;
     const start = Math.max(from, first - longestReach, 0);
     const end = Math.min(to, last + longestReach);
-    const spell = (words: Word[]) =>
-      words.map(word => `${word.end}<${word.tags}>`).join('');
-    // A case ending is spelt as a preposition.
-    const open = ({ direction }: Focus, at: number) =>
-      this.words[at]!.end + (direction ? `< ${direction} light soft >` : '');
-    const before =
-      (start === from ? '#' : ';') + spell(this.words.slice(start, first));
-    const after =
-      spell(this.words.slice(last, end)) +
-      (end === to ? `${open(next!, to)}#` : ';');
-    const shapes =
-      this.words[first]!.tags.match(/ (?:unknown|capital|digits|a[A-Z]\w+)/g) ??
-      [];
+    const before = this.spelt.slice(this.offsets[start], this.offsets[first]);
+    const after = this.spelt.slice(this.offsets[last], this.offsets[end]);
+    const close = end === to ? `${this.open(next!, to)}#` : ';';
+    const shapes = this.words[first]!.tags.match(ownShapes)?.join('') ?? '';
     const isIn = this.profile.endings.in.test(this.words[last - 1]!.text);
-    return withFacts(
-      `${before}${open(focus, first)}@<${shapes.join('')} >${after}`,
-      { in: isIn, ...facts },
-    );
+    const words = `${start === from ? '#' : ';'}${before}${this.open(focus, first)}@<${shapes} >${after}${close}`;
+    return withFacts(words, { in: isIn, ...facts });
   }
 }

@@ -34,13 +34,11 @@ const timestamp =
   /^(?:\[[\d.,:/ apmklo-]{4,30}\]|[\d./-]{6,10},? (?:klo )?[\d.:]{4,8}(?: [ap]m)? -) ?/i;
 const speakerLabel = /^(\p{Lu}\p{L}+(?: \p{Lu}\p{L}*\.?)?): (?=\D)/u;
 const anySpeaker = /^([^:]{1,40}): /;
-const attribution = pattern(
+/** "Anna wrote:", or a mail's header. */
+const heading = pattern(
   '',
   `^-{2,20} ?${anyOf('wrote')}|^(?=.{0,120}:$).*${anyOf('wrote')}`,
-);
-const mailHeader = pattern(
-  '',
-  String.raw`^${anyOf('header')}: .{0,80}(?:@|\b20\d\d\b)`,
+  String.raw`|^${anyOf('header')}: .{0,80}(?:@|\b20\d\d\b)`,
 );
 
 /** "Myyjä:" and "Anna:" open a turn, but "Nouto:" and "Puh:" are a form's labels. */
@@ -65,7 +63,7 @@ export function splitTurns(pasted: string): Turn[] {
     const [marks = ''] = /^[> ]*/.exec(quoted) ?? [];
     const stamped = quoted.slice(marks.length);
     const last = turns.at(-1);
-    if (attribution.test(fold(stamped)) || mailHeader.test(fold(stamped))) {
+    if (/[-:]/.test(stamped) && heading.test(fold(stamped))) {
       // What follows is older, unless nothing was written above it.
       if (last?.text.trim() && last.age >= history) history = last.age + 1;
       continue;

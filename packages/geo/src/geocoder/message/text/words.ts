@@ -2,7 +2,7 @@ import { capitalize, countBy, maxBy, uniq } from 'es-toolkit';
 import type { Span } from '../../text';
 import { entriesFor, phraseStarts, type Entry } from '../lexicon';
 import { directionOf, type Profile } from '../profiles';
-import { findAll, type Located } from '../spans';
+import { findAll, textBefore, type Located } from '../spans';
 import type { Figures } from './figures';
 import type { Turn } from './turns';
 
@@ -20,10 +20,7 @@ export interface Word extends Located {
 
 const shape = /[a-z]+(?:['’][a-z]+)?|\d+(?:[a-z]?:[a-z]+)?|\|+|->|^--$|\*/gm;
 const spell = (text: string): string =>
-  text
-    .toLowerCase()
-    .replace(/['’]/g, '')
-    .replace(/\b[-/.]\b/g, ' ');
+  text.replace(/['’]/g, '').replace(/\b[-/.]\b/g, ' ');
 
 /** Splits a text into words, joining those that are one entry. */
 function split({ written, rest }: Text) {
@@ -33,7 +30,10 @@ function split({ written, rest }: Text) {
     for (let at = first, own = found.length; at < all.length; at++) {
       const span: Span = [start, all[at]!.span[1]];
       const text = spell(rest.slice(...span));
-      const entries = entriesFor(spell(written.slice(...span)), text);
+      const entries = entriesFor(
+        spell(written.slice(...span).toLowerCase()),
+        text,
+      );
       if (entries[0] || at === first) found[own] = { span, text, entries };
       if (!phraseStarts.has(text)) break;
     }
@@ -42,21 +42,18 @@ function split({ written, rest }: Text) {
 }
 
 /** A colon ties a line to the next, and a conjunction opens a clause. */
-function endOf(gap: string, tags: string, isCutShort: boolean): string {
-  const ends =
-    gap[0] !== ':' && (isCutShort ? /[!?\n]/ : /[!?\n]|\. /).test(gap);
+function endOf(gap: string, tags: string, isShort: boolean): string {
+  const ends = gap[0] !== ':' && (isShort ? /[!?\n]/ : /[!?\n]|\. /).test(gap);
   if (gap.includes('\f')) return ';';
   if (ends) return /\n.*\n/.test(gap) ? '¶' : '.';
   const opens = / (?:and|but|rather|or|if) /.test(tags);
   return opens || /[,;)]| - |[^\s -~„“”’]/.test(gap) ? ',' : '';
 }
 
-const languagesOf = (entries: Entry[]): string[] =>
-  uniq(
-    entries.flatMap(each =>
-      each.plain === entries[0]!.plain ? each.language : [],
-    ),
-  );
+function languagesOf(entries: Entry[]): string[] {
+  const longest = entries.filter(({ plain }) => plain === entries[0]!.plain);
+  return uniq(longest.map(({ language }) => language));
+}
 
 /** Words that only lead up to a place, so that a cue reaches across them. */
 const light =
@@ -82,24 +79,23 @@ export function readWords(source: Text, profile: Profile): Word[] {
     const own = entries.filter(({ language }) => language === best);
     const counts = rank(best) > 0 || !/^[a-z]{1,2}$/.test(text);
     let tags = counts ? ` ${own.map(({ sense }) => sense).join(' ')} ` : ' ';
-    const tag = (name: string, holds: unknown) => holds && (tags += `${name} `);
-    tag('unknown', /^[a-z]/.test(text) && !tags.trim());
+    if (/^[a-z]/.test(text) && !tags.trim()) tags += 'unknown ';
     // "Osoitteesta" and "kotiin" say from and to.
-    tag(directionOf(profile, text), / (?:address|home|work) /.test(tags));
-    tag('light', light.test(tags));
-    tag('soft', / (?:light|apology|and|but) /.test(tags));
-    tag('verb', / (?:pickup|dropoff) /.test(tags));
-    tag('digits', /^\d/.test(text));
-    tag('letter', /^[a-z]$/.test(text));
-    tag('capital', /\p{Lu}/u.test(written.charAt(span[0])));
-    tag('heading', rest[span[1]] === ':');
-    tag(`aFigure a${capitalize(kinds.get(span[0]) ?? '')}`, kinds.has(span[0]));
+    if (/ (?:address|home|work) /.test(tags))
+      tags += `${directionOf(profile, text)} `;
+    if (light.test(tags)) tags += 'light ';
+    if (/ (?:light|apology|and|but) /.test(tags)) tags += 'soft ';
+    if (/ (?:pickup|dropoff) /.test(tags)) tags += 'verb ';
+    if (/^\d/.test(text)) tags += 'digits ';
+    if (/^[a-z]$/.test(text)) tags += 'letter ';
+    if (/\p{Lu}/u.test(written.charAt(span[0]))) tags += 'capital ';
+    if (rest[span[1]] === ':') tags += 'heading ';
+    const kind = kinds.get(span[0]);
+    if (kind) tags += `aFigure a${capitalize(kind)} `;
 
     const [last, from] = [found[at - 1], found[at - 1]?.span[1] ?? 0];
     // The B of "12 B." is no abbreviation.
-    const isInitial = /(?<!\d ?)\b[a-z]$/.test(
-      rest.slice(Math.max(0, from - 3), from),
-    );
+    const isInitial = /(?<!\d ?)\b[a-z]$/.test(textBefore(rest, from, 3));
     const isShort = last?.entries.some(each => each.sense === 'abbreviation');
     const end = endOf(rest.slice(from, span[0]), tags, isShort || isInitial);
     return { span, text, tags, end };
