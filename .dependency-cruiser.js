@@ -21,11 +21,12 @@ export default {
       '^packages/contract/',
     ]),
     {
-      name: 'modules-take-only-types-from-navigation-and-store',
+      name: 'modules-take-only-types-and-hooks-from-navigation-and-store',
       severity: 'error',
       from: { path: `${app}/modules/` },
       to: {
         path: `${app}/(navigation|store)/`,
+        pathNot: `${app}/store/hooks`,
         dependencyTypesNot: ['type-only'],
       },
     },
@@ -63,7 +64,8 @@ export default {
       name: 'no-cycles',
       severity: 'error',
       from: {},
-      to: { circular: true },
+      // The typed hooks take their type from every slice.
+      to: { circular: true, viaOnly: { pathNot: `${app}/store/hooks` } },
     },
   ].map(rule => ({ ...rule, from: { ...rule.from, pathNot: tests } })),
   options: {

@@ -12,7 +12,6 @@ export const savedPlaceSchema = newSavedPlaceSchema.extend({ id: idSchema });
 export type SavedPlace = z.infer<typeof savedPlaceSchema>;
 
 export const recentPlaceSchema = placedStopSchema.extend({ id: idSchema });
-export type RecentPlace = z.infer<typeof recentPlaceSchema>;
 
 export const addressBookSchema = z.object({
   saved: z.array(savedPlaceSchema),

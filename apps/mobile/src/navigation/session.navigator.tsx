@@ -1,18 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
-import { useSelector } from 'react-redux';
 import { profileQuery } from '../core/query/profile.query';
 import { sessionSlice } from '../core/session/session.slice';
 import { keepSendingSignOuts } from '../core/session/sign-out';
 import { ProfileSetupScreen } from '../modules/sign-in/screens/profile-setup/profile-setup.screen';
 import { QueryPlaceholder, Screen } from '../shared/ui';
+import { useAppSelector } from '../store/hooks';
 import { MainStack } from './main-stack.navigator';
 import { SignInStack } from './sign-in-stack.navigator';
 
 /** The session picks the stack, so no screen navigates in or out of sign-in. */
 export function SessionNavigator(): ReactElement {
   useEffect(() => keepSendingSignOuts(), []);
-  const isSignedIn = useSelector(sessionSlice.selectors.isSignedIn);
+  const isSignedIn = useAppSelector(sessionSlice.selectors.isSignedIn);
   return isSignedIn ? <SignedIn /> : <SignInStack />;
 }
 

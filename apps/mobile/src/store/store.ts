@@ -1,8 +1,14 @@
-import { configureStore, type EnhancedStore } from '@reduxjs/toolkit';
+import {
+  configureStore,
+  type EnhancedStore,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, persistStore, REHYDRATE } from 'redux-persist';
 import { rootReducer, type RootState } from './root-reducer';
 
-export type AppStore = EnhancedStore<RootState>;
+export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
+export type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch };
 
 export const createStore = (): AppStore =>
   configureStore({

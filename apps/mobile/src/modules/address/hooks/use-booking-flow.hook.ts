@@ -5,7 +5,7 @@ import {
   useNavigation,
 } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
-import { useStore } from 'react-redux';
+import { useAppStore } from '../../../store/hooks';
 import { nextStep, type Draft, type Step } from '../rules/draft';
 import { selectDraft } from '../store/draft.slice';
 
@@ -28,7 +28,7 @@ interface BookingFlow {
 /** Reads the store when called, so that it sees what was dispatched a line before. */
 export function useBookingFlow(): BookingFlow {
   const navigation = useNavigation();
-  const store = useStore<{ draft: Draft }>();
+  const store = useAppStore();
   const readDraft = (): Draft => selectDraft(store.getState());
 
   function prepareStep(inHand: StopRole): Step {

@@ -7,8 +7,8 @@ import {
 } from '@cargo-ride/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
 import type { SheetControl } from '../../../shared/ui';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { messageQuery } from '../repositories/places.repository';
 import { fromMessage } from '../rules/choice';
 import {
@@ -49,9 +49,9 @@ interface Message {
 
 /** Nothing from a pasted message enters the draft until the customer confirms it. */
 export function useMessageReading(inHand: StopRole): MessageReading {
-  const dispatch = useDispatch();
+  const dispatch = useAppDispatch();
   const flow = useBookingFlow();
-  const field = useSelector(selectDraft)[inHand];
+  const field = useAppSelector(selectDraft)[inHand];
   const [message, setMessage] = useState<Message>({ text: '', open: false });
   const { text, open } = message;
 

@@ -1,6 +1,6 @@
 import type { Point, StopRole } from '@cargo-ride/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useSelector } from 'react-redux';
+import { useAppSelector } from '../../../store/hooks';
 import { deviceQuery } from '../repositories/device.repository';
 import { selectDraft } from '../store/draft.slice';
 import { useLikelyCity } from './use-likely-city.hook';
@@ -13,7 +13,7 @@ interface Origin {
 }
 
 export function useOrigin(role: StopRole): Origin {
-  const { pickup, dropoff } = useSelector(selectDraft);
+  const { pickup, dropoff } = useAppSelector(selectDraft);
   const device = useQuery(deviceQuery).data?.place;
   const city = useLikelyCity();
   const known =

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { addressBookQuery } from '../repositories/address-book.repository';
 import { deviceQuery } from '../repositories/device.repository';
 import { stopAtDevice } from '../rules/device-stop';
@@ -9,8 +9,8 @@ import { deviceLocated, selectDraft } from '../store/draft.slice';
 
 /** Once the customer has moved on from this screen, a fix only fills an empty pickup. */
 export function usePickupFromDevice(): void {
-  const dispatch = useDispatch();
-  const { pickup } = useSelector(selectDraft);
+  const dispatch = useAppDispatch();
+  const { pickup } = useAppSelector(selectDraft);
   const isFocused = useIsFocused();
   const saved = useQuery(addressBookQuery).data?.saved;
   const { data, isFetching } = useQuery({

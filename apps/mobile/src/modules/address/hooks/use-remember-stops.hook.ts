@@ -1,13 +1,13 @@
 import { noop } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useSelector } from 'react-redux';
+import { useAppSelector } from '../../../store/hooks';
 import { addRecentPlaces } from '../repositories/address-book.repository';
 import { settledStopOf } from '../rules/draft';
 import { selectDraft } from '../store/draft.slice';
 
 /** Puts the stops that the customer chose among the recent places. */
 export function useRememberStops(enabled: boolean): void {
-  const { pickup, dropoff } = useSelector(selectDraft);
+  const { pickup, dropoff } = useAppSelector(selectDraft);
 
   useEffect(() => {
     if (!enabled) return;

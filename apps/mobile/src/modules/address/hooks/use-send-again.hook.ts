@@ -1,12 +1,12 @@
 import type { Order } from '@cargo-ride/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useStore } from 'react-redux';
+import { useAppStore } from '../../../store/hooks';
 import { nextStep, type Draft } from '../rules/draft';
 import { orderRepeated, selectDraft } from '../store/draft.slice';
 
 /** Starts a new booking from an order's stops, class and goods. */
 export function useSendAgain(): (order: Order) => void {
-  const store = useStore<{ draft: Draft }>();
+  const store = useAppStore();
   const navigation = useNavigation();
   return order => {
     store.dispatch(orderRepeated(order));

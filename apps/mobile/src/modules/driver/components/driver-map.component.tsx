@@ -1,14 +1,14 @@
 import type { DriverState } from '@cargo-ride/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useSelector } from 'react-redux';
 import { serviceQuery } from '../../../core/query/service.query';
 import { MapView } from '../../../shared/map';
+import { useAppSelector } from '../../../store/hooks';
 import { tripScene } from '../../orders';
 import { positionSlice } from '../store/position.slice';
 
 export function DriverMap({ driver }: { driver: DriverState }): ReactNode {
-  const fix = useSelector(positionSlice.selectors.fix);
+  const fix = useAppSelector(positionSlice.selectors.fix);
   const cities = useQuery(serviceQuery()).data?.cities;
   const vehicles = fix ? [{ ...fix, id: 'own' }] : [];
   const trip = driver.job ?? driver.offer;

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
 import { serviceQuery } from '../../../core/query/service.query';
 import { useFormat } from '../../../shared/format';
 import { Icon, ListRow, Stack, Switch, Text } from '../../../shared/ui';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { useDriverAction } from '../hooks/use-driver-state.hook';
 import { setOnline } from '../repositories/driver.repository';
 import { positionSlice } from '../store/position.slice';
@@ -54,9 +54,9 @@ export function DutyPanel({ driver }: { driver: DriverState }): ReactElement {
 
 function SimulationRow(): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const dispatch = useAppDispatch();
   const { actions, selectors } = positionSlice;
-  const simulates = useSelector(selectors.prefersSimulation);
+  const simulates = useAppSelector(selectors.prefersSimulation);
   const title = t('driver.location.simulated');
   return (
     <ListRow

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import { keepRunningInBackground } from '../../../core/device/foreground-service';
 import { trackDevice } from '../../../core/device/location';
 import { askForLocation } from '../../../core/device/location-permission';
 import { queryClient } from '../../../core/query/query-client';
+import { useAppDispatch } from '../../../store/hooks';
 import { positionSlice } from '../store/position.slice';
 
 const { found, lost } = positionSlice.actions;
@@ -17,7 +17,7 @@ export const askToTrackAgain = (): Promise<void> =>
 /** Follows the phone's position while `active`, also behind other apps and the lock screen. */
 export function useDevicePosition(active: boolean): void {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const dispatch = useAppDispatch();
   const { data: isAllowed } = useQuery({
     queryKey,
     queryFn: askForLocation,

@@ -5,9 +5,9 @@ import {
 } from '@sayem314/react-native-keep-awake';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
 import { reasonOf } from '../../../core/api/api-error';
 import { serviceQuery } from '../../../core/query/service.query';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { useNotificationPrompt } from '../../settings';
 import { useSimulatedPosition } from '../demo/use-simulated-position.hook';
 import { positionSlice } from '../store/position.slice';
@@ -20,16 +20,17 @@ const { actions, selectors } = positionSlice;
 
 /** Runs for the whole sign-in. It tracks only a driver who is online or on a job. */
 export function useDriverDuty(): void {
-  const dispatch = useDispatch();
+  const dispatch = useAppDispatch();
   const { data: driver, error } = useDriverState();
   const { data: service, isPending } = useQuery(serviceQuery());
-  const simulates = useSelector(selectors.prefersSimulation) && !!service?.demo;
+  const simulates =
+    useAppSelector(selectors.prefersSimulation) && !!service?.demo;
   const isSuspended = reasonOf(error) === 'not_a_driver';
   const onDuty =
     !isPending && !isSuspended && !!(driver?.online || driver?.job);
 
   // Not before a fix, since a phone shows one permission dialog at a time.
-  useNotificationPrompt(useSelector(selectors.hasFix));
+  useNotificationPrompt(useAppSelector(selectors.hasFix));
   useDriverNews(driver?.job);
   useDevicePosition(onDuty && !simulates);
   useSimulatedPosition(onDuty && simulates, driver);

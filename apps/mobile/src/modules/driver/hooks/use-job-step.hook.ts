@@ -1,10 +1,9 @@
 import type { Job } from '@cargo-ride/contract';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
 import { isTransient, reasonOf } from '../../../core/api/api-error';
 import { showError, showToast } from '../../../shared/ui';
-import type { RootState } from '../../../store/root-reducer';
+import { useAppStore } from '../../../store/hooks';
 import {
   reportFix,
   takeJobStep,
@@ -20,7 +19,7 @@ export function useJobStep(
   job: Job,
 ): UseMutationResult<unknown, Error, StepRequest> {
   const { t } = useTranslation();
-  const store = useStore<RootState>();
+  const store = useAppStore();
 
   async function take(request: StepRequest): Promise<void> {
     // The server judges where the driver is by the last fix that it has.

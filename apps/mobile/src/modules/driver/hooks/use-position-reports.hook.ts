@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
-import { useSelector, useStore } from 'react-redux';
 import { useIsLive } from '../../../shared/hooks/use-is-live.hook';
-import type { RootState } from '../../../store/root-reducer';
+import { useAppSelector, useAppStore } from '../../../store/hooks';
 import { reportFix } from '../repositories/driver.repository';
 import { positionSlice, type TimedFix } from '../store/position.slice';
 
@@ -9,8 +8,8 @@ const { selectors } = positionSlice;
 
 /** Sends the latest fix at a steady beat, and none twice, so that a stalled receiver does not look alive. */
 export function usePositionReports(active: boolean, intervalS: number): void {
-  const store = useStore<RootState>();
-  const hasFix = useSelector(selectors.hasFix);
+  const store = useAppStore();
+  const hasFix = useAppSelector(selectors.hasFix);
   const isLive = useIsLive();
 
   useEffect(() => {

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
 import { isTransient } from '../../../core/api/api-error';
 import { useIsOnline } from '../../../core/network';
 import { useIsSocketConnected } from '../../../core/realtime/socket';
 import { showError, showToast } from '../../../shared/ui';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { cacheRating } from '../repositories/order-cache';
 import { sendRating } from '../repositories/rating.repository';
 import { ratingQueueSlice } from '../store/rating-queue.slice';
@@ -17,8 +17,8 @@ const { actions, selectors } = ratingQueueSlice;
 export function useRatingDelivery(): void {
   const { t } = useTranslation();
   const toldOf = useRef<string>(undefined);
-  const dispatch = useDispatch();
-  const next = useSelector(selectors.next);
+  const dispatch = useAppDispatch();
+  const next = useAppSelector(selectors.next);
   const online = useIsOnline();
   const serverIsBack = useIsSocketConnected();
   const { mutate: send } = useMutation({

@@ -1,10 +1,9 @@
 import { timing, type NewRating, type Order } from '@cargo-ride/contract';
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
 import { newId } from '../../../core/ids';
 import { flushStoredState } from '../../../core/storage/stored-slice';
 import { useIsWithin } from '../../../shared/hooks/use-countdown.hook';
-import type { RootState } from '../../../store/root-reducer';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { ratingQueueSlice } from '../store/rating-queue.slice';
 
 interface OrderRating {
@@ -19,13 +18,11 @@ interface OrderRating {
 const { actions, selectors } = ratingQueueSlice;
 
 export const useHasWaitingRatings = (): boolean =>
-  !!useSelector(selectors.next);
+  !!useAppSelector(selectors.next);
 
 export function useRating({ id: orderId, rating: sent }: Order): OrderRating {
-  const dispatch = useDispatch();
-  const queued = useSelector((state: RootState) =>
-    selectors.ofOrder(state, orderId),
-  );
+  const dispatch = useAppDispatch();
+  const queued = useAppSelector(state => selectors.ofOrder(state, orderId));
   const canRate = useIsWithin(timing.ratingEditS, sent?.createdAt);
   const current =
     queued?.rating ??

@@ -1,8 +1,8 @@
 import type { PaymentMethod } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import { Button, Sheet } from '../../../shared/ui';
+import { useAppDispatch } from '../../../store/hooks';
 import { usePaymentChange } from '../hooks/use-payment-methods.hook';
 import {
   removePaymentMethod,
@@ -21,7 +21,7 @@ export function MethodSheet({
   onClose,
 }: MethodSheetProps): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const dispatch = useAppDispatch();
   const setDefault = usePaymentChange(async (id: string) => {
     await setDefaultPaymentMethod(id);
     dispatch(defaultMethodChosen());

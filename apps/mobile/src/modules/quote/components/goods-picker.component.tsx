@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
 import { createStyles } from '../../../shared/theme';
 import { Chip } from '../../../shared/ui';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { presetCodes, type PresetCode } from '../rules/load';
 import { presetCounted, selectBooking } from '../store/booking.slice';
 import { GoodsSheet } from './goods-sheet.component';
@@ -11,8 +11,8 @@ import { GoodsSheet } from './goods-sheet.component';
 export function GoodsPicker(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dispatch = useDispatch();
-  const { load, goodsNote } = useSelector(selectBooking);
+  const dispatch = useAppDispatch();
+  const { load, goodsNote } = useAppSelector(selectBooking);
   const [open, setOpen] = useState(false);
   const isDescribed =
     !!goodsNote?.trim() || Object.values(load.typed).some(Boolean);

@@ -1,7 +1,6 @@
 import { maxLength } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
 import { createStyles } from '../../../shared/theme';
 import {
   Button,
@@ -12,6 +11,7 @@ import {
   Text,
   type SheetControl,
 } from '../../../shared/ui';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { writeGoodsNote } from '../rules/goods-note';
 import { measures, presetCodes, readMeasure } from '../rules/load';
 import {
@@ -27,8 +27,8 @@ const maxMeasureChars = 8;
 export function GoodsSheet(sheet: SheetControl): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dispatch = useDispatch();
-  const booking = useSelector(selectBooking);
+  const dispatch = useAppDispatch();
+  const booking = useAppSelector(selectBooking);
   const { counts, typed } = booking.load;
   const note = writeGoodsNote(t, booking);
   const excess = note.length - maxLength.goodsNote;

@@ -1,14 +1,13 @@
 import { maxLength, type Order } from '@cargo-ride/contract';
 import { useNavigation } from '@react-navigation/native';
-import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import { reasonOf, type FailureReason } from '../../../core/api/api-error';
 import { useIsOnline } from '../../../core/network';
 import { errorText } from '../../../shared/i18n';
 import type { ControlProps } from '../../../shared/ui';
+import { useAppDispatch } from '../../../store/hooks';
 import { draftOrdered } from '../../address';
 import { cacheOrder } from '../../orders';
 import { usePaymentMethods, type PaymentChoice } from '../../payments';
@@ -51,8 +50,7 @@ const outdated: FailureReason[] = ['quote_expired', 'not_found'];
 export function useCheckout(purchase: Purchase): Checkout {
   const { payment } = purchase;
   const { t } = useTranslation();
-  const dispatch =
-    useDispatch<ThunkDispatch<{ booking: Booking }, unknown, UnknownAction>>();
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const methods = usePaymentMethods();

@@ -2,8 +2,8 @@ import type { Stop, StopRole } from '@cargo-ride/contract';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
 import { showToast } from '../../../shared/ui';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
   draftOrdered,
   selectDraft,
@@ -22,11 +22,11 @@ import {
 /** For Home: marks the booking as left, and settles a request whose reply never came. */
 export function useLeftBooking(): void {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const draft = useSelector(selectDraft);
-  const booking = useSelector(selectBooking);
+  const draft = useAppSelector(selectDraft);
+  const booking = useAppSelector(selectBooking);
   const landed = useActiveOrders().data?.find(
     order => order.quoteId === booking.unanswered?.body.quoteId,
   );

@@ -1,11 +1,11 @@
 import { languages } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
 import { sessionSlice } from '../../../core/session/session.slice';
 import { languageNames, useLanguage } from '../../../shared/i18n';
 import { createStyles } from '../../../shared/theme';
 import { Row, Stack, Text, Touchable } from '../../../shared/ui';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { preferencesSlice } from '../store/preferences.slice';
 
 const { profileLanguageChosen, welcomeLanguageChosen } =
@@ -14,9 +14,9 @@ const { profileLanguageChosen, welcomeLanguageChosen } =
 export function LanguageChoice(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dispatch = useDispatch();
+  const dispatch = useAppDispatch();
   const current = useLanguage();
-  const isSignedIn = useSelector(sessionSlice.selectors.isSignedIn);
+  const isSignedIn = useAppSelector(sessionSlice.selectors.isSignedIn);
   const languageChosen = isSignedIn
     ? profileLanguageChosen
     : welcomeLanguageChosen;

@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
 import { openSystemSettings } from '../../../core/device/system-settings';
 import { ListRow, Notice, Switch } from '../../../shared/ui';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
   askToNotify,
   notificationPermissionQuery,
@@ -13,8 +13,10 @@ import { preferencesSlice } from '../store/preferences.slice';
 /** On only when both the user and the system allow notifications. */
 export function NotificationSwitch(): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const isWanted = useSelector(preferencesSlice.selectors.wantsNotifications);
+  const dispatch = useAppDispatch();
+  const isWanted = useAppSelector(
+    preferencesSlice.selectors.wantsNotifications,
+  );
   const isAllowed = useQuery(notificationPermissionQuery).data === true;
   const asking = useMutation({ mutationFn: askToNotify });
 

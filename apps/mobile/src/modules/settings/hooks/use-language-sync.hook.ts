@@ -1,8 +1,8 @@
 import type { Language } from '@cargo-ride/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
 import { useIsLive } from '../../../shared/hooks/use-is-live.hook';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { changeProfile } from '../repositories/account.repository';
 import { preferencesSlice } from '../store/preferences.slice';
 
@@ -10,9 +10,9 @@ const { actions, selectors } = preferencesSlice;
 
 /** The phone switches language at once. The profile follows when it can. */
 export function useLanguageSync(): void {
-  const dispatch = useDispatch();
+  const dispatch = useAppDispatch();
   const isLive = useIsLive();
-  const unsent = useSelector(selectors.unsentLanguage);
+  const unsent = useAppSelector(selectors.unsentLanguage);
   const { mutate } = useMutation({
     // In turn, so that the last choice is the one that stays.
     scope: { id: 'language' },

@@ -1,10 +1,10 @@
 import { maxLength, type Point, type StopRole } from '@cargo-ride/contract';
 import { noop, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
 import { readClipboard } from '../../../../core/device/clipboard';
 import type { StackScreenProps } from '../../../../navigation/routes';
 import { showToast } from '../../../../shared/ui';
+import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import { useBookingFlow } from '../../hooks/use-booking-flow.hook';
 import { useKnownOptions } from '../../hooks/use-known-options.hook';
 import {
@@ -67,10 +67,10 @@ export function useAddressSearchViewModel({
   route,
 }: StackScreenProps<'AddressSearch'>): AddressSearchViewModel {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const dispatch = useAppDispatch();
   const client = useQueryClient();
   const flow = useBookingFlow();
-  const draft = useSelector(selectDraft);
+  const draft = useAppSelector(selectDraft);
   const role = route.params.field;
   const field = draft[role];
   const origin = useOrigin(role);

@@ -2,7 +2,7 @@ import type { PlacedStop, StopRole } from '@cargo-ride/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import type { SavedPlaceSheetProps } from '../../components/saved-place-sheet.component';
 import { useBookingFlow } from '../../hooks/use-booking-flow.hook';
 import { useOrigin } from '../../hooks/use-origin.hook';
@@ -25,10 +25,10 @@ interface StopDetailsViewModel {
 }
 
 export function useStopDetailsViewModel(role: StopRole): StopDetailsViewModel {
-  const dispatch = useDispatch();
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const flow = useBookingFlow();
-  const field = useSelector(selectDraft)[role];
+  const field = useAppSelector(selectDraft)[role];
   const { near } = searchTermsOf(field, useOrigin(role).assumed);
   const editor = useStopEditor(field.chosen, near);
 

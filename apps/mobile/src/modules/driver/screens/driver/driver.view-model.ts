@@ -1,9 +1,9 @@
 import type { DriverState, Offer } from '@cargo-ride/contract';
-import { useSelector } from 'react-redux';
 import { reasonOf } from '../../../../core/api/api-error';
 import { useIsWithin } from '../../../../shared/hooks/use-countdown.hook';
 import { useIsLive } from '../../../../shared/hooks/use-is-live.hook';
 import type { PendingQuery } from '../../../../shared/ui';
+import { useAppSelector } from '../../../../store/hooks';
 import { useDriverState } from '../../hooks/use-driver-state.hook';
 import {
   positionSlice,
@@ -29,6 +29,6 @@ export function useDriverViewModel(): DriverViewModel {
     driver,
     offer: offerIsOpen && !driver?.job ? driver?.offer : null,
     isLive: useIsLive(),
-    trouble: useSelector(positionSlice.selectors.trouble),
+    trouble: useAppSelector(positionSlice.selectors.trouble),
   };
 }

@@ -2,10 +2,10 @@ import type { Place, Point, ServedCity } from '@cargo-ride/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
 import type { LocationFailure } from '../../../../core/device/location';
 import { serviceQuery } from '../../../../core/query/service.query';
 import type { Camera, VehiclePin } from '../../../../shared/map';
+import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import {
   bothCountries,
   deviceFollowed,
@@ -50,10 +50,10 @@ export function useHomeViewModel(): HomeViewModel {
   usePickupFromDevice();
   useLeftBooking();
 
-  const dispatch = useDispatch();
+  const dispatch = useAppDispatch();
   const client = useQueryClient();
   const flow = useBookingFlow();
-  const { pickup, dropoff } = useSelector(selectDraft);
+  const { pickup, dropoff } = useAppSelector(selectDraft);
   const device = useQuery(deviceQuery);
   const likelyCity = useLikelyCity();
   const [cameraKey, setCameraKey] = useState(0);

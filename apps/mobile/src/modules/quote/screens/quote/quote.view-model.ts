@@ -8,8 +8,8 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
 import { isTransient } from '../../../../core/api/api-error';
+import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import {
   selectDraft,
   settledStopOf,
@@ -34,7 +34,7 @@ export type QuotedStops = Record<StopRole, PlacedStop>;
 /** Both stops. Coming back with one half edited closes the screen, as its quote is gone. */
 export function useQuotedStops(): QuotedStops | undefined {
   const navigation = useNavigation();
-  const draft = useSelector(selectDraft);
+  const draft = useAppSelector(selectDraft);
   const pickup = settledStopOf(draft.pickup);
   const dropoff = settledStopOf(draft.dropoff);
   const isStranded = useIsFocused() && !(pickup && dropoff);
@@ -62,8 +62,8 @@ export function useQuoteViewModel({
   dropoff,
 }: QuotedStops): QuoteViewModel {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const booking = useSelector(selectBooking);
+  const dispatch = useAppDispatch();
+  const booking = useAppSelector(selectBooking);
   const enabled = useIsFocused();
   const stops = { pickup: toStop(pickup), dropoff: toStop(dropoff) };
   const { data, error, isLoading, isPaused, refetch } = useQuery({

@@ -3,12 +3,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useForm, type Control } from 'react-hook-form';
-import { useSelector } from 'react-redux';
 import { openLink } from '../../../../core/device/links';
 import { serviceQuery } from '../../../../core/query/service.query';
 import { sessionSlice } from '../../../../core/session/session.slice';
 import type { Farewell } from '../../../../core/storage/stored-slice';
 import { useLanguage } from '../../../../shared/i18n';
+import { useAppSelector } from '../../../../store/hooks';
 import { useAttempt, type AttemptStatus } from '../../hooks/use-attempt.hook';
 import { sendCode } from '../../repositories/sign-in.repository';
 
@@ -40,7 +40,7 @@ export function useWelcomeViewModel(): WelcomeViewModel {
     submit: handleSubmit(({ phone }) => sending.run({ phone, language })),
     sending,
     isDemo: !!demo,
-    farewell: useSelector(sessionSlice.selectors.farewell),
+    farewell: useAppSelector(sessionSlice.selectors.farewell),
     openPrivacyPolicy: operator && (() => openLink(operator.privacyUrl)),
   };
 }
