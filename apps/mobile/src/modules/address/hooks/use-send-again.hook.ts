@@ -1,7 +1,7 @@
 import type { Order } from '@cargo-ride/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useAppStore } from '../../../store/hooks';
-import { nextStep, type Draft } from '../rules/draft';
+import { nextStep } from '../rules/draft';
 import { orderRepeated, selectDraft } from '../store/draft.slice';
 
 /** Starts a new booking from an order's stops, class and goods. */

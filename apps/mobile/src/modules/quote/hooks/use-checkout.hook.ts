@@ -19,7 +19,7 @@ import {
   type Purchase,
 } from '../rules/purchase';
 import { fulfils } from '../rules/same-order';
-import { paymentChosen, type Booking } from '../store/booking.slice';
+import { paymentChosen } from '../store/booking.slice';
 import { placeOrder } from '../store/place-order.thunk';
 
 type SheetName = 'payment' | 'price' | 'goods' | 'misfit' | 'earlier';
