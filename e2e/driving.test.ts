@@ -84,12 +84,10 @@ test('a whole cash trip, from the offer to the earnings', async ({
         .toBe(true);
     }
     await takeSteps(driver, 'Picked up');
-    await page
-      .context()
-      .setGeolocation({
-        latitude: trip.dropoff.lat,
-        longitude: trip.dropoff.lng,
-      });
+    await page.context().setGeolocation({
+      latitude: trip.dropoff.lat,
+      longitude: trip.dropoff.lng,
+    });
     await expect
       .poll(() => readOrder(customer, order))
       .toMatchObject({ driverPosition: { lat: trip.dropoff.lat } });

@@ -27,7 +27,10 @@ function isTrip(one: Address, other: Address): boolean {
       one.role !== other.role && Math.min(one.roleWeight, other.roleWeight) >= 1
     );
   const isBare = ({ wording }: Address) =>
-    fits(wording, '(; / #) ~~~soft|digits|aFigure|also|rather|moving&!home @');
+    fits(
+      wording,
+      '(; / #) ~~~soft|digits|aFigure|also|rather|moving&!home&!but|not|cannot @',
+    );
   return one.turn.speaker !== other.turn.speaker || [one, other].every(isBare);
 }
 
