@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { createPacer } from './places.pace';
+import { createPacer, messageAllowance, searchAllowance } from './places.pace';
 
+const settings = { rateLimitFactor: 1 };
 let workedMs = 0;
 
 beforeEach(() => {
@@ -18,7 +19,7 @@ afterEach(() => {
 const taking = (ms: number) => () => (workedMs += ms);
 
 test('twenty loops of costly calls get a small share of the time, and hold up nobody else', async () => {
-  const paced = createPacer({ rateLimitFactor: 1 });
+  const paced = createPacer(searchAllowance, settings);
   const [start, workedBefore] = [performance.now(), workedMs];
   const reasons = new Set();
   const loops = range(20).map(async () => {
@@ -37,7 +38,7 @@ test('twenty loops of costly calls get a small share of the time, and hold up no
 });
 
 test('a fast typist never waits', async () => {
-  const paced = createPacer({ rateLimitFactor: 1 });
+  const paced = createPacer(searchAllowance, settings);
   for (const key of range(1000)) {
     const answer = paced('typist', taking(key % 10 === 0 ? 8 : 2));
     expect(vi.getTimerCount()).toBe(0);
@@ -46,13 +47,52 @@ test('a fast typist never waits', async () => {
   }
 });
 
-test('calls made one at a time are never refused, however costly', async () => {
-  const paced = createPacer({ rateLimitFactor: 1 });
-  let answered = 0;
-  const calls = (async () => {
-    for (; answered < 20; answered++) await paced('script', taking(300));
-  })();
-  await vi.runAllTimersAsync();
-  await calls;
-  expect(answered).toBe(20);
+test.each([10, 30, 70])(
+  'twenty loops of %i ms messages take under a hundredth of the time',
+  async messageMs => {
+    const paced = createPacer(messageAllowance, settings);
+    const [start, workedBefore] = [performance.now(), workedMs];
+    const loops = range(20).map(async () => {
+      while (performance.now() < start + 300_000)
+        await paced('looper', taking(messageMs)).catch(() => {});
+    });
+    await vi.runAllTimersAsync();
+    await Promise.all(loops);
+
+    expect(workedMs - workedBefore).toBeLessThan(3000);
+  },
+);
+
+test('a short message read at every keystroke never waits', async () => {
+  const paced = createPacer(messageAllowance, settings);
+  for (let key = 0; key < 1000; key++) {
+    const answer = paced('editor', taking(3));
+    expect(vi.getTimerCount()).toBe(0);
+    await answer;
+    vi.advanceTimersByTime(66);
+  }
 });
+
+test('three long messages in a row, twice a minute, never wait', async () => {
+  const paced = createPacer(messageAllowance, settings);
+  for (const paste of range(30)) {
+    const answer = paced('paster', taking(100));
+    expect(vi.getTimerCount()).toBe(0);
+    await answer;
+    vi.advanceTimersByTime(paste % 3 === 2 ? 30_000 : 0);
+  }
+});
+
+test.each([searchAllowance, messageAllowance])(
+  'calls made one at a time are never refused, however costly (%#)',
+  async allowance => {
+    const paced = createPacer(allowance, settings);
+    let answered = 0;
+    const calls = (async () => {
+      for (; answered < 20; answered++) await paced('script', taking(300));
+    })();
+    await vi.runAllTimersAsync();
+    await calls;
+    expect(answered).toBe(20);
+  },
+);

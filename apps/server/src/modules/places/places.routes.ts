@@ -7,20 +7,22 @@ import type { ServerModule } from '../../core/module';
 import type { Settings } from '../../core/settings';
 import { eraseAddressBook } from './address-book';
 import { addressBookRoutes } from './address-book.routes';
-import { createPacer } from './places.pace';
+import { createPacer, messageAllowance, searchAllowance } from './places.pace';
 import { tileFiles } from './tiles';
 
 function textRoutes(geocoder: Geocoder, settings: Settings): Route[] {
-  const paced = createPacer(settings);
+  // Apart, so that a pasted message never slows the typing after it.
+  const paceSearch = createPacer(searchAllowance, settings);
+  const paceMessage = createPacer(messageAllowance, settings);
   return [
     route(
       endpoints.searchPlaces,
       ({ userId, query }) =>
-        paced(userId, () => geocoder.search(query.q, query.near)),
+        paceSearch(userId, () => geocoder.search(query.q, query.near)),
       { budget: 'keystrokesByUser' },
     ),
     route(endpoints.parseMessage, ({ userId, body }) =>
-      paced(userId, () => geocoder.parseMessage(body.text, body.near)),
+      paceMessage(userId, () => geocoder.parseMessage(body.text, body.near)),
     ),
   ];
 }
