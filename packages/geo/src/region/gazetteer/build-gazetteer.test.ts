@@ -58,6 +58,13 @@ describe("an address's town", () => {
     ]);
   });
 
+  test('is the town itself where a source gives its official name', async () => {
+    const osm = new OsmSketch();
+    osm.node([0, 0], { place: 'city', name: 'Helsinki' });
+    osm.house([0, 0], 'Tie 1, Helsingin kaupunki');
+    expect((await compile(osm)).addresses).toEqual(['Tie 1, Helsinki']);
+  });
+
   test('is, in Lithuania, the settlement and not the municipality around it', async () => {
     const osm = new OsmSketch(origins.LT);
     osm.border([squareAround([0, 0], 9000)], {

@@ -1,5 +1,6 @@
 import type { Point } from '@cargo-ride/contract';
-import { memoize, once } from 'es-toolkit';
+import { deburr, memoize, once } from 'es-toolkit';
+import { finnishNominatives } from '../../geocoder/grammar/finnish-cases';
 import { AreaIndex } from '../area-index';
 import { commonest, groupBy } from '../collections';
 import { countryAt } from '../countries';
@@ -22,6 +23,15 @@ const countrysideM = 30_000;
 /** A Lithuanian municipality holds many towns, and is no part of their addresses. */
 const isTownName = (name: string): boolean => !/ sav(ivaldybė|\.)$/.test(name);
 
+/** The town whose official name this is: Helsinki for "Helsingin kaupunki". */
+function townOfOfficialName(name: string, towns: string[]): string | undefined {
+  const plain = (text: string): string => deburr(text).toLowerCase();
+  const genitive = /^(.+n) (?:kaupunki|kunta)$/i.exec(name)?.[1];
+  if (!genitive) return undefined;
+  const nominatives = finnishNominatives(plain(genitive));
+  return towns.find(town => nominatives.includes(plain(town)));
+}
+
 /** Maps what sources call a town, in any case or language, to its main name. */
 function mainNames({
   addresses,
@@ -40,10 +50,13 @@ function mainNames({
     ]),
   );
   for (const { name } of towns) translations.delete(nameKey(name));
+  const townNames = towns.map(({ name }) => spellings.get(name)!);
   return new Map(
     [...spellings].map(([given, best]) => [
       given,
-      translations.get(nameKey(best)) ?? best,
+      translations.get(nameKey(best)) ??
+        townOfOfficialName(best, townNames) ??
+        best,
     ]),
   );
 }

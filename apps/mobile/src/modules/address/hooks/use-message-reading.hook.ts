@@ -40,9 +40,13 @@ export interface MessageReading {
   confirm: () => void;
 }
 
+/** The server reads few long messages a minute, so edits are sent once the typing pauses. */
+const editPauseMs = 400;
+
 interface Message {
   text: string;
   open: boolean;
+  isEdited?: boolean;
   /** The reading, once the customer has changed it. */
   recast?: Cast;
 }
@@ -53,12 +57,16 @@ export function useMessageReading(inHand: StopRole): MessageReading {
   const flow = useBookingFlow();
   const field = useAppSelector(selectDraft)[inHand];
   const [message, setMessage] = useState<Message>({ text: '', open: false });
-  const { text, open } = message;
+  const { text, open, isEdited } = message;
 
   const isTooLong = text.length > maxLength.message;
   const isReadable = open && !!text.trim() && !isTooLong;
   const query = useQuery({
-    ...messageQuery(text, useOrigin(inHand).assumed),
+    ...messageQuery(
+      text,
+      useOrigin(inHand).assumed,
+      isEdited ? editPauseMs : 0,
+    ),
     enabled: isReadable,
     placeholderData: isReadable ? keepPreviousData : undefined,
     networkMode: 'always',
@@ -71,7 +79,8 @@ export function useMessageReading(inHand: StopRole): MessageReading {
   return {
     sheet: { open, onClose: close },
     text,
-    read: next => setMessage({ text: next, open: true }),
+    read: next =>
+      setMessage({ text: next, open: true, isEdited: open && !!text }),
     isTooLong,
     isCurrent: query.isSuccess && !query.isPlaceholderData,
     cast,

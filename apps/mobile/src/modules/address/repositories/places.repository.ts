@@ -9,6 +9,7 @@ import {
   type SearchResult,
 } from '@cargo-ride/contract';
 import type { UseQueryOptions } from '@tanstack/react-query';
+import { delay } from 'es-toolkit';
 import { request } from '../../../core/api/request';
 import { unnamedPin } from '../rules/address-text';
 import { searchFrom, type SearchTerms } from '../rules/search-terms';
@@ -38,12 +39,15 @@ export function searchQuery(terms: SearchTerms): UseQueryOptions<SearchAnswer> {
 export function messageQuery(
   text: string,
   near?: Point,
+  pauseMs = 0,
 ): UseQueryOptions<ParsedMessage> {
   const body = { text, near: near && formatNear(near) };
   return {
     queryKey: ['message', body],
-    queryFn: ({ signal }) =>
-      request(endpoints.parseMessage, { body }, { signal }),
+    async queryFn({ signal }) {
+      if (pauseMs > 0) await delay(pauseMs, { signal });
+      return request(endpoints.parseMessage, { body }, { signal });
+    },
     staleTime: answerLifetimeMs,
   };
 }
