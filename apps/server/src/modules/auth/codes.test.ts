@@ -320,7 +320,10 @@ describe("the service's allowances", () => {
 
 describe('limits on sending', () => {
   const env = { RATE_LIMIT_FACTOR: '0.25' };
-  const direct = useTestServer({ services, env });
+  const direct = useTestServer({
+    services,
+    env: { ...env, TRUSTED_PROXIES: '0' },
+  });
   const proxied = useTestServer({
     services,
     env: { ...env, TRUSTED_PROXIES: '1' },
@@ -333,7 +336,7 @@ describe('limits on sending', () => {
     ).toEqual({ 200: 2, 429: 2 });
   });
 
-  test('forwarded addresses are ignored by default', async () => {
+  test('forwarded addresses are ignored where no proxy is trusted', async () => {
     expect(
       await tally(27, n => request(direct, newPhone(), `192.0.2.${n}`)),
     ).toEqual({ 200: 25, 429: 2 });
