@@ -52,15 +52,17 @@ const doubtsAbout = (
 
 function findingOf(
   candidate: Candidate,
-  row: Pick<Suggestion, 'key' | 'matched'>,
+  { key, matched }: Pick<Suggestion, 'key' | 'matched'>,
   place: Place,
   doubts: Doubts,
   near?: Point,
 ): Finding {
   const { lead, reading, unexplained, textCost } = candidate;
   return {
+    // On Node 20, a literal that adds to a leading spread leaves garbage that only a full collection frees.
     suggestion: {
-      ...row,
+      key,
+      matched,
       distanceM: near && Math.round(metresBetween(near, place)),
       note: noteOf(reading),
       ...place,

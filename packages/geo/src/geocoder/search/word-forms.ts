@@ -37,6 +37,6 @@ export function formsOf(tokens: Token[], at: number, grammar: Grammar): Form[] {
     ...forms
       .filter(({ text }) => text !== word)
       .slice(0, maxForms)
-      .map(form => ({ ...form, fallible: fallibleLetters(form, word) })),
+      .map(form => ({ fallible: fallibleLetters(form, word), ...form })),
   ];
 }
