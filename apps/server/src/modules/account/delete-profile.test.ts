@@ -172,6 +172,8 @@ test.each([
       { params, body: { stars: 5, comment: ofCustomer.comment } },
       { idempotencyKey: 'rating' },
     );
+    // Until then a row is only in the write-ahead log, where a page's end may split it.
+    if (!hasPostgres) await server.db.execute('checkpoint');
     expect(await findTraces()).toEqual({
       tables: traces,
       files: hasPostgres ? [] : traces,
