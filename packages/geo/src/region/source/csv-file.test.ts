@@ -144,6 +144,13 @@ test('each column is used or named, and a letter keeps houses apart', async () =
   ]);
 });
 
+test('a number that was saved as a decimal keeps its letter', async () => {
+  const { addresses } = await read(
+    'lon;lat;number;letter;street;city\n25;61;3.0;A;Tie;Kotila\n25;61;3,00;B;Tie;Kotila\n',
+  );
+  expect(addresses).toEqual(['Tie 3a, Kotila', 'Tie 3b, Kotila']);
+});
+
 describe('a gzipped file', () => {
   const readPacked = (content: Buffer) =>
     compile({ 'addresses-2026.csv.gz': content });
@@ -183,6 +190,8 @@ test.each([
   ['projected, not WGS84', clean.replace(/25\.00(\d),61\./g, '38600$1,6672')],
   ['is not UTF-8', Buffer.from(clean, 'latin1')],
   ['is not UTF-8', Buffer.from(header, 'utf16le')],
+  ['holds NUL characters', clean.replace('Kallio', 'Kal\0lio')],
+  ['is packed with gzip', gzipSync(clean)],
   ['is truncated: line 4', clean.slice(0, -12)],
   [
     'is truncated: it ends in the middle of a letter',

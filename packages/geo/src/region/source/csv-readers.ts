@@ -3,7 +3,7 @@ import { doorRanks } from '../findings';
 import { addAddress } from './add-address';
 import { type Cells, readPointRows } from './csv-file';
 import type { Reading } from './reading';
-import { cleanText, readCount, readDecimal } from './values';
+import { cleanText, readCount, readDecimal, readNumberPart } from './values';
 
 const pointOf = ({ lat, lon }: Cells<'lat' | 'lon'>): Point => ({
   lat: readDecimal(lat),
@@ -15,7 +15,7 @@ const lettered = ({
   number,
   letter,
 }: Cells<'number' | 'letter'>): string | undefined =>
-  cleanText(number)?.replace(
+  readNumberPart(number)?.replace(
     /^\d+$/,
     digits => digits + (cleanText(letter) ?? ''),
   );

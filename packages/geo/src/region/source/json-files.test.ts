@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { compile, origins, OsmSketch, polygonAt } from '../testing';
 
@@ -124,6 +125,7 @@ test.each([
     ),
   ],
   ['water.geojson', 'truncated', collection(area({})).slice(0, -20)],
+  ['water.geojson', 'packed with gzip', gzipSync(collection(area({})))],
   ['water.geojson', 'not a GeoJSON', '{"type": "Topology"}'],
   [
     'municipalities.geojson',

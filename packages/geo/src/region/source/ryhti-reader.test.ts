@@ -65,6 +65,14 @@ test("Finland's register is read as it is published", async () => {
   );
 });
 
+test('numbers that were saved as decimals keep their letters and ranges', async () => {
+  const { addresses } = await read([
+    '1.0,Tie,Vägen,3.0,,a,,91.0,100.0,KOTILA,HEMBY',
+    '1.0,Tie,Vägen,5.0,7.0,,b,91.0,100.0,KOTILA,HEMBY',
+  ]);
+  expect(addresses).toEqual(['Tie 3a, Kotila', 'Tie 5-7b, Kotila']);
+});
+
 test('the town is the municipality, not the post office, where a border names it', async () => {
   const osm = new OsmSketch(origin);
   osm.border([squareAround([0, 0], 900)], { name: 'Suurkunta' });

@@ -5,7 +5,7 @@ import { doorRanks } from '../findings';
 import { addAddress } from './add-address';
 import { type Cells, readPointRows } from './csv-file';
 import type { Reading } from './reading';
-import { cleanText, readCount } from './values';
+import { cleanText, readCount, readNumberPart } from './values';
 
 /** ETRS-TM35FIN, EPSG:3067. */
 const finnishGrid = proj4('+proj=utm +zone=35 +ellps=GRS80');
@@ -33,7 +33,7 @@ function pointOf(cells: Cells<'location_geometry_data'>): Point {
 /** "12", "12a", "12-14b", or the two houses "12a;12b". */
 function numberOf(cells: Cells<(typeof numberColumns)[number]>): string {
   const [first, letter = '', last, lastLetter = ''] = numberColumns.map(
-    column => cleanText(cells[column]),
+    column => readNumberPart(cells[column]),
   );
   if (!first) return '';
   if (last) return `${first}${letter}-${last}${lastLetter}`;

@@ -13,9 +13,9 @@ export const cutShort = (file: string, sign: string): RegionError =>
     `${file} is truncated: ${sign}. Download or export it again.`,
   );
 
-const notUtf8 = (file: string): RegionError =>
+const notUtf8 = (file: string, sign = ''): RegionError =>
   new RegionError(
-    `${file} is not UTF-8 text. Save it as UTF-8 (in a spreadsheet: "CSV UTF-8").`,
+    `${file} is not UTF-8 text${sign}. Save it as UTF-8 (in a spreadsheet: "CSV UTF-8").`,
   );
 
 /** A file's content, gunzipped if its name says so. */
@@ -40,10 +40,19 @@ async function* readBytes(
   }
 }
 
+const gzipMark = '1f8b';
 const encodingsByMark: Partial<Record<string, string>> = {
   fffe: 'utf-16le',
   feff: 'utf-16be',
 };
+
+function decoderFor(file: string, mark: string): TextDecoder {
+  if (mark === gzipMark)
+    throw new RegionError(
+      `${file} is packed with gzip. Unpack it, or name a CSV file *.csv.gz.`,
+    );
+  return new TextDecoder(encodingsByMark[mark], { fatal: true });
+}
 
 /** A file's text, piece by piece: UTF-8, unless its byte order mark says UTF-16. */
 export async function* readText(
@@ -52,11 +61,10 @@ export async function* readText(
 ): AsyncGenerator<string> {
   let decoder: TextDecoder | undefined;
   for await (const chunk of readBytes(file, onBytesRead)) {
-    decoder ??= new TextDecoder(encodingsByMark[chunk.toString('hex', 0, 2)], {
-      fatal: true,
-    });
+    decoder ??= decoderFor(file, chunk.toString('hex', 0, 2));
     const [, piece] = attempt(() => decoder!.decode(chunk, { stream: true }));
-    if (piece === null || piece.includes('\0')) throw notUtf8(file);
+    if (piece === null) throw notUtf8(file);
+    if (piece.includes('\0')) throw notUtf8(file, ': it holds NUL characters');
     yield piece;
   }
   const [unfinished] = attempt(() => decoder?.decode());

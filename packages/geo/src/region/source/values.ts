@@ -39,6 +39,10 @@ export const cleanText = remembering(raw => {
   return noValue.test(text) || text.length > maxLength.address ? '' : text;
 });
 
+/** Part of a house number. A tool that took its column for decimals writes 12 as "12.0". */
+export const readNumberPart = (raw?: string): string | undefined =>
+  cleanText(raw)?.replace(/(?<=^\d+)[.,]0+$/, '');
+
 /** Five digits, with the leading zeros that a spreadsheet drops put back. */
 export const readPostcode = remembering(
   raw =>
