@@ -1,5 +1,5 @@
 import { restoreDevelopmentServer } from '../core/api/server-url';
-import { makeQueriesFollowDevice } from '../core/query/follow-device';
+import { makeQueriesFollowDevice } from '../core/network';
 import {
   keepOfflineCacheSaved,
   restoreOfflineCache,

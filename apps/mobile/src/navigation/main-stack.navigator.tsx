@@ -12,16 +12,10 @@ import { EditProfileScreen } from '../modules/settings/screens/edit-profile/edit
 import { TripCompleteScreen } from '../modules/trip/screens/trip-complete/trip-complete.screen';
 import { TripScreen } from '../modules/trip/screens/trip/trip.screen';
 import type { StackRoutes } from './routes';
+import { SessionTasks } from './session-tasks.component';
 import { Tabs } from './tabs.navigator';
-import { useSessionTasks } from './use-session-tasks.hook';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
-
-/** A component of its own, so that the tasks' state redraws no screen. */
-function SessionTasks(): null {
-  useSessionTasks();
-  return null;
-}
 
 export function MainStack(): ReactElement {
   return (

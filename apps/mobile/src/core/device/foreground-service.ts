@@ -3,8 +3,7 @@ import notifee, {
   AndroidImportance,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import { androidAppearance } from './android-notification';
-import type { Notice } from './notice';
+import { androidAppearance, type Notice } from './notice';
 
 let lastChange = Promise.resolve();
 

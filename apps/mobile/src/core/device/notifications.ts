@@ -3,8 +3,7 @@ import notifee, {
   AuthorizationStatus,
   type NotificationSettings,
 } from '@notifee/react-native';
-import { androidAppearance } from './android-notification';
-import type { Notice } from './notice';
+import { androidAppearance, type Notice } from './notice';
 
 // A tap only opens the app, but notifee wants a handler all the same.
 notifee.onBackgroundEvent(async () => {});

@@ -13,29 +13,24 @@ export interface PushService {
 
 interface LocalPushService extends PushService {
   /** In memory, since the system's log must hold no tokens. */
-  readonly tokenLog: readonly string[];
+  tokenLog: string[];
   emit(message: Notice): void;
 }
 
+const handlers = new Set<(message: Notice) => void>();
+
 /** The version with no vendor: it delivers only what `emit` is given. */
-function createLocalPushService(): LocalPushService {
-  const tokenLog: string[] = [];
-  const handlers = new Set<(message: Notice) => void>();
-
-  return {
-    tokenLog,
-    async register(token) {
-      tokenLog.push(token);
-      await request(endpoints.registerDevice, {
-        body: deviceSchema.parse({ pushToken: token, platform: Platform.OS }),
-      });
-    },
-    onMessage(handler) {
-      handlers.add(handler);
-      return () => handlers.delete(handler);
-    },
-    emit: message => handlers.forEach(handler => handler(message)),
-  };
-}
-
-export const pushService = createLocalPushService();
+export const pushService: LocalPushService = {
+  tokenLog: [],
+  async register(token) {
+    pushService.tokenLog.push(token);
+    await request(endpoints.registerDevice, {
+      body: deviceSchema.parse({ pushToken: token, platform: Platform.OS }),
+    });
+  },
+  onMessage(handler) {
+    handlers.add(handler);
+    return () => handlers.delete(handler);
+  },
+  emit: message => handlers.forEach(handler => handler(message)),
+};

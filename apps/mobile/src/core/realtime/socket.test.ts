@@ -14,7 +14,7 @@ import { standInSocket } from '../../testing/stand-in-socket';
 import { activeSession } from '../session/session';
 import {
   sendEvent,
-  useIsSocketConnected,
+  useIsLive,
   useOnSocketConnect,
   useServerEvent,
 } from './socket';
@@ -29,7 +29,7 @@ async function connect() {
   const view = renderHookWithProviders(function useSocket() {
     useOnSocketConnect(onConnect);
     useServerEvent('driver:changed', onChanged);
-    return useIsSocketConnected();
+    return useIsLive();
   });
   await wait(0);
   return view;

@@ -32,17 +32,16 @@ export function useSocketConnection(): void {
     if (!session) return;
     const { socket, close } = (connection = openConnection(session));
     socket.on('connect', () => {
-      dispatch(actions.socketConnected());
+      dispatch(actions.linkChanged(true));
       tell('connect');
     });
-    socket.on('disconnect', () => dispatch(actions.socketLost()));
+    socket.on('disconnect', () => dispatch(actions.linkChanged(false)));
     socket.onAny(tell);
     return close;
   }, [dispatch]);
 }
 
-export const useIsSocketConnected = (): boolean =>
-  useSelector(selectors.isSocketConnected);
+export const useIsLive = (): boolean => useSelector(selectors.isLive);
 
 export function useServerEvent<Event extends keyof Events>(
   event: Event,

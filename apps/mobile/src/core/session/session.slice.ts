@@ -1,17 +1,15 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { signedOut, type Farewell } from '../storage/stored-slice';
 
 interface SessionState {
   isSignedIn: boolean;
-  isSocketConnected: boolean;
+  /** Whether the socket is open. It closes as soon as the phone's network goes. */
+  isLive: boolean;
   /** Why the last sign-in ended, unless its user signed out. */
   farewell?: Farewell;
 }
 
-const initialState: SessionState = {
-  isSignedIn: false,
-  isSocketConnected: false,
-};
+const initialState: SessionState = { isSignedIn: false, isLive: false };
 
 /** What screens know of the sign-in. Its tokens stay out of the store. */
 export const sessionSlice = createSlice({
@@ -19,11 +17,8 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     signedIn: () => ({ ...initialState, isSignedIn: true }),
-    socketConnected(state) {
-      state.isSocketConnected = true;
-    },
-    socketLost(state) {
-      state.isSocketConnected = false;
+    linkChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isLive = payload;
     },
   },
   extraReducers: builder =>
@@ -33,7 +28,7 @@ export const sessionSlice = createSlice({
     })),
   selectors: {
     isSignedIn: state => state.isSignedIn,
-    isSocketConnected: state => state.isSocketConnected,
+    isLive: state => state.isLive,
     farewell: state => state.farewell,
   },
 });

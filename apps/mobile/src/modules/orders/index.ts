@@ -12,7 +12,7 @@ export {
   SupportNotice,
 } from './components/support.component';
 export { WaitingClock } from './components/waiting-clock.component';
-export { WithOrder } from './components/with-order.component';
+export { withOrder } from './components/with-order.component';
 export { useContact, useSupport } from './hooks/use-contact.hook';
 export { useActiveOrders, useEndingSeen } from './hooks/use-orders.hook';
 export { useHasWaitingRatings, useRating } from './hooks/use-rating.hook';

@@ -1,8 +1,6 @@
-import { createFormat } from './format';
+import { formats } from './format';
 
-const en = createFormat('en');
-const fi = createFormat('fi');
-const lt = createFormat('lt');
+const { en, fi, lt } = formats;
 const morning = new Date(2026, 2, 5, 9, 7).toISOString();
 
 it.each([

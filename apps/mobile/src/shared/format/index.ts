@@ -1,2 +1,1 @@
-export type { Format } from './format';
-export { useFormat } from './use-format.hook';
+export { useFormat, type Format } from './format';

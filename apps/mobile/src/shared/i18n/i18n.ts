@@ -4,6 +4,7 @@ import { languages, type Language } from '@cargo-ride/contract';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import { findBestLanguageTag } from 'react-native-localize';
+import { reasonOf } from '../../core/api/api-error';
 import * as en from './locales/en';
 import * as fi from './locales/fi';
 import * as lt from './locales/lt';
@@ -43,3 +44,17 @@ void i18n.use(initReactI18next).init({
 
 export const useLanguage = (): Language =>
   useTranslation().i18n.language as Language;
+
+export const errorText = (error: unknown): string =>
+  i18n.t(`refusals.${reasonOf(error)}`);
+
+/** For free text from the server: a word that we know is translated, and any other shown as typed. */
+export function useVocabulary(
+  key: 'orders.colours' | 'rating.tags',
+): (word: string) => string {
+  const { t } = useTranslation();
+  const known = new Map(
+    Object.entries<string>(t(key, { returnObjects: true })),
+  );
+  return word => known.get(word.toLowerCase()) ?? word;
+}

@@ -1,3 +1,1 @@
-export { errorText } from './error-text';
-export { deviceLanguage, i18n, languageNames, useLanguage } from './i18n';
-export { useVocabulary } from './use-vocabulary.hook';
+export * from './i18n';

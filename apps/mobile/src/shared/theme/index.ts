@@ -1,4 +1,2 @@
-export { createStyles } from './create-styles';
-export type { ColorRole, Colors } from './palette';
-export { useTheme, type Theme } from './theme';
-export { tones, type Tone } from './tone';
+export { tones, type ColorRole, type Colors, type Tone } from './palette';
+export { createStyles, useTheme, type Theme } from './theme';

@@ -1,5 +1,4 @@
-import { darkColors, lightColors, type ColorRole } from './palette';
-import { tones } from './tone';
+import { darkColors, lightColors, tones, type ColorRole } from './palette';
 
 function luminance(hex: string) {
   return [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {

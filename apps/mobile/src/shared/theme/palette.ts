@@ -60,3 +60,18 @@ export const darkColors: Colors = {
   mapRoad: '#3d4048',
   mapLabel: '#b4b9c4',
 };
+
+/** What a message means: its fill, the ink that is legible on it, and its mark. */
+export const tones = {
+  neutral: { fill: 'muted', ink: 'text', icon: 'information-circle' },
+  info: { fill: 'selected', ink: 'link', icon: 'information-circle' },
+  success: {
+    fill: 'successFill',
+    ink: 'successText',
+    icon: 'checkmark-circle',
+  },
+  warning: { fill: 'warningFill', ink: 'warningText', icon: 'alert-circle' },
+  danger: { fill: 'dangerFill', ink: 'dangerText', icon: 'alert-circle' },
+} as const;
+
+export type Tone = keyof typeof tones;

@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { darkColors, lightColors } from './palette';
 
 const tokens = {
@@ -25,3 +25,14 @@ export const darkTheme: Theme = { ...tokens, dark: true, colors: darkColors };
 
 export const useTheme = (): Theme =>
   useColorScheme() === 'dark' ? darkTheme : lightTheme;
+
+/** Builds a style sheet once for each theme, and returns the hook that picks one. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (theme: Theme) => Styles,
+): () => Styles {
+  const light = StyleSheet.create(build(lightTheme));
+  const dark = StyleSheet.create(build(darkTheme));
+  return function useStyles() {
+    return useTheme().dark ? dark : light;
+  };
+}

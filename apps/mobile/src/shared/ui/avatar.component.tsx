@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { createStyles } from '../theme';
-import { Icon } from './icon.component';
+import { Image, StyleSheet } from 'react-native';
+import { Disc, Icon } from './icon.component';
 
 interface AvatarProps {
   name: string;
@@ -11,7 +10,7 @@ interface AvatarProps {
 
 export function Avatar({ name, uri, size = 56 }: AvatarProps): ReactElement {
   return (
-    <View style={[useStyles().disc, { width: size, height: size }]}>
+    <Disc size={size}>
       <Icon name="person" size={size / 2} color="textSecondary" />
       {!!uri && (
         <Image
@@ -21,16 +20,6 @@ export function Avatar({ name, uri, size = 56 }: AvatarProps): ReactElement {
           style={StyleSheet.absoluteFill}
         />
       )}
-    </View>
+    </Disc>
   );
 }
-
-const useStyles = createStyles(({ colors, radius }) => ({
-  disc: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radius.round,
-    backgroundColor: colors.muted,
-  },
-}));

@@ -14,7 +14,7 @@ const inkOfVariant = {
   dangerLink: 'dangerText',
 } satisfies Record<string, ColorRole>;
 
-interface ButtonProps extends ControlProps {
+export interface ButtonProps extends ControlProps {
   variant?: keyof typeof inkOfVariant;
   icon?: IconName;
   loading?: boolean;

@@ -3,30 +3,44 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from './button.component';
-import { Sheet } from './sheet.component';
+import { ConfirmSheet } from './confirm-sheet.component';
+
+interface DiscardGuardProps {
+  when: boolean;
+  /** Lifts the guard, and leaves the screen. */
+  isSaved?: boolean;
+}
 
 /** Asks before the screen is left with typed text unsaved. */
-export function DiscardGuard({ when }: { when: boolean }): ReactElement {
+export function DiscardGuard({
+  when,
+  isSaved,
+}: DiscardGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  const stay = (): void => setLeaving(undefined);
-  usePreventRemove(when, ({ data }) => setLeaving(data.action));
+  const discard = (): void => leaving && navigation.dispatch(leaving);
+  usePreventRemove(when && !isSaved, ({ data }) => setLeaving(data.action));
+  // In an effect, so that the guard has been lifted by then.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
   return (
-    <Sheet open={!!leaving} onClose={stay} title={t('common.discard.title')}>
-      <Button
-        variant="danger"
-        label={t('common.discard.confirm')}
-        onPress={() => leaving && navigation.dispatch(leaving)}
-      />
-      <Button
-        variant="secondary"
-        label={t('common.discard.keep')}
-        onPress={stay}
-      />
-    </Sheet>
+    <ConfirmSheet
+      open={!!leaving}
+      onClose={() => setLeaving(undefined)}
+      title={t('common.discard.title')}
+      answers={[
+        {
+          label: t('common.discard.confirm'),
+          onPress: discard,
+          guarded: false,
+        },
+      ]}
+      keepLabel={t('common.discard.keep')}
+    />
   );
 }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { errorText } from '../i18n';
 import { createStyles } from '../theme';
 import { Button } from './button.component';
-import { Icon, type IconName } from './icon.component';
+import { Disc, Icon, type IconName } from './icon.component';
 import { Stack } from './layout.component';
-import { Text } from './text.component';
+import { Heading, Hint } from './text.component';
 import type { ControlProps } from './touchable.component';
 
 interface EmptyStateProps {
@@ -25,16 +25,12 @@ export function EmptyState({
   const styles = useStyles();
   return (
     <Stack gap={4} style={styles.state}>
-      <Stack style={styles.disc}>
+      <Disc size={64} color="accentHalo">
         <Icon name={icon} size={28} color="link" />
-      </Stack>
+      </Disc>
       <Stack gap={1} style={styles.words}>
-        <Text centred role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text centred variant="detail" color="textSecondary">
-          {text}
-        </Text>
+        <Heading centred>{title}</Heading>
+        <Hint centred>{text}</Hint>
       </Stack>
       {action && <Button {...action} variant="secondary" />}
     </Stack>
@@ -58,20 +54,12 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors, radius, space }) => ({
+const useStyles = createStyles(({ space }) => ({
   state: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: space(4),
-  },
-  disc: {
-    width: space(16),
-    height: space(16),
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.accentHalo,
   },
   words: { alignSelf: 'stretch' },
 }));

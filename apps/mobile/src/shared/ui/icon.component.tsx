@@ -3,7 +3,8 @@ import {
   type IoniconsIconName,
 } from '@react-native-vector-icons/ionicons/static';
 import type { ReactElement } from 'react';
-import { useTheme, type ColorRole } from '../theme';
+import { View, type ViewProps } from 'react-native';
+import { createStyles, useTheme, type ColorRole } from '../theme';
 
 export type IconName = IoniconsIconName;
 
@@ -22,3 +23,28 @@ export function Icon({
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
 }
+
+interface DiscProps extends Pick<ViewProps, 'children'> {
+  size: number;
+  color?: ColorRole;
+}
+
+/** A round ground for an icon or a photo. */
+export function Disc({
+  size,
+  color = 'muted',
+  children,
+}: DiscProps): ReactElement {
+  const backgroundColor = useTheme().colors[color];
+  const shape = { width: size, height: size, backgroundColor };
+  return <View style={[useStyles().disc, shape]}>{children}</View>;
+}
+
+const useStyles = createStyles(({ radius }) => ({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.round,
+  },
+}));

@@ -52,6 +52,11 @@ export function Card({ gap = 3, style, ...props }: StackProps): ReactElement {
   return <Stack {...props} gap={gap} style={[useStyles().card, style]} />;
 }
 
+/** For `ListRow`s, which bring their own spacing. */
+export function ListCard(props: ViewProps): ReactElement {
+  return <Card {...props} gap={0} style={useStyles().list} />;
+}
+
 export function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
@@ -67,5 +72,6 @@ const useStyles = createStyles(({ colors, radius, shadow, space }) => ({
     backgroundColor: colors.card,
     boxShadow: shadow.card,
   },
+  list: { paddingVertical: space(1) },
   divider: { height: 1, backgroundColor: colors.border },
 }));

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, type ColorRole } from '../theme';
-import { Icon, type IconName } from './icon.component';
+import { Disc, Icon, type IconName } from './icon.component';
 import { Row, Stack } from './layout.component';
-import { Text } from './text.component';
+import { Hint, Text } from './text.component';
 import { Touchable } from './touchable.component';
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   /** Drawn in place of `title`, which screen readers still say. */
   richTitle?: ReactNode;
@@ -43,25 +43,15 @@ export function ListRow({
   const content = (
     <>
       {icon && (
-        <View style={styles.disc}>
+        <Disc size={36}>
           <Icon name={icon} size={18} color={iconColor} />
-        </View>
+        </Disc>
       )}
       <Stack fill>
         <Text color={titleColor}>{richTitle ?? title}</Text>
-        {!!subtitle && (
-          <Text variant="detail" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
+        {!!subtitle && <Hint>{subtitle}</Hint>}
       </Stack>
-      {typeof trailing === 'string' ? (
-        <Text variant="detail" color="textSecondary">
-          {trailing}
-        </Text>
-      ) : (
-        trailing
-      )}
+      {typeof trailing === 'string' ? <Hint>{trailing}</Hint> : trailing}
       {checked && <Icon name="checkmark-circle" size={22} color="link" />}
     </>
   );
@@ -86,7 +76,7 @@ export function ListRow({
   );
 }
 
-const useStyles = createStyles(({ colors, radius, space }) => ({
+const useStyles = createStyles(({ space }) => ({
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -94,13 +84,5 @@ const useStyles = createStyles(({ colors, radius, space }) => ({
     gap: space(3),
     minHeight: space(13),
     paddingVertical: space(2.5),
-  },
-  disc: {
-    width: space(9),
-    height: space(9),
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.muted,
   },
 }));

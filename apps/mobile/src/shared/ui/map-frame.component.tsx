@@ -1,16 +1,28 @@
-import { createContext, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsKeyboardUp } from '../hooks/use-is-keyboard-up.hook';
 import { createStyles, useTheme } from '../theme';
 import { Frame } from './frame.component';
 import { IconButton } from './icon-button.component';
 import { Row, Stack } from './layout.component';
-import { OfflineBanner } from './offline-banner.component';
+import { OfflineBanner } from './notice.component';
 
 /** How much of a map's top and bottom lies under other things. */
 export const CoveredEdges = createContext({ top: 0, bottom: 0 });
+
+function onKeyboardChange(listener: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
+  return () => subscriptions.forEach(subscription => subscription.remove());
+}
 
 interface MapFrameProps {
   map: ReactNode;
@@ -40,8 +52,11 @@ export function MapFrame({
   const { radius, space } = useTheme();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const isKeyboardUp = useSyncExternalStore(onKeyboardChange, () =>
+    Keyboard.isVisible(),
+  );
   // A form needs the room more: the strip then holds only the back button.
-  const strip = space(useIsKeyboardUp() ? 21 : 40);
+  const strip = space(isKeyboardUp ? 21 : 40);
   const covered = {
     top: top + (onBack || header ? space(15) : 0),
     bottom: radius.sheet,

@@ -1,4 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../core/network';
+import { errorText } from '../i18n';
 import { createStyles, tones, useTheme, type Tone } from '../theme';
 import { Button } from './button.component';
 import { Icon, type IconName } from './icon.component';
@@ -6,15 +9,7 @@ import { Row, Stack } from './layout.component';
 import { Text } from './text.component';
 import type { ControlProps } from './touchable.component';
 
-const iconOfTone: Record<Tone, IconName> = {
-  neutral: 'information-circle',
-  info: 'information-circle',
-  success: 'checkmark-circle',
-  warning: 'alert-circle',
-  danger: 'alert-circle',
-};
-
-interface NoticeProps {
+export interface NoticeProps {
   text: string;
   tone?: Tone;
   icon?: IconName;
@@ -25,7 +20,7 @@ interface NoticeProps {
 export function Notice({
   text,
   tone = 'info',
-  icon = iconOfTone[tone],
+  icon = tones[tone].icon,
   action,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
@@ -47,6 +42,22 @@ export function Notice({
         )}
       </Stack>
     </Row>
+  );
+}
+
+/** Draws nothing without an error. */
+export function ErrorNotice({ error }: { error: unknown }): ReactNode {
+  return !!error && <Notice tone="danger" text={errorText(error)} />;
+}
+
+/** Draws nothing while the phone is online. */
+export function OfflineBanner(): ReactNode {
+  const { t } = useTranslation();
+  const online = useIsOnline();
+  return (
+    !online && (
+      <Notice tone="warning" icon="cloud-offline" text={t('common.offline')} />
+    )
   );
 }
 

@@ -6,7 +6,7 @@ import { createStyles } from '../theme';
 import { Frame } from './frame.component';
 import { IconButton } from './icon-button.component';
 import { Row, Stack } from './layout.component';
-import { OfflineBanner } from './offline-banner.component';
+import { OfflineBanner } from './notice.component';
 import { Text } from './text.component';
 
 interface ScreenProps {

@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, useTheme } from '../theme';
 import { IconButton } from './icon-button.component';
 import { Row, Stack } from './layout.component';
-import { Text } from './text.component';
+import { Heading } from './text.component';
 import { useSheetModal } from './use-sheet-modal.hook';
 
 export interface SheetControl {
@@ -70,9 +70,7 @@ function Content({ title, onClose, children }: SheetProps): ReactElement {
       style={[styles.content, { paddingBottom: insets.bottom + space(5) }]}
     >
       <Row spread style={styles.header}>
-        <Text role="heading" variant="heading" style={styles.title}>
-          {title}
-        </Text>
+        <Heading style={styles.title}>{title}</Heading>
         <IconButton
           icon="close"
           color="textSecondary"

@@ -1,21 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type DimensionValue } from 'react-native';
+import { View } from 'react-native';
 import { createStyles } from '../theme';
 import { Stack } from './layout.component';
 
 interface SkeletonProps {
   height: number;
-  width?: DimensionValue;
   count?: number;
 }
 
 /** Holds the place of what is loading, so that nothing jumps when it comes. */
-export function Skeleton({
-  height,
-  width,
-  count = 1,
-}: SkeletonProps): ReactElement {
+export function Skeleton({ height, count = 1 }: SkeletonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -24,7 +19,6 @@ export function Skeleton({
       role="progressbar"
       aria-label={t('common.loading')}
       gap={2}
-      style={{ width }}
     >
       {Array.from({ length: count }, (_, index) => (
         <View key={index} style={[styles.block, { height }]} />

@@ -37,6 +37,15 @@ export function Text({
   );
 }
 
+export function Heading(props: TextProps): ReactElement {
+  return <Text role="heading" variant="heading" {...props} />;
+}
+
+/** The small grey line beside what matters more. */
+export function Hint(props: TextProps): ReactElement {
+  return <Text variant="detail" color="textSecondary" {...props} />;
+}
+
 const useStyles = createStyles(({ fonts }) => ({
   text: { flexShrink: 1, fontFamily: fonts.regular },
   title: { fontSize: 28, lineHeight: 34, fontFamily: fonts.bold },

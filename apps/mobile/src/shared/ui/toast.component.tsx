@@ -4,14 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { errorText } from '../i18n';
 import { createStyles, useTheme, type Tone } from '../theme';
-import { Notice } from './notice.component';
+import { Notice, type NoticeProps } from './notice.component';
 import type { ControlProps } from './touchable.component';
-
-interface Message {
-  text: string;
-  tone: Tone;
-  action?: ControlProps;
-}
 
 const thenHide = (action: ControlProps): ControlProps => ({
   ...action,
@@ -26,7 +20,7 @@ export function showToast(
   tone: Tone = 'success',
   action?: ControlProps,
 ): void {
-  const props: Message = { text, tone, action: action && thenHide(action) };
+  const props = { text, tone, action: action && thenHide(action) };
   Toast.show({ type: 'notice', props });
   AccessibilityInfo.announceForAccessibility(text);
 }
@@ -39,7 +33,7 @@ export function ToastHost(): ReactElement {
   const { space } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const notice = ({ isVisible, props }: ToastConfigParams<Message>) =>
+  const notice = ({ isVisible, props }: ToastConfigParams<NoticeProps>) =>
     isVisible && (
       <View style={styles.toast}>
         <Notice {...props} />

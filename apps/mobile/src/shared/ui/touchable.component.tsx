@@ -13,7 +13,6 @@ export interface ControlProps {
   label: string;
   onPress: () => void;
   disabled?: boolean;
-  testID?: string;
 }
 
 type TouchableProps = ControlProps &

@@ -39,7 +39,16 @@ export function useSheetModal(open: boolean, onClose: () => void): SheetModal {
     else ref.current?.dismiss();
   }, [phase]);
 
-  useAndroidBack(open, onClose);
+  // Android's Back closes the sheet, and not the screen beneath it.
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    if (!open || Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => listener.remove();
+  }, [open]);
 
   return {
     ref,
@@ -49,16 +58,4 @@ export function useSheetModal(open: boolean, onClose: () => void): SheetModal {
       setPhase('hidden');
     },
   };
-}
-
-function useAndroidBack(active: boolean, onBack: () => void): void {
-  const goBack = useEffectEvent(onBack);
-  useEffect(() => {
-    if (!active || Platform.OS !== 'android') return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      goBack();
-      return true;
-    });
-    return () => listener.remove();
-  }, [active]);
 }

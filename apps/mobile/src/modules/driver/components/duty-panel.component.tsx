@@ -5,43 +5,55 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { serviceQuery } from '../../../core/query/service.query';
 import { useFormat } from '../../../shared/format';
-import { Icon, ListRow, Stack, Switch, Text } from '../../../shared/ui';
+import {
+  Heading,
+  Hint,
+  Icon,
+  ListRow,
+  Stack,
+  SwitchRow,
+} from '../../../shared/ui';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { useDriverAction } from '../hooks/use-driver-state.hook';
 import { setOnline } from '../repositories/driver.repository';
 import { positionSlice } from '../store/position.slice';
 
+const { actions, selectors } = positionSlice;
+
 export function DutyPanel({ driver }: { driver: DriverState }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const simulates = useAppSelector(selectors.prefersSimulation);
   const isDemo = !!useQuery(serviceQuery()).data?.demo;
   const going = useDriverAction(setOnline);
   const { online, classCode, vehicle, ratingAvg } = driver;
   return (
     <Stack>
-      <Text role="heading" variant="heading">
-        {t('driver.title')}
-      </Text>
-      <Text variant="detail" color="textSecondary">
+      <Heading>{t('driver.title')}</Heading>
+      <Hint>
         {t(`common.classes.${classCode}`)} · {vehicle.plate}
         {ratingAvg !== null && ` · ★\u00a0${format.rating(ratingAvg)}`}
-      </Text>
-      <ListRow
+      </Hint>
+      <SwitchRow
         icon="power"
         iconColor={online ? 'successText' : undefined}
         title={t('driver.online')}
         subtitle={t(online ? 'driver.waiting' : 'driver.resting')}
-        actions={
-          <Switch
-            label={t('driver.online')}
-            value={online}
-            disabled={going.isPending}
-            onChange={going.mutate}
-          />
-        }
+        value={online}
+        disabled={going.isPending}
+        onChange={going.mutate}
       />
-      {isDemo && <SimulationRow />}
+      {isDemo && (
+        <SwitchRow
+          icon="flask-outline"
+          title={t('driver.location.simulated')}
+          subtitle={t('driver.location.simulatedHint')}
+          value={simulates}
+          onChange={on => dispatch(actions.simulationSwitched(on))}
+        />
+      )}
       <ListRow
         icon="wallet-outline"
         title={t('driver.earnings.title')}
@@ -49,27 +61,5 @@ export function DutyPanel({ driver }: { driver: DriverState }): ReactElement {
         onPress={() => navigation.navigate('Earnings')}
       />
     </Stack>
-  );
-}
-
-function SimulationRow(): ReactElement {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { actions, selectors } = positionSlice;
-  const simulates = useAppSelector(selectors.prefersSimulation);
-  const title = t('driver.location.simulated');
-  return (
-    <ListRow
-      icon="flask-outline"
-      title={title}
-      subtitle={t('driver.location.simulatedHint')}
-      actions={
-        <Switch
-          label={title}
-          value={simulates}
-          onChange={on => dispatch(actions.simulationSwitched(on))}
-        />
-      }
-    />
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reasonOf } from '../../../core/api/api-error';
 import { openDirections } from '../../../core/device/links';
-import { Button, Row, Sheet, showToast, Text } from '../../../shared/ui';
+import { Button, ConfirmSheet, Row, showToast } from '../../../shared/ui';
 import { useJobStep } from '../hooks/use-job-step.hook';
 import { destinations, forwardStepOf } from '../rules/job';
 
@@ -41,21 +41,20 @@ export function JobButtons({ job }: { job: Job }): ReactNode {
         guarded
         onPress={() => mutate({ step })}
       />
-      <Sheet open={isAsking} onClose={reset} title={t('driver.afar.title')}>
-        <Text color="textSecondary">{t('driver.afar.text')}</Text>
-        <Button
-          guarded
-          variant="danger"
-          label={t('driver.afar.confirm')}
-          loading={isPending}
-          onPress={() => mutate({ step, confirmed: true })}
-        />
-        <Button
-          variant="secondary"
-          label={t('driver.afar.notYet')}
-          onPress={reset}
-        />
-      </Sheet>
+      <ConfirmSheet
+        open={isAsking}
+        onClose={reset}
+        title={t('driver.afar.title')}
+        text={t('driver.afar.text')}
+        answers={[
+          {
+            label: t('driver.afar.confirm'),
+            loading: isPending,
+            onPress: () => mutate({ step, confirmed: true }),
+          },
+        ]}
+        keepLabel={t('driver.afar.notYet')}
+      />
     </Row>
   );
 }

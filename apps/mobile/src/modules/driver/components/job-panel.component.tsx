@@ -2,7 +2,14 @@ import { isApproximate, type Job, type StopRole } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
-import { IconButton, Notice, Stack, Text } from '../../../shared/ui';
+import {
+  Heading,
+  Hint,
+  IconButton,
+  Notice,
+  Stack,
+  Text,
+} from '../../../shared/ui';
 import { joinParts } from '../../address';
 import {
   StopLine,
@@ -24,25 +31,23 @@ export function JobPanel({ job }: { job: Job }): ReactElement {
     <>
       <Stack>
         {step && (
-          <Text role="heading" variant="heading">
-            {t(`driver.tasks.${step}`, { amount: money(due) })}
-          </Text>
+          <Heading>{t(`driver.tasks.${step}`, { amount: money(due) })}</Heading>
         )}
-        <Text variant="detail" color="textSecondary">
+        <Hint>
           {joinParts([
             t('orders.number', { number: job.number }),
             job.customerName,
             !isCancelled && money(due),
             !isCancelled && t(`payments.types.${job.paymentType}`),
           ])}
-        </Text>
+        </Hint>
         {due > job.amount && !isCancelled && (
-          <Text variant="detail" color="textSecondary">
+          <Hint>
             {t('driver.job.withDebts', {
               fare: money(job.amount),
               debts: money(due - job.amount),
             })}
-          </Text>
+          </Hint>
         )}
       </Stack>
       {job.waiting && <WaitingClock {...job} waiting={job.waiting} />}

@@ -1,7 +1,7 @@
 import type { Job, ProblemKind } from '@cargo-ride/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, Sheet, showToast, Text } from '../../../shared/ui';
+import { Button, ConfirmSheet, Row, showToast } from '../../../shared/ui';
 import { SupportButton, useSupport } from '../../orders';
 import { useDriverAction } from '../hooks/use-driver-state.hook';
 import { useJobStep } from '../hooks/use-job-step.hook';
@@ -19,9 +19,7 @@ export function JobWaysOut({ job }: { job: Job }): ReactElement {
     close();
     if (!after.job) showToast(t('driver.problem.leftOwed'), 'info', support);
   });
-  const keep = (
-    <Button variant="secondary" label={t('driver.job.keep')} onPress={close} />
-  );
+  const isUnpaid = job.status === 'delivered';
 
   return (
     <Row wrap>
@@ -42,46 +40,33 @@ export function JobWaysOut({ job }: { job: Job }): ReactElement {
           onPress={() => setAsking('problem')}
         />
       )}
-      <Sheet
+      <ConfirmSheet
         open={asking === 'cancel'}
         onClose={close}
         title={t('driver.job.cancelTitle')}
-      >
-        <Text color="textSecondary">{t('driver.job.cancelText')}</Text>
-        <Button
-          guarded
-          variant="danger"
-          label={t('driver.steps.cancel')}
-          loading={cancelling.isPending}
-          onPress={() => cancelling.mutate({ step: 'cancel' })}
-        />
-        {keep}
-      </Sheet>
-      <Sheet
+        text={t('driver.job.cancelText')}
+        answers={[
+          {
+            label: t('driver.steps.cancel'),
+            loading: cancelling.isPending,
+            onPress: () => cancelling.mutate({ step: 'cancel' }),
+          },
+        ]}
+        keepLabel={t('driver.job.keep')}
+      />
+      <ConfirmSheet
         open={asking === 'problem'}
         onClose={close}
         title={t('driver.problem.title')}
-      >
-        <Text color="textSecondary">
-          {t(
-            job.status === 'delivered'
-              ? 'driver.problem.unpaidText'
-              : 'driver.problem.aboardText',
-          )}
-        </Text>
-        {job.reportable.map(kind => (
-          <Button
-            key={kind}
-            guarded
-            variant="danger"
-            label={t(`driver.problem.${kind}`)}
-            disabled={reporting.isPending}
-            loading={reporting.isPending && reporting.variables === kind}
-            onPress={() => reporting.mutate(kind)}
-          />
-        ))}
-        {keep}
-      </Sheet>
+        text={t(`driver.problem.${isUnpaid ? 'unpaidText' : 'aboardText'}`)}
+        answers={job.reportable.map(kind => ({
+          label: t(`driver.problem.${kind}`),
+          disabled: reporting.isPending,
+          loading: reporting.isPending && reporting.variables === kind,
+          onPress: () => reporting.mutate(kind),
+        }))}
+        keepLabel={t('driver.job.keep')}
+      />
     </Row>
   );
 }

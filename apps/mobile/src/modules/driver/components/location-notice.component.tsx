@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openSystemSettings } from '../../../core/device/system-settings';
 import { Button, Notice, Row, Stack } from '../../../shared/ui';
-import { askToTrackAgain } from '../hooks/use-device-position.hook';
+import { askToTrackAgain } from '../repositories/position.repository';
 import type { LocationTrouble } from '../store/position.slice';
 
 export function LocationNotice({
@@ -19,7 +19,7 @@ export function LocationNotice({
           <Button
             fill
             variant="link"
-            label={t('driver.location.openSettings')}
+            label={t('common.openSettings')}
             onPress={openSystemSettings}
           />
         )}

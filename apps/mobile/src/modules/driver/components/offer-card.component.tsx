@@ -5,6 +5,8 @@ import { useFormat } from '../../../shared/format';
 import {
   Button,
   Countdown,
+  Heading,
+  Hint,
   Notice,
   Row,
   Stack,
@@ -23,9 +25,7 @@ export function OfferCard({ offer }: { offer: Offer }): ReactElement {
   return (
     <>
       <Row spread wrap>
-        <Text role="heading" variant="heading">
-          {t('driver.offer.title')}
-        </Text>
+        <Heading>{t('driver.offer.title')}</Heading>
         <Text variant="title">
           {format.money(offer.amount, offer.currency)}
         </Text>
@@ -37,13 +37,13 @@ export function OfferCard({ offer }: { offer: Offer }): ReactElement {
             distance: format.distance(offer.pickupDistanceM),
           })}
         </Text>
-        <Text variant="detail" color="textSecondary">
+        <Hint>
           {t('driver.offer.trip', {
             distance: format.distance(offer.distanceM),
             duration: format.duration(offer.durationS),
           })}
           {` · ${t(`payments.types.${offer.paymentType}`)}`}
-        </Text>
+        </Hint>
       </Stack>
       {!!offer.goodsNote && (
         <Notice tone="neutral" icon="cube-outline" text={offer.goodsNote} />

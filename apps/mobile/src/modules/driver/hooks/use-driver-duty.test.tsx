@@ -17,6 +17,7 @@ import {
 import { standInSocket } from '../../../testing/stand-in-socket';
 import { orderId, secondsFromNow } from '../../orders/testing/an-order';
 import { aCity, aDemoService } from '../../payments/testing/a-service';
+import { driverStateQuery } from '../repositories/driver.repository';
 import {
   gpsReads,
   hearOfChange,
@@ -27,7 +28,6 @@ import {
   startApp,
   wait,
 } from '../testing/driver-app';
-import { driverStateQuery } from './use-driver-state.hook';
 
 jest.mock('../../../core/device/location-permission');
 

@@ -10,14 +10,19 @@ import {
 } from '../../../core/realtime/socket';
 import { showToast } from '../../../shared/ui';
 import { useNotify } from '../../settings';
+import {
+  driverStateQuery,
+  refreshDriverState,
+} from '../repositories/driver.repository';
 import { newsOf } from '../rules/job';
-import { driverStateQuery, refreshDriverState } from './use-driver-state.hook';
+import { useDriverState } from './use-driver-state.hook';
 
 const offerBuzzMs = [0, 400, 200, 400];
 
 /** Tells the driver of offers, cancellations and corrections, wherever in the app they are. */
-export function useDriverNews(job?: Job | null): void {
+export function useDriverNews(): void {
   const { t } = useTranslation();
+  const job = useDriverState().data?.job;
   const notify = useNotify();
   const navigator = use(NavigationContainerRefContext);
   const openDriverTab = (): void =>

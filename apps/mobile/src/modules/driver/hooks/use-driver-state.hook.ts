@@ -1,26 +1,16 @@
 import type { DriverState } from '@cargo-ride/contract';
 import {
-  queryOptions,
   useMutation,
   useQuery,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { profileQuery } from '../../../core/query/profile.query';
-import { keptOffline, queryClient } from '../../../core/query/query-client';
 import { showError } from '../../../shared/ui';
-import { getDriverState } from '../repositories/driver.repository';
-
-export const driverStateQuery = queryOptions({
-  ...keptOffline,
-  queryKey: ['driver'],
-  queryFn: ({ signal }) => getDriverState(signal),
-  // The waiting clock runs only as far as the server has heard from this phone.
-  refetchInterval: ({ state }) => (state.data?.job?.waiting ? 30_000 : false),
-});
-
-export const refreshDriverState = (): Promise<void> =>
-  queryClient.invalidateQueries(driverStateQuery);
+import {
+  driverStateQuery,
+  refreshDriverState,
+} from '../repositories/driver.repository';
 
 /** Stays without data for a user who is not a driver, whatever the phone has kept. */
 export function useDriverState(): UseQueryResult<DriverState | undefined> {

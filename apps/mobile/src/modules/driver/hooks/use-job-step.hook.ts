@@ -5,10 +5,10 @@ import { isTransient, reasonOf } from '../../../core/api/api-error';
 import { showError, showToast } from '../../../shared/ui';
 import { useAppStore } from '../../../store/hooks';
 import {
-  reportFix,
   takeJobStep,
   type StepRequest,
 } from '../repositories/driver.repository';
+import { reportFix } from '../repositories/position.repository';
 import { destinations } from '../rules/job';
 import { positionSlice } from '../store/position.slice';
 import { useDriverAction } from './use-driver-state.hook';

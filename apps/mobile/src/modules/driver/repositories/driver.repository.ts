@@ -1,22 +1,29 @@
 import {
   endpoints,
-  timing,
   type DriverState,
   type EarningPage,
   type Job,
   type JobStep,
   type ProblemKind,
 } from '@cargo-ride/contract';
-import { noop } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 import { isTransient } from '../../../core/api/api-error';
 import { request } from '../../../core/api/request';
+import { keptOffline, queryClient } from '../../../core/query/query-client';
 import { sendEvent } from '../../../core/realtime/socket';
-import type { TimedFix } from '../store/position.slice';
 
 export type OfferAnswer = 'accept' | 'decline';
 
-export const getDriverState = (signal?: AbortSignal): Promise<DriverState> =>
-  request(endpoints.getDriverState, {}, { signal });
+export const driverStateQuery = queryOptions({
+  ...keptOffline,
+  queryKey: ['driver'],
+  queryFn: ({ signal }) => request(endpoints.getDriverState, {}, { signal }),
+  // The waiting clock runs only as far as the server has heard from this phone.
+  refetchInterval: ({ state }) => (state.data?.job?.waiting ? 30_000 : false),
+});
+
+export const refreshDriverState = (): Promise<void> =>
+  queryClient.invalidateQueries(driverStateQuery);
 
 export const setOnline = (online: boolean): Promise<void> =>
   sendEvent('driver:online', { online });
@@ -25,12 +32,6 @@ export const answerOffer = (
   offerId: string,
   answer: OfferAnswer,
 ): Promise<void> => sendEvent(`offer:${answer}`, { offerId });
-
-/** The server dates a fix by its arrival, so an old one is not sent. Never rejects: the next makes up for a lost one. */
-export async function reportFix({ at, ...fix }: TimedFix): Promise<void> {
-  if (Date.now() - at > timing.idleFixIntervalS * 1000) return;
-  await sendEvent('driver:location', fix).catch(noop);
-}
 
 export interface StepRequest {
   step: JobStep;
@@ -42,7 +43,7 @@ const unlessMovedOn =
   (id: string, stands: (job: Job) => boolean) =>
   async (error: unknown): Promise<DriverState> => {
     if (!isTransient(error)) throw error;
-    const state = await getDriverState();
+    const state = await request(endpoints.getDriverState);
     if (state.job?.id === id && stands(state.job)) throw error;
     return state;
   };

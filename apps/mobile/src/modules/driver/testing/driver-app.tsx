@@ -15,6 +15,7 @@ import { standInSocket } from '../../../testing/stand-in-socket';
 import { aDriver, anOrder } from '../../orders/testing/an-order';
 import { aCity, aDemoService } from '../../payments/testing/a-service';
 import { useDriverDuty } from '../hooks/use-driver-duty.hook';
+import { useDriverNews } from '../hooks/use-driver-news.hook';
 import { DriverScreen } from '../screens/driver/driver.screen';
 
 export const job: Job = {
@@ -39,6 +40,7 @@ export const idle: DriverState = {
 const Stack = createNativeStackNavigator();
 
 export function DriverApp() {
+  useDriverNews();
   useDriverDuty();
   return (
     <Stack.Navigator>

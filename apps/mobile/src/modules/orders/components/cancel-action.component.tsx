@@ -9,6 +9,7 @@ import { useIsWithin } from '../../../shared/hooks/use-countdown.hook';
 import { errorText } from '../../../shared/i18n';
 import {
   Button,
+  Hint,
   Notice,
   QueryPlaceholder,
   Sheet,
@@ -83,9 +84,7 @@ function CancelTerms({ order, onKeep }: CancelTermsProps): ReactElement {
           {t('orders.cancelFee')}
         </Text>
         <Text variant="title">{isFree ? t('trip.cancel.free') : amount}</Text>
-        <Text variant="detail" color="textSecondary">
-          {t(`trip.cancel.${isFree ? 'noCharge' : collection}`)}
-        </Text>
+        <Hint>{t(`trip.cancel.${isFree ? 'noCharge' : collection}`)}</Hint>
       </Stack>
       <Button
         guarded

@@ -2,11 +2,10 @@ import type { Order, StopCorrection, StopRole } from '@cargo-ride/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorText } from '../../../shared/i18n';
 import {
   Button,
+  ErrorNotice,
   IconButton,
-  Notice,
   Sheet,
   showToast,
 } from '../../../shared/ui';
@@ -57,7 +56,7 @@ export function CorrectableStop({
       />
       <Sheet open={open} onClose={() => setOpen(false)} title={title}>
         <DetailsFields control={form.control} />
-        {error && <Notice tone="danger" text={errorText(error)} />}
+        <ErrorNotice error={error} />
         <Button
           label={t('common.save')}
           loading={isPending}

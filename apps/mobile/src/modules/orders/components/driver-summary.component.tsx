@@ -5,7 +5,7 @@ import { serverUrlOf } from '../../../core/api/server-url';
 import { useFormat } from '../../../shared/format';
 import { useVocabulary } from '../../../shared/i18n';
 import { createStyles } from '../../../shared/theme';
-import { Avatar, Icon, Row, Stack, Text } from '../../../shared/ui';
+import { Avatar, Hint, Icon, Row, Stack, Text } from '../../../shared/ui';
 
 export function DriverSummary({
   driver,
@@ -24,14 +24,14 @@ export function DriverSummary({
           <Text weight="semibold">{name}</Text>
           <Row gap={1}>
             <Icon name="star" size={14} color="warning" />
-            <Text variant="detail" color="textSecondary">
+            <Hint>
               {ratingAvg === null
                 ? t('orders.notRatedYet')
                 : t('orders.average', {
                     average: format.rating(ratingAvg),
                     count: ratingCount,
                   })}
-            </Text>
+            </Hint>
           </Row>
         </Stack>
       </Row>

@@ -2,7 +2,7 @@ import type { Order } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
-import { Badge, Card, Row, Text } from '../../../shared/ui';
+import { Badge, Card, Hint, Row, Text } from '../../../shared/ui';
 import { joinParts } from '../../address';
 import { costOf, stageOf, stageTones } from '../rules/order-stage';
 import { CorrectableStop } from './correctable-stop.component';
@@ -32,22 +32,22 @@ export function OrderSummary({
         <>
           <CorrectableStop order={order} role="pickup" />
           <CorrectableStop order={order} role="dropoff" />
+          {!!order.goodsNote && (
+            <Text variant="detail">
+              {t('orders.goods', { goods: order.goodsNote })}
+            </Text>
+          )}
         </>
       ) : (
         <BothStops trip={order} />
       )}
-      {detailed && !!order.goodsNote && (
-        <Text variant="detail">
-          {t('orders.goods', { goods: order.goodsNote })}
-        </Text>
-      )}
-      <Text variant="detail" color="textSecondary">
+      <Hint>
         {joinParts([
           format.dateTime(order.requestedAt),
           t(`common.classes.${order.classCode}`),
           !!order.number && t('orders.number', { number: order.number }),
         ])}
-      </Text>
+      </Hint>
     </Card>
   );
 }

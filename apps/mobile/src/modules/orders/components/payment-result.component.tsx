@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { Stack, ValueRow } from '../../../shared/ui';
 import { endedUndelivered } from '../rules/order-stage';
-import { paymentLines } from '../rules/payment-lines';
 import { paymentRows } from '../rules/receipt';
 
-/** What was held, charged, released or is still owed. */
 export function PaymentResult({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -19,16 +17,9 @@ export function PaymentResult({ order }: { order: Order }): ReactElement {
       {endedUndelivered(order) && order.cancelFee === 0 && (
         <ValueRow strong name={t('orders.nothingCharged')} value={money(0)} />
       )}
-      {paymentLines(order).flatMap((line, index) =>
-        paymentRows(line, order, t, format).map(row => (
-          <ValueRow
-            key={`${index} ${row.name}`}
-            {...row}
-            strong={line.kind === 'cancel_fee' && !!row.detail}
-            detailColor={line.outcome === 'failed' ? 'dangerText' : undefined}
-          />
-        )),
-      )}
+      {paymentRows(order, t, format).map((row, index) => (
+        <ValueRow key={index} {...row} />
+      ))}
       {order.debtsWithFare > 0 && (
         <ValueRow
           name={t('orders.debts.name')}

@@ -2,7 +2,15 @@ import type { Order } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVocabulary } from '../../../shared/i18n';
-import { Badge, Button, Card, Notice, Row, Text } from '../../../shared/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  Heading,
+  Notice,
+  Row,
+  Text,
+} from '../../../shared/ui';
 import { useRating } from '../hooks/use-rating.hook';
 import { Stars } from './stars.component';
 
@@ -20,9 +28,7 @@ export function RatingSummary({
   const tagName = useVocabulary('rating.tags');
   return (
     <Card>
-      <Text role="heading" variant="heading">
-        {t('rating.yours')}
-      </Text>
+      <Heading>{t('rating.yours')}</Heading>
       {rating && <Stars value={rating.stars} />}
       {!!rating?.tags?.length && (
         <Row wrap>

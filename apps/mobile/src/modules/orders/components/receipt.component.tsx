@@ -10,9 +10,10 @@ import {
   Button,
   Card,
   Divider,
+  Heading,
+  Hint,
   PriceBreakdown,
   showError,
-  Text,
   ValueRow,
 } from '../../../shared/ui';
 import { endedUndelivered } from '../rules/order-stage';
@@ -27,9 +28,7 @@ export function Receipt({ order }: { order: Order }): ReactElement {
   const receipt = seller && buyer && receiptOf(order, seller, buyer, t, format);
   return (
     <Card>
-      <Text role="heading" variant="heading">
-        {receipt?.title ?? t('orders.priceAndPayment')}
-      </Text>
+      <Heading>{receipt?.title ?? t('orders.priceAndPayment')}</Heading>
       {!endedUndelivered(order) && (
         <PriceBreakdown
           priced={order}
@@ -44,9 +43,7 @@ export function Receipt({ order }: { order: Order }): ReactElement {
           {receipt.vat.map(row => (
             <ValueRow key={row.name} {...row} />
           ))}
-          <Text selectable variant="detail" color="textSecondary">
-            {receipt.parties.join('\n')}
-          </Text>
+          <Hint selectable>{receipt.parties.join('\n')}</Hint>
           <Button
             variant="secondary"
             icon="share-outline"

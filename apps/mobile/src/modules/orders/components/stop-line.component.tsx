@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { createStyles } from '../../../shared/theme';
-import { Row, Stack, StopMark, Text } from '../../../shared/ui';
+import { Hint, Row, Stack, StopMark, Text } from '../../../shared/ui';
 import { describeEntrance, joinParts } from '../../address';
 
 interface StopLineProps {
@@ -47,9 +47,7 @@ export function StopLine({
           {address}
         </Text>
         {detailed && details.length > 0 && (
-          <Text selectable variant="detail" color="textSecondary">
-            {details.join('\n')}
-          </Text>
+          <Hint selectable>{details.join('\n')}</Hint>
         )}
         {children}
       </Stack>

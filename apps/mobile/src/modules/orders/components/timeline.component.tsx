@@ -2,7 +2,7 @@ import type { Order } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
-import { Card, Text, ValueRow } from '../../../shared/ui';
+import { Card, Heading, ValueRow } from '../../../shared/ui';
 import { stageOf } from '../rules/order-stage';
 
 const moments = [
@@ -21,9 +21,7 @@ export function Timeline({ order }: { order: Order }): ReactElement {
       : format.dateTime(instant);
   return (
     <Card gap={2}>
-      <Text role="heading" variant="heading">
-        {t('orders.timeline.title')}
-      </Text>
+      <Heading>{t('orders.timeline.title')}</Heading>
       {moments.map(
         moment =>
           order[moment] && (

@@ -3,11 +3,11 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isTransient } from '../../../core/api/api-error';
 import { useIsOnline } from '../../../core/network';
-import { useIsSocketConnected } from '../../../core/realtime/socket';
+import { useIsLive } from '../../../core/realtime/socket';
 import { showError, showToast } from '../../../shared/ui';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { cacheRating } from '../repositories/order-cache';
-import { sendRating } from '../repositories/rating.repository';
+import { sendRating } from '../repositories/order.repository';
 import { ratingQueueSlice } from '../store/rating-queue.slice';
 
 const resendMs = 30_000;
@@ -20,7 +20,7 @@ export function useRatingDelivery(): void {
   const dispatch = useAppDispatch();
   const next = useAppSelector(selectors.next);
   const online = useIsOnline();
-  const serverIsBack = useIsSocketConnected();
+  const serverIsBack = useIsLive();
   const { mutate: send } = useMutation({
     // In turn, so that an edit never overtakes the rating it edits.
     scope: { id: 'ratings' },

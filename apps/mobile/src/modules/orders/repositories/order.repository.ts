@@ -1,6 +1,7 @@
 import {
   endpoints,
   type Order,
+  type Rating,
   type StopCorrection,
   type StopRole,
 } from '@cargo-ride/contract';
@@ -14,6 +15,7 @@ import { reasonOf } from '../../../core/api/api-error';
 import { request } from '../../../core/api/request';
 import { keptOffline } from '../../../core/query/query-client';
 import { followOrders, isActive } from '../rules/followed-orders';
+import type { QueuedRating } from '../store/rating-queue.slice';
 import {
   cachedOrder,
   cacheOrder,
@@ -96,3 +98,20 @@ export const cancelOrder = (id: string, acceptedFee: number): Promise<void> =>
     params: { id },
     body: { acceptedFee },
   }).then(cacheOrder);
+
+export async function sendRating({
+  orderId,
+  rating,
+  idempotencyKey,
+  isEdit,
+}: QueuedRating): Promise<Rating> {
+  const input = { params: { id: orderId }, body: rating };
+  const create = () => request(endpoints.rateOrder, input, { idempotencyKey });
+  if (!isEdit) return create();
+
+  return request(endpoints.editRating, input).catch(error => {
+    // Version 0.1.0 queued an edit in place of a rating that had not left the phone.
+    if (reasonOf(error) === 'not_found') return create();
+    throw error;
+  });
+}

@@ -6,36 +6,40 @@ import {
 } from '@cargo-ride/contract';
 import type { TFunction } from 'i18next';
 import type { Format } from '../../../shared/format';
+import type { ColorRole } from '../../../shared/theme';
 import { costOf, endedUndelivered } from './order-stage';
-import { paymentLines, type PaymentLine } from './payment-lines';
+import { paymentLines } from './payment-lines';
 
 interface ReceiptRow {
   name: string;
   detail?: string;
   value: string;
+  strong?: boolean;
+  detailColor?: ColorRole;
 }
 
-/** A fee's row goes by what it is for, so its card takes a row of its own. */
-export function paymentRows(
-  { kind, outcome, amount, methodLabel }: PaymentLine,
+/** What was held, charged, released or is still owed. */
+export const paymentRows = (
   order: Order,
   t: TFunction,
   format: Format,
-): ReceiptRow[] {
-  const sum = format.money(amount, order.currency);
-  const row = {
-    detail: t(`orders.payment.${outcome}`, { amount: sum }),
-    value: outcome === 'released' ? '' : sum,
-  };
-  if (kind === 'fare')
-    return [
-      { ...row, name: methodLabel ?? t(`payments.types.${order.paymentType}`) },
-    ];
-  const fee = { ...row, name: t('orders.cancelFee') };
-  return methodLabel && outcome === 'captured'
-    ? [fee, { name: t('orders.paidWith'), value: methodLabel }]
-    : [fee];
-}
+): ReceiptRow[] =>
+  paymentLines(order).flatMap(({ kind, outcome, amount, methodLabel }) => {
+    const sum = format.money(amount, order.currency);
+    const row: ReceiptRow = {
+      name: methodLabel ?? t(`payments.types.${order.paymentType}`),
+      detail: t(`orders.payment.${outcome}`, { amount: sum }),
+      detailColor: outcome === 'failed' ? 'dangerText' : undefined,
+      value: outcome === 'released' ? '' : sum,
+    };
+    if (kind === 'fare') return row;
+
+    // A fee's row goes by what it is for, so its card takes a row of its own.
+    const fee = { ...row, name: t('orders.cancelFee'), strong: true };
+    return methodLabel && outcome === 'captured'
+      ? [fee, { name: t('orders.paidWith'), value: methodLabel }]
+      : fee;
+  });
 
 interface Receipt {
   title: string;
@@ -58,8 +62,7 @@ export function receiptOf(
   if (!endedAt || costOf(order) === 0) return null;
   const money = (amount: number): string =>
     format.money(amount, order.currency);
-  const lines = paymentLines(order);
-  const kept = lines
+  const kept = paymentLines(order)
     .filter(({ outcome }) => outcome === 'refunded' || outcome === 'waived')
     .reduce((sum, { amount }) => sum - Math.abs(amount), costOf(order));
   const { percent, amount } = vatWithin(kept, seller, endedAt);
@@ -95,7 +98,7 @@ export function receiptOf(
     [title, format.dateTime(endedAt)],
     parties,
     written([sold]),
-    written(lines.flatMap(line => paymentRows(line, order, t, format))),
+    written(paymentRows(order, t, format)),
     written([...vat, { name: t('price.total'), value: money(kept) }]),
   ]
     .map(block => block.join('\n'))

@@ -1,20 +1,14 @@
-import type { Debt } from '@cargo-ride/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { serviceQuery } from '../../../core/query/service.query';
-import { useFormat, type Format } from '../../../shared/format';
+import { useFormat } from '../../../shared/format';
 import { Notice } from '../../../shared/ui';
 import { usePaymentChange } from '../hooks/use-payment-methods.hook';
 import type { PaymentChoice } from '../rules/payment-types';
 import { debtsQuery, payDebts } from '../repositories/payment.repository';
-import { debtOutlook, totalsOf } from '../rules/debts';
+import { debtOutlook, sumOf } from '../rules/debts';
 import { PaymentPickerSheet } from './payment-picker-sheet.component';
-
-const sumOf = (debts: Debt[], { money }: Format): string =>
-  totalsOf(debts)
-    .map(({ amount, currency }) => money(amount, currency))
-    .join(' + ');
 
 interface DebtNoticeProps {
   /** The currency of a cash trip that is about to be ordered. */

@@ -2,8 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openPayerPage } from '../../../core/device/payer-page';
-import { errorText } from '../../../shared/i18n';
-import { Button, Notice, Sheet, Text } from '../../../shared/ui';
+import { Button, ErrorNotice, Sheet, Text } from '../../../shared/ui';
 import { payerVisitQuery } from '../repositories/with-payer';
 
 /** Stands over any screen while its payment waits for the payer. */
@@ -17,9 +16,7 @@ export function PayerSheet(): ReactElement {
       title={t('payments.payer.title')}
     >
       <Text color="textSecondary">{t('payments.payer.text')}</Text>
-      {!!visit?.failure && (
-        <Notice tone="danger" text={errorText(visit.failure)} />
-      )}
+      <ErrorNotice error={visit?.failure} />
       <Button
         icon="open-outline"
         label={t('payments.payer.open')}

@@ -4,11 +4,13 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { reasonOf } from '../../../core/api/api-error';
 import { hasApplePay } from '../../../core/device/payer-page';
 import { queryClient } from '../../../core/query/query-client';
-import { showError } from '../../../shared/ui';
+import { showError, type IconName } from '../../../shared/ui';
 import { debtsQuery, methodsQuery } from '../repositories/payment.repository';
+import { paymentIcons, type PaymentChoice } from '../rules/payment-types';
 
 export const worksOnThisDevice = (type: PaymentType): boolean =>
   type !== 'apple_pay' || hasApplePay();
@@ -19,6 +21,21 @@ export const usePaymentMethods = (): UseQueryResult<PaymentMethod[]> =>
     ...methodsQuery,
     select: methods => methods.filter(({ type }) => worksOnThisDevice(type)),
   });
+
+export function usePaymentLabel(choice?: PaymentChoice | null): {
+  label: string;
+  icon: IconName;
+} {
+  const { t } = useTranslation();
+  const method = usePaymentMethods().data?.find(
+    ({ id }) => id === choice?.methodId,
+  );
+  if (!choice) return { label: t('payments.addMethod'), icon: 'add' };
+  return {
+    label: method?.label ?? t(`payments.types.${choice.type}`),
+    icon: paymentIcons[choice.type],
+  };
+}
 
 interface PaymentChange<Input, Reply> {
   /** Does nothing while another change is under way, as after a double tap. */

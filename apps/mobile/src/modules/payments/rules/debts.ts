@@ -1,14 +1,17 @@
 import type { Debt, Debts } from '@cargo-ride/contract';
+import { groupBy, sumBy } from 'es-toolkit';
+import type { Format } from '../../../shared/format';
 
-type Total = Pick<Debt, 'amount' | 'currency'>;
-
-export const totalsOf = (debts: Debt[]): Total[] =>
-  [...new Set(debts.map(({ currency }) => currency))].map(currency => ({
-    currency,
-    amount: debts
-      .filter(debt => debt.currency === currency)
-      .reduce((sum, { amount }) => sum + amount, 0),
-  }));
+/** One sum for each currency: "€8.00 + £4.00". */
+export const sumOf = (debts: Debt[], { money }: Format): string =>
+  Object.entries(groupBy(debts, debt => debt.currency))
+    .map(([currency, owed]) =>
+      money(
+        sumBy(owed, debt => debt.amount),
+        currency,
+      ),
+    )
+    .join(' + ');
 
 type Outlook =
   'blocks' | 'blocksUnpayable' | 'underWay' | 'withThisTrip' | 'open';

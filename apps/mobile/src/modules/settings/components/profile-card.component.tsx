@@ -6,6 +6,7 @@ import { useFormat } from '../../../shared/format';
 import {
   Avatar,
   Card,
+  Hint,
   Icon,
   Row,
   Stack,
@@ -35,14 +36,8 @@ export function ProfileCard({
           <Avatar name={name} uri={photoUrl && serverUrlOf(photoUrl)} />
           <Stack fill>
             <Text variant="heading">{name}</Text>
-            {!!company && (
-              <Text variant="detail" color="textSecondary">
-                {company}
-              </Text>
-            )}
-            <Text variant="detail" color="textSecondary">
-              {format.phone(phone)}
-            </Text>
+            {!!company && <Hint>{company}</Hint>}
+            <Hint>{format.phone(phone)}</Hint>
           </Stack>
           <Icon name="chevron-forward" color="textSecondary" />
         </Row>

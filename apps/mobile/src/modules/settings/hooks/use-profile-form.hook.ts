@@ -23,7 +23,7 @@ export interface ProfileForm {
   photoFailure?: PhotoFailure;
   choosePhoto: () => void;
   removePhoto: () => void;
-  hasUnsavedChanges: boolean;
+  hasChanges: boolean;
   save: () => void;
   isSaving: boolean;
   isSaved: boolean;
@@ -64,8 +64,7 @@ export function useProfileForm(): ProfileForm {
     photoFailure,
     choosePhoto,
     removePhoto: () => setPhoto(storedUri ? null : undefined),
-    hasUnsavedChanges:
-      (formState.isDirty || photo !== undefined) && !saving.isSuccess,
+    hasChanges: formState.isDirty || photo !== undefined,
     save: handleSubmit(values => saving.mutate(values)),
     isSaving: saving.isPending,
     isSaved: saving.isSuccess,

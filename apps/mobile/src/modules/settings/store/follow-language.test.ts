@@ -1,9 +1,16 @@
+import { endpoints } from '@cargo-ride/contract';
 import { focusManager } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
 import { findBestLanguageTag } from 'react-native-localize';
 import { endSession, reportSessionTo } from '../../../core/session/session';
+import { sessionSlice } from '../../../core/session/session.slice';
 import { i18n } from '../../../shared/i18n';
 import { createStore } from '../../../store/store';
-import { signInAs } from '../../../testing/stand-in-server';
+import {
+  noAnswer,
+  signInAs,
+  standInServer,
+} from '../../../testing/stand-in-server';
 import { followLanguage } from './follow-language';
 import { preferencesSlice } from './preferences.slice';
 
@@ -45,4 +52,26 @@ test("on a shared phone the profile's language wins, and no choice passes to the
     unsentLanguage: null,
     wantsNotifications: true,
   });
+});
+
+test('a choice reaches the profile once the link is up, and is sent again if it was lost', async () => {
+  const user = await signInAs();
+  const sent = () => standInServer.callsTo(endpoints.changeProfile);
+  const reconnect = () =>
+    [false, true].map(sessionSlice.actions.linkChanged).forEach(store.dispatch);
+  standInServer.fail(endpoints.changeProfile, noAnswer());
+  store.dispatch(actions.profileLanguageChosen('lt'));
+  reconnect();
+  await waitFor(() => expect(sent()).toHaveLength(1));
+
+  standInServer.on(endpoints.changeProfile, ({ body }) => ({
+    ...user,
+    ...body,
+  }));
+  reconnect();
+  await waitFor(() =>
+    expect(store.getState().preferences.unsentLanguage).toBeNull(),
+  );
+  expect(sent()).toHaveLength(2);
+  expect(i18n.language).toBe('lt');
 });

@@ -1,8 +1,8 @@
-import type { ComponentProps, ReactElement } from 'react';
-import { Button, Notice } from '../../../shared/ui';
+import type { ReactElement } from 'react';
+import { Button, Notice, type ButtonProps } from '../../../shared/ui';
 import type { AttemptStatus } from '../hooks/use-attempt.hook';
 
-interface AttemptButtonProps extends ComponentProps<typeof Button> {
+interface AttemptButtonProps extends ButtonProps {
   attempt: AttemptStatus;
 }
 

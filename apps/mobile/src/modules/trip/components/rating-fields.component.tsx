@@ -1,4 +1,5 @@
 import { maxLength, ratingTags, type NewRating } from '@cargo-ride/contract';
+import { xor } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -32,13 +33,7 @@ export function RatingFields({
                 key={tag}
                 label={t(`rating.tags.${tag}`)}
                 selected={chosen.includes(tag)}
-                onPress={() =>
-                  onChange(
-                    chosen.includes(tag)
-                      ? chosen.filter(other => other !== tag)
-                      : [...chosen, tag],
-                  )
-                }
+                onPress={() => onChange(xor(chosen, [tag]))}
               />
             ))}
           </Row>

@@ -8,9 +8,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/format';
 import { useIsWithin } from '../../../shared/hooks/use-countdown.hook';
-import { useIsLive } from '../../../shared/hooks/use-is-live.hook';
-import { Notice, Row, Text } from '../../../shared/ui';
+import { useIsLive } from '../../../core/realtime/socket';
+import { Heading, Notice, Row, Text } from '../../../shared/ui';
 import { stageOf } from '../../orders';
+import { stalenessOf } from '../rules/phase';
 
 /** The stage and the ETA, or a warning where they may be out of date. */
 export function TripStatus({ order }: { order: Order }): ReactElement {
@@ -22,19 +23,16 @@ export function TripStatus({ order }: { order: Order }): ReactElement {
   const isLive = useIsLive();
   const isCurrent = isLive && fixIsFresh;
   const isHeard = useIsWithin(silence.allowedS, driverPosition?.at);
-  const staleText =
-    isLive && !isHeard && !order.pickedUpAt
-      ? 'trip.silent'
-      : 'trip.lastKnownPosition';
+  const staleness = stalenessOf(order, isLive && !isHeard);
   const isDriving = status === 'accepted' || status === 'picked_up';
   const etaS = driverPosition?.etaS;
 
   return (
     <>
       <Row spread wrap>
-        <Text role="heading" aria-live="polite" variant="heading">
+        <Heading aria-live="polite">
           {t(`orders.stages.${stageOf(order)}`)}
-        </Text>
+        </Heading>
         {isCurrent && isDriving && typeof etaS === 'number' && (
           <Text weight="semibold" color="link">
             {t(`trip.eta.${status}`, { time: format.duration(etaS) })}
@@ -42,11 +40,7 @@ export function TripStatus({ order }: { order: Order }): ReactElement {
         )}
       </Row>
       {!isCurrent && isActiveStatus(status) && (
-        <Notice
-          tone="warning"
-          icon="sync"
-          text={t(driverPosition ? staleText : 'trip.reconnecting')}
-        />
+        <Notice tone="warning" icon="sync" text={t(`trip.${staleness}`)} />
       )}
     </>
   );

@@ -1,10 +1,10 @@
 import type { DriverState, Offer } from '@cargo-ride/contract';
-import { reasonOf } from '../../../../core/api/api-error';
 import { useIsWithin } from '../../../../shared/hooks/use-countdown.hook';
-import { useIsLive } from '../../../../shared/hooks/use-is-live.hook';
+import { useIsLive } from '../../../../core/realtime/socket';
 import type { PendingQuery } from '../../../../shared/ui';
 import { useAppSelector } from '../../../../store/hooks';
 import { useDriverState } from '../../hooks/use-driver-state.hook';
+import { unlessSuspended } from '../../rules/duty';
 import {
   positionSlice,
   type LocationTrouble,
@@ -21,8 +21,7 @@ interface DriverViewModel {
 
 export function useDriverViewModel(): DriverViewModel {
   const query = useDriverState();
-  const driver =
-    reasonOf(query.error) === 'not_a_driver' ? undefined : query.data;
+  const driver = unlessSuspended(query);
   const offerIsOpen = useIsWithin(0, driver?.offer?.expiresAt);
   return {
     query,

@@ -2,7 +2,6 @@ import type { Order } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { StackScreenProps } from '../../../../navigation/routes';
 import { MapView } from '../../../../shared/map';
 import { Button, Card, Row, Screen } from '../../../../shared/ui';
 import { ContactButtons } from '../../components/contact-buttons.component';
@@ -18,20 +17,12 @@ import {
   SupportButton,
 } from '../../components/support.component';
 import { Timeline } from '../../components/timeline.component';
-import { WithOrder } from '../../components/with-order.component';
+import { withOrder } from '../../components/with-order.component';
 import { tripScene } from '../../rules/trip-scene';
 import { useStyles } from './trip-details.style';
 import { useTripDetailsViewModel } from './trip-details.view-model';
 
-export function TripDetailsScreen({
-  route,
-}: StackScreenProps<'TripDetails'>): ReactElement {
-  return (
-    <WithOrder {...route.params}>
-      {order => <TripDetails order={order} />}
-    </WithOrder>
-  );
-}
+export const TripDetailsScreen = withOrder(TripDetails);
 
 function TripDetails({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();

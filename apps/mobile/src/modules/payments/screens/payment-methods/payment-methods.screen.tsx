@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Card,
   EmptyState,
   Icon,
+  ListCard,
   ListRow,
   QueryPlaceholder,
   Screen,
@@ -12,12 +12,10 @@ import { AddMethodRows } from '../../components/add-method-rows.component';
 import { DebtNotice } from '../../components/debt-notice.component';
 import { MethodSheet } from '../../components/method-sheet.component';
 import { paymentIcons } from '../../rules/payment-types';
-import { useStyles } from './payment-methods.style';
 import { usePaymentMethodsViewModel } from './payment-methods.view-model';
 
 export function PaymentMethodsScreen(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { methods, cashCity, methodTypes, opened, setOpened } =
     usePaymentMethodsViewModel();
   if (!methods.data) {
@@ -40,7 +38,7 @@ export function PaymentMethodsScreen(): ReactElement {
         />
       )}
       {hasWayToPay && (
-        <Card gap={0} style={styles.list}>
+        <ListCard>
           {methods.data.map(method => (
             <ListRow
               key={method.id}
@@ -60,12 +58,12 @@ export function PaymentMethodsScreen(): ReactElement {
               subtitle={t('payments.cashIn', { city: cashCity })}
             />
           )}
-        </Card>
+        </ListCard>
       )}
       {canAdd && (
-        <Card gap={0} style={styles.list}>
+        <ListCard>
           <AddMethodRows allowedTypes={methodTypes} />
-        </Card>
+        </ListCard>
       )}
       <MethodSheet method={opened} onClose={() => setOpened()} />
     </Screen>

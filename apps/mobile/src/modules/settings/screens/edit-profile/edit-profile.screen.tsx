@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DiscardGuard, Screen } from '../../../../shared/ui';
-import { ProfileFields } from '../../components/profile-fields.component';
-import { ProfileSubmit } from '../../components/profile-submit.component';
-import { useEditProfileViewModel } from './edit-profile.view-model';
+import type { StackScreenProps } from '../../../../navigation/routes';
+import { DiscardGuard } from '../../../../shared/ui';
+import { ProfileFrame } from '../../components/profile-frame.component';
+import { useProfileForm } from '../../hooks/use-profile-form.hook';
 
-export function EditProfileScreen(): ReactElement {
+export function EditProfileScreen({
+  navigation,
+}: StackScreenProps<'EditProfile'>): ReactElement {
   const { t } = useTranslation();
-  const { form, goBack } = useEditProfileViewModel();
+  const form = useProfileForm();
   return (
-    <Screen
+    <ProfileFrame
+      form={form}
       title={t('settings.profile.edit')}
-      background="card"
-      onBack={goBack}
-      footer={<ProfileSubmit form={form} label={t('common.save')} />}
+      saveLabel={t('common.save')}
+      onBack={navigation.goBack}
     >
-      <ProfileFields form={form} />
-      <DiscardGuard when={form.hasUnsavedChanges} />
-    </Screen>
+      <DiscardGuard when={form.hasChanges} isSaved={form.isSaved} />
+    </ProfileFrame>
   );
 }

@@ -1,8 +1,6 @@
 import { codeCheckSchema } from '@cargo-ride/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { newId } from '../../../../core/ids';
 import { serviceQuery } from '../../../../core/query/service.query';
@@ -11,7 +9,8 @@ import { showToast } from '../../../../shared/ui';
 import { useAttempt, type AttemptStatus } from '../../hooks/use-attempt.hook';
 import { sendCode, signIn } from '../../repositories/sign-in.repository';
 
-const schema = codeCheckSchema.pick({ code: true });
+const isComplete = (code: string): boolean =>
+  codeCheckSchema.shape.code.safeParse(code).success;
 
 interface CodeViewModel {
   code: string;
@@ -30,41 +29,35 @@ export function useCodeViewModel(phone: string): CodeViewModel {
   const language = useLanguage();
   // With it, a code whose reply was lost can be sent again.
   const [retryKey] = useState(newId);
-  const { control, handleSubmit, reset, setError, clearErrors } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { code: '' },
-    reValidateMode: 'onSubmit',
-  });
-  const { field, fieldState } = useController({ control, name: 'code' });
+  const [code, setCode] = useState('');
+  const [codeError, setCodeError] = useState<string>();
+
+  function show(digits: string, error?: string): void {
+    setCode(digits);
+    setCodeError(error);
+  }
 
   const checking = useAttempt(signIn, {
-    onWrongCode() {
-      reset();
-      setError('code', { type: 'refused' });
-    },
+    onWrongCode: () => show('', t('refusals.wrong_code')),
   });
   const resending = useAttempt(sendCode, {
     onSuccess() {
-      reset();
+      show('');
       showToast(t('signIn.codeResent'));
     },
   });
-  const submit = handleSubmit(({ code }) =>
-    checking.run({ phone, code, language, retryKey }),
-  );
-  const wasRefused = fieldState.error?.type === 'refused';
+  const check = (digits: string): void =>
+    checking.run({ phone, code: digits, language, retryKey });
 
   return {
-    code: field.value,
-    codeError:
-      fieldState.error &&
-      t(wasRefused ? 'refusals.wrong_code' : 'signIn.codeIncomplete'),
-    typeCode(code) {
-      clearErrors();
-      field.onChange(code);
-      if (schema.safeParse({ code }).success) void submit();
+    code,
+    codeError,
+    typeCode(digits) {
+      show(digits);
+      if (isComplete(digits)) check(digits);
     },
-    submit,
+    submit: () =>
+      isComplete(code) ? check(code) : show(code, t('signIn.codeIncomplete')),
     checking,
     resend: () => resending.run({ phone, language }),
     resending: {

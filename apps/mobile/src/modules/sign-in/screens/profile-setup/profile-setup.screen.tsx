@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signOut } from '../../../../core/session/sign-out';
-import { Screen, Stack } from '../../../../shared/ui';
 import {
   LanguageChoice,
-  ProfileFields,
-  ProfileSubmit,
+  ProfileFrame,
   useProfileForm,
 } from '../../../settings';
 
@@ -13,16 +11,13 @@ export function ProfileSetupScreen(): ReactElement {
   const { t } = useTranslation();
   const form = useProfileForm();
   return (
-    <Screen
+    <ProfileFrame
+      form={form}
       title={t('signIn.setupTitle')}
-      background="card"
+      saveLabel={t('signIn.finishSetup')}
       onBack={signOut}
-      footer={<ProfileSubmit form={form} label={t('signIn.finishSetup')} />}
     >
-      <Stack gap={4}>
-        <ProfileFields form={form} />
-        <LanguageChoice />
-      </Stack>
-    </Screen>
+      <LanguageChoice />
+    </ProfileFrame>
   );
 }

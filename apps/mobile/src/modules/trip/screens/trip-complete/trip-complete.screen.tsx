@@ -1,33 +1,25 @@
 import type { Order } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StackScreenProps } from '../../../../navigation/routes';
 import {
   Button,
   Card,
   DiscardGuard,
+  Heading,
+  Hint,
   PriceBreakdown,
   Screen,
   Stack,
-  Text,
 } from '../../../../shared/ui';
-import { PaymentResult, ReportedProblem, WithOrder } from '../../../orders';
+import { PaymentResult, ReportedProblem, withOrder } from '../../../orders';
 import { RatingFields } from '../../components/rating-fields.component';
 import { useTripCompleteViewModel } from './trip-complete.view-model';
 
-export function TripCompleteScreen({
-  route,
-}: StackScreenProps<'TripComplete'>): ReactElement {
-  return (
-    <WithOrder {...route.params}>
-      {order => <TripComplete order={order} />}
-    </WithOrder>
-  );
-}
+export const TripCompleteScreen = withOrder(TripComplete);
 
 function TripComplete({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const { control, hasStars, hasUnsavedComment, isSaving, submit, leave } =
+  const { control, hasStars, hasNewComment, isSaving, isSaved, submit, leave } =
     useTripCompleteViewModel(order);
   return (
     <Screen
@@ -55,12 +47,8 @@ function TripComplete({ order }: { order: Order }): ReactElement {
       </Card>
       <Card>
         <Stack gap={0.5}>
-          <Text centred role="heading" variant="heading">
-            {t('rating.question')}
-          </Text>
-          <Text centred variant="detail" color="textSecondary">
-            {order.driver?.name}
-          </Text>
+          <Heading centred>{t('rating.question')}</Heading>
+          <Hint centred>{order.driver?.name}</Hint>
         </Stack>
         <RatingFields control={control} />
       </Card>
@@ -71,7 +59,7 @@ function TripComplete({ order }: { order: Order }): ReactElement {
           currency={order.currency}
         />
       </Card>
-      <DiscardGuard when={hasUnsavedComment} />
+      <DiscardGuard when={hasNewComment} isSaved={isSaved} />
     </Screen>
   );
 }

@@ -5,18 +5,18 @@ import {
 } from '@cargo-ride/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useIsLive } from '../../../../shared/hooks/use-is-live.hook';
+import { useIsLive } from '../../../../core/realtime/socket';
 import { showToast } from '../../../../shared/ui';
 import { useEndingSeen, useRating } from '../../../orders';
 
 interface TripCompleteViewModel {
   control: Control<NewRating>;
   hasStars: boolean;
-  hasUnsavedComment: boolean;
+  hasNewComment: boolean;
   isSaving: boolean;
+  isSaved: boolean;
   submit: () => void;
   leave: () => void;
 }
@@ -33,16 +33,12 @@ export function useTripCompleteViewModel(order: Order): TripCompleteViewModel {
   });
   const { dirtyFields, isSubmitting, isSubmitSuccessful } = formState;
 
-  // After a render, so that the guard on the comment has stood down.
-  useEffect(() => {
-    if (isSubmitSuccessful) goBack();
-  }, [isSubmitSuccessful, goBack]);
-
   return {
     control,
     hasStars: useWatch({ control, name: 'stars' }) > 0,
-    hasUnsavedComment: !!dirtyFields.comment && !isSubmitSuccessful,
+    hasNewComment: !!dirtyFields.comment,
     isSaving: isSubmitting || isSubmitSuccessful,
+    isSaved: isSubmitSuccessful,
     submit: handleSubmit(async values => {
       await rate(values);
       // The thanks come once the server has it.

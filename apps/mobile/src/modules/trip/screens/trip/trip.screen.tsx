@@ -1,30 +1,19 @@
 import type { Order } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StackScreenProps } from '../../../../navigation/routes';
 import { Button, MapFrame, Row } from '../../../../shared/ui';
-import { CancelAction, SupportButton, WithOrder } from '../../../orders';
-import { EndedPanel } from '../../components/ended-panel.component';
-import { LivePanel } from '../../components/live-panel.component';
-import { MatchingPanel } from '../../components/matching-panel.component';
+import { CancelAction, SupportButton, withOrder } from '../../../orders';
 import { TripMap } from '../../components/trip-map.component';
+import { tripPanels } from '../../components/trip-panels.component';
 import { TripStatus } from '../../components/trip-status.component';
 import { useTripViewModel } from './trip.view-model';
 
-const panels = { matching: MatchingPanel, live: LivePanel, ended: EndedPanel };
-
-export function TripScreen({ route }: StackScreenProps<'Trip'>): ReactElement {
-  return (
-    <WithOrder {...route.params}>
-      {order => <Trip key={order.id} order={order} />}
-    </WithOrder>
-  );
-}
+export const TripScreen = withOrder(Trip);
 
 function Trip({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const trip = useTripViewModel(order);
-  const Panel = panels[trip.phase];
+  const Panel = tripPanels[trip.phase];
   return (
     <MapFrame
       map={<TripMap order={order} />}

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import type { ControlProps } from '../../../../shared/ui';
 import { useSendAgain } from '../../../address';
 import { useEndingSeen } from '../../../orders';
-import { canRetry, phases, type Phase } from '../../rules/phase';
+import { canCancel, canRetry, phases, type Phase } from '../../rules/phase';
 
 interface TripViewModel {
   phase: Phase;
@@ -37,7 +37,7 @@ export function useTripViewModel(order: Order): TripViewModel {
 
   return {
     phase,
-    canCancel: phase !== 'ended' && !order.pickedUpAt,
+    canCancel: canCancel(order),
     nextAction: canRetry(order)
       ? { label: t('trip.retry'), onPress: () => sendAgain(order) }
       : { label: t('common.done'), onPress: navigation.goBack },

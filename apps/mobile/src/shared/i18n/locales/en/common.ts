@@ -4,6 +4,7 @@ export const common = {
   close: 'Close',
   done: 'Done',
   open: 'Open',
+  openSettings: 'Open settings',
   optional: 'Optional',
   remove: 'Remove',
   retry: 'Try again',

@@ -11,7 +11,6 @@ export const driver = {
     unavailable: 'We cannot find your position. Check that location is on.',
     approximate:
       'Your position is only approximate. Allow precise location, and go where the sky is open.',
-    openSettings: 'Open settings',
     simulated: 'Simulated position',
     simulatedHint: 'Demo only: the van drives itself',
   },

@@ -23,7 +23,6 @@ export const settings = {
     about: 'Order updates',
     refused:
       'This device blocks our notifications. Updates still show in the app.',
-    openSettings: 'Open settings',
   },
   signOut: {
     action: 'Sign out',

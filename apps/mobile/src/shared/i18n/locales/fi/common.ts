@@ -7,6 +7,7 @@ export const common: Finnish<typeof en.common> = {
   close: 'Sulje',
   done: 'Valmis',
   open: 'Avaa',
+  openSettings: 'Avaa asetukset',
   optional: 'Valinnainen',
   remove: 'Poista',
   retry: 'Yritä uudelleen',

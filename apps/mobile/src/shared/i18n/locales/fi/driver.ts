@@ -14,7 +14,6 @@ export const driver: Finnish<typeof en.driver> = {
     unavailable: 'Sijaintiasi ei löydy. Tarkista, että paikannus on päällä.',
     approximate:
       'Sijaintisi on vain likimääräinen. Salli tarkka sijainti ja siirry avoimelle paikalle.',
-    openSettings: 'Avaa asetukset',
     simulated: 'Simuloitu sijainti',
     simulatedHint: 'Vain demossa: auto ajaa itse',
   },

@@ -25,7 +25,6 @@ export const settings: Finnish<typeof en.settings> = {
     title: 'Ilmoitukset',
     about: 'Tilausten tapahtumat',
     refused: 'Laite estää ilmoituksemme. Näet tapahtumat silti sovelluksessa.',
-    openSettings: 'Avaa asetukset',
   },
   signOut: {
     action: 'Kirjaudu ulos',

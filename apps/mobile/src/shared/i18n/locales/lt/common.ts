@@ -7,6 +7,7 @@ export const common: Lithuanian<typeof en.common> = {
   close: 'Uždaryti',
   done: 'Atlikta',
   open: 'Atidaryti',
+  openSettings: 'Atidaryti nustatymus',
   optional: 'Neprivaloma',
   remove: 'Pašalinti',
   retry: 'Bandyti dar kartą',

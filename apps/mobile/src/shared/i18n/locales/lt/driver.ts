@@ -16,7 +16,6 @@ export const driver: Lithuanian<typeof en.driver> = {
       'Nepavyksta nustatyti jūsų vietos. Patikrinkite, ar įjungtas vietos nustatymas.',
     approximate:
       'Jūsų vieta tik apytikslė. Leiskite nustatyti tikslią vietą ir išvažiuokite į atvirą erdvę.',
-    openSettings: 'Atidaryti nustatymus',
     simulated: 'Imituojama vieta',
     simulatedHint: 'Tik demonstracijai: furgonas važiuoja pats',
   },

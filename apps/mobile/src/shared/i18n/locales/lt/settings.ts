@@ -26,7 +26,6 @@ export const settings: Lithuanian<typeof en.settings> = {
     about: 'Užsakymų naujienos',
     refused:
       'Šis įrenginys blokuoja mūsų pranešimus. Naujienas vis tiek matysite programėlėje.',
-    openSettings: 'Atverti nustatymus',
   },
   signOut: {
     action: 'Atsijungti',

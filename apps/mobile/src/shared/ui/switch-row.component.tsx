@@ -1,22 +1,25 @@
 import type { ReactElement } from 'react';
-import { Switch as NativeSwitch, View } from 'react-native';
+import { Switch, View } from 'react-native';
 import { createStyles, useTheme } from '../theme';
+import { ListRow, type ListRowProps } from './list-row.component';
 import { Touchable } from './touchable.component';
 
-interface SwitchProps {
-  /** What a screen reader says. */
-  label: string;
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'iconColor'
+> {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
 }
 
-/** The platform's switch, inside a target large enough for a thumb. */
-export function Switch({
+/** A row that ends in the platform's switch, inside a target large enough for a thumb. */
+export function SwitchRow({
   value,
   onChange,
-  ...control
-}: SwitchProps): ReactElement {
+  disabled,
+  ...row
+}: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   // react-native-web reads the second name for a switch that is on.
@@ -24,16 +27,17 @@ export function Switch({
     thumbColor: colors.onButton,
     activeThumbColor: colors.onButton,
   };
-  return (
+  const control = (
     <Touchable
-      {...control}
+      label={row.title}
+      disabled={disabled}
       role="switch"
       aria-checked={value}
       onPress={() => onChange(!value)}
       style={styles.target}
     >
       <View aria-hidden style={styles.picture}>
-        <NativeSwitch
+        <Switch
           {...thumb}
           value={value}
           trackColor={{ true: colors.button, false: colors.textSecondary }}
@@ -41,6 +45,7 @@ export function Switch({
       </View>
     </Touchable>
   );
+  return <ListRow {...row} actions={control} />;
 }
 
 const useStyles = createStyles(({ space }) => ({

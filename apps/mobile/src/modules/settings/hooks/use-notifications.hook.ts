@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import type { Notice } from '../../../core/device/notice';
@@ -7,14 +7,23 @@ import {
   showNotification,
 } from '../../../core/device/notifications';
 import { useAppSelector } from '../../../store/hooks';
+import { askToNotify } from '../repositories/notification-permission.repository';
 import { preferencesSlice } from '../store/preferences.slice';
+
+const { wantsNotifications } = preferencesSlice.selectors;
+
+/** Asks for permission once there is news to wait for, so that the reason is plain. */
+export function useNotificationPrompt(isAwaitingNews: boolean): void {
+  const isWanted = useAppSelector(wantsNotifications);
+  useEffect(() => {
+    if (isWanted && isAwaitingNews) void askToNotify();
+  }, [isWanted, isAwaitingNews]);
+}
 
 /** Notifies a user who wants that and is not looking at the app. */
 export function useNotify(): (notice: Notice) => void {
   const { t } = useTranslation();
-  const isWanted = useAppSelector(
-    preferencesSlice.selectors.wantsNotifications,
-  );
+  const isWanted = useAppSelector(wantsNotifications);
 
   return useCallback(
     notice => {

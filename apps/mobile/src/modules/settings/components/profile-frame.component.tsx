@@ -1,21 +1,54 @@
 import { maxLength } from '@cargo-ride/contract';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Button,
+  ErrorNotice,
   FormField,
   Notice,
   Row,
+  Screen,
   Stack,
 } from '../../../shared/ui';
 import type { ProfileForm } from '../hooks/use-profile-form.hook';
 
-export function ProfileFields({ form }: { form: ProfileForm }): ReactElement {
+interface ProfileFrameProps {
+  form: ProfileForm;
+  title: string;
+  saveLabel: string;
+  onBack: () => void;
+  children: ReactNode;
+}
+
+/** The profile's form as a whole screen, for setting it up and for editing it. */
+export function ProfileFrame({
+  form,
+  saveLabel,
+  children,
+  ...header
+}: ProfileFrameProps): ReactElement {
+  const footer = (
+    <>
+      <ErrorNotice error={form.error} />
+      <Button label={saveLabel} loading={form.isSaving} onPress={form.save} />
+    </>
+  );
+  return (
+    <Screen {...header} background="card" footer={footer}>
+      <Stack gap={4}>
+        <ProfileFields form={form} />
+        {children}
+      </Stack>
+    </Screen>
+  );
+}
+
+function ProfileFields({ form }: { form: ProfileForm }): ReactElement {
   const { t } = useTranslation();
   const { control, photoUri, photoFailure } = form;
   return (
-    <Stack gap={4}>
+    <>
       <Row gap={4}>
         <Avatar name={t('settings.photo.label')} uri={photoUri} size={80} />
         <Row fill wrap>
@@ -58,6 +91,6 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactElement {
         maxLength={maxLength.name}
         onSubmitEditing={form.save}
       />
-    </Stack>
+    </>
   );
 }

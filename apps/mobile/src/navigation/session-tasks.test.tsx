@@ -1,10 +1,10 @@
 import notifee, { AuthorizationStatus } from '@notifee/react-native';
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { pushService } from '../../../core/push/push-service';
-import { renderHookWithProviders } from '../../../testing/render';
-import { preferencesSlice } from '../store/preferences.slice';
-import { usePushMessages } from './use-push-messages.hook';
+import { pushService } from '../core/push/push-service';
+import { preferencesSlice } from '../modules/settings/store/preferences.slice';
+import { renderWithProviders } from '../testing/render';
+import { SessionTasks } from './session-tasks.component';
 
 const message = {
   id: 'order-1',
@@ -18,7 +18,7 @@ beforeEach(() => {
 });
 
 test('a push becomes a local notification', async () => {
-  renderHookWithProviders(usePushMessages);
+  renderWithProviders(<SessionTasks />);
 
   await push();
 
@@ -42,7 +42,7 @@ test.each([
       }),
   ],
 ])('none is shown when %s', async (_, arrange) => {
-  const { store } = renderHookWithProviders(usePushMessages);
+  const { store } = renderWithProviders(<SessionTasks />);
   act(() => void arrange(store));
 
   await push();
