@@ -69,7 +69,7 @@ test('profile edits are not lost by going back or by a failed save', async ({
   await field(page, 'Company').fill('Test Oy');
 
   await button(page, 'Back').click();
-  await button(sheet(page), 'Keep editing').click();
+  await button(sheet(page, 'Discard your changes?'), 'Keep editing').click();
   await page.context().setOffline(true);
   await button(page, 'Save').click();
   await expect(page.getByText('We could not reach the server')).toBeVisible();

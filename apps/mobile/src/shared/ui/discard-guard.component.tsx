@@ -13,7 +13,7 @@ interface DiscardGuardProps {
   isSaved?: boolean;
 }
 
-/** Asks before the screen is left with typed text unsaved. */
+/** Asks before the screen is left with changes unsaved. */
 export function DiscardGuard({
   when,
   isSaved,

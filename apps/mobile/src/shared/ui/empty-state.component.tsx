@@ -5,6 +5,7 @@ import { createStyles } from '../theme';
 import { Button } from './button.component';
 import { Disc, Icon, type IconName } from './icon.component';
 import { Stack } from './layout.component';
+import { Skeleton } from './skeleton.component';
 import { Heading, Hint } from './text.component';
 import type { ControlProps } from './touchable.component';
 
@@ -51,6 +52,35 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
       text={errorText(error)}
       action={{ label: t('common.retry'), onPress: onRetry }}
     />
+  );
+}
+
+export interface PendingQuery {
+  error: unknown;
+  isPaused: boolean;
+  refetch: () => unknown;
+}
+
+/** Stands in for data that has not come: loading, offline or failed. */
+export function QueryPlaceholder({
+  query,
+}: {
+  query: PendingQuery;
+}): ReactElement {
+  const { t } = useTranslation();
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={t('common.paused.title')}
+        text={t('common.paused.text')}
+      />
+    );
+  }
+  return query.error ? (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  ) : (
+    <Skeleton height={72} count={3} />
   );
 }
 

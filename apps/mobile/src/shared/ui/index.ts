@@ -5,7 +5,12 @@ export { Chip } from './chip.component';
 export { ConfirmSheet } from './confirm-sheet.component';
 export { Countdown } from './countdown.component';
 export { DiscardGuard } from './discard-guard.component';
-export { EmptyState, ErrorState } from './empty-state.component';
+export {
+  EmptyState,
+  ErrorState,
+  QueryPlaceholder,
+  type PendingQuery,
+} from './empty-state.component';
 export { Field } from './field.component';
 export { FormField } from './form-field.component';
 export { IconButton } from './icon-button.component';
@@ -16,10 +21,6 @@ export { CoveredEdges, MapFrame } from './map-frame.component';
 export { ErrorNotice, Notice } from './notice.component';
 export { PagedList } from './paged-list.component';
 export { PriceBreakdown } from './price-breakdown.component';
-export {
-  QueryPlaceholder,
-  type PendingQuery,
-} from './query-placeholder.component';
 export { Screen } from './screen.component';
 export { Sheet, type SheetControl } from './sheet.component';
 export { Skeleton } from './skeleton.component';

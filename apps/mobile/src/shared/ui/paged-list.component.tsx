@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { errorText } from '../i18n';
+import { QueryPlaceholder } from './empty-state.component';
 import { Notice } from './notice.component';
-import { QueryPlaceholder } from './query-placeholder.component';
 import { useScreenStyles } from './screen.component';
 import { Skeleton } from './skeleton.component';
 

@@ -18,7 +18,7 @@ import {
   WaitingClock,
 } from '../../orders';
 import { forwardStepOf } from '../rules/job';
-import { JobWaysOut } from './job-ways-out.component';
+import { JobWaysOut } from './job-controls.component';
 
 export function JobPanel({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { useIsLive } from '../../../../core/realtime/socket';
 import type { PendingQuery } from '../../../../shared/ui';
 import { useAppSelector } from '../../../../store/hooks';
 import { useDriverState } from '../../hooks/use-driver-state.hook';
+import { askToTrackAgain } from '../../repositories/position.repository';
 import { unlessSuspended } from '../../rules/duty';
 import {
   positionSlice,
@@ -17,6 +18,7 @@ interface DriverViewModel {
   offer?: Offer | null;
   isLive: boolean;
   trouble: LocationTrouble | null;
+  trackAgain: () => void;
 }
 
 export function useDriverViewModel(): DriverViewModel {
@@ -29,5 +31,6 @@ export function useDriverViewModel(): DriverViewModel {
     offer: offerIsOpen && !driver?.job ? driver?.offer : null,
     isLive: useIsLive(),
     trouble: useAppSelector(positionSlice.selectors.trouble),
+    trackAgain: askToTrackAgain,
   };
 }

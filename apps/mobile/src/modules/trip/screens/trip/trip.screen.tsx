@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, MapFrame, Row } from '../../../../shared/ui';
 import { CancelAction, SupportButton, withOrder } from '../../../orders';
 import { TripMap } from '../../components/trip-map.component';
-import { tripPanels } from '../../components/trip-panels.component';
-import { TripStatus } from '../../components/trip-status.component';
+import { TripPanel } from '../../components/trip-panel.component';
 import { useTripViewModel } from './trip.view-model';
 
 export const TripScreen = withOrder(Trip);
@@ -13,7 +12,6 @@ export const TripScreen = withOrder(Trip);
 function Trip({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const trip = useTripViewModel(order);
-  const Panel = tripPanels[trip.phase];
   return (
     <MapFrame
       map={<TripMap order={order} />}
@@ -35,8 +33,7 @@ function Trip({ order }: { order: Order }): ReactElement {
         </>
       }
     >
-      <TripStatus order={order} />
-      <Panel order={order} />
+      <TripPanel order={order} />
     </MapFrame>
   );
 }

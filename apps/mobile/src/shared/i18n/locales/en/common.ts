@@ -24,7 +24,7 @@ export const common = {
   pin: 'Pin',
   vehicle: 'Vehicle',
   discard: {
-    title: 'Discard what you typed?',
+    title: 'Discard your changes?',
     confirm: 'Discard',
     keep: 'Keep editing',
   },

@@ -27,7 +27,7 @@ export const common: Finnish<typeof en.common> = {
   pin: 'Karttamerkki',
   vehicle: 'Ajoneuvo',
   discard: {
-    title: 'Hylätäänkö kirjoittamasi teksti?',
+    title: 'Hylätäänkö muutokset?',
     confirm: 'Hylkää',
     keep: 'Jatka muokkaamista',
   },

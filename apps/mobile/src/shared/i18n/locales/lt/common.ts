@@ -27,9 +27,9 @@ export const common: Lithuanian<typeof en.common> = {
   pin: 'Žymeklis',
   vehicle: 'Automobilis',
   discard: {
-    title: 'Atmesti įvestą tekstą?',
+    title: 'Atmesti pakeitimus?',
     confirm: 'Atmesti',
-    keep: 'Rašyti toliau',
+    keep: 'Redaguoti toliau',
   },
   stops: { pickup: 'Paėmimas', dropoff: 'Pristatymas' },
   classes: {
