@@ -15,7 +15,7 @@ export interface Endpoint {
   query?: z.ZodObject;
   body?: z.ZodType;
   reply: z.ZodType;
-  /** Its own refusals, beside those that any call can meet. */
+  /** Its own refusals, beside those that any call can meet, and `not_found` with `params`. */
   refusals?: readonly Reason[];
 }
 

@@ -7,8 +7,8 @@ import { authModule } from '../modules/auth/auth.routes';
 import type { CodeSender } from '../modules/auth/code-sender';
 import { dispatchModule } from '../modules/dispatch/dispatch.routes';
 import { makeOffers } from '../modules/dispatch/matching';
-import { createOrderContext } from '../modules/orders/context';
 import { ordersModule } from '../modules/orders/orders.routes';
+import { createTracker } from '../modules/orders/tracker';
 import { paymentsModule } from '../modules/payments/payments.routes';
 import { placesModule } from '../modules/places/places.routes';
 import { quotesModule } from '../modules/quotes/quotes.routes';
@@ -25,12 +25,18 @@ export interface Services extends Geography {
 }
 
 export function createModules(core: Core, services: Services): ServerModule[] {
-  const orderContext = createOrderContext(core, services);
+  const { processor, geocoder, router, codeSender } = services;
+  const orderContext = {
+    ...core,
+    processor,
+    geocoder,
+    tracker: createTracker(core, router),
+  };
   const features: ServerModule[] = [
     // First, since it sets the headers of a page that the next one serves.
     paymentsModule(orderContext),
     serviceModule(core, services),
-    authModule(core, services.codeSender),
+    authModule(core, codeSender),
     placesModule(core, services),
     quotesModule(core, services),
     ordersModule(orderContext, orderId => makeOffers(core, orderId)),

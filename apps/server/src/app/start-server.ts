@@ -1,9 +1,11 @@
 import { once } from 'node:events';
 import { isIPv6, type AddressInfo } from 'node:net';
+import { getTableName, lte } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { createCallers } from '../core/callers';
 import type { Core } from '../core/core';
 import { createHttpApp } from '../core/http/http-app';
-import { createHttpServer, type HttpServer } from '../core/http/http-server';
+import { createHttpServer } from '../core/http/http-server';
 import { forgetOldKeys } from '../core/http/idempotency';
 import { startJob, type Job } from '../core/jobs';
 import type { ServerModule } from '../core/module';
@@ -16,26 +18,19 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
+const expiryOf = ({ db, clock }: Core, column: PgColumn): Job => ({
+  name: `old ${getTableName(column.table)}`,
+  everyS: 60,
+  run: () => db.delete(column.table).where(lte(column, clock.now())),
+});
+
 export const jobsOf = (core: Core, modules: ServerModule[]): Job[] => [
-  ...modules.flatMap(module => module.jobs ?? []),
+  ...modules.flatMap(({ jobs = [], expiring = [] }) => [
+    ...jobs,
+    ...expiring.map(column => expiryOf(core, column)),
+  ]),
   { name: 'old idempotency keys', everyS: 600, run: () => forgetOldKeys(core) },
 ];
-
-function assemble(core: Core, modules: ServerModule[]): HttpServer {
-  const callers = createCallers(core);
-  const app = createHttpApp(core, callers, {
-    routes: modules.flatMap(module => module.routes),
-    files: modules.flatMap(module => module.files ?? []),
-  });
-  const http = createHttpServer(app.fetch);
-  core.realtime.io.attach(http.server);
-  admitSockets(core, callers);
-  serveSocketEvents(
-    core,
-    Object.assign({}, ...modules.map(module => module.events)),
-  );
-  return http;
-}
 
 /** Answers requests and sockets, but runs no jobs. */
 export async function listen(
@@ -43,14 +38,22 @@ export async function listen(
   modules: ServerModule[],
   host = '127.0.0.1',
 ): Promise<RunningServer> {
-  const { server, drain } = assemble(core, modules);
-  await once(server.listen(core.settings.port, host), 'listening').catch(
-    (cause: Error) => {
-      throw new Error(`Cannot ${cause.message}. Set another PORT or --host.`, {
-        cause,
-      });
-    },
-  );
+  const callers = createCallers(core);
+  const app = createHttpApp(core, callers, {
+    routes: modules.flatMap(module => module.routes),
+    files: modules.flatMap(module => module.files ?? []),
+  });
+  const { server, drain } = createHttpServer(app.fetch);
+  const events = Object.assign({}, ...modules.map(module => module.events));
+  core.realtime.io.attach(server);
+  admitSockets(core, callers);
+  serveSocketEvents(core, events);
+
+  server.listen(core.settings.port, host);
+  await once(server, 'listening').catch((cause: Error) => {
+    const message = `Cannot ${cause.message}. Set another PORT or --host.`;
+    throw new Error(message, { cause });
+  });
   const { port } = server.address() as AddressInfo;
   return {
     url: `http://${isIPv6(host) ? `[${host}]` : host}:${port}`,

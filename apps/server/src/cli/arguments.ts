@@ -8,15 +8,32 @@ import { Argument, InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 import type { Day } from '../modules/back-office/city-days';
 
+export type Parser<Value> = (typed: string) => Value;
+
 /** A parser for Commander that says what it expected. */
 export const parserOf =
-  <Value>(schema: z.ZodType<Value>, expected: string) =>
-  (typed: string): Value => {
+  <Value>(schema: z.ZodType<Value>, expected: string): Parser<Value> =>
+  typed => {
     const result = schema.safeParse(typed);
     if (!result.success)
       throw new InvalidArgumentError(`Expected ${expected}.`);
     return result.data;
   };
+
+// Digits only, so that "3.00" is refused and not read as 3 cents.
+export const wholeNumber = (
+  min: number,
+  max: number,
+  expected: string,
+): Parser<number> =>
+  parserOf(
+    z
+      .string()
+      .regex(/^\d+$/)
+      .transform(Number)
+      .pipe(z.number().min(min).max(max)),
+    expected,
+  );
 
 export const parsePhone = parserOf(phoneSchema, 'a phone number');
 export const parseName = parserOf(

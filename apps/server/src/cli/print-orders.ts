@@ -1,11 +1,24 @@
 import type { Stop } from '@cargo-ride/contract';
-import { compact, countBy } from 'es-toolkit';
+import { compact, countBy, memoize } from 'es-toolkit';
 import type { OrderRow } from '../core/db/schema';
 import { formatMoney } from '../core/money';
 import type { ListedOrder } from '../modules/back-office/order-list';
 import type { OrderRecord } from '../modules/back-office/order-record';
-import { localTime } from './local-time';
 import { printFacts, printTable } from './print-table';
+
+// Swedish writes dates as ISO 8601 does.
+const formatIn = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('sv', {
+      timeZone,
+      dateStyle: 'short',
+      timeStyle: 'medium',
+    }),
+);
+
+/** Such as 2027-01-31 14:05:09. */
+export const localTime = (instant: Date, timeZone: string): string =>
+  formatIn(timeZone).format(instant);
 
 const joined = (...parts: unknown[]): string => compact(parts).join(', ');
 
@@ -19,10 +32,7 @@ const attentionOf = (
 ): string =>
   joined(order.problem, order.deliveredFromAfar && 'delivered from afar');
 
-export const printOrderList = (
-  listed: ListedOrder[],
-  whenEmpty: string,
-): void =>
+export const printOrderList = (listed: ListedOrder[], whenEmpty = ''): void =>
   printTable(
     listed.map(({ timeZone, lastFixAt, ...order }) => ({
       number: order.serial,
@@ -144,7 +154,7 @@ function moneyOf({ order, city, payments, repayments }: OrderRecord): object[] {
 export function printOrder(record: OrderRecord): void {
   printFacts(factsOf(record));
   console.log();
-  printTable(timelineOf(record), '');
+  printTable(timelineOf(record));
   console.log();
   printTable(moneyOf(record), 'Nothing has been charged.');
 }

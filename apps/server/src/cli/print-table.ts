@@ -16,7 +16,7 @@ const cellText = (value: unknown): string =>
     : printable(String(value ?? '')).replace(/\\*\|/g, '\\|');
 
 /** Prints rows under their keys. */
-export function printTable(rows: object[], whenEmpty: string): void {
+export function printTable(rows: object[], whenEmpty = ''): void {
   const [first] = rows;
   const cells = rows.map(row => Object.values(row).map(cellText));
   console.log(

@@ -5,24 +5,28 @@ import { readSettings } from '../core/settings';
 // A year's report takes longer than a server would wait.
 const queryTimeoutMs = 600_000;
 
-/** Runs an operator's command on the database. A new PostgreSQL one becomes `serve`'s. */
-export async function withCore(
-  command: (core: Core, mode: Mode) => Promise<unknown>,
-): Promise<void> {
-  const settings = readSettings();
-  const core = await openCore({ settings, queryTimeoutMs });
-  if (!settings.databaseUrl) {
-    console.error(
-      `DATABASE_URL is not set: using the demo's database in ${settings.dataDir}.`,
-    );
-  }
-  try {
-    const mode = await settleMode(
-      core.db,
-      settings.databaseUrl ? 'serve' : 'demo',
-    );
-    await command(core, mode);
-  } finally {
-    await core.close();
-  }
+export interface CommandCore extends Core {
+  mode: Mode;
+}
+
+/** Makes an action that runs on the database. A new PostgreSQL one becomes `serve`'s. */
+export function withCore<Args extends unknown[]>(
+  command: (core: CommandCore, ...args: Args) => Promise<unknown>,
+): (...args: Args) => Promise<void> {
+  return async (...args) => {
+    const settings = readSettings();
+    const { databaseUrl, dataDir } = settings;
+    const core = await openCore({ settings, queryTimeoutMs });
+    if (!databaseUrl) {
+      console.error(
+        `DATABASE_URL is not set: using the demo's database in ${dataDir}.`,
+      );
+    }
+    try {
+      const mode = await settleMode(core.db, databaseUrl ? 'serve' : 'demo');
+      await command({ ...core, mode }, ...args);
+    } finally {
+      await core.close();
+    }
+  };
 }

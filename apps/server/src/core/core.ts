@@ -1,8 +1,8 @@
-import { createBackground, type Background } from './background';
 import { systemClock, type Clock } from './clock';
 import type { Database } from './db/database';
 import { openEmbedded } from './db/embedded';
 import { openPostgres } from './db/postgres';
+import { createBackground, type Background } from './jobs';
 import { createLog, type Log } from './log';
 import { openRealtime, type Realtime } from './realtime/realtime';
 import type { Settings } from './settings';

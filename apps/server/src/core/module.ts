@@ -1,3 +1,4 @@
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Hono } from 'hono';
 import type { Db } from './db/database';
 import type { Route } from './http/route';
@@ -14,5 +15,7 @@ export interface ServerModule {
   files?: Hono;
   events?: EventHandlers;
   jobs?: Job[];
+  /** Rows are deleted soon after the instant in such a column has passed. */
+  expiring?: PgColumn[];
   eraseUser?: EraseUser;
 }

@@ -17,3 +17,9 @@ export const decimalsOf = memoize(
 
 export const formatMoney = ({ amount, currency }: Money): string =>
   formatOf(currency).format(amount / 10 ** decimalsOf(currency));
+
+/** Such as 12.50, for another program to read. */
+export function decimalText({ amount, currency }: Money): string {
+  const decimals = decimalsOf(currency);
+  return (amount / 10 ** decimals).toFixed(decimals);
+}

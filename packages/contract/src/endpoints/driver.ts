@@ -38,7 +38,6 @@ export const driverEndpoints = {
     reply: driverStateSchema,
     refusals: [
       'not_a_driver',
-      'not_found',
       'wrong_order_status',
       'too_far_from_pickup',
       'too_far_from_dropoff',
@@ -51,7 +50,7 @@ export const driverEndpoints = {
     params: byIdSchema,
     body: z.object({ kind: problemKindSchema }),
     reply: driverStateSchema,
-    refusals: ['not_a_driver', 'not_found', 'wrong_order_status'],
+    refusals: ['not_a_driver', 'wrong_order_status'],
   },
   listEarnings: {
     method: 'get',

@@ -69,7 +69,6 @@ export const orderEndpoints = {
     summary: 'Read an order',
     params: byIdSchema,
     reply: orderSchema,
-    refusals: ['not_found'],
   },
   correctStop: {
     method: 'put',
@@ -78,7 +77,7 @@ export const orderEndpoints = {
     params: byIdSchema,
     body: stopCorrectionSchema.extend({ role: stopRoleSchema }),
     reply: orderSchema,
-    refusals: ['not_found', 'wrong_order_status'],
+    refusals: ['wrong_order_status'],
   },
   getCancelFee: {
     method: 'get',
@@ -86,7 +85,7 @@ export const orderEndpoints = {
     summary: 'Tell what cancelling costs now',
     params: byIdSchema,
     reply: z.object({ fee: moneySchema }),
-    refusals: ['not_found', 'wrong_order_status'],
+    refusals: ['wrong_order_status'],
   },
   cancelOrder: {
     method: 'post',
@@ -95,7 +94,7 @@ export const orderEndpoints = {
     params: byIdSchema,
     body: z.object({ acceptedFee: moneySchema.default(0) }),
     reply: orderSchema,
-    refusals: ['not_found', 'wrong_order_status', 'fee_changed'],
+    refusals: ['wrong_order_status', 'fee_changed'],
   },
   rateOrder: {
     method: 'post',
@@ -105,7 +104,7 @@ export const orderEndpoints = {
     params: byIdSchema,
     body: newRatingSchema,
     reply: ratingSchema,
-    refusals: ['not_found', 'wrong_order_status', 'already_rated'],
+    refusals: ['wrong_order_status', 'already_rated'],
   },
   editRating: {
     method: 'put',
@@ -114,6 +113,6 @@ export const orderEndpoints = {
     params: byIdSchema,
     body: newRatingSchema,
     reply: ratingSchema,
-    refusals: ['not_found', 'rating_locked'],
+    refusals: ['rating_locked'],
   },
 } as const satisfies Record<string, Endpoint>;

@@ -52,7 +52,6 @@ export const paymentEndpoints = {
     summary: 'Make a method the default',
     params: byIdSchema,
     reply: doneSchema,
-    refusals: ['not_found'],
   },
   removePaymentMethod: {
     method: 'delete',
@@ -60,7 +59,7 @@ export const paymentEndpoints = {
     summary: 'Remove a method',
     params: byIdSchema,
     reply: doneSchema,
-    refusals: ['not_found', 'payment_method_in_use'],
+    refusals: ['payment_method_in_use'],
   },
   listDebts: {
     method: 'get',

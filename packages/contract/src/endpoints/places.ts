@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import type { Endpoint } from '../endpoint';
-import { pointQuerySchema } from '../geometry';
 import {
   addressBookSchema,
   newSavedPlaceSchema,
   savedPlaceSchema,
 } from '../address-book';
+import type { Endpoint } from '../endpoint';
+import { pointQuerySchema } from '../geometry';
 import { messageSchema, parsedMessageSchema } from '../messages';
-import { placedStopSchema, placeSchema, placedEntranceSchema } from '../places';
+import { placedEntranceSchema, placedStopSchema, placeSchema } from '../places';
 import { placeQuerySchema, searchResultSchema } from '../search';
 import { byIdSchema, doneSchema } from '../values';
 
@@ -65,7 +65,6 @@ export const placeEndpoints = {
     params: byIdSchema,
     body: newSavedPlaceSchema,
     reply: savedPlaceSchema,
-    refusals: ['not_found'],
   },
   removeSavedPlace: {
     method: 'delete',
@@ -73,7 +72,6 @@ export const placeEndpoints = {
     summary: 'Remove a saved place',
     params: byIdSchema,
     reply: doneSchema,
-    refusals: ['not_found'],
   },
   addRecentPlace: {
     method: 'put',
@@ -88,7 +86,6 @@ export const placeEndpoints = {
     summary: 'Remove one recent place',
     params: byIdSchema,
     reply: doneSchema,
-    refusals: ['not_found'],
   },
   clearRecentPlaces: {
     method: 'delete',

@@ -1,72 +1,107 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { loadRegions, type Region } from '@cargo-ride/geo/region';
-import { createRouter } from '@cargo-ride/geo/routing';
+import { createRouter, type Router } from '@cargo-ride/geo/routing';
 import { Command } from 'commander';
+import { eq, sql } from 'drizzle-orm';
+import { countBy } from 'es-toolkit';
 import { openCore, type Core } from '../../core/core';
+import type { Db } from '../../core/db/database';
 import { driverErrorOf } from '../../core/db/errors';
+import { proveFreeSpace } from '../../core/db/free-space';
+import { requireMode } from '../../core/db/mode';
+import { onlyRow } from '../../core/db/rows';
+import { drivers, installation, vehicles } from '../../core/db/schema';
 import { readSettings, type Settings } from '../../core/settings';
 import { webhookCodeSender } from '../../modules/auth/code-sender';
 import {
-  checkCity,
-  checkDatabase,
-  checkDrivers,
-  checkOperator,
-  describeReviewCode,
-} from '../../modules/back-office/launch-checks';
-import { listServedCities } from '../../modules/cities/city-directory';
+  cityAt,
+  listServedCities,
+  type City,
+} from '../../modules/cities/city-directory';
 import {
   appleDomainFile,
   checkPayPal,
 } from '../../modules/payments/paypal/paypal';
+import { findOperator } from '../../modules/service/operator';
 import { parsePhone } from '../arguments';
 import { printable } from '../print-table';
 
-/** Prints each outcome as it comes, and goes on after a failure. */
-function createChecklist() {
-  const missing: string[] = [];
-  const print = (outcome: string, subject: string, text: string): void =>
-    console.log(printable(`${outcome.padEnd(7)}  ${subject}: ${text}`));
+// Each check resolves to what it found, or rejects with what to mend.
 
-  async function tryOut(
-    subject: string,
-    check: () => Promise<string>,
-  ): Promise<void> {
-    try {
-      print('ok', subject, await check());
-    } catch (error) {
-      const { message, code = '' } = driverErrorOf(error);
-      print('MISSING', subject, message || code);
-      missing.push(subject);
-    }
-  }
-  const note = (subject: string, text: string): void =>
-    print('note', subject, text);
-  return { tryOut, note, missing };
+async function checkDatabase(db: Db): Promise<string> {
+  await requireMode(db, 'serve');
+  await proveFreeSpace(db);
+  const { encoding, version } = await db
+    .select({
+      encoding: sql<string>`current_setting('server_encoding')`,
+      version: sql<string>`current_setting('server_version')`,
+    })
+    .from(installation)
+    .then(onlyRow);
+  if (encoding !== 'UTF8')
+    throw new Error(`Its encoding is ${encoding}. Create it with UTF8.`);
+  return `PostgreSQL ${version}`;
 }
-type Checklist = ReturnType<typeof createChecklist>;
 
-async function checkContents(
-  { tryOut, note }: Checklist,
-  core: Core,
-  regions: Region[],
-): Promise<void> {
-  await tryOut('Operator', () => checkOperator(core.db));
-  const cities = await listServedCities(core.db);
-  await tryOut('Cities', async () => {
-    if (cities.length === 0)
-      throw new Error('None is served. Run `cargo-ride city set`.');
-    return `${cities.length} served`;
-  });
-  const router = await createRouter(regions);
-  for (const city of cities) {
-    await tryOut(city.name, () =>
-      checkCity(city, { regions, router, settings: core.settings }),
+async function checkOperator(db: Db): Promise<string> {
+  const operator = await findOperator(db);
+  if (!operator) {
+    throw new Error(
+      'No business ID, VAT rate, support phone or privacy policy. Run `cargo-ride operator set`.',
     );
-    await tryOut(`Drivers in ${city.name}`, () => checkDrivers(core.db, city));
   }
-  const reviewCode = await describeReviewCode(core);
-  if (reviewCode) note('Store review', reviewCode);
+  return `${operator.name}, ${operator.businessId}`;
+}
+
+const trialTrips = 10;
+
+async function checkCity(
+  city: City,
+  regions: Region[],
+  router: Router,
+  settings: Settings,
+): Promise<string> {
+  if (!city.cashAllowed && !settings.paypal)
+    throw new Error('It takes no cash, and PayPal is not set up.');
+  if (city.classes.length === 0)
+    throw new Error('It offers no vehicle class. Run `cargo-ride city class`.');
+  const streets = regions
+    .flatMap(region => region.streets)
+    .filter(street => cityAt([city], street.centre));
+  if (streets.length === 0)
+    throw new Error(
+      'No region has a street in it. Run `cargo-ride region add`.',
+    );
+
+  // Any one street may be on an island.
+  for (const [at, from] of streets.slice(0, trialTrips).entries()) {
+    const to = streets.at(-1 - at) ?? from;
+    const trip = await router.routeTrip(from.centre, to.centre, city.classes);
+    if (
+      trip.reachable &&
+      trip.routes.some(route => route?.routeKind === 'road')
+    )
+      return `${streets.length} streets, and a trial trip was routed`;
+  }
+  throw new Error("No trial trip could be routed on its region's roads.");
+}
+
+async function checkDrivers(db: Db, city: City): Promise<string> {
+  const approved = await db
+    .select({ classId: vehicles.classId })
+    .from(drivers)
+    .innerJoin(vehicles, eq(vehicles.driverId, drivers.userId))
+    .where(eq(drivers.approved, true));
+  const counts = countBy(approved, ({ classId }) => classId);
+  if (!city.classes.some(({ id }) => counts[id]))
+    throw new Error('None is approved. Run `cargo-ride driver approve`.');
+  const found = city.classes
+    .map(({ id, code }) => `${code} ${counts[id] ?? 0}`)
+    .join(', ');
+  return city.classes.every(({ id }) => counts[id])
+    ? found
+    : `${found}. Orders for a class with none find no driver: see \`cargo-ride city class --help\`.`;
 }
 
 async function sendTestText(
@@ -87,10 +122,55 @@ async function sendTestText(
   return `the webhook took a text for ${phone}. See that it arrives.`;
 }
 
+const print = (outcome: string, subject: string, text: string): void =>
+  console.log(printable(`${outcome.padEnd(7)}  ${subject}: ${text}`));
+
+const note = (subject: string, text: string): void =>
+  print('note', subject, text);
+
+/** Prints the check's outcome, and goes on after a failure. */
+type TryOut = (subject: string, check: () => Promise<string>) => Promise<void>;
+
+async function checkContents(
+  tryOut: TryOut,
+  { db, clock, settings }: Core,
+  regions: Region[],
+): Promise<void> {
+  await tryOut('Operator', () => checkOperator(db));
+  const cities = await listServedCities(db);
+  await tryOut('Cities', async () => {
+    if (cities.length === 0)
+      throw new Error('None is served. Run `cargo-ride city set`.');
+    return `${cities.length} served`;
+  });
+  const router = await createRouter(regions);
+  for (const city of cities) {
+    await tryOut(city.name, () => checkCity(city, regions, router, settings));
+    await tryOut(`Drivers in ${city.name}`, () => checkDrivers(db, city));
+  }
+  const code = await db.query.reviewCodes.findFirst();
+  if (code && code.expiresAt > clock.now()) {
+    const until = code.expiresAt.toISOString();
+    note(
+      'Store review',
+      `${code.phone} signs in without a text until ${until}.`,
+    );
+  }
+}
+
 async function check(phone?: string): Promise<void> {
   const settings = readSettings();
-  const checklist = createChecklist();
-  const { tryOut, note, missing } = checklist;
+  const missing: string[] = [];
+  const tryOut: TryOut = (subject, check) =>
+    check().then(
+      found => print('ok', subject, found),
+      error => {
+        const { message, code = '' } = driverErrorOf(error);
+        print('MISSING', subject, message || code);
+        missing.push(subject);
+      },
+    );
+
   let regions: Region[] = [];
   let core: Core | undefined;
 
@@ -107,7 +187,7 @@ async function check(phone?: string): Promise<void> {
     core = await openCore({ settings });
     return checkDatabase(core.db);
   });
-  if (core) await checkContents(checklist, core, regions).finally(core.close);
+  if (core) await checkContents(tryOut, core, regions).finally(core.close);
 
   await tryOut('SMS', () => sendTestText(settings, phone));
   if (!phone) note('SMS', 'give `check` your own number, to try a text.');

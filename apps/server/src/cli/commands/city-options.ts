@@ -1,21 +1,11 @@
 import { Option } from 'commander';
 import { z } from 'zod';
-import { parserOf } from '../arguments';
+import { parserOf, wholeNumber, type Parser } from '../arguments';
 
-type Parser = (typed: string) => number;
+const whole = (min: number, max: number, unit: string): Parser<number> =>
+  wholeNumber(min, max, `whole ${unit} from ${min} to ${max}`);
 
-// Digits only, so that a fare of "3.00" is refused and not read as 3 cents.
-const whole = (min: number, max: number, unit: string): Parser =>
-  parserOf(
-    z
-      .string()
-      .regex(/^\d+$/)
-      .transform(Number)
-      .pipe(z.number().min(min).max(max)),
-    `whole ${unit} from ${min} to ${max}`,
-  );
-
-const decimal = (min: number, max: number): Parser =>
+const decimal = (min: number, max: number): Parser<number> =>
   parserOf(
     z
       .string()
@@ -45,11 +35,8 @@ const timeZone = parserOf(
   'an IANA time zone, such as Europe/Vilnius',
 );
 
-const option = (
-  flags: string,
-  description: string,
-  parse: (typed: string) => unknown,
-): Option => new Option(flags, description).argParser(parse);
+const option = (flags: string, help: string, parse: Parser<unknown>): Option =>
+  new Option(flags, help).argParser(parse);
 
 /** Each is named after its field of `Tariff`. */
 export const tariffOptions = [

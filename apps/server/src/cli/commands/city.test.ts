@@ -5,7 +5,6 @@ import { sampleFacts } from '@cargo-ride/geo/sample/testing';
 import { cachedRegionsDir } from '@cargo-ride/geo/testing';
 import { bboxPolygon } from '@turf/bbox-polygon';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import type { Core } from '../../core/core';
 import { scratchDir } from '../../testing/scratch-dir';
 import { useTestServer } from '../../testing/test-server';
 import { cityCommand } from './city';
@@ -19,13 +18,15 @@ let mode: string;
 beforeEach(() => void (mode = 'serve'));
 
 vi.mock('../with-core', () => ({
-  withCore(command: (core: Core, mode: string) => unknown) {
-    const settings = {
-      ...server.core.settings,
-      regionsDir: cachedRegionsDir('sample'),
-    };
-    return command({ ...server.core, settings }, mode);
-  },
+  withCore:
+    (command: (core: object, ...args: unknown[]) => unknown) =>
+    (...args: unknown[]) => {
+      const settings = {
+        ...server.core.settings,
+        regionsDir: cachedRegionsDir('sample'),
+      };
+      return command({ ...server.core, settings, mode }, ...args);
+    },
 }));
 
 const city = (args: string) => runCommand(cityCommand, ...args.split(' '));

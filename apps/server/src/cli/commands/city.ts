@@ -12,7 +12,7 @@ import {
 import type { ClassTerms } from '../../modules/cities/standard-terms';
 import { parseName } from '../arguments';
 import { printTable } from '../print-table';
-import { withCore } from '../with-core';
+import { withCore, type CommandCore } from '../with-core';
 import { classOptions, tariffOptions, timeOptions } from './city-options';
 
 interface SetFlags extends Partial<
@@ -49,45 +49,49 @@ function printCity(city: City): void {
     },
   );
   for (const rows of [[summaryOf(city)], [city.tariff], classes]) {
-    printTable(rows, '');
+    printTable(rows);
     console.log();
   }
 }
 
-const set = (
+async function set(
+  { db, settings, mode }: CommandCore,
   name: string,
-  {
-    polygon: file,
+  flags: SetFlags,
+): Promise<void> {
+  const { polygon, municipality, cash, timeFactor, timeZone, ...tariff } =
+    flags;
+  if (cash === false && mode === 'serve' && !settings.paypal) {
+    throw new Error(
+      'Without the PayPal settings there is no payment processor, so a city must take cash.',
+    );
+  }
+  const setup = {
+    name,
+    polygon: polygon === undefined ? undefined : await readBorder(polygon),
     municipality,
-    cash,
+    cashAllowed: cash,
     timeFactor,
     timeZone,
-    ...tariff
-  }: SetFlags,
-): Promise<void> =>
-  withCore(async ({ db, settings }, mode) => {
-    if (cash === false && mode === 'serve' && !settings.paypal) {
-      throw new Error(
-        'Without the PayPal settings there is no payment processor, so a city must take cash.',
-      );
-    }
-    const polygon = file === undefined ? undefined : await readBorder(file);
-    const setup = {
-      name,
-      polygon,
-      municipality,
-      cashAllowed: cash,
-      timeFactor,
-      timeZone,
-      tariff,
-    };
-    printCity(
-      await setUpCity(db, setup, () => loadRegions(settings.regionsDir)),
-    );
-  });
+    tariff,
+  };
+  printCity(await setUpCity(db, setup, () => loadRegions(settings.regionsDir)));
+}
 
-const change = (name: string, changed: CityChange): Promise<void> =>
-  withCore(({ db }) => changeNamedCity(db, name, changed).then(printCity));
+const change = withCore(({ db }, name: string, changed: CityChange) =>
+  changeNamedCity(db, name, changed).then(printCity),
+);
+
+const show = withCore(({ db }, name: string) =>
+  requireCity(db, name).then(printCity),
+);
+
+const list = withCore(async ({ db }) =>
+  printTable(
+    (await listCities(db)).map(summaryOf),
+    'There are no cities. Add one with `cargo-ride city set`.',
+  ),
+);
 
 export function cityCommand(): Command {
   const city = new Command('city').description(
@@ -109,7 +113,7 @@ export function cityCommand(): Command {
     .option('--cash', 'customers may pay in cash')
     .option('--no-cash', 'they may not; needs a payment processor')
     .addHelpText('after', setHelp)
-    .action(set);
+    .action(withCore(set));
   [...tariffOptions, ...timeOptions].forEach(option =>
     setCommand.addOption(option),
   );
@@ -133,20 +137,7 @@ export function cityCommand(): Command {
   commandOnCity('open', 'serve a closed city again').action((name: string) =>
     change(name, { served: true }),
   );
-  commandOnCity('show', "print a city's tariff and classes").action(
-    (name: string) =>
-      withCore(({ db }) => requireCity(db, name).then(printCity)),
-  );
-  city
-    .command('list')
-    .description('list the cities')
-    .action(() =>
-      withCore(async ({ db }) =>
-        printTable(
-          (await listCities(db)).map(summaryOf),
-          'There are no cities. Add one with `cargo-ride city set`.',
-        ),
-      ),
-    );
+  commandOnCity('show', "print a city's tariff and classes").action(show);
+  city.command('list').description('list the cities').action(list);
   return city;
 }

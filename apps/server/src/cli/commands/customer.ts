@@ -1,15 +1,13 @@
 import { codeCheckSchema } from '@cargo-ride/contract';
 import { Command } from 'commander';
-import { eq } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Core } from '../../core/core';
-import { users } from '../../core/db/schema';
 import { formatMoney } from '../../core/money';
+import { findUser } from '../../modules/account/users';
 import {
   maxReviewDays,
   removeReviewCode,
   setReviewCode,
-} from '../../modules/auth/review-code';
+} from '../../modules/auth/stored-codes';
 import { listOrders } from '../../modules/back-office/order-list';
 import { debtsOf } from '../../modules/payments/debts';
 import {
@@ -17,7 +15,7 @@ import {
   blockPhone,
   unblockPhone,
 } from '../../modules/service/blocks';
-import { parsePhone, parserOf } from '../arguments';
+import { parsePhone, parserOf, wholeNumber } from '../arguments';
 import { printOrderList } from '../print-orders';
 import { printFacts } from '../print-table';
 import { withCore } from '../with-core';
@@ -26,9 +24,7 @@ const shownOrders = 20;
 
 async function show(core: Core, phone: string): Promise<void> {
   const { db } = core;
-  const user = await db.query.users.findFirst({
-    where: eq(users.phone, phone),
-  });
+  const user = await findUser(db, phone);
   const blockedAt = await blockedSince(db, phone);
   if (!user && !blockedAt)
     throw new Error(`No customer has the number ${phone}.`);
@@ -53,14 +49,14 @@ async function show(core: Core, phone: string): Promise<void> {
 async function block(core: Core, phone: string): Promise<void> {
   await blockPhone(core, phone);
   console.log(`${phone} is blocked from ordering.`);
-  if ((await core.db.$count(users, eq(users.phone, phone))) === 0)
+  if (!(await findUser(core.db, phone)))
     console.log(
       'No profile has that number. Check it: the block holds anyway.',
     );
   const active = await listOrders(core, { phone, status: 'active' });
   if (active.length === 0) return;
   console.log('These go on, unless you run `cargo-ride order end`:');
-  printOrderList(active, '');
+  printOrderList(active);
 }
 
 async function unblock({ db }: Core, phone: string): Promise<void> {
@@ -68,16 +64,11 @@ async function unblock({ db }: Core, phone: string): Promise<void> {
   console.log(`${phone} can order again.`);
 }
 
-interface CodeFlags {
-  days: number;
-  remove?: true;
-}
-
 async function giveCode(
   core: Core,
-  { days, remove }: CodeFlags,
-  phone?: string,
-  code?: string,
+  phone: string | undefined,
+  code: string | undefined,
+  { days, remove }: { days: number; remove?: true },
 ): Promise<void> {
   if (remove) {
     await removeReviewCode(core);
@@ -89,25 +80,18 @@ async function giveCode(
 }
 
 const parseCode = parserOf(codeCheckSchema.shape.code, 'six digits');
-const parseDays = parserOf(
-  z.coerce.number().int().min(1).max(maxReviewDays),
-  `1 to ${maxReviewDays} days`,
-);
+const parseDays = wholeNumber(1, maxReviewDays, `1 to ${maxReviewDays} days`);
 
 export function customerCommand(): Command {
   const customer = new Command('customer').description(
     'look up, block and unblock customers',
   );
-  const onPhone = (
-    name: string,
-    description: string,
-    action: typeof show,
-  ): Command =>
+  const onPhone = (name: string, help: string, action: typeof show): Command =>
     customer
       .command(name)
-      .description(description)
+      .description(help)
       .argument('<phone>', 'the number that they sign in with', parsePhone)
-      .action((phone: string) => withCore(core => action(core, phone)));
+      .action(withCore(action));
   onPhone(
     'show',
     `print a profile, its debts and its last ${shownOrders} orders`,
@@ -124,8 +108,6 @@ export function customerCommand(): Command {
     .argument('[code]', 'six digits of your choosing', parseCode)
     .option('--days <count>', 'how long it works', parseDays, maxReviewDays)
     .option('--remove', 'end it now')
-    .action((phone, code, flags) =>
-      withCore(core => giveCode(core, flags, phone, code)),
-    );
+    .action(withCore(giveCode));
   return customer;
 }

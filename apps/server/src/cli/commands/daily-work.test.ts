@@ -18,7 +18,10 @@ import { runCommand } from './testing/run-command';
 const fleet = useFleet();
 
 vi.mock('../with-core', () => ({
-  withCore: (command: (core: Core) => unknown) => command(fleet.server.core),
+  withCore:
+    (command: (core: Core, ...args: unknown[]) => unknown) =>
+    (...args: unknown[]) =>
+      command(fleet.server.core, ...args),
 }));
 
 const listed = async (...filter: string[]) =>

@@ -1,13 +1,22 @@
 import { readFile } from 'node:fs/promises';
 import { classCodes, type ClassCode, type Vehicle } from '@cargo-ride/contract';
 import { Command, Option } from 'commander';
+import { eq } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
+import {
+  cities,
+  drivers,
+  users,
+  vehicleClasses,
+  vehicles,
+} from '../../core/db/schema';
 import { admitNumber } from '../../modules/auth/send-code';
-import { listDrivers } from '../../modules/back-office/driver-list';
 import { isSameName } from '../../modules/cities/city-area';
 import { listServedCities } from '../../modules/cities/city-directory';
 import { approveDriver, suspendDriver } from '../../modules/drivers/approval';
+import { averageRating } from '../../modules/drivers/drivers';
 import { parseName, parsePhone } from '../arguments';
 import { printTable } from '../print-table';
 import { withCore } from '../with-core';
@@ -21,13 +30,10 @@ interface ApproveOptions extends Omit<Vehicle, 'photoUrl'> {
   vehiclePhoto?: string;
 }
 
-async function findClassId(
-  db: Db,
-  cityName: string,
-  code: ClassCode,
-): Promise<string> {
-  const cities = await listServedCities(db);
-  const city = cities.find(({ name }) => isSameName(name, cityName));
+async function findClassId(db: Db, options: ApproveOptions): Promise<string> {
+  const { city: cityName, class: code } = options;
+  const served = await listServedCities(db);
+  const city = served.find(({ name }) => isSameName(name, cityName));
   if (!city)
     throw new Error(
       `No city named ${cityName} is served. See \`cargo-ride city list\`.`,
@@ -43,16 +49,15 @@ async function approve(
   phone: string,
   options: ApproveOptions,
 ): Promise<void> {
-  const { name, relayPhone, make, model, colour, plate, vehiclePhoto } =
-    options;
+  const { name, relayPhone, vehiclePhoto } = options;
   // A driver who gets no code cannot sign in.
   admitNumber(phone, core.settings);
   await approveDriver(core, {
     phone,
     relayPhone,
     name,
-    classId: await findClassId(core.db, options.city, options.class),
-    vehicle: { make, model, colour, plate },
+    classId: await findClassId(core.db, options),
+    vehicle: pick(options, ['make', 'model', 'colour', 'plate']),
     photo: await readFile(options.photo),
     vehiclePhoto: vehiclePhoto ? await readFile(vehiclePhoto) : undefined,
   });
@@ -62,6 +67,36 @@ async function approve(
 async function suspend({ db }: Core, phone: string): Promise<void> {
   await suspendDriver(db, phone);
   console.log(`${phone} is suspended.`);
+}
+
+async function list({ db }: Core): Promise<void> {
+  const rows = await db
+    .select({
+      driver: drivers,
+      phone: users.phone,
+      city: cities.name,
+      classCode: vehicleClasses.code,
+      plate: vehicles.plate,
+    })
+    .from(drivers)
+    .innerJoin(users, eq(users.id, drivers.userId))
+    .innerJoin(vehicles, eq(vehicles.driverId, drivers.userId))
+    .innerJoin(vehicleClasses, eq(vehicleClasses.id, vehicles.classId))
+    .innerJoin(cities, eq(cities.id, vehicleClasses.cityId))
+    .orderBy(cities.name, drivers.name);
+  const listed = rows.map(({ driver, phone, city, classCode, plate }) => ({
+    name: driver.name,
+    phone,
+    relay: driver.relayPhone,
+    city,
+    class: classCode,
+    plate,
+    approved: driver.approved,
+    online: driver.online,
+    rating: averageRating(driver)?.toFixed(2),
+    ratings: driver.ratingCount,
+  }));
+  printTable(listed, 'There are no drivers.');
 }
 
 export function driverCommand(): Command {
@@ -94,21 +129,15 @@ export function driverCommand(): Command {
     .requiredOption('--colour <text>', 'such as white', parseName)
     .requiredOption('--plate <text>', 'such as ABC-123', parseName)
     .option('--vehicle-photo <file>', 'a photo of the vehicle')
-    .action((phone: string, options: ApproveOptions) =>
-      withCore(core => approve(core, phone, options)),
-    );
+    .action(withCore(approve));
   driver
     .command('suspend')
     .description('take driver mode away, until the next approval')
     .argument('<phone>', 'the number that the driver signs in with', parsePhone)
-    .action((phone: string) => withCore(core => suspend(core, phone)));
+    .action(withCore(suspend));
   driver
     .command('list')
     .description('list the drivers, with their ratings')
-    .action(() =>
-      withCore(async ({ db }) =>
-        printTable(await listDrivers(db), 'There are no drivers.'),
-      ),
-    );
+    .action(withCore(list));
   return driver;
 }

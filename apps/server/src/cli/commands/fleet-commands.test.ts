@@ -7,7 +7,7 @@ import { afterAll, describe, expect, test, vi } from 'vitest';
 import type { Core } from '../../core/core';
 import { greyPhoto } from '../../modules/orders/testing/enrol-driver';
 import { untilDelivered, useFleet } from '../../modules/orders/testing/fleet';
-import { localTime } from '../local-time';
+import { localTime } from '../print-orders';
 import { driverCommand } from './driver';
 import { orderCommand } from './order';
 import { paymentCommand } from './payment';
@@ -16,7 +16,10 @@ import { runCommand } from './testing/run-command';
 const fleet = useFleet();
 
 vi.mock('../with-core', () => ({
-  withCore: (command: (core: Core) => unknown) => command(fleet.server.core),
+  withCore:
+    (command: (core: Core, ...args: unknown[]) => unknown) =>
+    (...args: unknown[]) =>
+      command(fleet.server.core, ...args),
 }));
 
 describe('driver', async () => {

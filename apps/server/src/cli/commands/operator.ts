@@ -121,10 +121,10 @@ export function operatorCommand(): Command {
       parseSupportPhone,
     )
     .option('--privacy-url <url>', 'your privacy policy', parseUrl)
-    .action((options: SetOptions) => withCore(core => set(core, options)));
+    .action(withCore(set));
   operator
     .command('show')
     .description('print your details')
-    .action(() => withCore(({ db }) => findOperator(db).then(printOperator)));
+    .action(withCore(({ db }) => findOperator(db).then(printOperator)));
   return operator;
 }

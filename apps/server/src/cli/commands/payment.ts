@@ -1,33 +1,44 @@
 import { Command } from 'commander';
-import { z } from 'zod';
+import { eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Core } from '../../core/core';
-import type { Mode } from '../../core/db/mode';
+import { orders, payments, users } from '../../core/db/schema';
 import { formatMoney } from '../../core/money';
 import { createStandInProcessor } from '../../demo/stand-in-processor';
-import { closeDebt } from '../../modules/orders/owed-payments';
-import { listDebts } from '../../modules/orders/operator-actions';
-import { createPayPal } from '../../modules/payments/paypal/paypal';
 import {
-  orderIdOfPayment,
-  refundOrder,
-  type Refund,
-} from '../../modules/payments/refund-order';
-import { findOrder, type OrderRef } from '../../modules/service/find-order';
-import { orderArgument, parserOf } from '../arguments';
+  findOrder,
+  type OrderRef,
+} from '../../modules/back-office/order-record';
+import { closeDebt, isUnpaid } from '../../modules/orders/owed-payments';
+import { createPayPal } from '../../modules/payments/paypal/paypal';
+import { refundOrder, type Refund } from '../../modules/payments/refunds';
+import { orderArgument, wholeNumber } from '../arguments';
 import { printTable } from '../print-table';
-import { withCore } from '../with-core';
+import { withCore, type CommandCore } from '../with-core';
 
-// Digits only, so that "5.00" is refused and not read as 5 cents.
-const parseCents = parserOf(
-  z
-    .string()
-    .regex(/^[1-9]\d{0,8}$/)
-    .transform(Number),
+const parseCents = wholeNumber(
+  1,
+  999_999_999,
   'whole cents, such as 550 for 5.50',
 );
 
+const phoneOf = (userId: Column): SQL<string | null> =>
+  sql`(select ${users.phone} from ${users} where ${users.id} = ${userId})`;
+
 async function list({ db }: Core): Promise<void> {
-  const debts = await listDebts(db);
+  const debts = await db
+    .select({
+      number: orders.serial,
+      order: orders.id,
+      customer: phoneOf(orders.customerId),
+      driver: phoneOf(orders.driverId),
+      kind: payments.kind,
+      amount: payments.amount,
+      currency: payments.currency,
+    })
+    .from(payments)
+    .innerJoin(orders, eq(orders.id, payments.orderId))
+    .where(isUnpaid)
+    .orderBy(payments.serial);
   printTable(
     debts.map(({ amount, currency, ...debt }) => ({
       ...debt,
@@ -46,19 +57,21 @@ function outcomeOf({ state, error, isByHand }: Refund): string {
 }
 
 async function refund(
-  core: Core,
-  mode: Mode,
+  core: CommandCore,
   ref: OrderRef,
-  amount?: number,
+  { amount }: { amount?: number },
 ): Promise<void> {
+  const { db, mode, settings } = core;
   const processor =
-    mode === 'demo' ? createStandInProcessor() : createPayPal(core.settings);
-  const orderId =
-    typeof ref === 'string' ? await orderIdOfPayment(core.db, ref) : undefined;
-  const { id, currency } = await findOrder(core.db, orderId ?? ref);
+    mode === 'demo' ? createStandInProcessor() : createPayPal(settings);
+  const payment =
+    typeof ref === 'string'
+      ? await db.query.payments.findFirst({ where: eq(payments.id, ref) })
+      : undefined;
+  const { id, currency } = await findOrder(db, payment?.orderId ?? ref);
   const refunds = await refundOrder(
     { ...core, processor },
-    { orderId: id, paymentId: orderId && String(ref), amount },
+    { orderId: id, paymentId: payment?.id, amount },
   );
   for (const made of refunds) {
     console.log(`${formatMoney({ ...made, currency })} ${outcomeOf(made)}.`);
@@ -78,14 +91,14 @@ export function paymentCommand(): Command {
   payment
     .command('list')
     .description('list owed fees, cash not yet received and declined charges')
-    .action(() => withCore(list));
+    .action(withCore(list));
   for (const { name, state, outcome } of closings) {
     payment
       .command(name)
       .description(`mark what an order owes as ${outcome}`)
       .addArgument(orderArgument())
-      .action((ref: OrderRef) =>
-        withCore(async core => {
+      .action(
+        withCore(async (core, ref: OrderRef) => {
           const { id } = await findOrder(core.db, ref);
           const debt = await closeDebt(core, id, state);
           console.log(`${formatMoney(debt)} is marked as ${outcome}.`);
@@ -99,8 +112,6 @@ export function paymentCommand(): Command {
     )
     .addArgument(orderArgument())
     .option('--amount <cents>', 'a part of it, in place of all', parseCents)
-    .action((ref: OrderRef, { amount }: { amount?: number }) =>
-      withCore((core, mode) => refund(core, mode, ref, amount)),
-    );
+    .action(withCore(refund));
   return payment;
 }

@@ -2,8 +2,11 @@ import { listRegions, removeRegion } from '@cargo-ride/geo/region';
 import { Command } from 'commander';
 import { withRegionsLock } from '../../core/folder-lock';
 import { readSettings } from '../../core/settings';
-import { buildRegionWithProgress } from '../build-region';
-import { describeContents, describeOmissions } from '../region-report';
+import {
+  buildRegionWithProgress,
+  describeContents,
+  describeOmissions,
+} from '../build-region';
 
 const filesHelp = `
 A folder holds one .osm.pbf file and any of these, in UTF-8 and WGS84:

@@ -3,12 +3,12 @@ import { sampleFacts } from '@cargo-ride/geo/sample/testing';
 import { eq } from 'drizzle-orm';
 import Papa from 'papaparse';
 import { beforeAll, expect, test, vi } from 'vitest';
-import type { Core } from '../../core/core';
+import { secondsBetween } from '../../core/clock';
 import { drivers, orders, payments } from '../../core/db/schema';
 import { seedDemoOperator } from '../../demo/demo-operator';
-import { secondsBetween } from '../../core/clock';
 import { untilDelivered, useFleet } from '../../modules/orders/testing/fleet';
 import { findOperator } from '../../modules/service/operator';
+import type { CommandCore } from '../with-core';
 import { operatorCommand } from './operator';
 import { paymentCommand } from './payment';
 import { reportCommand } from './report';
@@ -17,8 +17,10 @@ import { runCommand } from './testing/run-command';
 const fleet = useFleet();
 
 vi.mock('../with-core', () => ({
-  withCore: (command: (core: Core, mode: string) => unknown) =>
-    command(fleet.server.core, 'demo'),
+  withCore:
+    (command: (core: CommandCore, ...args: unknown[]) => unknown) =>
+    (...args: unknown[]) =>
+      command({ ...fleet.server.core, mode: 'demo' }, ...args),
 }));
 
 beforeAll(() => seedDemoOperator(fleet.server.db));

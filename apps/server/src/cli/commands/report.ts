@@ -2,7 +2,7 @@ import { languages } from '@cargo-ride/contract';
 import { Command, Option } from 'commander';
 import Papa from 'papaparse';
 import type { Core } from '../../core/core';
-import { decimalsOf, formatMoney } from '../../core/money';
+import { decimalText, formatMoney } from '../../core/money';
 import { daysInCities, type Day } from '../../modules/back-office/city-days';
 import {
   compileReports,
@@ -21,13 +21,8 @@ interface ReportFlags {
   locale?: string;
 }
 
-function printReport({
-  city,
-  from,
-  to,
-  currency,
-  ...report
-}: CityReport): void {
+function printReport(report: CityReport): void {
+  const { city, from, to, currency } = report;
   const money = (amount?: number): string =>
     amount === undefined ? '' : formatMoney({ amount, currency });
   console.log(
@@ -39,7 +34,6 @@ function printReport({
       count,
       total: minutes === undefined ? money(amount) : `${minutes} min`,
     })),
-    '',
   );
   console.log();
   printTable(
@@ -66,7 +60,7 @@ function toCsv(reports: CityReport[], locale?: string): string {
   const data = reports.flatMap(({ city, from, to, currency, ...report }) => {
     // A total among the rows would be summed twice.
     if (city === null) return [];
-    const decimals = decimalsOf(currency);
+
     const row = ({ amount, ...figure }: Figure, who?: object): object => ({
       city: printable(city),
       from,
@@ -74,7 +68,7 @@ function toCsv(reports: CityReport[], locale?: string): string {
       ...figure,
       ...who,
       ...(amount !== undefined && {
-        amount: (amount / 10 ** decimals).toFixed(decimals).replace('.', mark),
+        amount: decimalText({ amount, currency }).replace('.', mark),
         currency,
       }),
     });
@@ -125,4 +119,4 @@ export const reportCommand = (): Command =>
         "the spreadsheet's language, if it is not this machine's",
       ).choices(languages),
     )
-    .action((flags: ReportFlags) => withCore(core => report(core, flags)));
+    .action(withCore(report));

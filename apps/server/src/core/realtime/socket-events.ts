@@ -9,7 +9,7 @@ import type { z } from 'zod';
 import type { Core } from '../core';
 import { asSent, invalidInput } from '../input';
 import { createRateLimit } from '../rate-limits';
-import { RefusalError, refusalFor } from '../refusal';
+import { noSuch, refusalFor } from '../refusal';
 
 export type EventHandlers = {
   [Event in ClientEvent]?: (
@@ -49,9 +49,7 @@ export function serveSocketEvents(core: Core, handlers: EventHandlers): void {
       input: unknown,
     ): Promise<Acknowledgement> {
       await limitRate(userId);
-      if (!isClientEvent(name)) {
-        throw new RefusalError('not_found', 'There is no such event.');
-      }
+      if (!isClientEvent(name)) throw noSuch('event');
       const turn = earlierEvents.then(() =>
         handleEvent(handlers, userId, name, input),
       );

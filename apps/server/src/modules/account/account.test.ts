@@ -2,7 +2,7 @@ import { endpoints, maxPhotoBytes } from '@cargo-ride/contract';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { useTestServer, type TestUser } from '../../testing/test-server';
-import { registerDevice } from './devices';
+import { registerDevice } from '../auth/sessions';
 
 const server = useTestServer();
 

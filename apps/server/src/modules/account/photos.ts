@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { idSchema, maxPhotoBytes } from '@cargo-ride/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { Hono } from 'hono';
 import sharp from 'sharp';
 import type { Db } from '../../core/db/database';
@@ -43,18 +43,25 @@ export async function encodePhoto(original: Uint8Array): Promise<Buffer> {
 /** Replaces the owner's photo of that kind, and returns the new one's path. */
 export async function savePhoto(
   db: Db,
-  photo: Omit<typeof photos.$inferInsert, 'id'>,
+  ownerId: string,
+  kind: typeof photos.$inferSelect.kind,
+  jpeg: Buffer,
 ): Promise<string> {
   const id = randomUUID();
   await db
     .insert(photos)
-    .values({ ...photo, id })
+    .values({ id, ownerId, kind, jpeg })
     .onConflictDoUpdate({
       target: [photos.ownerId, photos.kind],
-      set: { id, jpeg: photo.jpeg },
+      set: { id, jpeg },
     });
   return `/photos/${id}`;
 }
+
+export const removeProfilePhoto = (db: Db, ownerId: string): Promise<unknown> =>
+  db
+    .delete(photos)
+    .where(and(eq(photos.ownerId, ownerId), eq(photos.kind, 'profile')));
 
 /** Image views send no session, so the random id is what guards a photo. */
 export const photoFiles = (db: Db): Hono =>

@@ -1,5 +1,6 @@
 import type { User } from '@cargo-ride/contract';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 import type { Db } from '../../core/db/database';
 import { onlyRow } from '../../core/db/rows';
 import { users, type UserRow } from '../../core/db/schema';
@@ -31,14 +32,15 @@ export const changeUser = (
   userId: string,
   change: Partial<UserRow>,
 ): Promise<UserRow> =>
-  Object.values(change).every(value => value === undefined)
-    ? readUser(db, userId)
-    : db
-        .update(users)
-        .set(change)
-        .where(isLiveUser(userId))
-        .returning()
-        .then(refuseIfDeleted);
+  db
+    .update(users)
+    .set(change)
+    .where(isLiveUser(userId))
+    .returning()
+    .then(refuseIfDeleted);
+
+export const findUser = (db: Db, phone: string): Promise<UserRow | undefined> =>
+  db.query.users.findFirst({ where: eq(users.phone, phone) });
 
 export const findOrCreateUser = (
   db: Db,
@@ -52,12 +54,7 @@ export const findOrCreateUser = (
     .then(onlyRow);
 
 export const presentUser = (user: UserRow): User => ({
-  id: user.id,
+  ...pick(user, ['id', 'name', 'company', 'photoUrl', 'language', 'roles']),
   phone: user.phone ?? '',
-  name: user.name,
-  company: user.company,
-  photoUrl: user.photoUrl,
-  language: user.language,
-  roles: user.roles,
   createdAt: user.createdAt.toISOString(),
 });

@@ -1,10 +1,9 @@
 import type { CodeRequest } from '@cargo-ride/contract';
-import { eq, lte } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { addSeconds } from '../../core/clock';
 import type { Core } from '../../core/core';
 import { knownAskers } from '../../core/db/schema';
 import { sha256 } from '../../core/hash';
-import type { EraseUser } from '../../core/module';
 
 const knownForS = 365 * 24 * 3600;
 
@@ -41,11 +40,4 @@ export async function rememberAsker(
     .insert(knownAskers)
     .values({ asker: id, ...known })
     .onConflictDoUpdate({ target: knownAskers.asker, set: known });
-}
-
-export const eraseAskers: EraseUser = (tx, userId) =>
-  tx.delete(knownAskers).where(eq(knownAskers.userId, userId));
-
-export async function forgetOldAskers({ db, clock }: Core): Promise<void> {
-  await db.delete(knownAskers).where(lte(knownAskers.expiresAt, clock.now()));
 }

@@ -96,7 +96,3 @@ export async function spend(
 export async function renew(db: Db, allowances: Allowance[]): Promise<void> {
   await db.delete(attempts).where(isAnyOf(allowances));
 }
-
-export async function forgetOldAttempts({ db, clock }: Core): Promise<void> {
-  await db.delete(attempts).where(lte(attempts.resetsAt, clock.now()));
-}

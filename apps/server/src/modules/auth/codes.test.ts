@@ -4,7 +4,7 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { signInCodes } from '../../core/db/schema';
 import type { ApiClient } from '../../testing/api-client';
 import { newPhone, useTestServer } from '../../testing/test-server';
-import { setReviewCode } from './review-code';
+import { setReviewCode } from './stored-codes';
 
 const rightCode = '271828';
 const request = (api: ApiClient, phone: string, from = '') =>

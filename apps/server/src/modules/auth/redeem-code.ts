@@ -1,15 +1,15 @@
 import type { CodeCheck } from '@cargo-ride/contract';
 import { uniq } from 'es-toolkit';
 import type { Core } from '../../core/core';
-import { RefusalError } from '../../core/refusal';
+import { refusal } from '../../core/refusal';
 import { askerId, type Asker } from './askers';
 import { giveBack, renew, spend, tryToSpend, type Allowance } from './attempts';
-import { findReviewCode } from './review-code';
 import {
   findCode,
+  findReviewCode,
   latestCodeKey,
-  matches,
   markCodeUsed,
+  matches,
   type StoredCode,
 } from './stored-codes';
 
@@ -23,7 +23,7 @@ const triesOf = (who: string): Allowance => ({
 });
 
 /** An unknown asker's address counts too, since a new device key costs nothing. */
-export const ownTries = ({ id, phone, address, isKnown }: Asker): Allowance[] =>
+const ownTries = ({ id, phone, address, isKnown }: Asker): Allowance[] =>
   uniq(isKnown ? [id] : [id, askerId(phone, address)]).map(triesOf);
 
 /** All unknown askers together guess at one asker's rate, yet one cannot use it up at once. */
@@ -58,10 +58,6 @@ async function borrowLatestCode(
   return mayTry ? latest : undefined;
 }
 
-function refuse(): never {
-  throw new RefusalError('wrong_code', 'The code is wrong or has expired.');
-}
-
 /** Uses up the asker's code, or refuses. */
 export async function redeemCode(
   core: Core,
@@ -74,13 +70,12 @@ export async function redeemCode(
     own && !standing ? allTries(asker) : [...ownTries(asker), triesOf(phone)];
   await spend(core, tries);
 
-  if (standing) {
-    if (!(await matches(code, standing))) refuse();
-  } else {
-    const sent = own ?? (await borrowLatestCode(core, phone));
-    if (!(await matches(code, sent)) || !sent) refuse();
-    if (!(await markCodeUsed(core, sent, retryKey))) refuse();
-  }
+  const sent = standing
+    ? undefined
+    : (own ?? (await borrowLatestCode(core, phone)));
+  if (!(await matches(code, standing ?? sent))) throw refusal('wrong_code');
+  if (sent && !(await markCodeUsed(core, sent, retryKey)))
+    throw refusal('wrong_code');
   // Others' wrong codes stay counted, or each sign-in would hand them more tries.
   await giveBack(core.db, tries);
   await renew(core.db, ownTries(asker));

@@ -1,11 +1,10 @@
 import { countries, type Language } from '@cargo-ride/contract';
-import { eq } from 'drizzle-orm';
 import { parsePhoneNumberWithError } from 'libphonenumber-js/max';
 import type { Core } from '../../core/core';
-import { users } from '../../core/db/schema';
 import { scaledLimit } from '../../core/rate-limits';
-import { RefusalError } from '../../core/refusal';
+import { refusal } from '../../core/refusal';
 import type { Settings } from '../../core/settings';
+import { findUser } from '../account/users';
 import type { Asker } from './askers';
 import {
   giveBack,
@@ -16,8 +15,7 @@ import {
 } from './attempts';
 import type { CodeSender } from './code-sender';
 import { allTries } from './redeem-code';
-import { findReviewCode } from './review-code';
-import { codeLifetimeS, storeCode } from './stored-codes';
+import { codeLifetimeS, findReviewCode, storeCode } from './stored-codes';
 
 const sends = {
   fromAddress: { limit: 100, windowS: 15 * 60 },
@@ -38,19 +36,10 @@ const codeText: Record<Language, (code: string) => string> = {
 export function admitNumber(phone: string, { smsCountries }: Settings): string {
   const number = parsePhoneNumberWithError(phone);
   const country = number.country === 'AX' ? 'FI' : number.country;
-  if (!country || !smsCountries.includes(country)) {
-    throw new RefusalError(
-      'phone_country_not_served',
-      'Codes are not sent to that country.',
-    );
-  }
+  if (!country || !smsCountries.includes(country))
+    throw refusal('phone_country_not_served');
   // Danish numbers, for one, do not tell a mobile from a landline.
-  if (!number.getType()?.includes('MOBILE')) {
-    throw new RefusalError(
-      'phone_not_mobile',
-      'Codes are sent to mobile numbers only.',
-    );
-  }
+  if (!number.getType()?.includes('MOBILE')) throw refusal('phone_not_mobile');
   return country;
 }
 
@@ -65,12 +54,12 @@ async function allowancesFor(
   });
   const country = admitNumber(phone, settings);
   const isHome = countries.some(home => home === country);
-  const isUser = (await db.$count(users, eq(users.phone, phone))) > 0;
+  const user = await findUser(db, phone);
   return [
     of('fromAddress', address),
     of('toPhone', isKnown ? id : phone),
     ...(isHome ? [] : [of('abroad')]),
-    ...(isUser ? [] : [of('toNewNumbers')]),
+    ...(user ? [] : [of('toNewNumbers')]),
   ];
 }
 
@@ -99,10 +88,7 @@ export async function sendCode(
   } catch (err) {
     core.log.error({ err }, 'Could not send a sign-in code');
     await giveBack(core.db, allowances);
-    throw new RefusalError(
-      'sms_unavailable',
-      'The code could not be sent. Try again shortly.',
-    );
+    throw refusal('sms_unavailable');
   }
   // Only now, so that a failed send leaves the earlier code working.
   await storeCode(core, asker, code);

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import type { RefreshRequest, Session } from '@cargo-ride/contract';
+import type { Device, RefreshRequest, Session } from '@cargo-ride/contract';
 import {
   and,
   eq,
@@ -10,11 +10,13 @@ import {
   or,
   sql,
 } from 'drizzle-orm';
+import type { Caller } from '../../core/callers';
 import { addSeconds, secondsBetween } from '../../core/clock';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
 import { onlyRow } from '../../core/db/rows';
 import {
+  devices,
   sessions,
   sessionTokens as tokens,
   type UserRow,
@@ -130,42 +132,54 @@ export async function refreshSession(
   const retryKeyHash = retryKey ? sha256(retryKey) : null;
   const isPresented = eq(tokens.refreshHash, sha256(refreshToken));
 
-  const { sessionId, renewed } = await core.db.transaction(async tx => {
+  const renewed = await core.db.transaction(async tx => {
+    const sessionId = tx
+      .select({ id: tokens.sessionId })
+      .from(tokens)
+      .where(isPresented);
     const [session] = await tx
       .select()
       .from(sessions)
-      .where(
-        eq(
-          sessions.id,
-          tx.select({ id: tokens.sessionId }).from(tokens).where(isPresented),
-        ),
-      )
+      .where(eq(sessions.id, sessionId))
       .for('no key update');
     const [token] = await tx.select().from(tokens).where(isPresented);
     if (!session || !token || token.refreshExpiresAt <= now)
       throw signInEnded();
-    if (isReuse(token, retryKeyHash, now)) return { sessionId: session.id };
+    if (isReuse(token, retryKeyHash, now)) return null;
 
     if (!token.rotatedAt) await rotate(tx, token, retryKeyHash, now);
-    const user = await readUser(tx, session.userId);
-    return {
-      sessionId: session.id,
-      renewed: await issueTokens(tx, session.id, user, now),
-    };
+    return issueTokens(tx, session.id, await readUser(tx, session.userId), now);
   });
 
   if (renewed) return renewed;
-  await endSession(core, sessionId);
+  await revokeSession(core, refreshToken);
   throw signInEnded();
 }
 
+/** Holds the session meanwhile, since a sign-out may be racing this call. */
+export const registerDevice = (
+  db: Db,
+  { userId, sessionId }: Caller,
+  device: Device,
+): Promise<void> =>
+  db.transaction(async tx => {
+    const [session] = await tx
+      .select()
+      .from(sessions)
+      .where(eq(sessions.id, sessionId))
+      .for('key share');
+    if (!session) throw signInEnded();
+    await tx
+      .insert(devices)
+      .values({ ...device, userId, sessionId })
+      .onConflictDoUpdate({ target: devices.sessionId, set: device });
+  });
+
 export async function forgetOldSessions({ db, clock }: Core): Promise<void> {
   await db.delete(tokens).where(lte(tokens.refreshExpiresAt, clock.now()));
-  await db
-    .delete(sessions)
-    .where(
-      notExists(
-        db.select().from(tokens).where(eq(tokens.sessionId, sessions.id)),
-      ),
-    );
+  const ownTokens = db
+    .select()
+    .from(tokens)
+    .where(eq(tokens.sessionId, sessions.id));
+  await db.delete(sessions).where(notExists(ownTokens));
 }

@@ -1,10 +1,11 @@
 import { randomUUID, scrypt, type ScryptOptions } from 'node:crypto';
 import { promisify } from 'node:util';
-import { and, eq, gt, isNull, lte, or } from 'drizzle-orm';
+import { and, eq, gt, isNull, or } from 'drizzle-orm';
 import { addSeconds } from '../../core/clock';
 import type { Core } from '../../core/core';
 import { reviewCodes, signInCodes as codes } from '../../core/db/schema';
 import { sha256 } from '../../core/hash';
+import { findUser } from '../account/users';
 import type { Asker } from './askers';
 
 export const codeLifetimeS = 300;
@@ -17,7 +18,7 @@ const stretch = promisify<string, string, number, ScryptOptions, Buffer>(
 );
 
 // There are only a million codes, so a fast hash would hide none.
-export async function hashCode(
+async function hashCode(
   code: string,
   salt: string = randomUUID(),
 ): Promise<HashedCode> {
@@ -69,20 +70,49 @@ export async function markCodeUsed(
   retryKey: string = randomUUID(),
 ): Promise<boolean> {
   const usedWith = sha256(retryKey);
+  const isUsable = or(isNull(codes.usedWith), eq(codes.usedWith, usedWith));
   const used = await db
     .update(codes)
     .set({ usedWith })
-    .where(
-      and(
-        eq(codes.salt, salt),
-        or(isNull(codes.usedWith), eq(codes.usedWith, usedWith)),
-      ),
-    )
+    .where(and(eq(codes.salt, salt), isUsable))
     .returning();
   return used.length > 0;
 }
 
-export async function forgetOldCodes({ db, clock }: Core): Promise<void> {
-  await db.delete(codes).where(lte(codes.expiresAt, clock.now()));
-  await db.delete(reviewCodes).where(lte(reviewCodes.expiresAt, clock.now()));
+export const maxReviewDays = 30;
+
+const isDriver = async ({ db }: Core, phone: string): Promise<boolean> =>
+  (await findUser(db, phone))?.roles.includes('driver') ?? false;
+
+export async function removeReviewCode({ db }: Core): Promise<void> {
+  await db.delete(reviewCodes);
+}
+
+/** Lets one customer number sign in without a text, and returns until when. */
+export async function setReviewCode(
+  core: Core,
+  { phone, code, days }: { phone: string; code: string; days: number },
+): Promise<Date> {
+  if (await isDriver(core, phone))
+    throw new Error("That is a driver's number. Choose a customer's.");
+  const expiresAt = addSeconds(core.clock.now(), days * 24 * 3600);
+  await removeReviewCode(core);
+  await core.db
+    .insert(reviewCodes)
+    .values({ phone, expiresAt, ...(await hashCode(code)) });
+  return expiresAt;
+}
+
+export async function findReviewCode(
+  core: Core,
+  phone: string,
+): Promise<typeof reviewCodes.$inferSelect | undefined> {
+  const found = await core.db.query.reviewCodes.findFirst({
+    where: and(
+      eq(reviewCodes.phone, phone),
+      gt(reviewCodes.expiresAt, core.clock.now()),
+    ),
+  });
+  // The number may have been approved as a driver since.
+  return found && !(await isDriver(core, phone)) ? found : undefined;
 }

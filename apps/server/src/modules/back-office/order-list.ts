@@ -12,6 +12,7 @@ import {
   orders,
   users,
 } from '../../core/db/schema';
+import { findUser } from '../account/users';
 import { drivenBy, isActive, placedBy } from '../orders/order-store';
 import { daysInCities, isWithin, type Day } from './city-days';
 
@@ -78,9 +79,7 @@ async function isOnDay(core: Core, day: Day): Promise<SQL | undefined> {
 }
 
 async function involves({ db }: Core, phone: string): Promise<SQL | undefined> {
-  const user = await db.query.users.findFirst({
-    where: eq(users.phone, phone),
-  });
+  const user = await findUser(db, phone);
   return user ? or(placedBy(user.id), drivenBy(user.id)) : sql`false`;
 }
 

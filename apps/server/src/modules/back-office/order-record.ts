@@ -11,9 +11,23 @@ import {
   ratings,
   repayments,
   users,
+  type OrderRow,
 } from '../../core/db/schema';
 import { debtsWithOrder, isOwed } from '../payments/payment-views';
-import { findOrder, type OrderRef } from '../service/find-order';
+
+/** An order's id, or the number that its customer sees. */
+export type OrderRef = string | number;
+
+export async function findOrder(db: Db, ref: OrderRef): Promise<OrderRow> {
+  const [order] = await db
+    .select()
+    .from(orders)
+    .where(
+      typeof ref === 'number' ? eq(orders.serial, ref) : eq(orders.id, ref),
+    );
+  if (!order) throw new Error(`There is no order ${ref}.`);
+  return order;
+}
 
 const driverUser = alias(users, 'driver_user');
 

@@ -1,10 +1,18 @@
-import { vatWithin, type Operator } from '@cargo-ride/contract';
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { vatWithin } from '@cargo-ride/contract';
+import {
+  and,
+  eq,
+  isNotNull,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import type { Db } from '../../core/db/database';
 import { orders, payments, repayments } from '../../core/db/schema';
 import { earnedOnOrder } from '../dispatch/earnings';
 import { isOwed, isPaid } from '../payments/payment-views';
+import { findOperator } from '../service/operator';
 import { isWithin, type CityDays } from './city-days';
 
 /** The rows of one city and currency that share a key. */
@@ -16,9 +24,29 @@ export interface Sum {
   amount: number;
 }
 
-const sumBy = (key: SQL, amount: SQL = sql`0`) => ({
-  cityId: orders.cityId,
-  currency: orders.currency,
+export interface Sums {
+  /** By status, or by who cancelled. */
+  endings: Sum[];
+  /** By who was paid. */
+  paid: Sum[];
+  /** By kind and state, such as "refund done". */
+  repaid: Sum[];
+  /** By rate. */
+  vat: Sum[];
+  /** What is owed now: `own` if it dates from the days, or else `other`. */
+  owed: Sum[];
+  /** By driver, with the deliveries as the count. */
+  earnings: Sum[];
+  /** By driver. */
+  cash: Sum[];
+  /** Seconds, `quoted` and `driven`, over the trips that were routed and whose fixes tell. */
+  driving: Sum[];
+}
+
+const { cityId, currency, endedAt } = orders;
+const sumBy = (key: SQLWrapper, amount: SQLWrapper = sql`0`) => ({
+  cityId,
+  currency,
   key: sql<string>`${key}`,
   count: sql`count(*)`.mapWith(Number),
   amount: sql`sum(${amount})`.mapWith(Number),
@@ -27,125 +55,24 @@ const byKey = sql`1, 2, 3`;
 const ofOrder = eq(orders.id, payments.orderId);
 const ofPayment = eq(payments.id, repayments.paymentId);
 
-export const sumEndings = (db: Db, days: CityDays[]): Promise<Sum[]> =>
-  db
-    .select(
-      sumBy(
-        sql`case when ${orders.status} = 'cancelled' then ${orders.cancelledBy} else ${orders.status} end`,
-      ),
-    )
-    .from(orders)
-    .where(isWithin(days, orders.endedAt))
-    .groupBy(byKey);
-
-const sumPayments = (db: Db, key: SQL, where?: SQL): Promise<Sum[]> =>
-  db
-    .select(sumBy(key, sql`${payments.amount}`))
-    .from(payments)
-    .innerJoin(orders, ofOrder)
-    .where(where)
-    .groupBy(byKey);
-
 const isPaidOn = (days: CityDays[]): SQL | undefined =>
   and(isPaid, isWithin(days, payments.settledAt));
 
-/** By who was paid. */
-export const sumPaid = (db: Db, days: CityDays[]): Promise<Sum[]> =>
-  sumPayments(db, sql`${payments.paidTo}`, isPaidOn(days));
-
-/** By driver. */
-export const sumCash = (db: Db, days: CityDays[]): Promise<Sum[]> =>
-  sumPayments(
-    db,
-    sql`${payments.cashHolderId}`,
-    and(isPaidOn(days), isNotNull(payments.cashHolderId)),
-  );
-
-/** What is owed now, by whether it dates from the days. */
-export const sumOwed = (db: Db, days: CityDays[]): Promise<Sum[]> =>
-  sumPayments(
-    db,
-    sql`case when ${isWithin(days, payments.owedSince)} then 'own' else 'other' end`,
-    isOwed,
-  );
-
-/** By kind and state, such as "refund done". */
-export const sumRepaid = (db: Db, days: CityDays[]): Promise<Sum[]> =>
-  db
-    .select(
-      sumBy(
-        sql`${repayments.kind} || ' ' || ${repayments.state}`,
-        sql`${repayments.amount}`,
-      ),
-    )
-    .from(repayments)
-    .innerJoin(payments, ofPayment)
-    .innerJoin(orders, ofOrder)
-    .where(isWithin(days, repayments.createdAt))
-    .groupBy(byKey);
-
-/** By driver, with the deliveries as the count. */
-export const sumEarnings = (db: Db, days: CityDays[]): Promise<Sum[]> =>
-  db
-    .select({
-      ...sumBy(sql`${orders.driverId}`, earnedOnOrder),
-      count: sql`count(${orders.deliveredAt})`.mapWith(Number),
-    })
-    .from(orders)
-    .where(and(isWithin(days, orders.endedAt), isNotNull(orders.driverId)))
-    .groupBy(byKey);
-
-/** Seconds, `quoted` and `driven`, over the trips that were routed and whose fixes tell. */
-export async function sumDriving(db: Db, days: CityDays[]): Promise<Sum[]> {
-  const rows = await db
-    .select({
-      ...sumBy(sql`'driven'::text`, sql`${orders.drivenS}`),
-      quoted: sql`sum((${orders.route} ->> 'durationS')::int)`.mapWith(Number),
-    })
-    .from(orders)
-    .where(
-      and(
-        isWithin(days, orders.endedAt),
-        isNotNull(orders.drivenS),
-        sql`${orders.route} ->> 'routeKind' = 'road'`,
-      ),
-    )
-    .groupBy(byKey);
-  return rows.flatMap(({ quoted, ...driven }) => [
-    driven,
-    { ...driven, key: 'quoted', amount: quoted },
-  ]);
-}
-
-/** By rate. Each order is rounded as on its receipt, and so is each sum paid back. */
-export async function sumVat(
-  db: Db,
-  days: CityDays[],
-  operator: Operator,
-): Promise<Sum[]> {
-  const { cityId, currency, endedAt } = orders;
-  const sales = unionAll(
+/** Each order is rounded as on its receipt, and so is each sum paid back. */
+async function sumVat(db: Db, days: CityDays[]): Promise<Sum[]> {
+  const operator = await findOperator(db);
+  if (!operator) return [];
+  const selectSales = (price: SQL<number>) =>
     db
-      .select({
-        cityId,
-        currency,
-        endedAt,
-        price: sql<number>`sum(${payments.amount})::int`.as('price'),
-      })
+      .select({ cityId, currency, endedAt, price: price.as('price') })
       .from(payments)
-      .innerJoin(orders, ofOrder)
+      .innerJoin(orders, ofOrder);
+  const sales = unionAll(
+    selectSales(sql`sum(${payments.amount})::int`)
       .where(isPaidOn(days))
       .groupBy(orders.id),
-    db
-      .select({
-        cityId,
-        currency,
-        endedAt,
-        price: sql<number>`-${repayments.amount}`.as('price'),
-      })
-      .from(repayments)
-      .innerJoin(payments, ofPayment)
-      .innerJoin(orders, ofOrder)
+    selectSales(sql`-${repayments.amount}`)
+      .innerJoin(repayments, ofPayment)
       .where(
         and(eq(repayments.state, 'done'), isWithin(days, repayments.createdAt)),
       ),
@@ -153,6 +80,7 @@ export async function sumVat(
   const changes = sql.param(operator.vatRates.map(({ since }) => since));
 
   // Sales of one price, between two changes of the rate, hold the same VAT.
+  const rateInForce = sql`width_bucket(${sales.endedAt}, ${changes}::timestamptz[])`;
   const alike = await db
     .select({
       cityId: sales.cityId,
@@ -162,13 +90,69 @@ export async function sumVat(
       count: sql`count(*)`.mapWith(Number),
     })
     .from(sales)
-    .groupBy(
-      byKey,
-      sql`width_bucket(${sales.endedAt}, ${changes}::timestamptz[])`,
-    );
+    .groupBy(byKey, rateInForce);
   return alike.map(({ price, endedAt, ...sum }) => {
     const vat = vatWithin(Math.abs(price), operator, endedAt.toISOString());
     const amount = Math.sign(price) * vat.amount * sum.count;
     return { ...sum, key: String(vat.percent), amount };
   });
+}
+
+async function sumDriving(db: Db, days: CityDays[]): Promise<Sum[]> {
+  const { drivenS, route } = orders;
+  const isTimed = sql`${drivenS} is not null and ${route} ->> 'routeKind' = 'road'`;
+  const rows = await db
+    .select({
+      ...sumBy(sql`'driven'::text`, drivenS),
+      quoted: sql`sum((${route} ->> 'durationS')::int)`.mapWith(Number),
+    })
+    .from(orders)
+    .where(and(isWithin(days, endedAt), isTimed))
+    .groupBy(byKey);
+  return rows.flatMap(({ quoted, ...driven }) => [
+    driven,
+    { ...driven, key: 'quoted', amount: quoted },
+  ]);
+}
+
+export async function readSums(db: Db, days: CityDays[]): Promise<Sums> {
+  const sumEnded = (columns: ReturnType<typeof sumBy>, only?: SQL) =>
+    db
+      .select(columns)
+      .from(orders)
+      .where(and(isWithin(days, endedAt), only))
+      .groupBy(byKey);
+  const sumPayments = (key: SQLWrapper, where?: SQL) =>
+    db
+      .select(sumBy(key, payments.amount))
+      .from(payments)
+      .innerJoin(orders, ofOrder)
+      .where(where)
+      .groupBy(byKey);
+
+  const { status, cancelledBy, driverId } = orders;
+  const ending = sql`case when ${status} = 'cancelled' then ${cancelledBy} else ${status} end`;
+  const deliveries = sql`count(${orders.deliveredAt})`.mapWith(Number);
+  const age = sql`case when ${isWithin(days, payments.owedSince)} then 'own' else 'other' end`;
+  const kindAndState = sql`${repayments.kind} || ' ' || ${repayments.state}`;
+  const isCash = isNotNull(payments.cashHolderId);
+  return {
+    endings: await sumEnded(sumBy(ending)),
+    paid: await sumPayments(payments.paidTo, isPaidOn(days)),
+    repaid: await db
+      .select(sumBy(kindAndState, repayments.amount))
+      .from(repayments)
+      .innerJoin(payments, ofPayment)
+      .innerJoin(orders, ofOrder)
+      .where(isWithin(days, repayments.createdAt))
+      .groupBy(byKey),
+    vat: await sumVat(db, days),
+    owed: await sumPayments(age, isOwed),
+    earnings: await sumEnded(
+      { ...sumBy(driverId, earnedOnOrder), count: deliveries },
+      isNotNull(driverId),
+    ),
+    cash: await sumPayments(payments.cashHolderId, and(isPaidOn(days), isCash)),
+    driving: await sumDriving(db, days),
+  };
 }

@@ -2,19 +2,8 @@ import { eq } from 'drizzle-orm';
 import { groupBy, keyBy, mapValues, sumBy, uniq } from 'es-toolkit';
 import type { Db } from '../../core/db/database';
 import { drivers, users } from '../../core/db/schema';
-import { findOperator } from '../service/operator';
 import type { CityDays } from './city-days';
-import {
-  sumCash,
-  sumDriving,
-  sumEarnings,
-  sumEndings,
-  sumOwed,
-  sumPaid,
-  sumRepaid,
-  sumVat,
-  type Sum,
-} from './report-sums';
+import { readSums, type Sum, type Sums } from './report-sums';
 
 export interface Figure {
   figure: string;
@@ -39,20 +28,6 @@ export interface CityReport extends Pick<CityDays, 'from' | 'to'> {
   drivers: DriverFigures[];
 }
 
-async function readSums(db: Db, days: CityDays[]) {
-  const operator = await findOperator(db);
-  return {
-    endings: await sumEndings(db, days),
-    paid: await sumPaid(db, days),
-    repaid: await sumRepaid(db, days),
-    vat: operator ? await sumVat(db, days, operator) : [],
-    owed: await sumOwed(db, days),
-    earnings: await sumEarnings(db, days),
-    cash: await sumCash(db, days),
-    driving: await sumDriving(db, days),
-  };
-}
-type Sums = Awaited<ReturnType<typeof readSums>>;
 type Roster = Record<string, Pick<DriverFigures, 'name' | 'phone'>>;
 
 function total(sums: Sum[] = [], key?: string): Pick<Sum, 'count' | 'amount'> {
@@ -63,14 +38,8 @@ function total(sums: Sum[] = [], key?: string): Pick<Sum, 'count' | 'amount'> {
   };
 }
 
-function figuresOf({
-  endings,
-  paid,
-  repaid,
-  vat,
-  owed,
-  driving,
-}: Sums): Figure[] {
+function figuresOf(sums: Sums): Figure[] {
+  const { endings, paid, repaid, vat, owed, driving } = sums;
   const ended = (figure: string, key: string): Figure => ({
     figure,
     count: total(endings, key).count,
@@ -138,7 +107,7 @@ async function compile(db: Db, days: CityDays[]): Promise<CityReport[]> {
   const everySum = Object.values(sums).flat();
 
   function reportOf(
-    { from, to }: CityDays,
+    { from, to }: Pick<CityDays, 'from' | 'to'>,
     currency: string,
     city?: CityDays['city'],
   ): CityReport {
@@ -160,20 +129,16 @@ async function compile(db: Db, days: CityDays[]): Promise<CityReport[]> {
   const sections = days.flatMap(period => {
     const { city } = period;
     const used = everySum.filter(sum => sum.cityId === city.id);
-    const currencies = [...(city.served ? [city] : []), ...used].map(
-      it => it.currency,
+    const sources = city.served ? [city, ...used] : used;
+    return uniq(sources.map(it => it.currency)).map(currency =>
+      reportOf(period, currency, city),
     );
-    return uniq(currencies).map(currency => ({ period, currency }));
   });
   const totals = Object.values(groupBy(sections, it => it.currency)).flatMap(
-    ([first, second]) => (first && second ? first : []),
+    ([first, second]) =>
+      first && second ? reportOf(first, first.currency) : [],
   );
-  return [
-    ...sections.map(({ period, currency }) =>
-      reportOf(period, currency, period.city),
-    ),
-    ...totals.map(({ period, currency }) => reportOf(period, currency)),
-  ];
+  return [...sections, ...totals];
 }
 
 /** One for each city that is served, or has figures, then their total. All are of the same moment, so they add up. */

@@ -11,30 +11,19 @@ import { followUp } from '../orders/settlement';
 const batchSize = 50;
 
 /** Closes the offers whose window has passed or whose driver has gone offline. */
-export async function lapseOffers({
-  db,
-  clock,
-  realtime,
-}: Core): Promise<void> {
+export async function lapseOffers(core: Core): Promise<void> {
+  const { db, clock, realtime } = core;
+  const isOver = or(lte(offers.expiresAt, clock.now()), not(drivers.online));
+  const overdue = db
+    .select({ id: offers.id })
+    .from(offers)
+    .innerJoin(drivers, eq(drivers.userId, offers.driverId))
+    .where(and(eq(offers.state, 'open'), isOver))
+    .for('update', { of: offers, skipLocked: true });
   const lapsed = await db
     .update(offers)
     .set({ state: 'lapsed' })
-    .where(
-      inArray(
-        offers.id,
-        db
-          .select({ id: offers.id })
-          .from(offers)
-          .innerJoin(drivers, eq(drivers.userId, offers.driverId))
-          .where(
-            and(
-              eq(offers.state, 'open'),
-              or(lte(offers.expiresAt, clock.now()), not(drivers.online)),
-            ),
-          )
-          .for('update', { of: offers, skipLocked: true }),
-      ),
-    )
+    .where(inArray(offers.id, overdue))
     .returning({ driverId: offers.driverId });
   for (const { driverId } of lapsed)
     realtime.emitTo(driverId, 'driver:changed');

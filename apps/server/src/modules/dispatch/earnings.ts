@@ -3,7 +3,7 @@ import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../core/db/database';
 import { orders, payments } from '../../core/db/schema';
 import { drivenBy } from '../orders/order-store';
-import { pageOf, rowsForPage } from '../orders/paging';
+import { readPage } from '../orders/paging';
 import { billOf } from '../payments/billing';
 import { isPaid } from '../payments/payment-views';
 
@@ -27,7 +27,7 @@ export async function listEarnings(
       .select({ endedAt, serial })
       .from(orders)
       .where(and(eq(orders.id, id), drivenBy(driverId)))}`;
-  const rows = await db
+  const paidOrders = db
     .select({
       order: orders,
       amount: earnedOnOrder,
@@ -41,11 +41,10 @@ export async function listEarnings(
         cursor ? endedBefore(cursor) : undefined,
       ),
     )
-    .orderBy(desc(endedAt), desc(serial))
-    .limit(rowsForPage);
+    .orderBy(desc(endedAt), desc(serial));
 
-  const { items, nextCursor } = pageOf(rows, ({ order }) => order.id);
-  const earnings = items.map(({ order, amount, endedAt }) => ({
+  const { rows, nextCursor } = await readPage(paidOrders);
+  const earnings = rows.map(({ order, amount, endedAt }) => ({
     ...billOf(order),
     amount,
     number: order.serial,

@@ -3,7 +3,8 @@ import DataLoader from 'dataloader';
 import { and, eq, sql } from 'drizzle-orm';
 import { builtOnce } from '../../core/db/built-once';
 import { driverLocations, drivers, orders } from '../../core/db/schema';
-import { lostToDeletion, notADriver } from '../drivers/drivers';
+import { refusal } from '../../core/refusal';
+import { unlessDriverDeleted } from '../drivers/drivers';
 import type { OrderContext } from '../orders/context';
 import { isActive } from '../orders/order-store';
 
@@ -74,10 +75,8 @@ export function createFixReporter({
     async (fixes: readonly Report[]) => {
       const store = () =>
         storeFixes(db).execute({ fixes: JSON.stringify(fixes) });
-      const rows = await store().catch(error => {
-        if (lostToDeletion(error)) return store();
-        throw error;
-      });
+      const rows =
+        (await store().catch(unlessDriverDeleted)) ?? (await store());
       const byDriver = new Map(rows.map(row => [row.stored.driverId, row]));
       return fixes.map(({ driverId }) => byDriver.get(driverId));
     },
@@ -86,7 +85,7 @@ export function createFixReporter({
 
   return async (driverId, fix) => {
     const row = await batches.load({ ...fix, driverId, at: clock.now() });
-    if (!row) throw notADriver();
+    if (!row) throw refusal('not_a_driver');
     const { job, stored } = row;
     if (!job) return;
     const position = await tracker.positionOn(job, stored);

@@ -1,13 +1,19 @@
 import {
   jobSteps,
+  metresBetween,
   problemKinds,
+  timing,
   type JobStep,
   type ProblemKind,
+  type StopRole,
 } from '@cargo-ride/contract';
+import { secondsBetween } from '../../core/clock';
 import type { Db } from '../../core/db/database';
 import type { OrderRow } from '../../core/db/schema';
+import { RefusalError } from '../../core/refusal';
 import { announceOrder } from '../orders/announcements';
 import type { OrderContext } from '../orders/context';
+import { readLastFix } from '../orders/last-fix';
 import { allows } from '../orders/order-states';
 import {
   applyEvent,
@@ -18,8 +24,37 @@ import {
   wrongStatus,
 } from '../orders/order-store';
 import { oweUnpaidCash, receiveCash } from '../orders/owed-payments';
+import { pointsOf } from '../orders/route-progress';
 import { followUp } from '../orders/settlement';
-import { absenceFrom } from './presence';
+
+const radiusM = 150;
+const maxErrorM = 100;
+
+/** The refusal for an order whose driver has no fresh fix at the stop, or else null. */
+async function absenceFrom(
+  db: Db,
+  order: OrderRow,
+  role: StopRole,
+  now: Date,
+): Promise<RefusalError | null> {
+  const tooFar = (message: string): RefusalError =>
+    new RefusalError(`too_far_from_${role}`, message);
+  const fix = await readLastFix(db, order);
+  if (!fix || secondsBetween(fix.at, now) > timing.fixLifetimeS)
+    return tooFar(`No position has come in the last ${timing.fixLifetimeS} s.`);
+
+  // A door may lie far from its road, so the route's end counts as the stop too.
+  const kerb = pointsOf(order.route).at(role === 'pickup' ? 0 : -1);
+  const awayM = Math.min(
+    metresBetween(fix, order[role]),
+    metresBetween(fix, kerb ?? order[role]),
+  );
+  return awayM <= radiusM + Math.min(fix.accuracyM, maxErrorM)
+    ? null
+    : tooFar(
+        `The last position is ${Math.round(awayM)} m from the stop, and must be within ${radiusM} m.`,
+      );
+}
 
 interface Step {
   isOpen(order: OrderRow): boolean;
@@ -54,12 +89,8 @@ const steps: Record<JobStep, Step> = {
     async take(tx, order, now, confirmed) {
       const absence = await absenceFrom(tx, order, 'dropoff', now);
       if (absence && !confirmed) throw absence;
-      await applyEvent(
-        tx,
-        order,
-        absence ? 'deliver_from_afar' : 'deliver',
-        now,
-      );
+      const event = absence ? 'deliver_from_afar' : 'deliver';
+      await applyEvent(tx, order, event, now);
     },
   },
   cash_received: {

@@ -15,7 +15,7 @@ import type { Core } from '../../core/core';
 import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
 import { isBinding, offers, orders, type OfferRow } from '../../core/db/schema';
-import { lostToDeletion } from '../drivers/drivers';
+import { unlessDriverDeleted } from '../drivers/drivers';
 import { freeDrivers } from '../drivers/free-drivers';
 import {
   isWithinRadius,
@@ -113,27 +113,19 @@ async function recordOffer(
   return made ? presentOffer(made, order) : null;
 }
 
-async function tryOffer(
-  { db, clock, realtime }: Core,
-  match: Match,
-): Promise<boolean> {
-  const offer = await db
-    .transaction(tx => recordOffer(tx, match, clock.now()))
-    .catch(error => {
-      if (lostToDeletion(error)) return null;
-      throw error;
-    });
-  if (offer) realtime.emitTo(match.driverId, 'offer', offer);
-  return offer !== null;
-}
-
 /** Offers one order, or every waiting one, to its nearest free driver. */
 export async function makeOffers(core: Core, orderId?: string): Promise<void> {
-  const matches = await findMatches(core.db, core.clock.now(), orderId);
+  const { db, clock, realtime } = core;
+  const matches = await findMatches(db, clock.now(), orderId);
   const offeredTo = new Set<string>();
   for (const match of matches) {
     if (offeredTo.has(match.driverId)) continue;
-    if (await tryOffer(core, match)) offeredTo.add(match.driverId);
+    const offer = await db
+      .transaction(tx => recordOffer(tx, match, clock.now()))
+      .catch(unlessDriverDeleted);
+    if (!offer) continue;
+    realtime.emitTo(match.driverId, 'offer', offer);
+    offeredTo.add(match.driverId);
   }
   const someLostTheirDriver = offeredTo.size < matches.length;
   if (someLostTheirDriver) await makeOffers(core, orderId);

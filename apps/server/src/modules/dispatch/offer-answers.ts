@@ -3,16 +3,13 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
 import { offers, type OfferRow } from '../../core/db/schema';
-import { RefusalError } from '../../core/refusal';
+import { refusal } from '../../core/refusal';
 import { lockUser } from '../account/users';
 import { readDriver } from '../drivers/drivers';
 import { announceOrder } from '../orders/announcements';
 import type { OrderContext } from '../orders/context';
 import { applyEvent, lockOrder } from '../orders/order-store';
 import { makeOffers } from './matching';
-
-const offerGone = (): RefusalError =>
-  new RefusalError('offer_gone', 'This offer is no longer open.');
 
 async function readOffer(
   db: Db,
@@ -23,7 +20,7 @@ async function readOffer(
     .select()
     .from(offers)
     .where(and(eq(offers.id, id), eq(offers.driverId, driverId)));
-  if (!offer) throw offerGone();
+  if (!offer) throw refusal('offer_gone');
   return offer;
 }
 
@@ -34,16 +31,11 @@ async function answer(
   state: 'accepted' | 'declined',
   now: Date,
 ): Promise<boolean> {
+  const isOpen = and(eq(offers.state, 'open'), gt(offers.expiresAt, now));
   const answered = await db
     .update(offers)
     .set({ state })
-    .where(
-      and(
-        eq(offers.id, id),
-        eq(offers.state, 'open'),
-        gt(offers.expiresAt, now),
-      ),
-    )
+    .where(and(eq(offers.id, id), isOpen))
     .returning({ id: offers.id });
   return answered.length > 0;
 }
@@ -64,7 +56,7 @@ export async function acceptOffer(
     const now = context.clock.now();
     const isEligible = online && vehicle.classId === order.classId;
     if (!isEligible || !(await answer(tx, offerId, 'accepted', now)))
-      throw offerGone();
+      throw refusal('offer_gone');
     return applyEvent(tx, order, 'accept', now, {
       driverId,
       vehicle: vehicleSchema.parse(vehicle),

@@ -6,13 +6,12 @@ import {
   driverLocations,
   drivers,
   offers,
-  photos,
   users,
   vehicles,
   type UserRow,
 } from '../../core/db/schema';
 import { RefusalError } from '../../core/refusal';
-import { encodePhoto, savePhoto } from '../account/photos';
+import { encodePhoto, removeProfilePhoto, savePhoto } from '../account/photos';
 import { changeUser, findOrCreateUser, lockUser } from '../account/users';
 
 interface Approval {
@@ -40,14 +39,8 @@ export async function approveDriver(
       phone,
       createdAt: clock.now(),
     });
-    const photoUrl = await savePhoto(tx, {
-      ownerId: id,
-      kind: 'portrait',
-      jpeg: portrait,
-    });
-    await tx
-      .delete(photos)
-      .where(and(eq(photos.ownerId, id), eq(photos.kind, 'profile')));
+    const photoUrl = await savePhoto(tx, id, 'portrait', portrait);
+    await removeProfilePhoto(tx, id);
     const driver = { userId: id, approved: true, relayPhone, name, photoUrl };
     await tx
       .insert(drivers)
@@ -59,11 +52,7 @@ export async function approveDriver(
       driverId: id,
       classId,
       photoUrl: vehiclePhoto
-        ? await savePhoto(tx, {
-            ownerId: id,
-            kind: 'vehicle',
-            jpeg: vehiclePhoto,
-          })
+        ? await savePhoto(tx, id, 'vehicle', vehiclePhoto)
         : null,
     };
     await tx
@@ -93,7 +82,7 @@ export async function refuseIfOnJob(tx: Db, userId: string): Promise<void> {
   }
 }
 
-export const suspendDriver = (db: Db, phone: string): Promise<UserRow> =>
+export const suspendDriver = (db: Db, phone: string): Promise<void> =>
   db.transaction(async tx => {
     const [driver] = await tx
       .select({ id: users.id })
@@ -110,5 +99,5 @@ export const suspendDriver = (db: Db, phone: string): Promise<UserRow> =>
       .set({ approved: false, online: false })
       .where(eq(drivers.userId, id));
     await tx.delete(driverLocations).where(eq(driverLocations.driverId, id));
-    return changeUser(tx, id, { roles: ['customer'] });
+    await changeUser(tx, id, { roles: ['customer'] });
   });

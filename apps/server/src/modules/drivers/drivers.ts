@@ -18,7 +18,7 @@ import {
   type DriverRow,
   type VehicleRow,
 } from '../../core/db/schema';
-import { RefusalError } from '../../core/refusal';
+import { refusal } from '../../core/refusal';
 
 export interface Driver extends DriverRow {
   vehicle: VehicleRow;
@@ -26,14 +26,12 @@ export interface Driver extends DriverRow {
   classCode: ClassCode;
 }
 
-export const notADriver = (): RefusalError =>
-  new RefusalError('not_a_driver', 'Only an approved driver can do this.');
-
 const foreignKeyViolation = '23503';
 
-/** Whether writing an offer or a fix failed because its driver's profile was deleted just then. */
-export const lostToDeletion = (error: unknown): boolean =>
-  driverErrorOf(error).code === foreignKeyViolation;
+/** For `catch`: writing an offer or a fix fails if its driver's profile was deleted just then. */
+export function unlessDriverDeleted(error: unknown): undefined {
+  if (driverErrorOf(error).code !== foreignKeyViolation) throw error;
+}
 
 const isApproved = (userId: string | Placeholder): SQL | undefined =>
   and(eq(drivers.userId, userId), drivers.approved);
@@ -55,7 +53,7 @@ const approvedDriver = builtOnce(db =>
 
 export async function readDriver(db: Db, userId: string): Promise<Driver> {
   const [driver] = await approvedDriver(db).execute({ userId });
-  if (!driver) throw notADriver();
+  if (!driver) throw refusal('not_a_driver');
   return driver;
 }
 
@@ -69,7 +67,7 @@ export async function setOnline(
     .set({ online })
     .where(isApproved(userId))
     .returning({ userId: drivers.userId });
-  if (!driver) throw notADriver();
+  if (!driver) throw refusal('not_a_driver');
 }
 
 /** For when a sign-in ends. Any offer then lapses, and a user who is no driver is left alone. */

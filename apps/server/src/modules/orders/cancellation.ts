@@ -1,7 +1,7 @@
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
 import type { OrderRow } from '../../core/db/schema';
-import { RefusalError } from '../../core/refusal';
+import { refusal } from '../../core/refusal';
 import { cancellationFee } from './fees';
 import { isSilent, readLastFix } from './last-fix';
 import { allows, type OrderEvent } from './order-states';
@@ -43,12 +43,6 @@ export const cancelOrder = (
     if (wasCancelledOnRequest(order)) return;
     const now = clock.now();
     const { event, fee } = await termsOfCancelling(tx, order, now);
-    if (fee > acceptedFee) {
-      throw new RefusalError(
-        'fee_changed',
-        'Cancelling now costs more than the fee shown.',
-        { fee },
-      );
-    }
+    if (fee > acceptedFee) throw refusal('fee_changed', { fee });
     await applyEvent(tx, order, event, now);
   });

@@ -2,7 +2,7 @@ import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
 import { isBinding, offers, orders, type OrderRow } from '../../core/db/schema';
-import { RefusalError } from '../../core/refusal';
+import { noSuch, RefusalError } from '../../core/refusal';
 import { billOrder } from '../payments/billing';
 import { readLastFix, restartCounts } from './last-fix';
 import { allows, changeOn, type OrderEvent } from './order-states';
@@ -11,9 +11,6 @@ export const isActive = isNull(orders.endedAt);
 export const isMatching = and(isActive, eq(orders.status, 'matching'));
 export const placedBy = (userId: string): SQL => eq(orders.customerId, userId);
 export const drivenBy = (userId: string): SQL => eq(orders.driverId, userId);
-
-export const noSuchOrder = (): RefusalError =>
-  new RefusalError('not_found', 'There is no such order.');
 
 export const wrongStatus = ({ status }: OrderRow): RefusalError =>
   new RefusalError(
@@ -45,7 +42,7 @@ export async function lockOrder(
   party?: Party,
 ): Promise<OrderRow> {
   const [order] = await lockedOrder(tx).execute({ id });
-  if (!order || (party && !belongsTo(order, party))) throw noSuchOrder();
+  if (!order || (party && !belongsTo(order, party))) throw noSuch('order');
   return order;
 }
 

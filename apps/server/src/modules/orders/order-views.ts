@@ -6,9 +6,9 @@ import {
   type Rating,
 } from '@cargo-ride/contract';
 import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { addSeconds } from '../../core/clock';
 import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
-import { addSeconds } from '../../core/clock';
 import {
   driverLocations,
   drivers,
@@ -16,17 +16,12 @@ import {
   ratings,
   type RatingRow,
 } from '../../core/db/schema';
+import { noSuch } from '../../core/refusal';
 import { averageRating } from '../drivers/drivers';
 import { debtsWithOrder, paymentsOfOrder } from '../payments/payment-views';
 import type { OrderContext } from './context';
-import {
-  belongsTo,
-  isActive,
-  noSuchOrder,
-  placedBy,
-  type Party,
-} from './order-store';
-import { pageOf, rowsForPage } from './paging';
+import { belongsTo, isActive, placedBy, type Party } from './order-store';
+import { readPage } from './paging';
 
 // One statement, so that everything in a view belongs to its version.
 const selectOrders = (db: Db, where: SQL | undefined) =>
@@ -122,7 +117,7 @@ export async function viewOrder(
   party?: Party,
 ): Promise<Order> {
   const [full] = await orderById(context.db).execute({ id });
-  if (!full || (party && !belongsTo(full.order, party))) throw noSuchOrder();
+  if (!full || (party && !belongsTo(full.order, party))) throw noSuch('order');
   return presentOrder(context, full);
 }
 
@@ -140,20 +135,16 @@ export async function listOrders(
         .from(orders)
         .where(and(eq(orders.id, id), placedBy(customerId))),
     );
-  const rows = await selectOrders(
-    db,
-    and(
-      placedBy(customerId),
-      status && isActive,
-      cursor ? isOlderThan(cursor) : undefined,
-    ),
-  )
-    .orderBy(desc(orders.serial))
-    .limit(rowsForPage);
-
-  const { items, nextCursor } = pageOf(rows, ({ order }) => order.id);
+  const isListed = and(
+    placedBy(customerId),
+    status && isActive,
+    cursor ? isOlderThan(cursor) : undefined,
+  );
+  const { rows, nextCursor } = await readPage(
+    selectOrders(db, isListed).orderBy(desc(orders.serial)),
+  );
   return {
-    orders: await Promise.all(items.map(full => presentOrder(context, full))),
+    orders: await Promise.all(rows.map(full => presentOrder(context, full))),
     nextCursor,
   };
 }

@@ -51,7 +51,7 @@ export async function receiveCash(
 const isCashDueOn = ({ id }: OrderRow): SQL | undefined =>
   and(eq(payments.orderId, id), isUnpaid, isNull(payments.owedSince));
 
-/** Makes the cash that a locked order's driver did not get a debt, and frees the driver. */
+/** Makes a debt of the cash that a locked order's driver did not get. */
 export async function oweUnpaidCash(
   tx: Db,
   order: OrderRow,
@@ -59,8 +59,6 @@ export async function oweUnpaidCash(
 ): Promise<void> {
   await tx.update(payments).set({ owedSince: now }).where(isCashDueOn(order));
   await leaveUncollected(tx, order.id);
-  await reviseOrder(tx, order.id);
-  await releaseDriver(tx, order);
 }
 
 /** Marks what an order has unpaid as paid to the operator, or as waived. */

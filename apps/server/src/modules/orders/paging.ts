@@ -1,16 +1,10 @@
 export const pageSize = 20;
 
-/** One more than a page shows whether another follows. */
-export const rowsForPage = pageSize + 1;
-
-export function pageOf<Row>(
-  rows: Row[],
-  cursorOf: (row: Row) => string,
-): { items: Row[]; nextCursor: string | null } {
-  const items = rows.slice(0, pageSize);
-  const last = items.at(-1);
-  return {
-    items,
-    nextCursor: last && rows.length > pageSize ? cursorOf(last) : null,
-  };
+export async function readPage<Row extends { order: { id: string } }>(query: {
+  limit(rows: number): Promise<Row[]>;
+}): Promise<{ rows: Row[]; nextCursor: string | null }> {
+  // One more than a page shows whether another follows.
+  const rows = await query.limit(pageSize + 1);
+  const last = rows.length > pageSize ? rows[pageSize - 1] : undefined;
+  return { rows: rows.slice(0, pageSize), nextCursor: last?.order.id ?? null };
 }

@@ -4,8 +4,8 @@ import { sampleFacts } from '@cargo-ride/geo/sample/testing';
 import { expect, test, vi } from 'vitest';
 import { idempotencyKeys } from '../../core/db/schema';
 import { unclaimedHoldLifetimeS } from '../payments/holds';
-import { maxActiveOrdersAtFirst } from './order-terms';
 import { pageSize } from './paging';
+import { maxActiveOrdersAtFirst } from './place-order';
 import { refusal, untilDelivered, useFleet } from './testing/fleet';
 
 const fleet = useFleet();

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { retryAfterS } from '../payments/due-payments';
+import { retryAfterS } from './settlement';
 import { untilDelivered, useFleet } from './testing/fleet';
 
 const fleet = useFleet();

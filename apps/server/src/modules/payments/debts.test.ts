@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { payments } from '../../core/db/schema';
 import { closeDebt } from '../orders/owed-payments';
 import { refusal, untilDelivered, useFleet } from '../orders/testing/fleet';
-import { refundOrder } from './refund-order';
+import { refundOrder } from './refunds';
 
 const fleet = useFleet();
 const fee = 800;

@@ -4,15 +4,13 @@ import type { Db } from '../../core/db/database';
 import { onlyRow } from '../../core/db/rows';
 import { payments, type PaymentRow } from '../../core/db/schema';
 import type { Money } from '../../core/money';
-import type { RefusalError } from '../../core/refusal';
+import { refusal, type RefusalError } from '../../core/refusal';
 import { readUser } from '../account/users';
 import type { PayingMethod } from './payment-methods';
 import {
   authorize,
   forCustomer,
-  payerNeeded,
   processorFor,
-  unavailable,
   type PaymentContext,
 } from './processor-calls';
 
@@ -27,7 +25,7 @@ interface HoldOrder extends Money {
 }
 
 /** Gives the hold to an order, and returns its payment's id. */
-export type Claim = (
+type Claim = (
   fields: Partial<PaymentRow> & Pick<PaymentRow, 'orderId'>,
 ) => Promise<string>;
 
@@ -104,8 +102,8 @@ async function awaitHold(
   const hold = await forCustomer(
     context,
     authorize(db, processor, payment),
-  ).catch(async (refusal: RefusalError) => {
-    if (refusal.reason === 'payment_declined') {
+  ).catch(async (error: RefusalError) => {
+    if (error.reason === 'payment_declined') {
       await change({
         ...nothingLeftToDo,
         state: 'failed',
@@ -113,12 +111,12 @@ async function awaitHold(
         methodLabel: null,
       });
     }
-    throw refusal;
+    throw error;
   });
-  if (hold.state === 'pending') throw unavailable();
+  if (hold.state === 'pending') throw refusal('payment_unavailable');
   if (hold.state === 'needs_payer') {
     await change({ dueAt: addSeconds(clock.now(), payerPatienceS) });
-    throw payerNeeded(hold.url);
+    throw refusal('payer_action_required', { url: hold.url });
   }
   return payment.id;
 }
@@ -139,7 +137,7 @@ export async function withHold<Result>(
           .set({ ...nothingLeftToDo, state: 'authorized', ...fields })
           .where(isWaiting(holdId))
           .returning({ id: payments.id });
-        if (!claimed) throw unavailable();
+        if (!claimed) throw refusal('payment_unavailable');
         return claimed.id;
       }),
     );

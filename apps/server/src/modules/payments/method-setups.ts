@@ -3,7 +3,7 @@ import type {
   MethodType,
   NewPaymentMethod,
 } from '@cargo-ride/contract';
-import { eq, lte } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { addSeconds } from '../../core/clock';
 import type { Db } from '../../core/db/database';
 import { onlyRow } from '../../core/db/rows';
@@ -13,21 +13,18 @@ import {
   type PaymentMethodRow,
 } from '../../core/db/schema';
 import type { SavedMethod } from '../../core/payment-processor';
-import { RefusalError } from '../../core/refusal';
+import { noSuch, refusal, RefusalError } from '../../core/refusal';
 import { lockUser, readUser } from '../account/users';
-import { discardMethods } from './discarded-methods';
-import { listMethods, readMethod } from './payment-methods';
+import { discardMethods, listMethods, readMethod } from './payment-methods';
 import {
-  declined,
   forCustomer,
-  payerNeeded,
   processorFor,
   type PaymentContext,
 } from './processor-calls';
 
 export const maxPaymentMethods = 20;
 /** Well inside the 3 hours for which PayPal's vault knows a repeated request. */
-export const setupLifetimeS = 3600;
+const setupLifetimeS = 3600;
 
 function refuseIfFull(methods: PaymentMethodRow[]): void {
   if (methods.length < maxPaymentMethods) return;
@@ -95,14 +92,16 @@ export async function addMethod(
   const isOwn = setup
     ? setup.userId === userId && setup.type === type
     : processor.isTestToken?.(token);
-  if (!isOwn) throw new RefusalError('not_found', 'There is no such set-up.');
+  if (!isOwn) throw noSuch('set-up');
   if (setup?.methodId) return readMethod(db, userId, setup.methodId);
 
   const saved = await forCustomer(
     context,
     processor.saveMethod({ type, token }),
   );
-  if (!saved) throw setup ? payerNeeded(setup.url) : declined();
+  if (!saved && setup)
+    throw refusal('payer_action_required', { url: setup.url });
+  if (!saved) throw refusal('payment_declined');
   try {
     return await db.transaction(async tx => {
       const method = await storeMethod(tx, { ...saved, userId, type });
@@ -119,13 +118,4 @@ export async function addMethod(
     }
     throw error;
   }
-}
-
-export async function deleteOldSetups({
-  db,
-  clock,
-}: PaymentContext): Promise<void> {
-  await db
-    .delete(paymentSetups)
-    .where(lte(paymentSetups.expiresAt, clock.now()));
 }

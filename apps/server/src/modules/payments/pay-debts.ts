@@ -1,6 +1,7 @@
 import type { DebtPayment } from '@cargo-ride/contract';
 import { and, eq, isNull } from 'drizzle-orm';
 import { payments } from '../../core/db/schema';
+import { refusal } from '../../core/refusal';
 import { lockUser } from '../account/users';
 import type { OrderContext } from '../orders/context';
 import { reviseOrder } from '../orders/order-store';
@@ -9,7 +10,6 @@ import { debtsOf, type DebtRow } from './debts';
 import { withHold } from './holds';
 import { chooseMethod, type PayingMethod } from './payment-methods';
 import { isOwed } from './payment-views';
-import { declined } from './processor-calls';
 
 /** A hold takes the debt's place on its order, and is captured like any other. If that fails, it is owed again. */
 async function payDebt(
@@ -44,7 +44,7 @@ async function payDebt(
   if (!paymentId) return;
   await followUp(context, orderId);
   if (await db.$count(payments, and(eq(payments.id, paymentId), isOwed)))
-    throw declined();
+    throw refusal('payment_declined');
 }
 
 /** Pays them one by one. A repeat pays only what is left. */

@@ -1,16 +1,20 @@
 import type { MethodType } from '@cargo-ride/contract';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, notExists } from 'drizzle-orm';
+import { addSeconds } from '../../core/clock';
 import type { Db } from '../../core/db/database';
 import {
+  discardedMethods,
   orders,
   paymentMethods,
+  payments,
   paymentSetups,
   type PaymentMethodRow,
 } from '../../core/db/schema';
 import { applePayRef } from '../../core/payment-processor';
-import { RefusalError } from '../../core/refusal';
+import { noSuch, refusal, RefusalError } from '../../core/refusal';
 import { lockUser } from '../account/users';
-import { discardMethods } from './discarded-methods';
+import { isActive, placedBy } from '../orders/order-store';
+import { isAmongDue, type PaymentContext } from './processor-calls';
 
 export const listMethods = (
   db: Db,
@@ -31,8 +35,7 @@ export async function readMethod(
     .select()
     .from(paymentMethods)
     .where(and(eq(paymentMethods.id, id), eq(paymentMethods.userId, userId)));
-  if (!method)
-    throw new RefusalError('not_found', 'There is no such payment method.');
+  if (!method) throw noSuch('payment method');
   return method;
 }
 
@@ -100,20 +103,13 @@ export const removeMethod = (
   db.transaction(async tx => {
     await lockUser(tx, userId);
     const method = await readMethod(tx, userId, id);
-    const backedOrders = await tx.$count(
-      orders,
-      and(
-        eq(orders.customerId, userId),
-        eq(orders.paymentMethodId, id),
-        isNull(orders.endedAt),
-      ),
+    const isBacked = and(
+      placedBy(userId),
+      isActive,
+      eq(orders.paymentMethodId, id),
     );
-    if (backedOrders > 0) {
-      throw new RefusalError(
-        'payment_method_in_use',
-        'This method pays for an active order. Remove it once that ends.',
-      );
-    }
+    if (await tx.$count(orders, isBacked))
+      throw refusal('payment_method_in_use');
     await tx.delete(paymentMethods).where(eq(paymentMethods.id, id));
     await discardMethods(tx, [method]);
     const newest = (await listMethods(tx, userId)).at(-1);
@@ -122,11 +118,47 @@ export const removeMethod = (
 
 export async function eraseMethods(tx: Db, userId: string): Promise<void> {
   await tx.delete(paymentSetups).where(eq(paymentSetups.userId, userId));
-  await discardMethods(
-    tx,
-    await tx
-      .delete(paymentMethods)
-      .where(eq(paymentMethods.userId, userId))
-      .returning(),
+  const erased = await tx
+    .delete(paymentMethods)
+    .where(eq(paymentMethods.userId, userId))
+    .returning();
+  await discardMethods(tx, erased);
+}
+
+export const forgetAgainAfterS = 600;
+const atOnce = new Date(0);
+
+/** A job tells the processor, so removing a method works while that is down. */
+export async function discardMethods(
+  tx: Db,
+  methods: { methodRef: string }[],
+): Promise<void> {
+  if (methods.length === 0) return;
+  await tx
+    .insert(discardedMethods)
+    .values(methods.map(({ methodRef }) => ({ methodRef, dueAt: atOnce })))
+    .onConflictDoNothing();
+}
+
+/** Passes over a method that a payment under way still needs. */
+export async function forgetDiscardedMethods({
+  db,
+  clock,
+  processor,
+}: PaymentContext): Promise<void> {
+  if (!processor) return;
+  const { methodRef: ref, dueAt } = discardedMethods;
+  const now = clock.now();
+  const uses = db.select().from(payments).where(eq(payments.methodRef, ref));
+  const taken = await db
+    .update(discardedMethods)
+    .set({ dueAt: addSeconds(now, forgetAgainAfterS) })
+    .where(isAmongDue(db, { id: ref, dueAt }, now, notExists(uses)))
+    .returning();
+  await Promise.all(
+    taken.map(async ({ methodRef }) => {
+      await processor.forgetMethod(methodRef);
+      await db.delete(discardedMethods).where(eq(ref, methodRef));
+    }),
   );
 }

@@ -5,7 +5,7 @@ import {
 } from '@cargo-ride/contract';
 import { pick } from 'es-toolkit';
 import { Hono } from 'hono';
-import type { PaymentMethodRow } from '../../core/db/schema';
+import { paymentSetups, type PaymentMethodRow } from '../../core/db/schema';
 import { limitBody } from '../../core/http/request';
 import { done, route } from '../../core/http/route';
 import type { HttpEnv } from '../../core/http/serve-routes';
@@ -13,11 +13,11 @@ import type { ServerModule } from '../../core/module';
 import { createRateLimit } from '../../core/rate-limits';
 import type { OrderContext } from '../orders/context';
 import { debtsOf, erasePayer, presentDebts } from './debts';
-import { forgetDiscardedMethods } from './discarded-methods';
-import { addMethod, beginSetup, deleteOldSetups } from './method-setups';
+import { addMethod, beginSetup } from './method-setups';
 import { payDebts } from './pay-debts';
 import {
   eraseMethods,
+  forgetDiscardedMethods,
   listMethods,
   removeMethod,
   setDefaultMethod,
@@ -88,8 +88,8 @@ export function paymentsModule(context: OrderContext): ServerModule {
         everyS: 2,
         run: () => forgetDiscardedMethods(context),
       },
-      { name: 'old set-ups', everyS: 60, run: () => deleteOldSetups(context) },
     ],
+    expiring: [paymentSetups.expiresAt],
     async eraseUser(tx, userId) {
       await eraseMethods(tx, userId);
       await erasePayer(tx, userId);

@@ -1,5 +1,7 @@
 import type { MethodType } from '@cargo-ride/contract';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { pick } from 'es-toolkit';
 import pTimeout from 'p-timeout';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
@@ -9,7 +11,7 @@ import {
   type Hold,
   type PaymentProcessor,
 } from '../../core/payment-processor';
-import { RefusalError } from '../../core/refusal';
+import { refusal, RefusalError } from '../../core/refusal';
 
 export interface PaymentContext extends Core {
   processor: PaymentProcessor | null;
@@ -29,25 +31,6 @@ export function processorFor(
   );
 }
 
-export const declined = (): RefusalError =>
-  new RefusalError(
-    'payment_declined',
-    'The payment method was declined. Choose another.',
-  );
-
-export const unavailable = (): RefusalError =>
-  new RefusalError(
-    'payment_unavailable',
-    'Cards and wallets cannot be used just now. Try again.',
-  );
-
-export const payerNeeded = (url: string): RefusalError =>
-  new RefusalError(
-    'payer_action_required',
-    'The payer must approve at `url`. Then send the same request again.',
-    { url },
-  );
-
 /** Awaits a call that a customer waits for, and turns its failure into a refusal. */
 export const forCustomer = <Answer>(
   { log }: PaymentContext,
@@ -55,7 +38,8 @@ export const forCustomer = <Answer>(
 ): Promise<Answer> =>
   pTimeout(call, { milliseconds: customerWaitS * 1000 }).catch(err => {
     log.warn({ err }, 'The payment processor failed or declined');
-    throw err instanceof PaymentDeclined ? declined() : unavailable();
+    const isDeclined = err instanceof PaymentDeclined;
+    throw refusal(isDeclined ? 'payment_declined' : 'payment_unavailable');
   });
 
 export function codeOfDecline(error: unknown): string {
@@ -81,17 +65,34 @@ export async function noteHoldRef(
 export async function authorize(
   db: Db,
   processor: PaymentProcessor,
-  { id, methodRef, amount, currency, payerLanguage, holdRef }: PaymentRow,
+  { id, methodRef, ...payment }: PaymentRow,
 ): Promise<Hold> {
   if (methodRef === null) throw new Error(`Payment ${id} has no method`);
   const hold = await processor.authorize({
+    ...pick(payment, ['amount', 'currency', 'payerLanguage', 'holdRef']),
     paymentId: id,
     methodRef,
-    amount,
-    currency,
-    payerLanguage,
-    holdRef,
   });
   await noteHoldRef(db, id, hold.holdRef);
   return hold;
 }
+
+const batchSize = 50;
+
+/** For an update that takes the rows longest due, passing over those that another instance is taking. */
+export const isAmongDue = (
+  db: Db,
+  { id, dueAt }: Record<'id' | 'dueAt', PgColumn>,
+  now: Date,
+  only?: SQL,
+): SQL =>
+  inArray(
+    id,
+    db
+      .select({ id })
+      .from(id.table)
+      .where(and(lte(dueAt, now), only))
+      .orderBy(dueAt)
+      .limit(batchSize)
+      .for('update', { skipLocked: true }),
+  );

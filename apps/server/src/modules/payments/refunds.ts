@@ -1,4 +1,5 @@
-import { and, eq, lte, ne } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, lte, ne, sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
 import { addSeconds } from '../../core/clock';
 import type { Db } from '../../core/db/database';
 import { onlyRow } from '../../core/db/rows';
@@ -8,10 +9,13 @@ import {
   type PaymentRow,
   type RepaymentRow,
 } from '../../core/db/schema';
-import { reviseOrder } from '../orders/order-store';
-import { isAmongDue } from './due-rows';
-import { refundedOfPayment } from './payment-views';
-import { codeOfDecline, type PaymentContext } from './processor-calls';
+import { lockOrder, reviseOrder } from '../orders/order-store';
+import { isPaid, refundedOfPayment } from './payment-views';
+import {
+  codeOfDecline,
+  isAmongDue,
+  type PaymentContext,
+} from './processor-calls';
 
 export const refundRetryS = 120;
 
@@ -32,7 +36,7 @@ export const changeRepayments = <Result>(
   });
 
 /** Returns the refund as it then stands. One that is still pending falls due again. */
-export async function sendRefund(
+async function sendRefund(
   { db, log, processor }: PaymentContext,
   refund: RepaymentRow,
 ): Promise<RepaymentRow> {
@@ -70,4 +74,91 @@ export async function sendDueRefunds(context: PaymentContext): Promise<void> {
     .where(isAmongDue(db, repayments, clock.now()))
     .returning();
   await Promise.all(taken.map(refund => sendRefund(context, refund)));
+}
+
+interface RefundRequest {
+  orderId: string;
+  /** Left out, any of the order's payments. */
+  paymentId?: string;
+  /** Left out, all that is left. */
+  amount?: number;
+}
+
+export type Refund = RepaymentRow & { isByHand: boolean };
+
+/** The newest first, each with what is neither paid back nor in dispute. */
+async function listRefundable(
+  db: Db,
+  { orderId, paymentId }: RefundRequest,
+): Promise<(PaymentRow & { left: number })[]> {
+  const isNamed = paymentId ? eq(payments.id, paymentId) : undefined;
+  const left = sql<number>`(${payments.amount} - coalesce(sum(${repayments.amount}), 0))::int`;
+  return db
+    .select({ ...getTableColumns(payments), left })
+    .from(payments)
+    .leftJoin(
+      repayments,
+      and(
+        eq(repayments.paymentId, payments.id),
+        ne(repayments.state, 'failed'),
+      ),
+    )
+    .where(and(eq(payments.orderId, orderId), isNamed, isPaid))
+    .groupBy(payments.id)
+    .having(gt(left, 0))
+    .orderBy(desc(payments.serial));
+}
+
+async function recordRefunds(
+  tx: Db,
+  { clock, processor }: PaymentContext,
+  request: RefundRequest,
+): Promise<Refund[]> {
+  await lockOrder(tx, request.orderId);
+  const refundable = await listRefundable(tx, request);
+  const most = sumBy(refundable, ({ left }) => left);
+  let rest = request.amount ?? most;
+  if (most === 0) throw new Error('Nothing paid is left to refund.');
+  if (rest > most) throw new Error(`At most ${most} cents are left to refund.`);
+
+  const refunds: Refund[] = [];
+  for (const payment of refundable) {
+    const amount = Math.min(rest, payment.left);
+    if (amount === 0) break;
+    const isByHand = payment.paidTo !== 'processor';
+    if (!isByHand && !processor)
+      throw new Error(
+        'This was paid through PayPal, whose settings are unset.',
+      );
+    const insertion = tx.insert(repayments).values({
+      paymentId: payment.id,
+      kind: 'refund',
+      amount,
+      createdAt: clock.now(),
+      state: isByHand ? 'done' : 'pending',
+      dueAt: isByHand ? null : addSeconds(clock.now(), refundRetryS),
+    });
+    const rows = await changeRepayments(tx, payment, () =>
+      insertion.returning(),
+    );
+    refunds.push({ ...onlyRow(rows), isByHand });
+    rest -= amount;
+  }
+  return refunds;
+}
+
+/** Each refund is stored before it is sent, so the server finishes one that is cut short. */
+export async function refundOrder(
+  context: PaymentContext,
+  request: RefundRequest,
+): Promise<Refund[]> {
+  const refunds = await context.db.transaction(tx =>
+    recordRefunds(tx, context, request),
+  );
+  return Promise.all(
+    refunds.map(async refund => ({
+      ...refund,
+      ...(await sendRefund(context, refund)),
+    })),
+  );
 }

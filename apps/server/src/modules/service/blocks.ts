@@ -3,7 +3,7 @@ import type { Core } from '../../core/core';
 import { builtOnce } from '../../core/db/built-once';
 import type { Db } from '../../core/db/database';
 import { blockedPhones, users } from '../../core/db/schema';
-import { RefusalError } from '../../core/refusal';
+import { refusal } from '../../core/refusal';
 
 const hashOf = (phone: string | SQLWrapper): SQL =>
   sql`sha256(convert_to(${phone}, 'UTF8'))`;
@@ -46,10 +46,5 @@ const blockOfUser = builtOnce(db =>
 
 export async function refuseIfBlocked(db: Db, userId: string): Promise<void> {
   const [block] = await blockOfUser(db).execute({ userId });
-  if (block) {
-    throw new RefusalError(
-      'account_blocked',
-      'The operator has blocked this number from ordering.',
-    );
-  }
+  if (block) throw refusal('account_blocked');
 }

@@ -1,14 +1,15 @@
 import { endpoints, type Point, type Service } from '@cargo-ride/contract';
 import type { Geocoder } from '@cargo-ride/geo/geocoder';
-import type { Region } from '@cargo-ride/geo/region';
+import { assertGraphsWhole, type Region } from '@cargo-ride/geo/region';
+import { addSeconds } from '../../core/clock';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
+import { proveFreeSpace } from '../../core/db/free-space';
 import { done, route } from '../../core/http/route';
 import type { ServerModule } from '../../core/module';
 import type { PaymentProcessor } from '../../core/payment-processor';
 import { cityAt, listServedCities } from '../cities/city-directory';
 import { browserAppFiles } from './browser-app';
-import { createHealthCheck } from './health';
 import { findOperator } from './operator';
 
 interface Offering {
@@ -40,6 +41,27 @@ async function describeService(
     attribution: [...credits].join(' · '),
     operator: await findOperator(db),
     demo,
+  };
+}
+
+// Anyone may ask, and each proof leaves a little for the database to clean up.
+const proofLastsS = 2;
+
+/** Rejects unless a quote can be routed and stored. */
+function createHealthCheck(
+  { db, clock, settings }: Core,
+  regions: Region[],
+): () => Promise<unknown> {
+  let proof: Promise<unknown> | undefined;
+  let staleAt = clock.now();
+  return async () => {
+    await assertGraphsWhole(regions);
+    await db.execute('select 1');
+    if (settings.databaseUrl && clock.now() >= staleAt) {
+      staleAt = addSeconds(clock.now(), proofLastsS);
+      proof = proveFreeSpace(db);
+    }
+    return proof;
   };
 }
 

@@ -19,7 +19,7 @@ import {
   startMockPayPal,
   type MockPayPal,
 } from '../../../modules/payments/paypal/testing/mock-paypal';
-import { refundOrder } from '../../../modules/payments/refund-order';
+import { refundOrder } from '../../../modules/payments/refunds';
 import { startTestServer, type TestServer } from '../../../testing/test-server';
 import { audit } from './audit';
 import { seededChance } from './chance';

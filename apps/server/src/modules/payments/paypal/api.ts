@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { z } from 'zod';
 import { PaymentDeclined } from '../../../core/payment-processor';
-import type { PayPalSettings } from '../../../core/paypal-settings';
+import type { PayPalSettings } from '../../../core/settings';
 
 export const linksSchema = z
   .array(z.object({ rel: z.string(), href: z.string() }))

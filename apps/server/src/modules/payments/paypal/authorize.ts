@@ -1,4 +1,5 @@
 import { payerPage } from '@cargo-ride/contract';
+import { decimalText } from '../../../core/money';
 import {
   applePayRef,
   PaymentDeclined,
@@ -6,16 +7,15 @@ import {
   type HoldRequest,
 } from '../../../core/payment-processor';
 import { asDecline, linkTo, type PayPalApi, type PayPalError } from './api';
-import { toPayPalMoney } from './money';
-import { lookUp, orderSchema, type PayPalOrder } from './orders';
+import { lookUp, orderSchema, toPayPalMoney, type PayPalOrder } from './orders';
 import { walletExperience, wayBack } from './payer';
 import { splitRef } from './vault';
 
+type HoldAsked = HoldRequest & { publicUrl: string };
+
 /** Apple Pay has none: its sheet adds one to the order. */
-function paymentSourceOf(
-  { methodRef, payerLanguage }: HoldRequest,
-  publicUrl: string,
-): object | undefined {
+function paymentSourceOf(request: HoldAsked): object | undefined {
+  const { methodRef, payerLanguage, publicUrl } = request;
   if (methodRef === applePayRef) return undefined;
   const { type, vaultId: vault_id } = splitRef(methodRef);
   const language = payerLanguage ?? 'en';
@@ -54,15 +54,14 @@ async function readReply(api: PayPalApi, reply: unknown): Promise<PayPalOrder> {
 
 async function createOrder(
   api: PayPalApi,
-  publicUrl: string,
-  request: HoldRequest,
+  request: HoldAsked,
 ): Promise<PayPalOrder> {
   const order = {
     intent: 'AUTHORIZE',
     purchase_units: [
       { custom_id: request.paymentId, amount: toPayPalMoney(request) },
     ],
-    payment_source: paymentSourceOf(request, publicUrl),
+    payment_source: paymentSourceOf(request),
   };
   const reply = await api
     .post('/v2/checkout/orders', order, `hold-${request.paymentId}`)
@@ -96,33 +95,31 @@ async function carryOn(
 
 function payerUrlOf(
   order: PayPalOrder,
-  request: HoldRequest,
-  publicUrl: string,
+  request: HoldAsked,
 ): string | undefined {
   if (request.methodRef !== applePayRef) return payerLinkOf(order);
   const page = payerPage({
     step: 'apple_pay',
     order: order.id,
-    total: toPayPalMoney(request).value,
+    total: decimalText(request),
     currency: request.currency,
     lang: request.payerLanguage ?? 'en',
   });
-  return publicUrl + page;
+  return request.publicUrl + page;
 }
 
 export async function authorize(
   api: PayPalApi,
-  publicUrl: string,
-  request: HoldRequest,
+  request: HoldAsked,
 ): Promise<Hold> {
   // A hold that was captured must never be taken for a declined one, so a failed look-up stays unknown.
   let order = request.holdRef
     ? await lookUp(api, request.holdRef)
-    : await createOrder(api, publicUrl, request);
+    : await createOrder(api, request);
   if (!order.authorization) {
     if (order.challenge === 'failed')
       throw new PaymentDeclined('verification_failed');
-    if (!awaitsPayer(order) || !payerUrlOf(order, request, publicUrl))
+    if (!awaitsPayer(order) || !payerUrlOf(order, request))
       order = await carryOn(api, order);
   }
 
@@ -132,7 +129,7 @@ export async function authorize(
     throw new PaymentDeclined(`authorization_${status.toLowerCase()}`);
   if (order.authorization)
     return { holdRef, state: status === 'PENDING' ? 'pending' : 'held' };
-  const url = payerUrlOf(order, request, publicUrl);
+  const url = payerUrlOf(order, request);
   return url
     ? { holdRef, state: 'needs_payer', url }
     : { holdRef, state: 'pending' };

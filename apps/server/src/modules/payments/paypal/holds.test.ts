@@ -2,13 +2,12 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { endpoints, timing } from '@cargo-ride/contract';
 import { describe, expect, test } from 'vitest';
-import { readPayPalSettings } from '../../../core/paypal-settings';
 import { readSettings } from '../../../core/settings';
 import { scratchDir } from '../../../testing/scratch-dir';
+import { safeRepeatS } from '../../orders/settlement';
 import { refusal } from '../../orders/testing/fleet';
-import { forgetAgainAfterS } from '../discarded-methods';
-import { safeRepeatS } from '../due-payments';
 import { payerPatienceS, unclaimedHoldLifetimeS } from '../holds';
+import { forgetAgainAfterS } from '../payment-methods';
 import { appleDomainFile, checkPayPal, createPayPal } from './paypal';
 import { departuresOf, hasOpenApi } from './testing/open-api';
 import { publicUrl, usePayPalFleet } from './testing/paypal-fleet';
@@ -32,7 +31,7 @@ test.runIf(hasOpenApi)('the mock notices what the OpenAPI files forbid', () => {
 });
 
 test('the check proves the credentials and the webhook', async () => {
-  const settings = readPayPalSettings(fleet.mock.settingsFor(publicUrl))!;
+  const settings = readSettings(fleet.mock.settingsFor(publicUrl)).paypal!;
   const check = (change = {}) => checkPayPal({ ...settings, ...change });
   await expect(check({ clientSecret: 'no' })).rejects.toThrow(
     /Signing in.*401/,
@@ -46,10 +45,8 @@ test('the check proves the credentials and the webhook', async () => {
 });
 
 test('the settings come all together or not at all', () => {
-  expect(readPayPalSettings({ PUBLIC_URL: 'for something else' })).toBeNull();
-  expect(() => readPayPalSettings({ PAYPAL_CLIENT_ID: 'id' })).toThrow(
-    'PUBLIC_URL',
-  );
+  expect(readSettings({ PUBLIC_URL: 'for something else' }).paypal).toBeNull();
+  expect(() => readSettings({ PAYPAL_CLIENT_ID: 'id' })).toThrow('PUBLIC_URL');
 });
 
 test("Apple's domain file is served once it is there", async () => {

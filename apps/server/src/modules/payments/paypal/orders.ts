@@ -1,6 +1,12 @@
 import { z } from 'zod';
+import { decimalText, type Money } from '../../../core/money';
 import { linksSchema, type PayPalApi } from './api';
 import { challengedCardSchema, challengeResultOf } from './payer';
+
+export const toPayPalMoney = (money: Money): object => ({
+  currency_code: money.currency,
+  value: decimalText(money),
+});
 
 export const transferSchema = z.object({
   id: z.string(),

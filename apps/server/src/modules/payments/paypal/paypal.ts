@@ -10,8 +10,7 @@ import { difference } from 'es-toolkit';
 import { Hono, type MiddlewareHandler } from 'hono';
 import { z } from 'zod';
 import type { PaymentProcessor } from '../../../core/payment-processor';
-import type { PayPalSettings } from '../../../core/paypal-settings';
-import type { Settings } from '../../../core/settings';
+import type { PayPalSettings, Settings } from '../../../core/settings';
 import { webhookPath } from '../payments.routes';
 import { createPayPalApi, hasStatus } from './api';
 import { authorize } from './authorize';
@@ -52,7 +51,7 @@ export function createPayPal(
       ),
     ...createVault(api, publicUrl),
     ...createTransfers(api),
-    authorize: request => authorize(api, publicUrl, request),
+    authorize: request => authorize(api, { ...request, publicUrl }),
     readEvent: (body, headers) => readEvent(api, webhookId, body, headers),
   };
 }

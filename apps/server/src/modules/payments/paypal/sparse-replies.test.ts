@@ -1,7 +1,7 @@
 import { omit, pick } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { refusal } from '../../orders/testing/fleet';
-import { refundOrder } from '../refund-order';
+import { refundOrder } from '../refunds';
 import { challengeResultOf } from './payer';
 import { completedCents, type Json } from './testing/books';
 import { usePayPalFleet } from './testing/paypal-fleet';

@@ -2,8 +2,7 @@ import { endpoints, type Order } from '@cargo-ride/contract';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { repayments } from '../../../core/db/schema';
-import { refundOrder } from '../refund-order';
-import { refundRetryS } from '../refunds';
+import { refundOrder, refundRetryS } from '../refunds';
 import { completedCents } from './testing/books';
 import { usePayPalFleet } from './testing/paypal-fleet';
 

@@ -4,9 +4,9 @@ import {
   type Progress,
 } from '../../../core/payment-processor';
 import { asDecline, hasStatus, unlessGone, type PayPalApi } from './api';
-import { toPayPalMoney } from './money';
 import {
   lookUp,
+  toPayPalMoney,
   transferSchema,
   type PayPalOrder,
   type Transfer,

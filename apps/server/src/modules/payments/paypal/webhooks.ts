@@ -1,14 +1,21 @@
 import { idSchema } from '@cargo-ride/contract';
 import { attempt, mapValues } from 'es-toolkit';
 import { z } from 'zod';
+import { decimalsOf } from '../../../core/money';
 import type { ProcessorEvent } from '../../../core/payment-processor';
 import { RefusalError } from '../../../core/refusal';
 import { hasStatus, linksSchema, linkTo, type PayPalApi } from './api';
-import { amountSchema } from './money';
 
 type Reader = z.ZodType<ProcessorEvent>;
 
 const ourId = idSchema.optional().catch(undefined);
+
+/** Minor units. A reversal's sum comes with a minus sign. */
+const amountSchema = z
+  .object({ currency_code: z.string(), value: z.string() })
+  .transform(({ currency_code, value }) =>
+    Math.round(Math.abs(Number(value)) * 10 ** decimalsOf(currency_code)),
+  );
 
 const change = z
   .object({
