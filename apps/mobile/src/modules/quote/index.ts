@@ -1,1 +1,1 @@
-export { useLeftBooking } from './hooks/use-left-booking.hook';
+export { leaveBooking } from './store/order.thunks';

@@ -1,7 +1,7 @@
 import type { Point } from '@cargo-ride/contract';
 import { decode } from '@mapbox/polyline';
 import { fitBounds } from '@math.gl/web-mercator';
-import type { DrawnRoute, RouteLines, Viewpoint } from './map.types';
+import type { Camera, DrawnRoute, RouteLines, Viewpoint } from './map.types';
 
 export interface Size {
   width: number;
@@ -25,13 +25,15 @@ const corner = (
   extreme(...points.map(point => point.lat)),
 ];
 
-/** The closest view of all the points. On a small map the padding gives way. */
-export function viewpointFitting(
-  points: Point[],
+/** For a camera that fits points, the closest view of them and the road. On a small map the padding gives way. */
+export function viewpointOf(
+  camera: Camera,
+  road: Point[],
   { width, height }: Size,
   padding: number,
-  maxZoom = closestFitZoom,
 ): Viewpoint {
+  if (!('fit' in camera)) return camera;
+  const points = [...camera.fit, ...road];
   const room = Math.min(padding, width / 5, height / 6);
   const { latitude, longitude, zoom } = fitBounds({
     width,
@@ -43,7 +45,7 @@ export function viewpointFitting(
       right: room,
       bottom: room + Math.min(creditHeight, height / 4),
     },
-    maxZoom,
+    maxZoom: camera.maxZoom ?? closestFitZoom,
   });
   return { centre: { lat: latitude, lng: longitude }, zoom };
 }

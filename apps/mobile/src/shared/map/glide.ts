@@ -1,41 +1,28 @@
 import { timing } from '@cargo-ride/contract';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Animated, Easing } from 'react-native';
-import type { VehiclePin } from './map.types';
+import type { Glide, VehiclePin } from './map.types';
 
 const longestGlideMs = timing.idleFixIntervalS * 1000;
 const longestTurnMs = 800;
 
-interface Pace {
-  duration: number;
-  easing: (progress: number) => number;
-  useNativeDriver: false;
-}
-
 // Eased legs would make the van brake at every fix. Markers take no native driver.
-const steadily = (duration: number): Pace => ({
-  duration,
-  easing: Easing.linear,
-  useNativeDriver: false,
-});
+const steadily = { easing: Easing.linear, useNativeDriver: false };
 
 /** The angle nearest to `from` that points at `heading`: from 350 to 10 it is 370. */
 const turnTowards = (from: number, heading: number): number =>
   heading + 360 * Math.round((from - heading) / 360);
 
-/**
- * Moves a vehicle from wherever it is drawn to each newer fix, taking as long
- * as the fix took to come. Returns its rotation.
- */
-export function useGlide(
-  vehicle: VehiclePin,
-  moveTo: (fix: VehiclePin, pace: Pace) => Animated.CompositeAnimation,
-): Animated.Value {
-  const [rotation] = useState(() => new Animated.Value(vehicle.heading));
+/** Moves a vehicle from wherever it is drawn to each newer fix, taking as long as the fix took to come. */
+export function useGlide(vehicle: VehiclePin): Glide {
+  const [glide] = useState(() => ({
+    position: new Animated.ValueXY({ x: vehicle.lng, y: vehicle.lat }),
+    rotation: new Animated.Value(vehicle.heading),
+    firstHeading: vehicle.heading,
+  }));
   const target = useRef(vehicle);
   const leg = useRef<Animated.CompositeAnimation>(null);
   const legEndsAt = useRef(0);
-  const move = useEffectEvent(moveTo);
 
   useEffect(() => {
     const gapMs = Math.min(vehicle.at - target.current.at, longestGlideMs);
@@ -47,16 +34,21 @@ export function useGlide(
     target.current = { ...vehicle, heading };
     leg.current?.stop();
     leg.current = Animated.parallel([
-      move(vehicle, steadily(duration)),
-      Animated.timing(rotation, {
-        ...steadily(Math.min(duration, longestTurnMs)),
+      Animated.timing(glide.position, {
+        ...steadily,
+        duration,
+        toValue: { x: vehicle.lng, y: vehicle.lat },
+      }),
+      Animated.timing(glide.rotation, {
+        ...steadily,
+        duration: Math.min(duration, longestTurnMs),
         toValue: heading,
       }),
     ]);
     leg.current.start();
-  }, [vehicle, rotation]);
+  }, [vehicle, glide]);
 
   useEffect(() => () => leg.current?.stop(), []);
 
-  return rotation;
+  return glide;
 }

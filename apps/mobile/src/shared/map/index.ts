@@ -1,2 +1,2 @@
-export { MapView } from './map-view.component';
+export { MapView, type MapViewProps } from './map-view.component';
 export type { Camera, DoorPin, VehiclePin } from './map.types';

@@ -9,7 +9,6 @@ import {
   MapLibreContext,
   useMapLibre,
 } from './maplibre/use-map-libre.hook.web';
-import { useTileRecovery } from './maplibre/use-tile-recovery.hook.web';
 
 export function MapCanvas({
   viewpoint,
@@ -41,7 +40,6 @@ export function MapCanvas({
     touchPitch: false,
   });
   const map = mapLibre?.map;
-  useTileRecovery(map);
 
   useEffect(() => {
     map?.getCanvas().setAttribute('aria-label', title);

@@ -1,25 +1,13 @@
-import type { Point } from '@cargo-ride/contract';
-import { useState, type ReactElement } from 'react';
-import {
-  AnimatedRegion,
-  Marker,
-  MarkerAnimated,
-  type Region,
-} from 'react-native-maps';
-import { useGlide } from './glide';
+import type { ReactElement } from 'react';
+import { MarkerAnimated } from 'react-native-maps';
 import { toLatLng, toPoint } from './google/coordinates';
-import type { MapMarkerProps, VehicleMarkerProps } from './map.types';
+import type { MapMarkerProps } from './map.types';
 
 const anchors = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 
-const toRegion = (point: Point): Region => ({
-  ...toLatLng(point),
-  latitudeDelta: 0,
-  longitudeDelta: 0,
-});
-
 export function MapMarker({
   point,
+  glide,
   label,
   anchor = 'center',
   zIndex,
@@ -28,38 +16,21 @@ export function MapMarker({
   children,
 }: MapMarkerProps): ReactElement {
   return (
-    <Marker
+    <MarkerAnimated
       accessibilityLabel={label}
-      coordinate={toLatLng(point)}
+      // `animateMarkerToCoordinate` jumps on iOS.
+      coordinate={
+        glide
+          ? { latitude: glide.position.y, longitude: glide.position.x }
+          : toLatLng(point)
+      }
+      rotation={glide?.rotation}
+      flat={!!glide}
       anchor={anchors[anchor]}
       zIndex={zIndex}
       onPress={onPress}
       draggable={!!onDragEnd}
       onDragEnd={event => onDragEnd?.(toPoint(event.nativeEvent.coordinate))}
-    >
-      {children}
-    </Marker>
-  );
-}
-
-export function VehicleMarker({
-  vehicle,
-  label,
-  children,
-}: VehicleMarkerProps): ReactElement {
-  const [region] = useState(() => new AnimatedRegion(toRegion(vehicle)));
-  // `animateMarkerToCoordinate` jumps on iOS. The types ask for a `toValue` that is never read.
-  const rotation = useGlide(vehicle, (fix, pace) =>
-    region.timing({ ...pace, ...toRegion(fix), toValue: 0 }),
-  );
-  return (
-    <MarkerAnimated
-      flat
-      accessibilityLabel={label}
-      coordinate={{ latitude: region.latitude, longitude: region.longitude }}
-      rotation={rotation}
-      anchor={anchors.center}
-      zIndex={1}
     >
       {children}
     </MarkerAnimated>

@@ -1,61 +1,52 @@
-import type { Point } from '@cargo-ride/contract';
-import type { Marker, MarkerOptions } from 'maplibre-gl';
-import {
-  use,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { use, useEffect, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 import { Touchable } from '../ui';
-import { useGlide } from './glide';
-import type { MapMarkerProps, VehicleMarkerProps } from './map.types';
+import type { MapMarkerProps } from './map.types';
 import { MapLibreContext } from './maplibre/use-map-libre.hook.web';
 
-function useMarker(
-  { lat, lng }: Point,
-  options: MarkerOptions,
+export function MapMarker({
+  point: { lat, lng },
+  glide,
+  label,
+  anchor = 'center',
   zIndex = 0,
-): Marker {
+  onDragEnd,
+  onPress,
+  children,
+}: MapMarkerProps): ReactElement {
   const mapLibre = use(MapLibreContext);
   if (!mapLibre) throw new Error('A marker must be inside a map');
   const [marker] = useState(() => {
     const element = document.createElement('div');
     element.style.zIndex = String(zIndex);
-    return new mapLibre.Marker({ ...options, element }).setLngLat({ lat, lng });
+    return new mapLibre.Marker({
+      element,
+      anchor,
+      draggable: !!onDragEnd,
+      rotation: glide?.firstHeading,
+      rotationAlignment: glide ? 'map' : 'auto',
+      subpixelPositioning: !!glide,
+    }).setLngLat({ lat, lng });
   });
+
   useEffect(() => {
     marker.addTo(mapLibre.map);
     return () => void marker.remove();
   }, [marker, mapLibre]);
-  return marker;
-}
-
-const drawIn = (marker: Marker, label: string, mark: ReactNode): ReactElement =>
-  createPortal(
-    <View role="img" aria-label={label}>
-      {mark}
-    </View>,
-    marker.getElement(),
-  );
-
-export function MapMarker({
-  point,
-  label,
-  anchor = 'center',
-  zIndex,
-  onDragEnd,
-  onPress,
-  children,
-}: MapMarkerProps): ReactElement {
-  const marker = useMarker(point, { anchor, draggable: !!onDragEnd }, zIndex);
-  const { lat, lng } = point;
 
   useEffect(() => {
-    marker.setLngLat({ lat, lng });
-  }, [marker, lat, lng]);
+    if (!glide) marker.setLngLat({ lat, lng });
+  }, [marker, glide, lat, lng]);
+
+  useEffect(() => {
+    glide?.position.addListener(({ x, y }) => marker.setLngLat([x, y]));
+    glide?.rotation.addListener(({ value }) => marker.setRotation(value));
+    return () => {
+      glide?.position.removeAllListeners();
+      glide?.rotation.removeAllListeners();
+    };
+  }, [marker, glide]);
 
   useEffect(
     () =>
@@ -64,40 +55,16 @@ export function MapMarker({
     [marker, onDragEnd],
   );
 
-  if (!onPress) return drawIn(marker, label, children);
   return createPortal(
-    <Touchable label={label} onPress={onPress}>
-      {children}
-    </Touchable>,
+    onPress ? (
+      <Touchable label={label} onPress={onPress}>
+        {children}
+      </Touchable>
+    ) : (
+      <View role="img" aria-label={label}>
+        {children}
+      </View>
+    ),
     marker.getElement(),
   );
-}
-
-const toXY = ({ lat, lng }: Point) => ({ x: lng, y: lat });
-
-export function VehicleMarker({
-  vehicle,
-  label,
-  children,
-}: VehicleMarkerProps): ReactElement {
-  const marker = useMarker(vehicle, {
-    rotation: vehicle.heading,
-    rotationAlignment: 'map',
-    subpixelPositioning: true,
-  });
-  const [position] = useState(() => new Animated.ValueXY(toXY(vehicle)));
-  const rotation = useGlide(vehicle, (fix, pace) =>
-    Animated.timing(position, { ...pace, toValue: toXY(fix) }),
-  );
-
-  useEffect(() => {
-    position.addListener(({ x, y }) => marker.setLngLat([x, y]));
-    rotation.addListener(({ value }) => marker.setRotation(value));
-    return () => {
-      position.removeAllListeners();
-      rotation.removeAllListeners();
-    };
-  }, [marker, position, rotation]);
-
-  return drawIn(marker, label, children);
 }

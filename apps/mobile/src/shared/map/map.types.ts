@@ -1,5 +1,6 @@
 import type { Point, Route } from '@cargo-ride/contract';
 import type { ReactNode } from 'react';
+import type { Animated } from 'react-native';
 import type { IconName } from '../ui';
 
 export interface Viewpoint {
@@ -47,8 +48,18 @@ export interface MapCanvasProps {
   children: ReactNode;
 }
 
+/** A vehicle on its way from fix to fix. */
+export interface Glide {
+  /** `x` is the longitude, and `y` the latitude. */
+  position: Animated.ValueXY;
+  rotation: Animated.Value;
+  firstHeading: number;
+}
+
 export interface MapMarkerProps {
   point: Point;
+  /** Moves and turns the marker, which then only starts at `point`. */
+  glide?: Glide;
   label: string;
   anchor?: 'center' | 'bottom';
   /** Higher ones are drawn on top, and take a tap first. */
@@ -56,11 +67,5 @@ export interface MapMarkerProps {
   /** Makes the marker draggable. */
   onDragEnd?: (point: Point) => void;
   onPress?: () => void;
-  children: ReactNode;
-}
-
-export interface VehicleMarkerProps {
-  vehicle: VehiclePin;
-  label: string;
   children: ReactNode;
 }

@@ -1,5 +1,6 @@
-import { maxLength, stopRoleSchema } from '@cargo-ride/contract';
-import type { ReactElement } from 'react';
+import { maxLength, type StopRole } from '@cargo-ride/contract';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorText } from '../../../shared/i18n';
 import {
@@ -11,33 +12,86 @@ import {
   Stack,
   Text,
 } from '../../../shared/ui';
-import type { MessageReading } from '../hooks/use-message-reading.hook';
+import { useOrigin } from '../hooks/use-origin.hook';
+import { messageQuery } from '../repositories/places.repository';
 import { joinParts, writeWithTown } from '../rules/address-text';
-import { fromMessage } from '../rules/choice';
+import {
+  castOf,
+  roleFor,
+  stopsOf,
+  swapped,
+  withOther,
+  type Cast,
+  type CastStop,
+} from '../rules/message';
 import { StopSummary } from './stop-summary.component';
 
-export function MessageSheet({
-  reading,
-}: {
-  reading: MessageReading;
-}): ReactElement {
+/** The server reads few long messages a minute, so edits are sent once the typing pauses. */
+const editPauseMs = 400;
+
+export interface MessageSheetProps {
+  /** Opens the sheet. */
+  pasted?: string;
+  inHand: StopRole;
+  onConfirm: (stops: CastStop[]) => void;
+  onClose: () => void;
+}
+
+/** Nothing from a pasted message leaves the sheet until the customer confirms it. */
+export function MessageSheet(props: MessageSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { cast, notice, error, isCurrent } = reading;
-  const stops = stopRoleSchema.options.flatMap(role =>
-    cast[role] ? { role, stop: fromMessage(cast[role]) } : [],
-  );
   return (
-    <Sheet {...reading.sheet} title={t('address.message.title')}>
+    <Sheet
+      open={props.pasted !== undefined}
+      onClose={props.onClose}
+      title={t('address.message.title')}
+    >
+      <Reading key={props.pasted} {...props} />
+    </Sheet>
+  );
+}
+
+function Reading({
+  pasted = '',
+  inHand,
+  onConfirm,
+}: MessageSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [{ text, pauseMs }, setMessage] = useState({
+    text: pasted,
+    pauseMs: 0,
+  });
+  const [recast, setRecast] = useState<Cast>();
+  const isTooLong = text.length > maxLength.message;
+  const isReadable = !!text.trim() && !isTooLong;
+  const { data, error, isSuccess, isPlaceholderData, refetch } = useQuery({
+    ...messageQuery(text, useOrigin(inHand).assumed, pauseMs),
+    enabled: isReadable,
+    placeholderData: isReadable ? keepPreviousData : undefined,
+    networkMode: 'always',
+    refetchOnReconnect: true,
+  });
+  const isCurrent = isSuccess && !isPlaceholderData;
+  const cast = recast ?? castOf(data ?? { stops: [], others: [] }, inHand);
+  const stops = stopsOf(cast);
+
+  function edit(next: string): void {
+    setMessage({ text: next, pauseMs: text ? editPauseMs : 0 });
+    setRecast(undefined);
+  }
+
+  return (
+    <>
       <Field
         multiline
         numberOfLines={4}
         labelHidden
         label={t('address.message.field')}
         placeholder={t('address.message.placeholder')}
-        value={reading.text}
-        onChangeText={reading.read}
+        value={text}
+        onChangeText={edit}
         error={
-          reading.isTooLong
+          isTooLong
             ? t('address.message.tooLong', { limit: maxLength.message })
             : undefined
         }
@@ -46,11 +100,11 @@ export function MessageSheet({
         <Notice
           tone="danger"
           text={errorText(error)}
-          action={{ label: t('common.retry'), onPress: reading.retry }}
+          action={{ label: t('common.retry'), onPress: refetch }}
         />
       )}
-      {notice && <Notice tone="warning" text={t('address.shortLink')} />}
-      {isCurrent && !notice && stops.length === 0 && (
+      {data?.notice && <Notice tone="warning" text={t('address.shortLink')} />}
+      {isCurrent && !data.notice && stops.length === 0 && (
         <Notice
           tone="neutral"
           text={t(
@@ -60,8 +114,8 @@ export function MessageSheet({
           )}
         />
       )}
-      {stops.map(({ role, stop }) => (
-        <StopSummary key={role} role={role} stop={stop} />
+      {stops.map(stop => (
+        <StopSummary key={stop.role} role={stop.role} stop={stop} />
       ))}
       {cast.others.length > 0 && (
         <Stack>
@@ -76,10 +130,10 @@ export function MessageSheet({
               title={writeWithTown(other.place)}
               subtitle={joinParts([
                 t(`address.message.why.${other.why}`),
-                t(`address.message.useAs.${reading.roleFor(other)}`),
+                t(`address.message.useAs.${roleFor(other, cast, inHand)}`),
               ])}
               disabled={!isCurrent}
-              onPress={() => reading.take(other)}
+              onPress={() => setRecast(withOther(cast, other, inHand))}
             />
           ))}
         </Stack>
@@ -91,7 +145,7 @@ export function MessageSheet({
             icon="swap-vertical"
             label={t('address.search.swap')}
             disabled={!isCurrent}
-            onPress={reading.swap}
+            onPress={() => setRecast(swapped(cast))}
           />
           <Button
             label={t(
@@ -100,10 +154,10 @@ export function MessageSheet({
                 : 'address.message.useOne',
             )}
             disabled={!isCurrent}
-            onPress={reading.confirm}
+            onPress={() => onConfirm(stops)}
           />
         </>
       )}
-    </Sheet>
+    </>
   );
 }

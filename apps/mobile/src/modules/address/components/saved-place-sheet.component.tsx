@@ -40,7 +40,7 @@ function NamingForm({
 }: SavedPlaceSheetProps & { stop: PlacedStop }): ReactElement {
   const { t } = useTranslation();
   const details = detailsOf(stop, useFormat());
-  const { control, isSaving, error, save } = usePlaceSaving(saved, onClose);
+  const { control, isSaving, error, save } = usePlaceSaving(onClose, saved);
 
   return (
     <>

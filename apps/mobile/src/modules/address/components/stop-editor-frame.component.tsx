@@ -4,13 +4,20 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MapView, type DoorPin } from '../../../shared/map';
 import { createStyles } from '../../../shared/theme';
-import { MapFrame, Row, Stack, Text, type IconName } from '../../../shared/ui';
+import {
+  MapFrame,
+  Notice,
+  Row,
+  Stack,
+  Text,
+  type IconName,
+} from '../../../shared/ui';
 import type { StopEditor } from '../hooks/use-stop-editor.hook';
 import { joinParts, localityOf, nameOf } from '../rules/address-text';
+import { isAboutSearch } from '../rules/choice';
 import { isAtDoor } from '../rules/doors';
-import { describeEntrance } from '../rules/wording';
+import { describeEntrance, questionOf } from '../rules/wording';
 import { DetailsFields } from './details-fields.component';
-import { PinNotice } from './pin-notice.component';
 
 const doorIcons: Record<Entrance['kind'], IconName> = {
   staircase: 'enter-outline',
@@ -88,6 +95,49 @@ export function StopEditorFrame({
         onChangeUnit={editor.followUnit}
       />
     </MapFrame>
+  );
+}
+
+/** Says why the pin needs a look, or what moving it did. */
+function PinNotice({
+  editor: { place, doubt, left, doors, keepAddress },
+  onSeeOthers,
+}: Pick<StopEditorFrameProps, 'editor' | 'onSeeOthers'>): ReactElement {
+  const { t } = useTranslation();
+
+  if (left) {
+    const address = nameOf(left);
+    return (
+      <Notice
+        tone="warning"
+        text={t('address.details.relabelled', { address })}
+        action={{
+          label: t('address.details.keep', { address }),
+          onPress: keepAddress,
+        }}
+      />
+    );
+  }
+  const seeOthers = {
+    label: t('address.doubt.seeOthers'),
+    onPress: onSeeOthers,
+  };
+  return doubt ? (
+    <Notice
+      tone="warning"
+      text={questionOf(t, place, doubt)}
+      action={isAboutSearch(doubt) ? seeOthers : undefined}
+    />
+  ) : (
+    <Notice
+      tone="neutral"
+      icon="move"
+      text={t(
+        doors.length > 0
+          ? 'address.details.pickDoor'
+          : 'address.details.howToMove',
+      )}
+    />
   );
 }
 

@@ -16,7 +16,6 @@ export interface PlaceSaving {
   control: Control<Pick<NewSavedPlace, 'name'>>;
   isRenamed: boolean;
   isSaving: boolean;
-  isSaved: boolean;
   error: Error | null;
   /** Does nothing until the place has a name. */
   save: (stop: PlacedStop) => void;
@@ -24,8 +23,8 @@ export interface PlaceSaving {
 
 /** Names a stop and saves it once, however often Save is tapped. */
 export function usePlaceSaving(
+  onSuccess: () => void,
   saved?: SavedPlace,
-  onSuccess?: () => void,
 ): PlaceSaving {
   const [mutationFn] = useState(() => placeSaver(saved?.id));
   const { control, handleSubmit, formState } = useForm({
@@ -38,7 +37,6 @@ export function usePlaceSaving(
     control,
     isRenamed: formState.isDirty,
     isSaving: saving.isPending,
-    isSaved: saving.isSuccess,
     error: saving.error,
     save: stop =>
       void handleSubmit(({ name }) =>

@@ -37,6 +37,7 @@ export interface StopEditor {
   /** The staircase and flat, as they are typed. */
   unit: string;
   isChanged: boolean;
+  isFinished: boolean;
   /** The middle of a town is no door, and a pin needs its name. */
   isReady: boolean;
   movePin: (point: Point) => void;
@@ -47,6 +48,8 @@ export interface StopEditor {
   replaceAddress: (found: Choice) => void;
   /** Makes a handler that is given the whole edited stop, once it is valid. */
   submitTo: (use: (stop: PlacedStop) => void) => () => void;
+  /** Leaves the screen without asking about the edit. */
+  finish: (leave: () => void) => void;
 }
 
 interface Edit {
@@ -94,6 +97,12 @@ export function useStopEditor(stop?: Choice, near?: Point): StopEditor {
   const doors = useQuery(doorsQuery(named)).data ?? [];
   const unit = useWatch({ control: form.control, name: 'unit' });
 
+  const [exit, setExit] = useState<{ leave: () => void }>();
+  // In an effect, so that the screen's guard has been lifted by then.
+  useEffect(() => {
+    exit?.leave();
+  }, [exit]);
+
   return {
     camera: cameraOn(original?.place, firstDoors, first.near),
     place,
@@ -103,6 +112,7 @@ export function useStopEditor(stop?: Choice, near?: Point): StopEditor {
     left: left?.place,
     form,
     isChanged: isMoved || original !== first.stop || form.isDirty,
+    isFinished: !!exit,
     isReady: !isNaming && place.precision !== 'area',
     movePin: to => setEdit({ ...edit, pin: to }),
     pickDoor(door) {
@@ -128,5 +138,6 @@ export function useStopEditor(stop?: Choice, near?: Point): StopEditor {
       form.submitTo(({ unit: typed, ...details }) =>
         handler({ place: { ...place, unit: typed }, ...details }),
       ),
+    finish: leave => setExit(earlier => earlier ?? { leave }),
   };
 }

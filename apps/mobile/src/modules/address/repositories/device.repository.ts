@@ -8,8 +8,8 @@ import type { Choice } from '../rules/choice';
 import { doubtAboutFix } from '../rules/device-stop';
 import { pointNameQuery } from './places.repository';
 
-/** Either a `place` or a `failure`. */
-type DeviceWhereabouts = Partial<Choice> & { failure?: LocationFailure };
+/** One or the other. */
+type DeviceWhereabouts = { fix?: Choice; failure?: LocationFailure };
 
 const fixLifetimeMs = timing.fixLifetimeS * 1000;
 
@@ -18,10 +18,8 @@ export const deviceQuery = queryOptions({
   async queryFn({ client }): Promise<DeviceWhereabouts> {
     const result = await locateDevice();
     if (result.status !== 'found') return { failure: result.status };
-    return {
-      place: await client.fetchQuery(pointNameQuery(result.fix)),
-      doubt: doubtAboutFix(result.fix.accuracyM),
-    };
+    const place = await client.fetchQuery(pointNameQuery(result.fix));
+    return { fix: { place, doubt: doubtAboutFix(result.fix.accuracyM) } };
   },
   networkMode: 'always',
   refetchOnMount: false,

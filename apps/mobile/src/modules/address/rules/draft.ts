@@ -32,6 +32,12 @@ export const textOf = ({ chosen, text }: DraftStop): string =>
 export const settledStopOf = ({ chosen }: DraftStop): PlacedStop | undefined =>
   chosen && !chosen.doubt ? stopOf(chosen) : undefined;
 
+/** The settled stops that the customer chose, and not the phone. */
+export const pickedStopsOf = ({ pickup, dropoff }: Draft): PlacedStop[] =>
+  [pickup, dropoff]
+    .filter(stop => !stop.followsDevice)
+    .flatMap(stop => settledStopOf(stop) ?? []);
+
 /** The field after a keystroke. Its stop is let go once the text no longer begins as the stop does. */
 export function afterTyping(field: DraftStop, text: string): DraftStop {
   const held = field.chosen ?? field.former;

@@ -1,10 +1,12 @@
-import type {
-  OtherAddress,
-  ParsedMessage,
-  ParsedStop,
-  StopRole,
-  Suggestion,
+import {
+  stopRoleSchema,
+  type OtherAddress,
+  type ParsedMessage,
+  type ParsedStop,
+  type StopRole,
+  type Suggestion,
 } from '@cargo-ride/contract';
+import { fromMessage, type Choice } from './choice';
 import { otherRole } from './draft';
 import { isSameFlat } from './same-door';
 
@@ -22,6 +24,14 @@ export function castOf(
   const role = first?.role ?? byOrder;
   return { [role]: first, [otherRole(role)]: second, others };
 }
+
+export type CastStop = Choice & { role: StopRole };
+
+/** Pickup first. */
+export const stopsOf = (cast: Cast): CastStop[] =>
+  stopRoleSchema.options.flatMap(role =>
+    cast[role] ? { role, ...fromMessage(cast[role]) } : [],
+  );
 
 export const swapped = ({ pickup, dropoff, others }: Cast): Cast => ({
   pickup: dropoff,

@@ -1,9 +1,10 @@
 import { isApproximate, type Entrance, type Place } from '@cargo-ride/contract';
 import type { TFunction } from 'i18next';
-import { joinParts, splitUnit } from './address-text';
+import { joinParts, localityOf, splitUnit, writeAddress } from './address-text';
 import type { Doubt } from './choice';
+import type { PlaceOption } from './place-options';
 
-export function spellUnit(t: TFunction, unit = ''): string {
+function spellUnit(t: TFunction, unit = ''): string {
   const { stair, flat } = splitUnit(unit);
   return (
     joinParts(
@@ -27,11 +28,7 @@ export const describeEntrance = (
   );
 
 /** A few words on what is uncertain of a row or a stop. */
-export function caveatOf(
-  t: TFunction,
-  place: Place,
-  doubt?: Doubt,
-): string | false {
+function caveatOf(t: TFunction, place: Place, doubt?: Doubt): string | false {
   if (doubt && doubt.reason !== 'inexact') {
     const { reason, words } = doubt;
     if (words) return t('address.row.ignored', { words });
@@ -43,6 +40,45 @@ export function caveatOf(
     return t('address.row.needsPin', { address: place.typedAddress });
   if (place.precision === 'interpolated') return t('address.row.estimated');
   return !!place.houseNumber && t('address.row.unknownNumber');
+}
+
+/** A saved place goes by its name, and a known place's note stands in its second line. */
+export const doorOf = (t: TFunction, { origin, stop }: PlaceOption): string =>
+  joinParts(
+    [
+      origin !== 'saved' && spellUnit(t, stop.place.unit),
+      origin === 'search' && stop.note,
+    ],
+    ', ',
+  );
+
+export function subtitleOf(
+  t: TFunction,
+  { origin, stop }: PlaceOption,
+): string {
+  const { place, note, doubt } = stop;
+  const caveat = caveatOf(t, place, doubt);
+  switch (origin) {
+    case 'saved':
+      return joinParts([caveat, writeAddress(place), note ?? place.town]);
+    case 'recent':
+      return joinParts([
+        t('address.row.recent'),
+        caveat,
+        place.town,
+        note,
+        stop.contactName,
+      ]);
+    case 'search': {
+      // The postcode gives way, so that most rows keep to two lines.
+      const hasRoom = !caveat && place.precision !== 'place';
+      const postcode = hasRoom ? place.postcode : undefined;
+      return joinParts([
+        caveat,
+        localityOf({ ...place, postcode, typedAddress: undefined }),
+      ]);
+    }
+  }
 }
 
 function whereThePinIs(t: TFunction, place: Place): string {

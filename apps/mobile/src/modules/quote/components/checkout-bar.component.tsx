@@ -1,6 +1,12 @@
-import type { ReactElement } from 'react';
+import { maxLength } from '@cargo-ride/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { reasonOf } from '../../../core/api/api-error';
+import { useIsOnline } from '../../../core/network';
 import { useFormat } from '../../../shared/format';
+import { errorText } from '../../../shared/i18n';
 import { createStyles } from '../../../shared/theme';
 import {
   Button,
@@ -9,53 +15,109 @@ import {
   PriceBreakdown,
   Row,
   Sheet,
-  Skeleton,
   Text,
   Touchable,
+  type SheetControl,
 } from '../../../shared/ui';
+import { useAppDispatch } from '../../../store/hooks';
+import { draftOrdered } from '../../address';
+import { cacheOrder } from '../../orders';
 import {
   DebtNotice,
   PaymentPickerSheet,
   usePaymentLabel,
+  usePaymentMethods,
+  type PaymentChoice,
 } from '../../payments';
-import { useCheckout } from '../hooks/use-checkout.hook';
-import type { Purchase } from '../rules/purchase';
-import { EarlierOrderSheet, MisfitSheet } from './checkout-sheets.component';
+import { priceChangeOf } from '../rules/advice';
+import { defaultIdOf } from '../rules/preselection';
+import type { PayablePurchase, Purchase } from '../rules/purchase';
+import { paymentChosen } from '../store/booking.slice';
+import { placeOrder } from '../store/order.thunks';
+import { EarlierOrderSheet } from './earlier-order-sheet.component';
 import { GoodsSheet } from './goods-sheet.component';
 import { MoneyTerms } from './money-terms.component';
-import { PriceChange } from './price-change.component';
 
-const methodHeight = 32;
-const buttonHeight = 52;
+type SheetName = 'payment' | 'price' | 'goods' | 'misfit';
 
-export function CheckoutSkeleton(): ReactElement {
-  return (
-    <>
-      <Skeleton height={methodHeight} />
-      <Skeleton height={buttonHeight} />
-    </>
-  );
-}
-
-export function CheckoutBar({
-  purchase,
-}: {
-  purchase: Purchase;
-}): ReactElement {
+/** The way to pay and Request, with the sheets that may have to be answered first. */
+export function CheckoutBar(purchase: Purchase): ReactElement {
+  const { quote, option, payment } = purchase;
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const { quote, option, payment } = purchase;
-  const { sheet, setSheet, trouble, earlier, ...checkout } =
-    useCheckout(purchase);
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const methods = usePaymentMethods();
   const method = usePaymentLabel(payment);
-  const closeSheet = (): void => setSheet(undefined);
+  const [sheet, setSheet] = useState<SheetName>();
+  const sheetControl = (name: SheetName): SheetControl => ({
+    open: sheet === name,
+    onClose: () => setSheet(undefined),
+  });
+
+  const ordering = useMutation({
+    mutationFn: (tap: PayablePurchase) => dispatch(placeOrder(tap)),
+    onSuccess({ order, isOutdated }) {
+      cacheOrder(order);
+      if (isOutdated) return;
+      const trip = { name: 'Trip', params: { orderId: order.id } } as const;
+      navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, trip] });
+      dispatch(draftOrdered(order));
+    },
+    // The method may have been removed on another phone.
+    onError: error => reasonOf(error) === 'not_found' && methods.refetch(),
+  });
+  const { error, data: placed } = ordering;
+
+  function request(): void {
+    setSheet(payment ? undefined : 'payment');
+    if (payment) ordering.mutate({ ...purchase, payment });
+  }
+
+  function askOrRequest(): void {
+    if (purchase.goodsNote.length > maxLength.goodsNote) setSheet('goods');
+    else if (payment && purchase.fitsNoClass) setSheet('misfit');
+    else request();
+  }
+
+  function choosePayment(choice: PaymentChoice): void {
+    const defaultId = methods.data && defaultIdOf(methods.data);
+    dispatch(paymentChosen({ ...choice, defaultId }));
+    if (error) ordering.reset();
+  }
+
   const price = format.money(option.amount, quote.currency);
+  const priceChange = priceChangeOf(t, format, purchase);
+  const usedId = ordering.variables?.payment.methodId;
+  const isMethodGone = usedId && !methods.data?.some(({ id }) => id === usedId);
+  const chooseAnother = {
+    label: t('quote.chooseAnotherMethod'),
+    onPress: () => setSheet('payment'),
+  };
 
   return (
     <>
-      <PriceChange {...purchase} />
-      {trouble && <Notice tone="danger" {...trouble} />}
+      {priceChange && <Notice tone="warning" text={priceChange} />}
+      {error && (
+        <Notice
+          tone="danger"
+          text={isMethodGone ? t('quote.methodRemoved') : errorText(error)}
+          action={
+            isMethodGone || reasonOf(error) === 'payment_declined'
+              ? chooseAnother
+              : undefined
+          }
+        />
+      )}
+      {!error && !payment && methods.isLoadingError && (
+        <Notice
+          tone="danger"
+          text={t('quote.methodsUnknown')}
+          action={{ label: t('common.retry'), onPress: methods.refetch }}
+        />
+      )}
       <DebtNotice
         cashIn={payment?.type === 'cash' ? quote.currency : undefined}
       />
@@ -78,26 +140,21 @@ export function CheckoutBar({
       <Button
         guarded
         label={
-          checkout.needsMethod
+          !payment && methods.data
             ? t('quote.addMethodFirst')
             : t(`quote.request.${option.classCode}`, { price })
         }
-        disabled={!checkout.canSubmit}
-        loading={checkout.isSending}
-        onPress={checkout.submit}
+        disabled={!isOnline || methods.isPending}
+        loading={ordering.isPending || (placed && !placed.isOutdated)}
+        onPress={askOrRequest}
       />
       <PaymentPickerSheet
-        open={sheet === 'payment'}
-        onClose={closeSheet}
+        {...sheetControl('payment')}
         allowedTypes={quote.paymentTypes}
         selected={payment}
-        onSelect={checkout.choosePayment}
+        onSelect={choosePayment}
       />
-      <Sheet
-        open={sheet === 'price'}
-        onClose={closeSheet}
-        title={t('quote.priceDetails')}
-      >
+      <Sheet {...sheetControl('price')} title={t('quote.priceDetails')}>
         <PriceBreakdown
           priced={option}
           tariff={quote.tariff}
@@ -105,20 +162,23 @@ export function CheckoutBar({
         />
         <MoneyTerms {...purchase} />
       </Sheet>
-      <GoodsSheet open={sheet === 'goods'} onClose={closeSheet} />
-      <MisfitSheet
-        open={sheet === 'misfit'}
-        onClose={closeSheet}
-        onChangeLoad={() => setSheet('goods')}
-        onRequest={checkout.submitAnyway}
-      />
-      {earlier && (
-        <EarlierOrderSheet
-          order={earlier}
-          open={sheet === 'earlier'}
-          onClose={closeSheet}
+      <GoodsSheet {...sheetControl('goods')} />
+      <Sheet {...sheetControl('misfit')} title={t('quote.tooLarge.title')}>
+        <Text>{t('quote.tooLarge.text')}</Text>
+        <Button
+          label={t('quote.tooLarge.change')}
+          onPress={() => setSheet('goods')}
         />
-      )}
+        <Button
+          variant="secondary"
+          label={t('quote.tooLarge.request')}
+          onPress={request}
+        />
+      </Sheet>
+      <EarlierOrderSheet
+        order={placed?.isOutdated ? placed.order : undefined}
+        onClose={ordering.reset}
+      />
     </>
   );
 }

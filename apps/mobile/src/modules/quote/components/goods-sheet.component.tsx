@@ -5,6 +5,7 @@ import { createStyles } from '../../../shared/theme';
 import {
   Button,
   Field,
+  IconButton,
   Row,
   Sheet,
   Stack,
@@ -13,14 +14,19 @@ import {
 } from '../../../shared/ui';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { writeGoodsNote } from '../rules/goods-note';
-import { measures, presetCodes, readMeasure } from '../rules/load';
+import {
+  maxCount,
+  measures,
+  presetCodes,
+  readMeasure,
+  type PresetCode,
+} from '../rules/load';
 import {
   goodsNoteTyped,
   measureTyped,
   presetCounted,
   selectBooking,
 } from '../store/booking.slice';
-import { CountStepper } from './count-stepper.component';
 
 const maxMeasureChars = 8;
 
@@ -29,19 +35,14 @@ export function GoodsSheet(sheet: SheetControl): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const booking = useAppSelector(selectBooking);
-  const { counts, typed } = booking.load;
+  const { typed } = booking.load;
   const note = writeGoodsNote(t, booking);
   const excess = note.length - maxLength.goodsNote;
   return (
     <Sheet {...sheet} title={t('quote.goods.title')}>
       <Stack gap={0.5}>
         {presetCodes.map(code => (
-          <CountStepper
-            key={code}
-            name={t(`quote.goods.presets.${code}`)}
-            count={counts[code] ?? 0}
-            onChange={count => dispatch(presetCounted({ code, count }))}
-          />
+          <CountStepper key={code} code={code} />
         ))}
       </Stack>
       <Text weight="semibold">{t('quote.goods.somethingElse')}</Text>
@@ -78,7 +79,50 @@ export function GoodsSheet(sheet: SheetControl): ReactElement {
   );
 }
 
-const useStyles = createStyles(() => ({
+function CountStepper({ code }: { code: PresetCode }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const name = t(`quote.goods.presets.${code}`);
+  const count = useAppSelector(selectBooking).load.counts[code] ?? 0;
+  const setCount = (next: number) =>
+    dispatch(presetCounted({ code, count: next }));
+  return (
+    <Row gap={0}>
+      <Stack fill>
+        <Text weight={count > 0 ? 'semibold' : 'regular'}>{name}</Text>
+      </Stack>
+      <IconButton
+        icon="remove-circle-outline"
+        color="link"
+        label={t('quote.goods.fewer', { name })}
+        disabled={count === 0}
+        onPress={() => setCount(count - 1)}
+      />
+      <Stack style={styles.count}>
+        <Field
+          labelHidden
+          label={name}
+          inputMode="numeric"
+          placeholder="0"
+          maxLength={String(maxCount).length}
+          value={count > 0 ? String(count) : ''}
+          onChangeText={text => setCount(Number(text.replace(/\D/g, '')))}
+        />
+      </Stack>
+      <IconButton
+        icon="add-circle-outline"
+        color="link"
+        label={t('quote.goods.more', { name })}
+        disabled={count === maxCount}
+        onPress={() => setCount(count + 1)}
+      />
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ space }) => ({
+  count: { width: space(14) },
   measures: { alignItems: 'flex-start' },
   measure: { flexGrow: 1, flexBasis: '40%' },
 }));

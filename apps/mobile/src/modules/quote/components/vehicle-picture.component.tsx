@@ -1,7 +1,7 @@
 import type { ClassCode } from '@cargo-ride/contract';
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { useTheme } from '../../../shared/theme';
+import { createStyles, useTheme } from '../../../shared/theme';
 
 type Paint = 'body' | 'hold' | 'glass' | 'tyre' | 'hub';
 
@@ -59,6 +59,7 @@ export function VehiclePicture({
   selected,
 }: VehiclePictureProps): ReactElement {
   const { colors } = useTheme();
+  const styles = useStyles();
   const paints: Record<Paint, string> = {
     body: selected ? colors.accent : colors.textSecondary,
     hold: `${colors.card}40`,
@@ -86,7 +87,7 @@ export function VehiclePicture({
     backgroundColor: paints[paint],
   });
   return (
-    <View aria-hidden style={frame}>
+    <View aria-hidden style={styles.frame}>
       {drawings[classCode].map(part => (
         <View key={part.join()} style={styleOf(part)} />
       ))}
@@ -94,4 +95,4 @@ export function VehiclePicture({
   );
 }
 
-const frame: ViewStyle = { width: 57, height: 37 };
+const useStyles = createStyles(() => ({ frame: { width: 57, height: 37 } }));

@@ -23,12 +23,16 @@ const renewalLeadMs = 5_000;
 const msUntilRenewal = ({ quote }: LiveQuote): number =>
   Date.parse(quote.expiresAt) - renewalLeadMs - serverNow();
 
-export const quoteQuery = (body: QuoteRequest): UseQueryOptions<LiveQuote> => ({
+export const quoteQuery = (
+  body?: QuoteRequest,
+): UseQueryOptions<LiveQuote> => ({
   queryKey: ['quote', body],
-  queryFn: async ({ client, queryKey, signal }) => ({
-    previous: client.getQueryData<LiveQuote>(queryKey)?.quote,
-    quote: await request(endpoints.createQuote, { body }, { signal }),
-  }),
+  queryFn: body
+    ? async ({ client, queryKey, signal }) => ({
+        previous: client.getQueryData<LiveQuote>(queryKey)?.quote,
+        quote: await request(endpoints.createQuote, { body }, { signal }),
+      })
+    : skipToken,
   refetchInterval: ({ state }) =>
     !!state.data && Math.max(msUntilRenewal(state.data), renewalLeadMs),
   // A quote makes one order, so none is kept for the next visit.

@@ -4,6 +4,8 @@ import {
   type StopRole,
 } from '@cargo-ride/contract';
 import type { TFunction } from 'i18next';
+import type { Format } from '../../../shared/format';
+import { hasSameTerms, priceOf, type Purchase } from './purchase';
 
 interface Advice {
   title: string;
@@ -16,17 +18,16 @@ interface Advice {
 export function adviceFor(t: TFunction, refusal?: Refusal): Advice | undefined {
   const both = stopRoleSchema.options;
   switch (refusal?.reason) {
-    case 'outside_service_area': {
-      const cities = refusal.cities?.join(', ');
-      const text = cities
-        ? t('quote.refused.servedCities', { cities })
-        : t('quote.refused.noCities');
+    case 'outside_service_area':
       return {
         title: t('refusals.outside_service_area'),
-        text,
+        text: refusal.cities?.length
+          ? t('quote.refused.servedCities', {
+              cities: refusal.cities.join(', '),
+            })
+          : t('quote.refused.noCities'),
         roles: ['pickup'],
       };
-    }
     case 'no_road_access':
       return {
         title: t(`quote.refused.noRoad.${refusal.stop ?? 'between'}`),
@@ -48,4 +49,20 @@ export function adviceFor(t: TFunction, refusal?: Refusal): Advice | undefined {
     default:
       return undefined;
   }
+}
+
+/** What to say if a renewal changed what the customer was looking at. */
+export function priceChangeOf(
+  t: TFunction,
+  format: Format,
+  { previous, quote, option }: Purchase,
+): string | undefined {
+  if (!previous || hasSameTerms(previous, quote, option.classId))
+    return undefined;
+  const amount = priceOf(previous, option.classId) ?? option.amount;
+  const before = format.money(amount, previous.currency);
+  const now = format.money(option.amount, quote.currency);
+  return before === now
+    ? t('quote.termsChanged')
+    : t('quote.priceChanged', { before, now });
 }

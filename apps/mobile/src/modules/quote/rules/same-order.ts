@@ -7,7 +7,7 @@ import {
 } from '@cargo-ride/contract';
 
 /** What the customer wants now. A choice that is left out may be anything. */
-export type Wish = Partial<QuoteRequest> &
+type Wish = Partial<QuoteRequest> &
   Partial<Pick<Order, 'classCode' | 'paymentType'>> &
   Pick<NewOrder, 'goodsNote' | 'paymentMethodId'>;
 

@@ -1,5 +1,13 @@
 import type { Map, MapOptions, Marker } from 'maplibre-gl';
-import { createContext, useEffect, useEffectEvent, useState } from 'react';
+import {
+  createContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
+import { useOnSocketConnect } from '../../../core/realtime/socket';
+import { baseSource } from './map-style.web';
 
 interface MapLibre {
   map: Map;
@@ -18,6 +26,7 @@ export function useMapLibre(
 ): { mapLibre?: MapLibre; failed?: boolean } {
   const [outcome, setOutcome] = useState<ReturnType<typeof useMapLibre>>({});
   const currentOptions = useEffectEvent(() => options);
+  const hasHoles = useRef(false);
 
   useEffect(() => {
     if (!container) return;
@@ -29,6 +38,10 @@ export function useMapLibre(
         if (!wanted) return;
         // Throws where there is no WebGL.
         map = new library.Map({ ...currentOptions(), container });
+        map.on('error', event => {
+          if ('tile' in event) hasHoles.current = true;
+          else console.error(event.error);
+        });
         setOutcome({ mapLibre: { map, Marker: library.Marker } });
       })
       .catch(() => setOutcome({ failed: true }));
@@ -37,6 +50,12 @@ export function useMapLibre(
       map?.remove();
     };
   }, [container]);
+
+  // MapLibre never loads a failed tile again by itself.
+  useOnSocketConnect(() => {
+    if (hasHoles.current) outcome.mapLibre?.map.refreshTiles(baseSource);
+    hasHoles.current = false;
+  });
 
   return outcome;
 }

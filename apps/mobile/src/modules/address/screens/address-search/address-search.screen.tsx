@@ -12,10 +12,10 @@ import {
   Row,
   Screen,
   Stack,
+  Text,
 } from '../../../../shared/ui';
 import { MessageSheet } from '../../components/message-sheet.component';
 import { PlaceList } from '../../components/place-list.component';
-import { SampleHints } from '../../components/sample-hints.component';
 import { SearchStatus } from '../../components/search-status.component';
 import { StopField } from '../../components/stop-field.component';
 import { useStyles } from './address-search.style';
@@ -103,12 +103,27 @@ export function AddressSearchScreen(
           <Button
             variant="link"
             label={t('address.saved.manage')}
-            onPress={model.openSavedPlaces}
+            onPress={() => props.navigation.navigate('SavedPlaces')}
           />
         )}
-        {search.options.length === 0 && <SampleHints onPick={model.type} />}
+        {search.options.length === 0 && model.samples.length > 0 && (
+          <Stack gap={1}>
+            <Text variant="detail" color="textSecondary">
+              {t('address.search.sample')}
+            </Text>
+            <Row wrap gap={1}>
+              {model.samples.map(text => (
+                <Chip
+                  key={text}
+                  label={text}
+                  onPress={() => model.type(text)}
+                />
+              ))}
+            </Row>
+          </Stack>
+        )}
       </ScrollView>
-      <MessageSheet reading={model.message} />
+      <MessageSheet {...model.message} />
     </Screen>
   );
 }

@@ -113,3 +113,44 @@ it('a message pasted over a filled field of its length is read as a message', as
     note: 'koodi 4821',
   });
 });
+
+it('a pasted message is read at once, and its edits only after a pause', async () => {
+  const textsRead = () =>
+    standInServer.callsTo(endpoints.parseMessage).map(({ body }) => body.text);
+  const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+  standInServer.on(endpoints.parseMessage, () => ({ stops: [], others: [] }));
+  jest.mocked(Clipboard.getString).mockResolvedValueOnce('');
+  await openHome();
+  await press('Where to?');
+  await press('Paste');
+  await screen.findByLabelText('Message');
+
+  await type('Message', 'Siilitie');
+  await wait(0);
+  expect(textsRead()).toEqual(['Siilitie']);
+
+  await type('Message', 'Siilitie 1');
+  await wait(399);
+  await type('Message', 'Siilitie 13');
+  await wait(399);
+  expect(textsRead()).toEqual(['Siilitie']);
+  await wait(1);
+  expect(textsRead()).toEqual(['Siilitie', 'Siilitie 13']);
+});
+
+it('a message that names only the other stop leaves its field, though it was edited in the sheet', async () => {
+  standInServer.on(endpoints.parseMessage, () => ({
+    stops: [{ place: there, role: 'pickup' as const, sure: true }],
+    others: [],
+  }));
+  const store = await openHome();
+  await press('Where to?');
+  await type('Drop-off', 'Nouto osoitteesta Siilitie 8');
+  await button('Use this address');
+
+  await type('Message', 'Nouto osoitteesta Siilitie 9');
+  await press('Use this address');
+  const { pickup, dropoff } = store.getState().draft;
+  expect(settledStopOf(pickup)).toEqual({ place: there });
+  expect(dropoff.text).toBe('');
+});

@@ -1,16 +1,15 @@
 import { maxLength, type Point, type StopRole } from '@cargo-ride/contract';
 import { noop, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readClipboard } from '../../../../core/device/clipboard';
+import { serviceQuery } from '../../../../core/query/service.query';
 import type { StackScreenProps } from '../../../../navigation/routes';
 import { showToast } from '../../../../shared/ui';
 import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
+import type { MessageSheetProps } from '../../components/message-sheet.component';
 import { useBookingFlow } from '../../hooks/use-booking-flow.hook';
 import { useKnownOptions } from '../../hooks/use-known-options.hook';
-import {
-  useMessageReading,
-  type MessageReading,
-} from '../../hooks/use-message-reading.hook';
 import { useOrigin } from '../../hooks/use-origin.hook';
 import {
   usePlaceSearch,
@@ -30,7 +29,11 @@ import {
   textOf,
   type Draft,
 } from '../../rules/draft';
-import { mayBePastedMessage, saysMoreThanAnAddress } from '../../rules/message';
+import {
+  mayBePastedMessage,
+  saysMoreThanAnAddress,
+  type CastStop,
+} from '../../rules/message';
 import { optionOnEnter, type PlaceOption } from '../../rules/place-options';
 import { searchTermsOf } from '../../rules/search-terms';
 import {
@@ -48,7 +51,9 @@ interface AddressSearchViewModel {
   origin?: Point;
   search: PlaceSearch;
   awaitsNumber: boolean;
-  message: MessageReading;
+  /** Something to type on the bundled sample map, whose towns nobody knows. */
+  samples: string[];
+  message: MessageSheetProps;
   isLocating: boolean;
   takeInHand: (role: StopRole) => void;
   type: (text: string) => void;
@@ -59,7 +64,6 @@ interface AddressSearchViewModel {
   swap: () => void;
   paste: () => void;
   openDetails: (role: StopRole) => void;
-  openSavedPlaces: () => void;
 }
 
 export function useAddressSearchViewModel({
@@ -75,7 +79,9 @@ export function useAddressSearchViewModel({
   const field = draft[role];
   const origin = useOrigin(role);
   const device = useQuery(deviceQuery);
-  const message = useMessageReading(role);
+  const demo = useQuery(serviceQuery()).data?.demo;
+  const [pasted, setPasted] = useState<string>();
+  const closeMessage = (): void => setPasted(undefined);
   const search = usePlaceSearch(
     searchTermsOf(field, origin.assumed),
     useKnownOptions(),
@@ -99,7 +105,15 @@ export function useAddressSearchViewModel({
     ]);
     const [read, found] = (await flow.unlessOvertaken(role, answers)) ?? [];
     if (read && saysMoreThanAnAddress(read, role, found?.places[0]))
-      message.read(text);
+      setPasted(text);
+  }
+
+  function takeMessage(stops: CastStop[]): void {
+    // Pasted into one field, the message may name only the other's stop.
+    if (field.text === pasted) dispatch(textTyped({ role, text: '' }));
+    for (const stop of stops) dispatch(placeChosen(stop));
+    closeMessage();
+    flow.advance(stops[0]?.role ?? role);
   }
 
   return {
@@ -109,11 +123,17 @@ export function useAddressSearchViewModel({
     origin: origin.known,
     search,
     awaitsNumber: !!awaitedStreet(field),
-    message,
+    samples: demo?.sampleAddresses ?? [],
+    message: {
+      pasted,
+      inHand: role,
+      onConfirm: takeMessage,
+      onClose: closeMessage,
+    },
     isLocating: device.isFetching,
     takeInHand,
     type(text) {
-      if (text.length > maxLength.query) return message.read(text);
+      if (text.length > maxLength.query) return setPasted(text);
       dispatch(textTyped({ role, text }));
       // If it fails, the text is still searched as typed.
       if (mayBePastedMessage(textOf(field), text))
@@ -128,19 +148,18 @@ export function useAddressSearchViewModel({
     },
     async pickMyLocation() {
       const answer = await flow.unlessOvertaken(role, device.refetch());
-      const { place, doubt, failure } = answer?.data ?? {};
+      const { fix, failure } = answer?.data ?? {};
       if (failure) showToast(t(`address.location.${failure}`), 'warning');
-      if (!place) return;
+      if (!fix) return;
       const saved = client.getQueryData(addressBookQuery.queryKey)?.saved;
-      dispatch(placeChosen({ role, ...stopAtDevice({ place, doubt }, saved) }));
+      dispatch(placeChosen({ role, ...stopAtDevice(fix, saved) }));
       flow.advance(role);
     },
     swap() {
       dispatch(stopsSwapped());
       takeInHand(otherRole(role));
     },
-    paste: () => readClipboard().then(message.read),
+    paste: () => readClipboard().then(setPasted),
     openDetails: flow.openDetails,
-    openSavedPlaces: () => navigation.navigate('SavedPlaces'),
   };
 }

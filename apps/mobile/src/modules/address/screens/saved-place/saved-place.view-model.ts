@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { SheetControl } from '../../../../shared/ui';
 import {
   usePlaceSaving,
@@ -39,21 +39,20 @@ export function useSavedPlaceViewModel(id: string): SavedPlaceViewModel {
   const stop = saved ?? book?.recent.find(entry => entry.id === id);
 
   const editor = useStopEditor(stop && fromMemory(stop));
-  const saving = usePlaceSaving(saved);
-  const removal = useMutation({ mutationFn: () => removeSavedPlace(id) });
+  const onSuccess = (): void => editor.finish(navigation.goBack);
+  const saving = usePlaceSaving(onSuccess, saved);
+  const removal = useMutation({
+    mutationFn: () => removeSavedPlace(id),
+    onSuccess,
+  });
   const [isSearching, setIsSearching] = useState(false);
-
-  const isDone = saving.isSaved || removal.isSuccess;
-  // In an effect, so that the screen's guard has been lifted by then.
-  useEffect(() => {
-    if (isDone) navigation.goBack();
-  }, [isDone, navigation]);
 
   return {
     editor,
     saving,
     isNew: !saved,
-    hasUnsavedChanges: (editor.isChanged || saving.isRenamed) && !isDone,
+    hasUnsavedChanges:
+      (editor.isChanged || saving.isRenamed) && !editor.isFinished,
     isRemoving: removal.isPending,
     error: saving.error ?? removal.error,
     addressSheet: { open: isSearching, onClose: () => setIsSearching(false) },

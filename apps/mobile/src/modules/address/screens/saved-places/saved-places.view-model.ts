@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { showError, type PendingQuery } from '../../../../shared/ui';
 import {
   addressBookQuery,
@@ -21,14 +21,6 @@ export function useSavedPlacesViewModel(): SavedPlacesViewModel {
   const navigation = useNavigation();
   const query = useQuery(addressBookQuery);
   const book = query.data;
-  const removal = useMutation({
-    mutationFn: removeRecentPlace,
-    onError: showError,
-  });
-  const clearing = useMutation({
-    mutationFn: clearRecentPlaces,
-    onError: showError,
-  });
 
   return {
     query,
@@ -37,13 +29,13 @@ export function useSavedPlacesViewModel(): SavedPlacesViewModel {
       recent: knownOptions({ ...book, saved: [] }),
     },
     edit({ key, origin, stop }) {
-      const savedAlready =
-        origin === 'recent'
-          ? savedAt(book?.saved ?? [], stop.place)
+      const twin =
+        origin === 'recent' && book
+          ? savedAt(book.saved, stop.place)
           : undefined;
-      navigation.navigate('SavedPlace', { id: savedAlready?.id ?? key });
+      navigation.navigate('SavedPlace', { id: twin?.id ?? key });
     },
-    removeRecent: ({ key }) => removal.mutate(key),
-    clearRecent: clearing.mutate,
+    removeRecent: ({ key }) => removeRecentPlace(key).catch(showError),
+    clearRecent: () => clearRecentPlaces().catch(showError),
   };
 }

@@ -36,7 +36,7 @@ export function StopDetailsScreen({
       }
     >
       <SavedPlaceSheet {...saving} />
-      <DiscardGuard when={model.hasUnsavedChanges} />
+      <DiscardGuard when={editor.isChanged && !editor.isFinished} />
     </StopEditorFrame>
   );
 }

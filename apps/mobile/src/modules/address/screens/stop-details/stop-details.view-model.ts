@@ -1,7 +1,7 @@
 import type { PlacedStop, StopRole } from '@cargo-ride/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import type { SavedPlaceSheetProps } from '../../components/saved-place-sheet.component';
 import { useBookingFlow } from '../../hooks/use-booking-flow.hook';
@@ -17,7 +17,6 @@ import { placeChosen, selectDraft } from '../../store/draft.slice';
 
 interface StopDetailsViewModel {
   editor: StopEditor;
-  hasUnsavedChanges: boolean;
   confirm: () => void;
   search: () => void;
   startSaving: () => void;
@@ -37,19 +36,11 @@ export function useStopDetailsViewModel(role: StopRole): StopDetailsViewModel {
   const saved =
     book && savedAt(book.saved, { ...editor.place, unit: editor.unit.trim() });
 
-  const [isConfirmed, setIsConfirmed] = useState(false);
-  const leave = useEffectEvent(() => flow.leave(role));
-  // In an effect, so that the screen's guard has been lifted by then.
-  useEffect(() => {
-    if (isConfirmed) leave();
-  }, [isConfirmed]);
-
   return {
     editor,
-    hasUnsavedChanges: editor.isChanged && !isConfirmed,
     confirm: editor.submitTo(stop => {
       dispatch(placeChosen({ role, ...stop }));
-      setIsConfirmed(true);
+      editor.finish(() => flow.leave(role));
     }),
     // In place of this screen, which holds the stop as it was when opened.
     search: () =>

@@ -1,37 +1,60 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { openSystemSettings } from '../../../../core/device/system-settings';
 import { MapView } from '../../../../shared/map';
-import { IconButton, MapFrame, Text } from '../../../../shared/ui';
-import { PlaceList, RoutePill } from '../../../address';
+import {
+  Chip,
+  Icon,
+  IconButton,
+  MapFrame,
+  Notice,
+  Row,
+  Stack,
+  StopMark,
+  Text,
+  Touchable,
+} from '../../../../shared/ui';
+import { PlaceList } from '../../../address';
 import { ActiveOrders } from '../../../orders';
-import { DemoStart } from '../../components/demo-start.component';
-import { LocationNotice } from '../../components/location-notice.component';
-import { WhereTo } from '../../components/where-to.component';
 import { useStyles } from './home.style';
 import { useHomeViewModel } from './home.view-model';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const model = useHomeViewModel();
+  const { pickupText, dropoffText, locationFailure, ...model } =
+    useHomeViewModel();
+  const whereTo = t('address.search.placeholder.dropoff');
+  const openSettings = openSystemSettings && {
+    label: t('home.openSettings'),
+    onPress: openSystemSettings,
+  };
 
   return (
     <MapFrame
-      map={
-        <MapView
-          camera={model.camera}
-          cameraKey={model.cameraKey}
-          device={model.device}
-          pickup={model.pickupMark}
-          vehicles={model.vehicles}
-        />
-      }
+      map={<MapView {...model.map} />}
       header={
         <>
-          {model.pickup && <RoutePill pickup={model.pickup} />}
-          {model.locationFailure && (
-            <LocationNotice failure={model.locationFailure} />
+          {pickupText && (
+            <Touchable
+              label={`${t('common.stops.pickup')}: ${pickupText}`}
+              onPress={() => model.edit('pickup')}
+              style={styles.pickup}
+            >
+              <StopMark role="pickup" />
+              <Text variant="detail" weight="medium">
+                {pickupText}
+              </Text>
+              <Icon name="create-outline" size={18} color="link" />
+            </Touchable>
+          )}
+          {locationFailure && (
+            <Notice
+              tone="warning"
+              text={t(`address.location.${locationFailure}`)}
+              action={locationFailure === 'denied' ? openSettings : undefined}
+            />
           )}
         </>
       }
@@ -45,10 +68,38 @@ export function HomeScreen(): ReactElement {
         />
       }
     >
-      <WhereTo draftText={model.draftText} onPress={model.search} />
+      <Touchable
+        label={whereTo}
+        onPress={() => model.edit('dropoff')}
+        style={styles.whereTo}
+      >
+        <Icon name="search" size={22} />
+        <Stack fill>
+          <Text variant="heading">{whereTo}</Text>
+          {!!dropoffText && (
+            <Text variant="detail" color="textSecondary">
+              {dropoffText}
+            </Text>
+          )}
+        </Stack>
+      </Touchable>
       <ActiveOrders />
       {model.startCities && (
-        <DemoStart cities={model.startCities} onPick={model.startIn} />
+        <Stack gap={1}>
+          <Text variant="detail" color="textSecondary">
+            {t('home.demoStart.why')}
+          </Text>
+          <Row wrap gap={1}>
+            {model.startCities.map(city => (
+              <Chip
+                key={city.id}
+                icon="navigate-outline"
+                label={t('home.demoStart.city', { city: city.name })}
+                onPress={() => model.startIn(city)}
+              />
+            ))}
+          </Row>
+        </Stack>
       )}
       {model.shortcuts.length > 0 && (
         <ScrollView nestedScrollEnabled style={styles.shortcuts}>

@@ -1,83 +1,110 @@
-import type { Place, Point, ServedCity } from '@cargo-ride/contract';
-import { useIsFocused } from '@react-navigation/native';
+import type { ServedCity, StopRole } from '@cargo-ride/contract';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { LocationFailure } from '../../../../core/device/location';
 import { serviceQuery } from '../../../../core/query/service.query';
-import type { Camera, VehiclePin } from '../../../../shared/map';
+import type { MapViewProps } from '../../../../shared/map';
 import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import {
+  addressBookQuery,
   bothCountries,
   deviceFollowed,
+  deviceLocated,
   deviceQuery,
   placeChosen,
   pointNameQuery,
   selectDraft,
+  stopAtDevice,
   textOf,
   useBookingFlow,
   useKnownOptions,
-  useLikelyCity,
-  usePickupFromDevice,
+  useOrigin,
   type PlaceOption,
 } from '../../../address';
-import { useLeftBooking } from '../../../quote';
+import { useActiveOrders } from '../../../orders';
+import { leaveBooking } from '../../../quote';
 import { nearbyDriversQuery } from '../../repositories/nearby-driver.repository';
 
 const shortcutCount = 3;
 const districtZoom = 14;
 
 interface HomeViewModel {
-  camera: Camera;
-  cameraKey: number;
-  device?: Point;
-  vehicles: VehiclePin[];
+  map: MapViewProps;
   locationFailure?: LocationFailure;
-  pickup?: Place;
-  /** The pickup, when it is not the device's dot. */
-  pickupMark?: Point;
-  draftText: string;
+  pickupText?: string;
+  /** That of a booking left unfinished. */
+  dropoffText: string;
   shortcuts: PlaceOption[];
   isSampleMap: boolean;
   /** Offered in the demo, to a device that is in none of them. */
   startCities?: ServedCity[];
   locate: () => void;
-  search: () => void;
+  edit: (field: StopRole) => void;
   sendTo: (option: PlaceOption) => void;
   startIn: (city: ServedCity) => void;
 }
 
 export function useHomeViewModel(): HomeViewModel {
-  usePickupFromDevice();
-  useLeftBooking();
-
   const dispatch = useAppDispatch();
   const client = useQueryClient();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const flow = useBookingFlow();
   const { pickup, dropoff } = useAppSelector(selectDraft);
-  const device = useQuery(deviceQuery);
-  const likelyCity = useLikelyCity();
   const [cameraKey, setCameraKey] = useState(0);
 
-  const here = pickup.chosen?.place ?? device.data?.place;
+  const activeOrders = useActiveOrders().data;
+  useEffect(() => {
+    // Sending an order again passes through Home on its way to the quote.
+    if (isFocused && navigation.isFocused())
+      dispatch(leaveBooking(activeOrders));
+  }, [isFocused, activeOrders, navigation, dispatch]);
+
+  const saved = useQuery(addressBookQuery).data?.saved;
+  const device = useQuery({
+    ...deviceQuery,
+    // Coming back renews an old fix, but does not ask again for a refused one.
+    enabled: ({ state }) => isFocused || !state.data?.fix,
+  });
+  const { fix, failure } = device.data ?? {};
+  // A fix that is being renewed may be yesterday's, so it is no pickup.
+  const freshFix = device.isFetching ? undefined : fix;
+  const located = useMemo(
+    () => freshFix && stopAtDevice(freshFix, saved),
+    [freshFix, saved],
+  );
+  // Once the customer has moved on from Home, a fix only fills an empty pickup.
+  const isPickupDue =
+    pickup.followsDevice &&
+    pickup.chosen !== located &&
+    (isFocused || !pickup.chosen);
+  useEffect(() => {
+    if (isPickupDue) dispatch(deviceLocated(located));
+  }, [isPickupDue, located, dispatch]);
+
+  const { known: here, likelyCity } = useOrigin('dropoff');
   const service = useQuery(serviceQuery(here)).data;
   const isOffDemoMap = !!service?.demo && !service.cityIdHere;
-  const centre = (!isOffDemoMap && here) || likelyCity?.centre;
+  const centre = (!isOffDemoMap && here) || likelyCity;
   const nearby = useQuery({
     ...nearbyDriversQuery(centre),
-    enabled: useIsFocused(),
+    enabled: isFocused,
   });
   // Pins that cannot be refreshed would promise vans that may have left.
   const vans = nearby.isSuccess && !nearby.isPaused ? nearby.data : [];
 
   return {
-    camera: centre ? { centre, zoom: districtZoom } : bothCountries,
-    cameraKey,
-    device: device.data?.place,
-    vehicles: vans.map(van => ({ ...van, at: nearby.dataUpdatedAt })),
-    locationFailure: device.data?.failure,
-    pickup: pickup.chosen?.place,
-    pickupMark: pickup.followsDevice ? undefined : pickup.chosen?.place,
-    draftText: textOf(dropoff),
+    map: {
+      camera: centre ? { centre, zoom: districtZoom } : bothCountries,
+      cameraKey,
+      device: fix?.place,
+      pickup: pickup.followsDevice ? undefined : pickup.chosen?.place,
+      vehicles: vans.map(van => ({ ...van, at: nearby.dataUpdatedAt })),
+    },
+    locationFailure: failure,
+    pickupText: pickup.chosen && textOf(pickup),
+    dropoffText: textOf(dropoff),
     shortcuts: useKnownOptions().filter(
       ({ origin }, index) => origin === 'saved' || index < shortcutCount,
     ),
@@ -85,10 +112,10 @@ export function useHomeViewModel(): HomeViewModel {
     startCities: isOffDemoMap ? service.cities : undefined,
     locate() {
       setCameraKey(cameraKey + 1);
-      if (device.data?.place) dispatch(deviceFollowed());
+      if (fix) dispatch(deviceFollowed());
       void device.refetch();
     },
-    search: () => flow.edit('dropoff'),
+    edit: flow.edit,
     sendTo({ stop }) {
       dispatch(placeChosen({ role: 'dropoff', ...stop }));
       flow.advance('dropoff');

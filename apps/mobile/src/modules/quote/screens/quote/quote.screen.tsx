@@ -1,5 +1,5 @@
 import { classCodes } from '@cargo-ride/contract';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StackScreenProps } from '../../../../navigation/routes';
 import { useFormat } from '../../../../shared/format';
@@ -12,10 +12,7 @@ import {
   Stack,
   Text,
 } from '../../../../shared/ui';
-import {
-  CheckoutBar,
-  CheckoutSkeleton,
-} from '../../components/checkout-bar.component';
+import { CheckoutBar } from '../../components/checkout-bar.component';
 import {
   ClassCard,
   classCardHeight,
@@ -24,28 +21,19 @@ import { GoodsPicker } from '../../components/goods-picker.component';
 import { MoneyTerms } from '../../components/money-terms.component';
 import { QuoteRefusal } from '../../components/quote-refusal.component';
 import { TripStops } from '../../components/trip-stops.component';
-import {
-  useQuotedStops,
-  useQuoteViewModel,
-  type QuotedStops,
-} from './quote.view-model';
+import { useQuoteViewModel } from './quote.view-model';
+
+const methodHeight = 32;
+const requestHeight = 52;
 
 export function QuoteScreen({
   navigation,
 }: StackScreenProps<'Quote'>): ReactNode {
-  const stops = useQuotedStops();
-  return stops && <PricedTrip stops={stops} onBack={navigation.goBack} />;
-}
-
-interface PricedTripProps {
-  stops: QuotedStops;
-  onBack: () => void;
-}
-
-function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { purchase, failure, ...model } = useQuoteViewModel(stops);
+  const { stops, purchase, failure, ...model } = useQuoteViewModel();
+  if (!stops) return null;
+
   const { quote, option } = purchase ?? {};
   const pickup = stops.pickup.place;
   const dropoff = stops.dropoff.place;
@@ -64,10 +52,17 @@ function PricedTrip({ stops, onBack }: PricedTripProps): ReactElement {
           />
         )
       }
-      onBack={onBack}
+      onBack={navigation.goBack}
       footer={
         !failure &&
-        (purchase ? <CheckoutBar purchase={purchase} /> : <CheckoutSkeleton />)
+        (purchase ? (
+          <CheckoutBar {...purchase} />
+        ) : (
+          <>
+            <Skeleton height={methodHeight} />
+            <Skeleton height={requestHeight} />
+          </>
+        ))
       }
     >
       {failure ? (

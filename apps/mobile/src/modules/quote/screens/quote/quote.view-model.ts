@@ -5,16 +5,17 @@ import {
   type StopRole,
 } from '@cargo-ride/contract';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { noop, useQuery } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isTransient } from '../../../../core/api/api-error';
 import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import {
+  addRecentPlaces,
+  pickedStopsOf,
   selectDraft,
   settledStopOf,
   toStop,
-  useRememberStops,
 } from '../../../address';
 import { usePaymentMethods } from '../../../payments';
 import { etasQuery, quoteQuery } from '../../repositories/quote.repository';
@@ -29,24 +30,9 @@ import {
   selectBooking,
 } from '../../store/booking.slice';
 
-export type QuotedStops = Record<StopRole, PlacedStop>;
-
-/** Both stops. Coming back with one half edited closes the screen, as its quote is gone. */
-export function useQuotedStops(): QuotedStops | undefined {
-  const navigation = useNavigation();
-  const draft = useAppSelector(selectDraft);
-  const pickup = settledStopOf(draft.pickup);
-  const dropoff = settledStopOf(draft.dropoff);
-  const isStranded = useIsFocused() && !(pickup && dropoff);
-
-  useEffect(() => {
-    if (isStranded && navigation.isFocused()) navigation.goBack();
-  }, [isStranded, navigation]);
-
-  return pickup && dropoff && { pickup, dropoff };
-}
-
 interface QuoteViewModel {
+  /** Absent while one of them is being edited. */
+  stops?: Record<StopRole, PlacedStop>;
   /** Absent while loading, and after a failure. */
   purchase?: Purchase;
   failure: Error | null;
@@ -57,27 +43,40 @@ interface QuoteViewModel {
   retry: () => void;
 }
 
-export function useQuoteViewModel({
-  pickup,
-  dropoff,
-}: QuotedStops): QuoteViewModel {
+export function useQuoteViewModel(): QuoteViewModel {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const booking = useAppSelector(selectBooking);
-  const enabled = useIsFocused();
-  const stops = { pickup: toStop(pickup), dropoff: toStop(dropoff) };
-  const { data, error, isLoading, isPaused, refetch } = useQuery({
-    ...quoteQuery(stops),
-    enabled,
-  });
-  const etas = useQuery({ ...etasQuery(data?.quote), enabled }).data;
-  const methods = usePaymentMethods().data;
-  useRememberStops(enabled && !!data);
+  const draft = useAppSelector(selectDraft);
+  const pickup = settledStopOf(draft.pickup);
+  const dropoff = settledStopOf(draft.dropoff);
+  const trip = pickup &&
+    dropoff && { pickup: toStop(pickup), dropoff: toStop(dropoff) };
 
-  const { address } = stops.dropoff;
+  const { data, error, isLoading, isPaused, refetch } = useQuery({
+    ...quoteQuery(trip),
+    enabled: isFocused,
+  });
+  const etas = useQuery({ ...etasQuery(data?.quote), enabled: isFocused }).data;
+  const methods = usePaymentMethods().data;
+
+  const address = trip?.dropoff.address;
   useLayoutEffect(() => {
-    if (enabled) dispatch(quoteOpened(address));
-  }, [enabled, address, dispatch]);
+    if (isFocused && address) dispatch(quoteOpened(address));
+  }, [isFocused, address, dispatch]);
+
+  // Coming back with a stop half edited closes the screen, as its quote is gone.
+  useEffect(() => {
+    if (isFocused && !address && navigation.isFocused()) navigation.goBack();
+  }, [isFocused, address, navigation]);
+
+  const isPriced = isFocused && !!data;
+  useEffect(() => {
+    // A missed recent place is not worth interrupting a booking for.
+    if (isPriced) addRecentPlaces(pickedStopsOf(draft)).catch(noop);
+  }, [isPriced, draft]);
 
   // A renewal that did not get through leaves the prices up: Request renews them again.
   const failure = data && isTransient(error) ? null : error;
@@ -86,9 +85,11 @@ export function useQuoteViewModel({
   const option = quote && selectOption(quote.options, items, booking);
 
   return {
-    purchase: quote &&
+    stops: pickup && dropoff && { pickup, dropoff },
+    purchase: trip &&
+      quote &&
       option && {
-        stops,
+        stops: trip,
         quote,
         previous: data?.previous,
         option,
