@@ -19,9 +19,9 @@ const tokens = {
   },
 };
 
-export const lightTheme = { ...tokens, dark: false, colors: lightColors };
+const lightTheme = { ...tokens, dark: false, colors: lightColors };
 export type Theme = typeof lightTheme;
-export const darkTheme: Theme = { ...tokens, dark: true, colors: darkColors };
+const darkTheme: Theme = { ...tokens, dark: true, colors: darkColors };
 
 export const useTheme = (): Theme =>
   useColorScheme() === 'dark' ? darkTheme : lightTheme;

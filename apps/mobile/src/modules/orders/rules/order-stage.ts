@@ -14,7 +14,7 @@ export const stageTones = {
 } as const satisfies Record<string, Tone>;
 
 /** An order's status as its customer is told it. */
-export type Stage = keyof typeof stageTones;
+type Stage = keyof typeof stageTones;
 
 export function stageOf({ status, cancelledBy }: Order): Stage {
   if (status === 'cancelled') return `cancelled_by_${cancelledBy ?? 'system'}`;

@@ -1,9 +1,6 @@
 import type { Order, Payment } from '@cargo-ride/contract';
 
-export interface PaymentLine extends Pick<
-  Payment,
-  'kind' | 'amount' | 'methodLabel'
-> {
+interface PaymentLine extends Pick<Payment, 'kind' | 'amount' | 'methodLabel'> {
   outcome: Payment['state'] | 'cashDue' | 'owed' | 'waived';
 }
 
