@@ -1,6 +1,7 @@
-import { feature, point } from '@turf/helpers';
+import { feature, lineString, point } from '@turf/helpers';
 import { inRange, range } from 'es-toolkit';
-import type { Feature, Geometry, Position } from 'geojson';
+import { sortedLastIndex } from 'es-toolkit/compat';
+import type { Feature } from 'geojson';
 import {
   type Bounds,
   type HouseTable,
@@ -13,6 +14,7 @@ import {
   type Street,
   type Waters,
 } from '../region';
+import { groupBy } from '../region/collections';
 import { boundsOf } from '../region/tables/bounds';
 import type { Shapes } from './shape-index';
 import { maxTileZoom, type Tile, zoomToSpan } from './tile';
@@ -22,11 +24,6 @@ interface Layer extends Shapes {
   name: string;
   draw(shapes: number[], tile: Tile): Iterable<Feature>;
 }
-
-const lineIn = (table: LineTable, line: number, tile: Tile): Geometry => ({
-  type: 'LineString',
-  coordinates: traceLine(table, line, tile),
-});
 
 const pointBounds = (lng: number, lat: number): Bounds => [lng, lat, lng, lat];
 
@@ -42,13 +39,9 @@ const waterLayer = ({ rings, firstRing }: Waters): Layer => ({
   name: 'water',
   ...shores(rings),
   *draw(shownRings, tile) {
-    let polygon = 0;
-    for (let next = 0; next < shownRings.length;) {
-      while (firstRing[polygon + 1]! <= shownRings[next]!) polygon++;
-      const coordinates: Position[][] = [];
-      while (shownRings[next]! < firstRing[polygon + 1]!) {
-        coordinates.push(traceLine(rings, shownRings[next++]!, tile));
-      }
+    const polygonOf = (ring: number) => sortedLastIndex(firstRing, ring);
+    for (const own of groupBy(shownRings, polygonOf).values()) {
+      const coordinates = own.map(ring => traceLine(rings, ring, tile));
       yield feature({ type: 'Polygon', coordinates });
     }
   },
@@ -58,7 +51,8 @@ const coastLayer = ({ coastlines }: Waters): Layer => ({
   name: 'coast',
   ...shores(coastlines),
   *draw(lines, tile) {
-    for (const line of lines) yield feature(lineIn(coastlines, line, tile));
+    for (const line of lines)
+      yield lineString(traceLine(coastlines, line, tile));
   },
 });
 
@@ -86,7 +80,7 @@ function roadLayer(roads: RoadTable): Layer {
     *draw(shownRoads, tile) {
       for (const road of shownRoads) {
         const name = tile.z >= roadNameZoom && roads.texts[roads.name[road]!];
-        yield feature(lineIn(roads, road, tile), {
+        yield lineString(traceLine(roads, road, tile), {
           class: styleOf(road).class,
           ...(name && { name }),
         });
@@ -111,17 +105,11 @@ function houseLayer(
     boundsOf: street => boundsOf({ lat, lng }, ...rowsOf(street)),
     minZoomOf: () => maxTileZoom,
     *draw(shownStreets, { bounds: [west, south, east, north] }) {
-      for (const house of shownStreets.flatMap(street =>
-        range(...rowsOf(street)),
-      )) {
-        if (
-          !inRange(lng[house]!, west, east) ||
-          !inRange(lat[house]!, south, north)
-        )
-          continue;
-        yield point([lng[house]!, lat[house]!], {
-          number: texts[number[house]!],
-        });
+      const rows = shownStreets.flatMap(street => range(...rowsOf(street)));
+      for (const row of rows) {
+        const [x, y] = [lng[row]!, lat[row]!];
+        if (inRange(x, west, east) && inRange(y, south, north))
+          yield point([x, y], { number: texts[number[row]!] });
       }
     },
   };
@@ -157,16 +145,10 @@ export type Drawable = Pick<
   'waters' | 'roads' | 'streets' | 'houses' | 'places'
 >;
 
-export const layersOf = ({
-  waters,
-  roads,
-  streets,
-  houses,
-  places,
-}: Drawable): Layer[] => [
-  waterLayer(waters),
-  coastLayer(waters),
-  roadLayer(roads),
-  houseLayer(streets, houses),
-  areaLayer(places),
+export const layersOf = (region: Drawable): Layer[] => [
+  waterLayer(region.waters),
+  coastLayer(region.waters),
+  roadLayer(region.roads),
+  houseLayer(region.streets, region.houses),
+  areaLayer(region.places),
 ];

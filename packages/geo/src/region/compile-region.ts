@@ -1,14 +1,14 @@
 import type { Country } from '@cargo-ride/contract';
 import { commonest } from './collections';
 import { countryAt } from './countries';
+import { Findings } from './findings';
 import { buildGazetteer } from './gazetteer/build-gazetteer';
 import { nameKey } from './gazetteer/spellings';
 import { readSource } from './read-source';
 import type { Municipality, RegionData, RoadTable } from './region';
 import { RegionError } from './region-error';
-import type { BuildProgress, BuildReport } from './report';
+import type { BuildReport, ProgressTeller } from './report';
 import { shortfallsOf } from './shortfalls';
-import type { RegionSettings } from './source/settings';
 import type { Source } from './source/source';
 import { boundsOf, joinBounds } from './tables/bounds';
 import { lineCount } from './tables/line-table';
@@ -53,13 +53,12 @@ function demoCityNamed(wanted: string, municipalities: Municipality[]): string {
 /** Turns an operator's files into all of a region but its routing graph. */
 export async function compileRegion(
   source: Source,
-  settings: RegionSettings,
-  onProgress?: (progress: BuildProgress) => void,
+  tell: ProgressTeller = () => {},
 ): Promise<CompiledRegion> {
-  const { findings, skipped, notes } = await readSource(
-    source,
-    ({ step, fraction }) =>
-      onProgress?.({ step, fraction: fraction * stageStarts.reconciling }),
+  const { settings } = source;
+  const findings = new Findings();
+  const readings = await readSource(source, findings, (step, fraction) =>
+    tell(step, fraction * stageStarts.reconciling),
   );
   const roads = findings.roads.finish();
   if (lineCount(roads) === 0)
@@ -67,10 +66,7 @@ export async function compileRegion(
       `${source.osmFile} holds no roads. It may be truncated, or filtered.`,
     );
 
-  onProgress?.({
-    step: 'Sorting addresses',
-    fraction: stageStarts.reconciling,
-  });
+  tell('Sorting addresses', stageStarts.reconciling);
   const gazetteer = buildGazetteer(findings);
   const { streets, houses, places, municipalities } = gazetteer;
   const data = {
@@ -93,8 +89,8 @@ export async function compileRegion(
       places: places.length,
       municipalities: municipalities.length,
       roads: lineCount(roads),
-      skipped,
-      notes: [...notes, ...shortfallsOf(data)],
+      skipped: readings.flatMap(({ skipped }) => skipped),
+      notes: [...readings.flatMap(({ notes }) => notes), ...shortfallsOf(data)],
       ignoredFiles: source.ignoredFiles,
     },
   };

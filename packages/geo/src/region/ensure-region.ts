@@ -1,9 +1,14 @@
-import { buildRegion } from './build-region';
+import { buildGraph } from '../routing/build-graph';
+import {
+  type CompiledRegion,
+  compileRegion,
+  stageStarts,
+} from './compile-region';
 import type { Region } from './region';
 import { RegionError } from './region-error';
-import type { BuildProgress, BuildReport } from './report';
-import { readSettings } from './source/settings';
-import { findSource, fingerprintOf, type Source } from './source/source';
+import type { BuildProgress, BuildReport, ProgressTeller } from './report';
+import { findSource, type Source } from './source/source';
+import { digestOf } from './store/build-files';
 import { RegionFolder } from './store/region-folder';
 
 interface RegionRequest {
@@ -21,23 +26,25 @@ interface EnsuredRegion {
   built: boolean;
 }
 
-async function loadIfCurrent(
-  folder: RegionFolder,
-  fingerprint: string,
-  { ignoredFiles }: Source,
-): Promise<EnsuredRegion | undefined> {
+/** Compiles a region while Valhalla, in a process of its own, builds the routing graph. */
+async function buildRegion(
+  source: Source,
+  graphDir: string,
+  tell: ProgressTeller,
+): Promise<CompiledRegion> {
+  const stop = new AbortController();
+  const { osmFile } = source;
+  const graph = buildGraph({ osmFile, graphDir, signal: stop.signal });
+  // Its failure is told second, since our own readers name a bad file's fault better.
+  const graphEnded = Promise.allSettled([graph]);
   try {
-    const manifest = await folder.readManifest();
-    if (manifest.fingerprint !== fingerprint) return undefined;
-    return {
-      region: await folder.load(manifest),
-      report: { ...manifest.report, ignoredFiles },
-      built: false,
-    };
-  } catch (error) {
-    // Missing, damaged or in another format: building it again mends each.
-    if (error instanceof RegionError) return undefined;
-    throw error;
+    const compiled = await compileRegion(source, tell);
+    tell('Building the road graph', stageStarts.routing);
+    await graph;
+    return compiled;
+  } finally {
+    stop.abort();
+    await graphEnded;
   }
 }
 
@@ -50,20 +57,28 @@ export async function ensureRegion(
 ): Promise<EnsuredRegion> {
   const { regionsDir, onProgress } = request;
   const source = await findSource(request.source);
-  const settings = await readSettings(source);
-  const fingerprint = await fingerprintOf(source);
-  const folder = RegionFolder.named(regionsDir, settings.name);
-  const current = await loadIfCurrent(folder, fingerprint, source);
-  if (current) return current;
-
-  const manifest = await folder.publish(
-    { source: source.path, fingerprint },
-    graphDir => buildRegion(source, settings, graphDir, onProgress),
+  const folder = RegionFolder.named(regionsDir, source.settings.name);
+  // It follows the files' content, so that a copy or a fresh checkout is no change.
+  const fingerprint = await digestOf(
+    source.files.map(({ kind, bytes, path }) => [`${kind}:${bytes}:`, path]),
   );
-  onProgress?.({ step: 'Done', fraction: 1 });
-  return {
-    region: await folder.load(manifest),
-    report: manifest.report,
-    built: true,
-  };
+  try {
+    const stored = await folder.readManifest();
+    if (stored.fingerprint === fingerprint) {
+      const report = { ...stored.report, ignoredFiles: source.ignoredFiles };
+      return { region: await folder.load(), report, built: false };
+    }
+  } catch (error) {
+    // Missing, damaged or in another format: building it again mends each.
+    if (!(error instanceof RegionError)) throw error;
+  }
+
+  const tell: ProgressTeller = (step, fraction) =>
+    onProgress?.({ step, fraction });
+  const { report } = await folder.publish(
+    { source: source.path, fingerprint },
+    graphDir => buildRegion(source, graphDir, tell),
+  );
+  tell('Done', 1);
+  return { region: await folder.load(), report, built: true };
 }

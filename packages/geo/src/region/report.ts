@@ -28,28 +28,4 @@ export interface BuildProgress {
   fraction: number;
 }
 
-const maxListedLocations = 100;
-
-/** Collects what the reader of one file leaves out. */
-export class SkipLog {
-  readonly #byReason = new Map<string, Skipped>();
-
-  constructor(private readonly file: string) {}
-
-  add(reason: string, location: string): void {
-    const skipped = this.#byReason.get(reason) ?? {
-      file: this.file,
-      reason,
-      count: 0,
-      locations: [],
-    };
-    skipped.count += 1;
-    if (skipped.count <= maxListedLocations) skipped.locations.push(location);
-    this.#byReason.set(reason, skipped);
-  }
-
-  /** The commonest reason first. */
-  list(): Skipped[] {
-    return [...this.#byReason.values()].sort((a, b) => b.count - a.count);
-  }
-}
+export type ProgressTeller = (step: string, fraction: number) => void;

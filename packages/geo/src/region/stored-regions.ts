@@ -10,16 +10,14 @@ export async function listRegions(
   return Promise.all(
     folders.map(async folder => {
       const manifest = await folder.readManifest();
-      return { ...manifest, fault: (await folder.faultOf(manifest))?.message };
+      return { ...manifest, fault: await folder.faultOf(manifest) };
     }),
   );
 }
 
 export async function loadRegions(regionsDir: string): Promise<Region[]> {
   const folders = await RegionFolder.allIn(regionsDir);
-  return Promise.all(
-    folders.map(async folder => folder.load(await folder.readManifest())),
-  );
+  return Promise.all(folders.map(folder => folder.load()));
 }
 
 export async function removeRegion(

@@ -3,16 +3,13 @@ import Flatbush from 'flatbush';
 import type { LngLat } from '../routing/lng-lat';
 import { splitNames, type Names, type SamplePlan } from './plan';
 import type { Road, RoadNetwork } from './road-network';
-import type { Terrain } from './terrain';
+import type { Station } from './terrain';
 
-interface Building {
-  street: Names;
+export interface House {
+  street: string;
+  streetAlt?: string;
   number: string;
   position: LngLat;
-}
-
-export interface House extends Building {
-  streetAlt?: string;
   town: string;
   district?: string;
   postcode: string;
@@ -27,34 +24,40 @@ const clearanceM = 24;
 export function buildHouses(network: RoadNetwork, plan: SamplePlan): House[] {
   const { terrain, roads } = network;
   const isFree = createPlotCheck(network);
+  const postAreas = plan.areas.filter(({ post }) => post);
 
-  const buildSide = (road: Road, side: 1 | -1): Building[] => {
-    const { names: street, line, plotWidthM } = road;
-    if (!street || !plotWidthM) return [];
-    const irregular = plan.irregularPlots[splitNames(street).name];
+  function house(street: Names, number: string, position: LngLat): House {
+    const { names, kind, post } = minBy(postAreas, ({ at }) =>
+      terrain.ruler.distance(position, terrain.locate(at)),
+    )!;
+    const district = kind === 'district' ? splitNames(names).name : undefined;
+    const { name, altName: streetAlt } = splitNames(street);
+    return { street: name, streetAlt, number, position, district, ...post! };
+  }
+
+  function buildSide(road: Road, side: 1 | -1): House[] {
+    const { names, line, plotWidthM } = road;
+    if (!names || !plotWidthM) return [];
+    const irregular = plan.irregularPlots[splitNames(names).name];
+    const plotAt = (station: Station, depth: number): LngLat =>
+      terrain.beside(station, side * (setbackM + depth * backyardM));
     return terrain
       .stationsEvery(line, plotWidthM)
-      .filter(station => isFree(terrain.beside(station, side * setbackM), road))
+      .filter(station => isFree(plotAt(station, 0), road))
       .flatMap((station, index) => {
         const plot = 2 * index + (side === 1 ? 1 : 2);
-        return (irregular?.[plot] ?? [String(plot)]).map((number, depth) => ({
-          street,
-          number,
-          position: terrain.beside(
-            station,
-            side * (setbackM + depth * backyardM),
-          ),
-        }));
+        return (irregular?.[plot] ?? [String(plot)]).map((number, depth) =>
+          house(names, number, plotAt(station, depth)),
+        );
       });
-  };
+  }
 
   return [
     ...roads.flatMap(road => [...buildSide(road, 1), ...buildSide(road, -1)]),
-    ...plan.farms.map(({ at, ...farm }) => ({
-      ...farm,
-      position: terrain.locate(at),
-    })),
-  ].map(createAddresser(terrain, plan));
+    ...plan.farms.map(({ street, number, at }) =>
+      house(street, number, terrain.locate(at)),
+    ),
+  ];
 }
 
 /** A plot is free when it is dry, and clear of every road but its own. */
@@ -74,20 +77,4 @@ function createPlotCheck({ terrain, roads }: RoadNetwork) {
     index
       .search(...terrain.ruler.bufferPoint(plot, clearanceM))
       .every(found => probes[found]?.road === ownRoad);
-}
-
-function createAddresser(terrain: Terrain, { areas }: SamplePlan) {
-  const postAreas = areas.flatMap(({ names, kind, at, post }) => {
-    const district = kind === 'district' ? splitNames(names).name : undefined;
-    return post
-      ? { centre: terrain.locate(at), parts: { ...post, district } }
-      : [];
-  });
-  return (building: Building): House => {
-    const { parts } = minBy(postAreas, ({ centre }) =>
-      terrain.ruler.distance(building.position, centre),
-    )!;
-    const { name, altName } = splitNames(building.street);
-    return { ...building, ...parts, street: name, streetAlt: altName };
-  };
 }

@@ -1,5 +1,4 @@
-export { encodeOsmPbf } from './osm-pbf';
-export type { OsmData, OsmNode, OsmRelation, OsmTags, OsmWay } from './osm-pbf';
+export { encodeOsmPbf, type OsmData, type OsmTags } from './osm-pbf';
 export { writeSampleSources } from './write-sources';
 
 /** What a newcomer might try on the sample map. */

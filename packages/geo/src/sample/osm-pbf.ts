@@ -11,10 +11,10 @@ interface OsmElement {
   tags?: OsmTags;
 }
 export interface OsmNode extends OsmElement, Point {}
-export interface OsmWay extends OsmElement {
+interface OsmWay extends OsmElement {
   refs: number[];
 }
-export interface OsmRelation extends OsmElement {
+interface OsmRelation extends OsmElement {
   members: { type: keyof typeof memberTypes; ref: number; role: string }[];
 }
 
@@ -29,12 +29,7 @@ const memberTypes = { node: 0, way: 1, relation: 2 };
 const unitsPerDegree = 1e7;
 const elementsPerBlock = 8000;
 
-type IndexOfText = (text: string) => number;
-type WriteElement<T> = (
-  pbf: PbfWriter,
-  element: T,
-  indexOf: IndexOfText,
-) => void;
+type WriteElement<T> = (pbf: PbfWriter, element: T, pool: TextPool) => void;
 
 /** The bytes of an `.osm.pbf` file. Field numbers are those of OSM's `.proto` files. */
 export function encodeOsmPbf({ nodes, ways, relations = [] }: OsmData): Buffer {
@@ -58,12 +53,9 @@ const writeWay: WriteElement<OsmWay> = (pbf, { id, refs }) => {
   pbf.writePackedSVarint(8, deltas(refs));
 };
 
-const writeRelation: WriteElement<OsmRelation> = (
-  pbf,
-  { id, members },
-  indexOf,
-) => {
-  const roles = members.map(({ role }) => indexOf(role));
+const writeRelation: WriteElement<OsmRelation> = (pbf, relation, pool) => {
+  const { id, members } = relation;
+  const roles = members.map(({ role }) => pool.idOf(role));
   const types = members.map(({ type }) => memberTypes[type]);
   pbf.writeVarintField(1, id);
   pbf.writePackedVarint(8, roles);
@@ -78,15 +70,13 @@ function* dataBlocks<T extends OsmElement>(
 ): Generator<Buffer> {
   for (const inBlock of chunk(elements, elementsPerBlock)) {
     const pool = new TextPool();
-    const indexOf = (text: string): number => pool.idOf(text);
+    const idOf = (text: string): number => pool.idOf(text);
     const encodeElement = (element: T) =>
       message(pbf => {
-        writeElement(pbf, element, indexOf);
-        pbf.writePackedVarint(2, Object.keys(element.tags ?? {}).map(indexOf));
-        pbf.writePackedVarint(
-          3,
-          Object.values(element.tags ?? {}).map(indexOf),
-        );
+        const { tags = {} } = element;
+        writeElement(pbf, element, pool);
+        pbf.writePackedVarint(2, Object.keys(tags).map(idOf));
+        pbf.writePackedVarint(3, Object.values(tags).map(idOf));
       });
     const group = message(pbf => {
       for (const element of inBlock)

@@ -21,10 +21,8 @@ export class RoadNetwork {
   constructor(readonly terrain: Terrain) {}
 
   add(plan: Omit<RoadPlan, 'path'>, guides: LngLat[]): Road {
-    const [start, end] = [guides[0], guides.at(-1)].map(
-      guide => guide && (this.junctionNear(guide) ?? guide),
-    );
-    if (!start || !end) throw new Error('A road needs a path');
+    const start = this.joined(guides[0]!);
+    const end = this.joined(guides.at(-1)!);
     const curve = this.terrain.curve([start, ...guides.slice(1, -1), end]);
     const road = { ...plan, line: [start, ...curve.slice(1, -1), end] };
     for (const { other, position } of this.crossings(road.line)) {
@@ -73,9 +71,10 @@ export class RoadNetwork {
       .sort((a, b) => a.dist - b.dist)[0];
   }
 
-  private junctionNear(position: LngLat): LngLat | undefined {
+  /** A junction on the road beside a position, if there is one. */
+  private joined(position: LngLat): LngLat {
     const nearest = this.nearestRoad(position);
-    return nearest && this.vertexAt(nearest.road, nearest.point);
+    return nearest ? this.vertexAt(nearest.road, nearest.point) : position;
   }
 
   private vertexAt(road: Road, position: LngLat): LngLat {

@@ -17,12 +17,8 @@ export function drawMap(plan: SamplePlan): SampleMap {
   for (const { path, ...road } of plan.roads)
     network.add(road, terrain.trace(path));
   growSuburbs(network, plan);
-  return {
-    plan,
-    terrain,
-    roads: network.roads,
-    houses: buildHouses(network, plan),
-  };
+  const houses = buildHouses(network, plan);
+  return { plan, terrain, roads: network.roads, houses };
 }
 
 export function findHouse(

@@ -1,16 +1,37 @@
 import { polygonsOf } from '../area';
+import { groupBy } from '../collections';
 import type { Findings } from '../findings';
-import type { Gazetteer, Municipality, Street } from '../region';
+import type { Gazetteer, Municipality, NamedPlace, Street } from '../region';
 import { HouseTableWriter } from '../tables/house-table';
-import { districtFinder } from './districts';
-import { spellOutInitials } from './initials';
-import { partJoinedNames } from './joined-names';
+import type { House } from './houses';
 import { nameMunicipalityCodes } from './municipality-codes';
 import { distinctPlaces, unlistedVillages } from './places';
-import { groupByName } from './spellings';
+import { indexPoints } from './point-index';
+import { groupByName, unifySpellings } from './spellings';
+import { unifyStreetNames } from './street-names';
 import { gatherStreets } from './streets';
 import { Towns } from './towns';
-import { joinTranslations } from './translations';
+
+const districtReachM = 2000;
+
+/** A house's district is its own, else the nearest one of its town. */
+function districtFinder(
+  { addresses }: Findings,
+  places: NamedPlace[],
+): (house: House) => string | undefined {
+  const spellings = unifySpellings(addresses.map(({ district }) => district));
+  const districts = places.filter(({ kind }) => kind === 'district');
+  const nearestByTown = new Map(
+    [...groupBy(districts, ({ town }) => town)].map(([town, own]) => [
+      town,
+      indexPoints(own),
+    ]),
+  );
+  return house =>
+    spellings.get(house.district) ??
+    nearestByTown.get(house.settlement.town)?.(house, 1, districtReachM)[0]
+      ?.name;
+}
 
 /** The borders worth keeping, each once: those of municipalities and towns, not villages. */
 function municipalitiesOf(
@@ -20,7 +41,7 @@ function municipalitiesOf(
   const townBorders = new Set(
     places
       .filter(({ kind }) => kind === 'town')
-      .map(town => towns.borderAround(town)),
+      .map(town => towns.borders.at(town)),
   );
   const kept = borders.filter(
     border => !border.isSettlement || townBorders.has(border),
@@ -47,13 +68,10 @@ function municipalitiesOf(
 export function buildGazetteer(findings: Findings): Omit<Gazetteer, 'country'> {
   nameMunicipalityCodes(findings);
   const towns = new Towns(findings);
-  const mentions = [...findings.addresses, ...findings.namedRoads];
-  partJoinedNames(mentions);
-  joinTranslations(mentions, towns);
-  spellOutInitials(mentions, towns);
+  unifyStreetNames([...findings.addresses, ...findings.namedRoads], towns);
 
   const places = distinctPlaces(findings.places, towns);
-  const districtOf = districtFinder(findings.addresses, places);
+  const districtOf = districtFinder(findings, places);
   const streets: Street[] = [];
   const table = new HouseTableWriter();
 

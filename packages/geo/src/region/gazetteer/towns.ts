@@ -64,7 +64,7 @@ function mainNames({
 /** Decides which town a thing is in. */
 export class Towns {
   readonly #mainNames: Map<string | undefined, string>;
-  readonly #borders: AreaIndex<Border>;
+  readonly borders: AreaIndex<Border>;
   readonly #municipalityAt: (point: Point) => string | undefined;
   readonly #municipalities: Set<string | undefined>;
   /** In Lithuania an address names its village, and many villages share a name. */
@@ -80,7 +80,7 @@ export class Towns {
   constructor(findings: Findings) {
     const { addresses, places, borders } = findings;
     this.#mainNames = mainNames(findings);
-    this.#borders = new AreaIndex(borders, ({ border }) => border);
+    this.borders = new AreaIndex(borders, ({ border }) => border);
     const municipal = borders.filter(({ isSettlement }) => !isSettlement);
     const municipalities = new AreaIndex(municipal, ({ border }) => border);
     this.#municipalityAt = point =>
@@ -100,10 +100,6 @@ export class Towns {
 
   mainName(name?: string): string | undefined {
     return this.#mainNames.get(name);
-  }
-
-  borderAround(point: Point): Border | undefined {
-    return this.#borders.at(point);
   }
 
   /** The same object for all that lies in one town or village. */
@@ -132,7 +128,7 @@ export class Towns {
     const own = this.mainName(place.town);
     if (own || place.kind === 'town') return own;
     return place.kind === 'village'
-      ? this.mainName(this.#borders.at(place)?.name)
+      ? this.mainName(this.borders.at(place)?.name)
       : this.of(place);
   }
 
@@ -146,21 +142,17 @@ export class Towns {
 
   #villagesAmong(addresses: AddressMention[]): Map<string, Village[]> {
     const villages = new Map<string, Village[]>();
-    for (const [town, houses] of groupBy(addresses, ({ town }) =>
-      this.mainName(town),
-    )) {
-      if (
-        town &&
-        !this.#municipalities.has(town) &&
-        countryAt(houses[0]!) === 'LT'
-      )
+    const byTown = groupBy(addresses, ({ town }) => this.mainName(town));
+    for (const [town, houses] of byTown) {
+      if (!town || this.#municipalities.has(town)) continue;
+      if (countryAt(houses[0]!) === 'LT')
         villages.set(town, villagesOf(town, houses, this.#municipalityAt));
     }
     return villages;
   }
 
   #byBorder(point: Point): string | undefined {
-    const name = this.mainName(this.#borders.at(point)?.name);
+    const name = this.mainName(this.borders.at(point)?.name);
     if (!name || isTownName(name)) return name;
     return this.#byNeighbours(point, nextDoorM) ?? name;
   }

@@ -1,5 +1,3 @@
-import type { Point } from '@cargo-ride/contract';
-import { countryAt } from '../countries';
 import { doorRanks } from '../findings';
 import type { RawAddress } from '../source/add-address';
 import type { OsmFeature } from './features';
@@ -13,13 +11,8 @@ const addressSlots = ['addr', 'addr2', 'addr3', 'addr4'].map(prefix => ({
 
 export const addressKeys = [
   ...addressSlots.flatMap(({ numberKey, streetKey }) => [numberKey, streetKey]),
-  ...[
-    'addr:street:sv',
-    'addr:place',
-    'addr:city',
-    'addr:postcode',
-    'addr:suburb',
-  ],
+  ...['addr:street:sv', 'addr:place', 'addr:suburb'],
+  ...['addr:city', 'addr:postcode'],
 ];
 
 export const hasAddress = (tags: Tags): boolean => 'addr:housenumber' in tags;
@@ -42,14 +35,14 @@ const withoutNumber = (street?: string, number?: string): string | undefined =>
     last === number ? '' : ending,
   );
 
-export function addressesOf(feature: OsmFeature, point: Point): RawAddress[] {
-  const { tags } = feature;
-  const isFinnish = countryAt(point) === 'FI';
+export function addressesOf(feature: OsmFeature): RawAddress[] {
+  const { tags, centre, country } = feature;
+  const isFinnish = country === 'FI';
   return addressSlots
     .filter(({ numberKey }) => tags[numberKey])
     .map(({ numberKey, streetKey }) => ({
-      lat: point.lat,
-      lng: point.lng,
+      lat: centre.lat,
+      lng: centre.lng,
       // Houses are numbered by island, and in Lithuania by village, where there are no streets.
       street:
         withoutNumber(tags[streetKey], tags[numberKey]) ??

@@ -65,8 +65,8 @@ export class EntranceLinker {
   readonly #buildings: Building[] = [];
 
   /** `addresses` are the feature's own. */
-  take(feature: OsmFeature, centre: Point, addresses: AddressMention[]): void {
-    const { type, id, tags } = feature;
+  take(feature: OsmFeature, addresses: AddressMention[]): void {
+    const { type, id, tags, centre } = feature;
     if (type !== 'node') return this.#takeOutline(feature, addresses);
     if (!isEntrance(tags)) return;
     const door = { point: centre, tags, hasOwnAddress: addresses.length > 0 };

@@ -1,5 +1,10 @@
+import type { Country, Point } from '@cargo-ride/contract';
+import { bbox } from '@turf/bbox';
+import { multiLineString } from '@turf/helpers';
 import type { Position } from 'geojson';
+import { countryAt } from '../countries';
 import { RegionError } from '../region-error';
+import type { Reading } from '../source/reading';
 import { PackedStack } from './packed-stack';
 import {
   type OsmElement,
@@ -19,12 +24,8 @@ export interface OsmFeature {
   holes?: Position[][];
   /** Of its lines and holes. */
   nodeIds: number[];
-}
-
-interface FeatureVisitor {
-  /** The tags worth keeping, or nothing to pass the element by. */
-  select(type: OsmElement['type'], tags: Tags): Tags | undefined;
-  visit(feature: OsmFeature): void;
+  centre: Point;
+  country?: Country;
 }
 
 const typeOrder = { node: 0, way: 1, relation: 2 };
@@ -32,90 +33,52 @@ const typeOrder = { node: 0, way: 1, relation: 2 };
 const precedes = (a: OsmElement, b: OsmElement): boolean =>
   a.type === b.type ? a.id <= b.id : typeOrder[a.type] < typeOrder[b.type];
 
-/** Takes relations, then ways, then nodes, and keeps only what the earlier ones need. */
-class FeatureAssembler {
-  readonly #store = new WayStore();
-  readonly #relations: Required<OsmRelation>[] = [];
-  readonly #ways = new PackedStack<{
-    id: number;
-    tags: Tags;
-    stored: number;
-  }>();
-  readonly #storedMembers = new Map<number, number | undefined>();
-
-  constructor(private readonly visitor: FeatureVisitor) {}
-
-  take(element: OsmElement): void {
-    const { type, id } = element;
-    const tags = element.tags && this.visitor.select(type, element.tags);
-    if (type === 'node') {
-      this.#store.offer(element);
-      if (tags)
-        this.visitor.visit({
-          type,
-          id,
-          tags,
-          lines: [[[asStored(element.lon), asStored(element.lat)]]],
-          nodeIds: [id],
-        });
-    } else if (type === 'way') {
-      this.#takeWay(id, element.refs, tags);
-    } else if (tags) {
-      const members = element.members.filter(member => member.type === 'way');
-      members.forEach(({ ref }) => this.#storedMembers.set(ref, undefined));
-      this.#relations.push({ type, id, tags, members });
-    }
-  }
-
-  finish(): void {
-    for (const { id, tags, stored } of this.#ways.drain()) {
-      this.visitor.visit({
-        type: 'way',
-        id,
-        tags,
-        lines: this.#store.linesOf(stored),
-        nodeIds: this.#store.nodeIdsOf(stored),
-      });
-    }
-    for (const { members, ...relation } of this.#relations.reverse()) {
-      const outer = this.#waysOf(members, ['outer', '']);
-      const inner = this.#waysOf(members, ['inner']);
-      this.visitor.visit({
-        ...relation,
-        lines: outer.flatMap(way => this.#store.linesOf(way)),
-        holes: inner.flatMap(way => this.#store.linesOf(way)),
-        nodeIds: [...outer, ...inner].flatMap(way =>
-          this.#store.nodeIdsOf(way),
-        ),
-      });
-    }
-  }
-
-  #takeWay(id: number, refs: number[], tags?: Tags): void {
-    const isMember = this.#storedMembers.has(id);
-    if (!tags && !isMember) return;
-    const stored = this.#store.add(refs);
-    if (isMember) this.#storedMembers.set(id, stored);
-    if (tags) this.#ways.push({ id, tags, stored });
-  }
-
-  #waysOf(members: OsmRelation['members'], roles: string[]): number[] {
-    return members
-      .filter(({ role }) => roles.includes(role))
-      .flatMap(({ ref }) => this.#storedMembers.get(ref) ?? []);
-  }
-}
+/** Other relations, such as bus routes, have no shape of their own. */
+const isArea = ({ tags }: OsmRelation): boolean =>
+  tags?.type === 'multipolygon' || tags?.type === 'boundary';
 
 /**
- * Visits the selected elements in one pass. An extract lists nodes, ways, then
- * relations, so reading it backwards tells which nodes matter before they come.
+ * Visits, in one pass, the elements of which `select` keeps some tags. An extract lists nodes,
+ * ways, then relations, so reading it backwards tells which nodes matter before they come.
  */
 export async function visitFeatures(
-  file: string,
-  visitor: FeatureVisitor,
-  onBytesRead: (bytes: number) => void,
+  { file, onBytesRead }: Reading,
+  select: (tags: Tags) => Tags | undefined,
+  visit: (feature: OsmFeature) => void,
 ): Promise<void> {
-  const assembler = new FeatureAssembler(visitor);
+  const store = new WayStore();
+  const relations: Required<OsmRelation>[] = [];
+  const ways = new PackedStack<{ id: number; tags: Tags; stored: number }>();
+  const storedMembers = new Map<number, number | undefined>();
+
+  function visitShape(shape: Omit<OsmFeature, 'centre' | 'country'>): void {
+    if (shape.lines.length === 0) return;
+    const [west, south, east, north] = bbox(multiLineString(shape.lines));
+    const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
+    visit(Object.assign(shape, { centre, country: countryAt(centre) }));
+  }
+
+  function take(element: OsmElement): void {
+    const { type, id } = element;
+    const tags = element.tags && select(element.tags);
+    if (type === 'node') {
+      store.offer(element);
+      if (!tags) return;
+      const position = [asStored(element.lon), asStored(element.lat)];
+      visitShape({ type, id, tags, lines: [[position]], nodeIds: [id] });
+    } else if (type === 'way') {
+      const isMember = storedMembers.has(id);
+      if (!tags && !isMember) return;
+      const stored = store.add(element.refs);
+      if (isMember) storedMembers.set(id, stored);
+      if (tags) ways.push({ id, tags, stored });
+    } else if (tags && isArea(element)) {
+      const members = element.members.filter(member => member.type === 'way');
+      for (const { ref } of members) storedMembers.set(ref, undefined);
+      relations.push({ type, id, tags, members });
+    }
+  }
+
   let following: OsmElement | undefined;
   for await (const elements of readBackwards(file, onBytesRead)) {
     for (const element of elements) {
@@ -124,9 +87,27 @@ export async function visitFeatures(
           `${file} is not sorted by type and id. Sort it with "osmium sort".`,
         );
       }
-      assembler.take(element);
+      take(element);
       following = element;
     }
   }
-  assembler.finish();
+
+  for (const { id, tags, stored } of ways.drain()) {
+    const lines = store.linesOf(stored);
+    const nodeIds = store.nodeIdsOf(stored);
+    visitShape({ type: 'way', id, tags, lines, nodeIds });
+  }
+  for (const { members, ...relation } of relations.reverse()) {
+    const waysAs = (...roles: string[]): number[] =>
+      members
+        .filter(({ role }) => roles.includes(role))
+        .flatMap(({ ref }) => storedMembers.get(ref) ?? []);
+    const [outer, inner] = [waysAs('outer', ''), waysAs('inner')];
+    visitShape({
+      ...relation,
+      lines: outer.flatMap(way => store.linesOf(way)),
+      holes: inner.flatMap(way => store.linesOf(way)),
+      nodeIds: [...outer, ...inner].flatMap(way => store.nodeIdsOf(way)),
+    });
+  }
 }

@@ -1,8 +1,8 @@
-import type { Country } from '@cargo-ride/contract';
 import { compact } from 'es-toolkit';
 import { gatherNames } from '../gazetteer/spellings';
 import type { Names } from '../region';
 import { cleanText } from '../source/values';
+import type { OsmFeature } from './features';
 import type { Tags } from './pbf-file';
 
 const kindsOfPlaceTag = new Map(
@@ -69,7 +69,7 @@ const namesUnder = (tags: Tags, keys: string[]): string[] =>
   keys.flatMap(key => compact(tags[key]?.split(';').map(cleanText) ?? []));
 
 /** In Finland, the second name is the one in the other national language. */
-export function namesOf(tags: Tags, country?: Country): Names | undefined {
+export function namesOf({ tags, country }: OsmFeature): Names | undefined {
   const name = cleanText(tags.name);
   if (!name) return undefined;
   const altName = namesUnder(tags, [

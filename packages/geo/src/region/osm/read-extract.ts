@@ -1,8 +1,6 @@
-import type { Country, Point } from '@cargo-ride/contract';
+import type { Country } from '@cargo-ride/contract';
 import type { Position } from 'geojson';
-import { countryAt } from '../countries';
 import type { AddressMention, Findings } from '../findings';
-import type { Names } from '../region';
 import { addAddress } from '../source/add-address';
 import type { Reading } from '../source/reading';
 import { cleanText, readCount } from '../source/values';
@@ -10,11 +8,12 @@ import { addressesOf, addressKeys, hasAddress } from './address-tags';
 import { entranceKeys, isEntrance } from './entrance-tags';
 import { EntranceLinker } from './entrances';
 import { type OsmFeature, visitFeatures } from './features';
-import type { OsmElement, Tags } from './pbf-file';
+import type { Tags } from './pbf-file';
 import { namesOf, placeKeys, placeKindOf } from './place-tags';
 import { isRoad, isTrafficLight, roadKeys, roadRulesOf } from './road-tags';
-import { areaOf, centreOf, joinLines, middleOf } from './shapes';
+import { areaOf, joinLines, middleOf } from './shapes';
 
+/** Other tags are dropped at once, since millions of ways wait with theirs for their nodes. */
 const usedKeys = new Set([
   ...addressKeys,
   ...entranceKeys,
@@ -53,29 +52,16 @@ const interests = [
   isNamedPlace,
 ];
 
-function select(type: OsmElement['type'], tags: Tags): Tags | undefined {
-  const hasShape =
-    type !== 'relation' ||
-    tags.type === 'multipolygon' ||
-    tags.type === 'boundary';
-  if (!hasShape || !interests.some(isOfInterest => isOfInterest(tags)))
-    return undefined;
+function select(tags: Tags): Tags | undefined {
+  if (!interests.some(isOfInterest => isOfInterest(tags))) return undefined;
   const used: Tags = {};
   for (const key in tags) if (usedKeys.has(key)) used[key] = tags[key];
   return used;
 }
 
-/** A feature with what every kind of finding needs to know of it. */
-interface Subject {
-  feature: OsmFeature;
-  centre: Point;
-  country?: Country;
-  names?: Names;
-}
-
-function addRoad({ feature, names }: Subject, findings: Findings): void {
-  const { name, altName, otherNames } = names ?? {};
-  const { id, tags, lines } = feature;
+function addRoad(feature: OsmFeature, findings: Findings): void {
+  const { id: wayId, tags, lines } = feature;
+  const { name, altName, otherNames } = namesOf(feature) ?? {};
   for (const line of lines) {
     if (name) {
       const { lat, lng } = middleOf(line);
@@ -89,24 +75,16 @@ function addRoad({ feature, names }: Subject, findings: Findings): void {
     }
     // The outline of a square lends its name, but is no road.
     if (tags.area === 'yes') continue;
-    findings.roads.add({
-      wayId: id,
-      name,
-      altName,
-      line,
-      ...roadRulesOf(tags),
-    });
+    findings.roads.add({ wayId, name, altName, line, ...roadRulesOf(tags) });
   }
 }
 
-function addBorder(
-  { feature, country, names }: Subject,
-  findings: Findings,
-): void {
+function addBorder(feature: OsmFeature, findings: Findings): void {
+  const { tags, country } = feature;
+  const names = namesOf(feature);
   if (!names || !country) return;
-  const level = feature.tags.admin_level;
-  const isSettlement = level !== municipalLevels[country];
-  if (isSettlement && level !== townLevel) return;
+  const isSettlement = tags.admin_level !== municipalLevels[country];
+  if (isSettlement && tags.admin_level !== townLevel) return;
   // The operator's own border file was read first, and wins.
   const known = findings.borders.find(({ name }) => name === names.name);
   if (known && !isSettlement) {
@@ -118,62 +96,47 @@ function addBorder(
 }
 
 function addPlace(
-  { feature, centre, names }: Subject,
+  feature: OsmFeature,
   findings: Findings,
   address?: AddressMention,
 ): void {
-  const kind = names && placeKindOf(feature.tags);
-  if (!kind) return;
+  const { tags, centre } = feature;
+  const names = isNamedPlace(tags) && namesOf(feature);
+  if (!names) return;
   findings.places.push({
     lat: centre.lat,
     lng: centre.lng,
     ...names,
-    kind,
-    town: cleanText(feature.tags['addr:city']),
-    population: readCount(feature.tags.population),
+    kind: placeKindOf(tags)!,
+    town: cleanText(tags['addr:city']),
+    population: readCount(tags.population),
     street: address?.street,
     houseNumber: address?.number,
   });
 }
 
-function addFeature(
-  feature: OsmFeature,
-  { findings, skipped }: Reading,
-  entrances: EntranceLinker,
-): void {
-  const { type, id, tags, lines } = feature;
-  if (lines.length === 0) return;
-  const centre = centreOf(feature);
-  const country = countryAt(centre);
-  const subject = { feature, centre, country, names: namesOf(tags, country) };
-
-  const firstAddress = findings.addresses.length;
-  for (const address of addressesOf(feature, centre)) {
-    const fault = addAddress(findings, address);
-    if (fault) skipped.add(fault, `${type} ${id}`);
-  }
-  const addresses = findings.addresses.slice(firstAddress);
-  entrances.take(feature, centre, addresses);
-  addPlace(subject, findings, addresses[0]);
-  if (type === 'way' && isRoad(tags)) addRoad(subject, findings);
-  if (isTrafficLight(tags)) findings.roads.addLight(centre);
-  if (isBorder(tags)) addBorder(subject, findings);
-  const water = isWater(tags) && areaOf(feature);
-  if (water) findings.waters.addArea(water);
-}
-
 /** Reads the roads, addresses, entrances, places, borders and shores of an `.osm.pbf` file. */
 export async function readExtract(reading: Reading): Promise<void> {
+  const { findings } = reading;
   const coastlines: Position[][] = [];
   const entrances = new EntranceLinker();
-  function visit(feature: OsmFeature): void {
-    const { type, tags, lines } = feature;
+
+  await visitFeatures(reading, select, feature => {
+    const { type, id, tags, lines, centre } = feature;
+    const firstAddress = findings.addresses.length;
+    for (const address of addressesOf(feature))
+      reading.tally(type, id, addAddress(findings, address));
+    const addresses = findings.addresses.slice(firstAddress);
+    entrances.take(feature, addresses);
+    addPlace(feature, findings, addresses[0]);
+    if (type === 'way' && isRoad(tags)) addRoad(feature, findings);
     if (type === 'way' && isCoastline(tags)) coastlines.push(...lines);
-    addFeature(feature, reading, entrances);
-  }
-  await visitFeatures(reading.file, { select, visit }, reading.onBytesRead);
-  entrances.finish(reading.findings.addresses);
-  for (const line of joinLines(coastlines)) {
-    reading.findings.waters.addCoastline(line);
-  }
+    if (isTrafficLight(tags)) findings.roads.addLight(centre);
+    if (isBorder(tags)) addBorder(feature, findings);
+    const water = isWater(tags) && areaOf(feature);
+    if (water) findings.waters.addArea(water);
+  });
+  entrances.finish(findings.addresses);
+  for (const line of joinLines(coastlines))
+    findings.waters.coastlines.add(line);
 }

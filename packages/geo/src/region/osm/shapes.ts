@@ -1,5 +1,4 @@
 import type { Point } from '@cargo-ride/contract';
-import { bbox } from '@turf/bbox';
 import type { MultiPolygon, Position } from 'geojson';
 import { AreaIndex } from '../area-index';
 import { groupBy } from '../collections';
@@ -59,14 +58,6 @@ export function areaOf({
   if (polygons.length === 0) return undefined;
   if (holes.length > 0) addHoles(polygons, closeRings(holes));
   return { type: 'MultiPolygon', coordinates: polygons };
-}
-
-export function centreOf({ lines }: OsmFeature): Point {
-  const [west, south, east, north] = bbox({
-    type: 'MultiLineString',
-    coordinates: lines,
-  });
-  return { lat: (south + north) / 2, lng: (west + east) / 2 };
 }
 
 /** A point on a line and away from its ends, which it shares with other roads. */

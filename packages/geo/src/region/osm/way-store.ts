@@ -1,3 +1,4 @@
+import { sortedIndex } from 'es-toolkit/compat';
 import type { Position } from 'geojson';
 import { Column } from '../tables/column';
 import type { OsmNode } from './pbf-file';
@@ -9,17 +10,6 @@ const absent = 2 ** 31 - 1;
 /** Makes a node's position equal to that of the corner which it is in a way. */
 export const asStored = (degrees: number): number =>
   Math.round(degrees * unitsPerDegree) / unitsPerDegree;
-
-/** The index of the first value in a sorted list that is at least `value`. */
-function lowerBound(sorted: Float64Array, value: number): number {
-  let [low, high] = [0, sorted.length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (sorted[middle]! < value) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
 
 /** The positions of a chosen few of an extract's nodes. */
 class NodePositions {
@@ -44,7 +34,7 @@ class NodePositions {
   }
 
   positionOf(id: number): Position | undefined {
-    const row = lowerBound(this.#ids, id);
+    const row = sortedIndex(this.#ids, id);
     if (this.#lat[row] === absent) return undefined;
     return [this.#lng[row]! / unitsPerDegree, this.#lat[row]! / unitsPerDegree];
   }

@@ -41,13 +41,13 @@ async function* readLines({
 }
 
 /**
- * Visits the rows under the header. They are parsed one by one, since in a parser's
- * own stream one stray quote would take the rest of the file into its field.
+ * Offers each row under the header to `take`, which returns why it cannot. Rows are parsed one
+ * by one, since in a parser's own stream a stray quote would take the rest of the file into its field.
  */
-export async function forEachRow(
+export async function takeRows(
   reading: Reading,
   { delimiter, headings, line: headerLine }: CsvHeader,
-  visit: (values: string[], line: number) => void,
+  take: (values: string[]) => string | undefined,
 ): Promise<void> {
   const hasEveryField = (text: string): boolean =>
     text.split(delimiter).length >= headings.length;
@@ -62,12 +62,9 @@ export async function forEachRow(
   let open: string[] = [];
 
   function skipOpen(): void {
+    const first = line - open.length;
     open.forEach((text, index) => {
-      if (text)
-        reading.skipped.add(
-          'a quote is not closed',
-          `line ${line - open.length + index}`,
-        );
+      if (text) reading.tally('line', first + index, 'a quote is not closed');
     });
     open = [];
   }
@@ -79,7 +76,8 @@ export async function forEachRow(
     lastText = [...open, text].join('\n');
     const values = parseRow(lastText, delimiter);
     if (!values) return void open.push(text);
-    if (holdsData(values)) visit(values, line - open.length);
+    if (holdsData(values))
+      reading.tally('line', line - open.length, take(values));
     open = [];
   }
 

@@ -2,7 +2,7 @@ import type { MultiPolygon } from 'geojson';
 import { z } from 'zod';
 import { type Area, polygonsOf } from '../area';
 import { RegionError } from '../region-error';
-import { assertUsable, type Reading } from './reading';
+import type { Reading } from './reading';
 import { readJson } from './text-file';
 import { cleanText, faultOfPoint } from './values';
 
@@ -52,15 +52,6 @@ function textProperty(
   return typeof value === 'string' ? cleanText(value) : undefined;
 }
 
-/** A sea may reach far abroad, so one good corner is enough. */
-function faultOfArea(area: Area): string | undefined {
-  const corners = polygonsOf(area).flat(2);
-  const faults = corners.map(([lng, lat]) =>
-    faultOfPoint({ lat: lat!, lng: lng! }),
-  );
-  return faults.includes(undefined) ? undefined : faults[0];
-}
-
 async function readFeatures(
   file: string,
   onBytesRead?: (bytes: number) => void,
@@ -78,7 +69,11 @@ async function readFeatures(
 function areaOrFault({ geometry }: Feature): Area | string {
   const area = areaSchema.safeParse(geometry).data;
   if (!area) return 'the geometry is not a polygon of number pairs';
-  return faultOfArea(area) ?? area;
+  const faults = polygonsOf(area)
+    .flat(2)
+    .map(([lng, lat]) => faultOfPoint({ lat: lat!, lng: lng! }));
+  // A sea may reach far abroad, so one good corner is enough.
+  return faults.includes(undefined) ? area : faults[0]!;
 }
 
 async function readAreas(
@@ -86,14 +81,12 @@ async function readAreas(
   take: (area: Area, feature: Feature) => string | undefined,
 ): Promise<void> {
   const features = await readFeatures(reading.file, reading.onBytesRead);
-  let taken = 0;
   features.forEach((feature, index) => {
     const area = areaOrFault(feature);
     const fault = typeof area === 'string' ? area : take(area, feature);
-    if (fault) reading.skipped.add(fault, `feature ${index + 1}`);
-    else taken += 1;
+    reading.tally('feature', index + 1, fault);
   });
-  assertUsable(reading, taken);
+  reading.assertUsable();
 }
 
 /** All the polygons of a GeoJSON file as one border. A bad feature refuses the file. */

@@ -1,9 +1,9 @@
+import path from 'node:path';
 import { countrySchema } from '@cargo-ride/contract';
 import { omitBy } from 'es-toolkit';
 import { z } from 'zod';
 import { RegionError } from '../region-error';
 import type { Reading } from './reading';
-import type { Source } from './source';
 import { readJson } from './text-file';
 import { tidyText } from './values';
 
@@ -19,27 +19,28 @@ const settingsSchema = z.object({
 });
 export type RegionSettings = z.infer<typeof settingsSchema>;
 
-/** What `region.json` says, with defaults for what it leaves out. */
-export async function readSettings(source: Source): Promise<RegionSettings> {
-  const file = source.files.find(({ kind }) => kind === 'settings')?.path;
+/** What `region.json` says, if there is one, with defaults for what it leaves out. */
+export async function readSettings(
+  source: string,
+  file?: string,
+): Promise<RegionSettings> {
+  const name = path.basename(source).replace(/(\.osm)?\.pbf$/i, '');
   const parsed = z
     .looseObject({})
-    .transform(given => ({ name: source.name, ...omitBy(given, isBlank) }))
+    .transform(given => ({ name, ...omitBy(given, isBlank) }))
     .pipe(settingsSchema)
     .safeParse(file ? await readJson(file) : {});
   if (!parsed.success) {
     throw new RegionError(
-      `${file ?? source.path} cannot be used:\n${z.prettifyError(parsed.error)}`,
+      `${file ?? source} cannot be used:\n${z.prettifyError(parsed.error)}`,
     );
   }
   return parsed.data;
 }
 
-export async function noteUnusedSettings({
-  file,
-  note,
-}: Reading): Promise<void> {
-  const given = Object.keys((await readJson(file)) as object);
+export async function noteUnusedSettings(reading: Reading): Promise<void> {
+  const given = Object.keys((await readJson(reading.file)) as object);
   const unused = given.filter(key => !(key in settingsSchema.shape));
-  if (unused.length > 0) note(`settings not used: ${unused.join(', ')}.`);
+  if (unused.length > 0)
+    reading.note(`settings not used: ${unused.join(', ')}.`);
 }

@@ -2,7 +2,7 @@ import { statSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { RegionError } from '../region-error';
-import { digestOf } from '../store/digest';
+import { readSettings, type RegionSettings } from './settings';
 
 const filePatterns = {
   settings: /^region\.json$/i,
@@ -16,19 +16,12 @@ const filePatterns = {
 export type FileKind = keyof typeof filePatterns;
 const fileKinds = Object.keys(filePatterns) as FileKind[];
 
-interface SourceFile {
-  kind: FileKind;
-  path: string;
-  bytes: number;
-}
-
 /** An operator's files for one region. */
 export interface Source {
   path: string;
-  /** The folder's or the lone file's. */
-  name: string;
+  settings: RegionSettings;
   /** In reading order: where two files name one thing, the earlier wins. */
-  files: SourceFile[];
+  files: { kind: FileKind; path: string; bytes: number }[];
   osmFile: string;
   /** Whatever else the folder holds. */
   ignoredFiles: string[];
@@ -61,10 +54,11 @@ function onlyOsmFile(source: string, paths: string[]): string {
 
 export async function findSource(source: string): Promise<Source> {
   const paths = await listPaths(source);
+  const settingsFile = paths.find(file => isOfKind(file, 'settings'));
   return {
     path: path.resolve(source),
-    name: path.basename(path.resolve(source)).replace(/(\.osm)?\.pbf$/i, ''),
     osmFile: onlyOsmFile(source, paths),
+    settings: await readSettings(path.resolve(source), settingsFile),
     files: fileKinds.flatMap(kind =>
       paths
         .filter(file => isOfKind(file, kind))
@@ -76,7 +70,3 @@ export async function findSource(source: string): Promise<Source> {
       .filter(name => !fileKinds.some(kind => isOfKind(name, kind))),
   };
 }
-
-/** Follows the files' content, so that a copy or a fresh checkout is no change. */
-export const fingerprintOf = ({ files }: Source): Promise<string> =>
-  digestOf(files.map(file => [`${file.kind}:${file.bytes}:`, file.path]));

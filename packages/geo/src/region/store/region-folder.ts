@@ -55,14 +55,6 @@ async function isDiskFull(dir: string, error: unknown): Promise<boolean> {
   return ['ENOSPC', 'EDQUOT'].includes(code) || bavail * bsize < 2 ** 20;
 }
 
-const needsBuilding = (
-  { name, source }: Manifest,
-  fault: string,
-): RegionError =>
-  new RegionError(
-    `Region "${name}" ${fault}. Add the region again: cargo-ride region add "${source}"`,
-  );
-
 /** Where one region's builds are stored. */
 export class RegionFolder {
   private constructor(private readonly dir: string) {}
@@ -98,25 +90,25 @@ export class RegionFolder {
   }
 
   /** Says why a build cannot be loaded, if it cannot. */
-  async faultOf(manifest: Manifest): Promise<RegionError | undefined> {
-    if (manifest.format !== formatVersion)
-      return needsBuilding(manifest, 'was built by another release');
-    return digestOfFolder(path.join(this.dir, manifest.build)).then(
-      digest =>
-        digest === manifest.digest
-          ? undefined
-          : needsBuilding(
-              manifest,
-              `has missing or damaged files in ${this.dir}`,
-            ),
-      ({ message }: Error) =>
-        needsBuilding(manifest, `cannot be read (${message})`),
-    );
+  async faultOf(manifest: Manifest): Promise<string | undefined> {
+    const { name, source, format, build, digest } = manifest;
+    const withCure = (fault: string): string =>
+      `Region "${name}" ${fault}. Add the region again: cargo-ride region add "${source}"`;
+    if (format !== formatVersion)
+      return withCure('was built by another release');
+    try {
+      const found = await digestOfFolder(path.join(this.dir, build));
+      if (found === digest) return undefined;
+      return withCure(`has missing or damaged files in ${this.dir}`);
+    } catch (error) {
+      return withCure(`cannot be read (${(error as Error).message})`);
+    }
   }
 
-  async load(manifest: Manifest): Promise<Region> {
+  async load(): Promise<Region> {
+    const manifest = await this.readManifest();
     const fault = await this.faultOf(manifest);
-    if (fault) throw fault;
+    if (fault) throw new RegionError(fault);
     const buildDir = path.join(this.dir, manifest.build);
     const graphDir = path.join(buildDir, graphFolder);
     const graphFiles = await measureFiles(graphDir);

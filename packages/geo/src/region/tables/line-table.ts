@@ -4,13 +4,9 @@ import { type Bounds, boundsOf } from './bounds';
 import { Column } from './column';
 
 export class LineTableWriter {
-  readonly #firstVertex = new Column();
+  readonly #firstVertex = [0];
   readonly #lat = new Column();
   readonly #lng = new Column();
-
-  constructor() {
-    this.#firstVertex.push(0);
-  }
 
   get count(): number {
     return this.#firstVertex.length - 1;
@@ -26,7 +22,7 @@ export class LineTableWriter {
 
   finish(): LineTable {
     return {
-      firstVertex: new Uint32Array(this.#firstVertex.view()),
+      firstVertex: new Uint32Array(this.#firstVertex),
       lat: this.#lat.view(),
       lng: this.#lng.view(),
     };

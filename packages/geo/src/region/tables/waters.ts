@@ -1,13 +1,12 @@
 import { booleanClockwise } from '@turf/boolean-clockwise';
-import type { Position } from 'geojson';
 import { type Area, polygonsOf } from '../area';
 import type { Waters } from '../region';
 import { LineTableWriter } from './line-table';
 
 export class WatersWriter {
+  readonly coastlines = new LineTableWriter();
   readonly #rings = new LineTableWriter();
   readonly #firstRing = [0];
-  readonly #coastlines = new LineTableWriter();
 
   addArea(area: Area): void {
     for (const rings of polygonsOf(area)) {
@@ -19,15 +18,11 @@ export class WatersWriter {
     }
   }
 
-  addCoastline(line: Position[]): void {
-    this.#coastlines.add(line);
-  }
-
   finish(): Waters {
     return {
       rings: this.#rings.finish(),
       firstRing: Uint32Array.from(this.#firstRing),
-      coastlines: this.#coastlines.finish(),
+      coastlines: this.coastlines.finish(),
     };
   }
 }

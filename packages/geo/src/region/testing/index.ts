@@ -5,7 +5,6 @@ import { range } from 'es-toolkit';
 import { onTestFinished } from 'vitest';
 import { compileRegion } from '../compile-region';
 import type { Gazetteer, Waters } from '../region';
-import { readSettings } from '../source/settings';
 import { findSource } from '../source/source';
 import { lineAt } from '../tables/line-table';
 import { OsmSketch } from './osm-sketch';
@@ -52,10 +51,7 @@ export async function compile(files: Files | OsmSketch) {
       files instanceof OsmSketch ? { 'roads.osm.pbf': files.encode() } : files,
     ),
   );
-  const { data, report } = await compileRegion(
-    source,
-    await readSettings(source),
-  );
+  const { data, report } = await compileRegion(source);
   return {
     ...data,
     report,
