@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
-const commandTests = 'apps/server/src/cli/**/*.test.ts';
+// These mock modules or the clock, which an idle database engine would share.
+const isolated = ['apps/server/src/cli/**/*.test.ts', 'apps/server/src/**/*.pace.test.ts'];
 
 export default defineConfig({
   test: {
@@ -15,13 +16,12 @@ export default defineConfig({
         test: {
           name: 'shared',
           include: ['{packages/*,apps/server}/src/**/*.test.ts'],
-          exclude: [commandTests],
+          exclude: isolated,
           isolate: false,
           globalSetup: './packages/geo/src/testing/report-missing-data.ts',
         },
       },
-      // These mock modules.
-      { extends: true, test: { name: 'isolated', include: [commandTests] } },
+      { extends: true, test: { name: 'isolated', include: isolated } },
     ],
   },
 });
