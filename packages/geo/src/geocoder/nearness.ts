@@ -1,32 +1,31 @@
 import type { Point } from '@cargo-ride/contract';
 import CheapRuler from 'cheap-ruler';
-import { minBy } from 'es-toolkit';
+import { minBy, range } from 'es-toolkit';
 
-/** Gives a fast measure of squared kilometres from one point, for ranking many. */
-export function squaredKmFrom(
-  origin: Point,
-): (lat: number, lng: number) => number {
-  const { kx, ky } = new CheapRuler(origin.lat);
-  return (lat, lng) =>
-    ((lng - origin.lng) * kx) ** 2 + ((lat - origin.lat) * ky) ** 2;
+const rulers = range(901).map(tenths => new CheapRuler(tenths / 10));
+
+export const rulerNear = (lat: number): CheapRuler =>
+  rulers[Math.round(Math.abs(lat) * 10)]!;
+
+/** A fast measure, for ranking many. */
+export function squaredKm(from: Point, to: Point): number {
+  const { kx, ky } = rulerNear(from.lat);
+  return ((to.lng - from.lng) * kx) ** 2 + ((to.lat - from.lat) * ky) ** 2;
 }
 
-export function nearestTo<T extends Point>(
+export const nearestTo = <T extends Point>(
   origin: Point,
   points: T[],
-): T | undefined {
-  const squaredKm = squaredKmFrom(origin);
-  return minBy(points, ({ lat, lng }) => squaredKm(lat, lng));
-}
+): T | undefined => minBy(points, point => squaredKm(origin, point));
 
 const costPerLog = 0.06;
 
 /** Grows with the logarithm of distance: the first kilometres matter most. */
-export const distanceCost = (squaredKm: number): number =>
-  costPerLog * Math.log1p(squaredKm);
+export const distanceCost = (km2: number): number =>
+  costPerLog * Math.log1p(km2);
 
 /**
- * `weightOf(cost) * (1 + squaredKm)` sorts as `cost + distanceCost(squaredKm)`
+ * `weightOf(cost) * (1 + km2)` sorts as `cost + distanceCost(km2)`
  * does, and spares a logarithm for each of the thousands of names under a letter.
  */
 export const weightOf = (cost: number): number => Math.exp(cost / costPerLog);

@@ -4,7 +4,7 @@ import { meanBy, range } from 'es-toolkit';
 import { groupBy } from '../../region/collections';
 import { nameKey } from '../../region/gazetteer/spellings';
 import type { RoadTable } from '../../region/region';
-import { squaredKmFrom } from '../nearness';
+import { squaredKm } from '../nearness';
 import type { StreetEntry } from './entries';
 
 /** Where two streets meet. A crescent meets its road twice. */
@@ -27,17 +27,19 @@ function indexRoads({
     groupBy(named, road => name[road]!),
     ([text]) => nameKey(texts[text]!),
   );
-  return street => {
-    const squaredKm = squaredKmFrom(street);
-    return (byName.get(nameKey(street.name)) ?? [])
+  const pointAt = (vertex: number): Point => ({
+    lat: lat[vertex]!,
+    lng: lng[vertex]!,
+  });
+  return street =>
+    (byName.get(nameKey(street.name)) ?? [])
       .flatMap(([, roads]) => roads)
-      .filter(road => {
-        const first = firstVertex[road]!;
-        return squaredKm(lat[first]!, lng[first]!) <= streetRadiusKm ** 2;
-      })
+      .filter(
+        road =>
+          squaredKm(street, pointAt(firstVertex[road]!)) <= streetRadiusKm ** 2,
+      )
       .flatMap(road => range(firstVertex[road]!, firstVertex[road + 1]!))
-      .map(vertex => ({ lat: lat[vertex]!, lng: lng[vertex]! }));
-  };
+      .map(pointAt);
 }
 
 function middlesOf(points: Point[]): Point[] {

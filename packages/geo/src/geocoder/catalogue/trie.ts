@@ -1,22 +1,13 @@
-/** A node that a word leads to, and the typos that it took. */
-interface Arrival {
-  node: number;
-  typos: number;
-  strayLetters: number;
-}
-
-interface TypoAllowance {
-  most: number;
+/** A word to spell, and the typos that it may hold. */
+interface Walk {
+  word: string;
+  mostTypos: number;
   /** The last of them comes no earlier than this letter. */
   lastFrom: number;
   /** All of them come before this letter. */
   before: number;
-}
-
-interface Walk {
-  word: string;
-  allowance: TypoAllowance;
-  arrivals: Arrival[];
+  /** Told of each node that the word leads to. */
+  arrive(node: number, typos: number, strayLetters: number): void;
 }
 
 const isDigit = (code: number): boolean => code >= 48 && code <= 57;
@@ -73,12 +64,10 @@ export class Trie {
   }
 
   /** Spells a word onwards from a node. A typo is a dropped, stray, wrong or swapped letter, never a digit. */
-  spell(from: number, word: string, allowance: TypoAllowance): Arrival[] {
-    const arrivals: Arrival[] = [];
+  spell(from: number, walk: Walk): void {
     // Two numbers in a row are not one longer number.
-    if (!isDigit(this.letter[from]!) || !isDigit(word.charCodeAt(0)))
-      this.step({ word, allowance, arrivals }, from, 0, 0, 0);
-    return arrivals;
+    if (!isDigit(this.letter[from]!) || !isDigit(walk.word.charCodeAt(0)))
+      this.step(walk, from, 0, 0, 0);
   }
 
   private step(
@@ -89,15 +78,12 @@ export class Trie {
     strayLetters: number,
   ): void {
     if (node < 0) return;
-    const { word, allowance } = walk;
-    if (at === word.length) {
-      walk.arrivals.push({ node, typos, strayLetters });
-      return;
-    }
+    const { word, mostTypos, lastFrom, before } = walk;
+    if (at === word.length) return walk.arrive(node, typos, strayLetters);
     const typed = word.charCodeAt(at);
     this.step(walk, this.child(node, typed), at + 1, typos, strayLetters);
-    const allowed = allowance.most - (at < allowance.lastFrom ? 1 : 0);
-    if (typos >= allowed || at >= allowance.before) return;
+    const allowed = mostTypos - (at < lastFrom ? 1 : 0);
+    if (typos >= allowed || at >= before) return;
 
     const { letter, after } = this;
     const isLetter = !isDigit(typed);

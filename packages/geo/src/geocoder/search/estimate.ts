@@ -34,31 +34,43 @@ function isTooShort(
   );
 }
 
-/** A quick, hopeful guess at what a reading will cost, so that hopeless ones are never worked out. */
+interface Estimate {
+  match: NameMatch;
+  hopeful: number;
+  /** Counts the words that the reading leaves over, too. */
+  likely: number;
+}
+
+/** A quick guess at what a reading will cost, so that hopeless ones are never worked out. */
 export function estimateCost(
   name: NameMatch,
   text: Text,
   mentions: Mention[],
-): number {
+): Estimate {
   const areas = mentions.filter(
     ({ areas, tokens }) =>
       areas.length > 0 && !tokens.some(token => name.tokens.includes(token)),
   );
-  const unplaced = text.tokens.filter(
+  const beside = text.tokens.filter(
     token =>
       token.word.length >= shortestName &&
       !token.isNumber &&
       !name.tokens.includes(token) &&
-      !isMentioned(token, areas) &&
       !isFiller(token, text),
   );
-  if (isTooShort(name, unplaced, text, mentions)) return Infinity;
+  const unplaced = beside.filter(token => !isMentioned(token, areas));
+  if (isTooShort(name, unplaced, text, mentions))
+    return { match: name, hopeful: Infinity, likely: Infinity };
   const others = mentions.filter(
     ({ tokens }) => !tokens.includes(name.tokens.at(-1)!),
   );
   const ignoresName = unplaced.some(token => isMentioned(token, others));
-  return (
-    Math.min(...name.hits.map(({ cost }) => cost)) +
-    (ignoresName ? costs.unknownWord : 0)
-  );
+  const least = Math.min(...name.hits.map(({ cost }) => cost));
+  const wellSpelt = areas.filter(({ spelling }) => spelling !== 'misspelt');
+  const leavesWord = beside.some(token => !isMentioned(token, wellSpelt));
+  return {
+    match: name,
+    hopeful: least + (ignoresName ? costs.unknownWord : 0),
+    likely: least + (leavesWord ? costs.unknownWord : 0),
+  };
 }

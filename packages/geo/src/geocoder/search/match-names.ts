@@ -74,19 +74,14 @@ function advance(
 ): Position[] {
   const lastFrom = maxTypos > 1 ? lettersBeforeSecondTypo - lettersBefore : 0;
   const reached = new Map<number, Position>();
-  for (const from of positions)
-    for (const form of forms) {
-      if (from.needsArea && !form.needsArea) continue;
-      const allowance = {
-        most: maxTypos - from.typos,
-        lastFrom,
-        before: form.fallible,
-      };
-      for (const { node, typos, strayLetters } of trie.spell(
-        from.node,
-        form.text,
-        allowance,
-      )) {
+  for (const form of forms) {
+    let from = start;
+    const walk = {
+      word: form.text,
+      mostTypos: 0,
+      lastFrom,
+      before: form.fallible,
+      arrive(node: number, typos: number, strayLetters: number): void {
         const cost =
           from.cost +
           form.cost +
@@ -95,8 +90,7 @@ function advance(
         // A whole word is never a stray letter.
         const isDropped =
           node === Trie.root || (node === from.node && typos > 0);
-        if (isDropped || cost >= (reached.get(node)?.cost ?? Infinity))
-          continue;
+        if (isDropped || cost >= (reached.get(node)?.cost ?? Infinity)) return;
         reached.set(node, {
           node,
           cost,
@@ -105,8 +99,13 @@ function advance(
           needsArea: form.needsArea ?? false,
           isLiteral: form === forms[0],
         });
-      }
+      },
+    };
+    for (from of positions) {
+      walk.mostTypos = maxTypos - from.typos;
+      if (form.needsArea || !from.needsArea) trie.spell(from.node, walk);
     }
+  }
   return [...reached.values()];
 }
 
@@ -156,6 +155,12 @@ export function matchNames(
     // With a typo, a letter or two start every name, which is too costly to try all through a text.
     const isFallible =
       tokens[first]!.word.length >= shortestName || first < shortFallibleStarts;
+    const lettersLeft = letterCount(
+      tokens.slice(first).filter(token => token.phrase === phrase),
+    );
+    const tellable = lettersNeeded.complete.findLastIndex(
+      needed => needed <= lettersLeft,
+    );
     for (
       let at = first;
       positions.length > 0 && tokens[at]?.phrase === phrase;
@@ -166,7 +171,7 @@ export function matchNames(
       const letters = letterCount(run);
       // The "k." of a village is no slip for the "g." of a street.
       const isType = at > first && grammar.areaTypes.has(word);
-      const limit = isType || !isFallible ? 0 : maxTypos;
+      const limit = isType || !isFallible ? 0 : Math.min(maxTypos, tellable);
       positions = advance(
         trie,
         positions,

@@ -1,14 +1,15 @@
 import type { Point } from '@cargo-ride/contract';
-import { partition, range } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 import { sortedIndex } from 'es-toolkit/compat';
 import type { PlaceEntry, StreetEntry } from '../catalogue/entries';
+import type { Key } from '../catalogue/keys';
 import type { NameIndex } from '../catalogue/name-index';
 import { costs } from '../costs';
 import type { Grammar } from '../grammar';
 import type { Token } from '../text';
 import type { Hit, NameMatch } from './match-names';
 import { isExact, reaches } from './match-names';
-import { Podium, scorer } from './podium';
+import { Podium } from './podium';
 
 /** Words that name an area or a street, and so may say where something else is. */
 export interface Mention {
@@ -21,32 +22,32 @@ export interface Mention {
   reach?: 'village' | 'wide';
 }
 
+const isPlainStart = ({ isComplete, typos }: Hit): boolean =>
+  !isComplete && typos === 0;
+
 function spellingOf(
   hit: Hit,
-  tokens: Token[],
+  { tokens, hits }: NameMatch,
   lastToken?: Token,
 ): Mention['spelling'] | undefined {
   if (isExact(hit)) return 'exact';
   if (!hit.isComplete && tokens.at(-1) !== lastToken) return undefined;
   if (hit.cost < costs.typo) return 'unfinished';
-  return hit.typos === 1 ? 'misspelt' : undefined;
+  // With a typo, the start of one name is that of hundreds of others.
+  const startsAnother = !hit.isComplete && hits.some(isPlainStart);
+  return hit.typos === 1 && !startsAnother ? 'misspelt' : undefined;
 }
 
 /** A first letter or two fit thousands of villages. */
 const localitiesKept = 12;
 
-function likeliestLocalities(
-  index: NameIndex,
-  hit: Hit,
-  near?: Point,
-): number[] {
-  const { localityKeys } = index;
-  const podium = new Podium<number>(localitiesKept);
-  const scoreOf = scorer(index, near);
+function likeliestLocalities(index: NameIndex, hit: Hit, near?: Point): Key[] {
+  const { keys, localityKeys } = index;
+  const podium = new Podium<Key>(localitiesKept, index, near);
   const end = sortedIndex(localityKeys, hit.endKey);
   for (let i = sortedIndex(localityKeys, hit.firstKey); i < end; i++) {
-    const score = scoreOf(localityKeys[i]!);
-    if (score < podium.worst) podium.add(localityKeys[i]!, score);
+    const score = podium.scoreOf(localityKeys[i]!);
+    if (score < podium.worst) podium.add(keys[localityKeys[i]!]!, score);
   }
   return podium.items;
 }
@@ -63,15 +64,14 @@ function mentionOf(
   near?: Point,
 ): Mention {
   const { keys, grammar } = index;
-  const positions =
+  const named =
     spelling === 'exact'
-      ? range(hit.firstKey, hit.endKey)
+      ? keys.slice(hit.firstKey, hit.endKey)
       : likeliestLocalities(index, hit, near);
   const areas: PlaceEntry[] = [];
   const partlyNamed: PlaceEntry[] = [];
   const streets: StreetEntry[] = [];
-  for (const position of positions) {
-    const key = keys[position]!;
+  for (const key of named) {
     if (!reaches(hit, key)) continue;
     if (key.entry.type === 'street') streets.push(key.entry);
     else if (key.entry.type === 'area' && key.skipped === 0)
@@ -134,7 +134,7 @@ export function findMentions(
   const mentions: Mention[] = [];
   for (const match of matches)
     for (const hit of match.hits) {
-      const spelling = spellingOf(hit, match.tokens, lastToken);
+      const spelling = spellingOf(hit, match, lastToken);
       const mention = spelling && mentionOf(match, hit, spelling, near);
       if (mention && mention.areas.length + mention.streets.length > 0)
         mentions.push(mention);

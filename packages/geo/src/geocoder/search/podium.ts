@@ -1,39 +1,41 @@
 import type { Point } from '@cargo-ride/contract';
 import type { NameIndex } from '../catalogue/name-index';
-import { squaredKmFrom } from '../nearness';
+import { rulerNear } from '../nearness';
 
-/** Scores a key by how little known and how far off it is. Lower is likelier. */
-export function scorer(
-  { lat, lng, weight }: NameIndex,
-  focus?: Point,
-): (key: number) => number {
-  if (!focus) return key => weight[key]!;
-  const squaredKm = squaredKmFrom(focus);
-  return key => weight[key]! * (1 + squaredKm(lat[key]!, lng[key]!));
-}
-
-/** The few lowest-scoring of thousands, in order. */
+/** The few likeliest of thousands of keys, in order: the best known, and the nearest to a focus. */
 export class Podium<T> {
   readonly items: T[] = [];
   /** What a score must be below to get on. */
   worst = Infinity;
-  readonly #scores: number[] = [];
-  readonly #size: number;
+  private readonly scores: number[] = [];
+  private readonly size: number;
+  private readonly index: NameIndex;
+  private readonly focus: Record<'lat' | 'lng' | 'kx' | 'ky', number>;
 
-  constructor(size: number) {
-    this.#size = size;
+  constructor(size: number, index: NameIndex, focus?: Point) {
+    const { lat = 0, lng = 0 } = focus ?? {};
+    const { kx, ky } = focus ? rulerNear(lat) : { kx: 0, ky: 0 };
+    this.size = size;
+    this.index = index;
+    this.focus = { lat, lng, kx, ky };
+  }
+
+  scoreOf(key: number): number {
+    const { index, focus } = this;
+    const eastKm = (index.lng[key]! - focus.lng) * focus.kx;
+    const northKm = (index.lat[key]! - focus.lat) * focus.ky;
+    return index.weight[key]! * (1 + eastKm * eastKm + northKm * northKm);
   }
 
   add(item: T, score: number): void {
-    const { items } = this;
-    const scores = this.#scores;
-    let at = Math.min(items.length, this.#size - 1);
+    const { items, scores, size } = this;
+    let at = Math.min(items.length, size - 1);
     for (; at > 0 && scores[at - 1]! > score; at--) {
       items[at] = items[at - 1]!;
       scores[at] = scores[at - 1]!;
     }
     items[at] = item;
     scores[at] = score;
-    this.worst = scores[this.#size - 1] ?? Infinity;
+    if (items.length === size) this.worst = scores[size - 1]!;
   }
 }

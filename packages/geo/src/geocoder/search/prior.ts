@@ -1,7 +1,7 @@
 import type { Point } from '@cargo-ride/contract';
 import type { PlaceEntry, StreetEntry } from '../catalogue/entries';
 import { costs } from '../costs';
-import { distanceCost, squaredKmFrom } from '../nearness';
+import { distanceCost, squaredKm } from '../nearness';
 import { isExact } from './match-names';
 import type { Reading } from './reading';
 import type { Lead } from './shortlist';
@@ -10,11 +10,11 @@ import type { Lead } from './shortlist';
 const cityRadiusKm = 10;
 const neighbourhoodKm = 5;
 
-function doorPrior({ street }: StreetEntry, squaredKm: number): number {
+function doorPrior({ street }: StreetEntry, km2: number): number {
   // Only near the user is a street without numbers believed to have the typed one.
-  const isDoubted = street.houseCount === 0 && squaredKm > neighbourhoodKm ** 2;
+  const isDoubted = street.houseCount === 0 && km2 > neighbourhoodKm ** 2;
   return (
-    distanceCost(squaredKm + cityRadiusKm ** 2) +
+    distanceCost(km2 + cityRadiusKm ** 2) +
     (isDoubted ? costs.numberMissing - costs.numberUnmapped : 0)
   );
 }
@@ -23,12 +23,12 @@ function doorPrior({ street }: StreetEntry, squaredKm: number): number {
 function namedAreaPrior(
   { place, obscurity }: PlaceEntry,
   { name, text, door }: Reading,
-  squaredKm: number,
+  km2: number,
 ): number {
   const isTownAlone =
     ['town', 'municipality'].includes(place.kind) &&
     name.tokens.length === text.tokens.length;
-  const distance = distanceCost(squaredKm);
+  const distance = distanceCost(km2);
   if (place.kind === 'postcode' && !door) return 0;
   if (isTownAlone) return obscurity + distance / 4;
   return obscurity + (door ? distance / 2 : distance);
@@ -40,13 +40,12 @@ export function priorCost(
   reading: Reading,
   near?: Point,
 ): number {
-  const squaredKm = near ? squaredKmFrom(near)(entry.lat, entry.lng) : 0;
-  if (entry.type === 'street' && reading.door)
-    return doorPrior(entry, squaredKm);
+  const km2 = near ? squaredKm(near, entry) : 0;
+  if (entry.type === 'street' && reading.door) return doorPrior(entry, km2);
   if (entry.type === 'area' && isExact(hit))
-    return namedAreaPrior(entry, reading, squaredKm);
+    return namedAreaPrior(entry, reading, km2);
   // A street that is typed out letter for letter is meant, however small.
   const isTypedOut =
     entry.type === 'street' && hit.isComplete && hit.cost + cost === 0;
-  return (isTypedOut ? 0 : entry.obscurity) + distanceCost(squaredKm);
+  return (isTypedOut ? 0 : entry.obscurity) + distanceCost(km2);
 }

@@ -51,22 +51,23 @@ function addResults(
       hits: match.hits.filter(({ typos }) => typos >= leastTypos),
     }))
     .filter(({ hits }) => hits.length > 0)
-    .map(match => ({ match, estimate: estimateCost(match, text, mentions) }))
+    .map(match => estimateCost(match, text, mentions))
     .sort(
       (a, b) =>
-        a.estimate - b.estimate ||
-        b.match.tokens.length - a.match.tokens.length,
+        a.likely - b.likely || b.match.tokens.length - a.match.tokens.length,
     )
     .slice(0, maxReadings);
 
   let leadsLeft = maxLeads;
-  for (const { match, estimate } of hopefuls) {
-    if (estimate >= standings.ceiling) break;
+  for (const { match, hopeful } of hopefuls) {
+    if (hopeful >= standings.ceiling) continue;
     const reading = readAround(match, text, mentions);
     const leads = shortlist(reading, standings.ceiling, near)
       .map(lead => {
         const prior = priorCost(lead, reading, near);
-        return { lead, prior, least: prior + leastTextCost(lead, reading) };
+        const isHopeless = prior + lead.hit.cost >= standings.ceiling;
+        const least = isHopeless ? Infinity : leastTextCost(lead, reading);
+        return { lead, prior, least: prior + least };
       })
       .sort(
         (a, b) =>

@@ -1,6 +1,6 @@
 import type { Place } from '@cargo-ride/contract';
 import { metresBetween } from '@cargo-ride/contract';
-import { memoize, minBy, range } from 'es-toolkit';
+import { memoize, minBy } from 'es-toolkit';
 import type { HouseTable } from '../../region/region';
 import type { StreetEntry } from '../catalogue/entries';
 import type { House } from '../catalogue/houses';
@@ -71,12 +71,13 @@ function plotsAround({ houses, street }: StreetEntry, number: number): Plot[] {
   while (from < end && !(numberingAt(from).first >= number)) from++;
   let to = from;
   while (to < end && numberingAt(to).first === number) to++;
-  return range(
-    Math.max(street.firstHouse, from - neighboursKept),
-    Math.min(end, to + neighboursKept),
-  )
-    .map(row => ({ row, numbering: numberingAt(row) }))
-    .filter(({ numbering }) => numbering.first >= 0);
+  const plots: Plot[] = [];
+  const first = Math.max(street.firstHouse, from - neighboursKept);
+  for (let row = first; row < Math.min(end, to + neighboursKept); row++) {
+    const numbering = numberingAt(row);
+    if (numbering.first >= 0) plots.push({ row, numbering });
+  }
+  return plots;
 }
 
 const isSameSide = (a: number, b: number): boolean => a % 2 === b % 2;
@@ -110,7 +111,8 @@ export const typedNumber = ({
 /** Places a number that the data lacks between its neighbours, or else at the nearest one. */
 function estimateSpot(entry: StreetEntry, plots: Plot[], door: Door): Spot {
   const number = typedNumber(door);
-  const spot = { id: `n${number}`, unit: door.readings[0].unit };
+  const id = `n${number}`;
+  const { unit } = door.readings[0];
   const side = plots.filter(({ numbering }) =>
     isSameSide(numbering.first, door.number),
   );
@@ -129,7 +131,8 @@ function estimateSpot(entry: StreetEntry, plots: Plot[], door: Door): Spot {
       (above.numbering.first - below.numbering.last);
     if (metresBetween(from, to) <= longestGapM)
       return {
-        ...spot,
+        id,
+        unit,
         house: {
           ...(share <= 0.5 ? from : to),
           number,
@@ -147,14 +150,16 @@ function estimateSpot(entry: StreetEntry, plots: Plot[], door: Door): Spot {
   );
   if (!nearest)
     return {
-      ...spot,
+      id,
+      unit,
       house: { lat: entry.lat, lng: entry.lng, number },
       precision: 'street',
       cost: costs.numberUnmapped,
     };
   const house = houseAt(entry.houses, nearest.row);
   return {
-    ...spot,
+    id,
+    unit,
     house: { ...house, number },
     precision: 'street',
     nearestNumber: house.number,

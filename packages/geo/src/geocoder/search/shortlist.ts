@@ -8,7 +8,7 @@ import { weightOf } from '../nearness';
 import type { Hit } from './match-names';
 import { reaches } from './match-names';
 import type { Mention } from './mentions';
-import { Podium, scorer } from './podium';
+import { Podium } from './podium';
 import type { Reading } from './reading';
 
 /** A key, and how the typed name reached it. */
@@ -31,16 +31,16 @@ function bestLeads(
   hits: Hit[],
   count: number,
   focus?: Point,
-  inTowns?: Set<number | undefined>,
+  /** One for each town that counts, by its id. */
+  inTowns?: Uint8Array,
 ): Lead[] {
   const { keys, town } = index;
-  const scoreOf = scorer(index, focus);
-  const podium = new Podium<Lead>(count);
+  const podium = new Podium<Lead>(count, index, focus);
   for (const hit of hits) {
     const hitWeight = weightOf(hit.cost);
     for (let at = hit.firstKey; at < hit.endKey; at++) {
-      if (inTowns && !inTowns.has(town[at])) continue;
-      const score = hitWeight * scoreOf(at);
+      if (inTowns && inTowns[town[at]!] === 0) continue;
+      const score = hitWeight * podium.scoreOf(at);
       if (score < podium.worst && reaches(hit, keys[at]!))
         podium.add(
           { key: keys[at]!, at, hit, isInNamedTown: inTowns !== undefined },
@@ -63,14 +63,14 @@ function leadsInNamedTowns(
   hits: Hit[],
   near?: Point,
 ): Lead[] {
-  const towns = new Set(
-    mentions.flatMap(({ areas }) =>
-      areas.map(area => name.index.townIds.get(area.name)),
-    ),
+  const { townIds } = name.index;
+  const named = mentions.flatMap(({ areas }) =>
+    areas.flatMap(area => townIds.get(area.name) ?? []),
   );
-  return towns.size === 0
-    ? []
-    : bestLeads(name.index, hits, leadsKept.withMore, near, towns);
+  if (named.length === 0) return [];
+  const towns = new Uint8Array(townIds.size);
+  for (const id of named) towns[id] = 1;
+  return bestLeads(name.index, hits, leadsKept.withMore, near, towns);
 }
 
 /** The likeliest few of a reading's names: in and near each place that the text names, and near the user. */

@@ -3,7 +3,7 @@ import { maxBy, minBy } from 'es-toolkit';
 import type { Entry, PlaceEntry, StreetEntry } from '../catalogue/entries';
 import { rowsOf } from '../catalogue/houses';
 import { costs } from '../costs';
-import { squaredKmFrom } from '../nearness';
+import { squaredKm } from '../nearness';
 import { tokenise, type Token } from '../text';
 import type { Mention } from './mentions';
 import { isTown } from './mentions';
@@ -23,7 +23,7 @@ const shortestStem = 5;
 const longestEnding = 3;
 
 const isWithin = (place: Point, area: PlaceEntry, km: number): boolean =>
-  squaredKmFrom(area)(place.lat, place.lng) <= km ** 2;
+  squaredKm(area, place) <= km ** 2;
 
 /** Many villages share a name, so the name alone does not tell. */
 export const isOwnTown = (site: Site, area: PlaceEntry): boolean =>
@@ -49,11 +49,10 @@ function namesakeCost({ place }: Site, { areas, reach }: Mention): number {
   const namesakes = areas.filter(({ name }) => name === place.town);
   const town = maxBy(namesakes.filter(isTown), populationOf);
   if (!town || namesakes.length < 2) return 0;
-  const squaredKm = squaredKmFrom(place);
   const own = minBy(
     namesakes,
     area =>
-      squaredKm(area.lat, area.lng) /
+      squaredKm(place, area) /
       (area === town ? radiusKm.town : radiusKm.other) ** 2,
   );
   if (reach === 'village') return own === town ? costs.otherNamesake : 0;
@@ -85,7 +84,7 @@ function costInArea(
     return Infinity;
   const ownRadius = isTown(area) ? radiusKm.town : radiusKm.other;
   const radius = mention.reach === 'wide' ? radiusKm.wide : ownRadius;
-  const share = squaredKmFrom(area)(place.lat, place.lng) / radius ** 2;
+  const share = squaredKm(area, place) / radius ** 2;
   return share <= 1
     ? Math.max(costs.looselyInArea, share * costs.otherDistrict)
     : Infinity;
@@ -104,12 +103,13 @@ export function isNamedAfter(district: string, name: Token[]): boolean {
 
 /** A shop on a corner is on both streets, whichever its address names. */
 function costOnStreet({ place }: Site, entry: StreetEntry): number {
-  if (place.precision !== 'place' || entry.town !== place.town) return Infinity;
+  if (entry.town !== place.town) return Infinity;
   if (entry.name === place.street) return 0;
   const { lat, lng } = entry.houses;
-  const squaredKm = squaredKmFrom(place);
   const isBeside = rowsOf(entry.street).some(
-    row => squaredKm(lat[row]!, lng[row]!) <= besideStreetKm ** 2,
+    row =>
+      squaredKm(place, { lat: lat[row]!, lng: lng[row]! }) <=
+      besideStreetKm ** 2,
   );
   return isBeside ? costs.looselyInArea : Infinity;
 }
@@ -124,6 +124,7 @@ export function agreementCost(
   let least = Infinity;
   for (const area of areas)
     least = Math.min(least, costInArea(site, area, mention, ownTown));
+  if (site.place.precision !== 'place') return least;
   for (const street of streets)
     least = Math.min(least, costOnStreet(site, street));
   return least;
