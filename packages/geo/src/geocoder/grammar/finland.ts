@@ -88,27 +88,17 @@ const joinedFlat = String.raw`(?:(?<=[a-z] ?\d+)-\d{1,3}\b)?`;
 const longestRange = 12;
 
 /** A letter after the number is the house's own or a staircase. */
-function readLetter(letter: string, flat?: string): Door['readings'] {
+function readLetter(letter: string, flat = ''): Door['readings'] {
   const bare = letter.trim();
-  const asHouse = (cost: number): DoorReading => ({
-    suffix: bare.toLowerCase(),
-    unit: joinUnit(flat),
-    cost,
-  });
-  const asStair = (cost: number): DoorReading => ({
-    suffix: '',
-    unit: joinUnit(bare.toUpperCase(), flat),
-    cost,
-  });
+  const asHouse = { suffix: bare.toLowerCase(), unit: flat, cost: 0 };
+  const unit = joinUnit(bare.toUpperCase(), flat);
+  const asStair = (cost: number): DoorReading => ({ suffix: '', unit, cost });
   // By the book, a small letter that touches the number is the house's.
   if (letter === bare.toLowerCase())
-    return [
-      asHouse(0),
-      asStair(flat ? costs.lessLikelyDoor : costs.unlikelyDoor),
-    ];
+    return [asHouse, asStair(flat ? costs.lessLikelyDoor : costs.unlikelyDoor)];
   return flat && bare === bare.toUpperCase()
-    ? [asStair(0), asHouse(costs.lessLikelyDoor / 2)]
-    : [asStair(costs.lessLikelyDoor), asHouse(0)];
+    ? [asStair(0), { ...asHouse, cost: costs.lessLikelyDoor / 2 }]
+    : [asStair(costs.lessLikelyDoor), asHouse];
 }
 
 function readUnit({ letter, stair, flat }: DoorParts): Door['readings'] {
@@ -129,12 +119,10 @@ function readDoor(parts: DoorParts): Door {
   const last = Number(parts.last);
   const flat = parts.flat?.replace(' ', '').toLowerCase();
   const hasUnit = Boolean(parts.stair ?? flat);
-  return last > number && (hasUnit || last - number <= longestRange)
-    ? { number, last, readings: readUnit({ ...parts, flat }) }
-    : {
-        number,
-        readings: readUnit({ ...parts, flat: joinUnit(parts.last, flat) }),
-      };
+  if (last > number && (hasUnit || last - number <= longestRange))
+    return { number, last, readings: readUnit({ ...parts, flat }) };
+  const readings = readUnit({ ...parts, flat: joinUnit(parts.last, flat) });
+  return { number, readings };
 }
 
 /** Finland, in Finnish and Swedish. */
@@ -142,18 +130,12 @@ export const finland: Grammar = {
   formsOf(word, { previous, next = '', isCyrillic }) {
     // The genitive in "Turun tie" is part of the street's name.
     const nominatives = streetTypes.has(next) ? [] : finnishNominatives(word);
+    const cases = [...nominatives, ...nominatives.flatMap(fullWords)];
+    const fuller = [...fullEndings(word), ...fullWords(word)];
     return [
-      ...formsAt(costs.shortForm, [
-        ...fullEndings(word),
-        ...fullWords(word),
-        // Foreign keyboards: "Toeoeloe".
-        word.replace(/([ao])e/g, '$1'),
-      ]),
-      ...formsAt(
-        costs.inflection,
-        [...nominatives, ...nominatives.flatMap(fullWords)],
-        true,
-      ),
+      // Foreign keyboards: "Toeoeloe".
+      ...formsAt(costs.shortForm, [...fuller, word.replace(/([ao])e/g, '$1')]),
+      ...formsAt(costs.inflection, cases, true),
       ...respellings(isCyrillic ? [fromCyrillic(word)] : []),
       ...formsAt(costs.otherStreetType, mistakenEndings(word)),
       ...(previous && areaTypes.has(word) ? [areaTypeLeftOut] : []),
@@ -200,17 +182,11 @@ export const finland: Grammar = {
     unitTail,
   ),
   looseUnits: [
-    pattern(
-      'gd',
-      `${namedStair}(?<stair>${loneLetter})(?: ?(?<flat>${flatDigits}))?`,
-    ),
-    pattern('gd', `(?<stair>${loneLetter})[- ]${stairWord}\\b`),
-    pattern(
-      'gd',
-      `${namedFlat}(?:(?<stair>${loneLetter}) ?)?(?<flat>${flatDigits})`,
-    ),
-    pattern('gd', `(?<stair>${loneLetter}) ?(?<flat>${flatDigits})`),
-  ],
+    `${namedStair}(?<stair>${loneLetter})(?: ?(?<flat>${flatDigits}))?`,
+    `(?<stair>${loneLetter})[- ]${stairWord}\\b`,
+    `${namedFlat}(?:(?<stair>${loneLetter}) ?)?(?<flat>${flatDigits})`,
+    `(?<stair>${loneLetter}) ?(?<flat>${flatDigits})`,
+  ].map(unit => pattern('gd', unit)),
   premises: pattern(
     'g',
     numberedPremises(`${stairWord} halli varasto laituri lastauslaituri portti

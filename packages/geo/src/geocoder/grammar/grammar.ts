@@ -14,19 +14,12 @@ export interface WordForm {
   isRespelling?: boolean;
 }
 
-export interface Context {
-  previous?: string;
-  next?: string;
-  isCyrillic?: boolean;
-}
+type Context = { previous?: string; next?: string; isCyrillic?: boolean };
 
+type HousePart = 'number' | 'last' | 'letter' | 'block';
+type UnitPart = 'stair' | 'flat' | 'tail';
 /** The named groups of a grammar's door patterns, as they were written. */
-export type DoorParts = Partial<
-  Record<
-    'number' | 'last' | 'letter' | 'block' | 'stair' | 'flat' | 'tail',
-    string
-  >
->;
+export type DoorParts = Partial<Record<HousePart | UnitPart, string>>;
 
 /** One way to share what follows a number between the house and the unit. */
 export interface DoorReading {
@@ -98,10 +91,8 @@ export const pairs = (table: string): [from: string, to: string][] =>
 
 /** Gives a function that lists what a table turns a whole word into. */
 export function wordTable(table: string): (word: string) => string[] {
-  const targets = new Map<string, string[]>();
-  for (const [from, to] of pairs(table))
-    targets.set(from, [...(targets.get(from) ?? []), to]);
-  return word => targets.get(word) ?? [];
+  const rows = groupBy(pairs(table), ([from]) => from);
+  return word => rows.get(word)?.map(([, to]) => to) ?? [];
 }
 
 /** Gives a function that rewrites a word's ending in each way a table allows. */

@@ -3,13 +3,7 @@ import { finland } from './finland';
 import type { Grammar } from './grammar';
 import { lithuania } from './lithuania';
 
-export type {
-  Door,
-  DoorParts,
-  DoorReading,
-  Grammar,
-  WordForm,
-} from './grammar';
+export type * from './grammar';
 
 export const grammars: Record<Country, Grammar> = {
   FI: finland,

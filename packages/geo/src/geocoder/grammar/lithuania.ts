@@ -59,19 +59,16 @@ const typeRows = [...streetTypeRows, ...areaTypeRows, ruralDistrict];
 const streetTypes = new Set(streetTypeRows.flat());
 const areaTypes = new Set(areaTypeRows.flat());
 
+const startsOf = (type: string): string[] =>
+  range(2, type.length)
+    .map(length => type.slice(0, length))
+    .filter(start => !streetTypes.has(start));
+
 /** The spellings of the type that a word is, or is the start of. */
 const typeSpellings = wordTable(
   typeRows
-    .map(row => {
-      const starts = row.flatMap(type =>
-        range(2, type.length).map(length => type.slice(0, length)),
-      );
-      const typed = [
-        ...row,
-        ...starts.filter(start => !streetTypes.has(start)),
-      ];
-      return `${uniq(typed).join('|')}:${row[0]}|${row[1]}`;
-    })
+    .map(row => uniq([...row, ...row.flatMap(startsOf)]))
+    .map(typed => `${typed.join('|')}:${typed[0]}|${typed[1]}`)
     .join(' '),
 );
 
@@ -144,31 +141,22 @@ export const lithuania: Grammar = {
     // The genitives in "Kauno g." and "Kauno r." do not mean Kaunas.
     const isPartOfName = streetTypes.has(next) || ruralDistrict.includes(next);
     const isGenitive = /[osu]$/.test(word) && !word.endsWith('osios');
+    const isMistypedStreet = previous && /^[km]$/.test(word);
+    // In English the name is not inflected: "Gediminas avenue".
+    const isEnglish = ['street', 'avenue', 'ave'].includes(next);
+    // As the "Stasio" of "Dariaus ir Stasio Girėno g."
+    const isGivenName = previous === 'ir' && next;
+    const cases = isPartOfName && isGenitive ? [] : nominatives(word);
     return [
       ...formsAt(0, previous ? typeSpellings(word) : []),
       ...formsAt(0, withOrdinalEndings(word)),
       ...omissions(word, previous),
-      ...formsAt(
-        costs.areaTypeForStreet,
-        previous && /^[km]$/.test(word) ? ['g'] : [],
-      ),
-      // In English the name is not inflected: "Gediminas avenue".
-      ...formsAt(
-        costs.inflection,
-        ['street', 'avenue', 'ave'].includes(next) ? genitives(word) : [],
-      ),
-      // The second given name in "Dariaus ir Stasio Girėno g."
-      ...formsAt(
-        costs.shortForm,
-        previous === 'ir' && next ? [word.charAt(0), ''] : [],
-      ),
+      ...formsAt(costs.areaTypeForStreet, isMistypedStreet ? ['g'] : []),
+      ...formsAt(costs.inflection, isEnglish ? genitives(word) : []),
+      ...formsAt(costs.shortForm, isGivenName ? [word.charAt(0), ''] : []),
       ...formsAt(costs.shortForm, fullWords(word).flatMap(withOrdinalEndings)),
       ...respellings(lithuanianSpellings(word, isCyrillic)),
-      ...formsAt(
-        costs.inflection,
-        isPartOfName && isGenitive ? [] : nominatives(word),
-        true,
-      ),
+      ...formsAt(costs.inflection, cases, true),
     ];
   },
   streetTypes,

@@ -9,7 +9,7 @@ import { isSense } from './lexicon';
  *   #              the nearest other place, beyond which nothing is seen
  *   ,  .  ;        the end of a clause; of a sentence or more; of a turn
  *   ^  $           the start and the end of a clause
- *   ~  ~~  ~~~     any words within the sentence, the paragraph, the turn. `~!but` is any but those
+ *   ~  ~~  ~~~     any words within the sentence, the paragraph, the turn, and with a fourth any at all. `~!but` is any but those
  *   ( / ) * ? {}   as in a regular expression
  */
 const symbols: Record<string, string> = {
@@ -18,10 +18,10 @@ const symbols: Record<string, string> = {
   $: '[,.¶;]',
   '/': '|',
 };
-const reaches = ['', ',', ',.', ',.¶'];
+const reaches = ['', ',', ',.', ',.¶', ',.¶;'];
 const required = /(?<=^|[ @])[a-z][\w|]*(?=(?:&[!\w|&]+)?(?: |$))/g;
 const shapes =
-  /^(?:light|soft|verb|unknown|capital|letter|digits|heading|a[A-Z][a-z]+)$/;
+  /^(?:light|soft|verb|unknown|unread|capital|letter|digits|heading|a[A-Z][a-z]+)$/;
 
 function wordOf(term: string, isKnown: (tag: string) => boolean): string {
   const tests = term.split('&').filter(each => /[a-z]/.test(each));

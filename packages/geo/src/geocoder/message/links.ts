@@ -2,14 +2,14 @@ import { unescape } from 'node:querystring';
 import type { SearchResult } from '@cargo-ride/contract';
 import { pattern, words } from '../grammar/grammar';
 
-const sites = (list: string): string =>
-  words(list).join('|').replaceAll('.', '\\.').replaceAll('*', '[a-z.]{2,6}');
+type Notice = Pick<SearchResult, 'notice'>;
 
-const mapSites =
-  sites(`google.*/maps maps.google. goo.gl/ g.co/ g.page/ share.google/ maps.apple
+const sites =
+  words(`google.*/maps maps.google. goo.gl/ g.co/ g.page/ share.google/ maps.apple
   openstreetmap.org osm.org osmand.net/ omaps.app/ waze.com bing.com/maps binged.it here.com her.is/ yandex.*/maps mapy.*/ w3w.co what3words.com
   maps.lt regia.lt/map maanmittauslaitos.fi/ paikkatietoikkuna.fi/ kartta.hel.fi/ reittiopas.hsl.fi/ fonecta.fi/kartat
-  bit.ly/ tinyurl.com/ t.co/ t.ly/ is.gd/ urly.fi/`);
+  bit.ly/ tinyurl.com/ t.co/ t.ly/ is.gd/ urly.fi/`).join('|');
+const mapSites = sites.replaceAll('.', '\\.').replaceAll('*', '[a-z.]{2,6}');
 const mapLink = pattern(
   'i',
   `(?<![a-z-])(?:${mapSites})|^(?:geo|waze|maps|comgooglemaps):`,
@@ -84,11 +84,8 @@ function inWords(encodedLink: string): string | undefined {
  * Replaces each map link with the coordinates or address that it holds, and
  * drops other links. Nothing is fetched, so a short link gets only a notice.
  */
-export function spellOutLinks(written: string): {
-  text: string;
-  notice: SearchResult['notice'];
-} {
-  let notice: SearchResult['notice'];
+export function spellOutLinks(written: string): Notice & { text: string } {
+  let notice: Notice['notice'];
   const text = written.replace(anyLink, link => {
     if (!mapLink.test(link)) return '';
     const place = inWords(link);

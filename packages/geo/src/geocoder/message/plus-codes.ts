@@ -14,29 +14,23 @@ const plusCode = pattern(
 );
 const maxCodes = 4;
 
-function findArea(
-  catalogue: Catalogue,
-  name: string,
-  near?: Point,
-): Point | undefined {
-  return search(catalogue, name, near).find(
-    ({ suggestion, isComplete, typos }) =>
-      suggestion.precision === 'area' && isComplete && typos === 0,
-  )?.suggestion;
-}
-
 /** Replaces each plus code with its coordinates. A short one repeats every degree, so it needs its town. */
 export function spellOutPlusCodes(
   catalogue: Catalogue,
   written: string,
   near?: Point,
 ): string {
+  const findArea = (name: string): Point | undefined =>
+    search(catalogue, name, near).find(
+      ({ suggestion, isComplete, typos }) =>
+        suggestion.precision === 'area' && isComplete && typos === 0,
+    )?.suggestion;
   let codes = 0;
   return written.replace(
     plusCode,
     (found, code: string, prefix?: string, town = '') => {
       if (++codes > maxCodes) return found;
-      const area = prefix ? undefined : findArea(catalogue, town, near);
+      const area = prefix ? undefined : findArea(town);
       const fullCode = area
         ? plusCodes.expand(code, { latitude: area.lat, longitude: area.lng })
         : prefix && code;

@@ -55,7 +55,7 @@ export const pl: Lexicon = {
   nearby: `naprzeciw* obok koło`,
   change: `zmie(ń|ni)*`,
   past: `był była`,
-  cancel: `anuluj*`,
+  caveat: `anuluj*`,
   recorded: `podał* podany wpisa*`,
   flat: `mieszkanie`,
   named: `nazwisko`,

@@ -4,7 +4,7 @@ import { maxBy, pick, sortBy } from 'es-toolkit';
 import { fits, withFacts, type Facts } from '../evidence';
 import type { Mention, Message } from '../text/message';
 import type { Turn } from '../text/turns';
-import { isUnclear, objections, roles, statedRole } from './wordings';
+import { objections, roles, statedRole } from './wordings';
 
 /** One door, with all that a message says of it. Its span and wording are those that last said whether it is a stop. */
 export interface Address extends Mention, Pick<Other, 'role' | 'doubt'> {
@@ -39,7 +39,7 @@ function read(
     last: mention === all.at(-1),
     question: /^[^.!\n]{0,80}\?/.test(rest.slice(mention.span[1])),
     // "We moved from" and "change it to" tell of no goods on their way.
-    relocation: message.says(mention, 'moved|change _* @'),
+    relocation: message.says(mention, '(^ / !goods) moved|change _* @'),
   };
   const whole = message.around(mention, all, { ...facts, ...own });
   const bare = whole.replace(neighbours, '<>');
@@ -55,7 +55,6 @@ function read(
     position: turn.position * written.length + mention.span[0],
     role: roleWeight ? role : undefined,
     why: objection.weight >= 2 ? objection.why : undefined,
-    doubt: isUnclear(wording) ? 'unclear' : undefined,
   };
 }
 
@@ -106,7 +105,7 @@ function merge(known: Address, again: Address): void {
     fits(again.wording, isOpen ? '@!street' : 'correction ~~~ @!street') ||
     again.roleWeight >= statedRole;
   if (again.why ? again.why !== 'not_a_stop' : isAffirmed)
-    take('span', 'wording', 'turn', 'objection', 'why', 'doubt');
+    take('span', 'wording', 'turn', 'objection', 'why');
   if (again.roleWeight > known.roleWeight) take('role', 'roleWeight');
   if (again.kind !== 'street' && again.position < known.position)
     take('position');

@@ -1,7 +1,7 @@
 import { minBy, sortBy, uniq } from 'es-toolkit';
-import { fits } from '../evidence';
+import { fits, withFacts } from '../evidence';
 import type { Address } from './addresses';
-import { statedRole } from './wordings';
+import { isUnclear, statedRole } from './wordings';
 
 const opposite = { pickup: 'dropoff', dropoff: 'pickup' } as const;
 const isHome = ({ wording }: Address): boolean => fits(wording, 'home ~ @');
@@ -79,8 +79,11 @@ export function chooseStops(all: Address[], isCutShort: boolean): Address[] {
     /extra_stop|alternative|unexplained/.test(why),
   );
   const isUnread = isCutShort || stops.some(({ found }) => !found);
+  const isNoTrip = other && !isTrip(one!, other);
   for (const stop of stops) {
-    if (isUnread || (other && !isTrip(one!, other))) stop.doubt = 'unclear';
+    const heir = all.some(each => each.heir === stop);
+    const wording = withFacts(stop.wording, { heir, rivalled: addresses[1] });
+    if (isUnread || isNoTrip || isUnclear(wording)) stop.doubt = 'unclear';
     if (hasRival) stop.doubt = 'other_address';
   }
   if (one?.role && other) {

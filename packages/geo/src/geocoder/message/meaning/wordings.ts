@@ -66,7 +66,7 @@ const refused = scale(`
 const former = scale(`
   formerly     4   formerly !fresh* @
   formerly     4   @ light* formerly
-  movedOut     4   moved !verb* from (${place})* @
+  movedOut     4   (^ / !goods) moved !verb* from (${place})* @
   movedOut     4   from @ _* moved
   changedFrom  4   change _* @ ${leadsOn}
   old          3   ^ !verb|come|goods|lies* old light* @!moving             -- but not "Nouto vanhasta osoitteesta"
@@ -129,15 +129,51 @@ export const replaces = scale(`
   added          -9     @!withdrawn _* also _* $
 `);
 
-/** That the writer is unsure of it, or changes it in a way that was not understood. */
+/** A "no" or a "maybe" beside one of these is about the way in, the time or the price. */
+const topic = 'access|aFigure|call|code|flat|sale|when|digits|swap';
+const clauseWith = (cue: string): string => `!${topic}* ${cue} !${topic}* $`;
+const laterOn = (cue: string): string =>
+  `(~~~~ .)? ~!${topic} ${cue} ~!${topic} .`;
+const where = 'there|home|address|number|nearby|verb';
+/** What stands before a colon only labels the address. */
+const unread = '(unread&!heading !verb|heading*)';
+
+/** That some words bear on a stop, and nothing accounts for them. Any row makes the app ask. */
 export const isUnclear = scale(`
-  hedged   1   ^ !verb|come* unsure !verb|come* @
-  hedged   1   @ (~ ,)? soft* unsure soft* $
-  hedged   1   @ (${soon})? _* (unsure _* number|address / number|address _* unsure)
-  changed  1   @last ${soon} (_* moved|cancel / soft* change soft* $)
-  changed  1   @last ${soon} _* (address _* correction|wrong|also / correction|wrong|also _* address)
-  sentOn   1   @last ~~ . !not* verb work                                     -- Tuo töihin
-  stray    1   @ ~~~!digits|aTime|aOther (; ~~~)? correction ~!flat|sale|at|letter|digits|aFigure digits
-  stray    1   @ . (unknown|apology|not ,?){0,2} digits $                     -- a number on a line of its own
-  stray    1   @ ~~ digits|aTime ~~ . correction light* digits
+  calledOff  1   @ ~~~~!if caveat ~!counted .                                  -- but not "Cancel within 14 days"
+  calledOff  1   . ~!if caveat ~~~ @                                           -- Perun tilauksen osoitteeseen
+  hedged     1   ^ !verb|come* unsure !verb|come* @
+  hedged     1   @ (~ ,)? ${clauseWith('unsure')}
+  hedged     1   @ (${soon})? _* (unsure _* number|address / number|address _* unsure)
+  condition  1   @ ~!access|call|code if ~!access|call|code .
+  condition  1   . ${clauseWith('if')} ~ @
+  bygone     1   past _* @                                                     -- Sohva on jo haettu
+  bygone     1   @!heir !goods|access* past
+  bygone     1   @!stated|heir !goods|access* old
+  bygone     1   recorded _* @!stated|heir
+  bygone     1   goods moved _* @                                              -- I need a sofa moved from
+  denied     1   @ ${clauseWith('not|cannot')}
+  denied     1   ^ !${topic}* not|cannot !${topic}* @!stated|heir              -- Nobody at
+  denied     1   @last ${laterOn(`(not _* ${where} / ${where} _* not)`)}
+  turned     1   @last ~ , but|or !goods|${topic}* $                           -- …, or wherever he says
+  turned     1   @last&!heir ~~~~ . (not? apology|but|or&!not|filler / unread filler? , !and|or) ~!goods|access|call|sale|digits|flat|swap .
+  amended    1   @last&!heir ${laterOn('correction|wrong|change|moved')}
+  amended    1   @last ~~~~ $ _* correction|apology|or&!filler ~!${topic} ${where} ~!digits|flat .
+  amended    1   @last ${soon} _* (moved / address _* correction|wrong|also / correction|wrong|also _* address)
+  amended    1   @last ~~~~ $ _* be filler* unread address|home $              -- se on isän osoite
+  sentOn     1   @last ~~ . !not* verb work                                    -- Tuo töihin
+  sentOn     1   ^ !home* @last ~~~~ $ !not|${topic}* (to&home|work / to filler home|work|unread)
+  stray      1   @ ~~~~!digits|aTime|aOther correction ~!flat|sale|at|letter|digits|aFigure digits
+  stray      1   @ . (unknown|apology|not ,?){0,2} digits $                    -- a number on a line of its own
+  stray      1   @ ~~ digits|aTime ~~ . correction light* digits
+  anyShop    1   ^ !verb* @place&!capital                                      -- Bulevardi 12 kioskille
+  oneUnread  1   unread (!capital _*)? @rivalled&!stated|heir                  -- Myin asunnon Bulevardi 12
+  oneUnread  1   @rivalled&!stated|heir _* unread
+  oneUnread  1   . !verb|goods* unread !verb|goods* @rivalled&!heir !verb* .   -- I got evicted from
+  oneUnread  1   ^ !verb* @!stated|heir light|fresh* unread $                  -- Sandėlis Ozo g. 25 sudegė
+  twoUnread  1   ^ !verb* ${unread}{2} @ !verb* $
+  twoUnread  1   ^ !verb* ${unread} @ !verb* unread !verb* $
+  twoUnread  1   ^ !verb* @ (!verb* unread){2} !verb* $
+  manyUnread 1   (unread&!heading !heading*){3} @ _* $
+  manyUnread 1   @ (_* unread){3}
 `);

@@ -61,7 +61,10 @@ function phrasesOf(text: Text, at: Located, known?: KnownName): Phrase[] {
   const streetWord = profiles[country].streetWord.test(words);
   const before = textBefore(text.written, start);
   const [first = ''] = /\p{Lu}\S+ $/u.exec(before) ?? [];
-  const from = qualifier.test(fold(first)) ? start - first.length : start;
+  // The map has "Jono Basanavičiaus g." as "J. Basanavičiaus g."
+  const isGivenName = known?.streets[0]?.name.startsWith(`${first[0]}. `);
+  const isLonger = isGivenName || qualifier.test(fold(first));
+  const from = isLonger ? start - first.length : start;
   const name: Located = { span: [from, end] };
 
   const gap = gapAfterName.exec(text.rest.slice(end, end + longestDoor));

@@ -2,9 +2,7 @@ import { toE164, type Country } from '@cargo-ride/contract';
 import { allMatches } from '../../text';
 import { distinct, findAll, type Located } from '../spans';
 
-interface Phone extends Located {
-  number: string;
-}
+type Phone = Located & { number: string };
 
 // A lookahead, as tries overlap: in "Ozo g. 8 8 612 34567" the first is no phone.
 const digitRun =
@@ -17,28 +15,20 @@ const usualLength = '+358401234567'.length;
 const hasPhoneLength = (typed: string): boolean =>
   /^(?:8\d{8}|[^8]\d{7,})$/.test(typed.replace(/\D/g, ''));
 
-function readPhone(
-  { index, 1: run = '', input }: RegExpExecArray,
-  home?: Country,
-): Phone | [] {
+function readPhone(match: RegExpExecArray, home: Country): Phone | [] {
+  const { index, 1: run = '', input } = match;
   const readings = findAll(run, /\d+/g).flatMap(({ span }): Phone | [] => {
-    const [, end] = span;
-    const typed = run.slice(0, end);
-    const number =
-      !/\d/.test(input.charAt(index + end)) &&
-      hasPhoneLength(typed) &&
-      toE164(typed, home);
-    return number ? { number, span: [index, index + end] } : [];
+    const [typed, end] = [run.slice(0, span[1]), index + span[1]];
+    const isWhole = !/\d/.test(input.charAt(end)) && hasPhoneLength(typed);
+    const number = isWhole && toE164(typed, home);
+    return number ? { number, span: [index, end] } : [];
   });
-  return (
-    readings.findLast(({ number }) => number.length <= usualLength) ??
-    readings[0] ??
-    []
-  );
+  const usual = readings.findLast(({ number }) => number.length <= usualLength);
+  return usual ?? readings[0] ?? [];
 }
 
 /** Finds phone numbers even where only a space parts them from a house number. */
-export const findPhones = (plain: string, home?: Country): Phone[] =>
+export const findPhones = (plain: string, home: Country): Phone[] =>
   distinct(
     allMatches(plain, digitRun)
       .slice(0, maxTries)

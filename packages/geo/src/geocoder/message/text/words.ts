@@ -98,6 +98,9 @@ export function readWords(source: Text, profile: Profile): Word[] {
     const isInitial = /(?<!\d ?)\b[a-z]$/.test(textBefore(rest, from, 3));
     const isShort = last?.entries.some(each => each.sense === 'abbreviation');
     const end = endOf(rest.slice(from, span[0]), tags, isShort || isInitial);
+    // A capital within a sentence makes a name, which says nothing of the trip.
+    const isName = tags.includes('capital') && last && !/[.¶;]/.test(end);
+    if (tags.includes('unknown') && text[2] && !isName) tags += 'unread ';
     return { span, text, tags, end };
   });
 }
