@@ -103,6 +103,8 @@ export function leastTextCost(lead: Lead, reading: Reading): number {
       nameCost + (letterCount(beforeDoor) > 1 ? costs.knownStreetInArea : 0)
     );
 
+  const fitCost = nameCost + (door && !isStreet ? costs.numberIgnored : 0);
+  if (rest.length === 0) return fitCost;
   const helpful = isStreet
     ? mentions.filter(({ areas }) => areas.length > 0)
     : mentions;
@@ -114,13 +116,13 @@ export function leastTextCost(lead: Lead, reading: Reading): number {
   const strays = rest.filter(
     token => !isMentioned(token, nearBy) && !isFiller(token, text),
   );
+  if (strays.length === 0) return fitCost;
   const [elsewhere, unknown] = partition(
     fitOwnWords(lead, strays, reading).unexplained,
     token => isMentioned(token, helpful),
   );
   return (
-    nameCost +
-    (door && !isStreet ? costs.numberIgnored : 0) +
+    fitCost +
     Math.max(
       unknownWordsCost(unknown, lead, reading),
       elsewhere.length > 0 ? costs.unknownWord : 0,
