@@ -4,11 +4,12 @@ import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { PGlite } from '@electric-sql/pglite';
 import { getTableName } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
-import { drizzle } from 'drizzle-orm/pglite';
-import { migrate } from 'drizzle-orm/pglite/migrator';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { onTestFinished } from 'vitest';
 import { drizzleConfig, type Database } from '../core/db/database';
+import { poolOn } from '../core/db/pglite-pool';
 import { migrationsFolder } from '../shipped-folders';
 import { allTables } from './dump-database';
 
@@ -18,8 +19,8 @@ export const hasPostgres = clusterUrl !== '';
 const cacheDir = new URL('../../.cache/', import.meta.url);
 
 async function writeTemplate(file: URL) {
-  const client = new PGlite();
-  await migrate(drizzle(client), { migrationsFolder });
+  const client = await PGlite.create();
+  await migrate(drizzle(poolOn(client)), { migrationsFolder });
   const dump = await client.dumpDataDir('none');
   await client.close();
   const draft = new URL(randomUUID(), cacheDir);
@@ -36,15 +37,15 @@ async function cloneTemplate() {
   return PGlite.create({ loadDataDir: new Blob([await readFile(template)]) });
 }
 
-const emptiedClients: PGlite[] = [];
+const emptiedClients: pg.Pool[] = [];
 
 /** An empty database in memory. Closing it keeps it for the next borrower. */
 export async function borrowEmbeddedDatabase(): Promise<Database> {
-  const client = emptiedClients.pop() ?? (await cloneTemplate());
+  const client = emptiedClients.pop() ?? poolOn(await cloneTemplate());
   return {
     db: drizzle(client, drizzleConfig),
     async close() {
-      await client.exec(
+      await client.query(
         `truncate ${allTables.map(getTableName)} restart identity`,
       );
       emptiedClients.push(client);

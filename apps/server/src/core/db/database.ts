@@ -1,7 +1,7 @@
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import * as schema from './schema';
 
-/** The database or a transaction in it, on either driver. */
+/** The database or a transaction in it, on either engine. */
 export type Db = PgDatabase<PgQueryResultHKT, typeof schema>;
 
 /** An open, migrated database. */
