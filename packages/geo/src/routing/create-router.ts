@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { Region } from '../region/region';
 import { gapRules } from './gap';
 import { indexHouseDoors } from './house-doors';
@@ -42,7 +43,6 @@ export async function createRouter(regions: Region[]): Promise<Router> {
       .map(region => openRoadNetwork(region, shores)),
   );
 
-  // A quote asks for its pickup four times at once.
   const joinedPins = new WeakMap<Door, Promise<JoinedDoor>>();
   function joinPin(pin: Door): Promise<JoinedDoor> {
     const joined = joinedPins.get(pin) ?? join(networks, doorAt(pin));
@@ -51,6 +51,9 @@ export async function createRouter(regions: Region[]): Promise<Router> {
   }
 
   return {
+    // A failure is met by the route that needs the door.
+    expect: pin => void joinPin(pin).catch(noop),
+
     async routeTrip(pickupPin, dropoffPin, profiles) {
       const [{ door: from, kerbs: pickups }, { door: to, kerbs: dropoffs }] =
         await Promise.all([joinPin(pickupPin), joinPin(dropoffPin)]);

@@ -13,6 +13,8 @@ type TripRoutes =
   | { reachable: false; stop?: StopRole };
 
 export interface Router {
+  /** Starts looking for a door's road, for the routes that name the same object. */
+  expect(door: Door): void;
   routeTrip(
     pickup: Door,
     dropoff: Door,

@@ -3,6 +3,7 @@ import KDBush from 'kdbush';
 import type { RoadTable } from '../region/region';
 import type { Drive } from './drive';
 import { rulerAt, type LngLat } from './lng-lat';
+import { rounding, sieveOf } from './vertex-sieve';
 
 /** A drive in ordinary daytime traffic. */
 export interface DaytimeDrive extends Drive {
@@ -19,8 +20,6 @@ const turnWeight = { withLights: 21, withoutLights: 40 };
 
 /** Lights this close together are those of one junction. */
 const junctionM = 60;
-/** Valhalla rounds a line to a millionth of a degree. */
-const rounding = 2e-6;
 
 /** Valhalla allows 2 s for traffic lights and has no setting for more, so they are counted here. */
 export function indexTraffic({
@@ -29,6 +28,7 @@ export function indexTraffic({
   const index = new KDBush(lights.lat.length);
   lights.lat.forEach((lat, row) => index.add(lights.lng[row]!, lat));
   index.finish();
+  const mayBeLit = sieveOf(lights, lights.lat.keys());
   const isLit = ([lng, lat]: LngLat): boolean =>
     index.range(lng - rounding, lat - rounding, lng + rounding, lat + rounding)
       .length > 0;
@@ -36,7 +36,7 @@ export function indexTraffic({
   function litJunctionsOn(line: LngLat[]): number {
     const ruler = rulerAt(line[0]!);
     return line
-      .filter(isLit)
+      .filter(vertex => mayBeLit(vertex) && isLit(vertex))
       .filter(
         (light, at, all) =>
           at === 0 || ruler.distance(all[at - 1]!, light) > junctionM,

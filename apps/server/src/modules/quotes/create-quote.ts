@@ -115,6 +115,8 @@ export async function createQuote(
   trip: QuoteRequest,
 ): Promise<Quote> {
   const { pickup, dropoff } = trip;
+  // Valhalla has threads of its own, so it works while the database is read.
+  [pickup, dropoff].forEach(services.router.expect);
   const city = await cityServing(core.db, pickup);
   if (metresBetween(pickup, dropoff) < shortestTripM) {
     throw new RefusalError(
