@@ -4,9 +4,9 @@ import { getTableName, lte } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { createCallers } from '../core/callers';
 import type { Core } from '../core/core';
+import { idempotencyKeys } from '../core/db/schema';
 import { createHttpApp } from '../core/http/http-app';
 import { createHttpServer } from '../core/http/http-server';
-import { forgetOldKeys } from '../core/http/idempotency';
 import { startJob, type Job } from '../core/jobs';
 import type { ServerModule } from '../core/module';
 import { serveSocketEvents } from '../core/realtime/socket-events';
@@ -29,7 +29,7 @@ export const jobsOf = (core: Core, modules: ServerModule[]): Job[] => [
     ...jobs,
     ...expiring.map(column => expiryOf(core, column)),
   ]),
-  { name: 'old idempotency keys', everyS: 600, run: () => forgetOldKeys(core) },
+  expiryOf(core, idempotencyKeys.expiresAt),
 ];
 
 /** Answers requests and sockets, but runs no jobs. */

@@ -1,4 +1,4 @@
-import { and, eq, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { v5 as uuidFromName } from 'uuid';
 import { addSeconds } from '../clock';
 import type { Core } from '../core';
@@ -65,8 +65,4 @@ export async function createOnce(
     }
     throw error;
   }
-}
-
-export async function forgetOldKeys({ db, clock }: Core): Promise<void> {
-  await db.delete(keys).where(lte(keys.expiresAt, clock.now()));
 }

@@ -28,10 +28,14 @@ export interface Route extends RouteOptions {
   handle(call: object): unknown;
 }
 
+/** A handler with nothing to tell returns nothing. */
+type Answer<E extends Endpoint> =
+  ReplyOf<E> extends typeof done ? void : ReplyOf<E>;
+
 /** Pairs an endpoint of the contract with the handler that its types describe. */
 export const route = <E extends Endpoint>(
   endpoint: E,
-  handle: (call: Call<E>) => ReplyOf<E> | Promise<ReplyOf<E>>,
+  handle: (call: Call<E>) => Answer<E> | Promise<Answer<E>>,
   options: RouteOptions = {},
 ): Route => ({ endpoint, handle, ...options });
 

@@ -15,7 +15,7 @@ import {
   limitBody,
   takeBodyAsJson,
 } from './request';
-import type { Route } from './route';
+import { done, type Route } from './route';
 
 export interface HttpEnv {
   Bindings: HttpBindings;
@@ -81,7 +81,7 @@ export function serveRoutes(
       : [admit(route)];
     app.openapi({ ...routeConfigOf(endpoint), middleware }, async context =>
       context.json(
-        await answer(core, route, context),
+        (await answer(core, route, context)) ?? done,
         successStatusOf(endpoint),
       ),
     );

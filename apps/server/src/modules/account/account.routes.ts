@@ -1,7 +1,7 @@
 import { endpoints, type ProfileChange, type User } from '@cargo-ride/contract';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
-import { done, route } from '../../core/http/route';
+import { route } from '../../core/http/route';
 import type { EraseUser, ServerModule } from '../../core/module';
 import { deleteProfile } from './delete-profile';
 import {
@@ -52,10 +52,9 @@ export function accountModule(core: Core, erasers: EraseUser[]): ServerModule {
         },
         { budget: 'photosByUser' },
       ),
-      route(endpoints.deleteProfile, async ({ userId }) => {
-        await deleteProfile(core, userId, erasers);
-        return done;
-      }),
+      route(endpoints.deleteProfile, ({ userId }) =>
+        deleteProfile(core, userId, erasers),
+      ),
     ],
     files: photoFiles(db),
   };

@@ -7,7 +7,7 @@ import {
   signInAttempts,
   signInCodes,
 } from '../../core/db/schema';
-import { done, route, type Route } from '../../core/http/route';
+import { route, type Route } from '../../core/http/route';
 import type { ServerModule } from '../../core/module';
 import { dropSignedOutSockets } from '../../core/realtime/socket-sessions';
 import { findOrCreateUser } from '../account/users';
@@ -29,7 +29,6 @@ export function authModule(core: Core, codeSender: CodeSender): ServerModule {
     route(endpoints.requestCode, async ({ body, clientAddress }) => {
       const asker = await identifyAsker(core, body, clientAddress);
       await sendCode(core, codeSender, asker, body.language);
-      return done;
     }),
     route(endpoints.verifyCode, async ({ body, clientAddress }) => {
       const { phone, language } = body;
@@ -42,23 +41,18 @@ export function authModule(core: Core, codeSender: CodeSender): ServerModule {
       return session;
     }),
     route(endpoints.refreshSession, ({ body }) => refreshSession(core, body)),
-    route(endpoints.revokeSession, async ({ body }) => {
-      await revokeSession(core, body.refreshToken);
-      return done;
-    }),
+    route(endpoints.revokeSession, ({ body }) =>
+      revokeSession(core, body.refreshToken),
+    ),
   ].map((open): Route => ({ ...open, budget: 'signInCallsByAddress' }));
 
   return {
     routes: [
       ...openRoutes,
-      route(endpoints.signOut, async ({ sessionId }) => {
-        await endSession(core, sessionId);
-        return done;
-      }),
-      route(endpoints.registerDevice, async ({ body, ...caller }) => {
-        await registerDevice(core.db, caller, body);
-        return done;
-      }),
+      route(endpoints.signOut, ({ sessionId }) => endSession(core, sessionId)),
+      route(endpoints.registerDevice, ({ body, ...caller }) =>
+        registerDevice(core.db, caller, body),
+      ),
     ],
     jobs: [
       {

@@ -66,14 +66,12 @@ export function paymentsModule(context: OrderContext): ServerModule {
       route(endpoints.addPaymentMethod, ({ userId, body }) =>
         addMethod(context, userId, body).then(presentMethod),
       ),
-      route(endpoints.setDefaultPaymentMethod, async ({ userId, params }) => {
-        await setDefaultMethod(db, userId, params.id);
-        return done;
-      }),
-      route(endpoints.removePaymentMethod, async ({ userId, params }) => {
-        await removeMethod(db, userId, params.id);
-        return done;
-      }),
+      route(endpoints.setDefaultPaymentMethod, ({ userId, params }) =>
+        setDefaultMethod(db, userId, params.id),
+      ),
+      route(endpoints.removePaymentMethod, ({ userId, params }) =>
+        removeMethod(db, userId, params.id),
+      ),
       route(endpoints.listDebts, ({ userId }) => viewDebts(userId)),
       route(endpoints.payDebts, async ({ userId, body }) => {
         await payDebts(context, userId, body);

@@ -1,7 +1,7 @@
 import { endpoints } from '@cargo-ride/contract';
 import type { Db } from '../../core/db/database';
 import { recentPlaces, savedPlaces } from '../../core/db/schema';
-import { done, route, type Route } from '../../core/http/route';
+import { route, type Route } from '../../core/http/route';
 import {
   addRecentPlace,
   clearRecentPlaces,
@@ -19,20 +19,16 @@ export const addressBookRoutes = (db: Db): Route[] => [
   route(endpoints.replaceSavedPlace, ({ userId, params, body }) =>
     replaceSavedPlace(db, { userId, id: params.id }, body),
   ),
-  route(endpoints.removeSavedPlace, async ({ userId, params }) => {
-    await removePlace(db, savedPlaces, { userId, id: params.id });
-    return done;
-  }),
-  route(endpoints.addRecentPlace, async ({ userId, body }) => {
-    await addRecentPlace(db, userId, body);
-    return done;
-  }),
-  route(endpoints.removeRecentPlace, async ({ userId, params }) => {
-    await removePlace(db, recentPlaces, { userId, id: params.id });
-    return done;
-  }),
-  route(endpoints.clearRecentPlaces, async ({ userId }) => {
-    await clearRecentPlaces(db, userId);
-    return done;
-  }),
+  route(endpoints.removeSavedPlace, ({ userId, params }) =>
+    removePlace(db, savedPlaces, { userId, id: params.id }),
+  ),
+  route(endpoints.addRecentPlace, ({ userId, body }) =>
+    addRecentPlace(db, userId, body),
+  ),
+  route(endpoints.removeRecentPlace, ({ userId, params }) =>
+    removePlace(db, recentPlaces, { userId, id: params.id }),
+  ),
+  route(endpoints.clearRecentPlaces, ({ userId }) =>
+    clearRecentPlaces(db, userId),
+  ),
 ];

@@ -5,7 +5,7 @@ import { addSeconds } from '../../core/clock';
 import type { Core } from '../../core/core';
 import type { Db } from '../../core/db/database';
 import { proveFreeSpace } from '../../core/db/free-space';
-import { done, route } from '../../core/http/route';
+import { route } from '../../core/http/route';
 import type { ServerModule } from '../../core/module';
 import type { PaymentProcessor } from '../../core/payment-processor';
 import { cityAt, listServedCities } from '../cities/city-directory';
@@ -51,7 +51,7 @@ const proofLastsS = 2;
 function createHealthCheck(
   { db, clock, settings }: Core,
   regions: Region[],
-): () => Promise<unknown> {
+): () => Promise<void> {
   let proof: Promise<unknown> | undefined;
   let staleAt = clock.now();
   return async () => {
@@ -61,7 +61,7 @@ function createHealthCheck(
       staleAt = addSeconds(clock.now(), proofLastsS);
       proof = proveFreeSpace(db);
     }
-    return proof;
+    await proof;
   };
 }
 
@@ -69,7 +69,7 @@ export function serviceModule(core: Core, offering: Offering): ServerModule {
   const checkHealth = createHealthCheck(core, offering.regions);
   return {
     routes: [
-      route(endpoints.checkHealth, () => checkHealth().then(() => done)),
+      route(endpoints.checkHealth, checkHealth),
       route(endpoints.getService, ({ query }) =>
         describeService(core.db, offering, query.near),
       ),
