@@ -10,9 +10,12 @@ const addressSlots = ['addr', 'addr2', 'addr3', 'addr4'].map(prefix => ({
 }));
 
 export const addressKeys = [
-  ...addressSlots.flatMap(({ numberKey, streetKey }) => [numberKey, streetKey]),
-  ...['addr:street:sv', 'addr:place', 'addr:suburb'],
-  ...['addr:city', 'addr:postcode'],
+  ...addressSlots.flatMap(({ numberKey, streetKey }) => [
+    numberKey,
+    streetKey,
+    `${streetKey}:sv`,
+  ]),
+  ...['addr:place', 'addr:suburb', 'addr:city', 'addr:postcode'],
 ];
 
 export const hasAddress = (tags: Tags): boolean => 'addr:housenumber' in tags;

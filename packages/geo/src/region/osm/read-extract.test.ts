@@ -24,6 +24,7 @@ test('addresses come from nodes, buildings, courtyard blocks and corners', async
   });
   osm.house([0, 0], 'Tie 1 B, Kotila', {
     'addr2:street': 'Kuja',
+    'addr2:street:sv': 'Gränden',
     'addr2:housenumber': '9',
   });
   osm.way(squareAround([100, 0], 10), { building: 'yes', ...at('3a') });
@@ -40,6 +41,7 @@ test('addresses come from nodes, buildings, courtyard blocks and corners', async
     'Tie 3a, Kotila',
     'Tie 5, Kotila',
   ]);
+  expect(region.streets[0]).toMatchObject({ name: 'Kuja', altName: 'Gränden' });
   expect(housesOf(region)[2].lng).toBeCloseTo(osm.pointAt([100, 0]).lng, 6);
   expect(region.report.skipped).toMatchObject([
     { locations: [`node ${streetless}`] },
