@@ -2,9 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Component } from 'react';
 import { Animated, View, type ViewProps } from 'react-native';
 
-// Only the native views are replaced: the library's animation is the real one.
-export { default as AnimatedRegion } from 'react-native-maps/src/AnimatedRegion';
-
 export const PROVIDER_GOOGLE = 'google';
 export const Marker = (props: ViewProps) => <View {...props} />;
 export const MarkerAnimated = Animated.createAnimatedComponent(Marker);

@@ -34,7 +34,11 @@ export function QuoteRefusal({
       {stopRoleSchema.options.map(role => (
         <StopSummary key={role} compact role={role} stop={stops[role]} />
       ))}
-      <EmptyState icon="map-outline" title={advice.title} text={advice.text} />
+      <EmptyState
+        icon={advice.roles.length > 0 ? 'map-outline' : 'alert-circle-outline'}
+        title={advice.title}
+        text={advice.text}
+      />
       {advice.roles.map(field => (
         <Button
           key={field}

@@ -27,7 +27,7 @@ export function HomeScreen(): ReactElement {
     useHomeViewModel();
   const whereTo = t('address.search.placeholder.dropoff');
   const openSettings = openSystemSettings && {
-    label: t('home.openSettings'),
+    label: t('common.openSettings'),
     onPress: openSystemSettings,
   };
 

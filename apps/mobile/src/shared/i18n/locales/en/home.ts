@@ -1,6 +1,5 @@
 export const home = {
   locate: 'Use my location',
-  openSettings: 'Open settings',
   sampleMap: 'This is a sample map of invented towns.',
   demoStart: {
     why: 'The demo picks up only in these cities.',

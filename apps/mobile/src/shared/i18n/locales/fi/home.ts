@@ -3,7 +3,6 @@ import type * as en from '../en';
 
 export const home: Finnish<typeof en.home> = {
   locate: 'Käytä omaa sijaintia',
-  openSettings: 'Avaa asetukset',
   sampleMap: 'Tämä on keksittyjen kaupunkien esimerkkikartta.',
   demoStart: {
     why: 'Demossa noudetaan vain näistä kaupungeista.',

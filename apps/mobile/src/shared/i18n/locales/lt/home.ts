@@ -3,7 +3,6 @@ import type * as en from '../en';
 
 export const home: Lithuanian<typeof en.home> = {
   locate: 'Naudoti mano vietą',
-  openSettings: 'Atidaryti nustatymus',
   sampleMap: 'Tai pavyzdinis išgalvotų miestų žemėlapis.',
   demoStart: {
     why: 'Demonstracinėje versijoje paimame tik šiuose miestuose.',
