@@ -17,7 +17,7 @@ const farOffM = 50_000;
 /** Fewer letters than this start too many names that the map may lack. */
 const lettersOfHalfName = 5;
 /** No staircase is lettered this far: "1O" is a slip for 10. */
-const strayLetter = /^[L-Z]$/;
+const strayLetter = /^[L-Z](?!\p{L})/u;
 
 /** "Kekkosen katu" lacks only a given name, but "Sahatie" and "Vanha Sahatie" are two roads. */
 const omitsWord = ({ lead, reading }: Candidate): boolean =>

@@ -81,7 +81,7 @@ function mentionOf(
   const cost = {
     exact: hit.cost,
     unfinished: costs.shortForm,
-    misspelt: costs.typo,
+    misspelt: costs.typo + (hit.isComplete ? 0 : costs.shortForm),
   }[spelling];
   // "Töölö" means Etu-Töölö only because nothing is called just that.
   return {
@@ -118,13 +118,13 @@ const overrides = (exact: Mention, guess: Mention): boolean =>
     ? exact.areas.length > 0
     : exact.areas.some(isTown));
 
-/** The village of Pagrandos has no part in "Pagrandos g." */
-const swallows = (street: Mention, part: Mention): boolean =>
-  street.streets.length > 0 &&
-  street.areas.length === 0 &&
-  street.cost === 0 &&
-  street.tokens.length > part.tokens.length &&
-  covers(street, part);
+/** The village of Pagrandos has no part in "Pagrandos g.", nor Akmenė in "Naujoji Akmenė". */
+const swallows = (whole: Mention, part: Mention): boolean =>
+  whole.cost === 0 &&
+  whole.tokens.length > part.tokens.length &&
+  covers(whole, part) &&
+  (whole.areas.length === 0 ||
+    (whole.areas.some(isTown) && whole.tokens[0] !== part.tokens[0]));
 
 export function findMentions(
   matches: NameMatch[],
@@ -144,7 +144,7 @@ export function findMentions(
     ({ spelling }) => spelling === 'exact',
   );
   return [
-    ...exact.filter(part => !exact.some(street => swallows(street, part))),
+    ...exact.filter(part => !exact.some(whole => swallows(whole, part))),
     ...guesses.filter(guess => !exact.some(sure => overrides(sure, guess))),
   ];
 }

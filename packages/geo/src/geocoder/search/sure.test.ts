@@ -9,6 +9,13 @@ const vantaa = { name: 'Vantaa', lat: 60.35, lng: 25 };
 const oulu = { name: 'Oulu', lat: 65, lng: 25.5 };
 const vilnius = { name: 'Vilnius', lat: 54.7, lng: 25.3 };
 const siauliai = { name: 'Šiauliai', lat: 55.9, lng: 23.3 };
+const akmene = { name: 'Akmenė', lat: 56.25, lng: 22.75 };
+const grigiskes = {
+  name: 'Grigiškės',
+  municipality: 'Vilnius',
+  lat: 54.67,
+  lng: 25.09,
+};
 const village = (name, municipality, lat, lng) => ({
   name,
   municipality,
@@ -89,6 +96,10 @@ const geocoder = createGeocoder([
         [vilnius, 'Justiniškių g.', ['62A']],
         [vilnius, 'Savanorių pr.', ['16']],
         [vilnius, 'Ozo g.', ['25']],
+        [vilnius, 'Pašto g.', ['30']],
+        [grigiskes, 'Pašto g.', ['1', '3']],
+        [grigiskes, 'Šviesos g.', ['1']],
+        [akmene, 'Stoties g.', ['4']],
         [siauliai, 'Vilniaus g.', ['16']],
         [smallSiauliai, 'Vilniaus g.', ['16']],
         [dainava, 'Miško g.', ['11']],
@@ -99,6 +110,8 @@ const geocoder = createGeocoder([
       [
         ...villages,
         { ...siauliai, kind: 'town', population: 100_000 },
+        { name: 'Varėna', kind: 'town', lat: 54.21, lng: 24.57 },
+        { name: 'Naujoji Akmenė', kind: 'town', lat: 56.32, lng: 23.3 },
         { name: 'Kaunas', kind: 'town', lat: 54.9, lng: 23.9 },
       ],
     ),
@@ -131,6 +144,7 @@ describe('typed in Helsinki', () => {
     ['Kanankuja 5, Helsinki', { guessed: 'Kanankuja' }],
     ['Köysi 2', { guessed: 'Köysi' }],
     ['Hämeentie 1O', { guessed: '1' }],
+    ['Hämeentie 1O B', { guessed: '1o' }],
     ['Jumbo', { guessed: 'Jumbo' }],
     ['Uusi Hämeentie 12, Helsinki', { ignored: 'Uusi' }],
     ['Hämeentie 12 tai 14, Helsinki', { ignored: '14' }],
@@ -163,6 +177,9 @@ describe('typed in Vilnius', () => {
     ['Ozo g. 25, Darius', { label: 'Ozo g. 25', ignored: 'Darius' }],
     ['Ozo g. 25, Nežinomų k., Vilnius', { ignored: 'Nežinomų' }],
     ['Vingio g. 30, Gilaičių k.', {}],
+    ['Miško g. 11, Varėn', {}],
+    ['Pašto g. 1, Vilnius', {}],
+    ['Stoties g. 4, Naujoji Akmenė', {}],
     ['Miško g. 11', { tied: true }],
   ])('%j asks', (query, reason) => {
     expect(inVilnius.places(query)[0]).toMatchObject({
@@ -174,6 +191,8 @@ describe('typed in Vilnius', () => {
   it.each([
     ['Varėnos r. sav., Dainavos k., Miško g. 11', dainava],
     ['Miško g. 11, Dainava', dainava],
+    ['Miško g. 11, Dainava, Varėn', dainava],
+    ['Šviesos g. 1, Vilnius', grigiskes],
     ['Rudnia 6, Varėnos r.', rudnia],
     ['Vilniaus g. 16, Šiaulių k.', smallSiauliai],
     ['Šiauliai, Vilniaus g. 16, 76265', siauliai],

@@ -42,6 +42,13 @@ const isMuchNearer = (
   metresBetween(near, best.place) - metresBetween(near, other.place) >
     anotherProvinceM;
 
+/** The typed town has the street too, and the map may only lack its number. */
+const isInTownItself = (best: Candidate, other: Candidate): boolean =>
+  best.placedBy === 'surroundings' &&
+  other.placedBy === 'town' &&
+  other.lead.key.entry.type === 'street' &&
+  other.place.label === best.place.label;
+
 /** How much worse the text may fit another door, which still makes a tie. */
 function marginOf(best: Candidate, other: Candidate): number {
   const [ours, theirs] = [best.lead.key.entry, other.lead.key.entry];
@@ -77,6 +84,7 @@ function isTie(best: Candidate, other: Candidate, near?: Point): boolean {
   const extraCost = other.textCost - best.textCost;
   if (!isDoor(best)) return isOtherBranch(best, other) && !isNearer();
   if (near && isMuchNearer(best, other, near)) return true;
+  if (isInTownItself(best, other)) return true;
   return (
     isDoor(other) &&
     extraCost < marginOf(best, other) &&

@@ -50,6 +50,16 @@ const isNextVillage = (
       ![place.town, place.district, municipality].includes(name),
   );
 
+/** "Klaip" starts the name of the villages' municipality, but is likelier the town's. */
+const isMaybeTown = (
+  site: Site,
+  { areas, tokens, spelling }: Mention,
+): boolean =>
+  spelling !== 'exact' &&
+  tokens.length === 1 &&
+  areas.some(({ name }) => name === site.municipality) &&
+  !areas.some(area => isOwnTown(site, area));
+
 /** A street is one of its name in a town, but a shop in the next district is another branch. */
 const isElsewhere = ({ place }: Site, agreement: number): boolean =>
   place.precision === 'place'
@@ -91,7 +101,10 @@ export function fitWhereabouts(
     fit.unexplained = difference(fit.unexplained, mention.tokens);
     const isExcused =
       ownTown && site.place.precision !== 'place' && cost < costs.otherTown;
-    if (isElsewhere(site, agreement) && !isExcused)
+    if (
+      (isElsewhere(site, agreement) || isMaybeTown(site, mention)) &&
+      !isExcused
+    )
       fit.contradicted.push(...mention.tokens);
     else if (mention.areas.some(area => isOwnTown(site, area)))
       fit.placedBy = 'town';
