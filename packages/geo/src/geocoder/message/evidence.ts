@@ -21,7 +21,7 @@ const symbols: Record<string, string> = {
 const reaches = ['', ',', ',.', ',.¶', ',.¶;'];
 const required = /(?<=^|[ @])[a-z][\w|]*(?=(?:&[!\w|&]+)?(?: |$))/g;
 const shapes =
-  /^(?:light|soft|verb|unknown|unread|capital|letter|digits|heading|a[A-Z][a-z]+)$/;
+  /^(?:light|soft|verb|unknown|unread|narrates|asking|capital|letter|digits|heading|a[A-Z][a-z]+)$/;
 
 function wordOf(term: string, isKnown: (tag: string) => boolean): string {
   const tests = term.split('&').filter(each => /[a-z]/.test(each));

@@ -33,3 +33,7 @@ export const strikeOut = (text: string, items: Located[]): string =>
 /** Enough of what precedes an offset to test with a pattern that ends in `$`. */
 export const textBefore = (text: string, offset: number, chars = 60): string =>
   text.slice(Math.max(0, offset - chars), offset);
+
+/** Whether the sentence goes on to a question mark. */
+export const isAsked = (text: string, span: Span): boolean =>
+  /^[^.!\n]{0,80}\?/.test(text.slice(span[1]));

@@ -104,6 +104,13 @@ export const en = {
   named: `ask_for name surname name_is`,
   /** Makes another street of the name after it. */
   qualifier: `upper lower`,
+  /** What people add that moves no stop: courtesies, the state of the goods, paying, carrying, the yard and keeping in touch. */
+  smallTalk: `thx good great nice lovely happy enjoy appreciat* forward soon welcome kind* deal questions condition shape used scratch* stain* dent* worn wear clean*
+    wash* heav* weigh* big large small size* wide solid wood* metal glass leather colo* white black legs drawer* includ* smok* pet pets available fragile fit fits
+    fold* apart assembl* disassembl* dismantl* screw* unscrew* unplug* empty pay* paid cash card money mobilepay charge* fee free total warranty carry* carrie* help*
+    pack* wrap* strap* blanket* tools trolley forklift careful* dog* cat baby sleep* asleep knock narrow steep icy slippery rain* messag* email* reply track*
+    courier* estimat* time anytime flexible suit* ready gift surprise photo* required needed posted attached know open sign signature porch outside upright the_left
+    let`,
   /** No name, and a shield against other senses and languages. */
   other: `hi hello hey dear thank tel mob* whatsapp customer sales subject (dont|do_not)_(forget|worry) no_(problem|worries|rush|hurry) why_not right_now
     good_(morning|afternoon|evening) bring_(a_friend|help|cash|someone|your_own|tools) sorry_(for|about|to)

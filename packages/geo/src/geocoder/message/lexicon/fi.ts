@@ -90,6 +90,13 @@ export const fi: Lexicon = {
   flat: `asunto as rappu`,
   named: `nimi nimeni nimellä sukunimi ove(ssa|s)_(lukee|nimi) summerissa_lukee`,
   qualifier: `vanha uusi iso pieni pohjoinen eteläinen itäinen läntinen`,
+  smallTalk: `kiit* hyv(ä|ää|in) kiva* mukav* hieno* ihana* sovittu nähdään heippa moro päivää huomenta iltaa pahoit* kysymyk* kunno* kunto* käytet* käytö* uuden*
+    naarmu* tahr* kolhu* jälki* ehjä* siisti* puhda* pest* toimii toimiva* paina* paino* raska* kevy* iso pieni koko(a|inen) mitat levey* korkeu* puu(ta|inen) lasi*
+    nahka* metalli* väri* valkoi* musta jalat savut* lemmik* vapaa* varat(tu|a) varau* jäljellä myynnissä särky* mahtu* puret* purka* osi(in|ssa|na) ruuv* irti irro*
+    muka(an|na) kuuluu maks* käte(inen|is*) kortil* raha* mobilepay* tilisiir* takuu* kanta* kanto* kanne* aut(an|taa|amme|etaan) apu(a|na|un) pak(at|ka)*
+    liin(at|oja) työkalu* trukki* perälau* varova* paku* koir* kissa* vauva* koput* kapea jyrkkä liuka* lum(i|et|ta) viest* sähköpost* puheli* seura(a|ta|nta*)
+    arvioi* arkipäiv* aika(a|taulu*|) milloin monelta jousta* auki valmii* valmis lahja* yllätys kuv(a|at|ia|issa) hinna* ilmoit(a|tele|tattehan) jätä jättää
+    terassi* kuisti* allekirj* tarvita vastassa nukkuu halpa halvalla vesi kuusi vilt* myöh* porras`,
   other: `moi moikka hei terve selvä puh* p gsm mobilepay asiakas myynti no_niin no ei_(kiirettä|haittaa|hätää|ongelmaa|se_mitään) (älä|älkää)_(unohda|unohtako)
     kysy_(lisää|jos|vaan|rohkeasti) toimitusjohtaja toimitusmaksu* toimituskulu* lähden jos_(sopii|käy|onnistuu|mahdollista|haluat|viitsit|ehdit|vaan) tilaan
     tilasin kuljetu* mahdolli* onnistu(u|uko|isi|isiko) ei_muuta (anteeksi|sori)_(että|kun|ku) kuski* kuljettaj* tiedoksi kiitti käy hyvin sopii itse ite hän mie

@@ -78,5 +78,10 @@ export const lt: Lexicon = {
   recorded: `nurod(yta|ytas|žiau) paraš(yta|iau) įraš(yta|ytas|iau) rašiau sakiau sistem* anket* skelbim*`,
   flat: `butas bt buto`,
   named: `vardas pavardė`,
+  smallTalk: `ačiū dėk* lab(as|a) sveiki ger(a|as|os|o) graž(us|aus|ios|i) puik* malon* sutar(ta|ėm*) pasimatymo lauk(iu|siu|sime|iam*) klausim* būkl* naudot*
+    (į|su)brėž* subraiž* dėm(ė|ės|ių) defekt* tvarking* švar* veikia sunk* sver* svor* lengv* didel* maž(as|a) matmen* plotis ilgis medin* stikl* odin* spalv* kojos
+    laisv* rezerv* dūžt* tilp* telpa (iš|su|nesi)ard* surink* komplekt* (ap|su|)mokė* mokam* gryn* kortel* paved* perves* pinig* atsiskait* garantij*
+    (už|iš|nu|į|pa|)neš* padė(s|t)* pagalb* (su|į|)pakuo* įrank* krautuv* krovėj* atsarg* busiuk* šuo šun* kūdik* mieg* siaur* slid* žinut* sms paraš(yk*|ysiu)
+    susisiek* perspė* kurjer* sekti patvirtint* laik(as|ą|u) kada paruoš* dovan* nuotrauk* derin* palik(ti|it*) informuo* pakrau* laiptų`,
   other: `labas laba sveiki tel telefon* mob nepamiršk* nesvarbu gal_gal* (jei|jeigu)_(galima|galite|tinka) vairuotoj* dėkoju dėkui`,
 };

@@ -72,5 +72,9 @@ export const sv: Lexicon = {
   flat: `bostad lägenhet trappa`,
   named: `fråga_efter heter namn namnet`,
   qualifier: `gamla stora lilla norra södra östra västra`,
+  smallTalk: `tack* hej hejsan god trevlig* fin fint fina toppen perfekt ses hörs hör frågor skick använd* begagna* rep(a|or) fläck* slit* hel ren tvättad fungerar
+    tung* väger vikt lätt stor stort liten mått* bred hög trä glas* läder färg* benen rökfri* djurfri* ledig* kvar reserver* ömtålig* ryms plats isär monter*
+    demonter* skruv* ingår medföljer tom tomt betal* kontant* kort swish* mobilepay peng* kosta* garanti bär(a|hjälp) bär hjälp* pack* verktyg försiktig* hund* katt*
+    bebis* sover smal brant halt regn* meddela* sms* mejl* spår* bud* tid tiden flexib* passar öppet klar redo present bild* pris* följer öppen ställ ställa emot`,
   other: `hej hejsan tfn glöm_inte om_(det_(går|passar)|möjligt) när_som_helst obs under`,
 };

@@ -2,6 +2,7 @@ import { metresBetween } from '@cargo-ride/contract';
 import type { OtherAddress as Other, Place } from '@cargo-ride/contract';
 import { maxBy, pick, sortBy } from 'es-toolkit';
 import { fits, withFacts, type Facts } from '../evidence';
+import { isAsked } from '../spans';
 import type { Mention, Message } from '../text/message';
 import type { Turn } from '../text/turns';
 import { objections, roles, statedRole } from './wordings';
@@ -37,7 +38,7 @@ function read(
     [mention.kind]: true,
     [`${turn.party}`]: true,
     last: mention === all.at(-1),
-    question: /^[^.!\n]{0,80}\?/.test(rest.slice(mention.span[1])),
+    question: isAsked(rest, mention.span),
     // "We moved from" and "change it to" tell of no goods on their way.
     relocation: message.says(mention, '(^ / !goods) moved|change _* @'),
   };

@@ -83,8 +83,8 @@ export function chooseStops(all: Address[], isCutShort: boolean): Address[] {
   for (const stop of stops) {
     const heir = all.some(each => each.heir === stop);
     const wording = withFacts(stop.wording, { heir, rivalled: addresses[1] });
-    if (isUnread || isNoTrip || isUnclear(wording)) stop.doubt = 'unclear';
     if (hasRival) stop.doubt = 'other_address';
+    else if (isUnread || isNoTrip || isUnclear(wording)) stop.doubt = 'unclear';
   }
   if (one?.role && other) {
     if (stops.some(each => fits(each.wording, '@ ~~~ (; ~~~)? swap')))

@@ -74,6 +74,8 @@ const former = scale(`
   oldSomething 1   ^ !verb|come|goods|lies* old !goods* @!moving
   was          1   past _* @!moving
   was          1   @!moving past
+  narrated     1   ^ !verb|goods* narrates !verb|goods* @!stated|moving   -- Häät pidettiin
+  narrated     1   ^ !verb|goods* @!stated|moving !verb* narrates
   onlyWas      1   ^ past @                                                 -- (was Bulevardi 12)
   onRecord     1   recorded _* @                                            -- Tilauksessa lukee
   recordedBut  1   recorded _* @!stated ~ but ~ #
@@ -137,6 +139,12 @@ const laterOn = (cue: string): string =>
 const where = 'there|home|address|number|nearby|verb';
 /** What stands before a colon only labels the address. */
 const unread = '(unread&!heading !verb|heading*)';
+/** A stop can be undone in any words, but what people add harmlessly has few subjects. So it is those that are listed. */
+const harmless =
+  'smallTalk|call|code|sale|heading|closing|digits|aCode|aPhone|aFloor|aOther';
+const everyday = `${harmless}|goods|access|flat|aTime|when|asking`;
+const strange = `unread&!${everyday}`;
+const tellsOf = (cue: string): string => `!${harmless}* ${cue} !${harmless}* $`;
 
 /** That some words bear on a stop, and nothing accounts for them. Any row makes the app ask. */
 export const isUnclear = scale(`
@@ -151,7 +159,7 @@ export const isUnclear = scale(`
   bygone     1   @!heir !goods|access* past
   bygone     1   @!stated|heir !goods|access* old
   bygone     1   recorded _* @!stated|heir
-  bygone     1   goods moved _* @                                              -- I need a sofa moved from
+  bygone     1   goods moved|narrates _* @                                      -- I need a sofa moved from
   denied     1   @ ${clauseWith('not|cannot')}
   denied     1   ^ !${topic}* not|cannot !${topic}* @!stated|heir              -- Nobody at
   denied     1   @last ${laterOn(`(not _* ${where} / ${where} _* not)`)}
@@ -176,4 +184,10 @@ export const isUnclear = scale(`
   twoUnread  1   ^ !verb* @ (!verb* unread){2} !verb* $
   manyUnread 1   (unread&!heading !heading*){3} @ _* $
   manyUnread 1   @ (_* unread){3}
+  event      1   @ ~~~~ $ ${tellsOf('narrates&!smallTalk')}                    -- Kauppa kariutui
+  event      1   . ${tellsOf('narrates&!smallTalk')} ~~~ @!heir                -- Plans fell through
+  ofThePlace 1   @ ~~~~ $ ${tellsOf(`there|address|lies !${everyday}* ${strange}`)}  -- Там теперь автомойка
+  ofThePlace 1   @ ~~~~ . ${tellsOf(`${strange} !${everyday}* there|address`)}
+  offTopic   1   @ (!${everyday}* ${strange}){2} !${everyday}* $               -- … once the seller confirms
+  offTopic   1   @ (_* , / ~~~~ .) (~!${everyday}|unread ${strange}){3} ~!${everyday} .
 `);

@@ -57,7 +57,7 @@ const timeOfDay = [
 ].join('');
 const times = pattern(
   'g',
-  String.raw`(?:(?:${before} )?${day} ){0,2}(?:(?<=[a-z] )\d\d?\.\d\d?\.(?:20\d\d)? )?${timeOfDay}(?: ${day})?(?:,? ${anyOf('correction')} ${hours}(?! ?[a-z]))?|${day}(?: ${day})?`,
+  String.raw`(?:(?:${before} )?${day} ){0,2}(?:(?<=[a-z] )\d\d?\.\d\d?\.(?:20\d\d)? )?${timeOfDay}(?: ${day})?(?:,? ${anyOf('correction')} ${hours}(?! ?[a-z]))?|(?<!good )${day}(?: ${day})?`,
 );
 
 /** Prices, sizes and dates. */

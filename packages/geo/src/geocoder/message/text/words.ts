@@ -1,8 +1,9 @@
 import { capitalize, countBy, maxBy, uniq } from 'es-toolkit';
 import type { Span } from '../../text';
 import { entriesFor, phraseStarts, type Entry } from '../lexicon';
+import { pastTenses } from '../lexicon/past-tenses';
 import { directionOf, type Profile } from '../profiles';
-import { findAll, textBefore, type Located } from '../spans';
+import { findAll, isAsked, textBefore, type Located } from '../spans';
 import type { Figures } from './figures';
 import type { Turn } from './turns';
 
@@ -43,10 +44,11 @@ function split({ written, rest }: Text) {
 
 /** A colon ties a line to the next, and a conjunction opens a clause. */
 function endOf(gap: string, tags: string, isShort: boolean): string {
+  const opens = / (?:and|but|rather|or|if) /.test(tags);
+  if (gap === ' ') return opens ? ',' : '';
   const ends = gap[0] !== ':' && (isShort ? /[!?\n]/ : /[!?\n]|\. /).test(gap);
   if (gap.includes('\f')) return ';';
   if (ends) return /\n.*\n/.test(gap) ? '¶' : '.';
-  const opens = / (?:and|but|rather|or|if) /.test(tags);
   return opens || /[,;)]| - |[^\s -~„“”’]/.test(gap) ? ',' : '';
 }
 
@@ -67,19 +69,21 @@ export function readWords(source: Text, profile: Profile): Word[] {
   const { written, rest, figures } = source;
   const found = split(source);
   const kinds = new Map(figures.map(({ span, kind }) => [span[0], kind]));
-  const votes = countBy(found, each =>
-    each.text[2] ? languagesOf(each.entries).join() : '',
-  );
+  const voters = found.filter(({ text, entries }) => text[2] && entries[0]);
+  const votes = countBy(voters, ({ entries }) => languagesOf(entries).join());
   const expected: string[] = profile.languages.toReversed();
   const rank = (language = 'none') =>
     (votes[language] ?? 0) + (expected.indexOf(language) + 1) / 10;
+  const pastTense = pastTenses[maxBy(Object.keys(pastTenses), rank)!]!;
 
   return found.map(({ span, text, entries }, at) => {
     const best = maxBy(languagesOf(entries), rank);
     const own = entries.filter(({ language }) => language === best);
     const counts = rank(best) > 0 || !/^[a-z]{1,2}$/.test(text);
     let tags = counts ? ` ${own.map(({ sense }) => sense).join(' ')} ` : ' ';
-    if (/^[a-z]/.test(text) && !tags.trim()) tags += 'unknown ';
+    // A word of small talk may be a name or a street as well.
+    if (/^[a-z]/.test(text) && /^(?: |smallTalk)*$/.test(tags))
+      tags += 'unknown ';
     // "Osoitteesta" and "kotiin" say from and to.
     if (/ (?:address|home|work) /.test(tags))
       tags += `${directionOf(profile, text)} `;
@@ -100,7 +104,9 @@ export function readWords(source: Text, profile: Profile): Word[] {
     const end = endOf(rest.slice(from, span[0]), tags, isShort || isInitial);
     // A capital within a sentence makes a name, which says nothing of the trip.
     const isName = tags.includes('capital') && last && !/[.¶;]/.test(end);
-    if (tags.includes('unknown') && text[2] && !isName) tags += 'unread ';
+    const isUnread = tags.includes('unknown') && text[2] && !isName;
+    if (isUnread) tags += isAsked(rest, span) ? 'unread asking ' : 'unread ';
+    if (isUnread && pastTense.test(written.slice(...span))) tags += 'narrates ';
     return { span, text, tags, end };
   });
 }
