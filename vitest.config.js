@@ -1,7 +1,10 @@
 import { defineConfig } from 'vitest/config';
 
 // These mock modules or the clock, which an idle database engine would share.
-const isolated = ['apps/server/src/cli/**/*.test.ts', 'apps/server/src/**/*.pace.test.ts'];
+const isolated = [
+  'apps/server/src/cli/**/*.test.ts',
+  'apps/server/src/**/*.pace.test.ts',
+];
 
 export default defineConfig({
   test: {
