@@ -44,6 +44,8 @@ test.describe(() => {
 
     await deleteProfile();
     await expect(sheet(page)).toContainText('You have an active order');
+    // Until then a row is only in the write-ahead log, where a page's end may split it.
+    await server.core.db.execute('checkpoint');
     expect(await tracesOnServer()).toEqual({ tables: traces, files: traces });
 
     await button(sheet(page), 'Close').click();
@@ -55,7 +57,8 @@ test.describe(() => {
 
     await deleteProfile();
     await expect(field(page, 'Phone number')).toBeVisible();
-    expect(await tracesOnServer()).toEqual({ tables: [], files: [] });
+    // The phone hears of it while the files are still being rewritten.
+    await expect.poll(tracesOnServer).toEqual({ tables: [], files: [] });
     await expect.poll(() => storedOn(page).then(tracesIn)).toEqual([]);
   });
 });

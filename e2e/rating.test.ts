@@ -1,6 +1,7 @@
 import { endpoints } from '@cargo-ride/contract';
 import { button, field, heading, radio, tab } from './testing/controls';
 import { expect, test, type Person } from './testing/fixtures';
+import { storedOn } from './testing/phone';
 import { acceptedTrip, readOrder, takeSteps } from './testing/trips';
 
 async function deliveredTrip(customer: Person, driver: Person) {
@@ -69,10 +70,11 @@ test('a rating is not lost by going back, being offline or a restart', async ({
   await page.getByRole('checkbox', { name: 'Careful' }).click();
   await rate(customer, '5 stars');
   await expect(page.getByText(/Your rating is saved/)).toBeVisible();
+  await expect.poll(() => storedOn(page)).toContain('Took care of the sofa');
+  expect(await readOrder(customer, order)).toMatchObject({ rating: null });
 
   await page.goto('about:blank');
   await page.context().setOffline(false);
-  expect(await readOrder(customer, order)).toMatchObject({ rating: null });
   await page.goto(server.url);
   await expectAverage(driver, 5);
   const { rating } = await readOrder(customer, order);
