@@ -108,7 +108,7 @@ export class Trie {
   private child(node: number, code: number): number {
     const { letter, after } = this;
     for (let child = node + 1; child < after[node]!; child = after[child]!)
-      if (letter[child] === code) return child;
+      if (letter[child]! >= code) return letter[child] === code ? child : -1;
     return -1;
   }
 }

@@ -153,8 +153,13 @@ export function matchNames(
   tokens.forEach(({ phrase }, first) => {
     let positions = [start];
     // With a typo, a letter or two start every name, which is too costly to try all through a text.
+    const opening = tokens[first]!.word;
+    const endsName =
+      tokens[first - 1]?.phrase === phrase &&
+      (grammar.streetTypes.has(opening) || grammar.areaTypes.has(opening));
     const isFallible =
-      tokens[first]!.word.length >= shortestName || first < shortFallibleStarts;
+      opening.length >= shortestName ||
+      (first < shortFallibleStarts && !endsName);
     const lettersLeft = letterCount(
       tokens.slice(first).filter(token => token.phrase === phrase),
     );

@@ -34,11 +34,14 @@ function bestLeads(
   /** One for each town that counts, by its id. */
   inTowns?: Uint8Array,
 ): Lead[] {
-  const { keys, town } = index;
+  const { keys, town, weight } = index;
   const podium = new Podium<Lead>(count, index, focus);
-  for (const hit of hits) {
-    const hitWeight = weightOf(hit.cost);
-    for (let at = hit.firstKey; at < hit.endKey; at++) {
+  // Worked out apart, or V8 moves the exponential into the inner loop.
+  const weighed = hits.map(hit => ({ hit, hitWeight: weightOf(hit.cost) }));
+  for (const { hit, hitWeight } of weighed) {
+    const { firstKey, endKey } = hit;
+    for (let at = firstKey; at < endKey; at++) {
+      if (hitWeight * weight[at]! >= podium.worst) continue;
       if (inTowns && inTowns[town[at]!] === 0) continue;
       const score = hitWeight * podium.scoreOf(at);
       if (score < podium.worst && reaches(hit, keys[at]!))
@@ -81,7 +84,10 @@ export function shortlist(
 ): Lead[] {
   const { name, text, mentions, postcode = '' } = reading;
   const { towns, grammar } = name.index;
-  const hits = name.hits.filter(({ cost }) => cost < ceiling);
+  // The cheapest first, which rule out most keys of the others.
+  const hits = name.hits
+    .filter(({ cost }) => cost < ceiling)
+    .sort((a, b) => a.cost - b.cost);
   const named = compact([
     ...mentions.flatMap(fociOf),
     towns.get(grammar.postTowns.townOf(postcode)),
